@@ -1,0 +1,98 @@
+import type { ChildProcessWithoutNullStreams } from "node:child_process"
+import type { Action, Display, DisplayContent, Scene, TranscriptStep } from "@reins/protocol"
+
+/** One run of one agent, of any kind. */
+export interface AgentDriver {
+  /** Begins the run. With no task it only reads what is unread, or goes idle. Must not throw. */
+  start(task: string | undefined): void
+  /**
+   * An instruction is now unread. An idle agent begins a turn; a busy one reads it before its next
+   * action. With `interrupt` the gate has already withdrawn any pending request, and the driver
+   * cancels its model call or command now.
+   */
+  instruct(options: { interrupt: boolean }): void
+  /** Cancels its work. The daemon ends every spawned process whether or not this resolves. */
+  stop(): Promise<void>
+}
+
+export type GateAnswer =
+  /** Do exactly what was previewed, then report the output under `callId`. */
+  | { outcome: "allowed"; callId: string }
+  /**
+   * Denied, expired, withdrawn or stopped. `reason` is for the model, and holds the owner's note.
+   * With `pause`, the third denial in a row, the turn ends and waits for an instruction.
+   */
+  | { outcome: "denied"; callId: string; reason: string; pause: boolean }
+  /** Not run, because an instruction is unread. */
+  | { outcome: "returned"; callId: string }
+
+export interface UnreadInstruction {
+  id: string
+  text: string
+}
+
+/** Instructions on their way into the model. They cannot be taken back, and still hold the gate. */
+export interface InstructionClaim {
+  instructions: UnreadInstruction[]
+  /** They entered the model's input. Stores `memory`, receipts and steps in one write. */
+  confirm(memory?: unknown): void
+  /** They did not, and are unread again. Does nothing after `confirm`. */
+  release(): void
+}
+
+export interface SpawnedProcess {
+  child: ChildProcessWithoutNullStreams
+  /** Ends it and everything it started, detached or not. */
+  killTree(): Promise<void>
+}
+
+export type NewStep = Pick<TranscriptStep, "text" | "callId" | "failed"> & {
+  kind: "thought" | "tool_call" | "output"
+}
+
+/** All that the daemon lends a run. After the run ends its writes are ignored and its gate denies. */
+export interface RunContext {
+  readonly agentName: string
+  readonly scene: Required<Omit<Scene, "facts">>
+  /** A private folder for this agent's own files, inside the state folder. */
+  readonly privateFolder: string
+
+  /**
+   * Writes the tool call and decision steps itself. Aborting `signal` withdraws the request.
+   * Rejects with a `Refusal` for an action past a limit.
+   */
+  gate(action: Action, signal?: AbortSignal): Promise<GateAnswer>
+
+  /** Strips terminal escapes and cuts at the limit. */
+  step(step: NewStep): void
+  /** The model's text so far. Throttled here, so call it on every chunk. */
+  draft(text: string): void
+
+  hasUnread(): boolean
+  /** Everything unread and unclaimed, in order. */
+  claimInstructions(): InstructionClaim
+
+  /** The agent's memory, any JSON value, kept over runs and restarts. */
+  loadMemory(): unknown
+  saveMemory(memory: unknown): void
+
+  working(activity: string): void
+  /** The turn is over. Instructions still unread stay so, and hold the gate, until the next one. */
+  idle(activity: string): void
+  /** The run cannot go on. Leaves a failed step with the cause, and ends it. */
+  crashed(cause: string): void
+
+  /**
+   * Starts a process that Stop will end. Its environment is the daemon's without model keys or
+   * Reins' credentials, plus `env`. `keepModelKeys` is for an outside agent's own program.
+   */
+  spawn(
+    command: string,
+    args: string[],
+    options?: { cwd?: string; env?: Record<string, string>; keepModelKeys?: boolean },
+  ): SpawnedProcess
+
+  displays(): Promise<Display[]>
+  /** Does not pass the gate by itself. */
+  sendToDisplay(displayId: string, content: DisplayContent): Promise<void>
+}

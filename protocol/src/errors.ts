@@ -1,0 +1,45 @@
+export const ERROR_STATUS = {
+  bad_input: 400,
+  wrong_code: 400,
+  code_expired: 400,
+  approved_each_time: 400,
+  unauthorized: 401,
+  pro_required: 402,
+  forbidden: 403,
+  not_found: 404,
+  already_decided: 409,
+  already_read: 409,
+  already_running: 409,
+  agent_stopped: 409,
+  cannot_start: 409,
+  host_offline: 409,
+  display_occupied: 409,
+  over_limit: 413,
+  rate_limited: 429,
+  internal: 500,
+  unavailable: 503,
+} as const
+
+export type ErrorCode = keyof typeof ERROR_STATUS
+
+export interface ErrorBody {
+  code: ErrorCode
+  message: string
+}
+
+/** A refusal whose message is fit to show to the owner. */
+export class Refusal extends Error implements ErrorBody {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+  ) {
+    super(message)
+  }
+}
+
+export const APPROVED_EACH_TIME = "Must be approved each time"
+export const ALREADY_DECIDED = "Already decided"
+export const AGENT_IS_STOPPED = "Agent is stopped"
+
+/** The socket close code for a revoked token. The client signs out and does not reconnect. */
+export const CLOSE_UNAUTHORIZED = 4401

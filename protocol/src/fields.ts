@@ -1,0 +1,31 @@
+import { z } from "zod"
+import { fitsBytes, LIMITS } from "./limits"
+
+export const idSchema = z.string().regex(/^[\w.:-]{1,128}$/, "Not a valid id")
+
+/** Always the relay's time, whoever wrote it. */
+export const timeSchema = z.iso.datetime({ offset: true })
+
+export const countSchema = z.number().int().min(0)
+
+export const nameSchema = z
+  .string()
+  .trim()
+  .min(1, "Enter a name")
+  .max(LIMITS.nameChars, `A name is at most ${LIMITS.nameChars} characters`)
+  .regex(/^[^\p{Cc}\u202a-\u202e\u2066-\u2069]*$/u, "A name cannot hold control characters")
+
+export function textOfBytes(what: string, limit: number) {
+  const size = limit >= 2 ** 20 ? `${limit / 2 ** 20} MB` : `${limit / 1024} KB`
+  return z.string().refine((text) => fitsBytes(text, limit), {
+    error: `${what} is at most ${size}`,
+    abort: true,
+  })
+}
+
+/** The first problem of a failed parse, as one line that names the field. */
+export function describeIssue(error: z.ZodError): string {
+  const [issue] = error.issues
+  if (!issue) return "Invalid input"
+  return issue.path.length > 0 ? `${issue.path.join(".")}: ${issue.message}` : issue.message
+}

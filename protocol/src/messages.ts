@@ -1,0 +1,28 @@
+import { z } from "zod"
+import { LIMITS } from "./limits"
+
+export const messageTextSchema = z
+  .string()
+  .trim()
+  .min(1, "Enter a message")
+  .max(LIMITS.messageChars, "A message is at most 4,000 characters")
+
+export const messageSourceSchema = z.enum(["typed", "voice"])
+
+/** Why a delivered message will never be read. */
+export const unreadCauseSchema = z.enum(["run_ended", "taken_back"])
+export type UnreadCause = z.infer<typeof unreadCauseSchema>
+
+export interface OutboundMessage {
+  id: string
+  agentId: string
+  text: string
+  source: z.infer<typeof messageSourceSchema>
+  interrupt: boolean
+  state: "sending" | "delivered" | "failed"
+  /** The latest attempt: Retry moves it. */
+  sentAt: string
+  ackAt: string | null
+  readAt: string | null
+  unreadCause: UnreadCause | null
+}

@@ -1,0 +1,72 @@
+import { z } from "zod"
+import { idSchema, nameSchema } from "./fields"
+
+/** No 0, O, 1, I or L. */
+export const PAIRING_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
+
+export const pairingTargetSchema = z.enum(["host", "display"])
+export type PairingTarget = z.infer<typeof pairingTargetSchema>
+
+export interface PairingCode {
+  code: string
+  target: PairingTarget
+  expiresAt: string
+  /** SHA-256 of the relay's own certificate authority, in hex, when it uses one. */
+  caFingerprint: string | null
+}
+
+const CODE_SHAPE = "A pairing code is 8 letters and digits"
+
+export const pairingCodeSchema = z
+  .string()
+  .max(64, CODE_SHAPE)
+  .transform((code) => code.replace(/[\s-]/g, "").toUpperCase())
+  .pipe(z.string().regex(/^[A-Z0-9]{8}$/, CODE_SHAPE))
+
+export const osSchema = z.enum(["mac", "linux"])
+
+export interface Host {
+  id: string
+  userId: string
+  name: string
+  os: z.infer<typeof osSchema>
+  pairedAt: string
+  lastSeenAt: string
+  online: boolean
+}
+
+export const newPairingSchema = z.object({ target: pairingTargetSchema })
+export const pairingPeekSchema = z.object({ code: pairingCodeSchema })
+export const displayClaimSchema = z.object({ code: pairingCodeSchema, name: nameSchema })
+export const hostClaimSchema = displayClaimSchema.extend({
+  os: osSchema,
+  /** Made once by the computer, so that pairing again finds the same host. */
+  machineId: idSchema,
+})
+
+export interface PairingLink {
+  code: string
+  relay?: string
+  caFingerprint?: string | null
+}
+
+/** The text of a pairing QR code. */
+export function formatPairingLink({ code, relay, caFingerprint }: PairingLink): string {
+  const query = new URLSearchParams({ code })
+  if (relay) query.set("relay", relay)
+  if (caFingerprint) query.set("ca", caFingerprint)
+  return `reins://pair?${query.toString()}`
+}
+
+/** Reads a typed code or a QR code's text. */
+export function parsePairingLink(text: string): PairingLink | null {
+  const query = /^reins:\/\/pair\?(.*)$/i.exec(text.trim())?.[1]
+  const fields = new URLSearchParams(query ?? { code: text })
+  const code = pairingCodeSchema.safeParse(fields.get("code"))
+  if (!code.success) return null
+  return {
+    code: code.data,
+    relay: fields.get("relay") ?? undefined,
+    caFingerprint: fields.get("ca"),
+  }
+}

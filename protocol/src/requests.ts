@@ -1,0 +1,109 @@
+import { z } from "zod"
+import { idSchema, textOfBytes, timeSchema } from "./fields"
+import { LIMITS } from "./limits"
+import { messageTextSchema } from "./messages"
+import { pageQuerySchema } from "./pages"
+import { actionTypeSchema, methodSchema, ruleDraftsSchema } from "./rules"
+
+export const previewSchema = z.object({
+  kind: z.enum(["command", "diff", "http", "text"]),
+  body: textOfBytes("A preview", LIMITS.previewBytes),
+})
+export type Preview = z.infer<typeof previewSchema>
+
+/** What an agent intends to do. */
+export const actionSchema = z.object({
+  actionType: actionTypeSchema,
+  target: textOfBytes("A target", LIMITS.targetBytes).min(1, "A target cannot be empty"),
+  /** The further files of a change to several. */
+  moreTargets: z.array(z.string().max(4096)).max(1000).optional(),
+  /** The agent's own words. Shown, never trusted. */
+  summary: z.string().max(LIMITS.summaryChars),
+  preview: previewSchema,
+  method: methodSchema.optional(),
+  /** Where a command starts, when that is not the agent's folder. */
+  cwd: z.string().max(4096).optional(),
+  /** The real action could not be read, so no allow rule covers it. */
+  unreadable: z.boolean().optional(),
+})
+export type Action = z.infer<typeof actionSchema>
+
+/**
+ * What the engine learned from the host's disk and DNS while judging. With it the phone and the
+ * relay read the request exactly as the host did. Only `rules` interprets the keys.
+ */
+export const hostFactsSchema = z.record(
+  z.string(),
+  z.union([z.string(), z.boolean(), z.null(), z.array(z.string())]),
+)
+export type HostFacts = z.infer<typeof hostFactsSchema>
+
+export const sceneSchema = z.object({
+  home: z.string().max(4096),
+  folder: z.string().max(4096),
+  /** Reins' own state folder. */
+  stateFolder: z.string().max(4096).optional(),
+  facts: hostFactsSchema.optional(),
+})
+export type Scene = z.infer<typeof sceneSchema>
+
+export const requestStatusSchema = z.enum([
+  "pending",
+  "allowed",
+  "denied",
+  "auto_allowed",
+  "expired",
+])
+export type RequestStatus = z.infer<typeof requestStatusSchema>
+
+/** Why a request closed without an answer to it. */
+export const closeCauseSchema = z.enum(["stopped", "interrupted", "run_ended", "timed_out"])
+export type CloseCause = z.infer<typeof closeCauseSchema>
+
+export const approvalRequestSchema = actionSchema.extend({
+  id: idSchema,
+  agentId: idSchema,
+  runId: idSchema,
+  createdAt: timeSchema,
+  expiresAt: timeSchema,
+  scene: sceneSchema,
+  status: requestStatusSchema,
+  decidedBy: z.enum(["user", "rule"]).nullable(),
+  /** The first of `ruleIds`. */
+  ruleId: idSchema.nullable(),
+  /** Every rule that answered it; each counts one hit. */
+  ruleIds: z.array(idSchema),
+  decidedAt: timeSchema.nullable(),
+  closeCause: closeCauseSchema.nullable(),
+  /** The owner's note on a denial. */
+  note: z.string().nullable(),
+})
+export type ApprovalRequest = z.infer<typeof approvalRequestSchema>
+
+export type RequestOutcome = Pick<
+  ApprovalRequest,
+  "status" | "decidedBy" | "ruleIds" | "closeCause" | "note"
+>
+
+export const CLOSED_AS = {
+  stopped: { status: "denied", decidedBy: "user" },
+  interrupted: { status: "denied", decidedBy: "user" },
+  run_ended: { status: "expired", decidedBy: null },
+  timed_out: { status: "expired", decidedBy: null },
+} as const satisfies Record<CloseCause, Partial<RequestOutcome>>
+
+export const decisionSchema = z.object({
+  allow: z.boolean(),
+  /** Saved in the same write as the decision, or neither is. */
+  ruleDraft: ruleDraftsSchema.optional(),
+  note: messageTextSchema.optional(),
+})
+
+export const requestQuerySchema = pageQuerySchema.extend({
+  status: requestStatusSchema.optional(),
+  actionType: actionTypeSchema.optional(),
+  /** Only those this rule answered. */
+  ruleId: idSchema.optional(),
+  /** Leaves each preview's body empty, for lists and dry runs. */
+  brief: z.stringbool().optional(),
+})

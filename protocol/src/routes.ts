@@ -1,0 +1,136 @@
+import type { z } from "zod"
+import type {
+  codeRequestSchema,
+  proSwitchSchema,
+  Session,
+  User,
+  userPatchSchema,
+  verifySchema,
+} from "./accounts"
+import type {
+  Agent,
+  agentPatchSchema,
+  agentStartSchema,
+  DayCount,
+  dayCountQuerySchema,
+} from "./agents"
+import type {
+  agentItemSchema,
+  Display,
+  DisplayContent,
+  displayExitSchema,
+  DisplayItem,
+} from "./displays"
+import type { OutboundMessage } from "./messages"
+import type { Page, pageQuerySchema } from "./pages"
+import type {
+  displayClaimSchema,
+  Host,
+  hostClaimSchema,
+  newPairingSchema,
+  PairingCode,
+  pairingPeekSchema,
+  PairingTarget,
+} from "./pairing"
+import type { ApprovalRequest, decisionSchema, requestQuerySchema } from "./requests"
+import type { Rule, ruleCopySchema, RuleDraft, RulePatch } from "./rules"
+import type { stepQuerySchema, TranscriptStep } from "./steps"
+
+type Of<Schema> = z.output<Schema>
+type Query<Schema> = Partial<z.output<Schema>>
+interface Route<Input, Output> {
+  /** The query of a GET, else the body. */
+  input: Input
+  output: Output
+}
+type None = undefined
+type Done = { ok: true }
+
+/** Routes that need no token. */
+export interface OpenRoutes {
+  "GET /health": Route<None, Done>
+  "POST /auth/code": Route<Of<typeof codeRequestSchema>, { sentBy: "email" | "terminal" }>
+  "POST /auth/verify": Route<Of<typeof verifySchema>, Session>
+  /** Whose account a code joins. It does not use the code up. */
+  "POST /pairing/peek": Route<
+    Of<typeof pairingPeekSchema>,
+    { email: string; target: PairingTarget }
+  >
+  "POST /pairing/host": Route<
+    Of<typeof hostClaimSchema>,
+    { token: string; host: Host; email: string }
+  >
+}
+
+export interface OwnerRoutes {
+  "POST /auth/signout": Route<None, Done>
+  "GET /me": Route<None, User>
+  "PATCH /me": Route<Of<typeof userPatchSchema>, User>
+  "DELETE /me": Route<None, Done>
+  /** The local billing switch. Nothing is charged. */
+  "PUT /me/pro": Route<Of<typeof proSwitchSchema>, User>
+
+  "POST /pairing": Route<Of<typeof newPairingSchema>, PairingCode>
+  /** Revokes the calling token, and answers with one that can only show items. */
+  "POST /pairing/display": Route<Of<typeof displayClaimSchema>, { token: string; display: Display }>
+  "GET /hosts": Route<None, Page<Host>>
+  /** Unpairs it. Its agents are hidden until the same computer is paired again. */
+  "DELETE /hosts/:id": Route<None, Done>
+
+  "GET /agents": Route<None, Page<Agent>>
+  "PATCH /agents/:id": Route<Of<typeof agentPatchSchema>, Agent>
+  "DELETE /agents/:id": Route<None, Done>
+  "POST /agents/:id/start": Route<Of<typeof agentStartSchema>, Done>
+  /** Oldest first by default. */
+  "GET /agents/:id/steps": Route<Query<typeof stepQuerySchema>, Page<TranscriptStep>>
+  /** Newest first by default. */
+  "GET /agents/:id/requests": Route<Query<typeof requestQuerySchema>, Page<ApprovalRequest>>
+  /** Newest first by default. */
+  "GET /agents/:id/messages": Route<Query<typeof pageQuerySchema>, Page<OutboundMessage>>
+  /** Oldest first, with every day present. */
+  "GET /agents/:id/days": Route<Query<typeof dayCountQuerySchema>, Page<DayCount>>
+
+  "GET /requests/:id": Route<None, ApprovalRequest>
+  /** The `decision` frame, for a notification answered from a cold start. */
+  "POST /requests/:id/decision": Route<Of<typeof decisionSchema>, ApprovalRequest>
+
+  "GET /agents/:id/rules": Route<Query<typeof pageQuerySchema>, Page<Rule>>
+  /** A draft equal to an existing rule renews that rule. */
+  "POST /agents/:id/rules": Route<RuleDraft, Rule>
+  /** Saves all or none. */
+  "POST /agents/:id/rules/batch": Route<{ drafts: RuleDraft[] }, Page<Rule>>
+  /** Copies other agents' rules to this one. */
+  "POST /agents/:id/rules/copy": Route<Of<typeof ruleCopySchema>, Page<Rule>>
+  "PATCH /rules/:id": Route<RulePatch, Rule>
+  "DELETE /rules/:id": Route<None, Done>
+  /** Undoes a delete of the last 24 hours, with its hits and expiry. */
+  "POST /rules/:id/restore": Route<None, Rule>
+
+  "GET /displays": Route<None, Page<Display>>
+  "DELETE /displays/:id": Route<None, Done>
+  "GET /displays/:id/item": Route<None, { item: DisplayItem | null }>
+  /** Send: refused with `display_occupied` when the display shows something. */
+  "POST /displays/:id/item": Route<DisplayContent, DisplayItem>
+  /** Replace current. */
+  "PUT /displays/:id/item": Route<DisplayContent, DisplayItem>
+  "DELETE /displays/:id/item": Route<None, Done>
+}
+
+export interface DisplayRoutes {
+  /** The current item's photo. */
+  "GET /display/photo": Route<None, { itemId: string; dataUri: string }>
+  /** Sends a one-time code to the account. */
+  "POST /display/exit-code": Route<None, { sentBy: "email" | "terminal" }>
+  /** Unpairs the display and signs the owner back in. */
+  "POST /display/exit": Route<Of<typeof displayExitSchema>, Session>
+}
+
+/** A host reads only its own agents. Its socket is `/host/ws`. */
+export interface HostRoutes {
+  "GET /host/agents/:id/steps": OwnerRoutes["GET /agents/:id/steps"]
+  "GET /host/agents/:id/requests": OwnerRoutes["GET /agents/:id/requests"]
+  "GET /host/displays": Route<None, Page<Display>>
+  "PUT /host/displays/:id/item": Route<Of<typeof agentItemSchema>, DisplayItem>
+}
+
+export type Routes = OpenRoutes & OwnerRoutes & DisplayRoutes & HostRoutes

@@ -1,0 +1,25 @@
+import { build } from "esbuild"
+import { root } from "./steps.js"
+
+/** Split into chunks, so that a command loads only the code it uses. */
+export function bundle(entryPoints, outdir) {
+  return build({
+    absWorkingDir: root,
+    entryPoints,
+    outdir,
+    bundle: true,
+    splitting: true,
+    chunkNames: "chunk-[hash]",
+    format: "esm",
+    platform: "node",
+    target: "node20",
+    minifyWhitespace: true,
+    minifySyntax: true,
+    external: ["better-sqlite3", "pg-native", "bufferutil", "utf-8-validate"],
+    // Bundled CommonJS packages call require for Node's own modules.
+    banner: {
+      js: `import { createRequire as __createRequire } from "node:module"; const require = __createRequire(import.meta.url);`,
+    },
+    logLevel: "warning",
+  })
+}
