@@ -29,7 +29,7 @@ function filesUnder(path) {
     .flatMap((name) => filesUnder(join(path, name)))
 }
 
-function fingerprint(inputs) {
+export function fingerprint(inputs) {
   // Native modules are built for one Node ABI.
   const hash = createHash("sha256").update(process.versions.modules)
   for (const file of inputs.flatMap((input) => filesUnder(join(root, input)))) {

@@ -1,0 +1,35 @@
+import { existsSync, renameSync, rmSync } from "node:fs"
+import { join } from "node:path"
+import { bundle } from "../../scripts/lib/bundle.js"
+import { fingerprint, root } from "../../scripts/lib/steps.js"
+
+const SOURCES = ["protocol/src", "rules/src", "relay/src", "host/src", "e2e/support/programs"]
+
+export const webFolder = join(root, "dist/web")
+
+async function build() {
+  const inputs = [...SOURCES, "package-lock.json", "scripts/lib/bundle.js"]
+  const folder = join(root, ".cache/e2e", fingerprint(inputs).slice(0, 16))
+  if (!existsSync(folder)) {
+    const draft = `${folder}.${process.pid}`
+    const entries = {
+      reins: "host/src/cli/main.ts",
+      serve: "e2e/support/programs/serve.ts",
+      puppet: "e2e/support/programs/puppet.ts",
+    }
+    await bundle(entries, draft)
+    try {
+      renameSync(draft, folder)
+    } catch {
+      // Another worker finished the same build first.
+      rmSync(draft, { recursive: true })
+    }
+  }
+  const path = (name: string) => join(folder, `${name}.js`)
+  return { reins: path("reins"), serve: path("serve"), puppet: path("puppet") }
+}
+
+let built: ReturnType<typeof build>
+
+/** The CLI and the test programs, bundled from the current source as a release is. */
+export const programs = () => (built ??= build())

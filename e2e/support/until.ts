@@ -1,0 +1,12 @@
+import { setTimeout as sleep } from "node:timers/promises"
+
+/** Polls until `look` gives something truthy, and returns it. */
+export async function until<T>(look: () => T | Promise<T>, what = String(look), ms = 30_000) {
+  const deadline = Date.now() + ms
+  for (;;) {
+    const seen = await look()
+    if (seen) return seen as NonNullable<T>
+    if (Date.now() > deadline) throw new Error(`Timed out waiting for ${what}`)
+    await sleep(20)
+  }
+}
