@@ -1,0 +1,89 @@
+import type { Scene } from "@reins/protocol"
+import { GAP, UNKNOWN, type Span } from "../patterns/marks"
+import { guardedSpans } from "../places/guarded"
+import { HostView } from "../places/host-view"
+import { endpointOf, isPrivateHost } from "../places/hosts"
+import { liesIn } from "../places/paths"
+import { quoteWord } from "../patterns/shell-pattern"
+import type { RuleLike } from "../types"
+import type { CompiledRule } from "../verdict/compile-rule"
+import { decide } from "../verdict/judge"
+import { Lookup, bestOf } from "../verdict/lookup"
+import { readAction } from "../verdict/read-action"
+import { RuleIndex, RuleTables } from "../verdict/rule-index"
+
+/** For each active rule that adds nothing, the rule that does all it does for at least as long. */
+export function redundantRules(
+  rules: readonly RuleLike[],
+  { home, folder }: Scene,
+  now: number,
+): Map<string, string> {
+  const host = new HostView({ home, folder })
+  const tables = new RuleIndex(rules).tablesFor(host.place)
+  const redundant = new Map<string, string>()
+  for (const rule of tables.byId.values()) {
+    if (!(now < rule.endsAt)) continue
+    const { actionType, agentId } = rule.rule
+    const lookup = new Lookup([tables], agentId, now)
+    const text = rule.glob.widestMatch
+    const others =
+      rule.effect === "allow"
+        ? lookup.allowing(actionType, text)
+        : lookup.restricting(actionType, text)
+    // Of two equal rules, one stays.
+    const wider = others.filter(
+      (other) =>
+        other !== rule &&
+        includes(other, rule, host) &&
+        (other.id < rule.id || !includes(rule, other, host)),
+    )
+    const by = bestOf(wider)
+    if (by) redundant.set(rule.id, by.id)
+  }
+  return redundant
+}
+
+function includes(wide: CompiledRule, narrow: CompiledRule, host: HostView): boolean {
+  const asStrict =
+    wide.effect === narrow.effect || (wide.effect === "deny" && narrow.effect === "ask")
+  const hasFolder = (path: string) => wide.within.some((folder) => liesIn(path, folder))
+  const holds = (all: string[], some: string[], has: (item: string) => boolean) =>
+    all.length === 0 || (some.length > 0 && some.every(has))
+  const text = narrow.glob.widestMatch
+  const bare = text.endsWith(GAP + UNKNOWN) ? text.slice(0, -2) : text
+  return (
+    asStrict &&
+    wide.endsAt >= narrow.endsAt &&
+    holds(wide.within, narrow.within, hasFolder) &&
+    holds(wide.methods, narrow.methods, (method) => wide.methods.includes(method)) &&
+    wide.glob.matches(text, namedSpans(narrow)) &&
+    wide.glob.matches(bare) &&
+    coversWhatItNames(wide, narrow, host)
+  )
+}
+
+/** What an allow rule spells out that a wildcard would not cover. */
+function namedSpans({ effect, rule, glob }: CompiledRule): Span[] {
+  if (effect !== "allow") return []
+  if (rule.actionType === "file_write") return guardedSpans(glob.marked)
+  const name = rule.actionType === "network_call" && endpointOf(glob.prefix.replace(/:$/, ""))?.name
+  return name && isPrivateHost(name) && glob.prefix.startsWith(name) ? [[0, name.length]] : []
+}
+
+/** `git *` matches the text of `git -c a=b log` and of `git log > x`, but covers neither. */
+function coversWhatItNames(wide: CompiledRule, narrow: CompiledRule, host: HostView): boolean {
+  const { actionType } = narrow.rule
+  if (actionType !== "shell_command" || narrow.effect !== "allow") return true
+  if (wide.glob.marked === narrow.glob.marked && !narrow.glob.isLiteral) return true
+  const words = narrow.glob.widestMatch
+    .replace(/\uFDD0\uFDD1$/, "")
+    .replace(/[\uFDD1-\uFDD3]/g, "x")
+  const action = {
+    actionType,
+    target: narrow.wholes[0] ?? words.split(GAP).map(quoteWord).join(" "),
+  }
+  const tables = new RuleTables(host.place)
+  tables.add(wide.id, { actionType, pattern: wide.rule.pattern })
+  const lookup = new Lookup([tables], undefined, 0)
+  return decide(action, readAction(action, host), lookup, host.place).verdict.verdict === "allow"
+}

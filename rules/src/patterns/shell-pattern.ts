@@ -1,0 +1,46 @@
+import { escapePattern, markWildcards } from "./glob"
+
+const PIECE = /\\[^]|'(?:[^'\\]|\\[^])*'|"(?:[^"\\]|\\[^])*"|[ \t\r\n]+|[^\\'" \t\r\n]+|[^]/g
+const HOME_START = /^(?:~|\$HOME|\$\{HOME\})(?=\/|$)/
+const NEEDS_NO_QUOTES = /^[\p{L}\p{N}_@%+=:,./*?-]+$/u
+
+/** A pattern's words, wildcards marked. Quotes only group: a wildcard inside them stays one. */
+export function patternWords(pattern: string, home: string): string[] {
+  const words: string[] = []
+  let word: string | null = null
+  for (const [piece] of pattern.matchAll(PIECE)) {
+    if (/^[ \t\r\n]/.test(piece)) {
+      if (word !== null) words.push(word)
+      word = null
+      continue
+    }
+    const quoted = piece.length > 1 && (piece[0] === "'" || piece[0] === '"')
+    const text = markWildcards(quoted ? piece.slice(1, -1) : piece, "text")
+    const expands: boolean =
+      word === null && (!quoted || piece.startsWith('"$')) && piece[0] !== "\\"
+    word = (word ?? "") + (expands ? text.replace(HOME_START, () => home) : text)
+  }
+  return word === null ? words : [...words, word]
+}
+
+export function quoteWord(word: string): string {
+  if (NEEDS_NO_QUOTES.test(word)) return word
+  if (word.includes("'") && !/["$`\\]/.test(word)) return `"${word}"`
+  return `'${word.replaceAll("'", `'"'"'`)}'`
+}
+
+/** The pattern that matches exactly these words. */
+export function patternOfWords(words: readonly string[], home: string): string {
+  const spell = (word: string) =>
+    word.startsWith(`${home}/`) && NEEDS_NO_QUOTES.test(word)
+      ? `~${word.slice(home.length)}`
+      : quoteWord(word)
+  return escapePattern(words.map(spell).join(" "))
+}
+
+/** Only the blanks that a shell skips: a trailing no-break space is part of a word. */
+export function trimBlanks(text: string): string {
+  let end = text.length
+  while (end > 0 && " \t\n".includes(text.charAt(end - 1))) end--
+  return text.slice(0, end).replace(/^[ \t\n]+/, "")
+}

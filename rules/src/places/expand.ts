@@ -1,0 +1,44 @@
+import { Glob } from "../patterns/glob"
+import { BELOW, NAME, UNKNOWN } from "../patterns/marks"
+import type { HostProbe } from "../types"
+import { knownFolderOf } from "./paths"
+
+const MOST_ENTRIES = 50_000
+
+export interface DiskMatch {
+  path: string
+  isLink: boolean
+}
+
+/** What a path with marks stands for on the disk; null when that is unknown or too much. */
+export function expandOnDisk(path: string, probe: HostProbe): DiskMatch[] | null {
+  if (path.includes(UNKNOWN)) return null
+  const start = knownFolderOf(path)
+  if (start === path) return [{ path, isLink: false }]
+  const names = path.slice(start.length).split("/").filter(Boolean)
+  const matches: DiskMatch[] = []
+  const pending = [{ folder: start, depth: 0, viaLink: false }]
+  const walksTree = path.includes(BELOW)
+  const whole = new Glob(path, "path")
+  const globs = names.map((name) => new Glob(name, "path"))
+  let seen = 0
+  for (let next = pending.pop(); next; next = pending.pop()) {
+    const { folder, depth, viaLink } = next
+    for (const entry of probe.list(folder)) {
+      if (++seen > MOST_ENTRIES) return null
+      const name = entry.name.normalize("NFC")
+      const found = `${folder === "/" ? "" : folder}/${name}`
+      const isLink = viaLink || entry.kind === "link"
+      const hidden = name[0] === "." && names[depth]?.[0] === NAME
+      if (!walksTree && (hidden || !globs[depth]?.matches(name))) continue
+      if (walksTree ? whole.matches(found) : depth === names.length - 1) {
+        matches.push({ path: found, isLink })
+      }
+      const descends = walksTree
+        ? entry.kind === "folder"
+        : entry.kind !== "file" && depth < names.length - 1
+      if (descends) pending.push({ folder: found, depth: depth + 1, viaLink: isLink })
+    }
+  }
+  return matches
+}

@@ -1,0 +1,142 @@
+import type { HostFacts } from "@reins/protocol"
+import { UNKNOWN, hasMark } from "../patterns/marks"
+import type { HostProbe, Setting } from "../types"
+import { expandOnDisk } from "./expand"
+import { knownFolderOf, liesIn, nameOf, parentOf, tidyPath, tidyPlace, type Place } from "./paths"
+
+type Fact = HostFacts[string]
+
+/** The pin of a script that does not exist, so that creating it counts as a change. */
+export const MISSING_SCRIPT = "missing"
+const MOST_PATHS_IN_A_FACT = 50
+
+const recordings = new WeakMap<HostProbe, HostFacts>()
+
+/** Judging with the returned probe fills `facts`, with which others read the request the same way. */
+export function recordFacts(source: HostProbe): { probe: HostProbe; facts: HostFacts } {
+  const facts: HostFacts = {}
+  const probe: HostProbe = {
+    realPath: (path) => source.realPath(path),
+    kindOf: (path) => source.kindOf(path),
+    hashOf: (path) => source.hashOf(path),
+    list: (folder) => source.list(folder),
+    resolvesPrivately: (name) => source.resolvesPrivately(name),
+  }
+  recordings.set(probe, facts)
+  return { probe, facts }
+}
+
+/** The disk and DNS during one decision: asked live, replayed from facts, or absent. */
+export class HostView {
+  readonly place: Place
+  /** False when paths are only text. */
+  readonly isPresent: boolean
+  private readonly probe: HostProbe | undefined
+  private readonly facts: HostFacts | undefined
+  private answers: Map<string, Fact> | undefined
+
+  constructor(setting: Omit<Setting, "now">) {
+    this.place = tidyPlace(setting)
+    this.probe = setting.probe
+    this.facts = setting.probe ? recordings.get(setting.probe) : setting.facts
+    this.isPresent = Boolean(this.probe ?? this.facts)
+  }
+
+  /** Where an absolute path leads. After a link, `..` climbs from the link's target. */
+  follow(path: string): string {
+    if (path[0] !== "/") return UNKNOWN
+    if (!this.isPresent) return tidyPath(path)
+    const [first = "", ...rest] = path.split(/\/\.\.(?=\/|$)/)
+    let reached = this.followLinks(tidyPath(first || "/"))
+    for (const piece of rest) reached = this.followLinks(tidyPath(`${reached}/..${piece}`))
+    return reached
+  }
+
+  kindOf(path: string): string | null {
+    return hasMark(path) ? null : this.askText("kind", path, (probe) => probe.kindOf(path))
+  }
+
+  /** Null when paths are only text. */
+  pinOf(path: string): string | null {
+    if (!this.isPresent) return null
+    return this.askText("hash", path, (probe) => probe.hashOf(path)) ?? MISSING_SCRIPT
+  }
+
+  resolvesPrivately(name: string): boolean {
+    return this.ask("private", name, (probe) => probe.resolvesPrivately(name) || null) === true
+  }
+
+  /**
+   * Expands a path with marks and keeps what `pick` makes of each match, so that a folder's whole
+   * listing never travels with a request. Holds `UNKNOWN` when there was too much to look through.
+   */
+  pickMatches(
+    question: string,
+    path: string,
+    pick: (match: string, isLink: boolean, probe: HostProbe) => string | null,
+  ): string[] {
+    const answer = this.ask(question, path, (probe) => {
+      const matches = expandOnDisk(path, probe)
+      if (!matches) return [UNKNOWN]
+      const picked = matches.flatMap((match) => pick(match.path, match.isLink, probe) ?? [])
+      if (picked.length <= MOST_PATHS_IN_A_FACT) return picked.length > 0 ? picked : null
+      return [...picked.slice(0, MOST_PATHS_IN_A_FACT), UNKNOWN]
+    })
+    return Array.isArray(answer) ? answer : []
+  }
+
+  /** The files in `folder` that have the name of one of the sources. */
+  clashes(sources: string, folder: string): string[] {
+    const taken = new Set<string>()
+    return this.pickMatches(`clashes in ${folder} of`, sources, (source, _isLink, probe) => {
+      const path = tidyPath(`${folder}/${nameOf(source)}`)
+      const clashes = taken.has(path) || (path !== source && probe.kindOf(path) === "file")
+      taken.add(path)
+      return clashes ? path : null
+    })
+  }
+
+  private followLinks(path: string): string {
+    if (path[0] !== "/") return UNKNOWN
+    const known = knownFolderOf(path)
+    const real = this.realPath(known)
+    if (real === known) return path
+    return tidyPath(`${this.inSceneTerms(real)}/${path.slice(known.length)}`)
+  }
+
+  /** The agent's folder or the home may itself be a link, and patterns use the scene's names. */
+  private inSceneTerms(real: string): string {
+    const { stateFolder, folder, home } = this.place
+    for (const root of [stateFolder, folder, home]) {
+      const realRoot = root && parentOf(root) !== root ? this.realPath(root) : undefined
+      if (realRoot && liesIn(real, realRoot)) return `${root}/${real.slice(realRoot.length)}`
+    }
+    return real
+  }
+
+  private realPath(path: string): string {
+    const differing = this.askText("real", path, (probe) => {
+      const real = tidyPath(probe.realPath(path))
+      return real === path ? null : real
+    })
+    return differing ?? path
+  }
+
+  private askText(question: string, about: string, find: (probe: HostProbe) => string | null) {
+    const answer = this.ask(question, about, find)
+    return typeof answer === "string" ? answer : null
+  }
+
+  /** Null is the usual answer to every question, and is not recorded. */
+  private ask(question: string, about: string, find: (probe: HostProbe) => Fact): Fact {
+    if (!this.isPresent) return null
+    const key = `${question} ${about}`
+    if (!this.probe) return this.facts?.[key] ?? null
+    this.answers ??= new Map()
+    let answer = this.answers.get(key)
+    if (answer === undefined) this.answers.set(key, (answer = find(this.probe)))
+    if (this.facts && answer !== null) this.facts[key] = answer
+    else if (this.facts) delete this.facts[key]
+    return answer
+  }
+}

@@ -1,0 +1,76 @@
+import type { Scene } from "@reins/protocol"
+import { UNKNOWN, firstMark } from "../patterns/marks"
+
+export type Place = Pick<Scene, "home" | "folder" | "stateFolder">
+
+const UNTIDY = /\/\/|\/\.\.?(?:\/|$)|.\/$|[^ -~]/
+const SYSTEM_FOLDER =
+  /^\/(?:private\/)?(?:bin|boot|dev|etc|lib\w*|opt|proc|root|run|sbin|sys|usr|var(?!\/(?:tmp|folders)\/)|Applications|Library|System)(?:\/|$)/
+const FOLDER_OF_HOMES_OR_DISKS = /^\/(?:(?:home|Users)(?:\/[^/]+)?|mnt|media|Volumes)$/
+
+/** Resolves `.`, `..` and the Unicode form of an absolute path. */
+export function tidyPath(path: string): string {
+  if (!UNTIDY.test(path)) return path
+  const names: string[] = []
+  for (const name of path.normalize("NFC").split("/")) {
+    if (name !== "..") {
+      if (name !== "" && name !== ".") names.push(name)
+    } else if (firstMark(names.pop() ?? "") >= 0) return UNKNOWN
+  }
+  return `/${names.join("/")}`
+}
+
+/** The path from the root, not yet tidied. */
+export function joinPath(folder: string, path: string): string {
+  return path[0] === "/" ? path : `${folder}/${path}`
+}
+
+export function expandHome(path: string, home: string): string {
+  return path === "~" || path.startsWith("~/") ? home + path.slice(1) : path
+}
+
+/** The absolute path that a rule or a request means: a relative one starts at the agent's folder. */
+export function resolvePath(path: string, place: Place): string {
+  const { home, folder } = tidyPlace(place)
+  return tidyPath(joinPath(folder, expandHome(path, home)))
+}
+
+export function tidyPlace({ home, folder, stateFolder }: Place): Place {
+  const tidy = (path: string) => tidyPath(expandHome(path, home))
+  return {
+    home: tidyPath(home),
+    folder: tidy(folder),
+    stateFolder: stateFolder && tidy(stateFolder),
+  }
+}
+
+/** True for the folder itself too. */
+export function liesIn(path: string, folder: string): boolean {
+  if (!path.startsWith(folder) || path.includes(UNKNOWN)) return false
+  return path.length === folder.length || path[folder.length] === "/" || folder === "/"
+}
+
+export const parentOf = (path: string) => path.slice(0, Math.max(path.lastIndexOf("/"), 1))
+
+export function nameOf(path: string): string {
+  let end = path.length
+  while (end > 1 && path[end - 1] === "/") end--
+  return path.slice(path.lastIndexOf("/", end - 1) + 1, end)
+}
+
+/** The longest start of a path that is known before the command runs. */
+export function knownFolderOf(path: string): string {
+  const mark = firstMark(path)
+  return mark < 0 ? path : parentOf(path.slice(0, mark))
+}
+
+export function shortenHome(path: string, home: string): string {
+  return home !== "/" && liesIn(path, home) ? `~${path.slice(home.length)}` : path
+}
+
+/** The home folder, what lies above it, and the system's own: no proposal opens these. */
+export function isTooBroad(folder: string, { home, folder: own }: Place): boolean {
+  if (liesIn(home, folder) || FOLDER_OF_HOMES_OR_DISKS.test(folder)) return true
+  if (liesIn(folder, home) || (liesIn(folder, own) && parentOf(own) !== "/")) return false
+  return SYSTEM_FOLDER.test(folder)
+}

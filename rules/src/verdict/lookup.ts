@@ -1,0 +1,60 @@
+import type { ActionType } from "@reins/protocol"
+import type { CompiledRule } from "./compile-rule"
+import type { RuleTables } from "./rule-index"
+
+const NONE: CompiledRule[] = []
+
+/** The rules that are active for one agent at one moment. */
+export class Lookup {
+  constructor(
+    private readonly tables: RuleTables[],
+    private readonly agentId: string | undefined,
+    private readonly now: number,
+  ) {}
+
+  /** The allow rules that may match a text. */
+  allowing(actionType: ActionType, text: string): CompiledRule[] {
+    return this.gather((tables) => tables.allowing[actionType]?.candidates(text))
+  }
+
+  /** The ask and deny rules that may match a text, whatever its marks turn out to be. */
+  restricting(actionType: ActionType, text: string): CompiledRule[] {
+    return this.gather((tables) => tables.restricting[actionType]?.candidates(text, true))
+  }
+
+  restricts(actionType: ActionType): boolean {
+    return this.tables.some((tables) => tables.restricting[actionType]?.size)
+  }
+
+  /** The rules that equal a whole request. */
+  equalling(whole: string): CompiledRule[] {
+    return this.gather((tables) => tables.wholes.get(whole))
+  }
+
+  private gather(find: (tables: RuleTables) => Iterable<CompiledRule> | undefined): CompiledRule[] {
+    let active = NONE
+    for (const tables of this.tables) {
+      for (const candidate of find(tables) ?? NONE) {
+        const owner = candidate.rule.agentId
+        const foreign = owner !== undefined && this.agentId !== undefined && owner !== this.agentId
+        if (foreign || !(this.now < candidate.endsAt)) continue
+        if (active === NONE) active = []
+        active.push(candidate)
+      }
+    }
+    return active
+  }
+}
+
+/** Lasting before temporary, then the most specific, so that the order of rules changes nothing. */
+export function bestOf(rules: CompiledRule[]): CompiledRule | undefined {
+  let best = rules[0]
+  for (const rule of rules) if (best && outranks(rule, best)) best = rule
+  return best
+}
+
+function outranks(one: CompiledRule, other: CompiledRule): boolean {
+  if (one.endsAt !== other.endsAt) return one.endsAt > other.endsAt
+  const longer = one.glob.marked.length - other.glob.marked.length
+  return longer === 0 ? one.id < other.id : longer > 0
+}

@@ -1,0 +1,103 @@
+import { LIMITS, fitsBytes } from "@reins/protocol/limits"
+import { withoutForgedMarks } from "../patterns/marks"
+import { isStatePath } from "../places/guarded"
+import type { HostView } from "../places/host-view"
+import { endpointOf, isAddress, isPrivateHost, type Endpoint } from "../places/hosts"
+import { expandHome, joinPath, tidyPath } from "../places/paths"
+import { readShell } from "../shell/read-shell"
+import type { JudgedAction } from "../types"
+import type { Doubt, Need, Reading } from "./needs"
+import { STATE_FOLDER_REASON } from "./reasons"
+
+const refusal = (text: string, reason: string): Doubt => ({
+  kind: "doubt",
+  text,
+  reason,
+  coverable: false,
+})
+
+const targetsOf = (action: JudgedAction) => [action.target, ...(action.moreTargets ?? [])]
+
+export function readAction(action: JudgedAction, host: HostView): Reading {
+  if (!fitsBytes(action.target, LIMITS.targetBytes)) {
+    const reason = `A target is at most ${LIMITS.targetBytes / 1024} KB`
+    return { needs: [refusal(action.target.slice(0, 80), reason)], wholes: [], risks: [] }
+  }
+  const { home, folder } = host.place
+  const start = action.cwd ? tidyPath(joinPath(folder, expandHome(action.cwd, home))) : folder
+  const reading: Reading =
+    action.actionType === "shell_command"
+      ? readShell(targetsOf(action).join("\n"), start, host)
+      : {
+          needs: targetsOf(action).flatMap((target) => needsOf(action, target, start, host)),
+          wholes: [],
+          risks: [],
+        }
+  if (action.unreadable) {
+    const reason = "The real action could not be read"
+    reading.needs.push(refusal(action.target, reason))
+    reading.risks.push({ kind: "unreadable", text: reason })
+  }
+  return reading
+}
+
+function needsOf(action: JudgedAction, raw: string, start: string, host: HostView): Need[] {
+  const target = withoutForgedMarks(raw)
+  if (target.trim() === "") return [refusal(raw, "The target is empty")]
+  switch (action.actionType) {
+    case "file_write":
+    case "file_delete":
+      return fileNeeds(action.actionType === "file_write" ? "write" : "delete", target, start, host)
+    case "network_call": {
+      const endpoint = endpointOf(target)
+      if (!endpoint) return [refusal(raw, "The address names no host")]
+      const method = (action.method ?? "GET").trim().toUpperCase()
+      const { name } = endpoint
+      const spelled = isPrivateHost(name) || host.resolvesPrivately(name) ? name.length : 0
+      return [{ kind: "network", target: endpoint.target, spelled, method, required: true }]
+    }
+    case "message_send":
+      return recipientNeeds(target)
+    default:
+      return [{ kind: action.actionType === "purchase" ? "purchase" : "other", text: target }]
+  }
+}
+
+function fileNeeds(
+  kind: "write" | "delete",
+  target: string,
+  start: string,
+  host: HostView,
+): Need[] {
+  if (/^~[^/]*\//.test(target) && target[1] !== "/") {
+    return [refusal(target, "The path starts at another user's home folder")]
+  }
+  if (target.includes("\0")) return [refusal(target, "The path holds a null character")]
+  const joined = joinPath(start, expandHome(target, host.place.home))
+  const written = tidyPath(joined)
+  // A tool may resolve `..` before or after it follows links.
+  return [...new Set([host.follow(written), host.follow(joined)])].flatMap((path): Need[] => {
+    const need: Need = { kind, path, written, required: true, tree: kind === "delete" }
+    return isStatePath(path, host.place) ? [refusal(target, STATE_FOLDER_REASON), need] : [need]
+  })
+}
+
+function recipientNeeds(target: string): Need[] {
+  const recipients = target.toLowerCase().split(/[,;\r\n]/)
+  const needs = recipients.flatMap((recipient): Need[] => {
+    const text = (/^[^<>@]*<([^<>]+)>\s*$/.exec(recipient)?.[1] ?? recipient).trim()
+    if (text === "") return []
+    // Two addresses in one recipient would both slip under one `*`.
+    const several = /@.*[\s<>].*@|^[^@]+@[^@]*@/.test(text.slice(0, 400)) || text.length > 400
+    const need: Need = { kind: "message_send", text }
+    return several ? [need, refusal(text, "It is not clear who the recipient is")] : [need]
+  })
+  return needs.length > 0 ? needs : [refusal(target, "The message names no recipient")]
+}
+
+/** The names to resolve before judging, so that `HostProbe.resolvesPrivately` can answer at once. */
+export function hostNamesOf(action: JudgedAction): string[] {
+  if (action.actionType !== "network_call") return []
+  const endpoints = targetsOf(action).flatMap((target): Endpoint | [] => endpointOf(target) ?? [])
+  return [...new Set(endpoints.map(({ name }) => name))].filter((name) => !isAddress(name))
+}
