@@ -4,6 +4,8 @@ export interface ToolResult {
   outcome: "done" | "failed" | "denied" | "returned"
   /** The turn ends here and waits for an instruction. */
   pause?: boolean
+  /** The owner's note on a denial. `text` holds it too. */
+  note?: string
 }
 
 /** A tool that passes the gate by itself and writes its own steps. */

@@ -1,0 +1,118 @@
+import { validateHeaderName, validateHeaderValue } from "node:http"
+import { methodSchema } from "@reins/protocol"
+import { z } from "zod"
+import type { RunContext } from "../agents/driver"
+import { defineTool, done, failed, summarySchema, type ToolCall } from "./define-tool"
+import { previewOf, readBody, send, type HttpCall } from "./http-request"
+import type { GatedTool, ToolResult } from "./tool"
+
+const MOST_REDIRECTS = 10
+const REDIRECTS = new Set([301, 302, 303, 307, 308])
+/** These would send the request somewhere, or as something, other than the preview says. */
+const TRANSPORT_HEADERS = new Set([
+  "host",
+  "connection",
+  "content-length",
+  "transfer-encoding",
+  "upgrade",
+  "accept-encoding",
+])
+const DEFAULT_HEADERS = { "user-agent": "Reins" }
+
+export function fetchTool(context: RunContext): GatedTool {
+  return defineTool(context, {
+    name: "fetch",
+    description: "Make an HTTP request, and read the answer as text.",
+    input: z.object({
+      url: z.string(),
+      method: z.string().optional().describe("GET unless given"),
+      headers: z.record(z.string(), z.string()).optional(),
+      body: z.string().optional(),
+      summary: summarySchema,
+    }),
+    run({ url, method, headers = {}, body, summary }, call) {
+      const request = {
+        method: methodSchema.parse(method || "GET"),
+        url: webAddress(url),
+        headers: checkedHeaders(headers),
+        body,
+      }
+      if (request.method === "CONNECT") throw new Error("CONNECT is not supported")
+      return exchange(call, request, summary || `${request.method} ${request.url.host}`, 0)
+    },
+  })
+}
+
+/** Follows redirects under one approval only while they are plain reads of the same origin. */
+async function exchange(
+  call: ToolCall,
+  first: HttpCall,
+  summary: string,
+  redirects: number,
+): Promise<ToolResult> {
+  let onward: HttpCall | undefined
+  const result = await call.gated(
+    {
+      actionType: "network_call",
+      target: first.url.href,
+      method: first.method,
+      summary,
+      preview: { kind: "http", body: previewOf(first) },
+    },
+    async ({ addresses = [] }) => {
+      for (let request = first; ;) {
+        const response = await send(request, addresses, call.signal)
+        const { statusCode = 0, statusMessage, headers } = response
+        const status = `HTTP ${statusCode} ${statusMessage}`
+        if (!REDIRECTS.has(statusCode) || !headers.location) {
+          const text = `${status}\n\n${await readBody(response)}`.trimEnd()
+          return statusCode < 400 ? done(text) : failed(text)
+        }
+        response.destroy()
+        if (++redirects > MOST_REDIRECTS) return failed(`More than ${MOST_REDIRECTS} redirects`)
+        request = redirected(request, statusCode, webAddress(headers.location, request.url))
+        if (request.url.origin !== first.url.origin || !isPlainRead(request)) {
+          onward = request
+          return done(`${status}: redirected to ${request.url.href}`)
+        }
+      }
+    },
+  )
+  if (!onward) return result
+  const next = await exchange(call, onward, `Follow a redirect from ${first.url.host}`, redirects)
+  // The first request was sent whatever becomes of the next, and the model must not repeat it.
+  return { ...next, text: `${result.text}\nThat request: ${next.text}` }
+}
+
+const isPlainRead = ({ method, body }: HttpCall) => ["GET", "HEAD"].includes(method) && !body
+
+function redirected(request: HttpCall, status: number, url: URL): HttpCall {
+  const becomesGet =
+    status === 303 ? request.method !== "HEAD" : status <= 302 && request.method === "POST"
+  // Any header may be a credential, so another origin gets none but the body's type.
+  const { "content-type": type, ...others } = request.headers
+  const headers = url.origin === request.url.origin ? others : DEFAULT_HEADERS
+  if (becomesGet) return { method: "GET", url, headers }
+  return { ...request, url, headers: type ? { ...headers, "content-type": type } : headers }
+}
+
+function webAddress(text: string, base?: URL): URL {
+  if (!URL.canParse(text, base?.href)) throw new Error(`${text} is not a URL`)
+  const url = new URL(text, base)
+  if (!/^https?:$/.test(url.protocol)) throw new Error("Only http and https URLs can be fetched")
+  if (url.username || url.password) {
+    throw new Error("A URL cannot hold a user name or password. Use an Authorization header.")
+  }
+  url.hash = ""
+  return url
+}
+
+function checkedHeaders(headers: Record<string, string>): Record<string, string> {
+  const entries = Object.entries(headers).map(([name, value]): [string, string] => {
+    validateHeaderName(name)
+    validateHeaderValue(name, value)
+    if (TRANSPORT_HEADERS.has(name.toLowerCase())) throw new Error(`${name} cannot be set`)
+    return [name.toLowerCase(), value]
+  })
+  return { ...DEFAULT_HEADERS, ...Object.fromEntries(entries) }
+}
