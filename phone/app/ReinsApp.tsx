@@ -1,0 +1,44 @@
+import { useFonts } from "expo-font"
+import { StatusBar } from "expo-status-bar"
+import { useEffect } from "react"
+import { StyleSheet } from "react-native"
+import { GestureHandlerRootView } from "react-native-gesture-handler"
+import { KeyboardProvider } from "react-native-keyboard-controller"
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context"
+import { ConfirmationHost, ToastHost } from "@/components"
+import { restoreSession, useSession } from "@/models"
+import { RootNavigator } from "@/navigators/RootNavigator"
+import { CrashGuard } from "@/screens/ErrorScreen/CrashGuard"
+import { startCrashReports } from "@/services/crashReports"
+import { followDevice } from "@/services/socket/followDevice"
+import { color, fontFiles } from "@/theme"
+
+startCrashReports()
+
+export function ReinsApp() {
+  const [fontsLoaded, fontError] = useFonts(fontFiles)
+  const starting = useSession((state) => state.role === "starting")
+  useEffect(() => {
+    void restoreSession()
+    return followDevice()
+  }, [])
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar style="light" />
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          {!starting && (fontsLoaded || fontError) && (
+            <CrashGuard>
+              <RootNavigator />
+              <ToastHost />
+              <ConfirmationHost />
+            </CrashGuard>
+          )}
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  )
+}
+
+const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: color.ground } })

@@ -1,0 +1,61 @@
+import type { ReactNode } from "react"
+import { StyleSheet, View } from "react-native"
+import { color, layout, radius, size, space, type Tone } from "@/theme"
+import { Glyph, type LucideIcon } from "./Glyph"
+import { Tappable, type TappableProps } from "./Tappable"
+import { Text } from "./Text"
+
+interface Props extends Pick<
+  TappableProps,
+  "onPress" | "held" | "style" | "testID" | "aria-label"
+> {
+  title?: string
+  icon?: LucideIcon
+  tone?: Tone
+  /** The right end of the header row. A string is drawn as a caption. */
+  aside?: ReactNode
+  /** A white edge, for what wants the owner. */
+  attention?: boolean
+  children?: ReactNode
+}
+
+/** With `onPress` the whole card is one button, and must hold no other. */
+export function Card(props: Props) {
+  const { title, icon, tone, aside, attention, children, style, onPress, held, ...rest } = props
+  const frame = [styles.card, attention && styles.attention, style]
+  const content = (
+    <>
+      {title !== undefined && (
+        <View style={layout.row}>
+          {icon && <Glyph icon={icon} tone={tone} />}
+          <Text preset="strong" tone={tone} numberOfLines={2} style={layout.fill}>
+            {title}
+          </Text>
+          {typeof aside === "string" ? <Text preset="caption">{aside}</Text> : aside}
+        </View>
+      )}
+      {children}
+    </>
+  )
+  return onPress ? (
+    <Tappable {...rest} onPress={onPress} held={held} style={frame}>
+      {content}
+    </Tappable>
+  ) : (
+    <View {...rest} style={frame}>
+      {content}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: space.xs,
+    padding: space.sm,
+    borderRadius: radius.card,
+    borderWidth: size.line,
+    borderColor: color.border,
+    backgroundColor: color.card,
+  },
+  attention: { borderColor: color.text },
+})

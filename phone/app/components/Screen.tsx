@@ -1,0 +1,57 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs"
+import { useIsFocused } from "@react-navigation/native"
+import { useContext, type ReactNode } from "react"
+import { Platform, ScrollView, StyleSheet, View } from "react-native"
+import { KeyboardAvoidingView } from "react-native-keyboard-controller"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { color, layout, space } from "@/theme"
+import { OfflineBanner } from "./Banner"
+import { Header, type HeaderProps } from "./Header"
+
+interface Props {
+  /** Left out by an agent's tabs, which sit under the agent's own header. */
+  header?: HeaderProps
+  /** `scroll` pads, spaces and scrolls its children. `fixed` is bare, for a List. */
+  preset?: "scroll" | "fixed"
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode
+  children?: ReactNode
+}
+
+export function Screen({ header, preset = "scroll", footer, children }: Props) {
+  const insets = useSafeAreaInsets()
+  const inTabs = useContext(BottomTabBarHeightContext) !== undefined
+  // A browser would otherwise let the keyboard reach the controls of a covered tab.
+  const covered = !useIsFocused() && Platform.OS === "web"
+  const edges = {
+    paddingTop: header || !inTabs ? insets.top : 0,
+    paddingBottom: inTabs ? 0 : insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  }
+  return (
+    <View style={[styles.ground, edges, covered && styles.covered]}>
+      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.column}>
+        {header && <Header {...header} />}
+        {header && <OfflineBanner />}
+        {preset === "scroll" ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={layout.fill}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  ground: { flex: 1, backgroundColor: color.ground },
+  // `visibility` keeps the layout, and so a list's place. Only the web has it.
+  covered: Platform.select<object>({ web: { visibility: "hidden" }, default: {} }),
+  column: { ...layout.column, flex: 1 },
+  content: { ...layout.stack, flexGrow: 1, padding: space.md, paddingTop: space.xxs },
+  footer: { ...layout.tight, ...layout.gutter, paddingVertical: space.xs },
+})

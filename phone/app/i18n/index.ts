@@ -1,0 +1,48 @@
+import { createInstance } from "i18next"
+import { agents } from "./strings/agents"
+import { common } from "./strings/common"
+import { displays } from "./strings/displays"
+import { inbox } from "./strings/inbox"
+import { notifications } from "./strings/notifications"
+import { pair } from "./strings/pair"
+import { requests } from "./strings/requests"
+import { review } from "./strings/review"
+import { rules } from "./strings/rules"
+import { settings } from "./strings/settings"
+import { signIn } from "./strings/signIn"
+import { transcript } from "./strings/transcript"
+import { voice } from "./strings/voice"
+
+const translation = {
+  agents,
+  common,
+  displays,
+  inbox,
+  notifications,
+  pair,
+  requests,
+  review,
+  rules,
+  settings,
+  signIn,
+  transcript,
+  voice,
+}
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    resources: { translation: typeof translation }
+  }
+}
+
+const english = createInstance()
+void english.init({
+  lng: "en",
+  resources: { en: { translation } },
+  initAsync: false,
+  showSupportNotice: false,
+  // React draws strings as text, so there is nothing to escape.
+  interpolation: { escapeValue: false },
+})
+
+export const t = english.t

@@ -1,0 +1,23 @@
+export const agents = {
+  title: "Agents",
+  pairHost: "Pair host",
+  empty: "No agents yet. Start one on your computer after pairing.",
+  gone: "This agent is no longer here.",
+  status: {
+    running: "running",
+    waiting: "waiting",
+    idle: "idle",
+    stopping: "stopping",
+    stopped: "stopped",
+    offline: "offline",
+  },
+  onItsOwn: "{{percent, number}}% on its own",
+  lastSeen: "Last seen {{ago}}",
+  options: "Agent options",
+  stop: "Stop",
+  stopTitle: "Stop {{name}}?",
+  stopHelp: "This ends what it is doing now and denies its pending requests.",
+  stopConfirm: "Stop agent",
+  stopWaitsForRelay: "Stop is waiting. It is sent as soon as this device is back online.",
+  stopWaitsForHost: "Stop is waiting for {{host}}. It applies before anything else is approved.",
+} as const

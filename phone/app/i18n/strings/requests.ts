@@ -1,0 +1,25 @@
+export const requests = {
+  actionType: {
+    shell_command: "Shell command",
+    file_write: "File write",
+    file_delete: "File delete",
+    network_call: "Network call",
+    purchase: "Purchase",
+    message_send: "Message send",
+    other: "Other",
+  },
+  allow: "Allow",
+  deny: "Deny",
+  review: "Review",
+  eachTime: "Must be approved each time",
+  inFolder: "in {{folder}}",
+  moreFiles_one: "and {{count}} more file",
+  moreFiles_other: "and {{count}} more files",
+  obstacle: {
+    decided: "Already decided",
+    expired: "This request expired",
+    offline: "You can answer when you are back online",
+    hostOffline: "Its computer is offline",
+    stopping: "This agent is being stopped",
+  },
+} as const

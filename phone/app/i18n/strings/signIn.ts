@@ -1,0 +1,20 @@
+export const signIn = {
+  pitch: "Approve, redirect and stop the agents on your computer.",
+  relay: "Relay address",
+  relayHint: "Printed by reins start --lan on your computer.",
+  relayExample: "https://192.168.1.20:8787",
+  relayInvalid: "Enter the address that the relay printed",
+  relayInsecure: "Use the https:// address, so that your sign-in is encrypted",
+  email: "Email",
+  emailExample: "you@example.com",
+  sendCode: "Send code",
+  code: "One-time code",
+  sentBy: {
+    email: "We sent a 6-digit code to {{email}}.",
+    terminal: "The 6-digit code for {{email}} is printed in the terminal where the relay runs.",
+  },
+  submit: "Sign in",
+  resend: "Send a new code",
+  resent: "A new code is on its way.",
+  changeEmail: "Use another email",
+} as const

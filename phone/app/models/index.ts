@@ -1,0 +1,8 @@
+// Importing a store subscribes it to the socket and the cache.
+export * from "./agents"
+export * from "./answerable"
+export * from "./connection"
+export * from "./hosts"
+export * from "./requests"
+export * from "./rules"
+export * from "./session"

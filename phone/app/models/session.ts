@@ -1,0 +1,100 @@
+import type { Session, User } from "@reins/protocol"
+import { create } from "zustand"
+import { buildSettings } from "@/config"
+import { callRelay, setCaller } from "@/services/api"
+import { nameUserInReports, reportFault } from "@/services/crashReports"
+import { relayLink } from "@/services/socket"
+import { eraseCache, keepOffline, openCache } from "@/services/storage/offlineCache"
+import { secrets } from "@/services/storage/secrets"
+
+const SECRET = "reins.session"
+
+interface SavedSession {
+  address: string
+  role: "owner" | "display" | "signedOut"
+  token?: string
+}
+
+interface SessionState {
+  role: SavedSession["role"] | "starting"
+  /** The relay's address, with no trailing slash. It outlasts sign-out. */
+  address: string
+  /** From a sign-in until the first screen has been chosen. */
+  fresh: boolean
+}
+
+export const useSession = create<SessionState>(() => ({
+  role: "starting",
+  address: buildSettings.relayAddress,
+  fresh: false,
+}))
+
+/** Set `user` from any route that answers with one. */
+export const useAccount = create<{ user: User | null }>(() => ({ user: null }))
+export const useIsPro = () => useAccount((state) => state.user?.isPro ?? false)
+
+keepOffline("account", useAccount, ({ user }) => ({ user }))
+useAccount.subscribe(({ user }) => nameUserInReports(user?.id))
+relayLink.onBatch((frames) => {
+  for (const frame of frames) if ("user" in frame) useAccount.setState({ user: frame.user })
+})
+
+function enter({ address, role, token }: SavedSession, fresh = false): void {
+  const onUnauthorized = () => void forgetSession()
+  setCaller(token ? { address, token, onUnauthorized } : { address })
+  useSession.setState({ address, role, fresh })
+  if (!token) return
+  const onRefusedHandshake = () =>
+    void callRelay(role === "owner" ? "GET /me" : "GET /display/photo")
+  relayLink.open({ address, token, onUnauthorized, onRefusedHandshake })
+}
+
+/** Drops everything of the last session before the next begins. */
+async function changeSession(role: SavedSession["role"], token?: string, user?: User) {
+  const { address } = useSession.getState()
+  const saved = { address, role, token }
+  relayLink.close()
+  setCaller({ address })
+  // The cache goes first: what it holds must never open under the next token.
+  await eraseCache().catch(reportFault)
+  await secrets.write(SECRET, JSON.stringify(saved)).catch(reportFault)
+  if (token) await openCache()
+  if (user) useAccount.setState({ user })
+  enter(saved, role === "owner")
+}
+
+async function readSession(): Promise<SavedSession | null> {
+  return JSON.parse((await secrets.read(SECRET)) ?? "null")
+}
+
+let restoring: Promise<void> | undefined
+
+/** Reads the saved session and its cache. Safe to await from anywhere, any number of times. */
+export function restoreSession(): Promise<void> {
+  if (useSession.getState().role !== "starting") return Promise.resolve()
+  return (restoring ??= (async () => {
+    const saved = await readSession().catch(() => null)
+    if (saved?.token) await openCache()
+    enter(saved ?? { address: buildSettings.relayAddress, role: "signedOut" })
+    restoring = undefined
+  })())
+}
+
+export function chooseRelay(address: string): void {
+  enter({ address, role: "signedOut" })
+}
+
+export const beginOwnerSession = ({ token, user }: Session) => changeSession("owner", token, user)
+
+/** Swaps the owner's token, and all that was cached under it, for a display's. */
+export const beginDisplaySession = (token: string) => changeSession("display", token)
+
+/** Back to Sign in without telling the relay: after a 401, or once the account is deleted. */
+export const forgetSession = () => changeSession("signedOut")
+
+/** Signs out here even when the relay cannot be told. */
+export async function signOut(): Promise<void> {
+  const told = callRelay("POST /auth/signout")
+  await forgetSession()
+  await told
+}

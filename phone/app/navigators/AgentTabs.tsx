@@ -1,0 +1,45 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
+import Bot from "lucide-react-native/icons/bot"
+import { View } from "react-native"
+import { EmptyState, LoadingState, Screen } from "@/components"
+import { t } from "@/i18n"
+import { useAgents, useConnection } from "@/models"
+import { AgentRequestsScreen } from "@/screens/AgentRequestsScreen/AgentRequestsScreen"
+import { AgentRulesScreen } from "@/screens/AgentRulesScreen/AgentRulesScreen"
+import { TranscriptScreen } from "@/screens/TranscriptScreen/TranscriptScreen"
+import { layout } from "@/theme"
+import { AgentIdContext } from "./agentContext"
+import { AgentHeader } from "./AgentHeader"
+import type { AgentTabParams, ScreenPropsOf } from "./routes"
+import { TabBar } from "./TabBar"
+
+const Tabs = createBottomTabNavigator<AgentTabParams>()
+
+export function AgentTabs({ route }: ScreenPropsOf<"Agent">) {
+  const { agentId } = route.params
+  const exists = useAgents((state) => agentId in state.byId)
+  const connecting = useConnection((state) => state.link === "connecting")
+  if (!exists) {
+    return (
+      <Screen header={{ title: t("agents.title"), leave: "back" }}>
+        {connecting ? <LoadingState /> : <EmptyState icon={Bot} text={t("agents.gone")} />}
+      </Screen>
+    )
+  }
+  return (
+    <AgentIdContext value={agentId}>
+      <View style={layout.fill}>
+        <AgentHeader agentId={agentId} />
+        <Tabs.Navigator
+          backBehavior="none"
+          screenOptions={{ headerShown: false }}
+          tabBar={(props) => <TabBar {...props} agentId={agentId} />}
+        >
+          <Tabs.Screen name="Transcript" component={TranscriptScreen} />
+          <Tabs.Screen name="AgentRequests" component={AgentRequestsScreen} />
+          <Tabs.Screen name="AgentRules" component={AgentRulesScreen} />
+        </Tabs.Navigator>
+      </View>
+    </AgentIdContext>
+  )
+}

@@ -1,0 +1,72 @@
+import { DarkTheme, NavigationContainer, type Theme } from "@react-navigation/native"
+import { createNativeStackNavigator } from "@react-navigation/native-stack"
+import { t } from "@/i18n"
+import { useSession } from "@/models"
+import { AgentOptionsScreen } from "@/screens/AgentOptionsScreen/AgentOptionsScreen"
+import { BecomeDisplayScreen } from "@/screens/BecomeDisplayScreen/BecomeDisplayScreen"
+import { CopyRulesScreen } from "@/screens/CopyRulesScreen/CopyRulesScreen"
+import { DisplayModeScreen } from "@/screens/DisplayModeScreen/DisplayModeScreen"
+import { PairScreen } from "@/screens/PairScreen/PairScreen"
+import { RequestReviewScreen } from "@/screens/RequestReviewScreen/RequestReviewScreen"
+import { RuleDetailScreen } from "@/screens/RuleDetailScreen/RuleDetailScreen"
+import { RuleEditorScreen } from "@/screens/RuleEditorScreen/RuleEditorScreen"
+import { SendToDisplayScreen } from "@/screens/SendToDisplayScreen/SendToDisplayScreen"
+import { SignInScreen } from "@/screens/SignInScreen/SignInScreen"
+import { TranscriptSearchScreen } from "@/screens/TranscriptSearchScreen/TranscriptSearchScreen"
+import { VoiceScreen } from "@/screens/VoiceScreen/VoiceScreen"
+import { color, duration } from "@/theme"
+import { AgentTabs } from "./AgentTabs"
+import { linking, rootNavigation } from "./linking"
+import { MainTabs } from "./MainTabs"
+import type { StackParams } from "./routes"
+
+const Stack = createNativeStackNavigator<StackParams>()
+
+const theme: Theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: color.ground } }
+const documentTitle = { formatter: () => t("common.appName") }
+
+/** Each role has only its own screens, so no link leads a display to the owner's. */
+export function RootNavigator() {
+  const role = useSession((state) => state.role)
+  return (
+    <NavigationContainer
+      ref={rootNavigation}
+      linking={linking}
+      theme={theme}
+      documentTitle={documentTitle}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false, animationDuration: duration.motion }}>
+        {role === "owner" ? (
+          <>
+            <Stack.Screen name="Main" component={MainTabs} />
+            <Stack.Screen
+              name="Agent"
+              component={AgentTabs}
+              getId={({ params }) => params.agentId}
+            />
+            <Stack.Screen name="AgentOptions" component={AgentOptionsScreen} />
+            <Stack.Screen name="TranscriptSearch" component={TranscriptSearchScreen} />
+            <Stack.Screen name="RuleDetail" component={RuleDetailScreen} />
+            <Stack.Screen name="CopyRules" component={CopyRulesScreen} />
+            <Stack.Screen name="SendToDisplay" component={SendToDisplayScreen} />
+            <Stack.Screen name="BecomeDisplay" component={BecomeDisplayScreen} />
+            <Stack.Group screenOptions={{ animation: "slide_from_bottom" }}>
+              <Stack.Screen
+                name="RequestReview"
+                component={RequestReviewScreen}
+                getId={({ params }) => params.requestId}
+              />
+              <Stack.Screen name="RuleEditor" component={RuleEditorScreen} />
+              <Stack.Screen name="Pair" component={PairScreen} />
+              <Stack.Screen name="Voice" component={VoiceScreen} />
+            </Stack.Group>
+          </>
+        ) : role === "display" ? (
+          <Stack.Screen name="DisplayMode" component={DisplayModeScreen} />
+        ) : (
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+}

@@ -1,0 +1,78 @@
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs"
+import Bot from "lucide-react-native/icons/bot"
+import Hand from "lucide-react-native/icons/hand"
+import Inbox from "lucide-react-native/icons/inbox"
+import ListChecks from "lucide-react-native/icons/list-checks"
+import Monitor from "lucide-react-native/icons/monitor"
+import ScrollText from "lucide-react-native/icons/scroll-text"
+import Settings from "lucide-react-native/icons/settings"
+import { StyleSheet, View } from "react-native"
+import { Glyph, Tappable, Text } from "@/components"
+import { t } from "@/i18n"
+import { usePendingCount } from "@/models"
+import { color, font, layout, size, space } from "@/theme"
+
+const GLYPHS = {
+  Agents: Bot,
+  Inbox,
+  AllRules: ListChecks,
+  Displays: Monitor,
+  Settings,
+  Transcript: ScrollText,
+  AgentRequests: Hand,
+  AgentRules: ListChecks,
+}
+
+export function TabBar({
+  state,
+  navigation,
+  insets,
+  agentId,
+}: BottomTabBarProps & { agentId?: string }) {
+  const pending = usePendingCount(agentId)
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof typeof GLYPHS
+          const selected = index === state.index
+          const counted = pending > 0 && (name === "Inbox" || name === "AgentRequests")
+          const tone = selected || counted ? "plain" : "dim"
+          return (
+            <Tappable
+              key={route.key}
+              role="tab"
+              aria-selected={selected}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <Glyph icon={GLYPHS[name]} size="large" tone={tone} />
+              <Text
+                preset="caption"
+                tone={tone}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                style={selected && styles.selected}
+              >
+                {t(`common.tabs.${name}`) + (counted ? ` ${pending}` : "")}
+              </Text>
+            </Tappable>
+          )
+        })}
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: { backgroundColor: color.ground, borderTopWidth: size.line, borderTopColor: color.border },
+  tabs: { ...layout.column, flexDirection: "row" },
+  tab: {
+    flex: 1,
+    minHeight: size.tabBar,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.xxs,
+  },
+  selected: { fontFamily: font.bold },
+})

@@ -1,0 +1,43 @@
+import { createNavigationContainerRef, type LinkingOptions } from "@react-navigation/native"
+import type { StackParams } from "./routes"
+
+/** For navigating from outside a screen, as when a notification is tapped. */
+export const rootNavigation = createNavigationContainerRef<StackParams>()
+
+const agentTabs = { Transcript: "transcript", AgentRequests: "requests", AgentRules: "rules" }
+
+export const linking: LinkingOptions<StackParams> = {
+  prefixes: ["reins://"],
+  config: {
+    // The relay's own routes start at the root.
+    path: "app",
+    initialRouteName: "Main",
+    screens: {
+      SignIn: "sign-in",
+      Main: {
+        screens: {
+          Agents: "agents",
+          Inbox: "inbox",
+          AllRules: "rules",
+          Displays: "displays",
+          Settings: "settings",
+        },
+      },
+      Pair: {
+        path: "pair/:target",
+        parse: { target: (text) => (text === "display" ? text : "host") },
+      },
+      Agent: { path: "agents/:agentId", ...{ screens: agentTabs } },
+      AgentOptions: "agents/:agentId/options",
+      TranscriptSearch: "agents/:agentId/search",
+      RequestReview: "requests/:requestId",
+      RuleEditor: "agents/:agentId/rule-editor",
+      RuleDetail: "agents/:agentId/rules/:ruleId",
+      CopyRules: "agents/:agentId/copy-rules",
+      SendToDisplay: "displays/:displayId",
+      BecomeDisplay: "become-display",
+      DisplayMode: "display",
+      Voice: "voice",
+    },
+  },
+}

@@ -1,0 +1,57 @@
+import type { NavigatorScreenParams } from "@react-navigation/native"
+import type { NativeStackScreenProps } from "@react-navigation/native-stack"
+import type { ActionType, PairingTarget } from "@reins/protocol"
+
+export type MainTabParams = {
+  Agents: undefined
+  Inbox: undefined
+  AllRules: undefined
+  Displays: undefined
+  Settings: undefined
+}
+
+/** These tabs learn their agent from `useAgentId()`. */
+export type AgentTabParams = {
+  Transcript: undefined
+  AgentRequests: undefined
+  AgentRules: undefined
+}
+
+/** Parameters are strings, because on the web they live in the address. */
+export type StackParams = {
+  SignIn: undefined
+  Main: NavigatorScreenParams<MainTabParams> | undefined
+  Pair: { target: PairingTarget }
+  Agent: { agentId: string; screen?: keyof AgentTabParams }
+  AgentOptions: { agentId: string }
+  TranscriptSearch: { agentId: string }
+  RequestReview: { requestId: string }
+  /** From a request, of an existing rule, or new and perhaps prefilled. */
+  RuleEditor: {
+    agentId: string
+    requestId?: string
+    ruleId?: string
+    actionType?: ActionType
+    pattern?: string
+    minutes?: string
+  }
+  RuleDetail: { agentId: string; ruleId: string }
+  CopyRules: { agentId: string }
+  SendToDisplay: { displayId: string }
+  BecomeDisplay: undefined
+  DisplayMode: undefined
+  Voice: { agentId?: string } | undefined
+}
+
+export type ScreenPropsOf<Name extends keyof StackParams> = NativeStackScreenProps<
+  StackParams,
+  Name
+>
+
+declare global {
+  namespace ReactNavigation {
+    // Only an interface can merge with the library's own.
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParams {}
+  }
+}

@@ -1,0 +1,104 @@
+import { formatPairingLink, type PairingCode } from "@reins/protocol"
+import Copy from "lucide-react-native/icons/copy"
+import Hourglass from "lucide-react-native/icons/hourglass"
+import { StyleSheet, View } from "react-native"
+import QRCode from "react-native-qrcode-svg"
+import {
+  Card,
+  Countdown,
+  EmptyState,
+  IconButton,
+  LoadingState,
+  ProblemState,
+  Screen,
+  showToast,
+  Text,
+} from "@/components"
+import { useHasPassed } from "@/hooks/useRelayTime"
+import { t } from "@/i18n"
+import { useSession } from "@/models"
+import type { ScreenPropsOf } from "@/navigators/routes"
+import { color, layout, radius, size, space } from "@/theme"
+import { copyText } from "@/utils/copyText"
+import { usePairing } from "./usePairing"
+
+function Invitation({ pairing, onRegenerate }: { pairing: PairingCode; onRegenerate: () => void }) {
+  const { code, target, expiresAt, caFingerprint } = pairing
+  const relay = useSession((state) => state.address)
+  const link = formatPairingLink({ code, relay, caFingerprint })
+  // Only the link carries the fingerprint that lets a computer trust the relay's own authority.
+  const command = caFingerprint ? `reins pair '${link}'` : `reins pair ${code} --relay ${relay}`
+  if (useHasPassed(expiresAt)) {
+    const action = { label: t("pair.regenerate"), onPress: onRegenerate }
+    return (
+      <EmptyState
+        icon={Hourglass}
+        text={t("pair.expired")}
+        hint={t("pair.expiredHelp")}
+        action={action}
+      />
+    )
+  }
+  return (
+    <>
+      <Text tone="dim">{t(`pair.${target}.help`)}</Text>
+      <View style={styles.centre}>
+        <View accessible role="img" aria-label={t("pair.qr")} style={styles.qr}>
+          <QRCode value={link} size={size.qr} color={color.ground} backgroundColor={color.text} />
+        </View>
+        <Text preset="hero" selectable testID="pairing-code" style={styles.code}>
+          {code}
+        </Text>
+        <View style={layout.row}>
+          <Text preset="caption">{t(`pair.${target}.waiting`)} ·</Text>
+          <Countdown until={expiresAt} />
+        </View>
+      </View>
+      {target === "host" && (
+        <Card>
+          <Text preset="caption">{t("pair.command")}</Text>
+          <View style={layout.row}>
+            <Text selectable style={layout.fill}>
+              {command}
+            </Text>
+            <IconButton
+              icon={Copy}
+              label={t("pair.copyCommand")}
+              onPress={() => copyText(command)}
+            />
+          </View>
+        </Card>
+      )}
+    </>
+  )
+}
+
+export function PairScreen({ route, navigation }: ScreenPropsOf<"Pair">) {
+  const { target } = route.params
+  const { outcome, regenerate } = usePairing(target, (name) => {
+    showToast({ text: t("pair.paired", { name }) })
+    navigation.popTo("Main", { screen: target === "host" ? "Agents" : "Displays" })
+  })
+  return (
+    <Screen header={{ title: t(`pair.${target}.title`), leave: "close" }}>
+      {!outcome ? (
+        <LoadingState />
+      ) : outcome.ok ? (
+        <Invitation pairing={outcome.data} onRegenerate={regenerate} />
+      ) : (
+        <ProblemState problem={outcome.problem} onRetry={regenerate} />
+      )}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  centre: { alignItems: "center", gap: space.xs, paddingVertical: space.lg },
+  qr: {
+    padding: space.lg,
+    marginBottom: space.md,
+    borderRadius: radius.card,
+    backgroundColor: color.text,
+  },
+  code: { letterSpacing: space.xxs },
+})

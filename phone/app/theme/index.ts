@@ -1,0 +1,5 @@
+export * from "./colors"
+export * from "./layout"
+export * from "./spacing"
+export * from "./timing"
+export * from "./typography"

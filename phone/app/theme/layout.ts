@@ -1,0 +1,19 @@
+import { StyleSheet } from "react-native"
+import { size, space } from "./spacing"
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  row: { flexDirection: "row", alignItems: "center", gap: space.xs },
+  spread: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: space.xs,
+  },
+  wrap: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.xs },
+  stack: { gap: space.sm },
+  tight: { gap: space.xs },
+  gutter: { paddingHorizontal: space.md },
+  column: { width: "100%", maxWidth: size.column, alignSelf: "center" },
+})

@@ -1,0 +1,28 @@
+import { JetBrainsMono_400Regular } from "@expo-google-fonts/jetbrains-mono/400Regular"
+import { JetBrainsMono_700Bold } from "@expo-google-fonts/jetbrains-mono/700Bold"
+import type { TextStyle } from "react-native"
+
+export const fontFiles = { JetBrainsMono_400Regular, JetBrainsMono_700Bold }
+
+export const font = { regular: "JetBrainsMono_400Regular", bold: "JetBrainsMono_700Bold" } as const
+
+const face = (fontSize: number, lineHeight: number, fontFamily: string): TextStyle => ({
+  fontSize,
+  lineHeight,
+  fontFamily,
+  // Ligatures would redraw `--` and `!=`, and a command must read as it was typed.
+  fontVariant: ["no-contextual", "no-common-ligatures"],
+})
+
+export const typeScale = {
+  caption: face(12, 18, font.regular),
+  body: face(14, 21, font.regular),
+  strong: face(14, 21, font.bold),
+  /** Also every input: a smaller one makes Safari zoom. */
+  large: face(16, 24, font.regular),
+  heading: face(16, 24, font.bold),
+  title: face(18, 24, font.regular),
+  lead: face(20, 28, font.regular),
+  headline: face(24, 32, font.bold),
+  hero: face(36, 44, font.bold),
+}

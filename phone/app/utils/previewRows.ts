@@ -1,0 +1,41 @@
+import type { Action, Preview } from "@reins/protocol"
+import { visibleText } from "./visibleText"
+
+export interface PreviewRow {
+  text: string
+  look: "plain" | "context" | "added" | "removed"
+}
+
+/** A longer line is drawn in pieces, so that no single view holds a megabyte. */
+const PIECE = /[^]{1,1000}/gu
+export const GLANCE = { lines: 12, chars: 600 }
+
+function lookOf(line: string, kind: Preview["kind"], inHunk: boolean): PreviewRow["look"] {
+  if (kind !== "diff") return "plain"
+  if (!inHunk && /^(\+\+\+|---) /.test(line)) return "context"
+  if (line.startsWith("+")) return "added"
+  return line.startsWith("-") ? "removed" : "context"
+}
+
+export const linesOf = (body: string) => body.replace(/\n$/, "").split("\n")
+
+export function previewRows({ kind, body }: Preview): PreviewRow[] {
+  let inHunk = false
+  return linesOf(visibleText(body)).flatMap((line) => {
+    inHunk ||= line.startsWith("@@")
+    const look = lookOf(line, kind, inHunk)
+    return (line.match(PIECE) ?? [" "]).map((text) => ({ text, look }))
+  })
+}
+
+/** The start of a text, as much as a card shows. */
+export function glanceAt(body: string): { text: string; whole: boolean } {
+  const text = linesOf(body.slice(0, GLANCE.chars)).slice(0, GLANCE.lines).join("\n")
+  return { text, whole: text === body || `${text}\n` === body }
+}
+
+/** Allow is offered outside the review only when this holds. */
+export function fitsOnCard(action: Action): boolean {
+  if (action.unreadable || action.moreTargets?.length) return false
+  return glanceAt(action.target).whole && glanceAt(action.preview.body).whole
+}
