@@ -117,6 +117,7 @@ export function reachesKeys(path: string, reach: Reach, place: Place): boolean {
     ) {
       return false
     }
+    if (open && key.startsWith(itself.prefix)) return true
     if (itself.matches(key) || (reach === "tree" && inside.matches(key))) return true
     const depth = key.split("/").length
     return !open && new Glob(text.split("/", depth).join("/"), "path").matches(key)

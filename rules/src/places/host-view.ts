@@ -2,7 +2,7 @@ import type { HostFacts } from "@reins/protocol"
 import { UNKNOWN, hasMark } from "../patterns/marks"
 import type { HostProbe, Setting } from "../types"
 import { expandOnDisk } from "./expand"
-import { knownFolderOf, liesIn, nameOf, parentOf, tidyPath, tidyPlace, type Place } from "./paths"
+import { knownFolderOf, liesIn, parentOf, tidyPath, tidyPlace, type Place } from "./paths"
 
 type Fact = HostFacts[string]
 
@@ -83,17 +83,6 @@ export class HostView {
       return [...picked.slice(0, MOST_PATHS_IN_A_FACT), UNKNOWN]
     })
     return Array.isArray(answer) ? answer : []
-  }
-
-  /** The files in `folder` that have the name of one of the sources. */
-  clashes(sources: string, folder: string): string[] {
-    const taken = new Set<string>()
-    return this.pickMatches(`clashes in ${folder} of`, sources, (source, _isLink, probe) => {
-      const path = tidyPath(`${folder}/${nameOf(source)}`)
-      const clashes = taken.has(path) || (path !== source && probe.kindOf(path) === "file")
-      taken.add(path)
-      return clashes ? path : null
-    })
   }
 
   private followLinks(path: string): string {

@@ -1,30 +1,109 @@
-import { GAP } from "../patterns/marks"
+import { Glob } from "../patterns/glob"
+import { BELOW, UNKNOWN, hasMark } from "../patterns/marks"
+import { quoteWord, trimBlanks } from "../patterns/shell-pattern"
 import type { HostView } from "../places/host-view"
+import { liesIn, shortenHome } from "../places/paths"
 import type { Need, Reading } from "../verdict/needs"
+import { literal } from "./arg"
+import { runCommand } from "./command"
+import { Reader, TooComplex, type Scope } from "./reader"
+import { checkEvaluatedVariables } from "./variables"
+import { walkCode } from "./walk"
 
-/** Reads commands of plain words; anything else is asked. */
+const TOP: Scope = { input: { kind: "none" }, bound: new Map(), lead: [] }
+const NO_NAMES: ReadonlySet<string> = new Set()
+/** A request that is one `sh -c` and nothing else. */
+const ONLY_A_SHELL = /^(?:\/usr)?(?:\/bin\/)?(?:ba|z|da)?sh -l?c (?:'[^']*'|"[^"\\$`]*"|\\'|"'")+$/
+
+/** Reads all that a command line will do when it starts in the folder `start`. */
 export function readShell(source: string, start: string, host: HostView): Reading {
-  const words = source.trim().split(/ +/)
-  const text = words.join(GAP)
-  const needs: Need[] = []
-  if (!/^[\w ./-]+$/.test(source) || start !== host.place.folder) {
-    needs.push({ kind: "doubt", text: source, reason: "Not understood", coverable: false })
-  } else if (words[0] === "rm") {
-    needs.push({ kind: "delete", path: start, written: start, required: true })
-  } else {
-    const stem = words[0] === "git" ? 2 : 1
-    needs.push({
-      kind: "command",
-      text: source,
-      required: true,
-      forms: [{ text, spelled: [] }],
-      views: () => [text],
-      paths: [start],
-      folders: [],
-      words,
-      stem,
-      confined: false,
-    })
+  let reader = readOnce(source, start, host, NO_NAMES)
+  if (reader.rebound.size > 0) reader = readOnce(source, start, host, reader.rebound)
+  const whole = trimBlanks(source)
+  if (whole === "") reader.refuse(source, "The command is empty")
+  else if (reader.needs.length === 0 && reader.assigned.size === 0 && /^#[^\n]*$/.test(whole)) {
+    reader.doubt(source, "The command is only a comment")
   }
-  return { needs, wholes: [source], risks: [] }
+  checkEvaluatedVariables(reader)
+  checkFreshFiles(reader)
+
+  const inner =
+    reader.shellCode !== undefined && ONLY_A_SHELL.test(whole) ? [trimBlanks(reader.shellCode)] : []
+  const { folder, home } = host.place
+  // The same words do something else in another folder.
+  const moved =
+    start === folder ? "" : `cd ${quoteWord(start).replace(home, shortenHome(home, home))} && `
+  const wholes = hasMark(whole) ? [] : [whole, ...inner].map((text) => moved + text)
+  return { needs: reader.needs, wholes, risks: reader.risks }
+}
+
+function readOnce(
+  source: string,
+  start: string,
+  host: HostView,
+  distrusted: ReadonlySet<string>,
+): Reader {
+  const reader: Reader = new Reader(host, distrusted, (code, scope, folders) =>
+    walkCode(reader, code, scope, folders),
+  )
+  if (/[\0\uFDD0\uFDD2-\uFDD6]/.test(source)) {
+    reader.refuse(source, "The command holds a character that cannot be checked")
+    return reader
+  }
+  try {
+    if (start !== host.place.folder)
+      runCommand(reader, TOP, host.place.folder, ["cd", start].map(literal))
+    walkCode(reader, source, TOP, [start])
+  } catch (error) {
+    // The parser's own recursion can overflow the stack before the depth limit is seen.
+    if (!(error instanceof TooComplex || error instanceof RangeError)) throw error
+    reader.needs.length = Math.min(reader.needs.length, 1000)
+    reader.refuse(
+      source,
+      error instanceof TooComplex ? error.message : "The command is nested too deeply",
+    )
+  }
+  return reader
+}
+
+/** The disk was looked at before the request ran, so what the request itself makes was not seen. */
+function checkFreshFiles(reader: Reader): void {
+  const scripts = reader.needs.flatMap((need) => (need.kind === "command" && need.script) || [])
+  if (scripts.length === 0 && reader.links.length === 0) return
+  const writes = reader.needs.flatMap((need) => (need.kind === "write" && need.content ? need : []))
+  if ((scripts.length + reader.links.length) * reader.needs.length > 100_000) {
+    return reader.refuse("", "The command is too long to check")
+  }
+  for (const { path } of scripts) {
+    const real = reader.host.follow(path)
+    if (writes.some((write) => overlaps(write.path, real, write.tree === true))) {
+      reader.doubt(shortenHome(path, reader.place.home), "It runs a script that it also writes")
+    }
+  }
+  for (const link of reader.links) {
+    const through = (need: Need) =>
+      !link.own.includes(need) &&
+      !(need.kind === "command" && need.paths === link.maker) &&
+      pathsOf(need).some(
+        (path) => overlaps(link.path, path, true) || overlaps(path, link.path, false),
+      )
+    if (reader.needs.some((need) => through(need))) {
+      reader.doubt(shortenHome(link.path, reader.place.home), "It uses a link that it also makes")
+    }
+  }
+}
+
+function pathsOf(need: Need): string[] {
+  if (need.kind === "command")
+    return need.inspectsOnly ? [] : [...need.paths, ...(need.script ? [need.script.path] : [])]
+  return need.kind === "write" ? [need.written] : []
+}
+
+function overlaps(changed: string, path: string, tree: boolean): boolean {
+  if (!hasMark(changed)) return tree ? liesIn(path, changed) : path === changed
+  const shape = changed.includes(UNKNOWN) ? `/${BELOW}` : changed
+  return (
+    new Glob(shape, "path").matches(path) ||
+    (tree && new Glob(`${shape}/${BELOW}`, "path").matches(path))
+  )
 }

@@ -30,6 +30,8 @@ export interface CommandNeed {
   stem: number | null
   /** Whether it changes files, so that its proposal is narrowed to folders. */
   confined: boolean
+  /** It only looks at names. */
+  inspectsOnly?: boolean
 }
 
 export interface FileNeed {
@@ -42,6 +44,8 @@ export interface FileNeed {
   required: boolean
   /** It reaches all that lies under the path. */
   tree?: boolean
+  /** It puts new content there. */
+  content?: boolean
   /** For a file that leaves its place by a move: where it goes. */
   movedTo?: string
   /** A rule that matches this spelling of the command covers the change too. */

@@ -1,0 +1,184 @@
+import { UNKNOWN } from "../../patterns/marks"
+import { literal, sliceArg, unknown } from "../../shell/arg"
+import type { Call, Placed } from "../../shell/call"
+import { Files } from "../../shell/files"
+import type { Parsed } from "../options"
+import type { Program } from "../program"
+import { enter, fill, inspectWords, readOperands } from "./inspect"
+
+const OLD_STYLE_VALUES = "bCfFgHIKLNTVX"
+
+/** Turns `tar czf a.tgz` into `tar -c -z -f a.tgz` before it is read as `program`. */
+export function withOldStyleOptions(program: Program) {
+  return (call: Call, { operands: [first, ...rest] }: Parsed): void => {
+    if (!first) return
+    if (!/^[A-Za-z]{1,32}$/.test(first.arg.text))
+      return inspectWords(call, program, [first, ...rest])
+    const options = [...first.arg.text].flatMap((letter) => [
+      { arg: literal(`-${letter}`), at: first.at },
+      ...(OLD_STYLE_VALUES.includes(letter) ? rest.splice(0, 1) : []),
+    ])
+    inspectWords(call, program, [...options, ...rest])
+  }
+}
+
+/** A folder that an archive is unpacked into, which may also bring links. */
+function unpack(call: Call, folder: Placed): void {
+  fill(call, folder)
+  call.confined = true
+}
+
+export function inspectTar(call: Call, parsed: Parsed): void {
+  const extracts = parsed.has("-x", "--extract", "--get") && !parsed.has("-O", "--to-stdout")
+  const creates = parsed.has(
+    "-c",
+    "-r",
+    "-u",
+    "-A",
+    "--create",
+    "--append",
+    "--update",
+    "--concatenate",
+    "--delete",
+  )
+  call.confined = true
+  for (const archive of parsed.valuesOf("-f", "--file")) {
+    if (archive.arg.text === "-") continue
+    if (/^[^/]+:/.test(archive.arg.text) && !parsed.has("--force-local"))
+      call.runsAnother(archive.arg.text, archive.at)
+    if (creates) call.change(archive, { content: true })
+    else call.read(archive, "contents")
+    if (parsed.has("--delete")) call.files.delete(archive.arg, false)
+  }
+  if (extracts && parsed.has("-P", "--absolute-names"))
+    call.change({ arg: unknown(), at: -1 }, { content: true, required: true })
+  const listed = parsed.has("-T", "--files-from")
+    ? [
+        {
+          arg: unknown(call.scope.input.kind === "pipe" ? call.scope.input.hints : []),
+          at: call.args.length,
+        },
+      ]
+    : []
+  const folders = parsed.valuesOf("-C", "--directory", "--cd")
+  for (const word of [...folders, ...parsed.operands, ...listed].sort(
+    (one, other) => one.at - other.at,
+  )) {
+    if (folders.includes(word)) enter(call, word)
+    else if (creates) call.read(word.at < call.args.length ? word : { ...word, at: -1 }, "tree")
+    else if (extracts) call.files.change(word.arg, { content: true })
+    if (!folders.includes(word) && parsed.has("--remove-files")) call.files.delete(word.arg, true)
+  }
+  if (extracts) unpack(call, call.here)
+  const deletesElsewhere =
+    parsed.has("--recursive-unlink") ||
+    (parsed.has("--remove-files") && parsed.operands.length === 0)
+  if (deletesElsewhere) call.files.delete(literal("."), true)
+  call.files = new Files(call.reader, call.folder)
+}
+
+/** `zip archive files…` */
+export function inspectZip(call: Call, parsed: Parsed, program: Program): void {
+  const [archive, ...files] = parsed.operands
+  if (archive && archive.arg.text !== "-") call.change(archive, { content: true })
+  readOperands(
+    call,
+    parsed,
+    program,
+    parsed.has("-@") ? [...files, { arg: unknown(), at: -1 }] : files,
+  )
+}
+
+export function inspectUnzip(call: Call, parsed: Parsed): void {
+  const [archive] = parsed.operands
+  if (archive) call.read(archive, "contents")
+  call.confined = true
+  if (parsed.has("-:")) call.change({ arg: unknown(), at: -1 }, { content: true, required: true })
+  if (!parsed.has("-l", "-t", "-p", "-c", "-v", "-Z", "-z", "-d")) unpack(call, call.here)
+}
+
+/** `7z a|x|e|l archive files…` */
+export function inspectSevenZip(call: Call, parsed: Parsed, program: Program): void {
+  const [verb, archive, ...files] = parsed.operands
+  call.confined = true
+  if (archive && /^(?:[aud]|rn)$/.test(verb?.arg.text ?? "a"))
+    call.change(archive, { content: true })
+  else if (archive) call.read(archive, "contents")
+  if (/^[xe]$/.test(verb?.arg.text ?? "") && !parsed.has("-o")) unpack(call, call.here)
+  readOperands(call, parsed, program, files)
+}
+
+/** `gzip` and its kin put a new file in place of each operand. */
+export function inspectCompressor(call: Call, parsed: Parsed, program: Program): void {
+  if (parsed.hasRole("harmless") || parsed.hasRole("deletes")) {
+    call.confined = true
+    return readOperands(call, parsed, { ...program, operands: "contents" })
+  }
+  readOperands(call, parsed, program)
+  call.confined = true
+  for (const { arg, at } of parsed.operands) {
+    const values = arg.values.flatMap(
+      (value) => /^(.+)\.(?:gz|bz2|xz|zst|lz4|lzma|Z)$/s.exec(value)?.[1] ?? [],
+    )
+    if (values.length > 0) call.change({ arg: { ...arg, values }, at }, { content: true })
+  }
+}
+
+/** `split` writes numbered files that start with its second operand. */
+export function inspectSplit(call: Call, parsed: Parsed): void {
+  const [input, prefix] = parsed.operands
+  const ending = parsed.valuesOf("--additional-suffix")[0]?.arg.text ?? ""
+  if (input && input.arg.text !== "-") call.read(input, "contents")
+  const { arg, at } = prefix ?? { arg: literal("x"), at: -1 }
+  call.change(
+    { arg: { ...arg, values: arg.values.map((value) => `${value}aa${ending}`) }, at },
+    { content: true },
+  )
+}
+
+export function inspectDd(call: Call, { operands }: Parsed): void {
+  for (const { arg, at } of operands) {
+    if (arg.text.startsWith("if=")) call.read({ arg: sliceArg(arg, 3), at }, "contents")
+    else if (arg.text.startsWith("of=")) call.write({ arg: sliceArg(arg, 3), at })
+    else if (arg.text[0] === UNKNOWN || arg.splits) call.write({ arg: unknown(), at })
+  }
+}
+
+/** A converter whose last operand is the file it makes. */
+export function inspectConverter(call: Call, parsed: Parsed, program: Program): void {
+  const output =
+    parsed.operands.length + parsed.withRole("reads").length > 1
+      ? parsed.operands.at(-1)
+      : undefined
+  readOperands(
+    call,
+    parsed,
+    program,
+    parsed.operands.filter((word) => word !== output),
+  )
+  if (output && output.arg.text !== "-") call.change(output, { content: true })
+}
+
+const PATCHED_FILE =
+  /^\*\*\* (Add File|Update File|Move to|Delete File): (.+)$|^\+\+\+ (?:b\/)?([^\t\n]+)/gm
+
+/** `patch` and `apply_patch` write the files that the patch names. */
+export function inspectPatch(call: Call, parsed: Parsed): void {
+  const { input } = call.scope
+  const [first] = parsed.operands
+  const inline = first?.arg.text.startsWith("*** Begin Patch") ? first.arg.text : undefined
+  const text =
+    inline ?? (input.kind === "text" && !parsed.has("-i", "--input") ? input.text : undefined)
+  if (inline && first) call.markText(first.at)
+  if (parsed.hasRole("harmless")) return
+  if (first && !inline) return call.write(first)
+  const named = [...(text ?? "").matchAll(PATCHED_FILE)]
+  // How much `patch` strips from a path depends on its options and on the disk.
+  if (named.length === 0 || named.some((found) => found[3])) call.write({ arg: unknown(), at: -1 })
+  for (const [, verb, path, diffPath] of named) {
+    const arg = literal((path ?? diffPath ?? "").trim())
+    if (verb === "Delete File" || arg.text === "/dev/null")
+      call.files.delete(verb ? arg : unknown(), false)
+    else call.write({ arg, at: -1 })
+  }
+}

@@ -1,0 +1,246 @@
+import { BELOW, UNKNOWN, hasMark, showMarks } from "../../patterns/marks"
+import { nameOf } from "../../places/paths"
+import { guessesOf, isKnown, sliceArg, type Arg } from "../../shell/arg"
+import type { Call, Placed } from "../../shell/call"
+import { Files } from "../../shell/files"
+import type { Found } from "../find-program"
+import { Parsed, parseOptions, type Option } from "../options"
+import type { Program } from "../program"
+import { noteScript } from "./scripts"
+
+const UNLISTED: Program = {}
+const LOOKS_LIKE_PATH = /^[/~]|^\.\.(?:\/|$)|\/\.\.(?:\/|$)/
+const LOOKS_LIKE_SUBCOMMAND = /^[a-z][a-z-]*$/
+
+/** Reads a command by what is known of its program. */
+export function inspect(call: Call, { program, genuine, isScript }: Found): void {
+  const words = call.from(1)
+  if (isScript) noteScript(call, { arg: call.args[0] as Arg, at: 0 })
+  inspectWords(call, program ?? UNLISTED, words)
+  if (!program && !isScript) {
+    // Nothing is known of it, so a first word that could be a subcommand is taken for one.
+    const [first] = words
+    if (first && isKnown(first.arg) && LOOKS_LIKE_SUBCOMMAND.test(first.arg.text)) call.stem = 2
+  }
+  if (!genuine && call.role !== "ruled") {
+    call.role = "ruled"
+    call.stem = null
+  }
+}
+
+export function inspectWords(call: Call, program: Program, words: Placed[]): void {
+  if (program.free) call.role = "free"
+  if (program.proposal === "exact") call.stem = null
+  if (program.ownGrammar) return program.inspect?.(call, operandsOnly(words), program)
+  const takesSubcommand = program.proposal === "subcommand"
+  const parsed = parseOptions(
+    words,
+    takesSubcommand && program.subcommands ? ordered(program) : program,
+  )
+  readOptions(call, parsed, program)
+  if (program.sends)
+    call.risk("sends_data", `${nameOf(call.name)} can send data to another computer`)
+  if (takesSubcommand && enterSubcommand(call, parsed, program)) return
+  if (program.inspect) program.inspect(call, parsed, program)
+  else readOperands(call, parsed, program)
+}
+
+function operandsOnly(words: Placed[]): Parsed {
+  const parsed = new Parsed()
+  for (const word of words) parsed.operands.push(word)
+  return parsed
+}
+
+const orderedTwins = new WeakMap<Program, Program>()
+
+function ordered(program: Program): Program {
+  if (!orderedTwins.has(program)) orderedTwins.set(program, { ...program, ordered: true })
+  return orderedTwins.get(program) ?? program
+}
+
+const canDelete = (program: Program): boolean =>
+  program.operands === "deleted" ||
+  program.deletes !== undefined ||
+  Object.values(program.subcommands ?? {}).some(canDelete)
+
+/** Returns whether the subcommand's own entry has read the rest. */
+function enterSubcommand(call: Call, parsed: Parsed, program: Program): boolean {
+  const { subcommands, otherSubcommands = UNLISTED } = program
+  const lookUp = (word?: Placed) =>
+    word && subcommands && Object.hasOwn(subcommands, word.arg.text)
+      ? subcommands[word.arg.text]
+      : undefined
+  let [first] = parsed.operands
+  const unsure =
+    parsed.vague.some(({ at }) => !first || at <= first.at) || (first && !isKnown(first.arg))
+  if (unsure && canDelete(program))
+    call.refuse("A word that is not known yet could make it a delete")
+  // What follows an unlisted option may be that option's value.
+  const inDoubt = parsed.options.some(
+    ({ at, roles, value }) => at + 1 === first?.at && !value && roles.length === 0,
+  )
+  const rest = first ? call.from(first.at + 1) : []
+  const doubtful = inDoubt && !lookUp(first)
+  const later = doubtful ? rest.find(({ arg }) => arg.text[0] !== "-") : undefined
+  if (later && lookUp(later)) first = later
+  const last = later ?? first
+  if (call.stem !== null) call.stem = last && isKnown(last.arg) ? last.at + 1 : null
+  if (!first || !subcommands) return false
+  if (!doubtful) call.subcommandAt ??= first.at
+  inspectWords(call, lookUp(first) ?? otherSubcommands, call.from(first.at + 1))
+  return true
+}
+
+function readOptions(call: Call, parsed: Parsed, program: Program): void {
+  for (const option of parsed.options) readOption(call, option)
+  for (const word of [...parsed.vague, ...optionsAmongMatches(call, parsed, program)]) {
+    const { arg } = word
+    // A word with a slash or a dot in it is no option that deletes.
+    const mayDelete = arg.splits || arg.values.some((value) => !/^[^-]*[./]/.test(value))
+    const dashed = guessesOf(arg).some((guess) => /(?:^|\s)-/.test(guess))
+    if (program.deletes !== undefined && mayDelete) {
+      call.refuse("A word that is not known yet could make it a delete")
+    } else if (
+      dashed &&
+      (program.runs ?? program.writes ?? program.inPlace ?? program.recursive) !== undefined
+    ) {
+      call.doubt("A word that is not known yet could be an option that changes what it does")
+    }
+  }
+}
+
+/** A glob hands a program any file whose name starts with a dash. */
+function optionsAmongMatches(call: Call, { operands }: Parsed, program: Program): Placed[] {
+  const { host } = call.reader
+  if (!host.isPresent || (program.deletes ?? program.runs ?? program.writes) === undefined)
+    return []
+  const end = call.args.findIndex(({ text }) => text === "--")
+  return operands.flatMap(({ arg, at }) => {
+    const globs = arg.values.filter(
+      (value) => /^\uFDD2[^/]*$/.test(value) && !arg.tame && (end < 0 || at < end),
+    )
+    const dashed = globs.flatMap((glob) =>
+      host.pickMatches("options among", call.files.locate(glob).path, (match) =>
+        nameOf(match)[0] === "-" ? nameOf(match) : null,
+      ),
+    )
+    return dashed.length > 0 ? [{ arg: { ...arg, values: dashed }, at }] : []
+  })
+}
+
+function readOption(call: Call, { name, at, value, roles }: Option): void {
+  if (roles.includes("runs")) {
+    call.runsAnother(name, at, value?.at ?? at)
+    if (value) call.peek(value.arg.text.replace(/^[\w.-]+=!?/, ""))
+  }
+  if (roles.includes("discards"))
+    call.spell(`${name} throws work away, so no wildcard covers it`, at)
+  if (!value) return
+  if (roles.includes("text")) call.markText(value.at)
+  else if (roles.includes("writes")) call.write(value)
+  else if (roles.includes("reads")) call.read(value, "contents")
+  else if (roles.includes("fills")) fill(call, value)
+  else if (roles.includes("enters")) enter(call, value)
+  else if (roles.length === 0 && value.arg.values.some((text) => LOOKS_LIKE_PATH.test(text))) {
+    call.read(value, "contents")
+  }
+}
+
+/** A folder that gets files whose names are not known. */
+export function fill(call: Call, folder: Placed): void {
+  call.change(folder, { tree: true, content: true })
+  call.folders.push(...call.files.locateAll(folder.arg).map(({ path }) => path))
+}
+
+/** Later paths start at this folder. */
+export function enter(call: Call, folder: Placed): void {
+  const paths = call.read(folder, "names")
+  call.folders.push(...paths)
+  call.files = new Files(call.reader, paths.length === 1 ? (paths[0] ?? UNKNOWN) : UNKNOWN)
+}
+
+export function isHarmless(call: Call, parsed: Parsed): boolean {
+  const undone =
+    call.args.some(({ text }) => /^--no-(?:dry|ca)/.test(text)) || parsed.vague.length > 0
+  return !undone && parsed.withRole("harmless").some(({ abbreviated }) => !abbreviated)
+}
+
+export function readOperands(
+  call: Call,
+  parsed: Parsed,
+  program: Program,
+  given = parsed.operands,
+): void {
+  let operands = given
+  const [first] = operands
+  if (
+    program.textFirst !== undefined &&
+    first &&
+    !parsed.hasRole("textFirst") &&
+    !first.arg.splits
+  ) {
+    const isGlob = first.arg.values.some(hasMark) && !hasMark(first.arg.text)
+    if (!isGlob) operands = operands.slice(1)
+    if (!isGlob) call.markText(first.at)
+  }
+  const recursive = program.recursive === true || parsed.hasRole("recursive")
+  const fed =
+    call.scope.input.kind !== "none" &&
+    program.recursive === true &&
+    program.operands === "contents"
+  const worksHere = program.defaultsHere || (recursive && !fed)
+  if (operands.length === 0 && worksHere) operands = [call.here]
+  const harmless = isHarmless(call, parsed)
+  const deletes = !harmless && (program.operands === "deleted" || parsed.hasRole("deletes"))
+  if (deletes && operands.length === 0)
+    operands = [{ arg: { text: UNKNOWN, values: [UNKNOWN] }, at: -1 }]
+  call.inspectsOnly = program.operands === "names" || program.operands === "text"
+
+  operands.forEach((word, position) => {
+    const { arg } = word
+    if (program.prints) call.reader.printed.push(...printedBy(arg, program.prints))
+    if (arg.text === "-" && !deletes) return
+    if (deletes) call.files.delete(arg, recursive)
+    else if (position === program.outputOperand) return call.write(word)
+    else if (program.operands === "written" || (parsed.hasRole("inPlace") && !harmless))
+      call.write(word)
+    else if (program.operands === "changed" && !harmless)
+      return call.change(word, { tree: recursive })
+
+    if (program.operands === "hosts") {
+      for (const value of arg.values)
+        call.files.contact(value.replace(/^([^/:]+):(?!\/\/|\d+$).*$/s, "$1"), null)
+    } else if (program.operands === "text") {
+      if (arg.values[0] !== arg.text && !hasMark(arg.text)) call.read(word, "names")
+    } else if (program.operands !== "written") {
+      call.read(operandPath(word, program), depthOf(program, recursive))
+      if (recursive && parsed.hasRole("follows")) call.read({ ...word, arg: below(arg) }, "names")
+    }
+  })
+  // Two files that a glob gives are an input and an output.
+  const spilling = operands
+    .slice(0, program.outputOperand ?? 0)
+    .find(({ arg }) => arg.values.some(hasMark) && !hasMark(arg.text))
+  if (spilling) call.doubt(`${showMarks(spilling.arg.text)} may also name the file that it writes`)
+}
+
+function depthOf({ operands }: Program, recursive: boolean) {
+  if (operands === "names" || operands === "deleted") return "names"
+  return operands === "contents" && !recursive ? "contents" : "tree"
+}
+
+/** An unlisted program may take a path as `name=path` or `@path`. */
+function operandPath(word: Placed, { operands }: Program): Placed {
+  const start =
+    operands === undefined ? /^(?:[\w-]+=|@)(?=\/|\.\.)/.exec(word.arg.text)?.[0] : undefined
+  return start ? { ...word, arg: sliceArg(word.arg, start.length) } : word
+}
+
+export function below(arg: Arg, ending = ""): Arg {
+  const down = (path: string) => `${path}/${BELOW}${ending}`
+  return { text: UNKNOWN, values: arg.values.map(down), hints: arg.hints?.map(down) }
+}
+
+function printedBy(arg: Arg, prints: "operands" | "below"): readonly string[] {
+  return guessesOf(prints === "below" ? below(arg) : arg)
+}

@@ -1,0 +1,68 @@
+import { NAME, UNKNOWN, showMarks } from "../../patterns/marks"
+import { nameOf } from "../../places/paths"
+import { guessesOf, isKnown, literal, sliceArg } from "../../shell/arg"
+import type { Call, Placed } from "../../shell/call"
+import type { Parsed } from "../options"
+
+const POSTS = /^(?:-d|-F|--data.*|--form.*|--json|--post-(?:data|file)|--body-(?:data|file))$/
+
+function methodOf(parsed: Parsed, isCurl: boolean): string | null {
+  const stated = parsed.valuesOf("--request", "--method", ...(isCurl ? ["-X"] : [])).at(-1)?.arg
+  if (stated) return isKnown(stated) ? stated.text.toUpperCase() : null
+  if (parsed.vague.length > 0 || parsed.has("--next")) return null
+  if (isCurl && parsed.has("-T", "--upload-file")) return "PUT"
+  if (isCurl && parsed.has("-I", "--head")) return "HEAD"
+  const posts = parsed.options.some(({ name }) => POSTS.test(name) && (isCurl || name[1] === "-"))
+  return posts && !parsed.has("-G", "--get") ? "POST" : "GET"
+}
+
+/** `curl` and `wget`. */
+export function fetches(isCurl: boolean) {
+  return (call: Call, parsed: Parsed): void => {
+    const method = methodOf(parsed, isCurl)
+    const addresses = [...parsed.operands, ...parsed.valuesOf("--url")]
+    call.namesItsHosts = true
+    for (const { arg, at } of addresses) {
+      if (/^file:/i.test(arg.text)) {
+        call.spell("It reads a local file by its address, so no wildcard covers it", at)
+        call.read({ arg: literal(arg.text.replace(/^file:(?:\/\/[^/]*)?/i, "")), at }, "contents")
+        continue
+      }
+      for (const value of guessesOf(arg)) {
+        // curl expands braces in an address itself.
+        const host = call.files.contact(value.replace(/\{.*/s, UNKNOWN), method)
+        if (method === null) call.risk("sends_data", `May send data to ${showMarks(host)}`)
+      }
+    }
+    for (const { arg } of parsed.valuesOf("--proxy", ...(isCurl ? ["-x"] : [])))
+      call.files.contact(arg.text, null)
+    if (parsed.has("--input-file", "--connect-to", "--resolve") || (!isCurl && parsed.has("-i")))
+      call.files.contact(UNKNOWN, method)
+    for (const { value } of parsed.options) {
+      const start = value && /^(?:[\w-]*=?@|[\w-]+=<)(?!-$)/.exec(value.arg.text)?.[0]
+      if (start) call.read({ ...value, arg: sliceArg(value.arg, start.length) }, "contents")
+    }
+    const savesByName = isCurl
+      ? parsed.has("-O", "--remote-name", "--remote-name-all")
+      : !parsed.has("-O", "--output-document", "--spider")
+    if (savesByName) for (const address of addresses) saveByName(call, parsed, address)
+    if (parsed.has("--output-dir") && parsed.has("-o", "--output"))
+      call.doubt("It writes its file in another folder")
+  }
+}
+
+function saveByName(call: Call, parsed: Parsed, { arg, at }: Placed): void {
+  const folder =
+    parsed.valuesOf("--output-dir", "-P", "--directory-prefix").at(-1)?.arg.values[0] ?? "."
+  const named = !parsed.has(
+    "-J",
+    "--remote-header-name",
+    "--content-disposition",
+    "-r",
+    "--recursive",
+    "--mirror",
+  )
+  const path = arg.text.replace(/[?#].*/s, "").replace(/^(?:\w+:\/\/)?[^/]*/, "")
+  const name = !named ? NAME : /[^/]$/.test(path) ? nameOf(path) : "index.html"
+  call.write({ arg: literal(`${folder}/${name}`), at })
+}

@@ -1,0 +1,61 @@
+import { UNKNOWN, hasMark } from "../../patterns/marks"
+import { secretSpans } from "../../places/guarded"
+import { isKnown, unknown } from "../../shell/arg"
+import type { Call, Placed } from "../../shell/call"
+
+const STANDARD_INPUT = /^(?:-|\/dev\/stdin|\/(?:dev|proc\/self)\/fd\/0)$/
+const OTHER_STREAM = /^\/(?:dev|proc)\//
+const PIPED_CODE = "It runs code from a pipe, which no rule has seen"
+/** The usual ways in which a line of Python, JavaScript, Perl, Ruby or PHP deletes a file. */
+const DELETING_CODE =
+  /\b(?:os\.remove|removedirs|rmtree|remove_tree|unlink(?:Sync)?|rmdir(?:Sync)?|rmSync|(?:fs|promises|\))\.rm|Deno\.remove|File\.delete|FileUtils\.(?:rm|remove)\w*|send2trash)\b|["'`]rm["' ]/
+const URL_IN_CODE = /\bhttps?:\/\/[^\s"'`)\\]+/gi
+
+/** A file of code that the command runs. */
+export function noteScript(call: Call, word: Placed): void {
+  const { arg, at } = word
+  const { path, written } = call.files.locate(arg.values[0] ?? UNKNOWN)
+  if (arg.values.some((value) => OTHER_STREAM.test(value)) || OTHER_STREAM.test(written))
+    return pipedCode(call)
+  if (!isKnown(arg) || hasMark(written)) {
+    call.stem = null
+    return call.doubt("The script it runs is not known until it runs")
+  }
+  if (call.args[at] === arg) (call.anchored ??= new Map()).set(at, written)
+  call.script = { path: written, pin: call.reader.host.pinOf(path) }
+}
+
+/** Code that comes as a file, which may be the standard input. */
+export function readCodeFile(call: Call, word: Placed, onText?: (code: string) => void): void {
+  if (STANDARD_INPUT.test(word.arg.text)) return readCodeFromInput(call, onText)
+  call.read(word, "contents")
+  noteScript(call, word)
+}
+
+function pipedCode(call: Call): void {
+  call.refuse(PIPED_CODE)
+  call.risk("runs_unseen_code", "Runs code that comes from another command")
+}
+
+export function readCodeFromInput(
+  call: Call,
+  onText = (code: string) => noteInlineCode(call, code),
+): void {
+  const { input } = call.scope
+  call.stem = null
+  if (input.kind === "pipe" || call.reader.inputReplaced) return pipedCode(call)
+  if (input.kind === "none") return
+  call.doubt("It runs code from its input, so only a rule for this whole request covers it")
+  if (input.kind === "file") return noteScript(call, { arg: input.file, at: -1 })
+  if (hasMark(input.text)) call.refuse("The code it runs is not known until it runs")
+  onText(input.text)
+}
+
+/** Code in another language, of which only the obvious is read. */
+export function noteInlineCode(call: Call, code: string): void {
+  call.stem = null
+  call.risk("runs_unseen_code", "Runs code written into the command")
+  if (DELETING_CODE.test(code)) call.files.delete(unknown(), true)
+  if (secretSpans(code).length > 0) call.risk("touches_guarded", "Touches keys or credentials")
+  for (const url of code.match(URL_IN_CODE)?.slice(0, 32) ?? []) call.files.contact(url, null)
+}

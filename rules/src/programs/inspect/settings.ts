@@ -1,0 +1,60 @@
+import { isKnown } from "../../shell/arg"
+import type { Call } from "../../shell/call"
+import type { Parsed } from "../options"
+import type { Program } from "../program"
+import { readOperands } from "./inspect"
+import { readCodeFile } from "./scripts"
+
+const READS_SETTINGS = /^(?:get|list|ls)$/
+
+/** `git config` and the like: any setting but the `harmless` ones may name a program. */
+export function configures(harmless: RegExp) {
+  return (call: Call, parsed: Parsed): void => {
+    const [first] = parsed.operands
+    const verb =
+      first && /^(?:get|list|ls|set|unset|edit|delete)$/.test(first.arg.text) ? first : undefined
+    const [key, ...values] = parsed.operands.slice(verb ? 1 : 0)
+    if (call.stem !== null) call.stem = key && isKnown(key.arg) ? key.at + 1 : null
+    if (parsed.hasRole("harmless") || READS_SETTINGS.test(verb?.arg.text ?? "")) return
+    if (verb?.arg.text === "edit") return call.runsAnother("edit", verb.at)
+    if (!key) return
+    const sets = values.length > 0 || key.arg.text.includes("=") || !isKnown(key.arg)
+    if (!sets) return void (call.stem = null)
+    for (const file of parsed.valuesOf("-f", "--file")) call.write(file)
+    if (isKnown(key.arg) && harmless.test(key.arg.text)) return
+    call.runsAnother(key.arg.text, key.at, ...values.map(({ at }) => at))
+  }
+}
+
+/** A subcommand that exists to run what its words say. */
+export function runsItsWords(call: Call, { operands }: Parsed): void {
+  call.runsAnother(
+    call.args[(operands[0]?.at ?? call.args.length) - 1]?.text ?? "",
+    ...call.args.keys(),
+  )
+  call.peek(operands.map(({ arg }) => arg.text).join(" "))
+}
+
+/** git's `ext::` addresses are commands. */
+export function inspectGitRemote(call: Call, parsed: Parsed, program: Program): void {
+  for (const { arg, at } of parsed.operands) {
+    if (/^\w+::/.test(arg.text)) call.runsAnother(arg.text, at)
+    const host = /^[\w.-]+@([^/:]+):/.exec(arg.text)?.[1]
+    if (host) call.files.contact(host, null)
+  }
+  readOperands(call, parsed, program)
+}
+
+/** A variable on make's command line can replace any program that the build file runs. */
+export function inspectMake(call: Call, parsed: Parsed): void {
+  const targets = parsed.operands.filter(({ arg }) => !arg.text.includes("="))
+  for (const { arg, at } of parsed.operands)
+    if (arg.text.includes("=")) call.runsAnother(arg.text, at)
+  for (const file of parsed.valuesOf("-f", "--file", "--makefile")) {
+    readCodeFile(call, file)
+    call.runsAnother("Another build file", file.at)
+  }
+  call.read(call.here, "names")
+  const last = targets.at(-1)
+  call.stem = last && targets.every(({ arg }) => isKnown(arg)) ? last.at + 1 : null
+}

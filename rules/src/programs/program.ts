@@ -1,0 +1,78 @@
+import type { Call } from "../shell/call"
+import type { Parsed } from "./options"
+
+/**
+ * What is known of one program. Options are listed in one string, and a trailing `=` marks one that
+ * takes a value. A trailing `?` marks one whose value, if any, is attached.
+ */
+export interface Program {
+  /** What its operands are. By default, files or folders that it may read to any depth. */
+  operands?: "text" | "names" | "contents" | "tree" | "changed" | "written" | "deleted" | "hosts"
+  /** Its first operand is no path (a pattern, a mode), unless one of these options stands in. */
+  textFirst?: string
+  /** The operand at this position, if there is one, is a file that it writes. */
+  outputOperand?: number
+  /** With no operand it works on the folder it runs in. */
+  defaultsHere?: boolean
+  /** It prints paths from its operands, or from all below them. */
+  prints?: "operands" | "below"
+
+  /** Options that matter only for finding where the others and the operands stand. */
+  options?: string
+  /** Options whose value is only text, even if it looks like a path. */
+  text?: string
+  /** Options whose value is a path that it reads. */
+  reads?: string
+  /** Options whose value is a file that it writes. */
+  writes?: string
+  /** Options whose value is a folder that it fills. */
+  fills?: string
+  /** Options that name the folder it runs in. */
+  enters?: string
+  /** Options that make it write to its operands. */
+  inPlace?: string
+  /** Options that run another program. */
+  runs?: string
+  /** Options that throw work away. */
+  discards?: string
+  /** Options that make it delete. */
+  deletes?: string
+  /** Options that keep it from deleting or changing anything. */
+  harmless?: string
+  /** Options that make it go into folders; true if it always does. */
+  recursive?: string | true
+  /** Options that make it follow links while it does. */
+  follows?: string
+
+  /** How much of a command a proposal keeps. By default, the program's name. */
+  proposal?: "exact" | "subcommand"
+  subcommands?: Record<string, Program>
+  /** What holds for the subcommands that are not listed. */
+  otherSubcommands?: Program
+  /** Options end at the first operand. */
+  ordered?: boolean
+  /** Options after which every word is an operand. */
+  ends?: string
+  /** With any arguments it runs anything. */
+  opensAnything?: boolean
+  /** It sends data to another computer. */
+  sends?: boolean
+  /** It needs no rule. */
+  free?: boolean
+  /** Reads what a table cannot say, in place of the reading of its operands. */
+  inspect?: (call: Call, parsed: Parsed, program: Program) => void
+  /** It has a grammar of its own, so `inspect` alone reads its words. */
+  ownGrammar?: boolean
+}
+
+export type Programs = Record<string, Program>
+
+/** The same knowledge for several names. */
+export function each(names: string, program: Program): Programs {
+  return Object.fromEntries(
+    names
+      .trim()
+      .split(/\s+/)
+      .map((name) => [name, program]),
+  )
+}

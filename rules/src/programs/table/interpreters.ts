@@ -1,0 +1,63 @@
+import { inspectShell, interpreter } from "../inspect/interpreters"
+import { each, type Program, type Programs } from "../program"
+
+function language(inline: string, more: Program = {}, module?: string): Program {
+  const code = [...inline.split(" "), ...(module ? [module] : [])]
+    .map((name) => `${name}=`)
+    .join(" ")
+  const options = `${code} ${more.options ?? ""}`
+  return {
+    ordered: true,
+    opensAnything: true,
+    ...more,
+    options,
+    inspect: interpreter(inline, module),
+  }
+}
+
+const NODE = language("-e --eval -p --print -pe", {
+  options: "--test --check -c --input-type= --no-warnings --watch -i --interactive",
+  runs: "-r= --require= --import= --loader= --experimental-loader= --env-file=",
+})
+const RUNS_A_FILE = language("-e --eval", { options: "-A --allow-all --watch" })
+
+/** Programs that run code. A rule for one names its script. */
+export const INTERPRETERS: Programs = {
+  ...each("sh bash zsh dash ash ksh mksh", {
+    ownGrammar: true,
+    opensAnything: true,
+    inspect: inspectShell,
+  }),
+  ...each(
+    "fish csh tcsh nu xonsh pwsh powershell",
+    language("-c --command -Command", { runs: "-c= --command= -Command=" }),
+  ),
+  ...each(
+    "python pypy ipython",
+    language("-c", { options: "-W= -X= -u -B -O -I -E -s -S -q -i", ends: "-c -m" }, "-m"),
+  ),
+  ...each("node nodejs tsx ts-node zx", NODE),
+  ...each("deno bun", {
+    proposal: "subcommand",
+    opensAnything: true,
+    runs: "-e= --eval= -p= --print=",
+    subcommands: {
+      run: RUNS_A_FILE,
+      ...each("eval x exec repl -", { proposal: "exact", opensAnything: true }),
+    },
+  }),
+  perl: language("-e -E", { options: "-I= -M= -m= -F? -n -p -a -l -w -x? -C?", inPlace: "-i?" }),
+  ruby: language("-e", {
+    options: "-I= -F? -n -p -a -l -w",
+    runs: "-r=",
+    inPlace: "-i?",
+    enters: "-C=",
+  }),
+  php: language("-r -B -R -E", { options: "-l", runs: "-d= -c= -S=" }),
+  ...each("lua luajit Rscript R julia osascript groovy scala elixir", language("-e")),
+  ...each("tclsh wish expect guile racket", language("-c -e")),
+  java: language("-e", {
+    options: "-cp= -classpath= -jar -version",
+    runs: "-javaagent? -agentpath?",
+  }),
+}

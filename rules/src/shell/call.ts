@@ -1,0 +1,218 @@
+import { showMarks } from "../patterns/marks"
+import { secretSpans, type Reach } from "../places/guarded"
+import type { Found } from "../programs/find-program"
+import type { RiskKind } from "../types"
+import type { CommandNeed, FileNeed, Need, Script } from "../verdict/needs"
+import { STATE_FOLDER_REASON, brief } from "../verdict/reasons"
+import { guessesOf, literal, type Arg } from "./arg"
+import { commandNeed, showCommand } from "./command-need"
+import { Files, type Change } from "./files"
+import type { Flow, Reader, Scope } from "./reader"
+
+/** A word or an option's value, and its position in the command. */
+export interface Placed {
+  arg: Arg
+  at: number
+}
+
+/** Handed in, because the table of programs itself depends on this file. */
+export interface Engine {
+  runCommand(
+    reader: Reader,
+    scope: Scope,
+    folder: string,
+    args: readonly Arg[],
+    settings?: readonly Arg[],
+  ): Flow
+  findProgram(name: string): Found
+}
+
+const URL_START = /(?:^|=)((?:https?|ftps?|wss?|ssh|sftp|git|rsync):\/\/[^\s"']+)/i
+
+/** One simple command while it is read. What is known of its program is noted here. */
+export class Call {
+  files: Files
+  /** `free` needs no rule and is listed; a `wrapper` needs none and is not. */
+  role: "ruled" | "free" | "wrapper" = "ruled"
+  /** How many words a useful rule keeps; null where only all of them will do. */
+  stem: number | null = 1
+  confined = false
+  /** It only looks at names, so a link made beside it cannot mislead it. */
+  inspectsOnly = false
+  /** Set by a command that changes the shell's folder, or ends it. */
+  flow: Flow | undefined
+  script: Script | undefined
+  caution: string | undefined
+  readonly paths: string[] = []
+  readonly folders: string[] = []
+  /** Words that no wildcard may cover, by position. */
+  spelled: Set<number> | undefined
+  /** Words that are only text, so that a guarded name in them means nothing. */
+  plainText: Set<number> | undefined
+  /** Words that mean another file in another folder, with their absolute paths. */
+  anchored: Map<number, string> | undefined
+  /** Where its subcommand stands, when that is known. */
+  subcommandAt: number | undefined
+  /** The changes that its own words name. */
+  readonly changes: { need: FileNeed; at: number }[] = []
+  namesItsHosts = false
+  private readonly position: number
+
+  constructor(
+    readonly reader: Reader,
+    readonly scope: Scope,
+    readonly folder: string,
+    readonly args: readonly Arg[],
+    readonly engine: Engine,
+  ) {
+    this.files = new Files(reader, folder)
+    this.position = reader.needs.length
+  }
+
+  get name(): string {
+    return this.args[0]?.text ?? ""
+  }
+
+  /** The needs noted since it began. */
+  get needs(): Need[] {
+    return this.reader.needs.slice(this.position)
+  }
+
+  /** The folder it runs in, as if a word named it. */
+  get here(): Placed {
+    return { arg: literal("."), at: -1 }
+  }
+
+  from(start: number): Placed[] {
+    return this.args.slice(start).map((arg, offset) => ({ arg, at: start + offset }))
+  }
+
+  doubt(reason: string): void {
+    this.reader.doubt(showCommand(this.args, this.reader.place), reason)
+  }
+
+  refuse(reason: string): void {
+    this.reader.refuse(showCommand(this.args, this.reader.place), reason)
+  }
+
+  risk(kind: RiskKind, text: string): void {
+    this.reader.risks.push({ kind, text })
+  }
+
+  spell(caution: string, ...positions: number[]): void {
+    this.spelled ??= new Set()
+    for (const at of positions) this.spelled.add(at)
+    this.caution ??= caution
+  }
+
+  /** These words make it run another program. */
+  runsAnother(what: string, ...positions: number[]): void {
+    this.spell(
+      `${brief(showMarks(what))} can run another program, so no wildcard covers it`,
+      ...positions,
+    )
+    this.risk("runs_unseen_code", "Runs another program")
+  }
+
+  markText(at: number): void {
+    ;(this.plainText ??= new Set()).add(at)
+  }
+
+  read({ arg, at }: Placed, depth: Reach): string[] {
+    const { paths, guarded } = this.files.reach(arg, depth)
+    for (const path of paths) this.paths.push(path)
+    if (guarded && secretSpans(arg.text).length === 0) {
+      const what = at < 0 ? "Its folder" : brief(showMarks(arg.text))
+      const reason = `${what} can reach keys or credentials, so a rule must name it`
+      if (at < 0) this.doubt(reason)
+      else this.spell(reason, at)
+      this.risk("touches_guarded", "Can reach keys or credentials")
+    }
+    return paths
+  }
+
+  /** A file that it is told to write, which needs a `file_write` rule. */
+  write({ arg }: Placed): void {
+    if (arg.text !== "-") this.files.write(arg)
+  }
+
+  /** A change that its own rule covers, unless the place is guarded. */
+  change(word: Placed, change: Change = {}): void {
+    this.confined = true
+    this.read(word, change.tree ? "tree" : "names")
+    for (const need of this.files.change(word.arg, change)) this.changes.push({ need, at: word.at })
+  }
+
+  /** Reads the command that starts at one of its words. */
+  run(
+    args: readonly Arg[],
+    scope: Scope,
+    settings?: readonly Arg[],
+    folder = this.files.folder,
+  ): Flow {
+    this.reader.enter()
+    const flow = this.engine.runCommand(this.reader, scope, folder, args, settings)
+    this.reader.leave()
+    return flow
+  }
+
+  runCode(code: string, scope: Scope): Flow {
+    this.reader.enter()
+    const flow = this.reader.readCode(code, { ...scope, typedLead: undefined, viaRunner: false }, [
+      this.files.folder,
+    ])
+    this.reader.leave()
+    return flow
+  }
+
+  /** Code that this command's own rule answers for. Its deletes count, and ask and deny rules see it. */
+  peek(code: string): void {
+    const { needs } = this.reader
+    const start = needs.length
+    this.runCode(code, { input: { kind: "none" }, bound: new Map(), lead: [] })
+    for (const need of needs.splice(start)) {
+      if (need.kind === "delete" || (need.kind === "doubt" && need.reason === STATE_FOLDER_REASON))
+        needs.push(need)
+      else if (need.kind === "command") needs.push({ ...need, required: false, forms: [] })
+      else if ("required" in need) needs.push({ ...need, required: false })
+    }
+  }
+
+  /** Adds its own need, ahead of those that reading it gave. */
+  finish(): void {
+    if (this.role === "free" && this.scope.lead.length > 0) this.role = "ruled"
+    if (this.role === "ruled") this.checkWords()
+    const need: CommandNeed = commandNeed(this)
+    for (const { need: change, at } of this.changes) {
+      if (change.required && at > 0) change.namedBy = commandNeed(this, at)
+    }
+    const { needs } = this.reader
+    if (this.position === needs.length) needs.push(need)
+    else needs.splice(this.position, 0, need)
+  }
+
+  /** What holds for any program: its input, the guarded names and the addresses among its words. */
+  private checkWords(): void {
+    const { input } = this.scope
+    if (input.kind === "file") this.paths.push(...this.files.reach(input.file, "names").paths)
+    this.args.forEach((arg, at) => {
+      if (!this.plainText?.has(at)) {
+        const named = secretSpans(arg.text).length > 0
+        const hidden =
+          !named &&
+          arg.values[0] !== arg.text &&
+          guessesOf(arg).some((value) => secretSpans(value).length > 0)
+        if (named || hidden) {
+          const reason = `${brief(showMarks(arg.text))} is a guarded place, so a rule must name it`
+          this.spell(reason, ...(hidden ? [at] : []))
+          this.risk("touches_guarded", "Touches keys or credentials")
+        }
+      }
+      if (this.namesItsHosts) return
+      for (const value of guessesOf(arg)) {
+        const url = value.includes("://") && URL_START.exec(value)?.[1]
+        if (url) this.files.contact(url, null)
+      }
+    })
+  }
+}

@@ -1,0 +1,167 @@
+import { GAP, UNKNOWN, hasMark, showMarks, type Span, type Subject } from "../patterns/marks"
+import { quoteWord } from "../patterns/shell-pattern"
+import { secretSpans } from "../places/guarded"
+import { joinPath, liesIn, nameOf, shortenHome, tidyPath, type Place } from "../places/paths"
+import type { CommandNeed } from "../verdict/needs"
+import type { Arg } from "./arg"
+import type { Call } from "./call"
+import type { LeadWord, Scope } from "./reader"
+
+const MOST_LEADING_OPTIONS = 16
+
+export function showCommand(words: readonly Pick<Arg, "text">[], { home }: Place): string {
+  const show = ({ text }: Pick<Arg, "text">) => {
+    if (/^[\w./=:-]+$/.test(text) && text[0] !== "/") return text
+    const shown = showMarks(text === home ? text : shortenHome(text, home))
+    return /^[^\s'"$`;&|<>()]+$/.test(shown) ? shown : quoteWord(shown)
+  }
+  return words.map(show).join(" ")
+}
+
+/** The need of a statement that a rule must spell out in full, such as `PATH=/opt/bin`. */
+export function leadNeed(scope: Scope, own: string[], caution: string): CommandNeed {
+  const words = [...scope.lead.map(({ text }) => text), ...own]
+  const text = words.join(GAP)
+  return {
+    kind: "command",
+    text: showMarks(text),
+    required: true,
+    forms: [{ text, spelled: [[0, text.length]] }],
+    views: () => [text],
+    paths: [],
+    folders: [],
+    caution,
+    words,
+    stem: null,
+    confined: false,
+  }
+}
+
+/** With `alsoSpelled`, the same command for a rule that names that word too. */
+export function commandNeed(call: Call, alsoSpelled?: number): CommandNeed {
+  const { scope, args, role } = call
+  const spellings = spellingsOf(call)
+  const isSpelled = (at: number) => at === alsoSpelled || call.spelled?.has(at) === true
+  const forms: Subject[] = []
+  for (const words of role === "wrapper" ? [] : spellings) {
+    forms.push(subjectOf(scope.lead, words, call, isSpelled))
+    // A rule may name the wrappers too, if it also names what they run.
+    if (scope.typedLead)
+      forms.push(subjectOf(scope.typedLead, words, call, (at) => at === 0 || isSpelled(at)))
+  }
+  const own = spellings[0] ?? []
+  const exactOnly = call.stem === null || call.spelled !== undefined || scope.raised
+  return {
+    kind: "command",
+    text: showCommand(scope.lead.length > 0 ? [...scope.lead, ...args] : args, call.reader.place),
+    required: role === "ruled",
+    forms,
+    views: () => viewsOf(call, spellings),
+    paths: call.paths,
+    folders: call.folders,
+    script: call.script,
+    caution: call.caution ?? scope.caution,
+    words: scope.lead.length > 0 ? [...scope.lead.map(({ text }) => text), ...own] : own,
+    stem: exactOnly ? null : scope.lead.length + (call.stem ?? 0),
+    confined: call.confined,
+    inspectsOnly: call.inspectsOnly,
+  }
+}
+
+function subjectOf(
+  lead: readonly LeadWord[],
+  words: string[],
+  call: Call,
+  isSpelled: (at: number) => boolean,
+): Subject {
+  const spelled: Span[] = []
+  let text = ""
+  for (const word of lead) {
+    if (word.spelled) spelled.push([text.length, text.length + word.text.length])
+    text += word.text + GAP
+  }
+  words.forEach((word, at) => {
+    if (at > 0) text += GAP
+    const start = text.length
+    text += word
+    if (isSpelled(at)) spelled.push([start, text.length])
+    else if (call.spelled && !call.plainText?.has(at)) {
+      for (const [from, to] of secretSpans(word)) spelled.push([start + from, start + to])
+    }
+  })
+  return { text, spelled }
+}
+
+/**
+ * A rule's relative paths start at the agent's folder. So a script is spelled from there, in each
+ * way that a rule may name it, and as it was typed only where that means the same file.
+ */
+function spellingsOf({ args, anchored, folder, files, reader }: Call): string[][] {
+  const typed = args.map(({ text }) => text)
+  if (!anchored) return [typed]
+  const own = reader.place.folder
+  const respell = (style: (relative: string, at: number) => string) =>
+    typed.map((text, at) => {
+      const path = anchored.get(at)
+      if (path === undefined) return text
+      return liesIn(path, own) && path !== own && own !== "/"
+        ? style(path.slice(own.length + 1), at)
+        : path
+    })
+  const others = [
+    respell((relative, at) => (at === 0 ? `./${relative}` : relative)),
+    respell((relative, at) => (at === 0 && relative.includes("/") ? relative : `./${relative}`)),
+    respell((relative) => `${own}/${relative}`),
+  ]
+  return folder === own && files.folder === own ? [typed, ...others] : others
+}
+
+/** Every way in which an ask or deny rule may have meant this command. */
+function viewsOf(call: Call, spellings: string[][]): string[] {
+  const { args, scope, folder } = call
+  const rounds = Math.max(...new Set(args.map(({ values }) => values.length)))
+  const versions = [args.map(({ text }) => text), ...spellings].filter(
+    (words) => !words.some(hasMark),
+  )
+  for (let round = 0; round < rounds; round++) {
+    versions.push(args.map(({ values }) => values[round % values.length] ?? UNKNOWN))
+  }
+  if (folder[0] === "/") {
+    const absolute = (word: string, at: number) =>
+      at === 0 || /^[-\uFDD1]/.test(word) ? word : tidyPath(joinPath(folder, word))
+    const resolved = (versions.at(-1) ?? []).map(absolute)
+    const own = `${call.reader.place.folder}/`
+    versions.push(
+      resolved,
+      resolved.map((word) => (word.startsWith(own) ? word.slice(own.length) : word)),
+    )
+  }
+  const leads =
+    scope.lead.length > 0 ? ["", scope.lead.map(({ text }) => nameOf(text) + GAP).join("")] : [""]
+  if (scope.raised) leads.push(`sudo${GAP}`)
+  const views: string[] = []
+  for (const [typed = "", ...rest] of versions) {
+    for (const name of new Set([typed, nameOf(typed), nameOf(typed).toLowerCase()])) {
+      for (const start of startsAfterOptions(rest, call.subcommandAt)) {
+        const text = [name, ...rest.slice(start)].join(GAP)
+        for (const lead of leads) views.push(lead + text)
+        // An unknown word at the end may turn out to be no word at all.
+        if (args.at(-1)?.splits && text.endsWith(GAP + UNKNOWN)) views.push(text.slice(0, -2))
+      }
+    }
+  }
+  return views
+}
+
+/** Where the arguments may start once the leading options, with or without values, are left out. */
+function startsAfterOptions(words: string[], subcommandAt: number | undefined): number[] {
+  if (subcommandAt !== undefined) return subcommandAt > 1 ? [0, subcommandAt - 1] : [0]
+  const starts = [0]
+  for (let at = 0; at < Math.min(words.length - 1, MOST_LEADING_OPTIONS); at++) {
+    const isOption = (word = "") => word[0] === "-" || word[0] === "+"
+    const isValue = isOption(words[at - 1]) && !words[at - 1]?.includes("=")
+    if (!isOption(words[at]) && !isValue) break
+    starts.push(at + 1)
+  }
+  return starts
+}

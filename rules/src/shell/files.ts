@@ -1,0 +1,150 @@
+import { NAME, UNKNOWN, firstMark, hasMark, showMarks } from "../patterns/marks"
+import { Glob } from "../patterns/glob"
+import {
+  guardedSpans,
+  isStatePath,
+  reachesKeys,
+  secretSpans,
+  startupSpans,
+  type Reach,
+} from "../places/guarded"
+import { endpointOf } from "../places/hosts"
+import { joinPath, nameOf, tidyPath } from "../places/paths"
+import type { FileNeed } from "../verdict/needs"
+import { STATE_FOLDER_REASON } from "../verdict/reasons"
+import { guessesOf, type Arg } from "./arg"
+import type { Reader } from "./reader"
+
+const STREAM = /^\/dev\/(?:null|zero|u?random|tty|stdin|stdout|stderr|fd\/(?:[012]|63))$/
+/** In older shells `.*` matches `..`. */
+const MAY_CLIMB = /(?:^|\/)\.\.?\uFDD2+\//
+
+export const isStream = (path: string) => STREAM.test(path)
+
+export interface Located {
+  /** Links followed. */
+  path: string
+  written: string
+}
+
+export interface Change extends Pick<FileNeed, "tree" | "movedTo"> {
+  /** It puts new content there, so that code counts as guarded. */
+  content?: boolean
+  /** It needs a write rule wherever it is. */
+  required?: boolean
+}
+
+/** What commands that run in one folder do to files and hosts. */
+export class Files {
+  constructor(
+    readonly reader: Reader,
+    readonly folder: string,
+  ) {}
+
+  locate(value: string): Located {
+    if (isStream(value)) return { path: value, written: value }
+    if (
+      value[0] === UNKNOWN ||
+      (value[0] !== "/" && this.folder[0] !== "/") ||
+      MAY_CLIMB.test(value)
+    ) {
+      return { path: UNKNOWN, written: UNKNOWN }
+    }
+    const joined = joinPath(this.folder, value)
+    const written = tidyPath(joined)
+    const { host, place } = this.reader
+    const path = host.isPresent ? host.follow(joined) : written
+    if (isStatePath(path, place) || (path !== written && isStatePath(written, place))) {
+      this.reader.refuse(showMarks(value), STATE_FOLDER_REASON)
+    }
+    return { path, written }
+  }
+
+  /** Every place that a word stands for, the targets of links among a glob's matches included. */
+  locateAll(arg: Arg): Located[] {
+    const located = arg.values.map((value) => this.locate(value))
+    const { host } = this.reader
+    if (!host.isPresent || arg.linkFree) return located
+    return located.flatMap((one) => {
+      if (!hasMark(one.path) || one.path.includes(UNKNOWN)) return [one]
+      const links = host.pickMatches("links among", one.path, (match, isLink) =>
+        isLink ? match : null,
+      )
+      return [one, ...links.map((link) => this.locate(link))]
+    })
+  }
+
+  /** The paths that a word names, and whether reading them that deeply can touch keys. */
+  reach(arg: Arg, depth: Reach): { paths: string[]; guarded: boolean } {
+    const located = this.locateAll(arg)
+    const hinted = arg.hints?.map((hint) => this.locate(hint))
+    const { place } = this.reader
+    const isGuarded = ({ path, written }: Located) =>
+      secretSpans(path).length > 0 ||
+      (written !== path && secretSpans(written).length > 0) ||
+      reachesKeys(path, depth, place) ||
+      (depth !== "names" && mayBeEnvFile(path))
+    return {
+      paths: located.map(({ path }) => path).filter((path) => !isStream(path)),
+      guarded:
+        located.some(isGuarded) ||
+        hinted?.some(isGuarded) === true ||
+        (depth !== "names" && arg.values.some((value) => MAY_CLIMB.test(value))),
+    }
+  }
+
+  /** A write that needs a `file_write` rule. */
+  write(arg: Arg): FileNeed[] {
+    return this.change(arg, { content: true, required: true })
+  }
+
+  change(arg: Arg, change: Change): FileNeed[] {
+    const needs = this.locateAll(arg).flatMap((located) => this.changeAt(located, change) ?? [])
+    for (const hint of arg.hints ?? []) {
+      const located = this.locate(hint)
+      if (isGuardedChange(located.path, change)) this.changeAt(located, change)
+    }
+    return needs
+  }
+
+  changeAt({ path, written }: Located, change: Change): FileNeed | undefined {
+    if (isStream(path) || isStream(written)) return undefined
+    const required = change.required === true || isGuardedChange(path, change)
+    const { tree, movedTo, content } = change
+    const need: FileNeed = { kind: "write", path, written, required, tree, content }
+    this.reader.needs.push(need)
+    if (movedTo)
+      this.reader.needs.push({ kind: "delete", path, written, required: false, tree, movedTo })
+    return need
+  }
+
+  delete(arg: Arg, tree: boolean): void {
+    for (const value of new Set(guessesOf(arg))) {
+      this.reader.needs.push({ kind: "delete", ...this.locate(value), required: true, tree })
+    }
+  }
+
+  /** An address that ask and deny rules for network calls apply to. */
+  contact(address: string, method: string | null): string {
+    const mark = firstMark(address)
+    const known =
+      mark < 0
+        ? address
+        : /^(?:\w+:\/\/)?[^/]+\//.exec(address.slice(0, mark).replace(/^\w+:\/\/[^/]*$/, ""))?.[0]
+    const target = known === undefined ? UNKNOWN : endpointOf(known)?.target
+    if (target)
+      this.reader.needs.push({ kind: "network", target, spelled: 0, method, required: false })
+    return target ?? address
+  }
+}
+
+function isGuardedChange(path: string, { content }: Change): boolean {
+  const spans = content ? guardedSpans(path) : startupSpans(path)
+  return spans.length > 0 || (content === true && path.includes(`/.${NAME}`))
+}
+
+function mayBeEnvFile(path: string): boolean {
+  if (!hasMark(path)) return false
+  const name = nameOf(path)
+  return name[0] === "." && new Glob(name.toLowerCase(), "path").matches(".env")
+}

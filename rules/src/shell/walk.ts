@@ -1,0 +1,276 @@
+import {
+  parse,
+  type Assignment,
+  type Command,
+  type CommandNode,
+  type ParsedScript,
+  type Pipeline,
+  type Statement,
+  type TestExpression,
+} from "unbash"
+import { UNKNOWN } from "../patterns/marks"
+import { literal, unknown, type Arg } from "./arg"
+import { runCommand } from "./command"
+import { Coverage } from "./coverage"
+import { readArithmetic, readArithmeticWord, type Site } from "./expansions"
+import { bindLoop, repeat } from "./loops"
+import { either, stay, union, type Flow, type Input, type Reader, type Scope } from "./reader"
+import { readRedirects } from "./redirects"
+import { setVariable } from "./settings"
+import { noteValue } from "./variables"
+import { readWord, readWords } from "./words"
+
+type Folders = readonly string[]
+type Node = Statement["command"] | Extract<CommandNode, { type: "Function" }>["body"]
+
+const NUMERIC_TEST = /^-(?:eq|ne|lt|le|gt|ge)$/
+const PIPE: Input = { kind: "pipe", hints: [] }
+
+export function walkCode(reader: Reader, code: string, scope: Scope, folders: Folders): Flow {
+  reader.spend(code.length >> 4)
+  return new Walker(reader, code).script(parse(code), scope, folders, 0, code.length)
+}
+
+/** Goes through one script, following the folders that the shell may be in. */
+class Walker {
+  private readonly coverage: Coverage
+
+  constructor(
+    private readonly reader: Reader,
+    private readonly source: string,
+  ) {
+    this.coverage = new Coverage(source)
+  }
+
+  script(script: ParsedScript, scope: Scope, folders: Folders, start: number, end: number): Flow {
+    const flow = this.list(script.commands, scope, folders)
+    const error = script.errors?.[0]?.message
+    if (error !== undefined || !this.coverage.isComplete(start, end)) {
+      const reason = `The command does not parse${error ? `: ${error}` : ""}`
+      this.reader.refuse(this.source.slice(start, end), reason)
+    }
+    return flow
+  }
+
+  private site(scope: Scope, folders: Folders): Site {
+    const { reader } = this
+    const site: Site = {
+      reader,
+      scope,
+      folders,
+      readWord: (word) => readWord(word, site),
+      readScript: (script, inner) => {
+        if (!script) return reader.refuse(this.source, "A substitution could not be read")
+        reader.enter()
+        const walker = new Walker(reader, script.source ?? this.source)
+        walker.script(script, inner, folders, script.pos, script.end)
+        reader.leave()
+      },
+    }
+    return site
+  }
+
+  private list(statements: readonly Statement[], scope: Scope, folders: Folders): Flow {
+    let flow = stay(folders)
+    let before = folders
+    for (const { command, background } of statements) {
+      // What follows `exit` is still read.
+      if (either(flow).length > 0) before = either(flow)
+      const after = this.node(command, scope, before)
+      flow = background ? stay(before) : after
+    }
+    return flow
+  }
+
+  private node(node: Node, scope: Scope, folders: Folders): Flow {
+    if (node.type === "Command") return this.command(node, scope, folders)
+    if (node.type === "Pipeline") return this.pipeline(node, scope, folders)
+    if (node.type === "AndOr") {
+      let flow: Flow = { ok: folders, failed: [] }
+      node.commands.forEach((command, at) => {
+        const onFailure = node.operators[at - 1] === "||"
+        const before = onFailure ? flow.failed : flow.ok
+        const { ok, failed } = this.node(command, scope, before.length > 0 ? before : folders)
+        flow = onFailure
+          ? { ok: union(flow.ok, ok), failed }
+          : { ok, failed: union(flow.failed, failed) }
+      })
+      return flow
+    }
+    this.reader.enter()
+    const flow = this.compound(node, scope, folders)
+    this.reader.leave()
+    return flow
+  }
+
+  private pipeline({ commands, prefixes }: Pipeline, scope: Scope, folders: Folders): Flow {
+    const { reader } = this
+    const mark = reader.printed.length
+    let flow = stay(folders)
+    let inner = scope
+    for (const command of commands) {
+      reader.listing = undefined
+      flow = this.node(command, inner, folders)
+      const listed = command.type === "Command" && command.name?.text === "find"
+      const names = listed ? reader.listing : undefined
+      inner = { ...scope, input: { kind: "pipe", hints: reader.printedSince(mark), names } }
+    }
+    // zsh runs a pipeline's last command in the shell itself, and bash does not.
+    if (commands.length > 1) return stay(union(folders, either(flow)))
+    return prefixes.some(({ type }) => type === "Negation") ? stay(either(flow)) : flow
+  }
+
+  private compound(node: Node, scope: Scope, folders: Folders): Flow {
+    const { reader, coverage } = this
+    const site = this.site(scope, folders)
+    const words = (list: readonly Command["name"][]) =>
+      list.flatMap((word) => (word ? (coverage.add(word), readWords(word, site)) : []))
+    switch (node.type) {
+      case "CompoundList":
+        return this.list(node.commands, scope, folders)
+      case "BraceGroup":
+        return this.list(node.body.commands, scope, folders)
+      case "Subshell":
+        this.list(node.body.commands, scope, folders)
+        return stay(folders)
+      case "Redirected": {
+        const input = readRedirects(node.redirects, site, coverage)
+        const flow = this.node(node.command, { ...scope, input }, folders)
+        return { ok: flow.ok, failed: union(flow.failed, folders) }
+      }
+      case "If": {
+        let after: Folders = []
+        let untaken = folders
+        for (const { clause, then } of [node, ...node.elif]) {
+          const { ok, failed } = this.list(clause.commands, scope, untaken)
+          after = union(
+            after,
+            either(this.list(then.commands, scope, ok.length > 0 ? ok : untaken)),
+          )
+          if (failed.length > 0) untaken = failed
+        }
+        return stay(union(after, either(this.list(node.else?.commands ?? [], scope, untaken))))
+      }
+      case "While":
+        return repeat(folders, (start) =>
+          this.list([...node.clause.commands, ...node.body.commands], scope, start),
+        )
+      case "For":
+      case "Select": {
+        coverage.add(node.name)
+        const items = node.wordlist ? words(node.wordlist) : [scope.bound.get("@") ?? unknown()]
+        const inner = bindLoop(
+          reader,
+          scope,
+          node.name.text,
+          node.type === "For" ? items : [unknown()],
+        )
+        return repeat(folders, (start) => this.list(node.body.commands, inner, start))
+      }
+      case "ArithmeticFor":
+        coverage.add({ pos: node.pos, end: this.source.lastIndexOf("))", node.body.pos) })
+        for (const part of [node.initialize, node.test, node.update]) readArithmetic(part, site)
+        return repeat(folders, (start) => this.list(node.body.commands, scope, start))
+      case "Case": {
+        words([node.word])
+        let reached = folders
+        for (const { pattern, body } of node.items) {
+          words(pattern)
+          reached = union(reached, either(this.list(body.commands, scope, reached)))
+        }
+        return stay(reached)
+      }
+      case "TestCommand":
+        coverage.add(node)
+        this.test(node.expression, site)
+        return stay(folders)
+      case "ArithmeticCommand":
+        coverage.add(node)
+        if (!node.expression) coverage.reject()
+        readArithmetic(node.expression, site)
+        return stay(folders)
+      case "Function":
+      case "Coproc":
+        if (node.name) coverage.add(node.name)
+        reader.doubt(this.source.slice(node.pos, node.end), "It defines commands of its own")
+        this.node(node.body, { ...scope, bound: new Map(), input: PIPE }, folders)
+        return stay(folders)
+      default:
+        coverage.reject()
+        return stay(folders)
+    }
+  }
+
+  private test(expression: TestExpression, site: Site): void {
+    switch (expression.type) {
+      case "TestUnary":
+        if (expression.operator === "-v") readArithmeticWord(expression.operand, site)
+        else readWord(expression.operand, site)
+        return
+      case "TestBinary":
+        for (const side of [expression.left, expression.right]) {
+          if (NUMERIC_TEST.test(expression.operator)) readArithmeticWord(side, site)
+          else readWord(side, site)
+        }
+        return
+      case "TestLogical":
+        return expression.operands.forEach((operand) => this.test(operand, site))
+      case "TestNot":
+        return this.test(expression.operand, site)
+      case "TestGroup":
+        return this.test(expression.expression, site)
+    }
+  }
+
+  private command(node: Command, scope: Scope, folders: Folders): Flow {
+    const { reader, coverage } = this
+    const site = this.site(scope, folders)
+    const settings: Arg[] = []
+    const args: Arg[] = []
+    let redirected = false
+    for (const item of [...node.prefix, ...(node.name ? [node.name] : []), ...node.suffix]) {
+      if (item.type === "Word") {
+        coverage.add(item)
+        for (const arg of readWords(item, site)) args.push(arg)
+      } else if (item.type === "Assignment") {
+        coverage.add(item)
+        ;(args.length === 0 ? settings : args).push(this.assignment(item, site))
+      } else redirected = true
+    }
+    coverage.endCommand(node.end)
+    const input = redirected ? readRedirects(node.redirects, site, coverage) : scope.input
+    if (args.length === 0) {
+      for (const setting of settings) setVariable(reader, scope, setting, false)
+      if (input !== scope.input)
+        reader.doubt(this.source.slice(node.pos, node.end), "It reads a file with no command")
+      return stay(folders)
+    }
+    const inner = input === scope.input ? scope : { ...scope, input }
+    let flow: Flow | undefined
+    for (const folder of folders) {
+      const { ok, failed } = runCommand(reader, inner, folder, args, settings)
+      flow = flow ? { ok: union(flow.ok, ok), failed: union(flow.failed, failed) } : { ok, failed }
+    }
+    flow ??= stay(folders)
+    return redirected ? { ok: flow.ok, failed: union(flow.failed, folders) } : flow
+  }
+
+  /** Gives the assignment as one word, `name=value`. */
+  private assignment({ name, index, value, append }: Assignment, site: Site): Arg {
+    if (index) readArithmeticWord(index, site)
+    const items =
+      value.type === "Word"
+        ? [readWord(value, site)]
+        : value.elements.flatMap((word) => readWords(word, site))
+    if (
+      value.type === "ArrayValue" &&
+      value.elements.some(({ text }) => /^\[[^\]]*\D[^\]]*\]\+?=/.test(text.slice(0, 200)))
+    ) {
+      this.reader.doubt(name, "An array's index can run a command")
+    }
+    for (const item of items.length > 0 ? items : [literal("")])
+      noteValue(this.reader, site.scope, name, item)
+    const text = `${name}=${value.type === "Word" && !append && !index ? (items[0]?.text ?? "") : UNKNOWN}`
+    return literal(text)
+  }
+}
