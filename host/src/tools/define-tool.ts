@@ -4,6 +4,8 @@ import { z } from "zod"
 import type { GateAnswer, RunContext } from "../agents/driver"
 import type { GatedTool, ToolResult } from "./tool"
 
+/** Begins the result of a call that was begun and not seen to its end. */
+export const CUT_OFF = "Cut off:"
 export const NOT_RUN = "Not run:"
 export const notRun = (why: string): ToolResult => ({
   outcome: "returned",
@@ -72,7 +74,7 @@ function beginCall(context: RunContext, signal: AbortSignal): ToolCall {
       signal.throwIfAborted()
       result = await work()
     } catch (error) {
-      result = failed(signal.aborted ? "Interrupted by the owner." : causeOf(error))
+      result = failed(signal.aborted ? `${CUT_OFF} the owner interrupted.` : causeOf(error))
     }
     const flag = result.outcome === "failed" ? { failed: true } : {}
     context.step({ kind: "output", callId, text: result.text, ...flag })

@@ -2,7 +2,7 @@ import { validateHeaderName, validateHeaderValue } from "node:http"
 import { methodSchema } from "@reins/protocol"
 import { z } from "zod"
 import type { RunContext } from "../agents/driver"
-import { defineTool, done, failed, summarySchema, type ToolCall } from "./define-tool"
+import { causeOf, defineTool, done, failed, summarySchema, type ToolCall } from "./define-tool"
 import { previewOf, readBody, send, type HttpCall } from "./http-request"
 import type { GatedTool, ToolResult } from "./tool"
 
@@ -65,7 +65,12 @@ async function exchange(
         const { statusCode = 0, statusMessage, headers } = response
         const status = `HTTP ${statusCode} ${statusMessage}`
         if (!REDIRECTS.has(statusCode) || !headers.location) {
-          const text = `${status}\n\n${await readBody(response)}`.trimEnd()
+          // The request has had its effect, so the status is reported whatever the body does.
+          const body = await readBody(response).catch(
+            (error) => `[Unreadable body: ${causeOf(error)}]`,
+          )
+          response.destroy()
+          const text = `${status}\n\n${body}`.trimEnd()
           return statusCode < 400 ? done(text) : failed(text)
         }
         response.destroy()

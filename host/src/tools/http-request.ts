@@ -54,7 +54,6 @@ export function send(
 export async function readBody(response: IncomingMessage): Promise<string> {
   const type = new MIMEType(response.headers["content-type"] ?? "text/plain")
   if (type.type !== "text" && !/json|xml|javascript|yaml|urlencoded/.test(type.subtype)) {
-    response.destroy()
     return `[A body of type ${type.essence}, which is not text]`
   }
   const decoder = new TextDecoder(type.params.get("charset") ?? "utf-8")

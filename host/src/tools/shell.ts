@@ -3,7 +3,7 @@ import { setImmediate, setTimeout } from "node:timers/promises"
 import { z } from "zod"
 import type { RunContext } from "../agents/driver"
 import { BoundedText } from "./bounded-text"
-import { defineTool, done, failed, summarySchema } from "./define-tool"
+import { CUT_OFF, defineTool, done, failed, summarySchema } from "./define-tool"
 import type { GatedTool, ToolResult } from "./tool"
 
 // With -p bash ignores exported functions, CDPATH and SHELLOPTS, which change what words mean.
@@ -62,7 +62,7 @@ async function runBash(
   } catch (error) {
     if (!signal.aborted) throw error
     await spawned.killTree()
-    return failed(`${output}\n[Interrupted by the owner before it finished]`.trimStart())
+    return failed(`${CUT_OFF} the owner interrupted.\n${output}`.trimEnd())
   }
 
   // A background job can hold the pipes for good. They stay drained, so that it can go on.

@@ -42,6 +42,8 @@ export class AgentLoop implements AgentDriver {
   private instructedThisRound = false
   private unattendedRounds = 0
   private stopped = false
+  /** A denial's note given while instructions were unread. As the later word, it goes after them. */
+  private laterNote: Entry | undefined
 
   constructor(
     private readonly context: RunContext,
@@ -117,7 +119,9 @@ export class AgentLoop implements AgentDriver {
     const claim = context.claimInstructions()
     try {
       const unread = claim.instructions.map(({ text }) => fromOwner(text))
-      const { conversation, forgotten } = trimConversation([...this.conversation, ...unread], room)
+      const at = this.laterNote ? -1 : this.conversation.length
+      const whole = this.conversation.toSpliced(at, 0, ...unread)
+      const { conversation, forgotten } = trimConversation(whole, room)
       return await askModel({
         model: mind.model,
         system,
@@ -137,6 +141,7 @@ export class AgentLoop implements AgentDriver {
         },
       })
     } finally {
+      this.laterNote = undefined
       claim.release()
     }
   }
@@ -164,6 +169,7 @@ export class AgentLoop implements AgentDriver {
       call.result = { outcome, text: note ? DENIED_WITH_NOTE : text }
       // As the owner's own words, a note outlasts the trimming of the call that it answered.
       this.remember(...(note ? [fromOwner(note)] : []))
+      if (note && this.context.hasUnread()) this.laterNote = this.conversation.at(-1)
       if (outcome === "returned") sentBack ??= RETURNED
       if (outcome === "denied") sentBack ??= AFTER_DENIAL
       paused ||= pause === true

@@ -1,6 +1,6 @@
 import type { ModelMessage, TextPart, ToolCallPart, ToolResultPart } from "ai"
 import { z } from "zod"
-import { failed, notRun } from "../../tools/define-tool"
+import { CUT_OFF, failed, notRun } from "../../tools/define-tool"
 import type { ToolResult } from "../../tools/tool"
 
 /** What the owner said, or one answer of the model with the results of its calls. */
@@ -75,6 +75,6 @@ function resultPart(call: RecordedCall): ToolResultPart {
 function lostResult({ started }: RecordedCall): ToolResult {
   if (!started) return notRun("the run ended first.")
   return failed(
-    "Cut off: the run ended during this call, so it may or may not have happened. Check before repeating it.",
+    `${CUT_OFF} the run ended during this call, so it may or may not have happened. Check before repeating it.`,
   )
 }

@@ -22,11 +22,11 @@ function advice(status: number, detail: string, keyVariable: string | undefined)
   if (status === 401 || status === 403) {
     return keyVariable
       ? `Check ${keyVariable} in the environment that Reins was started in.`
-      : "It wants a key, and this agent names none."
+      : "Name its key's variable with --key-env."
   }
   if (status === 404) return "Check the model's name, and that the endpoint ends in /v1."
   if (/context (size|length|window)/i.test(detail)) {
-    return "Give this agent the model's real window, in tokens."
+    return "Set the model's real window with --context-tokens."
   }
   return ""
 }

@@ -1,0 +1,117 @@
+import { randomInt, randomUUID } from "node:crypto"
+import { mkdirSync, mkdtempSync, realpathSync, rmSync, writeFileSync } from "node:fs"
+import { tmpdir } from "node:os"
+import { dirname, join } from "node:path"
+import { actionSchema, type Action, type DisplayContent } from "@reins/protocol"
+import { onTestFinished } from "vitest"
+import type { GateAnswer, NewStep, RunContext, UnreadInstruction } from "../agents/driver"
+import { RunProcesses } from "../processes/run-processes"
+import { builtInTools } from "."
+
+export interface OwnerAnswer {
+  allow: boolean
+  note?: string
+  pause?: boolean
+}
+
+/** A run with real files and processes, whose gate the test answers. */
+export class StandInRun implements RunContext {
+  readonly agentName = "helper"
+  readonly root = realpathSync(mkdtempSync(join(tmpdir(), "reins-run-")))
+  scene = {
+    home: join(this.root, "home"),
+    folder: join(this.root, "home", "house"),
+    stateFolder: join(this.root, "state"),
+  }
+  readonly privateFolder = this.scene.stateFolder
+  modelKey: string | undefined
+  env: NodeJS.ProcessEnv = { PATH: process.env.PATH, HOME: this.scene.home }
+  addresses = ["127.0.0.1"]
+  answer: (action: Action) => OwnerAnswer | Promise<OwnerAnswer> = () => ({ allow: true })
+
+  readonly asked: Action[] = []
+  readonly steps: NewStep[] = []
+  readonly drafts: string[] = []
+  readonly shown: DisplayContent[] = []
+  readonly read: string[] = []
+  unread: UnreadInstruction[] = []
+  private memory = "null"
+  private readonly processes = new RunProcesses(randomInt(1, 2 ** 20))
+  private turnEnd = { resolve: (_activity: string) => {}, reject: (_error: Error) => {} }
+
+  constructor() {
+    mkdirSync(this.scene.folder, { recursive: true })
+    onTestFinished(async () => {
+      await this.processes.killAll()
+      rmSync(this.root, { recursive: true, force: true })
+    })
+  }
+
+  path(name: string): string {
+    return join(this.scene.folder, name)
+  }
+
+  put(name: string, content: string | Buffer): string {
+    mkdirSync(dirname(this.path(name)), { recursive: true })
+    writeFileSync(this.path(name), content)
+    return this.path(name)
+  }
+
+  use(name: string, input: unknown, signal = new AbortController().signal) {
+    return builtInTools(this)
+      .find((tool) => tool.name === name)!
+      .run(input, signal)
+  }
+
+  /** Does something after the preview is made and before it is allowed. */
+  whileAsked(meddle: () => void): void {
+    this.answer = () => (meddle(), { allow: true })
+  }
+
+  tell(text: string): void {
+    this.unread.push({ id: randomUUID(), text })
+  }
+
+  /** Does `begin`, and gives the activity with which the agent next goes idle. */
+  turn(begin: () => void): Promise<string> {
+    return new Promise((resolve, reject) => {
+      this.turnEnd = { resolve, reject }
+      begin()
+    })
+  }
+
+  async gate(action: Action): Promise<GateAnswer> {
+    const callId = randomUUID()
+    if (this.hasUnread()) return { outcome: "returned", callId }
+    this.asked.push(actionSchema.parse(action))
+    const { allow, note, pause = false } = await this.answer(action)
+    if (allow) return { outcome: "allowed", callId, addresses: this.addresses }
+    return { outcome: "denied", callId, reason: "The owner denied this.", note, pause }
+  }
+
+  claimInstructions() {
+    const instructions = [...this.unread]
+    const confirm = (memory: unknown) => {
+      this.saveMemory(memory)
+      this.read.push(...instructions.map(({ text }) => text))
+      this.unread = this.unread.filter((instruction) => !instructions.includes(instruction))
+    }
+    return { instructions, confirm, release() {} }
+  }
+
+  spawn: RunContext["spawn"] = (command, args, { cwd = this.scene.folder, env } = {}) =>
+    this.processes.spawn(command, args, cwd, { ...this.env, ...env })
+
+  step = (step: NewStep) => void this.steps.push(step)
+  draft = (text: string) => void this.drafts.push(text)
+  hasUnread = () => this.unread.length > 0
+  loadMemory = (): unknown => JSON.parse(this.memory)
+  saveMemory = (memory: unknown) => void (this.memory = JSON.stringify(memory))
+  working = () => {}
+  idle = (activity: string) => this.turnEnd.resolve(activity)
+  crashed = (cause: string) => this.turnEnd.reject(new Error(cause))
+  displays = async () => [
+    { id: "hall", userId: "owner", name: "Hall", online: true, currentItemId: null },
+  ]
+  sendToDisplay = async (_id: string, content: DisplayContent) => void this.shown.push(content)
+}
