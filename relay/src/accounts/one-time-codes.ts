@@ -1,0 +1,108 @@
+import { randomInt } from "node:crypto"
+import { DURATIONS, LIMITS, Refusal } from "@reins/protocol"
+import type { Change } from "../change"
+import { logFailure } from "../log"
+import type { Relay } from "../relay"
+import { columns, query } from "../storage/query"
+import type { Tables } from "../storage/tables"
+import { sha256 } from "./tokens"
+
+type CodeRow = Tables["oneTimeCodes"]
+/** A code works only for the purpose it was sent for. */
+export interface CodeKey {
+  email: string
+  purpose: "sign-in" | `exit:${string}`
+}
+
+const HOUR = 60 * 60_000
+const STATE = ["hash", "expiresAt", "tries", "hourEndsAt", "sentThisHour"] as const
+
+const find = query((db, $: CodeKey) =>
+  db
+    .selectFrom("oneTimeCodes")
+    .selectAll()
+    .where("email", "=", $.email)
+    .where("purpose", "=", $.purpose),
+)
+const store = query((db, $: CodeRow) =>
+  db
+    .insertInto("oneTimeCodes")
+    .values(columns($, ["email", "purpose", ...STATE]))
+    .onConflict((conflict) =>
+      conflict.columns(["email", "purpose"]).doUpdateSet(columns($, STATE)),
+    ),
+)
+const remove = query((db, $: CodeKey) =>
+  db.deleteFrom("oneTimeCodes").where("email", "=", $.email).where("purpose", "=", $.purpose),
+)
+const removeStale = query((db, $: { now: number }) =>
+  db.deleteFrom("oneTimeCodes").where("hourEndsAt", "<=", $.now).where("expiresAt", "<=", $.now),
+)
+
+const hashOf = ({ email, purpose }: CodeKey, code: string) => sha256(`${purpose} ${email} ${code}`)
+
+/** Replaces any earlier code. */
+export async function sendCode(relay: Relay, key: CodeKey) {
+  const code = String(randomInt(1_000_000)).padStart(6, "0")
+  // Each new code brings new tries, so guessing from many addresses is limited here.
+  const hourlyLimit = Math.ceil(relay.settings.REINS_SIGN_IN_RATE / 4)
+  await relay.write(key.email, async ({ sql, now }) => {
+    await sql.run(removeStale, { now })
+    const last = await sql.first(find, key)
+    const { hourEndsAt, sentThisHour } =
+      last && now < last.hourEndsAt ? last : { hourEndsAt: now + HOUR, sentThisHour: 0 }
+    if (sentThisHour >= hourlyLimit) {
+      const wait = `Try again in ${Math.ceil((hourEndsAt - now) / 60_000)} minutes.`
+      throw new Refusal(
+        "rate_limited",
+        `An address gets at most ${hourlyLimit} codes an hour. ${wait}`,
+      )
+    }
+    const fresh = { hash: hashOf(key, code), expiresAt: now + DURATIONS.signInCode, tries: 0 }
+    await sql.run(store, { ...key, ...fresh, hourEndsAt, sentThisHour: sentThisHour + 1 })
+  })
+
+  const { SMTP_URL, SMTP_FROM } = relay.settings
+  if (!SMTP_URL) {
+    relay.surroundings.print(`Sign-in code for ${key.email}: ${code}`)
+    return { sentBy: "terminal" } as const
+  }
+  try {
+    const { mailCode } = await import("./mail")
+    await mailCode({ url: SMTP_URL, from: SMTP_FROM, to: key.email, code })
+  } catch (error) {
+    logFailure("Sending mail through SMTP_URL", error)
+    throw new Refusal("unavailable", "The relay could not send the email. Its terminal says why.")
+  }
+  return { sentBy: "email" } as const
+}
+
+/** Uses the code up and runs `grant`, in one transaction. */
+export async function redeemCode<Result>(
+  relay: Relay,
+  key: CodeKey,
+  code: string,
+  grant: (change: Change) => Promise<Result>,
+): Promise<Result> {
+  const result = await relay.write(key.email, async (change) => {
+    const row = await change.sql.first(find, key)
+    if (!row || change.now >= row.expiresAt) {
+      throw new Refusal("code_expired", "That code has expired. Ask for a new one.")
+    }
+    if (row.tries >= LIMITS.signInTries) {
+      throw new Refusal(
+        "code_expired",
+        `A code allows ${LIMITS.signInTries} tries. Ask for a new one.`,
+      )
+    }
+    if (row.hash !== hashOf(key, code)) {
+      await change.sql.run(store, { ...row, tries: row.tries + 1 })
+      // Returned, because throwing would undo the count.
+      return new Refusal("wrong_code", "That code is not right")
+    }
+    await change.sql.run(remove, key)
+    return grant(change)
+  })
+  if (result instanceof Refusal) throw result
+  return result
+}

@@ -1,0 +1,76 @@
+import { Refusal, type Agent, type AgentReport, type AgentStatus } from "@reins/protocol"
+import type { Selectable } from "kysely"
+import { isoOrNull } from "../accounts/users"
+import { notFound } from "../refusals"
+import { query, type Builder, type Sql } from "../storage/query"
+import type { Flag, Tables } from "../storage/tables"
+
+/** With its host's state. */
+export type AgentRow = Selectable<Tables["agents"]> & { paired: Flag; link: string | null }
+
+const agentsOf = (db: Builder, userId: string) =>
+  db
+    .selectFrom("agents")
+    .innerJoin("hosts", "hosts.id", "agents.hostId")
+    .selectAll("agents")
+    .select(["hosts.paired", "hosts.link"])
+    .where("agents.userId", "=", userId)
+
+export const agentById = query((db, $: { userId: string; id: string }) =>
+  agentsOf(db, $.userId).where("agents.id", "=", $.id),
+)
+export const agentByKey = query((db, $: { userId: string; key: number }) =>
+  agentsOf(db, $.userId).where("agents.key", "=", $.key),
+)
+export const agentsOfHost = query((db, $: { userId: string; hostId: string }) =>
+  agentsOf(db, $.userId).where("agents.hostId", "=", $.hostId).orderBy("agents.key"),
+)
+export const agentsOfAccount = query((db, $: { userId: string }) =>
+  agentsOf(db, $.userId).orderBy("agents.key"),
+)
+
+export const reportOf = (agent: AgentRow) => JSON.parse(agent.report) as AgentReport
+
+export const isVisible = (agent: AgentRow | undefined): agent is AgentRow & { deleted: 0 } =>
+  agent?.deleted === 0 && agent.paired === 1
+
+function statusOf(agent: AgentRow, { state, runId }: AgentReport): AgentStatus {
+  if (state === "stopped") return "stopped"
+  if (agent.link === null) return "offline"
+  if (agent.stopId !== null && agent.stoppedRunId === runId) return "stopping"
+  return agent.pendingCount > 0 ? "waiting" : state
+}
+
+export function agentOf(agent: AgentRow): Agent {
+  const report = reportOf(agent)
+  const { state: _, ...reported } = report
+  return {
+    ...reported,
+    hostId: agent.hostId,
+    name: agent.name ?? report.handle,
+    status: statusOf(agent, report),
+    pendingCount: agent.pendingCount,
+    archived: agent.archived === 1,
+    stopRequestedAt: isoOrNull(agent.stopAt),
+    rulesVersion: agent.rulesVersion,
+    hostRulesVersion: agent.hostRulesVersion,
+    askedCount: agent.askedCount,
+    automaticCount: agent.automaticCount,
+  }
+}
+
+export async function listAgents(sql: Sql, userId: string): Promise<Agent[]> {
+  return (await sql.all(agentsOfAccount, { userId })).filter(isVisible).map(agentOf)
+}
+
+/** With `hostId`, only if it is that host's. */
+export async function readAgent(sql: Sql, userId: string, id: string, hostId?: string) {
+  const agent = await sql.first(agentById, { userId, id })
+  if (!isVisible(agent) || (hostId && agent.hostId !== hostId)) throw notFound("agent")
+  return agent
+}
+
+export function requireOnline(agent: AgentRow): void {
+  if (agent.link !== null) return
+  throw new Refusal("host_offline", `${agentOf(agent).name}'s computer is offline`)
+}

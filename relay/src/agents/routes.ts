@@ -1,0 +1,47 @@
+import { agentPatchSchema, agentStartSchema, isoTime, Refusal } from "@reins/protocol"
+import type { Change } from "../change"
+import { DONE, wholeList, type Handlers } from "../http/handlers"
+import { flag } from "../storage/tables"
+import { eraseHistories, queueErasure } from "./erasure"
+import { agentOf, listAgents, requireOnline, type AgentRow } from "./records"
+import { stopAgent } from "./stop"
+
+function startAgent(change: Change, agent: AgentRow, task: string): void {
+  const { name, canStart, status } = agentOf(agent)
+  if (!canStart) throw new Refusal("cannot_start", `${name} can only be started on its computer`)
+  requireOnline(agent)
+  if (status !== "stopped") throw new Refusal("already_running", `${name} is already running`)
+  change.toHost(agent.hostId, { type: "start", agentId: agent.id, task, at: isoTime(change.now) })
+}
+
+async function deleteAgent(change: Change, agent: AgentRow): Promise<void> {
+  await stopAgent(change, agent)
+  change.toHost(agent.hostId, { type: "forget", agentId: agent.id })
+  for (const table of ["rules", "messages"] as const) {
+    await change.sql.once((db) => db.deleteFrom(table).where("agentKey", "=", agent.key))
+  }
+  await queueErasure(change, agent)
+  Object.assign(agent, { deleted: 1, report: "{}", name: null })
+}
+
+export const agentRoutes = {
+  "GET /agents": async ({ sql, caller }) => wholeList(await listAgents(sql, caller.userId)),
+  "PATCH /agents/:id": ({ withAgent, input }) => {
+    const { name, archived } = input(agentPatchSchema)
+    return withAgent(async (_, agent) => {
+      if (name !== undefined) agent.name = name
+      if (archived !== undefined) Object.assign(agent, { archived: flag(archived), retired: 0 })
+      return agentOf(agent)
+    })
+  },
+  "DELETE /agents/:id": async ({ relay, withAgent }) => {
+    await withAgent(deleteAgent)
+    relay.tasks.run("Erasing history", () => eraseHistories(relay))
+    return DONE
+  },
+  "POST /agents/:id/start": async ({ withAgent, input }) => {
+    const { task } = input(agentStartSchema)
+    await withAgent(async (change, agent) => startAgent(change, agent, task))
+    return DONE
+  },
+} satisfies Handlers

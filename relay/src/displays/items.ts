@@ -1,0 +1,88 @@
+import { randomUUID } from "node:crypto"
+import { isoTime, Refusal, type DisplayContent, type DisplayItem } from "@reins/protocol"
+import type { Change } from "../change"
+import { notFound } from "../refusals"
+import { columns, query, type Sql } from "../storage/query"
+import type { Tables } from "../storage/tables"
+import { checkPhoto } from "./photos"
+import { requireDisplay, saveDisplay, type DisplayRow } from "./records"
+
+type Shown = { displayId: string }
+
+const bodyOn = query((db, $: Shown) =>
+  db.selectFrom("displayItems").select("body").where("displayId", "=", $.displayId),
+)
+const photoOn = query((db, $: Shown) =>
+  db.selectFrom("displayItems").selectAll().where("displayId", "=", $.displayId),
+)
+const remove = query((db, $: Shown) =>
+  db.deleteFrom("displayItems").where("displayId", "=", $.displayId),
+)
+const insert = query((db, $: Tables["displayItems"]) =>
+  db.insertInto("displayItems").values(columns($, ["displayId", "body", "photo"])),
+)
+
+const itemOf = ({ body }: { body: string }) => JSON.parse(body) as DisplayItem
+
+export const showsAgents = (item: DisplayItem | null) =>
+  item?.kind === "dashboard" && item.payload.widgets.some(({ type }) => type === "agents")
+
+export async function readItem(sql: Sql, displayId: string): Promise<DisplayItem | null> {
+  const row = await sql.first(bodyOn, { displayId })
+  return row ? itemOf(row) : null
+}
+
+export async function readPhoto(sql: Sql, displayId: string) {
+  const row = await sql.first(photoOn, { displayId })
+  if (!row?.photo) throw notFound("photo")
+  return { itemId: itemOf(row).id, dataUri: row.photo }
+}
+
+async function setItem(
+  change: Change,
+  display: DisplayRow,
+  item: DisplayItem | null,
+  photo: string | null = null,
+) {
+  const displayId = display.id
+  await change.sql.run(remove, { displayId })
+  if (item) await change.sql.run(insert, { displayId, body: JSON.stringify(item), photo })
+  await saveDisplay(change, { ...display, currentItemId: item?.id ?? null })
+  const frame = JSON.stringify({ type: "display.item", displayId, item })
+  change.emit({ type: "owners", frame })
+  change.emit({ type: "display", displayId, frame, showsAgents: showsAgents(item) })
+}
+
+function splitPhoto(content: DisplayContent) {
+  if (content.kind !== "photo") return { shown: content, photo: null }
+  const { dataUri, ...payload } = checkPhoto(content.payload.base64)
+  return { shown: { kind: content.kind, payload }, photo: dataUri }
+}
+
+export async function showItem(
+  change: Change,
+  displayId: string,
+  content: DisplayContent,
+  { replace, agentId = null }: { replace: boolean; agentId?: string | null },
+): Promise<DisplayItem> {
+  const display = await requireDisplay(change.sql, change.userId, displayId)
+  if (display.currentItemId && !replace) {
+    throw new Refusal("display_occupied", `${display.name} is already showing something`)
+  }
+  const { shown, photo } = splitPhoto(content)
+  const sentBy = agentId ? "agent" : "phone"
+  const item: DisplayItem = {
+    id: randomUUID(),
+    displayId,
+    ...shown,
+    sentBy,
+    agentId,
+    createdAt: isoTime(change.now),
+  }
+  await setItem(change, display, item, photo)
+  return item
+}
+
+export async function clearItem(change: Change, displayId: string): Promise<void> {
+  await setItem(change, await requireDisplay(change.sql, change.userId, displayId), null)
+}

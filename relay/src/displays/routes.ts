@@ -1,0 +1,62 @@
+import { agentItemSchema, displayContentSchema, displayExitSchema } from "@reins/protocol"
+import { redeemCode, sendCode, type CodeKey } from "../accounts/one-time-codes"
+import { readUser, signIn } from "../accounts/users"
+import { DONE, wholeList, type Call, type Handlers } from "../http/handlers"
+import { clearItem, readItem, readPhoto, showItem } from "./items"
+import { listDisplays, requireDisplay, unpairDisplay } from "./records"
+
+const getDisplays = async ({ sql, caller }: Call) =>
+  wholeList(await listDisplays(sql, caller.userId))
+
+const show =
+  (replace: boolean) =>
+  ({ write, id, input }: Call) =>
+    write((change) => showItem(change, id, input(displayContentSchema), { replace }))
+
+async function exitKey({ relay, sql, caller }: Call): Promise<CodeKey> {
+  const { email } = await readUser(sql, caller.userId, relay.clock.now())
+  return { email, purpose: `exit:${caller.subjectId}` }
+}
+
+export const ownerDisplayRoutes = {
+  "GET /displays": getDisplays,
+  "DELETE /displays/:id": async ({ write, id }) => {
+    await write((change) => unpairDisplay(change, id))
+    return DONE
+  },
+  "GET /displays/:id/item": async ({ sql, caller, id }) => {
+    await requireDisplay(sql, caller.userId, id)
+    return { item: await readItem(sql, id) }
+  },
+  "POST /displays/:id/item": show(false),
+  "PUT /displays/:id/item": show(true),
+  "DELETE /displays/:id/item": async ({ write, id }) => {
+    await write((change) => clearItem(change, id))
+    return DONE
+  },
+} satisfies Handlers
+
+export const displayModeRoutes = {
+  "GET /display/photo": ({ sql, caller }) => readPhoto(sql, caller.subjectId),
+  "POST /display/exit-code": async (call) => sendCode(call.relay, await exitKey(call)),
+  "POST /display/exit": async (call) => {
+    const { code } = call.input(displayExitSchema)
+    const key = await exitKey(call)
+    await redeemCode(call.relay, key, code, async () => {})
+    return call.write(async (change) => {
+      await unpairDisplay(change, call.caller.subjectId)
+      return signIn(change, key.email)
+    })
+  },
+} satisfies Handlers
+
+export const hostDisplayRoutes = {
+  "GET /host/displays": getDisplays,
+  "PUT /host/displays/:id/item": ({ write, caller, id, input }) => {
+    const { agentId, content } = input(agentItemSchema)
+    return write(async (change) => {
+      await change.agents.reportedBy(caller.subjectId, agentId)
+      return showItem(change, id, content, { replace: true, agentId })
+    })
+  },
+} satisfies Handlers

@@ -1,0 +1,126 @@
+import {
+  idSchema,
+  LIMITS,
+  Refusal,
+  type DisplayRoutes,
+  type HostRoutes,
+  type OpenRoutes,
+  type OwnerRoutes,
+} from "@reins/protocol"
+import type { FastifyInstance, FastifyRequest } from "fastify"
+import { accountRoutes, signInRoutes } from "../accounts/routes"
+import { authenticate, bearerOf, isValid, type Caller, type Role } from "../accounts/tokens"
+import { readAgent } from "../agents/records"
+import { agentRoutes } from "../agents/routes"
+import { displayModeRoutes, hostDisplayRoutes, ownerDisplayRoutes } from "../displays/routes"
+import { messageRoutes } from "../messages/records"
+import { claimRoutes, pairingRoutes } from "../pairing/routes"
+import { notFound, parse, signedOut } from "../refusals"
+import type { Relay } from "../relay"
+import { getRequests, requestRoutes } from "../requests/routes"
+import { ruleRoutes } from "../rules/routes"
+import { getSteps } from "../steps/history"
+import { DONE, type AllHandlers, type Call, type OpenCall } from "./handlers"
+import { isNavigation, sendApp } from "./web-app"
+
+const OPEN: AllHandlers<keyof OpenRoutes> = {
+  "GET /health": async ({ relay }) => {
+    await relay.db.liveRelayIds().catch(() => {
+      throw new Refusal("unavailable", "The relay cannot reach its database")
+    })
+    return DONE
+  },
+  ...signInRoutes,
+  ...claimRoutes,
+}
+
+export const ROUTES_BY_ROLE: {
+  owner: AllHandlers<keyof OwnerRoutes>
+  display: AllHandlers<keyof DisplayRoutes>
+  host: AllHandlers<keyof HostRoutes>
+} = {
+  owner: {
+    ...accountRoutes,
+    ...pairingRoutes,
+    ...agentRoutes,
+    ...requestRoutes,
+    ...messageRoutes,
+    ...ruleRoutes,
+    ...ownerDisplayRoutes,
+    "GET /agents/:id/steps": getSteps,
+  },
+  display: displayModeRoutes,
+  host: {
+    "GET /host/agents/:id/steps": getSteps,
+    "GET /host/agents/:id/requests": getRequests,
+    ...hostDisplayRoutes,
+  },
+}
+
+/** Routes that make or take a short code. */
+const RATE_LIMITED = /^POST \/(auth\/(code|verify)|pairing|display\/exit)/
+/** Routes that take a photo or rules. Every other body is small. */
+const LARGE_BODY = /\/(item|rules|decision)\b/
+const [LARGE_BYTES, SMALL_BYTES] = [LIMITS.photoBytes + 3 * 2 ** 20, 64 * 1024]
+
+const openCall = (relay: Relay, request: FastifyRequest): OpenCall => ({
+  relay,
+  sql: relay.db.reader,
+  input: (schema) =>
+    parse(
+      schema,
+      request.method === "GET" || request.method === "HEAD" ? request.query : request.body,
+    ),
+})
+
+function callBy(caller: Caller, relay: Relay, request: FastifyRequest): Call {
+  const { id = "-" } = request.params as { id?: string }
+  if (!idSchema.safeParse(id).success) throw notFound("record")
+  const hostId = caller.role === "host" ? caller.subjectId : undefined
+  const write: Call["write"] = (work) =>
+    relay.write(caller.userId, async (change) => {
+      // It may have been revoked while its body was on the way.
+      if (!(await isValid(change.sql, caller))) throw signedOut()
+      return work(change)
+    })
+  return {
+    ...openCall(relay, request),
+    caller,
+    id,
+    write,
+    withAgent: (work) => write(async (change) => work(change, await change.agents.require(id))),
+    readAgent: () => readAgent(relay.db.reader, caller.userId, id, hostId),
+  }
+}
+
+export function addApi(app: FastifyInstance, relay: Relay): void {
+  const rateLimit = { max: relay.settings.REINS_SIGN_IN_RATE, timeWindow: 60_000 }
+  const optionsFor = (name: string) => {
+    const [method = "", url = ""] = name.split(" ")
+    const bodyLimit = LARGE_BODY.test(name) ? LARGE_BYTES : SMALL_BYTES
+    return { method, url, bodyLimit, config: { rateLimit: RATE_LIMITED.test(name) && rateLimit } }
+  }
+
+  for (const [name, handle] of Object.entries(OPEN)) {
+    app.route({ ...optionsFor(name), handler: (request) => handle(openCall(relay, request)) })
+  }
+
+  const callers = new WeakMap<FastifyRequest, Caller>()
+  for (const [role, routes] of Object.entries(ROUTES_BY_ROLE)) {
+    for (const [name, handle] of Object.entries<(call: Call) => Promise<unknown>>(routes)) {
+      app.route({
+        ...optionsFor(name),
+        // Before the body is read, so that a stranger cannot make the relay hold one.
+        async onRequest(request, reply) {
+          // The app's pages and the API share some paths.
+          if (relay.surroundings.webFolder && isNavigation(request)) return sendApp(reply)
+          callers.set(
+            request,
+            await authenticate(relay.db.reader, bearerOf(request.raw), [role as Role]),
+          )
+        },
+        handler: (request) => handle(callBy(callers.get(request)!, relay, request)),
+      })
+    }
+  }
+}

@@ -1,0 +1,38 @@
+import type { OpenRoutes, Page, Routes } from "@reins/protocol"
+import type { z } from "zod"
+import type { Caller } from "../accounts/tokens"
+import type { AgentRow } from "../agents/records"
+import type { Change } from "../change"
+import type { Relay } from "../relay"
+import type { Sql } from "../storage/query"
+
+export interface OpenCall {
+  relay: Relay
+  /** For reading. */
+  sql: Sql
+  /** The query of a GET, else the body. Refuses what the schema does not accept. */
+  input<Schema extends z.ZodType>(schema: Schema): z.output<Schema>
+}
+
+export interface Call extends OpenCall {
+  caller: Caller
+  /** The `:id` in the path. */
+  id: string
+  /** A change to the caller's account. */
+  write<Result>(work: (change: Change) => Promise<Result>): Promise<Result>
+  /** A change to the agent that `id` names. */
+  withAgent<Result>(work: (change: Change, agent: AgentRow) => Promise<Result>): Promise<Result>
+  /** The agent that `id` names, if the caller may read it. */
+  readAgent(): Promise<AgentRow>
+}
+
+export type AllHandlers<Names extends keyof Routes> = {
+  [Name in Names]: (
+    call: Name extends keyof OpenRoutes ? OpenCall : Call,
+  ) => Promise<Routes[Name]["output"]>
+}
+export type Handlers = Partial<AllHandlers<keyof Routes>>
+
+export const DONE = { ok: true } as const
+
+export const wholeList = <Item>(items: Item[]): Page<Item> => ({ items, next: null })

@@ -1,0 +1,71 @@
+import { Refusal } from "@reins/protocol"
+import { listAgents } from "../agents/records"
+import { readItem, showsAgents } from "../displays/items"
+import { linkDisplay, unlinkDisplay } from "../displays/records"
+import type { LiveEvent } from "./events"
+import { Session } from "./session"
+
+/** A tablet in display mode. It is told what to show, and can ask for nothing. */
+export class DisplaySession extends Session {
+  private showingAgents = false
+  private glances = ""
+  private stale = false
+  private refreshing = false
+
+  protected async begin(): Promise<void> {
+    const displayId = this.caller.subjectId
+    await this.goLive(async (change) => {
+      await linkDisplay(change, displayId, this.link)
+      const item = await readItem(change.sql, displayId)
+      this.showingAgents = showsAgents(item)
+      return { type: "display.item", displayId, item }
+    })
+    this.refreshAgents()
+  }
+
+  protected async handle(burst: unknown[]): Promise<void> {
+    const refusal = new Refusal("forbidden", "A display can only show items")
+    burst.forEach(() => this.refuse(refusal))
+  }
+
+  protected frameFor(event: LiveEvent): string | undefined {
+    const displayId = this.caller.subjectId
+    if (event.type === "agents.changed") this.refreshAgents()
+    // A second tab of this display has closed. Connecting again puts the display back online.
+    if (event.type === "linked" && event.subjectId === displayId && !event.link) this.wire.drop()
+    if (event.type !== "display" || event.displayId !== displayId) return undefined
+    this.showingAgents = event.showsAgents
+    this.glances = ""
+    this.refreshAgents()
+    return event.frame
+  }
+
+  protected end(): Promise<void> {
+    const { userId, subjectId } = this.caller
+    return this.relay.write(userId, (change) => unlinkDisplay(change, subjectId, this.link))
+  }
+
+  private refreshAgents(): void {
+    this.stale = true
+    if (this.refreshing || !this.showingAgents) return
+    this.refreshing = true
+    this.relay.tasks.run(
+      "Updating a dashboard",
+      () => this.sendAgents(),
+      () => this.wire.drop(),
+    )
+  }
+
+  private async sendAgents(): Promise<void> {
+    while (this.stale && this.wire.open) {
+      this.stale = false
+      const agents = (await listAgents(this.relay.db.reader, this.caller.userId))
+        .filter(({ archived }) => !archived)
+        .map(({ id, name, status }) => ({ id, name, status }))
+      const glances = JSON.stringify(agents)
+      if (glances !== this.glances) this.send({ type: "display.agents", agents })
+      this.glances = glances
+    }
+    this.refreshing = false
+  }
+}

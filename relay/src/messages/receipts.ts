@@ -1,0 +1,46 @@
+import type { HostEvent, OutboundMessage } from "@reins/protocol"
+import type { Change } from "../change"
+import { query } from "../storage/query"
+import type { Deadline } from "../upkeep"
+import { findMessage, listSending, messageOf, saveMessage } from "./records"
+
+/** Receipts only move a message forward. A late one shows that it did arrive in time. */
+export async function recordReceipt(
+  change: Change,
+  hostId: string,
+  receipt: Extract<HostEvent, { type: "message.receipt" }>,
+) {
+  const row = await findMessage(change, receipt.messageId)
+  await change.agents.owning(row, "message", hostId)
+  if (!row) return
+  const before = messageOf(row)
+  const readAt = before.readAt ?? receipt.readAt
+  const confirmedCause = before.state === "delivered" ? before.unreadCause : null
+  const message: OutboundMessage = {
+    ...before,
+    state: "delivered",
+    ackAt: before.ackAt ?? receipt.ackAt,
+    readAt,
+    unreadCause: readAt ? null : (receipt.unreadCause ?? confirmedCause),
+  }
+  if (JSON.stringify(message) === row.body) return
+  const takingBack = readAt || message.unreadCause ? 0 : row.takingBack
+  await saveMessage(change, { ...row, takingBack }, message)
+}
+
+export const messageDeadline: Deadline = {
+  earliest: query((db) =>
+    db
+      .selectFrom("messages")
+      .select(["userId", "deliverBy as at"])
+      .where("deliverBy", "is not", null)
+      .orderBy("deliverBy")
+      .limit(1),
+  ),
+  async settle(change) {
+    for (const row of await listSending(change)) {
+      if (change.now >= row.deliverBy)
+        await saveMessage(change, row, { ...messageOf(row), state: "failed" })
+    }
+  },
+}

@@ -1,0 +1,153 @@
+import {
+  CLOSED_AS,
+  type CloseCause,
+  type HostEvent,
+  type HostOrder,
+  type RequestOutcome,
+} from "@reins/protocol"
+import type { AgentRow } from "../agents/records"
+import { isStopped } from "../agents/stop"
+import type { Change } from "../change"
+import { countHits, rulesStillAnswer, uncountHits } from "../rules/hits"
+import { query } from "../storage/query"
+import type { Deadline } from "../upkeep"
+import {
+  findRequestState,
+  listPending,
+  outcomeOf,
+  PENDING,
+  requestOf,
+  storedOutcome,
+  type RequestRow,
+} from "./records"
+
+export const NO_ANSWER = {
+  decidedBy: null,
+  ruleIds: [],
+  closeCause: null,
+  note: null,
+} satisfies Partial<RequestOutcome>
+
+export const closedBy = (closeCause: CloseCause): RequestOutcome => ({
+  ...NO_ANSWER,
+  ...CLOSED_AS[closeCause],
+  closeCause,
+})
+
+const overwrite = query((db, $: Pick<RequestRow, "key" | "status" | "outcome">) =>
+  db
+    .updateTable("requests")
+    .set({ status: $.status, outcome: $.outcome })
+    .where("key", "=", $.key)
+    .returningAll(),
+)
+
+/** Tells everyone of a request's new state, and gives it back. */
+export function announceOutcome(change: Change, agent: AgentRow, row: RequestRow) {
+  const request = requestOf(row)
+  change.toOwners({ type: "request.updated", request })
+  change.toHost(agent.hostId, { type: "decision", requestId: row.id, ...outcomeOf(row) })
+  return request
+}
+
+async function settle(
+  change: Change,
+  agent: AgentRow,
+  before: Pick<RequestRow, "key" | "status">,
+  outcome: RequestOutcome,
+  at = change.now,
+) {
+  const { key, status } = before
+  const row = await change.sql.first(overwrite, {
+    key,
+    status: outcome.status,
+    outcome: storedOutcome(outcome, at),
+  })
+  if (status === "pending") agent.pendingCount--
+  if (row) announceOutcome(change, agent, row)
+}
+
+export async function closePending(
+  change: Change,
+  agent: AgentRow,
+  cause: CloseCause,
+  spared?: Set<string>,
+) {
+  if (agent.pendingCount === 0) return
+  for (const request of await listPending(change.sql, change.userId)) {
+    if (request.agentKey !== agent.key || spared?.has(request.id)) continue
+    await settle(change, agent, request, closedBy(cause))
+  }
+}
+
+/** The host no longer waits, so an allow that it has not acted on never took effect. */
+export async function closeForHost(change: Change, hostId: string, id: string, cause: CloseCause) {
+  const request = await findRequestState(change.sql, change.userId, id)
+  const agent = await change.agents.owning(request, "request", hostId)
+  if (!request) return
+  const { status, closeCause, ruleIds } = outcomeOf(request)
+  // `run_ended` may be this relay's guess from a `hello`, which the host now corrects.
+  const guessed = closeCause === "run_ended" && cause !== closeCause
+  if ((status === "denied" || status === "expired") && !guessed) return
+  if (status === "auto_allowed") await uncountHits(change, agent, request.key, ruleIds)
+  await settle(change, agent, request, closedBy(cause))
+}
+
+/** The owner may have answered first, or deleted the rule since; then this changes nothing. */
+export async function coverByRules(
+  change: Change,
+  hostId: string,
+  event: Extract<HostEvent, { type: "request.covered" }>,
+) {
+  const request = await findRequestState(change.sql, change.userId, event.requestId)
+  const agent = await change.agents.owning(request, "request", hostId)
+  if (request?.status !== "pending" || change.now >= request.expiresAt) return
+  const ruleIds = [...new Set(event.ruleIds)]
+  if (
+    !(await rulesStillAnswer(change, agent, ruleIds, { ...event, actionType: request.actionType }))
+  )
+    return
+  const status = event.allow ? "auto_allowed" : "denied"
+  await settle(change, agent, request, { ...NO_ANSWER, status, decidedBy: "rule", ruleIds })
+  await countHits(change, agent, request.key, ruleIds, change.now)
+}
+
+/** Answers what a returning host still waits on, and closes what it does not. */
+export async function missedDecisions(change: Change, agents: AgentRow[], awaited: Set<string>) {
+  for (const agent of agents) await closePending(change, agent, "run_ended", awaited)
+  const orders: HostOrder[] = []
+  for (const requestId of awaited) {
+    const request = await findRequestState(change.sql, change.userId, requestId)
+    const agent = agents.find(({ key }) => key === request?.agentKey)
+    if (!request || !agent) continue
+    let outcome = outcomeOf(request)
+    const allowed = outcome.status === "allowed" || outcome.status === "auto_allowed"
+    // An allow that was overtaken by a Stop, or by the request's own deadline, comes too late.
+    const cause = isStopped(agent, request)
+      ? "stopped"
+      : change.now >= request.expiresAt && "timed_out"
+    if (allowed && cause) {
+      await closeForHost(change, agent.hostId, requestId, cause)
+      outcome = closedBy(cause)
+    }
+    if (outcome.status !== "pending") orders.push({ type: "decision", requestId, ...outcome })
+  }
+  return orders
+}
+
+export const requestDeadline: Deadline = {
+  earliest: query((db) =>
+    db
+      .selectFrom("requests")
+      .select(["userId", "expiresAt as at"])
+      .where("status", "=", PENDING)
+      .orderBy("expiresAt")
+      .limit(1),
+  ),
+  async settle(change) {
+    for (const request of await listPending(change.sql, change.userId)) {
+      const agent = change.now >= request.expiresAt && (await change.agents.byKey(request.agentKey))
+      if (agent) await settle(change, agent, request, closedBy("timed_out"), request.expiresAt)
+    }
+  },
+}

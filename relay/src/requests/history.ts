@@ -1,0 +1,85 @@
+import {
+  isoTime,
+  type ApprovalRequest,
+  type DayCount,
+  type dayCountQuerySchema,
+  type Page,
+  type requestQuerySchema,
+} from "@reins/protocol"
+import { sql } from "kysely"
+import type { z } from "zod"
+import type { AgentRow } from "../agents/records"
+import { bytesOf, inSpan, readPage, spanOf, type Span } from "../storage/paging"
+import { query, type Builder, type Sql } from "../storage/query"
+import { requestOf } from "./records"
+
+const DAY = 24 * 60 * 60_000
+
+export async function listRequests(
+  on: Sql,
+  agent: AgentRow,
+  filter: z.output<typeof requestQuerySchema>,
+): Promise<Page<ApprovalRequest>> {
+  const { status, actionType, ruleId, brief } = filter
+  const matching = (db: Builder, span: Span) => {
+    let requests = db
+      .selectFrom("requests")
+      .where("agentKey", "=", agent.key)
+      .where(inSpan("key", span))
+    if (status) requests = requests.where("status", "=", status)
+    if (actionType) requests = requests.where("actionType", "=", actionType)
+    if (ruleId) {
+      const hits = db
+        .selectFrom("ruleHits")
+        .select("requestKey")
+        .where("agentKey", "=", agent.key)
+        .where("ruleId", "=", ruleId)
+      requests = requests.where("key", "in", hits.where(inSpan("requestKey", span)))
+    }
+    return requests.orderBy("key", span.order).limit(span.limit)
+  }
+  const preview = brief ? sql<string>`'""'` : sql.ref<string>("preview")
+  const size = sql<number>`${bytesOf("body")} + octet_length(${preview})`
+  const { rows, next } = await readPage(
+    spanOf(filter, "desc"),
+    (span) => on.once((db) => matching(db, span).select(["key as place", size.as("size")])),
+    (span) =>
+      on.once((db) =>
+        matching(db, span).select(["status", "outcome", "body", preview.as("preview")]),
+      ),
+  )
+  return { items: rows.map(requestOf), next }
+}
+
+const countsByDay = query((db, $: { agentKey: number; start: number }) =>
+  db
+    .selectFrom("requests")
+    .select([
+      sql<number>`("createdAt" - cast(${$.start} as bigint)) / ${sql.lit(DAY)}`.as("index"),
+      sql<number>`count(*)`.as("all"),
+      sql<number>`sum(automatic)`.as("automatic"),
+    ])
+    .where("agentKey", "=", $.agentKey)
+    .where("createdAt", ">=", $.start)
+    .groupBy(sql`1`),
+)
+
+export async function countDays(
+  on: Sql,
+  agent: AgentRow,
+  now: number,
+  { days, utcOffset }: z.output<typeof dayCountQuerySchema>,
+): Promise<DayCount[]> {
+  const offset = utcOffset * 60_000
+  const firstDay = Math.floor((now + offset) / DAY) - days + 1
+  const rows = await on.all(countsByDay, { agentKey: agent.key, start: firstDay * DAY - offset })
+  const counts = new Map(rows.map((row) => [row.index, row]))
+  return Array.from({ length: days }, (_, index) => {
+    const { all, automatic } = counts.get(index) ?? { all: 0, automatic: 0 }
+    return {
+      day: isoTime((firstDay + index) * DAY).slice(0, 10),
+      asked: all - automatic,
+      automatic,
+    }
+  })
+}

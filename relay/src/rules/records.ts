@@ -1,0 +1,63 @@
+import { DURATIONS, isoTime, type Page, type Rule, type RuleDraft } from "@reins/protocol"
+import type { Selectable } from "kysely"
+import { isoOrNull } from "../accounts/users"
+import type { AgentRow } from "../agents/records"
+import type { Change } from "../change"
+import { bytesOf, inSpan, readPage, spanOf, type PageQuery, type Span } from "../storage/paging"
+import { query, type Builder, type Sql } from "../storage/query"
+import type { Tables } from "../storage/tables"
+
+export type RuleRow = Omit<Selectable<Tables["rules"]>, "key">
+/** What a rule says, apart from how long it lasts. */
+export type Terms = Omit<RuleDraft, "minutes"> & Pick<Rule, "effect">
+
+export const termsOf = (row: RuleRow) => JSON.parse(row.body) as Terms
+
+export const ruleOf = (agent: AgentRow, row: RuleRow): Rule => ({
+  id: row.id,
+  agentId: agent.id,
+  ...termsOf(row),
+  kind: row.expiresAt === null ? "always" : "temporary",
+  expiresAt: isoOrNull(row.expiresAt),
+  createdAt: isoTime(row.createdAt),
+  hitCount: row.hitCount,
+  lastHitAt: isoOrNull(row.lastHitAt),
+  version: row.version,
+})
+
+export const isActive = ({ deleted, expiresAt }: RuleRow, now: number) =>
+  !deleted && (expiresAt === null || now < expiresAt)
+
+/** Both an expired grant and a deleted rule are kept for a day. */
+export const keptUntil = (endedAt: number) => endedAt + DURATIONS.expiredGrantListed
+
+export const listedRules = (db: Builder, agentKey: number) =>
+  db.selectFrom("rules").where("agentKey", "=", agentKey).where("deleted", "=", 0)
+
+const byId = query((db, $: { userId: string; id: string }) =>
+  db.selectFrom("rules").selectAll().where("id", "=", $.id).where("userId", "=", $.userId),
+)
+
+/** A deleted one too. */
+export const findRule = ({ sql, userId }: Change, id: string) => sql.first(byId, { userId, id })
+
+export async function listRules(
+  sql: Sql,
+  agent: AgentRow,
+  now: number,
+  page: PageQuery,
+): Promise<Page<Rule>> {
+  const listed = (db: Builder, span: Span) =>
+    listedRules(db, agent.key)
+      .where((is) => is.or([is("purgeAt", "is", null), is("purgeAt", ">", now)]))
+      .where(inSpan("key", span))
+      .orderBy("key", span.order)
+      .limit(span.limit)
+  const { rows, next } = await readPage(
+    spanOf(page, "asc"),
+    (span) =>
+      sql.once((db) => listed(db, span).select(["key as place", bytesOf("body").as("size")])),
+    (span) => sql.once((db) => listed(db, span).selectAll()),
+  )
+  return { items: rows.map((row) => ruleOf(agent, row)), next }
+}

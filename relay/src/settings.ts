@@ -1,0 +1,46 @@
+import { describeIssue } from "@reins/protocol"
+import { z } from "zod"
+
+const url = (protocol: RegExp, example: string) =>
+  z.url({ protocol, error: `Expected an address such as ${example}` }).optional()
+
+const settingsSchema = z
+  .object({
+    DATABASE_URL: z
+      .string()
+      .regex(/^postgres(ql)?:\/\//i, "Expected an address such as postgres://user@host/reins")
+      .optional(),
+    SMTP_URL: url(/^smtps?$/, "smtps://user:password@mail.example.com"),
+    SMTP_FROM: z.string().optional(),
+    REINS_PUSH_URL: url(/^https?$/, "https://push.example.com/reins"),
+    REINS_PUBLIC_URL: url(/^https?$/, "https://reins.example.com"),
+    REINS_CRASH_REPORT_URL: url(/^https?$/, "https://notify.bugsnag.com"),
+    REINS_BIND: z.union([z.ipv4(), z.ipv6()], "Expected an IP address").optional(),
+    REINS_TLS_CERT: z.string().optional(),
+    REINS_TLS_KEY: z.string().optional(),
+    /** How many proxies stand in front (`true` is one), or their addresses. */
+    REINS_TRUST_PROXY: z
+      .union([
+        z.string().regex(/^\d+$/).transform(Number),
+        z.stringbool().transform(Number),
+        z.string(),
+      ])
+      .default(0),
+    REINS_SIGN_IN_RATE: z.coerce
+      .number("Expected a number of requests a minute")
+      .int()
+      .min(1)
+      .default(60),
+  })
+  .refine((set) => !set.REINS_TLS_CERT === !set.REINS_TLS_KEY, {
+    error: "Set both REINS_TLS_CERT and REINS_TLS_KEY, or neither",
+  })
+
+export type Settings = z.output<typeof settingsSchema>
+
+export function readSettings(env: NodeJS.ProcessEnv): Settings {
+  const given = Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined])
+  const result = settingsSchema.safeParse(Object.fromEntries(given))
+  if (!result.success) throw new Error(describeIssue(result.error))
+  return result.data
+}

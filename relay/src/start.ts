@@ -1,0 +1,90 @@
+import { isIPv6 } from "node:net"
+import { systemClock, type Clock } from "@reins/protocol"
+import { createApp } from "./http/app"
+import { listen, type Listener } from "./http/listen"
+import { Hub } from "./live/hub"
+import { Relay } from "./relay"
+import { readSettings } from "./settings"
+import { ensurePrivateFolder } from "./storage/files"
+import { openSqlite } from "./storage/sqlite"
+import { certificatesFor, type Certificates } from "./tls/certificates"
+
+export const DEFAULT_PORT = 7346
+const CERTIFICATE_CHECK_MS = 15_000
+
+export interface RelayOptions {
+  dataFolder: string
+  /** 0 takes any free port. */
+  port?: number
+  /** Lets other computers in, over HTTPS. */
+  lan?: boolean
+  /** The web app's files. */
+  webFolder?: string
+  clock?: Clock
+  env?: NodeJS.ProcessEnv
+  /** Is given the sign-in line when there is no SMTP_URL. */
+  print?: (line: string) => void
+}
+
+export interface RunningRelay {
+  /** For phones. */
+  url: string
+  /** For a host on this computer; the same with or without `lan`. */
+  localUrl: string
+  port: number
+  /** The relay's own certificate authority, when it uses one. */
+  authority: { pem: string; fingerprint: string } | null
+  close(): Promise<void>
+}
+
+async function keepCertificateFresh(relay: Relay, listener: Listener, certificates: Certificates) {
+  let served = await certificates.current()
+  return setInterval(() => {
+    relay.tasks.run("Renewing the certificate", async () => {
+      const current = await certificates.current()
+      if (current !== served) listener.useCertificate((served = current))
+    })
+  }, CERTIFICATE_CHECK_MS)
+}
+
+export async function startRelay(options: RelayOptions): Promise<RunningRelay> {
+  const { dataFolder, port = DEFAULT_PORT, lan = false, webFolder } = options
+  const { clock = systemClock, env = process.env, print = console.log } = options
+  const settings = readSettings(env)
+  ensurePrivateFolder(dataFolder)
+
+  const hub = new Hub()
+  const db = settings.DATABASE_URL
+    ? await (await import("./storage/postgres")).openPostgres(settings.DATABASE_URL, hub)
+    : await openSqlite(dataFolder, hub)
+
+  try {
+    const certificates = lan ? await certificatesFor(dataFolder, settings) : undefined
+    const authority = certificates?.authority ?? null
+    const relay = new Relay(db, hub, { settings, clock, print, webFolder, secured: lan, authority })
+    const app = await createApp(relay)
+    const host = settings.REINS_BIND ?? (lan ? "0.0.0.0" : "127.0.0.1")
+    const listener = await listen(app.server, { host, port }, await certificates?.current())
+    await relay.upkeep.start()
+    const renewal = certificates && (await keepCertificateFresh(relay, listener, certificates))
+
+    const local =
+      host === "0.0.0.0" || host === "::" ? "127.0.0.1" : isIPv6(host) ? `[${host}]` : host
+    const localUrl = `http://${local}:${listener.port}`
+    const ownUrl = certificates ? `https://${certificates.host}:${listener.port}` : localUrl
+    let closing: Promise<void> | undefined
+    return {
+      url: settings.REINS_PUBLIC_URL?.replace(/\/+$/, "") ?? ownUrl,
+      localUrl,
+      port: listener.port,
+      authority,
+      close() {
+        clearInterval(renewal)
+        return (closing ??= Promise.all([listener.close(), relay.close()]).then(() => {}))
+      },
+    }
+  } catch (error) {
+    await db.close()
+    throw error
+  }
+}

@@ -1,0 +1,65 @@
+import type { StepDraftFrame, TranscriptStep } from "@reins/protocol"
+import type { AgentRow } from "../agents/records"
+import type { Change } from "../change"
+import { columns, query } from "../storage/query"
+import type { Tables } from "../storage/tables"
+
+type StepRow = Tables["steps"]
+
+/** A few fixed sizes, so that each statement is prepared once. */
+const INSERTS = [64, 8, 1].map((size) => ({
+  size,
+  insert: query((db, $: Record<number, StepRow>) =>
+    db
+      .insertInto("steps")
+      .values(
+        Array.from({ length: size }, (_, index) =>
+          columns($[index]!, ["agentKey", "seq", "kind", "body"]),
+        ),
+      ),
+  ),
+}))
+
+/** Stored steps become frames without being parsed. */
+export const stepFrames = (rows: { body: string }[]) =>
+  rows.map(({ body }) => `{"type":"step","step":${body}}`).join(",")
+
+/** The steps and drafts of one burst, stored and sent together. */
+export class StepBatch {
+  private readonly added = new Map<AgentRow, { after: number; rows: StepRow[] }>()
+  private readonly drafts = new Map<AgentRow, StepDraftFrame>()
+
+  constructor(private readonly change: Change) {}
+
+  add(agent: AgentRow, step: TranscriptStep): void {
+    if (step.seq <= agent.lastSeq) return
+    let added = this.added.get(agent)
+    if (!added) this.added.set(agent, (added = { after: agent.lastSeq, rows: [] }))
+    added.rows.push({
+      agentKey: agent.key,
+      seq: step.seq,
+      kind: step.kind,
+      body: JSON.stringify(step),
+    })
+    agent.lastSeq = step.seq
+    if (step.kind === "thought") this.drafts.delete(agent)
+  }
+
+  draft(agent: AgentRow, draft: StepDraftFrame): void {
+    this.drafts.set(agent, draft)
+  }
+
+  async store(): Promise<void> {
+    const { change } = this
+    const rows = [...this.added.values()].flatMap((added) => added.rows)
+    for (const { size, insert } of INSERTS) {
+      while (rows.length >= size) await change.sql.run(insert, rows.splice(0, size))
+    }
+    for (const [{ id, lastSeq }, { after, rows }] of this.added) {
+      change.emit({ type: "steps", agentId: id, after, through: lastSeq, frames: stepFrames(rows) })
+    }
+    for (const [{ id }, draft] of this.drafts) {
+      change.emit({ type: "draft", agentId: id, frame: JSON.stringify(draft) })
+    }
+  }
+}

@@ -1,0 +1,74 @@
+import { setImmediate as nextTurn } from "node:timers/promises"
+import { stepQuerySchema, type Page, type TranscriptStep } from "@reins/protocol"
+import type { Compilable } from "kysely"
+import type { Call } from "../http/handlers"
+import { beyond, bytesOf, inSpan, PAGE_BYTES, readPage, spanOf, type Span } from "../storage/paging"
+import type { Builder, Sql } from "../storage/query"
+
+/** A search reads this many steps, then lets other work have a turn. */
+const SEARCH_WINDOW = 2000
+
+interface Source {
+  sql: Sql
+  agentKey: number
+  kind: TranscriptStep["kind"] | undefined
+}
+
+function stepsIn(db: Builder, { agentKey, kind }: Source, span: Span) {
+  const steps = db.selectFrom("steps").where("agentKey", "=", agentKey).where(inSpan("seq", span))
+  return (kind ? steps.where("kind", "=", kind) : steps).orderBy("seq", span.order)
+}
+
+/** With `like`, only the steps whose stored form matches it. */
+async function readSteps(
+  source: Source,
+  wanted: Span,
+  like?: string,
+): Promise<Page<TranscriptStep>> {
+  const read = <Row>(span: Span, pick: (steps: ReturnType<typeof stepsIn>) => Compilable<Row>) =>
+    source.sql.once((db, dialect) => {
+      const steps = stepsIn(db, source, span).limit(span.limit)
+      return pick(like ? steps.where("body", dialect === "sqlite" ? "like" : "ilike", like) : steps)
+    })
+  const { rows, next } = await readPage(
+    wanted,
+    (span) => read(span, (steps) => steps.select(["seq as place", bytesOf("body").as("size")])),
+    (span) => read(span, (steps) => steps.select("body")),
+  )
+  return { items: rows.map(({ body }) => JSON.parse(body) as TranscriptStep), next }
+}
+
+const folded = (text: string) => text.normalize().toLowerCase()
+
+/** The database narrows by the plain ASCII of the search; letter case beyond that is judged here. */
+async function search(source: Source, start: Span, text: string): Promise<Page<TranscriptStep>> {
+  const needle = folded(text)
+  const like = `%${text.normalize().replace(/(?:[^ -~]|["%\\])+/g, "%")}%`
+  const items: TranscriptStep[] = []
+  let bytes = 0
+  for (let span = start; ; await nextTurn()) {
+    const [edge] = await source.sql.once((db) =>
+      stepsIn(db, source, span).select("seq").limit(1).offset(SEARCH_WINDOW),
+    )
+    const ascending = span.order === "asc"
+    const bound = edge && { [ascending ? "below" : "above"]: edge.seq }
+    const page = await readSteps(source, { ...span, ...bound, limit: SEARCH_WINDOW }, like)
+    for (const step of page.items) {
+      if (!folded(step.text).includes(needle)) continue
+      if (items.length === span.limit || bytes > PAGE_BYTES)
+        return { items, next: String(items.at(-1)?.seq) }
+      items.push(step)
+      bytes += step.text.length
+    }
+    if (page.next) span = beyond(span, Number(page.next))
+    else if (edge) span = beyond(span, edge.seq + (ascending ? -1 : 1))
+    else return { items, next: null }
+  }
+}
+
+export async function getSteps({ sql, readAgent, input }: Call): Promise<Page<TranscriptStep>> {
+  const { key } = await readAgent()
+  const filter = input(stepQuerySchema)
+  const [source, span] = [{ sql, agentKey: key, kind: filter.kind }, spanOf(filter, "asc")]
+  return filter.search ? search(source, span, filter.search) : readSteps(source, span)
+}

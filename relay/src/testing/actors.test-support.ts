@@ -1,0 +1,176 @@
+import { randomUUID } from "node:crypto"
+import { once } from "node:events"
+import {
+  DURATIONS,
+  isoTime,
+  type AgentReport,
+  type ApprovalRequest,
+  type Clock,
+  type Routes,
+  type ToHost,
+  type ToPhone,
+  type TranscriptStep,
+} from "@reins/protocol"
+import { call, Client, socketTo } from "./client.test-support"
+
+/** Whoever holds a token. */
+export class Bearer {
+  constructor(
+    public url: string,
+    readonly token: string,
+  ) {}
+
+  call<Name extends keyof Routes>(route: Name, id?: string, input?: unknown) {
+    return call(this.url, route, { id, input, token: this.token })
+  }
+
+  async connect(url = this.url): Promise<Client<ToPhone>> {
+    const client = new Client<ToPhone>(socketTo(url, "/ws", this.token))
+    await once(client.socket, "message")
+    return client
+  }
+}
+
+export class Owner extends Bearer {
+  async pairHost(clock: Clock, machineId: string = randomUUID()): Promise<ScriptedHost> {
+    const { code } = await this.call("POST /pairing", "", { target: "host" })
+    const input = { code, name: "Desk", os: "linux", machineId }
+    const { token, host } = await call(this.url, "POST /pairing/host", { input })
+    return new ScriptedHost(this.url, token, host.id, clock)
+  }
+
+  async agent(id: string) {
+    return (await this.call("GET /agents")).items.find((agent) => agent.id === id)
+  }
+
+  async rules(agentId: string) {
+    return (await this.call("GET /agents/:id/rules", agentId, { limit: 1000 })).items
+  }
+
+  decide(id: string, decision: object) {
+    return this.call("POST /requests/:id/decision", id, decision)
+  }
+}
+
+/** Speaks the host's side of the protocol, saying exactly what a test tells it to. */
+export class ScriptedHost extends Bearer {
+  link!: Client<ToHost>
+  private sent = 0
+  private readonly seqs = new Map<string, number>()
+
+  constructor(
+    url: string,
+    token: string,
+    readonly id: string,
+    private readonly clock: Clock,
+  ) {
+    super(url, token)
+  }
+
+  async hello(held: { rulesVersions?: Record<string, number>; pendingIds?: string[] } = {}) {
+    this.link = new Client<ToHost>(socketTo(this.url, "/host/ws", this.token))
+    await once(this.link.socket, "open")
+    this.link.send({ type: "hello", rulesVersions: {}, pendingIds: [], ...held })
+    return this.link.next("welcome")
+  }
+
+  /** Resolves once the relay has acknowledged them. */
+  async emit(...events: object[]): Promise<void> {
+    this.link.send(events.map((event) => ({ ...event, n: ++this.sent })))
+    const last = this.sent
+    await this.link.next("ack", ({ through }) => through >= last)
+  }
+
+  async report(id: string, fields: Partial<AgentReport> = {}): Promise<void> {
+    const agent: AgentReport = {
+      id,
+      handle: id,
+      kind: "household",
+      demo: false,
+      canStart: true,
+      folder: "/home/owner/house",
+      home: "/home/owner",
+      state: "running",
+      runId: "run-1",
+      startedAt: isoTime(this.clock.now() - 1000),
+      activity: "",
+      ...fields,
+    }
+    await this.emit({ type: "agent", agent })
+  }
+
+  request(agentId: string, target: string, fields: Partial<ApprovalRequest> = {}): ApprovalRequest {
+    const now = this.clock.now()
+    return {
+      id: randomUUID(),
+      agentId,
+      runId: "run-1",
+      actionType: "shell_command",
+      target,
+      summary: "Run a command",
+      preview: { kind: "command", body: target },
+      scene: { home: "/home/owner", folder: "/home/owner/house" },
+      createdAt: isoTime(now),
+      expiresAt: isoTime(now + DURATIONS.request),
+      status: "pending",
+      decidedBy: null,
+      ruleId: null,
+      ruleIds: [],
+      decidedAt: null,
+      closeCause: null,
+      note: null,
+      ...fields,
+    }
+  }
+
+  async ask(...what: Parameters<ScriptedHost["request"]>): Promise<ApprovalRequest> {
+    const request = this.request(...what)
+    await this.emit({ type: "request", request })
+    return request
+  }
+
+  askAnswered(
+    agentId: string,
+    target: string,
+    ruleIds: string[],
+    fields?: Partial<ApprovalRequest>,
+  ) {
+    const answer = {
+      status: "auto_allowed",
+      decidedBy: "rule",
+      ruleId: ruleIds[0],
+      ruleIds,
+    } as const
+    return this.ask(agentId, target, { ...answer, decidedAt: isoTime(this.clock.now()), ...fields })
+  }
+
+  /** The event for the agent's next step. */
+  step(agentId: string, text: string, fields: Partial<TranscriptStep> = {}) {
+    const seq = (this.seqs.get(agentId) ?? 0) + 1
+    this.seqs.set(agentId, seq)
+    const at = isoTime(this.clock.now())
+    const step: TranscriptStep = {
+      id: randomUUID(),
+      agentId,
+      seq,
+      at,
+      kind: "output",
+      text,
+      runId: "run-1",
+      ...fields,
+    }
+    return { type: "step", step }
+  }
+
+  receipt(messageId: string, fields: object = {}): Promise<void> {
+    const ackAt = isoTime(this.clock.now())
+    return this.emit({
+      type: "message.receipt",
+      messageId,
+      ackAt,
+      readAt: null,
+      unreadCause: null,
+      ...fields,
+    })
+  }
+}

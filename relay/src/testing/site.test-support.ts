@@ -1,0 +1,144 @@
+import { randomUUID } from "node:crypto"
+import { mkdtempSync, rmSync } from "node:fs"
+import { tmpdir } from "node:os"
+import { join } from "node:path"
+import { SkippingClock } from "@reins/protocol/testing"
+import Sqlite from "better-sqlite3"
+import pg from "pg"
+import { onTestFinished } from "vitest"
+import { startRelay, type RelayOptions, type RunningRelay } from "../start"
+import { Bearer, Owner } from "./actors.test-support"
+import { call } from "./client.test-support"
+
+export type Store = "sqlite" | "postgres"
+const POSTGRES = process.env.TEST_DATABASE_URL
+export const STORES: Store[] = POSTGRES ? ["sqlite", "postgres"] : ["sqlite"]
+
+export const MINUTE = 60_000
+export const DAY = 24 * 60 * MINUTE
+
+export function scratchFolder(): string {
+  const folder = mkdtempSync(join(tmpdir(), "reins-relay-"))
+  onTestFinished(() => rmSync(folder, { recursive: true, force: true }))
+  return folder
+}
+
+async function onPostgres(url: string | undefined, statement: string): Promise<unknown[]> {
+  const client = new pg.Client(url)
+  await client.connect()
+  return (await client.query(statement).finally(() => client.end())).rows
+}
+
+async function scratchDatabase(): Promise<string> {
+  const name = `reins_${randomUUID().replaceAll("-", "")}`
+  await onPostgres(POSTGRES, `create database ${name}`)
+  onTestFinished(
+    async () => void (await onPostgres(POSTGRES, `drop database ${name} with (force)`)),
+  )
+  return Object.assign(new URL(POSTGRES ?? ""), { pathname: name }).href
+}
+
+/** A real relay on a database of its own, removed when the test ends. */
+export class Site {
+  readonly printed: string[] = []
+  relay!: RunningRelay
+
+  private constructor(readonly options: RelayOptions & { clock: SkippingClock }) {}
+
+  static async open(
+    store: Store,
+    options: Partial<RelayOptions & { clock: SkippingClock }> = {},
+  ): Promise<Site> {
+    const DATABASE_URL = store === "postgres" ? await scratchDatabase() : undefined
+    const env = { DATABASE_URL, REINS_SIGN_IN_RATE: "100000", ...options.env }
+    const dataFolder = options.dataFolder ?? scratchFolder()
+    const site = new Site({ port: 0, clock: new SkippingClock(), ...options, dataFolder, env })
+    site.relay = await site.startRelay()
+    return site
+  }
+
+  get url(): string {
+    return this.relay.localUrl
+  }
+
+  get clock(): SkippingClock {
+    return this.options.clock
+  }
+
+  async startRelay(options?: Partial<RelayOptions>): Promise<RunningRelay> {
+    const relay = await startRelay({
+      ...this.options,
+      print: (line) => this.printed.push(line),
+      ...options,
+    })
+    onTestFinished(() => relay.close())
+    return relay
+  }
+
+  async restart({ downFor = 0, ...options }: Partial<RelayOptions> & { downFor?: number } = {}) {
+    await this.relay.close()
+    this.clock.skip(downFor)
+    this.relay = await this.startRelay({ port: this.relay.port, ...options })
+  }
+
+  lastCode(): string {
+    return this.printed.at(-1)?.slice(-6) ?? ""
+  }
+
+  async signIn(email = "owner@example.com"): Promise<Owner> {
+    await call(this.url, "POST /auth/code", { input: { email } })
+    const { token } = await call(this.url, "POST /auth/verify", {
+      input: { email, code: this.lastCode() },
+    })
+    return new Owner(this.url, token)
+  }
+
+  async pairDisplay(email?: string) {
+    const tablet = await this.signIn(email)
+    const { code } = await tablet.call("POST /pairing", "", { target: "display" })
+    const { token, display } = await tablet.call("POST /pairing/display", "", {
+      code,
+      name: "Hall",
+    })
+    return Object.assign(new Bearer(this.url, token), { id: display.id, formerToken: tablet.token })
+  }
+
+  /** An owner with a connected phone, and a host on which the agent `photos` is running. */
+  async household(email?: string) {
+    const owner = await this.signIn(email)
+    const host = await owner.pairHost(this.clock, "machine-1")
+    await host.hello()
+    await host.report("photos")
+    return { site: this, owner, host, phone: await owner.connect() }
+  }
+
+  /** Goes to the database directly, past the relay. */
+  async query(statement: string): Promise<unknown[]> {
+    const url = this.options.env?.DATABASE_URL
+    if (url) return onPostgres(url, statement)
+    const db = new Sqlite(join(this.options.dataFolder, "relay.db"))
+    try {
+      const prepared = db.prepare(statement)
+      return prepared.reader ? prepared.all() : [prepared.run()]
+    } finally {
+      db.close()
+    }
+  }
+
+  /** Every stored row, by table. */
+  async dump(): Promise<Record<string, unknown[]>> {
+    const tables = await this.query(
+      this.options.env?.DATABASE_URL
+        ? "select tablename as name from pg_tables where schemaname = 'public'"
+        : "select name from sqlite_master where type = 'table' and name not like 'sqlite%'",
+    )
+    const dump: Record<string, unknown[]> = {}
+    for (const { name } of tables as { name: string }[])
+      dump[name] = await this.query(`select * from "${name}" order by 1`)
+    return dump
+  }
+}
+
+export async function household(store: Store, options?: Parameters<typeof Site.open>[1]) {
+  return (await Site.open(store, options)).household()
+}
