@@ -102,6 +102,15 @@ describe("write_file", () => {
     expect(textOf(run.path("../outside"))).toBe("x")
   })
 
+  test("a guarded name counts even when a linked folder leads away from it", async () => {
+    const run = new StandInRun()
+    run.put(".git/HEAD", "")
+    run.put("notes/a", "")
+    fs.symlinkSync("../notes", run.path(".git/hooks"))
+    await run.use("write_file", { path: ".git/hooks/pre-commit", content: "x" })
+    expect(run.asked[0]?.moreTargets).toEqual([run.path(".git/hooks/pre-commit")])
+  })
+
   test.each(["old", null])("keeps an edit made after a preview of %s", async (before) => {
     const run = new StandInRun()
     if (before) run.put("list", before)

@@ -35,6 +35,7 @@ export function writeFileTool(context: RunContext): GatedTool {
       const named = absolutePath(path, scene)
       const real = realLocation(named)
       const shown = shownPath(real, scene)
+      const isLinked = named !== real && named !== join(scene.folder, shown)
       // Whether a passage matches would give away text that the owner has not let it read.
       if (replace && !isFreeToRead(named, real, scene)) {
         throw new Error("`replace` works only on files that are free to read. Give the whole text.")
@@ -47,8 +48,8 @@ export function writeFileTool(context: RunContext): GatedTool {
         {
           actionType: "file_write",
           target: real,
-          // A link's own name can be a guarded place, such as ~/.bashrc.
-          ...(entryAt(named)?.isSymbolicLink() ? { moreTargets: [named] } : {}),
+          // A link's own name can be a guarded place, such as ~/.bashrc or .git/hooks.
+          ...(isLinked ? { moreTargets: [named] } : {}),
           summary: summary || `${before === null ? "Create" : "Change"} ${shown}`,
           preview: { kind: "diff", body: unifiedDiff(shown, before, after) },
         },

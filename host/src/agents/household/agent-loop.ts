@@ -2,12 +2,14 @@ import type { LanguageModel } from "ai"
 import { causeOf, notRun, RETURNED } from "../../tools/define-tool"
 import type { GatedTool, ToolResult } from "../../tools/tool"
 import type { AgentDriver, RunContext } from "../driver"
-import { askModel, type Answer } from "./ask-model"
+import { askModel, type Answer, type Question } from "./ask-model"
 import { fromOwner, recall, type Entry, type Memory, type RecordedCall } from "./conversation"
 import { estimateTokens, trimConversation } from "./trim"
 
 /** The rest of the window is for the model's answer. */
 const PROMPT_SHARE = 0.8
+/** With fewer tokens than this for the conversation, even the task would be trimmed away. */
+const LEAST_ROOM = 500
 /** Free reads and rules never ask, so a model going round in circles would never be noticed. */
 const MOST_UNATTENDED_ROUNDS = 200
 
@@ -97,7 +99,17 @@ export class AgentLoop implements AgentDriver {
     context.working("Thinking")
     const tools = await this.mind.tools(signal)
     if (signal.aborted) return {}
-    const { entry, reasoning, cutShort, failure } = await this.consult(tools, signal)
+    const system = this.mind.system()
+    const room = this.mind.contextTokens * PROMPT_SHARE - estimateTokens([system, tools])
+    if (room < LEAST_ROOM) {
+      return this.fail(
+        `The tools and standing instructions fill the model's window of ${this.mind.contextTokens} tokens. Give it a larger one with --context-tokens.`,
+      )
+    }
+    const { entry, reasoning, cutShort, failure } = await this.consult(
+      { system, tools, signal },
+      room,
+    )
 
     context.draft("")
     for (const text of [reasoning.trim(), entry.text.trim()]) {
@@ -112,10 +124,11 @@ export class AgentLoop implements AgentDriver {
     return headline ? { rest: headline } : this.fail("The model gave an empty answer.")
   }
 
-  private async consult(tools: GatedTool[], signal: AbortSignal): Promise<Answer> {
+  private async consult(
+    question: Pick<Question, "system" | "tools" | "signal">,
+    room: number,
+  ): Promise<Answer> {
     const { context, mind } = this
-    const system = mind.system()
-    const room = mind.contextTokens * PROMPT_SHARE - estimateTokens([system, tools])
     const claim = context.claimInstructions()
     try {
       const unread = claim.instructions.map(({ text }) => fromOwner(text))
@@ -123,11 +136,9 @@ export class AgentLoop implements AgentDriver {
       const whole = this.conversation.toSpliced(at, 0, ...unread)
       const { conversation, forgotten } = trimConversation(whole, room)
       return await askModel({
+        ...question,
         model: mind.model,
-        system,
         conversation,
-        tools,
-        signal,
         onDraft: (text) => context.draft(text),
         onAccepted: () => {
           this.conversation = conversation

@@ -3,6 +3,9 @@ import { causeOf, failed } from "../../tools/define-tool"
 import type { GatedTool } from "../../tools/tool"
 import { toMessages, type Entry, type ModelEntry } from "./conversation"
 
+/** Room for the largest file that can be written. A model stuck on repeat would never end. */
+const LONGEST_ANSWER = 2_000_000
+
 export interface Question {
   model: LanguageModel
   system: string
@@ -28,10 +31,14 @@ export async function askModel(question: Question): Promise<Answer> {
   const entry: ModelEntry = { from: "model", text: "", calls: [] }
   const answer: Answer = { entry, reasoning: "", cutShort: false }
   let accepted = false
-  const accept = () => {
+  let length = 0
+  const accept = (text = "") => {
     if (!accepted) question.onAccepted()
     accepted = true
+    length += text.length
+    if (length > LONGEST_ANSWER) throw new Error("its answer went on past two million characters")
   }
+  const hangUp = new AbortController()
 
   try {
     const { fullStream } = streamText({
@@ -44,7 +51,7 @@ export async function askModel(question: Question): Promise<Answer> {
           tool({ description, inputSchema: jsonSchema(inputSchema) }),
         ]),
       ),
-      abortSignal: question.signal,
+      abortSignal: AbortSignal.any([question.signal, hangUp.signal]),
       maxRetries: 1,
       // The default prints the request, conversation included. Errors arrive in the stream too.
       onError: () => {},
@@ -55,15 +62,15 @@ export async function askModel(question: Question): Promise<Answer> {
         case "error":
           throw part.error
         case "reasoning-delta":
-          accept()
+          accept(part.text)
           question.onDraft((answer.reasoning += part.text))
           break
         case "text-delta":
-          accept()
+          accept(part.text)
           question.onDraft((entry.text += part.text))
           break
-        case "tool-input-start":
-          accept()
+        case "tool-input-delta":
+          accept(part.delta)
           break
         case "tool-call":
           accept()
@@ -83,6 +90,7 @@ export async function askModel(question: Question): Promise<Answer> {
     }
     question.signal.throwIfAborted()
   } catch (error) {
+    hangUp.abort()
     entry.calls = []
     if (!question.signal.aborted) answer.failure = error
   }

@@ -136,6 +136,14 @@ test("a dropped connection keeps the words so far", async () => {
   expect(run.steps).toMatchObject([{ text: "Half a thought" }, { failed: true }])
 })
 
+test("an answer without end is hung up on", async () => {
+  const { requests, work } = await household([
+    { text: `${"a".repeat(50_000)} `.repeat(41), hold: never },
+  ])
+  expect(await work("Task")).toMatch(/past two million characters/)
+  await eventually(() => expect(requests[0]?.cancelled).toBe(true))
+})
+
 test("an unknown tool and broken arguments go back to the model", async () => {
   const calls = [
     { name: "teleport", input: {} },
@@ -194,10 +202,16 @@ test("a long conversation fits the window and keeps what the owner said", async 
   }
 })
 
+test("a window too small to hold a conversation is named as the cause", async () => {
+  const { requests, work } = await household([], { contextTokens: 1024 })
+  expect(await work("Task")).toMatch(/window of 1024 tokens.*--context-tokens/)
+  expect(requests).toEqual([])
+})
+
 test("a model that goes round in circles is paused", async () => {
   const { work } = await household(
     () => ({ calls: [{ name: "read_file", input: { path: "." } }] }),
-    { contextTokens: 2500 },
+    { contextTokens: 3000 },
   )
   expect(await work("Task")).toMatch(/^Paused after 200 steps/)
 })

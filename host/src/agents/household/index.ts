@@ -7,7 +7,8 @@ import { AgentLoop } from "./agent-loop"
 import { explainModelFailure } from "./model-failure"
 import { systemPrompt } from "./system-prompt"
 
-const DEFAULT_CONTEXT_TOKENS = 8192
+/** Ollama's own default. It cuts a longer prompt silently, instructions and all. */
+const DEFAULT_CONTEXT_TOKENS = 4096
 
 export function createHouseholdDriver(
   definition: DefinitionOf<"household">,

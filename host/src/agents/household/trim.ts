@@ -1,7 +1,8 @@
 import { bounded } from "../../tools/bounded-text"
 import type { Entry, ModelEntry } from "./conversation"
 
-export const LEFT_OUT = "[My earlier work is left out here to save room.]"
+const LEFT_OUT = "[My earlier work is left out here to save room.]"
+const OPENING_LEFT_OUT = "[The start of this conversation is left out to save room.]"
 
 /** The owner's words may fill this much of the room, so that some is left to work in. */
 const OWNER_SHARE = 0.75
@@ -48,8 +49,12 @@ export function trimConversation(conversation: Entry[], room: number): Trimmed {
   }
 
   const shortened = shorten(latest, room - sizeOf([...earlier, ...unanswered]))
-  const opening: Entry[] = earlier.length > 0 ? earlier : [{ from: "owner", text: "Go on." }]
-  return { conversation: [...opening, shortened, ...unanswered], forgotten }
+  const opening: Entry[] =
+    earlier.length > 0 ? earlier : [{ from: "owner", text: OPENING_LEFT_OUT }]
+  return {
+    conversation: [...opening, shortened, ...unanswered],
+    forgotten: forgotten.filter((text) => text !== OPENING_LEFT_OUT),
+  }
 }
 
 function dropOldestWork(entries: Entry[], room: number): Entry[] {
