@@ -11,6 +11,7 @@ export function bundle(entryPoints, outdir) {
     splitting: true,
     chunkNames: "chunk-[hash]",
     format: "esm",
+    loader: { ".wasm": "binary" },
     platform: "node",
     target: "node20",
     minifyWhitespace: true,

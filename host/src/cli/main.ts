@@ -3,7 +3,7 @@ import { Command, CommanderError } from "commander"
 import { version } from "../../../package.json"
 import { addAgentCommands } from "./agent-commands"
 import { addRuleCommands } from "./rule-commands"
-import { addSetupCommands } from "./setup-commands"
+import { addSetupCommands, addUpkeepCommands } from "./setup-commands"
 
 // `reins ask` answers 1 for a denial, so no error may.
 const ERROR_EXIT = 2
@@ -18,6 +18,7 @@ const program = new Command("reins")
 addSetupCommands(program)
 addAgentCommands(program)
 addRuleCommands(program)
+addUpkeepCommands(program)
 
 try {
   await program.parseAsync()

@@ -1,0 +1,44 @@
+import { mkdirSync, realpathSync, rmSync, writeFileSync } from "node:fs"
+import { dirname } from "node:path"
+import { SERVICE_MANAGERS } from "../service/service-files"
+import { ensurePrivateFolder, reinsHome } from "../state/home"
+import { OS } from "../state/os"
+import { readAgents } from "../store"
+import type { RelayOptions } from "./serve-relay"
+
+export type ServiceOptions = RelayOptions & { only?: "host" | "relay" }
+
+const SETTING = /^(PATH|DATABASE_URL|SMTP_\w+|REINS_\w+)$/
+const manager = SERVICE_MANAGERS[OS]
+
+export function installService({ only, port, lan }: ServiceOptions): void {
+  if (only === "host" && (lan || port !== undefined)) {
+    throw new Error("--port and --lan are for the relay, which --only host leaves out.")
+  }
+  const home = ensurePrivateFolder(reinsHome())
+  const command = [process.execPath, realpathSync(process.argv[1]!), only ?? "start"]
+  if (port !== undefined) command.push("--port", String(port))
+  if (lan) command.push("--lan")
+  const service = { command, home, env: { ...settingsInUse(home), REINS_HOME: home } }
+
+  const path = manager.path()
+  mkdirSync(dirname(path), { recursive: true })
+  // It can hold keys, and a mode applies only to a new file.
+  rmSync(path, { force: true })
+  writeFileSync(path, manager.text(service), { mode: 0o600 })
+  console.log(`Wrote ${path}, with ${Object.keys(service.env).join(", ")} as they are set now.`)
+  console.log(["Turn it on with:", ...manager.turnOn(service)].join("\n  "))
+  console.log(`Turn it off with:\n  ${manager.turnOff}`)
+}
+
+/** A service starts with a bare environment, so it needs these and the agents' model keys. */
+function settingsInUse(home: string): Record<string, string> {
+  const keys = readAgents(home).map(({ definition }) =>
+    definition?.driver === "household" ? definition.keyVariable : undefined,
+  )
+  const used = Object.entries(process.env).filter(
+    (entry): entry is [string, string] =>
+      Boolean(entry[1]) && (SETTING.test(entry[0]) || keys.includes(entry[0])),
+  )
+  return Object.fromEntries(used)
+}

@@ -1,0 +1,83 @@
+import { existsSync, statSync } from "node:fs"
+import { DURATIONS } from "@reins/protocol"
+import type { AgentDefinition, DefinitionOf } from "../agents/definition"
+import { callRelay } from "../link/call-relay"
+import { daemonStatus } from "../local/client"
+import { readPairing } from "../pairing/pairing-file"
+import { readAgents } from "../store"
+
+export interface Finding {
+  check: string
+  ok: boolean
+  message: string
+}
+
+/** A check answers with what is well, and throws what is not. */
+async function run(check: string, look: () => string | Promise<string>): Promise<Finding> {
+  try {
+    return { check, ok: true, message: await look() }
+  } catch (error) {
+    return { check, ok: false, message: (error as Error).message }
+  }
+}
+
+export async function diagnose(home: string): Promise<Finding[]> {
+  let agents: ReturnType<typeof readAgents> = []
+  const state = await run("state", () => {
+    if (!existsSync(home)) return `${home} will be made at the first start.`
+    if (statSync(home).mode & 0o077) throw new Error(`Others can open it. Run: chmod 700 ${home}`)
+    agents = readAgents(home)
+    return home
+  })
+  const rest = await Promise.all([
+    run("daemon", () => checkDaemon(home)),
+    run("relay", () => checkRelay(home)),
+    ...agents.flatMap(({ handle, definition }) =>
+      definition ? [run(`agent ${handle}`, () => checkAgent(definition))] : [],
+    ),
+  ])
+  return [state, ...rest]
+}
+
+async function checkDaemon(home: string): Promise<string> {
+  const status = await daemonStatus(home)
+  if (!status) throw new Error("Not running. Start it with reins start, or reins host.")
+  if (status.storeProblem) throw new Error(`Nothing is approved: ${status.storeProblem}`)
+  return `Running as process ${status.pid}; its link is ${status.link}.`
+}
+
+async function checkRelay(home: string): Promise<string> {
+  const pairing = readPairing(home)
+  if (!pairing) throw new Error("Not paired. Get a code in the app, then run reins pair CODE.")
+  await callRelay(pairing, "GET /host/displays").catch((error: NodeJS.ErrnoException) => {
+    if (error.code !== "unauthorized") throw error
+    throw new Error("This computer was unpaired. Get a code in the app, then run reins pair CODE.")
+  })
+  return `${pairing.relayUrl}, paired with ${pairing.email}.`
+}
+
+async function checkAgent(definition: AgentDefinition): Promise<string> {
+  if (!existsSync(definition.folder)) throw new Error(`Its folder ${definition.folder} is missing.`)
+  if (definition.driver === "demo") return "A demo, with a scripted model."
+  if (definition.driver === "household") return checkEndpoint(definition)
+  const { diagnoseOutsideAgent } = await import("../agents/outside")
+  const { ok, message } = await diagnoseOutsideAgent(definition)
+  if (!ok) throw new Error(message)
+  return message
+}
+
+async function checkEndpoint({ endpoint, model, keyVariable }: DefinitionOf<"household">) {
+  const key = keyVariable && process.env[keyVariable]
+  if (keyVariable && !key) throw new Error(`${keyVariable} is not set. The daemon needs it too.`)
+  const response = await fetch(`${endpoint.replace(/\/+$/, "")}/models`, {
+    headers: key ? { authorization: `Bearer ${key}` } : {},
+    signal: AbortSignal.timeout(DURATIONS.restTimeout),
+  }).catch(() => {
+    throw new Error(`Cannot reach ${endpoint}. Is the model's server running?`)
+  })
+  await response.body?.cancel()
+  if ([401, 403].includes(response.status)) {
+    throw new Error(`${endpoint} refused the key. Name its variable with --key-env.`)
+  }
+  return `${model} at ${endpoint}, which answers.`
+}

@@ -1,0 +1,1 @@
+export const OS = process.platform === "darwin" ? "mac" : "linux"
