@@ -1,3 +1,4 @@
+import AxeBuilder from "@axe-core/playwright"
 import { test as base, expect, type Page } from "@playwright/test"
 import type { Computer } from "./computer"
 import type { Owner } from "./owner"
@@ -21,6 +22,16 @@ export async function signIn(
   const field = page.getByLabel("One-time code")
   await page.getByRole("button", { name: "Sign in" }).click()
   await expect(field).toBeHidden()
+}
+
+/** Checks the screen in view against WCAG 2.2 A and AA. */
+export async function expectAccessible(page: Page) {
+  const tags = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"]
+  await expect(async () => {
+    const { violations } = await new AxeBuilder({ page }).withTags(tags).analyze()
+    expect(violations.map(({ id, nodes }) => [id, nodes.map(({ html }) => html)])).toEqual([])
+    // Text that is still fading in has too little contrast.
+  }).toPass({ intervals: [400], timeout: 15_000 })
 }
 
 interface Household {
