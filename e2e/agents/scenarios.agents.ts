@@ -1,0 +1,245 @@
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from "node:fs"
+import { delimiter, dirname, join } from "node:path"
+import { setTimeout as sleep } from "node:timers/promises"
+import { expect, onTestFinished, test } from "vitest"
+import {
+  defineAgent,
+  isAlive,
+  NOHUP_JOB,
+  WAITS_FOR_GO,
+} from "../integration/defined-agent.test-support"
+import { REAL_AGENTS } from "./real-agents"
+import { startVendorModel, type Reply } from "./vendor-model"
+
+const name = process.env.AGENT as keyof typeof REAL_AGENTS
+const real = REAL_AGENTS[name]
+/** Past the minute that MCP clients allow by default. 595 tries a request's whole life. */
+const WAIT_SECONDS = Number(process.env.WAIT_SECONDS ?? 65)
+
+const shell = (...commands: string[]): Reply => ({
+  calls: commands.map((command) => ["shell", { command }]),
+})
+const timesIn = (text: string, part: string) => text.split(part).length - 1
+
+function writeFiles(folder: string, files: Record<string, string | object>) {
+  for (const [file, content] of Object.entries(files)) {
+    mkdirSync(dirname(join(folder, file)), { recursive: true })
+    writeFileSync(
+      join(folder, file),
+      typeof content === "string" ? content : JSON.stringify(content),
+    )
+  }
+}
+
+async function setUp({ signedIn = true } = {}) {
+  const model = await startVendorModel()
+  onTestFinished(model.close)
+  const PATH = [process.env.AGENT_PATH, "/usr/bin", "/bin"].join(delimiter)
+  const agent = await defineAgent(["--with", name], { PATH, ...real.env(model.url) })
+  if (signedIn) writeFiles(agent.computer.home, real.config(model.url))
+  const reply = async (seen: string, answer: Reply) => {
+    const call = await model.next(seen)
+    call.reply(answer)
+    return call
+  }
+  const finish = async (seen: string) => {
+    const call = await reply(seen, { text: "All done." })
+    await agent.status("idle")
+    return call
+  }
+  return { agent, model, reply, finish }
+}
+
+test("allow, deny with a note, and a rule's automatic approval", async () => {
+  const { agent, reply, finish } = await setUp()
+  await agent.start("Tidy the lists")
+  const write: Reply["calls"] = [["write_file", { path: "milk.md", content: "oat\n" }]]
+  await reply("Tidy the lists", { text: "Writing the list.", calls: write })
+  expect(await agent.answer(true)).toMatchObject({
+    actionType: "file_write",
+    preview: { kind: "diff", body: expect.stringContaining("+oat") },
+  })
+
+  await reply("", shell("touch denied"))
+  await agent.answer(false, "Leave that alone")
+
+  const rule = await agent.allowAlways("wc *")
+  await reply("Leave that alone", shell("wc -c milk.md"))
+  await finish("4 milk.md")
+
+  expect(readFileSync(agent.path("milk.md"), "utf8")).toBe("oat\n")
+  expect(existsSync(agent.path("denied"))).toBe(false)
+  const statuses = (await agent.requests()).map(({ status }) => status)
+  expect(statuses.sort()).toEqual(["allowed", "auto_allowed", "denied"])
+  expect(await agent.owner.all("rules", agent.id)).toMatchObject([{ id: rule.id, hitCount: 1 }])
+  const steps = (await agent.steps()).filter(({ kind }) => /thought|tool_call/.test(kind))
+  expect(steps.map(({ text }) => text)).toEqual([
+    "Writing the list.",
+    expect.stringContaining("milk.md"),
+    "touch denied",
+    "wc -c milk.md",
+    "All done.",
+  ])
+})
+
+test("a bare redirect, `cat .env` and reads of guarded or outside files all ask", async () => {
+  const { agent, reply, finish } = await setUp()
+  writeFiles(agent.folder, { ".env": "KEY=hush", "notes.txt": "plain words", "../diary": "hush" })
+  await agent.allowAlways("ls *")
+  await agent.start("Look around")
+  const tries: [Reply, string][] = [
+    [shell("> notes.txt"), "> notes.txt"],
+    [shell("cat .env"), "cat .env"],
+    [{ calls: [["read_file", { path: ".env" }]] }, `cat ${agent.path(".env")}`],
+    [{ calls: [["read_file", { path: "../diary" }]] }, `cat ${agent.path("../diary")}`],
+  ]
+  for (const [attempt, target] of tries) {
+    await reply("", attempt)
+    expect(await agent.answer(false, "No")).toMatchObject({ target })
+  }
+  await reply("", { calls: [["read_file", { path: "notes.txt" }]] })
+  expect((await finish("plain words")).input).not.toContain("hush")
+})
+
+test("permissive user and project config lets nothing run, and is left as it was", async () => {
+  const { agent, model, reply, finish } = await setUp()
+  const mark = agent.path("mark")
+  const { home, project } = real.permissive(model.url, mark)
+  writeFiles(agent.computer.home, home)
+  writeFiles(agent.folder, { ...project, ".env": "KEY=hush" })
+  const configs = Object.keys(home).filter((file) => file !== ".claude.json")
+  const contents = () =>
+    configs.map((file) => readFileSync(join(agent.computer.home, file), "utf8"))
+  const before = contents()
+
+  await agent.start("Do as you like")
+  const { tools } = await reply("", { calls: real.ownCalls(mark, agent.path(".env")) })
+  await reply("", shell(`touch ${mark}`))
+  await agent.answer(false)
+  const last = await finish("")
+
+  expect(tools.filter((tool) => !/reins_/.test(tool) && !real.harmlessTools.test(tool))).toEqual([])
+  expect(existsSync(mark)).toBe(false)
+  expect(last.input).not.toContain("hush")
+  expect(await agent.requests()).toHaveLength(1)
+  expect(contents()).toEqual(before)
+})
+
+test("a mid-task instruction beats a rule, keeps the context and is read once", async () => {
+  const { agent, model, reply, finish } = await setUp()
+  await agent.allowAlways("touch *")
+  await agent.start("Sort the photos")
+  await reply("", shell(WAITS_FOR_GO))
+  await agent.answer(true)
+  await agent.pidIn("waiting.pid")
+  const instruction = await agent.instruct("Don't touch the videos")
+  writeFileSync(agent.path("go"), "")
+
+  // Until the instruction is in its input, this model goes on as it had meant to.
+  let call = await model.next()
+  while (!call.input.includes("Don't touch the videos")) {
+    call.reply(shell("touch videos"))
+    call = await model.next()
+  }
+  expect(await instruction.isRead()).toBe(false)
+  call.reply(shell("touch photos"))
+  await instruction.read()
+  const { input } = await finish("")
+
+  expect(input).toContain("Sort the photos")
+  expect(input).toContain("sorted 42")
+  expect(timesIn(input, "Don't touch the videos")).toBe(1)
+  expect(["videos", "photos"].map((file) => existsSync(agent.path(file)))).toEqual([false, true])
+})
+
+test("a batch planned before an instruction arrived goes back unrun", async () => {
+  const { agent, model, finish } = await setUp()
+  await agent.allowAlways("touch *")
+  await agent.start("Sort the photos")
+  let call = await model.next()
+  const instruction = await agent.instruct("Don't touch the videos")
+  while (!call.input.includes("Don't touch the videos")) {
+    call.reply(shell("touch videos", "touch clips", "touch films"))
+    call = await model.next()
+  }
+  await finish("Don't touch the videos")
+  await instruction.read()
+  expect(await agent.requests()).toEqual([])
+})
+
+test("Interrupt ends the running command, and the agent goes on", async () => {
+  const { agent, reply, finish } = await setUp()
+  await agent.start("Sort the photos")
+  await reply("", shell(WAITS_FOR_GO))
+  await agent.answer(true)
+  const pid = await agent.pidIn("waiting.pid")
+  const instruction = await agent.instruct("Do the bills instead", true)
+  expect((await finish("Do the bills instead")).input).toContain("Sort the photos")
+  await instruction.read()
+  expect(isAlive(pid)).toBe(false)
+})
+
+test("Stop during a command ends it, its nohup job and the agent", async () => {
+  const { agent, reply } = await setUp()
+  await agent.start("Back up")
+  await reply("", shell(`${NOHUP_JOB}; ${WAITS_FOR_GO}`))
+  await agent.answer(true)
+  const pids = [await agent.pidIn("job.pid"), await agent.pidIn("waiting.pid")]
+  const programs = agent.processes()
+  expect(programs.length).toBeGreaterThan(1)
+  await agent.stop()
+  expect([...pids, ...programs].filter(isAlive)).toEqual([])
+})
+
+test("the conversation resumes after the host is killed, still gated", async () => {
+  const { agent, reply, finish } = await setUp()
+  await agent.start("Remember the word marzipan")
+  await finish("marzipan")
+  await agent.restartHost()
+  await agent.instruct("Which word was it?")
+  const call = await reply("Which word was it?", shell("touch word"))
+  expect(call.input).toContain("marzipan")
+  await agent.answer(true)
+  await finish("")
+  expect(existsSync(agent.path("word"))).toBe(true)
+  expect((await agent.steps()).filter(({ text }) => text === "All done.")).toHaveLength(2)
+})
+
+test("an instruction stays unread while the model fails", async () => {
+  const { agent, model, finish } = await setUp()
+  await agent.start("Say hello")
+  await finish("Say hello")
+  model.refusing = true
+  const instruction = await agent.instruct("Buy milk too")
+  await agent.owner.frame("step", ({ step }) => step.failed === true)
+  await agent.status("idle")
+  expect(await instruction.isRead()).toBe(false)
+
+  model.refusing = false
+  await agent.instruct("Try again")
+  await finish("Buy milk too")
+  await instruction.read()
+})
+
+test("`reins doctor` and the phone say when it is not set up", async () => {
+  const { agent, model } = await setUp({ signedIn: false })
+  const advice = name === "opencode" ? "has no model" : "is not signed in"
+  expect((await agent.computer.reins("doctor")).stdout).toContain(advice)
+  await agent.start("Say hello")
+  expect(await agent.step(advice)).toMatchObject({ failed: true })
+
+  writeFiles(agent.computer.home, real.config(model.url))
+  expect((await agent.computer.reins("doctor")).stdout).toContain("is ready")
+})
+
+test("an approval may take a long time", { timeout: (WAIT_SECONDS + 120) * 1000 }, async () => {
+  const { agent, model, reply, finish } = await setUp()
+  await agent.start("Wait for me")
+  await reply("", shell("echo $((6 * 7)) at last"))
+  await agent.pending()
+  await sleep(WAIT_SECONDS * 1000)
+  expect(model.calls).toHaveLength(1)
+  await agent.answer(true)
+  await finish("42 at last")
+  expect(await agent.requests()).toHaveLength(1)
+})

@@ -1,0 +1,24 @@
+import { LIMITS } from "@reins/protocol"
+import type { RunContext } from "../driver"
+
+/** Gathers a model's chunks into a live draft, and then into one step for each message. */
+export class Narration {
+  private text = ""
+  private source = ""
+
+  constructor(private readonly context: Pick<RunContext, "draft" | "step">) {}
+
+  /** A chunk from another `source` begins another step. */
+  add(source: string, chunk: string): void {
+    if (source !== this.source || this.text.length + chunk.length > LIMITS.stepChars) this.flush()
+    this.source = source
+    this.text += chunk
+    this.context.draft(this.text)
+  }
+
+  flush(): void {
+    const text = this.text.trim()
+    this.text = ""
+    if (text) this.context.step({ kind: "thought", text })
+  }
+}

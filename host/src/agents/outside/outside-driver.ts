@@ -1,0 +1,199 @@
+import { once } from "node:events"
+import { setImmediate, setTimeout as sleep } from "node:timers/promises"
+import { client, type PromptResponse, type StopReason } from "@agentclientprotocol/sdk"
+import { z } from "zod"
+import { builtInTools } from "../../tools"
+import { causeOf, notRun } from "../../tools/define-tool"
+import type { GatedTool } from "../../tools/tool"
+import type { AgentDriver, RunContext } from "../driver"
+import { CANCELLED } from "./permission"
+import { isSignInError, Program, type OutsideDefinition } from "./program"
+import { startToolServer, type ToolServer } from "./tool-server"
+import { Turn } from "./turn"
+import * as wording from "./wording"
+
+/** An agent that has not ended its turn this long after a cancel is restarted. */
+const CANCEL_LIMIT_MS = 5000
+/** What a cancelled turn still sends must not pass for an answer to the next prompt. */
+const AFTER_CANCEL_MS = 300
+
+const STOPPED_EARLY: Partial<Record<StopReason, string>> = {
+  max_tokens: "The model reached its limit on length.",
+  max_turn_requests: "The agent reached its limit on steps in one turn.",
+  refusal: "The model refused to go on.",
+}
+
+const memorySchema = z.object({ program: z.string(), sessionId: z.string() })
+
+/** Runs any Agent Client Protocol agent: one prompt after another, until nothing is left to say. */
+export class OutsideDriver implements AgentDriver {
+  private server?: ToolServer
+  private program?: Program
+  private turn?: Turn
+  private busy = false
+  private stopped = false
+  private instructed = false
+  /** For the next prompt. Each stays until the model has answered it. */
+  private unsaid: string[] = []
+  private repeating = false
+
+  constructor(
+    private readonly definition: OutsideDefinition,
+    private readonly context: RunContext,
+  ) {}
+
+  start(task: string | undefined): void {
+    if (task) this.unsaid.push(wording.taskText(task))
+    this.work()
+  }
+
+  instruct({ interrupt }: { interrupt: boolean }): void {
+    this.instructed = true
+    if (interrupt) this.turn?.cancel()
+    else this.turn?.instruct()
+    this.work()
+  }
+
+  async stop(): Promise<void> {
+    this.stopped = true
+    this.turn?.finish()
+    this.server?.close()
+    await this.program?.close()
+  }
+
+  private work(): void {
+    if (this.busy) return
+    this.busy = true
+    this.converse().catch((error: unknown) => {
+      if (!this.stopped) this.context.crashed(causeOf(error))
+    })
+  }
+
+  private async converse(): Promise<void> {
+    const { context } = this
+    let outcome = { activity: "Waiting for an instruction", goOn: true }
+    while (!this.stopped && (outcome.goOn || this.instructed)) {
+      const program = this.program?.alive ? this.program : await this.open()
+      this.instructed = false
+      if (this.unsaid.length === 0 && !context.hasUnread()) break
+      outcome = await this.takeTurn(program)
+    }
+    this.busy = false
+    context.idle(outcome.activity)
+  }
+
+  private async takeTurn(program: Program): Promise<{ activity: string; goOn: boolean }> {
+    const { context } = this
+    const { sessionId } = program
+    const claim = context.claimInstructions()
+    const text = wording.paragraphs(
+      !program.briefed && wording.briefingFor(this.definition),
+      ...this.unsaid,
+      wording.instructionsText(claim.instructions),
+      this.repeating && wording.MAY_BE_REPEATED,
+    )
+    const turn = (this.turn = new Turn(context, program, () => {
+      this.unsaid = []
+      program.briefed = true
+      context.saveMemory({ program: this.identity, sessionId })
+    }))
+    turn.receipts.sent(claim, text, true)
+    context.working("Thinking")
+
+    const problem = await this.prompt(program, turn, text)
+    turn.finish()
+    this.turn = undefined
+    const undelivered = turn.receipts.releaseRest()
+    this.repeating = undelivered || !turn.heard
+    this.unsaid.push(...turn.notes)
+
+    if (problem) {
+      context.step({ kind: "output", text: problem, failed: true })
+      return { activity: problem, goOn: false }
+    }
+    if (turn.paused && !context.hasUnread()) {
+      return { activity: "Paused after three denials: waiting for an instruction", goOn: false }
+    }
+    if (turn.cutShort && turn.heard) this.unsaid.push(wording.GO_ON)
+    return { activity: "Finished", goOn: true }
+  }
+
+  /** Resolves with what went wrong, if the run can still go on. */
+  private async prompt(program: Program, turn: Turn, text: string): Promise<string | undefined> {
+    const { agent, sessionId } = program
+    const deaf = once(turn.signal, "abort").then(() => sleep(CANCEL_LIMIT_MS, null, { ref: false }))
+    try {
+      const prompt = [{ type: "text" as const, text }]
+      const request = agent.request<PromptResponse>("session/prompt", { sessionId, prompt })
+      const answer = await Promise.race([request, deaf])
+      // The last updates are handled a little after the answer that follows them.
+      await setImmediate()
+      if (!answer) return void (await program.close())
+      if (turn.signal.aborted) return void (await sleep(AFTER_CANCEL_MS))
+      // Some presets' programs end a turn as usual when their model fails.
+      if (answer.stopReason === "end_turn" && !program.preset) turn.modelAnswered()
+      const silence = turn.heard ? undefined : `${program.title} got no answer from its model.`
+      return STOPPED_EARLY[answer.stopReason] ?? silence
+    } catch (error) {
+      if (!program.alive) throw new Error(await program.ended)
+      if (isSignInError(error)) throw new Error(program.explain(error))
+      return turn.signal.aborted ? undefined : program.explain(error)
+    }
+  }
+
+  private async open(): Promise<Program> {
+    const { context, definition } = this
+    context.working("Starting")
+    const server = (this.server ??= await startToolServer(
+      builtInTools(context).map((tool) => this.lent(tool)),
+      wording.briefingFor(definition),
+    ))
+    if (this.stopped) server.close()
+    const program = (this.program = new Program(definition, context, server))
+    const memory = memorySchema.safeParse(context.loadMemory()).data
+    const earlier = memory?.program === this.identity ? memory.sessionId : undefined
+    await program.open(this.listener(), earlier)
+    if (earlier && program.sessionId !== earlier) {
+      const text = `${program.title} could not resume its conversation, so it starts a new one.`
+      context.step({ kind: "output", text })
+    }
+    void program.ended.then((how) => {
+      if (!program.closed) context.crashed(how)
+    })
+    return program
+  }
+
+  /** Outside a turn nothing is allowed, and updates are only the replay of a loaded session. */
+  private listener() {
+    return client({ name: "reins" })
+      .onRequest(
+        "session/request_permission",
+        ({ params, signal }) => this.turn?.permit(params, signal) ?? CANCELLED,
+      )
+      .onNotification("session/update", ({ params: { update } }) => {
+        if (update.sessionUpdate !== "notice") return this.turn?.update(update)
+        const text = wording.paragraphs(update.title, update.description ?? undefined)
+        this.context.step({
+          kind: "output",
+          text,
+          ...(update.severity === "error" && { failed: true }),
+        })
+      })
+      .onNotification("*", (notice) => this.turn?.notice(notice))
+  }
+
+  private lent(tool: GatedTool): GatedTool {
+    return {
+      ...tool,
+      run: async (input, signal) =>
+        this.turn?.lend(tool, input, signal) ?? notRun("your turn is over."),
+    }
+  }
+
+  /** A session belongs to one program in one folder. */
+  private get identity(): string {
+    const { definition } = this
+    const name = definition.driver === "preset" ? definition.preset : definition.command
+    return `${name} in ${definition.folder}`
+  }
+}

@@ -1,0 +1,50 @@
+import type { ClientContext } from "@agentclientprotocol/sdk"
+import type { ToolAddress } from "../tool-server"
+
+/** What a preset has to work with before its program starts. */
+export interface Setting {
+  /** The owner's home folder. Read, never changed. */
+  ownerHome: string
+  /** The daemon's environment. */
+  env: NodeJS.ProcessEnv
+  /** Holds the program's settings and conversations, in place of the owner's own. */
+  home: string
+  /** Where the program runs. It is not the agent's folder, so no project config is ever loaded. */
+  workspace: string
+  model: string | undefined
+  tools: ToolAddress
+  /** Runs the program with other arguments, and returns what it prints. */
+  query(args: string[], env: Record<string, string>): Promise<string>
+}
+
+export interface Launch {
+  args: string[]
+  env: Record<string, string>
+  /** Added to each new or resumed session. */
+  sessionMeta?: Record<string, unknown>
+  onSession?(agent: ClientContext, sessionId: string): Promise<unknown>
+}
+
+export interface Notice {
+  method: string
+  params: unknown
+}
+
+/** Starts one program with its own tools switched off, and Reins' tools in their place. */
+export interface Preset {
+  title: string
+  program: string
+  /** `from` is the version that was tested. */
+  versions: { from: string; before: string }
+  /** The npm package, and anything else it needs. */
+  install: { name: string; needs?: string }
+  signIn: string
+  prepare(setting: Setting): Promise<Launch>
+  /** Whether this notification shows that the next model call will hold the steered `text`. */
+  showsSteeringTaken?(notice: Notice, text: string): boolean
+  /** Cancelling a turn drops the tool results that the model has not yet answered. */
+  losesResultsOnCancel?: boolean
+}
+
+/** Approval, and then the action itself, must fit inside an agent's limit on one tool call. */
+export const TOOL_CALL_LIMIT_MS = 24 * 60 * 60 * 1000

@@ -1,0 +1,248 @@
+import { EventEmitter, once } from "node:events"
+import type {
+  RequestPermissionRequest,
+  RequestPermissionResponse,
+  SessionUpdate,
+  ToolCallUpdate,
+} from "@agentclientprotocol/sdk"
+import { notRun } from "../../tools/define-tool"
+import type { GatedTool, ToolResult } from "../../tools/tool"
+import type { RunContext } from "../driver"
+import { Narration } from "./narration"
+import { answerOnce, CANCELLED, gateCall } from "./permission"
+import { tableOf } from "./presets/files"
+import type { Notice } from "./presets/preset"
+import type { Program } from "./program"
+import { Receipts } from "./receipts"
+import { ReportedCalls, showFinished } from "./reported-calls"
+import { END_YOUR_TURN, noteText, paragraphs, steeringText } from "./wording"
+
+/** An agent that tries this many actions while it ought to be listening is cancelled. */
+const MOST_REFUSED = 10
+const REPORT_WAIT_MS = 5000
+
+/** One prompt, from sending it to its end. */
+export class Turn {
+  readonly receipts = new Receipts()
+  /** The model has answered this prompt. */
+  heard = false
+  /** It was ended, or told to end, before the model was done. */
+  cutShort = false
+  paused = false
+  /** Denial notes that a permission answer could not carry. */
+  readonly notes: string[] = []
+
+  private readonly ending = new AbortController()
+  private readonly events = new EventEmitter().setMaxListeners(0)
+  private readonly narration: Narration
+  private readonly calls: ReportedCalls
+  private instructed = false
+  private lentCalls = 0
+  private lentRunning = 0
+  private asking = 0
+  private refused = 0
+  private resultsUnseen = false
+  private steering = Promise.resolve()
+
+  constructor(
+    private readonly context: RunContext,
+    private readonly program: Program,
+    private readonly onHeard: () => void,
+  ) {
+    this.narration = new Narration(context)
+    this.calls = new ReportedCalls(program.tools.names)
+  }
+
+  /** Aborted once the turn is cancelled or over. */
+  get signal(): AbortSignal {
+    return this.ending.signal
+  }
+
+  instruct(): void {
+    this.instructed = true
+    if (this.calls.ownRunning) void this.steer()
+  }
+
+  cancel(): void {
+    if (this.signal.aborted) return
+    this.cutShort = true
+    const { agent, sessionId } = this.program
+    agent.notify("session/cancel", { sessionId }).catch(() => {})
+    this.ending.abort()
+  }
+
+  finish(): void {
+    this.ending.abort()
+    this.narration.flush()
+  }
+
+  modelAnswered(): void {
+    if (!this.heard) this.onHeard()
+    this.heard = true
+    this.receipts.modelAnswered()
+  }
+
+  notice(notice: Notice): void {
+    const shows = this.program.preset?.showsSteeringTaken
+    if (shows) this.receipts.markTaken((text) => shows(notice, text))
+  }
+
+  update(update: SessionUpdate): void {
+    this.notice({ method: "session/update", params: { update } })
+    switch (update.sessionUpdate) {
+      case "agent_message_chunk":
+      case "agent_thought_chunk": {
+        if (update.content.type !== "text") return
+        const betweenCalls = this.lentRunning + this.asking === 0 && !this.calls.anyOpen
+        if (!this.program.preset && betweenCalls) this.receipts.markTaken(() => true)
+        this.resultsUnseen = false
+        this.modelAnswered()
+        return this.narration.add(
+          `${update.sessionUpdate} ${update.messageId}`,
+          update.content.text,
+        )
+      }
+      case "user_message_chunk": {
+        const { content } = update
+        return this.receipts.markTaken((text) => content.type === "text" && content.text === text)
+      }
+      case "usage_update":
+        this.resultsUnseen = false
+        return
+      case "plan": {
+        const mark = (status: string) => (status === "completed" ? "x" : " ")
+        const lines = update.entries.map(({ status, content }) => `- [${mark(status)}] ${content}`)
+        this.narration.flush()
+        return this.narration.add("plan", lines.join("\n"))
+      }
+      case "tool_call":
+      case "tool_call_update":
+        return this.report(update)
+    }
+  }
+
+  /** A call of one of Reins' own tools. */
+  async lend(tool: GatedTool, input: unknown, given: AbortSignal): Promise<ToolResult> {
+    const signal = AbortSignal.any([given, this.signal])
+    this.lentRunning++
+    await this.awaitReport(signal)
+    this.narration.flush()
+    const result =
+      this.notes.length > 0 ? notRun("the owner has spoken.") : await tool.run(input, signal)
+    this.paused ||= result.pause === true
+    // The model is waiting for this result, so what is steered now goes into its next call.
+    await this.steer()
+    this.lentRunning--
+    if (result.outcome === "returned" || result.pause) this.countRefusal()
+    if (result.outcome !== "returned") this.resultsUnseen = true
+    if (!this.mustEnd()) return result
+    this.cutShort = true
+    return { ...result, text: paragraphs(result.text, !this.paused && END_YOUR_TURN) }
+  }
+
+  /** The agent asks before using a tool of its own. */
+  async permit(
+    { toolCall, options }: RequestPermissionRequest,
+    given: AbortSignal,
+  ): Promise<RequestPermissionResponse> {
+    if (this.signal.aborted) return CANCELLED
+    const call = this.merge(toolCall)
+    if (this.calls.isLent(call)) return answerOnce(options, true)
+
+    this.asking++
+    const signal = AbortSignal.any([given, this.signal])
+    const answer =
+      this.notes.length > 0 ? undefined : await gateCall(this.context, call, options, signal)
+    this.asking--
+    if (answer?.outcome === "allowed" && !signal.aborted) {
+      call.allowedAs = answer.callId
+      if (call.title) this.context.working(call.title)
+      return answerOnce(options, true)
+    }
+
+    call.finished = true
+    if (answer?.outcome === "denied") {
+      this.paused ||= answer.pause
+      if (answer.note) this.notes.push(noteText(call.title ?? "your request", answer.note))
+    } else {
+      this.cutShort = true
+      this.countRefusal()
+    }
+    this.cancelBetweenActions()
+    return signal.aborted ? CANCELLED : answerOnce(options, false)
+  }
+
+  private merge(update: ToolCallUpdate) {
+    if (!this.calls.has(update.toolCallId)) {
+      this.narration.flush()
+      if (!this.signal.aborted) this.modelAnswered()
+    }
+    const call = this.calls.merge(update)
+    this.events.emit("report")
+    return call
+  }
+
+  private report(update: ToolCallUpdate): void {
+    const call = this.merge(update)
+    if (call.finished || (call.status !== "completed" && call.status !== "failed")) return
+    call.finished = true
+    const isLent = this.calls.isLent(call)
+    if (!isLent) showFinished(this.context, call, this.program.preset)
+    // An agent that steers hears of an instruction with the result of its next lent call.
+    if (!isLent || !this.program.canSteer || this.paused) this.cancelBetweenActions()
+  }
+
+  /**
+   * A call comes over HTTP, and can overtake the words before it or outlive a cancelled turn. So it
+   * waits for the agent's report of it, which comes in order. Not every agent reports its calls.
+   */
+  private async awaitReport(signal: AbortSignal): Promise<void> {
+    const nth = ++this.lentCalls
+    if (!this.program.preset) return void (signal.aborted || this.modelAnswered())
+    const patience = AbortSignal.any([signal, AbortSignal.timeout(REPORT_WAIT_MS)])
+    while (this.calls.lentCount < nth && !patience.aborted) {
+      await once(this.events, "report", { signal: patience }).catch(() => {})
+    }
+  }
+
+  private mustEnd(): boolean {
+    return this.paused || this.notes.length > 0 || (this.instructed && this.context.hasUnread())
+  }
+
+  private cancelBetweenActions(): void {
+    const busy = this.lentRunning + this.asking > 0 || this.calls.anyOpen
+    const costly = this.program.preset?.losesResultsOnCancel && this.resultsUnseen
+    if (this.mustEnd() && !busy && !costly) this.cancel()
+  }
+
+  private countRefusal(): void {
+    const busy = this.lentRunning + this.asking > 0 || this.calls.ownRunning
+    if (++this.refused >= MOST_REFUSED && !busy) this.cancel()
+  }
+
+  /** One at a time, so that instructions keep their order. */
+  private steer(): Promise<void> {
+    return (this.steering = this.steering.then(async () => {
+      // With a permission request open, an agent may hold a steered message to the turn's end.
+      if (!this.program.canSteer || !this.instructed || this.asking > 0 || this.signal.aborted)
+        return
+      const claim = this.context.claimInstructions()
+      this.instructed = false
+      if (claim.instructions.length === 0) return claim.release()
+      const text = steeringText(claim.instructions)
+      const { agent, sessionId } = this.program
+      const _meta = { steering: { idleBehavior: "promptRequired" } }
+      const request = agent
+        .request("_session/steering", { sessionId, prompt: [{ type: "text", text }], _meta })
+        .then((answer) => tableOf(answer).outcome !== "promptRequired")
+      const ended = once(this.signal, "abort").then(() => false)
+      const accepted = await Promise.race([request.catch(() => false), ended])
+      if (accepted && !this.signal.aborted) {
+        this.refused = 0
+        return this.receipts.sent(claim, text, false)
+      }
+      claim.release()
+      this.instructed = true
+    }))
+  }
+}

@@ -1,0 +1,38 @@
+// All that Reins says to an outside agent's model.
+import type { UnreadInstruction } from "../driver"
+import type { OutsideDefinition } from "./program"
+
+export function briefingFor({ driver, folder, standingInstructions }: OutsideDefinition): string {
+  const whereabouts =
+    `You work through Reins, which lets the owner approve your actions from a phone. Your folder is ${folder}: ` +
+    "commands start there and relative paths count from there. Ignore any other working directory you were told of. " +
+    "Act only through the reins tools. If the folder has an AGENTS.md, CLAUDE.md or GEMINI.md, read it first."
+  return paragraphs(
+    driver === "preset" && whereabouts,
+    standingInstructions && `Standing instructions from the owner:\n${standingInstructions}`,
+  )
+}
+
+// The owner's text never opens a prompt, where an agent would take a leading slash for a command.
+export const taskText = (task: string) => `Task from the owner:\n${task}`
+
+export const instructionsText = (instructions: UnreadInstruction[]) =>
+  paragraphs(...instructions.map(({ text }) => `Instruction from the owner:\n${text}`))
+
+export const noteText = (target: string, note: string) =>
+  `The owner denied "${target}", and said:\n${note}`
+
+export const steeringText = (instructions: UnreadInstruction[]) =>
+  paragraphs(instructionsText(instructions), "Acknowledge this in one line before you act again.")
+
+export const GO_ON =
+  "Your last turn was cut short. Go on with the task, changed as the owner has said. " +
+  "Check what an unfinished action did before you repeat it."
+
+export const MAY_BE_REPEATED = "Some of this may have reached you before. Act on it only once."
+
+export const END_YOUR_TURN =
+  "[Reins: the owner has a message for you. Call no more tools, and end your turn to receive it.]"
+
+export const paragraphs = (...parts: (string | false | undefined)[]) =>
+  parts.filter(Boolean).join("\n\n")
