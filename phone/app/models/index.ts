@@ -1,4 +1,5 @@
 // Importing a store subscribes it to the socket and the cache.
+export * from "./account"
 export * from "./agents"
 export * from "./answerable"
 export * from "./connection"

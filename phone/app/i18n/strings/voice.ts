@@ -1,1 +1,1 @@
-export const voice = {} as const
+export const voice = { title: "Voice" } as const

@@ -1,0 +1,18 @@
+import { askToConfirm } from "@/components/Confirmation"
+import { showProblem } from "@/components/Toast"
+import { t } from "@/i18n"
+import { purchasePro, useAccount } from "@/models"
+
+/** The upgrade prompt. Resolves true when the account has Pro, at once if it already does. */
+export async function askForPro(): Promise<boolean> {
+  if (useAccount.getState().user?.isPro) return true
+  const wanted = await askToConfirm({
+    title: t("settings.pro.upgrade"),
+    message: `${t("settings.pro.pitch")} ${t("settings.pro.noCharge")}`,
+    action: t("settings.pro.purchase"),
+  })
+  if (!wanted) return false
+  const outcome = await purchasePro()
+  if (!outcome.ok) showProblem(outcome.problem)
+  return outcome.ok && outcome.data.isPro
+}
