@@ -119,14 +119,17 @@ test("a daemon killed during a command leaves a conversation that the endpoint a
   await until(() => existsSync(join(folder, "begun")))
   await computer.daemon.kill("SIGKILL")
   await computer.daemon.start()
-  await owner.agent("helper", "stopped")
+  await owner.agent("helper", "idle")
   await computer.reins("run", "helper", "Go on")
   expect((await rested(2)).activity).toBe("Done.")
   expect(textsOf(requests[1], "tool")[0]).toMatch(/may or may not have happened/)
 })
 
 test("a failing model leaves a failed step and an idle agent", async () => {
-  const { owner, rested } = await startAgent([{ error: { status: 404, message: "no such model" } }])
+  const { owner, id, rested } = await startAgent([
+    { error: { status: 404, message: "no such model" } },
+  ])
+  await owner.send({ type: "resume", agentId: id, lastSeq: 0 })
   const { step } = await owner.frame("step", ({ step }) => step.failed === true)
   expect(step.text).toMatch(/^HTTP 404 from the model small .*no such model/)
   await rested(1)
