@@ -121,7 +121,7 @@ test("a daemon killed during a command leaves a conversation that the endpoint a
   await computer.daemon.start()
   await owner.agent("helper", "idle")
   await computer.reins("run", "helper", "Go on")
-  expect((await rested(2)).activity).toBe("Done.")
+  await until(async () => (await rested(2)).activity === "Done.")
   expect(textsOf(requests[1], "tool")[0]).toMatch(/may or may not have happened/)
 })
 
