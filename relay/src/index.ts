@@ -1,2 +1,2 @@
-export { DEFAULT_PORT, startRelay, type RelayOptions, type RunningRelay } from "./start"
+export { startRelay, type RelayOptions, type RunningRelay } from "./start"
 export { backupRelay } from "./storage/backup"

@@ -9,12 +9,11 @@ import { ensurePrivateFolder } from "./storage/files"
 import { openSqlite } from "./storage/sqlite"
 import { certificatesFor, type Certificates } from "./tls/certificates"
 
-export const DEFAULT_PORT = 7346
 const CERTIFICATE_CHECK_MS = 15_000
 
 export interface RelayOptions {
   dataFolder: string
-  /** 0 takes any free port. */
+  /** 0, the default, takes any free port. */
   port?: number
   /** Lets other computers in, over HTTPS. */
   lan?: boolean
@@ -48,7 +47,7 @@ async function keepCertificateFresh(relay: Relay, listener: Listener, certificat
 }
 
 export async function startRelay(options: RelayOptions): Promise<RunningRelay> {
-  const { dataFolder, port = DEFAULT_PORT, lan = false, webFolder } = options
+  const { dataFolder, port = 0, lan = false, webFolder } = options
   const { clock = systemClock, env = process.env, print = console.log } = options
   const settings = readSettings(env)
   ensurePrivateFolder(dataFolder)
