@@ -16,13 +16,16 @@ export interface AgentDriver {
 }
 
 export type GateAnswer =
-  /** Do exactly what was previewed, then report the output under `callId`. */
-  | { outcome: "allowed"; callId: string }
+  /**
+   * Do exactly what was previewed, then report the output under `callId`. For a network call to a
+   * name, `addresses` are the DNS answers it was judged on.
+   */
+  | { outcome: "allowed"; callId: string; addresses?: string[] }
   /**
    * Denied, expired, withdrawn or stopped. `reason` is for the model, and holds the owner's note.
    * With `pause`, the third denial in a row, the turn ends and waits for an instruction.
    */
-  | { outcome: "denied"; callId: string; reason: string; pause: boolean }
+  | { outcome: "denied"; callId: string; reason: string; pause: boolean; note?: string }
   /** Not run, because an instruction is unread. */
   | { outcome: "returned"; callId: string }
 
@@ -56,6 +59,8 @@ export interface RunContext {
   readonly scene: Required<Omit<Scene, "facts">>
   /** A private folder for this agent's own files, inside the state folder. */
   readonly privateFolder: string
+  /** The value of the definition's `keyVariable` in the daemon's environment. */
+  readonly modelKey?: string
 
   /**
    * Writes the tool call and decision steps itself. Aborting `signal` withdraws the request.

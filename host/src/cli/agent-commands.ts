@@ -1,3 +1,136 @@
-import type { Command } from "commander"
+import { Argument, type Command } from "commander"
+import type { DefinitionOptions } from "./definition-options"
+import type { AskOptions } from "./in-run"
+import type { ShowOptions } from "./show-content"
 
-export function addAgentCommands(_program: Command): void {}
+type Listing = { json?: boolean }
+
+const EXIT_STATUSES = `
+Exit status:
+  0  allowed
+  1  denied or expired; the owner's note, if any, is printed as inbox prints
+  2  error
+  3  not now: an unread instruction is printed, as by inbox`
+
+export function addAgentCommands(program: Command): void {
+  program
+    .command("host")
+    .description("run the daemon alone")
+    .action(async () => (await import("./serve-host")).serveHost())
+
+  addDefinitionCommands(program.command("agent").description("define this computer's agents"))
+
+  program
+    .command("run")
+    .description("start a defined agent, or run a script as an agent")
+    .usage("NAME [TASK]\n       reins run NAME -- COMMAND...")
+    .argument("<name>")
+    .argument("[words...]", "a task, or -- and a command to run in this folder")
+    .passThroughOptions()
+    .action(async (name: string, words: string[]) =>
+      (await import("./run-agents")).runAgent(name, words),
+    )
+
+  program
+    .command("status")
+    .description("show the link to the relay and what each agent is doing")
+    .option("--json", "print JSON")
+    .action(async ({ json = false }: Listing) => (await import("./agent-status")).printStatus(json))
+
+  program
+    .command("stop")
+    .description("stop an agent and everything it started")
+    .argument("[name]")
+    .option("--all", "stop every agent")
+    .action(async (name: string | undefined, { all = false }: { all?: boolean }) =>
+      (await import("./run-agents")).stopAgents(name, all),
+    )
+
+  addInRunCommands(program)
+}
+
+function addDefinitionCommands(agent: Command): void {
+  withDefinitionOptions(agent.command("add").description("define an agent")).action(
+    async (name: string, options: DefinitionOptions) =>
+      (await import("./define-agents")).addAgent(name, options),
+  )
+
+  agent
+    .command("list")
+    .description("list the agents")
+    .option("--json", "print JSON")
+    .action(async ({ json = false }: Listing) => (await import("./agent-status")).listAgents(json))
+
+  withDefinitionOptions(
+    agent.command("edit").description('change a definition; "" clears a setting'),
+  ).action(async (name: string, options: DefinitionOptions) =>
+    (await import("./define-agents")).editAgent(name, options),
+  )
+
+  agent
+    .command("remove")
+    .description("stop an agent, and erase its definition and memory")
+    .argument("<name>")
+    .action(async (name: string) => (await import("./define-agents")).removeAgent(name))
+}
+
+function withDefinitionOptions(command: Command): Command {
+  return command
+    .argument("<name>")
+    .option("--folder <dir>", "the folder it works in")
+    .option("--model <name>", "the model")
+    .option("--endpoint <url>", "an OpenAI-compatible endpoint, such as http://localhost:11434/v1")
+    .option("--key-env <variable>", "the daemon's environment variable that holds the model key")
+    .option("--context-tokens <count>", "the size of the model's window")
+    .option("--instructions <text>", "standing instructions")
+    .option("--mcp <file>", 'a JSON file with "mcpServers"')
+    .option("--with <agent>", "use opencode, gemini, codex or claude")
+    .option("--acp <command>", "use any Agent Client Protocol agent")
+}
+
+function addInRunCommands(program: Command): void {
+  program
+    .command("ask")
+    .description("inside a run: ask permission for an action, and wait")
+    .requiredOption(
+      "--type <type>",
+      "shell_command, file_write, file_delete, network_call, purchase, message_send or other",
+    )
+    .requiredOption("--target <target>", "the command, path, address or recipient")
+    .option("--summary <text>", "what it is for")
+    .option(
+      "--preview-file <file>",
+      "a diff, a body or other detail to show; - reads standard input",
+    )
+    .option("--method <method>", "the HTTP method of a network call (default: GET)")
+    .addHelpText("after", EXIT_STATUSES)
+    .action(async (options: AskOptions) => (await import("./in-run")).ask(options))
+
+  program
+    .command("inbox")
+    .description(
+      "inside a run: print unread instructions, one {id, text} a line, and mark them read",
+    )
+    .option("--wait", "wait until there is one")
+    .option("--json", "the same: the lines are always JSON")
+    .action(async ({ wait = false }: { wait?: boolean }) => (await import("./in-run")).inbox(wait))
+
+  program
+    .command("show")
+    .description("inside a run: send an item to a display")
+    .addArgument(new Argument("<kind>").choices(["note", "list", "photo", "dashboard"]))
+    .argument("[words...]", "the note, the list's items, the photo's file or the dashboard's title")
+    .option("--display <name>", "which display, when there are several")
+    .option("--title <text>", "a list's title")
+    .option("--clock", "dashboard: show the time")
+    .option("--weather <text>", "dashboard: show this weather")
+    .option("--agents", "dashboard: show the agents' status")
+    .addHelpText(
+      "after",
+      `\nWith no words, a note or a list is read from standard input.\n${EXIT_STATUSES}`,
+    )
+    .action(async (kind: string, words: string[], options: ShowOptions) => {
+      const content = (await import("./show-content")).contentOf(kind, words, options)
+      await (await import("./in-run")).show(options.display, content)
+    })
+}

@@ -1,0 +1,106 @@
+import { realpathSync } from "node:fs"
+import { setTimeout as sleep } from "node:timers/promises"
+import type { AgentDefinition } from "../agents/definition"
+import { refuseTagged } from "../daemon/inside-run"
+import { thisCaller } from "../local/caller"
+import { connectToDaemon, type DaemonClient } from "../local/client"
+import { runTag } from "../processes/tags"
+import { reinsHome } from "../state/home"
+import { openStore, readAgents } from "../store"
+import { tryLock } from "../store/lock"
+import type { Roster } from "../store/roster"
+import { definitionFrom, type DefinitionOptions } from "./definition-options"
+
+/** A daemon that holds the lock is starting or stopping for at most this long. */
+const PATIENCE_MS = 15_000
+
+export async function addAgent(name: string, options: DefinitionOptions): Promise<void> {
+  if (lookUp(name)?.definition) {
+    throw new Error(`"${name}" already exists. Change it with reins agent edit.`)
+  }
+  const definition = definitionFrom(options, null)
+  await save(name, definition)
+  console.log(`Added "${name.trim()}". Start it from your phone, or with reins run.`)
+  await advise(definition)
+}
+
+export async function editAgent(name: string, options: DefinitionOptions): Promise<void> {
+  const before = lookUp(name)
+  if (!before?.definition)
+    throw new Error(`No agent is defined as "${name}". See reins agent list.`)
+  if (Object.keys(options).length === 0) throw new Error("Give an option to change. See --help.")
+  const definition = definitionFrom(options, before.definition)
+  await save(name, definition)
+  const when =
+    before.state === "running" ? " It is working, so this applies from its next start." : ""
+  console.log(`Changed "${before.handle}".${when}`)
+  if (options.with ?? options.acp) await advise(definition)
+}
+
+export async function removeAgent(name: string): Promise<void> {
+  await change(
+    (daemon) => daemon.call("remove", { caller: thisCaller(), name }),
+    (roster) => {
+      const { id, state } = roster.named(name)
+      // What a killed daemon left behind is found by this agent's run.
+      if (state === "running") throw new Error("It was cut off while working. Start Reins first.")
+      roster.retire(id)
+    },
+  )
+  console.log(`Removed "${name.trim()}". Its history stays in the app, archived.`)
+}
+
+function lookUp(name: string) {
+  const wanted = name.trim().normalize().toLowerCase()
+  return readAgents(reinsHome()).find(({ handle }) => handle.toLowerCase() === wanted)
+}
+
+function save(name: string, definition: AgentDefinition): Promise<void> {
+  return change(
+    (daemon) => daemon.call("define", { caller: thisCaller(), name, definition }),
+    (roster) => roster.define(name, definition, Date.now()),
+  )
+}
+
+/** The store has one writer: the daemon if it runs, and otherwise this command. */
+async function change(
+  throughDaemon: (daemon: DaemonClient) => Promise<unknown>,
+  directly: (roster: Roster) => void,
+): Promise<void> {
+  const home = reinsHome()
+  for (const began = performance.now(); performance.now() - began < PATIENCE_MS; await sleep(50)) {
+    const daemon = await connectToDaemon(home)
+    if (daemon) return void (await throughDaemon(daemon).finally(() => daemon.close()))
+    const unlock = tryLock(home)
+    if (!unlock) continue
+    try {
+      return writeDirectly(realpathSync(home), directly)
+    } finally {
+      unlock()
+    }
+  }
+  throw new Error("Reins is running but does not answer. Restart it.")
+}
+
+function writeDirectly(stateFolder: string, write: (roster: Roster) => void): void {
+  const { journal, roster } = openStore(stateFolder)
+  try {
+    const runTags = roster.list().flatMap(({ runId }) => (runId ? runTag(stateFolder, runId) : []))
+    refuseTagged(thisCaller(), runTags)
+    journal.commit(() => write(roster))
+  } finally {
+    journal.close()
+  }
+}
+
+async function advise(definition: AgentDefinition): Promise<void> {
+  if (definition.driver === "acp") {
+    console.log(
+      "Reins gates only what this agent asks about. It cannot stop what the agent does without asking.",
+    )
+  }
+  if (definition.driver !== "preset") return
+  const { diagnoseOutsideAgent } = await import("../agents/outside")
+  const { ok, message } = await diagnoseOutsideAgent(definition)
+  console.log(ok ? message : `It cannot start yet. ${message}`)
+}

@@ -1,0 +1,103 @@
+// The commands that a script calls. `reins ask` runs once for every action, so nothing heavy is
+// imported here: the daemon does the checking.
+import { readFileSync, statSync } from "node:fs"
+import type { Action, ActionType, DisplayContent, Preview } from "@reins/protocol"
+import { LIMITS } from "@reins/protocol/limits"
+import type { UnreadInstruction } from "../agents/driver"
+import type { ScriptAnswer } from "../local/calls"
+import { CREDENTIAL_VARIABLE, withDaemon, type DaemonClient } from "../local/client"
+import { reinsHome } from "../state/home"
+
+export interface AskOptions {
+  type: string
+  target: string
+  summary?: string
+  previewFile?: string
+  method?: string
+}
+
+const EXIT_STATUS = { allowed: 0, denied: 1, returned: 3 }
+
+export function ask(options: AskOptions): Promise<void> {
+  return inRun(async (daemon, credential) => {
+    const action = actionOf(options)
+    await report(await daemon.call("script.ask", { credential, action }), daemon, credential)
+  })
+}
+
+export function show(display: string | undefined, content: DisplayContent): Promise<void> {
+  return inRun(async (daemon, credential) => {
+    const answer = await daemon.call("script.show", { credential, display, content })
+    await report(answer, daemon, credential)
+  })
+}
+
+export function inbox(wait: boolean): Promise<void> {
+  return inRun(async (daemon, credential) =>
+    read(await daemon.call("script.inbox", { credential, wait }), daemon, credential),
+  )
+}
+
+/** A file or, for `-`, standard input. */
+export function readInput(path: string, limit: number, tooLong: string): Buffer {
+  if (path !== "-" && statSync(path).size > limit) throw new Error(tooLong)
+  const bytes = readFileSync(path === "-" ? 0 : path)
+  if (bytes.length > limit) throw new Error(tooLong)
+  return bytes
+}
+
+function inRun(use: (daemon: DaemonClient, credential: string) => Promise<void>): Promise<void> {
+  const credential = process.env[CREDENTIAL_VARIABLE]
+  if (!credential) throw new Error("This works only inside a run: reins run NAME -- COMMAND")
+  return withDaemon(reinsHome(), (daemon) => use(daemon, credential))
+}
+
+async function report(answer: ScriptAnswer, daemon: DaemonClient, credential: string) {
+  process.exitCode = EXIT_STATUS[answer.outcome]
+  if (answer.outcome === "returned") await read(answer.instructions, daemon, credential)
+  if (answer.outcome !== "denied") return
+  console.error(answer.reason)
+  if (answer.note) await print([answer.note])
+}
+
+/** They count as read only once they are printed. */
+async function read(instructions: UnreadInstruction[], daemon: DaemonClient, credential: string) {
+  if (instructions.length === 0) return
+  await print(instructions)
+  await daemon.call("script.read", { credential })
+}
+
+function print(instructions: UnreadInstruction[]): Promise<void> {
+  const lines = instructions.map(({ id, text }) => `${JSON.stringify({ id, text })}\n`).join("")
+  return new Promise((resolve, reject) => {
+    process.stdout.on("error", reject).write(lines, (error) => (error ? reject(error) : resolve()))
+  })
+}
+
+function actionOf({ type, target, summary, previewFile, method }: AskOptions): Action {
+  const actionType = type.trim().toLowerCase().replace(/[ -]/g, "_") as ActionType
+  const cwd = process.cwd()
+  const detail = previewFile
+    ? new TextDecoder().decode(
+        readInput(previewFile, LIMITS.previewBytes, "A preview is at most 1 MB"),
+      )
+    : ""
+  return {
+    actionType,
+    target,
+    summary: summary ?? target.slice(0, LIMITS.summaryChars),
+    preview: previewOf(actionType, target, method, detail),
+    method,
+    cwd,
+  }
+}
+
+/** The target comes first, so that a script's own preview can add to it but never stand in for it. */
+function previewOf(type: ActionType, target: string, method = "GET", detail: string): Preview {
+  const below = (heading: string) =>
+    detail && detail !== heading ? `${heading}\n\n${detail}` : heading
+  if (type === "shell_command") return { kind: "command", body: below(target) }
+  if (type === "network_call")
+    return { kind: "http", body: below(`${method.trim().toUpperCase()} ${target}`) }
+  return { kind: /^@@ -\d/m.test(detail) ? "diff" : "text", body: below(target) }
+}

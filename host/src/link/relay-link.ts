@@ -1,0 +1,195 @@
+import {
+  CLOSE_UNAUTHORIZED,
+  DURATIONS,
+  framesOf,
+  type FromHost,
+  type HostOrder,
+  type StepDraftFrame,
+  type ToHost,
+} from "@reins/protocol"
+import WebSocket from "ws"
+import type { Pairing } from "../pairing/pairing-file"
+import type { HostClock } from "./host-clock"
+import type { Outbox } from "./outbox"
+
+export type LinkState = "unpaired" | "connecting" | "online" | "offline" | "revoked"
+
+export interface LinkHandlers {
+  hello(): Omit<Extract<FromHost, { type: "hello" }>, "type">
+  /** Throwing drops the link, so that the next welcome brings the orders again. */
+  obey(orders: HostOrder[]): void
+  welcomed(): void
+  revoked(): void
+  log(line: string): void
+}
+
+const HANDSHAKE_MS = 3000
+const FIRST_RETRY_MS = 100
+const LONGEST_RETRY_MS = 2000
+const DRAFT_BUFFER_BYTES = 256 * 1024
+
+/** The host's socket to the relay. It keeps reconnecting until the token is refused. */
+export class RelayLink {
+  state: LinkState = "unpaired"
+  pairing: Pairing | null = null
+  /** Why the last connection ended. */
+  problem: string | null = null
+  private socket: WebSocket | null = null
+  private timer?: NodeJS.Timeout
+  private attempts = 0
+  private helloAt = 0
+  /** Wall time, which unlike a timer goes on while the computer sleeps. */
+  private heardAt = 0
+  private hold: { over: Promise<void>; release: () => void } | null = null
+
+  constructor(
+    private readonly clock: HostClock,
+    private readonly outbox: Outbox,
+    private readonly handlers: LinkHandlers,
+  ) {}
+
+  /** Connects with this pairing from now on, or with none. */
+  use(pairing: Pairing | null): void {
+    this.hangUp()
+    this.pairing = pairing
+    this.attempts = 0
+    this.problem = null
+    if (pairing) return this.connect(pairing, true)
+    this.settle("unpaired")
+  }
+
+  /**
+   * Set while orders that this host missed, such as a Stop or a deleted rule, may be about to
+   * arrive. Nothing is approved until it resolves.
+   */
+  catchingUp(): Promise<void> | null {
+    if (this.state === "online" && this.silent()) this.use(this.pairing)
+    return this.hold?.over ?? null
+  }
+
+  /** Drafts are not worth queueing: the next one, or the step, replaces this. */
+  sendDraft(draft: StepDraftFrame): void {
+    if (this.state !== "online" || this.outbox.backlogOf(draft.agentId)) return
+    if (this.socket!.bufferedAmount < DRAFT_BUFFER_BYTES) this.send(draft)
+  }
+
+  /** `hold` from the outset is for when the relay was not known to be unreachable. */
+  private connect(pairing: Pairing, hold: boolean): void {
+    if (hold) this.holdGate()
+    const socket = new WebSocket(`${pairing.relayUrl.replace(/\/+$/, "")}/host/ws`, {
+      headers: { authorization: `Bearer ${pairing.token}` },
+      ca: pairing.ca,
+      handshakeTimeout: HANDSHAKE_MS,
+      // A welcome can hold every rule of every agent.
+      maxPayload: 0,
+    })
+    this.socket = socket
+    socket.on("open", () => this.greet())
+    socket.on("message", (data) => this.receive(String(data)))
+    socket.on("unexpected-response", (_request, { statusCode }) => {
+      if (statusCode === 401) this.revoke()
+      else this.drop(`The relay answered HTTP ${statusCode}`)
+    })
+    socket.on("error", (error: NodeJS.ErrnoException) =>
+      this.drop(error.message || `${error.code}`),
+    )
+    socket.on("close", (code) => {
+      if (code === CLOSE_UNAUTHORIZED) this.revoke()
+      else this.drop("The connection closed")
+    })
+  }
+
+  private greet(): void {
+    this.holdGate()
+    this.heardAt = Date.now()
+    this.helloAt = this.clock.local.now()
+    this.send({ type: "hello", ...this.handlers.hello() })
+    this.timer = setInterval(() => {
+      if (this.silent()) this.drop("The relay went silent")
+      else this.ping()
+    }, DURATIONS.heartbeat)
+  }
+
+  private ping(): void {
+    this.send({ type: "ping", askedAt: this.clock.local.now() })
+  }
+
+  private silent(): boolean {
+    return Math.abs(Date.now() - this.heardAt) > DURATIONS.silence
+  }
+
+  private receive(message: string): void {
+    this.heardAt = Date.now()
+    try {
+      const orders: HostOrder[] = []
+      for (const frame of framesOf<ToHost>(message)) {
+        if (frame.type === "welcome") this.welcome(frame)
+        else if (frame.type === "ack") this.outbox.acknowledge(frame.through)
+        else if (frame.type === "pong") this.clock.sync(frame.now, frame.askedAt ?? this.helloAt)
+        else if (frame.type === "error") this.handlers.log(`The relay refused: ${frame.message}`)
+        else orders.push(frame)
+      }
+      if (orders.length > 0) this.handlers.obey(orders)
+    } catch (error) {
+      this.drop(`Could not apply the relay's message: ${(error as Error).message}`)
+    }
+  }
+
+  private welcome({ now, orders, lastSeqs }: Extract<ToHost, { type: "welcome" }>): void {
+    this.clock.sync(now, this.helloAt)
+    this.handlers.obey(orders)
+    this.handlers.welcomed()
+    this.outbox.connect((message) => this.socket?.send(message), lastSeqs)
+    if (this.problem) this.handlers.log("Connected to the relay again.")
+    this.attempts = 0
+    this.problem = null
+    this.settle("online")
+    // A welcome takes the relay a while to gather, so a pong tells the time better.
+    this.ping()
+  }
+
+  private send(frame: FromHost): void {
+    this.socket?.send(JSON.stringify(frame))
+  }
+
+  private drop(problem: string): void {
+    this.hangUp()
+    if (!this.problem) this.handlers.log(`No link to the relay (${problem}). Rules still apply.`)
+    this.problem = problem
+    this.settle("offline")
+    const delay = Math.min(FIRST_RETRY_MS * 2 ** this.attempts++, LONGEST_RETRY_MS)
+    this.timer = setTimeout(
+      () => this.pairing && this.connect(this.pairing, false),
+      delay * (0.5 + Math.random() / 2),
+    )
+  }
+
+  private revoke(): void {
+    this.hangUp()
+    this.handlers.revoked()
+    this.settle("revoked")
+  }
+
+  private hangUp(): void {
+    clearTimeout(this.timer)
+    this.socket
+      ?.removeAllListeners()
+      .on("error", () => {})
+      .terminate()
+    this.socket = null
+    this.outbox.disconnect()
+  }
+
+  private holdGate(): void {
+    this.state = "connecting"
+    if (this.hold) return
+    let release!: () => void
+    this.hold = { over: new Promise((resolve) => (release = resolve)), release }
+  }
+
+  private settle(state: LinkState): void {
+    this.state = state
+    this.hold?.release()
+    this.hold = null
+  }
+}

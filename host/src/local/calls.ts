@@ -1,0 +1,96 @@
+// What the CLI and the daemon say to each other, one JSON value a line. Types only.
+import type { Action, AgentReport, AgentStatus, DisplayContent } from "@reins/protocol"
+import type { AgentDefinition } from "../agents/definition"
+import type { UnreadInstruction } from "../agents/driver"
+import type { LinkState } from "../link/relay-link"
+
+export interface AgentSummary extends Pick<AgentReport, "id" | "kind" | "folder" | "activity"> {
+  name: string
+  status: AgentStatus
+  pendingCount: number
+  /** Null for a script agent. */
+  definition: AgentDefinition | null
+}
+
+export interface DaemonStatus {
+  pid: number
+  link: LinkState
+  /** Why the link is down. */
+  linkProblem: string | null
+  relayUrl: string | null
+  email: string | null
+  hostName: string | null
+  /** Stored here, and not yet acknowledged by the relay. */
+  unsentEvents: number
+  /** Why the store cannot be written, such as a full disk. */
+  storeProblem: string | null
+  agents: AgentSummary[]
+}
+
+/** The calling process, so that the daemon can tell whether it belongs to a run. */
+export interface Caller {
+  pid: number
+  tags: number[]
+}
+
+type Named = { caller: Caller; name: string }
+type InRun = { credential: string }
+
+export interface OwnerCalls {
+  status(input: object): DaemonStatus
+  define(input: Named & { definition: AgentDefinition }): AgentSummary
+  remove(input: Named): void
+  start(input: Named & { task?: string }): AgentSummary
+  /** A null name stops all. Answers with the names of those it stopped. */
+  stop(input: { caller: Caller; name: string | null }): string[]
+}
+
+export type ScriptAnswer =
+  | { outcome: "allowed" }
+  | { outcome: "denied"; reason: string; note?: UnreadInstruction }
+  /** The instructions are claimed; `script.read` confirms them. */
+  | { outcome: "returned"; instructions: UnreadInstruction[] }
+
+export interface ScriptCalls {
+  /** The run lasts as long as this connection. */
+  "script.start"(input: Named & { folder: string; command: string }): {
+    credential: string
+    tag: number
+    keyVariables: string[]
+  }
+  "script.spawned"(input: InRun & { pid: number }): void
+  /** Answers when the daemon is ready for more. */
+  "script.output"(input: InRun & { texts: string[] }): void
+  "script.exited"(input: InRun & { activity: string; failed: boolean }): void
+  /** Answers when the run has ended, with how. */
+  "script.ended"(input: InRun): string
+
+  /** Closing the connection withdraws the request. */
+  "script.ask"(input: InRun & { action: Action }): ScriptAnswer
+  "script.show"(input: InRun & { display?: string; content: DisplayContent }): ScriptAnswer
+  "script.inbox"(input: InRun & { wait: boolean }): UnreadInstruction[]
+  /** What this connection claimed has been printed. Closing without it leaves them unread. */
+  "script.read"(input: InRun): void
+}
+
+export type Calls = OwnerCalls & ScriptCalls
+export type InputOf<Name extends keyof Calls> = Parameters<Calls[Name]>[0]
+export type OutputOf<Name extends keyof Calls> = ReturnType<Calls[Name]>
+
+export type Handlers<Set> = {
+  [Name in keyof Set & keyof Calls]: (
+    input: InputOf<Name>,
+  ) => OutputOf<Name> | Promise<OutputOf<Name>>
+}
+
+export interface CallMessage {
+  id: number
+  name: keyof Calls
+  input: never
+}
+
+export interface AnswerMessage {
+  id: number
+  output?: unknown
+  error?: string
+}

@@ -1,0 +1,25 @@
+import { statSync } from "node:fs"
+import type { AgentDefinition } from "../agents/definition"
+import type { AgentDriver, RunContext } from "../agents/driver"
+
+export function checkFolder(folder: string): void {
+  if (!statSync(folder, { throwIfNoEntry: false })?.isDirectory()) {
+    throw new Error(`There is no folder at ${folder}.`)
+  }
+}
+
+/** Imported on first use: a daemon that only runs scripts loads no model or protocol library. */
+export async function loadDriver(
+  definition: AgentDefinition,
+  context: RunContext,
+): Promise<AgentDriver> {
+  checkFolder(definition.folder)
+  switch (definition.driver) {
+    case "household":
+      return (await import("../agents/household")).createHouseholdDriver(definition, context)
+    case "demo":
+      return (await import("../agents/demo")).createDemoDriver(definition, context)
+    default:
+      return (await import("../agents/outside")).createOutsideDriver(definition, context)
+  }
+}

@@ -1,0 +1,85 @@
+import { join } from "node:path"
+import { AGENT_IS_STOPPED, Refusal } from "@reins/protocol"
+import type { AgentDefinition } from "../agents/definition"
+import type { RunContext } from "../agents/driver"
+import { listDisplays, putDisplayItem } from "../displays/relay-displays"
+import { withoutSecrets } from "../processes/environment"
+import { ensurePrivateFolder } from "../state/home"
+import { agentsFolder, type Roster } from "../store/roster"
+import type { Run } from "./run"
+import type { Services } from "./services"
+
+const keyVariableOf = (definition: AgentDefinition | null) =>
+  definition?.driver === "household" ? definition.keyVariable : undefined
+
+/** Every variable that a definition names as holding a model key. */
+export function keyVariables(roster: Roster): string[] {
+  return roster.list().flatMap(({ definition }) => keyVariableOf(definition) ?? [])
+}
+
+/** What a driver, or the local socket on a script's behalf, may do with a run. */
+export function contextOf(services: Services, run: Run): RunContext {
+  const { journal, roster, link, env, stateFolder } = services
+  const keyVariable = keyVariableOf(run.definition)
+  const requireLive = () => {
+    if (!run.live) throw new Refusal("agent_stopped", AGENT_IS_STOPPED)
+  }
+
+  return {
+    agentName: run.name,
+    scene: run.scene,
+    get privateFolder() {
+      return ensurePrivateFolder(join(agentsFolder(stateFolder), run.agentId))
+    },
+    modelKey: keyVariable && env[keyVariable],
+
+    gate: (action, signal) => run.gate.pass(action, signal),
+
+    step({ kind, text, callId, failed }) {
+      if (run.live) run.transcript.add({ kind, text, callId, failed })
+    },
+    draft(text) {
+      if (run.live) run.transcript.draft(text)
+    },
+
+    hasUnread: () => run.inbox.hasUnread,
+    claimInstructions() {
+      if (!run.live) return { instructions: [], confirm() {}, release() {} }
+      const claim = run.inbox.claim()
+      return {
+        instructions: claim.instructions,
+        confirm: (memory) => void (run.live && claim.confirm(memory)),
+        release: () => void (run.live && claim.release()),
+      }
+    },
+
+    loadMemory() {
+      journal.flush()
+      return roster.loadMemory(run.agentId)
+    },
+    saveMemory(memory) {
+      const json = JSON.stringify(memory ?? null)
+      if (run.live) journal.later(() => roster.saveMemory(run.agentId, json))
+    },
+
+    working: (activity) => run.report("running", activity),
+    idle: (activity) => run.report("idle", activity),
+    crashed(cause) {
+      if (run.live) run.crash(cause)
+    },
+
+    spawn(command, args, options = {}) {
+      requireLive()
+      const secrets = [...keyVariables(roster), ...(keyVariable ? [keyVariable] : [])]
+      const inherited = withoutSecrets(env, secrets, options.keepModelKeys)
+      const cwd = options.cwd ?? run.scene.folder
+      return run.processes.spawn(command, args, cwd, { ...inherited, ...options.env })
+    },
+
+    displays: () => listDisplays(link.pairing),
+    async sendToDisplay(displayId, content) {
+      requireLive()
+      await putDisplayItem(link.pairing, displayId, { agentId: run.agentId, content })
+    },
+  }
+}

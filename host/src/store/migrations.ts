@@ -1,0 +1,60 @@
+/** Entry n takes the store from format n to n + 1. Released entries never change. */
+export const MIGRATIONS = [
+  `
+  create table settings (key text primary key, value text not null) strict;
+
+  create table agents (
+    id text primary key,
+    handle text not null unique collate nocase,
+    definition text,
+    retired integer not null default 0,
+    kind text not null,
+    folder text not null,
+    home text not null,
+    state text not null default 'stopped',
+    run_id text,
+    started_at text not null,
+    activity text not null default '',
+    denials integer not null default 0,
+    last_seq integer not null default 0,
+    rules_version integer not null default 0
+  ) strict;
+
+  create table memories (
+    agent_id text primary key references agents on delete cascade,
+    body text not null
+  ) strict;
+
+  create table rules (
+    agent_id text not null references agents on delete cascade,
+    id text not null,
+    body text not null,
+    primary key (agent_id, id)
+  ) strict;
+
+  create table instructions (
+    position integer primary key,
+    agent_id text not null references agents on delete cascade,
+    id text not null,
+    text text not null,
+    ack_at text not null,
+    read_at text,
+    unread_cause text,
+    unique (agent_id, id)
+  ) strict;
+  create index unread_instructions on instructions (agent_id, position)
+    where read_at is null and unread_cause is null;
+
+  create table pending_requests (
+    id text primary key,
+    agent_id text not null references agents on delete cascade
+  ) strict;
+
+  create table outbox (
+    position integer primary key autoincrement,
+    agent_id text not null,
+    body text not null
+  ) strict;
+  create index outbox_by_agent on outbox (agent_id, position);
+  `,
+]

@@ -1,0 +1,169 @@
+import { randomUUID } from "node:crypto"
+import { rmSync } from "node:fs"
+import { join } from "node:path"
+import { describeIssue, isoTime, nameSchema, Refusal, type AgentReport } from "@reins/protocol"
+import { agentDefinitionSchema, type AgentDefinition } from "../agents/definition"
+import type { Journal } from "./journal"
+
+export interface StoredAgent extends AgentReport {
+  /** Null for a name that only scripts have run under. */
+  definition: AgentDefinition | null
+  /** Removed on the computer. Its id is kept, so the same name finds its history again. */
+  retired: boolean
+  denials: number
+}
+
+type RunFields = Pick<StoredAgent, "kind" | "folder" | "state" | "runId" | "startedAt" | "activity">
+type Row = Omit<StoredAgent, "definition" | "retired" | "demo" | "canStart"> & {
+  definition: string | null
+  retired: number
+}
+
+const SELECT = `select id, handle, definition, retired, kind, folder, home, state, run_id as runId,
+  started_at as startedAt, activity, denials from agents`
+
+export const agentsFolder = (stateFolder: string) => join(stateFolder, "agents")
+
+export function kindOf({ driver }: AgentDefinition): AgentReport["kind"] {
+  return driver === "preset" || driver === "acp" ? "outside" : "household"
+}
+
+export function checkName(name: string): string {
+  const checked = nameSchema.safeParse(name.normalize())
+  if (!checked.success) throw new Refusal("bad_input", describeIssue(checked.error))
+  return checked.data
+}
+
+/** The agents of this computer. Methods that change them run inside a journal write. */
+export class Roster {
+  constructor(
+    private readonly journal: Journal,
+    private readonly stateFolder: string,
+    /** The user's home folder. */
+    private readonly home: string,
+  ) {}
+
+  list(): StoredAgent[] {
+    return this.journal.sql<Row>(`${SELECT} where not retired order by handle`).all().map(fromRow)
+  }
+
+  byId(id: string): StoredAgent | undefined {
+    const row = this.journal.sql<Row>(`${SELECT} where id = ?`).get(id)
+    return row && fromRow(row)
+  }
+
+  byName(name: string): StoredAgent | undefined {
+    const row = this.journal
+      .sql<Row>(`${SELECT} where handle = ? and not retired`)
+      .get(checkName(name))
+    return row && fromRow(row)
+  }
+
+  named(name: string): StoredAgent {
+    const agent = this.byName(name)
+    if (agent) return agent
+    throw new Refusal("not_found", `No agent is named "${name}". See reins agent list.`)
+  }
+
+  /** The id that this name has, or gets now. */
+  enrol(name: string, now: number): string {
+    const { id } = this.journal
+      .sql<{ id: string }>(
+        `insert into agents (id, handle, kind, folder, home, started_at)
+         values (?, ?, 'script', '', ?, ?)
+         on conflict (handle) do update set retired = 0 returning id`,
+      )
+      .get(randomUUID(), checkName(name), this.home, isoTime(now))!
+    return id
+  }
+
+  define(name: string, given: AgentDefinition, now: number): string {
+    const checked = agentDefinitionSchema.safeParse(given)
+    if (!checked.success) throw new Refusal("bad_input", describeIssue(checked.error))
+    const definition = checked.data
+    const id = this.enrol(name, now)
+    const before = this.byId(id)!
+    this.journal
+      .sql("update agents set definition = ? where id = ?")
+      .run(JSON.stringify(definition), id)
+    // Each driver has its own form of memory.
+    if (driverOf(before.definition) !== driverOf(definition)) this.eraseMemory(id)
+    const shown = { kind: kindOf(definition), folder: definition.folder }
+    this.update(id, before.state === "running" ? {} : shown)
+    return id
+  }
+
+  /** Changes an agent, and reports it. */
+  update(id: string, change: Partial<RunFields> = {}): void {
+    const before = this.byId(id)
+    if (!before || before.retired) return
+    const { definition, retired, denials, ...agent } = { ...before, ...change, home: this.home }
+    this.journal
+      .sql(
+        `update agents set kind = :kind, folder = :folder, home = :home, state = :state,
+         run_id = :runId, started_at = :startedAt, activity = :activity where id = :id`,
+      )
+      .run(agent)
+    this.journal.record(id, { type: "agent", agent })
+  }
+
+  saveDenials(id: string, denials: number): void {
+    this.journal.sql("update agents set denials = ? where id = ?").run(denials, id)
+  }
+
+  loadMemory(id: string): unknown {
+    const row = this.journal
+      .sql<{ body: string }>("select body from memories where agent_id = ?")
+      .get(id)
+    return row && JSON.parse(row.body)
+  }
+
+  saveMemory(id: string, json: string): void {
+    this.journal.sql("replace into memories select id, ? from agents where id = ?").run(json, id)
+  }
+
+  retire(id: string): void {
+    this.journal.sql("update agents set definition = null where id = ?").run(id)
+    this.update(id, { state: "stopped", activity: "Removed on the computer" })
+    this.journal.sql("update agents set retired = 1 where id = ?").run(id)
+    this.eraseMemory(id)
+    this.journal.record(id, { type: "agent.retired", agentId: id })
+  }
+
+  /** Leaves nothing of it, its unsent events included. */
+  erase(id: string): void {
+    this.journal.sql("delete from agents where id = ?").run(id)
+    this.journal.sql("delete from outbox where agent_id = ?").run(id)
+    this.eraseMemory(id)
+  }
+
+  /** For another account: the definitions stay, as new agents with no past. */
+  startAfresh(now: number): void {
+    const defined = this.list()
+    const all = this.journal.sql<{ id: string }>("select id from agents").all()
+    for (const { id } of all) this.erase(id)
+    for (const { handle, definition } of defined) {
+      if (definition) this.define(handle, definition, now)
+    }
+  }
+
+  private eraseMemory(id: string): void {
+    this.journal.sql("delete from memories where agent_id = ?").run(id)
+    rmSync(join(agentsFolder(this.stateFolder), id), { recursive: true, force: true })
+  }
+}
+
+function driverOf(definition: AgentDefinition | null): string | undefined {
+  return definition?.driver === "preset" ? definition.preset : definition?.driver
+}
+
+function fromRow(row: Row): StoredAgent {
+  const definition = row.definition ? (JSON.parse(row.definition) as AgentDefinition) : null
+  return {
+    ...row,
+    definition,
+    retired: row.retired === 1,
+    demo: definition?.driver === "demo" && row.kind !== "script",
+    canStart: definition !== null,
+  }
+}
