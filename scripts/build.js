@@ -1,5 +1,5 @@
-// With no argument, the whole set-up. `cli` or `web` builds that part alone.
-import { buildCli, buildWeb, setUp } from "./lib/setup.js"
+// With no argument, the whole set-up. `install`, `cli` or `web` does that part alone.
+import { buildCli, buildWeb, install, setUp } from "./lib/setup.js"
 
-const parts = { cli: buildCli, web: buildWeb }
+const parts = { install, cli: buildCli, web: buildWeb }
 await (parts[process.argv[2]] ?? setUp)()

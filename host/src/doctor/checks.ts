@@ -1,7 +1,7 @@
 import { existsSync, statSync } from "node:fs"
-import { DURATIONS } from "@reins/protocol"
 import type { AgentDefinition, DefinitionOf } from "../agents/definition"
 import { callRelay } from "../link/call-relay"
+import { fetchText } from "../link/fetch-text"
 import { daemonStatus } from "../local/client"
 import { readPairing } from "../pairing/pairing-file"
 import { readAgents } from "../store"
@@ -69,13 +69,8 @@ async function checkAgent(definition: AgentDefinition): Promise<string> {
 async function checkEndpoint({ endpoint, model, keyVariable }: DefinitionOf<"household">) {
   const key = keyVariable && process.env[keyVariable]
   if (keyVariable && !key) throw new Error(`${keyVariable} is not set. The daemon needs it too.`)
-  const response = await fetch(`${endpoint.replace(/\/+$/, "")}/models`, {
-    headers: key ? { authorization: `Bearer ${key}` } : {},
-    signal: AbortSignal.timeout(DURATIONS.restTimeout),
-  }).catch(() => {
-    throw new Error(`Cannot reach ${endpoint}. Is the model's server running?`)
-  })
-  await response.body?.cancel()
+  const headers = key ? { authorization: `Bearer ${key}` } : {}
+  const response = await fetchText("the model", endpoint, "/models", { headers })
   if ([401, 403].includes(response.status)) {
     throw new Error(`${endpoint} refused the key. Name its variable with --key-env.`)
   }

@@ -1,5 +1,5 @@
 import { X509Certificate } from "node:crypto"
-import { fetchFromRelay } from "../link/call-relay"
+import { fetchText } from "../link/fetch-text"
 
 /** An address as typed. Without a scheme it is HTTPS, except on this computer. */
 export function parseRelayUrl(typed: string): string {
@@ -14,10 +14,11 @@ export function parseRelayUrl(typed: string): string {
 
 /** Nothing secret is sent, and only the fingerprint decides whether the answer is believed. */
 export async function fetchAuthority(relayUrl: string, fingerprint: string): Promise<string> {
-  const { ok, body } = await fetchFromRelay(relayUrl, "/reins-ca.pem", {
+  const { status, body } = await fetchText("the relay", relayUrl, "/reins-ca.pem", {
     rejectUnauthorized: false,
   })
-  if (!ok) throw new Error(`The relay at ${relayUrl} has no certificate authority of its own.`)
+  if (status !== 200)
+    throw new Error(`The relay at ${relayUrl} has no certificate authority of its own.`)
   const authority = new X509Certificate(body)
   const plain = (hex: string) => hex.replace(/[\s:]/g, "").toLowerCase()
   if (plain(authority.fingerprint256) !== plain(fingerprint)) {

@@ -1,0 +1,51 @@
+import { execFileSync } from "node:child_process"
+
+const HOUR = 3_600_000
+
+/** No file of the process can be written, as on a full disk. Its limit is set from outside. */
+async function withoutDisk(part, during) {
+  const limit = (bytes) => execFileSync("prlimit", [`--pid=${part.pid}`, `--fsize=${bytes}:`])
+  limit(0)
+  await during()
+  if (part.running) limit("unlimited")
+  else await part.start()
+}
+
+async function killed(part, during) {
+  await part.kill()
+  await during()
+  await part.start()
+}
+
+async function broken(link, breakIt, during) {
+  breakIt(link)
+  await during()
+  link.restore()
+}
+
+/** Each does its harm, waits `a while` with the traffic flowing, and undoes it. */
+export function faultsOf({ world, computer, phoneLinks, dice }) {
+  const aWhile = () => dice.pause(400)
+  const anyLink = () => dice.pick([computer.link, computer.link, ...phoneLinks])
+  const direction = () => dice.pick(["toRelay", "fromRelay"])
+  return {
+    "kill -9 the relay": () => killed(world.relay, aWhile),
+    "kill -9 the host": () => killed(computer.daemon, aWhile),
+    "cut a link": () => broken(anyLink(), (link) => link.cut(), aWhile),
+    "stall a link": () => broken(anyLink(), (link) => link.stall(), aWhile),
+    "half-close a link": () => broken(anyLink(), (link) => link.halfClose(direction()), aWhile),
+    // What was sent one way is lost, while what went the other way arrived.
+    "lose one direction": async () => {
+      const link = anyLink()
+      link.stall(direction())
+      await aWhile()
+      await broken(link, () => link.cut(), aWhile)
+    },
+    "skew the host's clock": () => computer.daemon.skip(dice.pick([-24, -1, 1, 24]) * HOUR),
+    "jump the relay's clock": () => world.relay.skip(dice.pick([20_000, HOUR])),
+    ...(process.platform === "linux" && {
+      "fill the relay's disk": () => withoutDisk(world.relay, aWhile),
+      "fill the host's disk": () => withoutDisk(computer.daemon, aWhile),
+    }),
+  }
+}
