@@ -1,4 +1,5 @@
 export * from "./actionGlyphs"
+export * from "./AskedChart"
 export * from "./Banner"
 export * from "./Button"
 export * from "./Card"

@@ -10,6 +10,7 @@ export const size = {
   tabBar: 64,
   column: 680,
   qr: 200,
+  chart: 64,
   longPreview: 360,
   textArea: 112,
 } as const

@@ -4,4 +4,7 @@ export const duration = {
   steady: 600,
   toast: 6000,
   tick: 1000,
+  slowTick: 30_000,
+  /** How long a list keeps its order after a finger has left it. */
+  hold: 1200,
 } as const
