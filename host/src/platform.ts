@@ -19,7 +19,9 @@ export interface ProcessInfo {
 
 export const TAG_VARIABLE = "REINS_PROCESS_TAG"
 
-const onLinux = process.platform === "linux"
+export const OS = process.platform === "darwin" ? "mac" : "linux"
+
+const onLinux = OS === "linux"
 const TAG_IN_ENVIRONMENT = new RegExp(`(?:^|[\\0 ])${TAG_VARIABLE}=(\\d+)`)
 const TAG_IN_LIMITS = /^Max file locks +(\d+)/m
 const SCANNED_BETWEEN_BREATHS = 32

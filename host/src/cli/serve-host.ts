@@ -1,12 +1,9 @@
 import { startDaemon } from "../daemon/daemon"
 import { reinsHome } from "../state/home"
+import { shutdownAsked } from "./shutdown"
 
 export async function serveHost(): Promise<void> {
-  const stopAsked = new Promise((resolve) => {
-    for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, resolve)
-  })
-  // A closed terminal must not cut short the stopping of agents.
-  for (const stream of [process.stdout, process.stderr]) stream.on("error", () => {})
+  const stopAsked = shutdownAsked()
   const daemon = await startDaemon({ home: reinsHome() })
   const { relayUrl, email } = daemon.status()
   console.log(

@@ -144,8 +144,8 @@ async function assemble(
   })
   await supervisor.recover()
   await follower.start()
-  // Only now is the gate held for the relay's welcome.
-  for (const run of supervisor.all()) run.wake()
+  // A Stop that waited on the relay comes before any instruction left unread.
+  void Promise.resolve(link.catchingUp()).then(() => supervisor.all().forEach((run) => run.wake()))
   stopListening = await listenLocally(stateFolder, (session) => ({
     ...ownerCalls(services, supervisor, daemon),
     ...scriptCalls(services, supervisor, session),

@@ -7,6 +7,9 @@ type Order<Type> = Extract<HostOrder, { type: Type }>
 
 /** Carries out what the relay sends. Whatever forbids an action takes effect before this returns. */
 export class Orders {
+  /** By agent: when the owner last tapped Stop. */
+  private readonly stoppedAt = new Map<string, number>()
+
   constructor(
     private readonly services: Services,
     private readonly supervisor: Supervisor,
@@ -56,6 +59,7 @@ export class Orders {
   private async stop(order: Order<"stop">): Promise<void> {
     const { agentId, stopId } = order
     const { journal } = this.services
+    this.stoppedAt.set(agentId, Date.parse(order.at))
     const run = this.supervisor.runOf(agentId)
     if (run && stopApplies(order, { runId: run.id, startedAt: run.startedAt })) {
       await run.end(stoppedBy("Stopped from the phone"))
@@ -64,7 +68,8 @@ export class Orders {
   }
 
   private start({ agentId, task, at }: Order<"start">): void {
-    if (this.services.clock.now() > Date.parse(at) + DURATIONS.messageAck) return
+    const late = this.services.clock.now() > Date.parse(at) + DURATIONS.messageAck
+    if (late || Date.parse(at) <= (this.stoppedAt.get(agentId) ?? 0)) return
     this.supervisor
       .start(agentId, task, at)
       .catch((error: Error) => this.log(`A start from the phone was refused: ${error.message}`))

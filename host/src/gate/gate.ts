@@ -87,6 +87,7 @@ export class Gate {
       } catch (error) {
         if (error instanceof Refusal) throw error
         const reason = `Denied: Reins could not judge or record this (${(error as Error).message})`
+        this.run.context.step({ kind: "output", text: reason, failed: true })
         return { outcome: "denied", callId: id, reason, pause: true }
       }
     }
@@ -197,7 +198,8 @@ export class Gate {
   }
 
   private decide(call: Call, outcome: RequestOutcome, opening?: () => void): GateAnswer {
-    const { decidedBy, closeCause, note, ruleIds } = outcome
+    const { decidedBy, closeCause, ruleIds } = outcome
+    const note = decidedBy === "user" && outcome.note
     // A script cannot invent variants, and a rule that denies it troubles no one.
     const troublesNoOne = decidedBy === "rule" && !this.run.definition
     const withdrawn = closeCause !== null && closeCause !== "timed_out"

@@ -34,7 +34,8 @@ export function decisionOf(outcome: RequestOutcome, rules: NamedRules): Decision
   }
   if (status === "allowed") return { outcome: "allowed", text: "Allowed by the owner" }
   if (status !== "denied") return CLOSINGS.timed_out
-  return { outcome: "denied", text: `Denied by the owner${note ? `: ${note}` : ""}` }
+  const by = decidedBy === "user" ? "the owner" : "the relay"
+  return { outcome: "denied", text: `Denied by ${by}${note ? `: ${note}` : ""}` }
 }
 
 /** Inside a write: closes the requests that a killed daemon was still waiting on. */

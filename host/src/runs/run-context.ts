@@ -2,7 +2,7 @@ import { join } from "node:path"
 import { AGENT_IS_STOPPED, Refusal } from "@reins/protocol"
 import type { AgentDefinition } from "../agents/definition"
 import type { RunContext } from "../agents/driver"
-import { listDisplays, putDisplayItem } from "../displays/relay-displays"
+import { callRelay } from "../link/call-relay"
 import { withoutSecrets } from "../processes/environment"
 import { ensurePrivateFolder } from "../state/home"
 import { agentsFolder, type Roster } from "../store/roster"
@@ -23,6 +23,10 @@ export function contextOf(services: Services, run: Run): RunContext {
   const keyVariable = keyVariableOf(run.definition)
   const requireLive = () => {
     if (!run.live) throw new Refusal("agent_stopped", AGENT_IS_STOPPED)
+  }
+  const pairing = () => {
+    if (!link.pairing) throw new Error("This computer is not paired, so it has no displays.")
+    return link.pairing
   }
 
   return {
@@ -76,10 +80,11 @@ export function contextOf(services: Services, run: Run): RunContext {
       return run.processes.spawn(command, args, cwd, { ...inherited, ...options.env })
     },
 
-    displays: () => listDisplays(link.pairing),
-    async sendToDisplay(displayId, content) {
+    displays: async () => (await callRelay(pairing(), "GET /host/displays")).items,
+    async sendToDisplay(id, content) {
       requireLive()
-      await putDisplayItem(link.pairing, displayId, { agentId: run.agentId, content })
+      const input = { agentId: run.agentId, content }
+      await callRelay(pairing(), "PUT /host/displays/:id/item", { id, input })
     },
   }
 }

@@ -88,7 +88,7 @@ export class Run {
 
   /** Has a resumed run read what was left unread. */
   wake(): void {
-    if (this.inbox.hasUnread) this.instruct(false)
+    if (!this.driver && this.inbox.hasUnread) this.instruct(false)
   }
 
   deliver(instruction: Instruction): void {

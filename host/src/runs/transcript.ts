@@ -72,11 +72,14 @@ export class Transcript {
     const text = this.waitingDraft
     this.waitingDraft = null
     this.drafting = text !== ""
-    queueMicrotask(() => this.send(withoutEscapes(cut(text, LIMITS.stepChars))))
+    this.send(withoutEscapes(cut(text, LIMITS.stepChars)))
     this.draftTimer = setTimeout(() => this.sendDraft(), DRAFT_EVERY_MS)
   }
 
   private send(text: string): void {
-    this.services.link.sendDraft({ type: "step.draft", agentId: this.agentId, text })
+    // After the outbox, which sends in a microtask too.
+    queueMicrotask(() =>
+      this.services.link.sendDraft({ type: "step.draft", agentId: this.agentId, text }),
+    )
   }
 }

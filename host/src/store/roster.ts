@@ -149,7 +149,11 @@ export class Roster {
 
   private eraseMemory(id: string): void {
     this.journal.sql("delete from memories where agent_id = ?").run(id)
-    rmSync(join(agentsFolder(this.stateFolder), id), { recursive: true, force: true })
+    try {
+      rmSync(join(agentsFolder(this.stateFolder), id), { recursive: true, force: true })
+    } catch {
+      // An agent's read-only files must not fail this write, and with it every later one.
+    }
   }
 }
 
