@@ -16,6 +16,7 @@ export const LIMITS = {
   summaryChars: 500,
   activityChars: 200,
   nameChars: 64,
+  searchChars: 200,
   noteChars: 2000,
   listItems: 100,
   listItemChars: 200,

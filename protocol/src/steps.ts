@@ -37,7 +37,7 @@ export type TranscriptStep = z.infer<typeof stepSchema>
 export const stepQuerySchema = pageQuerySchema.extend({
   kind: stepKindSchema.optional(),
   /** Plain text, in any letter case. */
-  search: z.string().trim().max(200).optional(),
+  search: z.string().trim().max(LIMITS.searchChars).optional(),
 })
 
 /** Model text so far, not stored. An empty text, or the agent's next thought, ends it. */
