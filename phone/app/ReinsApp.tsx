@@ -9,6 +9,7 @@ import { ConfirmationHost, ToastHost } from "@/components"
 import { restoreSession, useSession } from "@/models"
 import { RootNavigator } from "@/navigators/RootNavigator"
 import { CrashGuard } from "@/screens/ErrorScreen/CrashGuard"
+import { announceFailedInstructions } from "@/screens/TranscriptScreen/failureNotices"
 import { startCrashReports } from "@/services/crashReports"
 import { followDevice } from "@/services/socket/followDevice"
 import { color, fontFiles } from "@/theme"
@@ -22,6 +23,7 @@ export function ReinsApp() {
     void restoreSession()
     return followDevice()
   }, [])
+  useEffect(() => announceFailedInstructions(), [])
 
   return (
     <GestureHandlerRootView style={styles.root}>

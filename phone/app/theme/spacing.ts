@@ -10,9 +10,13 @@ export const size = {
   tabBar: 64,
   column: 680,
   qr: 200,
+  picture: 260,
+  longText: 176,
+  talk: 112,
   chart: 64,
   longPreview: 360,
   textArea: 112,
+  composer: 140,
 } as const
 
 export const glyphSize = { small: 12, medium: 16, large: 22, hero: 36 } as const

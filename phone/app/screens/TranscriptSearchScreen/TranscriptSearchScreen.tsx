@@ -1,5 +1,96 @@
-import { Screen } from "@/components"
+import { LIMITS, stepKindSchema, type StepKind, type TranscriptStep } from "@reins/protocol"
+import SearchX from "lucide-react-native/icons/search-x"
+import { useEffect, useState } from "react"
+import { StyleSheet, View } from "react-native"
+import {
+  Chip,
+  EmptyState,
+  Field,
+  List,
+  LoadingState,
+  ProblemState,
+  Screen,
+  Text,
+} from "@/components"
+import { t } from "@/i18n"
+import { openTranscript, showStep, useAgents, useConnection } from "@/models"
+import type { ScreenPropsOf } from "@/navigators/routes"
+import { layout, space } from "@/theme"
+import { StepMatch } from "./StepMatch"
+import { useStepSearch } from "./useStepSearch"
 
-export function TranscriptSearchScreen() {
-  return <Screen />
+export function TranscriptSearchScreen({ route, navigation }: ScreenPropsOf<"TranscriptSearch">) {
+  const { agentId } = route.params
+  const name = useAgents((state) => state.byId[agentId]?.name)
+  const link = useConnection((state) => state.link)
+  const [words, setWords] = useState("")
+  const [kind, setKind] = useState<StepKind>()
+  const { steps, problem, retry, loadMore } = useStepSearch(agentId, words, kind)
+  useEffect(() => openTranscript(agentId), [agentId])
+
+  const open = ({ seq }: TranscriptStep) => {
+    void showStep(agentId, seq)
+    navigation.popTo("Agent", { agentId, screen: "Transcript" })
+  }
+
+  const failure = problem && <ProblemState problem={problem} onRetry={retry} />
+  const nothing = (
+    <EmptyState
+      icon={SearchX}
+      text={t("transcript.search.none")}
+      hint={t("transcript.search.noneHint")}
+    />
+  )
+
+  return (
+    <Screen
+      preset="fixed"
+      header={{ title: t("transcript.search.title"), subtitle: name, leave: "back" }}
+    >
+      <View style={styles.controls}>
+        <Field
+          label={t("transcript.search.field")}
+          placeholder={t("transcript.search.field")}
+          labelHidden
+          verbatim
+          autoFocus
+          inputMode="search"
+          maxLength={LIMITS.searchChars}
+          value={words}
+          onChangeText={setWords}
+        />
+        <View style={styles.kinds}>
+          {stepKindSchema.options.map((option) => (
+            <Chip
+              key={option}
+              label={t(`transcript.kind.${option}`)}
+              selected={kind === option}
+              onPress={() => setKind(kind === option ? undefined : option)}
+            />
+          ))}
+        </View>
+        {link === "offline" && <Text preset="caption">{t("transcript.search.offline")}</Text>}
+      </View>
+      {!steps || link === "connecting" ? (
+        <LoadingState />
+      ) : (
+        <List
+          data={steps}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => (
+            <StepMatch step={item} words={words} onPress={() => open(item)} />
+          )}
+          keyboardDismissMode="on-drag"
+          onEndReached={loadMore}
+          ListFooterComponent={failure}
+          empty={failure ?? nothing}
+        />
+      )}
+    </Screen>
+  )
 }
+
+const styles = StyleSheet.create({
+  controls: { ...layout.gutter, gap: space.xxs, paddingBottom: space.xxs },
+  kinds: { ...layout.wrap, rowGap: 0 },
+})

@@ -1,0 +1,233 @@
+import type { TranscriptStep } from "@reins/protocol"
+import { create } from "zustand"
+import { callRelay, type Problem } from "@/services/api"
+import { relayLink } from "@/services/socket"
+import { CACHE_ENTRY_CHARS, keepOffline, takeWithin } from "@/services/storage/offlineCache"
+import { without, type ById } from "@/utils/records"
+import { onAgentGone } from "./agentGone"
+import { appended, bounded, lastSeqOf } from "./stepWindow"
+
+const PAGE = 100
+/** Further behind than this, the newest page is shown at once and the rest is left to paging. */
+const CATCH_UP_STEPS = 500
+const KEPT_OFFLINE = 200
+
+/** An unbroken stretch of one agent's steps. */
+export interface TranscriptWindow {
+  steps: TranscriptStep[]
+  /** False until the relay or the cache has said what there is. */
+  known: boolean
+  /** The stretch stops short of the present, and is not followed. */
+  behind: boolean
+  /** Model text that is still being written. */
+  draft: string
+  /** Changes when the stretch is swapped for another. */
+  view: number
+  /** The step that this view was opened on. */
+  foundSeq?: number
+  /** Why the latest page did not come. */
+  problem?: Problem
+}
+
+const UNKNOWN: TranscriptWindow = { steps: [], known: false, behind: false, draft: "", view: 0 }
+
+export const useTranscripts = create<{ byAgent: ById<TranscriptWindow> }>(() => ({ byAgent: {} }))
+export const useTranscript = (agentId: string) =>
+  useTranscripts((state) => state.byAgent[agentId] ?? UNKNOWN)
+
+interface Reader {
+  screens: number
+  atEnd: boolean
+  /** `resume` has been sent on this connection. */
+  following: boolean
+  /** The page being fetched. Only the latest asked for is used. */
+  fetching?: object
+}
+
+/** By agent whose transcript is open. */
+const readers = new Map<string, Reader>()
+
+const windowOf = (agentId: string) => useTranscripts.getState().byAgent[agentId] ?? UNKNOWN
+
+function change(agentId: string, fields: Partial<TranscriptWindow>): void {
+  useTranscripts.setState(({ byAgent }) => ({
+    byAgent: { ...byAgent, [agentId]: { ...windowOf(agentId), ...fields } },
+  }))
+}
+
+function follow(agentId: string, reader: Reader): void {
+  if (windowOf(agentId).behind) change(agentId, { behind: false })
+  const lastSeq = lastSeqOf(windowOf(agentId).steps)
+  reader.following = relayLink.send({ type: "resume", agentId, lastSeq })
+}
+
+function unfollow(agentId: string, reader: Reader): void {
+  if (reader.following) relayLink.send({ type: "unfollow", agentId })
+  reader.following = false
+}
+
+function fallBehind(agentId: string, reader: Reader): void {
+  unfollow(agentId, reader)
+  change(agentId, { behind: true, draft: "" })
+}
+
+function swap(agentId: string, steps: TranscriptStep[], foundSeq?: number): void {
+  change(agentId, { steps, foundSeq, known: true, draft: "", view: windowOf(agentId).view + 1 })
+}
+
+/** Oldest first. Nothing, if it failed or is no longer wanted. */
+async function fetchPage(id: string, reader: Reader, order: "asc" | "desc", beyond?: number) {
+  const ticket = (reader.fetching = {})
+  if (windowOf(id).problem) change(id, { problem: undefined })
+  const input = { order, limit: PAGE, cursor: beyond?.toString() }
+  const page = await callRelay("GET /agents/:id/steps", { id, input })
+  if (readers.get(id) !== reader || reader.fetching !== ticket) return undefined
+  reader.fetching = undefined
+  if (!page.ok) return void change(id, { problem: page.problem })
+  const { items, next } = page.data
+  return { steps: order === "asc" ? items : [...items].reverse(), more: next !== null }
+}
+
+/** Brings the window up to the present, and follows it from its last step. */
+export async function showLatest(agentId: string): Promise<void> {
+  const reader = readers.get(agentId)
+  if (!reader) return
+  unfollow(agentId, reader)
+  const page = await fetchPage(agentId, reader, "desc")
+  const { steps, known, behind, problem } = windowOf(agentId)
+  if (!page) {
+    if (problem && known && !behind && readers.get(agentId) === reader) follow(agentId, reader)
+    return
+  }
+  const missed = lastSeqOf(page.steps) - lastSeqOf(steps)
+  // A relay restored from a backup can be short of what this device has seen.
+  const tooFar = missed > CATCH_UP_STEPS || missed < 0
+  if (steps.length > 0 && !behind && !tooFar) {
+    change(agentId, { steps: appended(steps, page.steps) })
+  } else if (missed > 0 && !reader.atEnd && !behind) {
+    return fallBehind(agentId, reader)
+  } else {
+    reader.atEnd = true
+    swap(agentId, page.steps)
+  }
+  follow(agentId, reader)
+}
+
+export async function loadOlderSteps(agentId: string): Promise<void> {
+  const reader = readers.get(agentId)
+  const first = windowOf(agentId).steps[0]
+  if (!reader || reader.fetching || !first || first.seq === 1) return
+  const page = await fetchPage(agentId, reader, "desc", first.seq)
+  if (!page || windowOf(agentId).steps[0] !== first) return
+  const joined = [...page.steps, ...windowOf(agentId).steps]
+  const steps = bounded(joined, "oldest")
+  if (steps !== joined) fallBehind(agentId, reader)
+  change(agentId, { steps })
+}
+
+export async function loadNewerSteps(agentId: string): Promise<void> {
+  const reader = readers.get(agentId)
+  if (!reader || reader.fetching || !windowOf(agentId).behind) return
+  const page = await fetchPage(agentId, reader, "asc", lastSeqOf(windowOf(agentId).steps))
+  if (!page) return
+  change(agentId, { steps: bounded(appended(windowOf(agentId).steps, page.steps), "newest") })
+  if (!page.more) follow(agentId, reader)
+}
+
+/** Opens the steps round this one, in a transcript that is open. */
+export async function showStep(agentId: string, seq: number): Promise<void> {
+  const reader = readers.get(agentId)
+  if (!reader) return
+  const { steps } = windowOf(agentId)
+  if (steps.some((step) => step.seq === seq)) {
+    reader.atEnd = false
+    return swap(agentId, steps, seq)
+  }
+  const page = await fetchPage(agentId, reader, "asc", Math.max(0, seq - PAGE / 2))
+  if (!page) return
+  fallBehind(agentId, reader)
+  reader.atEnd = false
+  swap(agentId, page.steps, seq)
+  if (!page.more) follow(agentId, reader)
+}
+
+/** Old steps are dropped to make room only while the reader is at the end. */
+export function setReadingAtEnd(agentId: string, atEnd: boolean): void {
+  const reader = readers.get(agentId)
+  if (reader) reader.atEnd = atEnd
+}
+
+/** Follows an agent's steps until the returned function is called. */
+export function openTranscript(agentId: string): () => void {
+  const reader = readers.get(agentId) ?? { screens: 0, atEnd: true, following: false }
+  readers.set(agentId, reader)
+  if (++reader.screens === 1) void showLatest(agentId)
+  return () => {
+    if (--reader.screens > 0) return
+    unfollow(agentId, reader)
+    readers.delete(agentId)
+    const held = useTranscripts.getState().byAgent[agentId]
+    if (held) change(agentId, atRest(held))
+  }
+}
+
+function atRest({ steps, known }: TranscriptWindow): TranscriptWindow {
+  return {
+    ...UNKNOWN,
+    known,
+    steps: steps.slice(-KEPT_OFFLINE),
+    problem: undefined,
+    foundSeq: undefined,
+  }
+}
+
+function receive(agentId: string, reader: Reader, arrived: TranscriptStep[], draft: string): void {
+  const joined = appended(windowOf(agentId).steps, arrived)
+  const steps = bounded(joined, reader.atEnd ? "newest" : "oldest")
+  // What the reader is looking at stays. The rest waits on the relay.
+  if (steps !== joined && !reader.atEnd) return fallBehind(agentId, reader)
+  change(agentId, { steps, draft })
+  if (lastSeqOf(arrived) > lastSeqOf(steps)) follow(agentId, reader)
+}
+
+relayLink.onBatch((frames) => {
+  for (const [agentId, reader] of readers) {
+    if (!reader.following) continue
+    const arrived: TranscriptStep[] = []
+    let { draft } = windowOf(agentId)
+    for (const frame of frames) {
+      if (frame.type === "step" && frame.step.agentId === agentId) {
+        arrived.push(frame.step)
+        if (frame.step.kind === "thought") draft = ""
+      } else if (frame.type === "step.draft" && frame.agentId === agentId) {
+        draft = frame.text
+      } else if (frame.type === "agent.status" && frame.agent.id === agentId) {
+        if (frame.agent.status === "stopped" || frame.agent.status === "offline") draft = ""
+      }
+    }
+    if (arrived.length > 0 || draft !== windowOf(agentId).draft) {
+      receive(agentId, reader, arrived, draft)
+    }
+  }
+})
+
+relayLink.onState((state) => {
+  for (const [agentId, reader] of readers) {
+    reader.following = false
+    if (windowOf(agentId).draft) change(agentId, { draft: "" })
+    if (state === "online" && !windowOf(agentId).behind) void showLatest(agentId)
+  }
+})
+
+keepOffline("transcripts", useTranscripts, ({ byAgent }) => {
+  const known = Object.entries(byAgent).filter(([, { known }]) => known)
+  const share = (CACHE_ENTRY_CHARS * 0.9) / known.length
+  const kept = known.map(([agentId, held]): [string, TranscriptWindow] => {
+    const rest = atRest(held)
+    const steps = takeWithin(rest.steps.reverse(), share).reverse()
+    return [agentId, { ...rest, steps, known: steps.length > 0 || held.steps.length === 0 }]
+  })
+  return { byAgent: Object.fromEntries(kept) }
+})
+
+onAgentGone((id) => useTranscripts.setState(({ byAgent }) => ({ byAgent: without(byAgent, id) })))

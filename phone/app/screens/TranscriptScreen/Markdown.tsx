@@ -1,0 +1,120 @@
+// Only the library's parser: its views fetch images, and bring a highlighter and an icon font.
+import { createMarkdownIt } from "@ronradtke/react-native-markdown-display/dist/lib/view/createMarkdownIt"
+import type { ASTNode } from "@ronradtke/react-native-markdown-display/dist/lib/view/types"
+import { stringToTokens } from "@ronradtke/react-native-markdown-display/dist/lib/view/util/stringToTokens"
+import tokensToAST from "@ronradtke/react-native-markdown-display/dist/lib/view/util/tokensToAST"
+import { Fragment, memo, type ReactNode } from "react"
+import { Text as Span, StyleSheet, View } from "react-native"
+import { Text } from "@/components"
+import { t } from "@/i18n"
+import { color, font, layout, size, space } from "@/theme"
+import { visibleText } from "@/utils/visibleText"
+import { addressOf, offerLink } from "./links"
+import { Copyable } from "./parts"
+import { styles } from "./styles"
+
+// Typography would turn `--force` into a dash.
+const parser = createMarkdownIt({ typographer: false })
+
+function Link({ to, children }: { to: string | undefined; children: ReactNode }) {
+  const address = addressOf(to ?? "")
+  if (!address) return children
+  // No `href`: a browser could open that without asking.
+  return (
+    <Span role="link" style={styles.link} onPress={() => void offerLink(address)}>
+      {children}
+    </Span>
+  )
+}
+
+function listOf({ type, attributes, children }: ASTNode): ReactNode {
+  const start = Number(attributes.start ?? 1)
+  return (
+    <View role="list" style={styles.lines}>
+      {children.map((item, index) => (
+        <View key={index} role="listitem" style={looks.item}>
+          <Text tone="dim">{type === "ordered_list" ? `${start + index}.` : "•"}</Text>
+          <View style={[layout.fill, styles.lines]}>{drawAll(item.children)}</View>
+        </View>
+      ))}
+    </View>
+  )
+}
+
+function draw(node: ASTNode): ReactNode {
+  const { type, attributes, content } = node
+  if (type === "bullet_list" || type === "ordered_list") return listOf(node)
+  if (type === "image") {
+    const name = visibleText(content || (attributes.src ?? ""))
+    return <Link to={attributes.src}>{t("transcript.link.image", { name })}</Link>
+  }
+  const inside = drawAll(node.children)
+  if (type.startsWith("heading")) return <Text preset="strong">{inside}</Text>
+  switch (type) {
+    case "paragraph":
+      return <Text>{inside}</Text>
+    case "text":
+      return visibleText(content)
+    case "softbreak":
+    case "hardbreak":
+      return "\n"
+    case "strong":
+    case "em":
+    case "s":
+      return <Span style={looks[type]}>{inside}</Span>
+    case "code_inline":
+      return <Span style={looks.code}>{visibleText(content)}</Span>
+    case "link":
+      return <Link to={attributes.href}>{inside}</Link>
+    case "fence":
+    case "code_block":
+      return (
+        <Copyable text={content}>
+          <View style={styles.block}>
+            <Text>{visibleText(content.trimEnd())}</Text>
+          </View>
+        </Copyable>
+      )
+    case "blockquote":
+      return <View style={[styles.ruled, styles.ruledDim, layout.tight]}>{inside}</View>
+    case "hr":
+      return <View style={looks.hr} />
+    case "table":
+      return <View>{inside}</View>
+    case "tr":
+      return <View style={looks.tr}>{inside}</View>
+    case "th":
+    case "td":
+      return (
+        <Text preset="caption" tone={type === "th" ? "dim" : "plain"} style={layout.fill}>
+          {inside}
+        </Text>
+      )
+    default:
+      return inside
+  }
+}
+
+const drawAll = (nodes: ASTNode[]) =>
+  nodes.map((node, index) => <Fragment key={index}>{draw(node)}</Fragment>)
+
+/** An agent's text. It loads nothing, and a link opens only after its address has been shown. */
+export const Markdown = memo(function Markdown({ text }: { text: string }) {
+  return <View style={layout.tight}>{drawAll(tokensToAST(stringToTokens(text, parser)))}</View>
+})
+
+const looks = StyleSheet.create({
+  strong: { fontFamily: font.bold },
+  em: { fontStyle: "italic" },
+  s: { textDecorationLine: "line-through" },
+  code: { backgroundColor: color.border },
+  item: { flexDirection: "row", gap: space.xs },
+  hr: { height: size.line, marginVertical: space.xxs, backgroundColor: color.muted },
+  tr: {
+    flexDirection: "row",
+    gap: space.xs,
+    paddingVertical: space.xxs,
+    borderBottomWidth: size.line,
+    borderBottomColor: color.border,
+  },
+})

@@ -1,0 +1,26 @@
+import { Linking } from "react-native"
+import { askToConfirm, showToast } from "@/components"
+import { t } from "@/i18n"
+
+/** Only web addresses: another scheme could open an app, this one included. */
+export function addressOf(href: string): URL | undefined {
+  if (!/^https?:\/\//i.test(href)) return undefined
+  try {
+    return new URL(href)
+  } catch {
+    return undefined
+  }
+}
+
+/** Names the real host first, since the link's text and even its address can pose as another. */
+export async function offerLink({ host, href }: URL): Promise<void> {
+  const confirmed = await askToConfirm({
+    title: t("transcript.link.title"),
+    message: t("transcript.link.goesTo", { host, address: href }),
+    action: t("transcript.link.open"),
+  })
+  if (!confirmed) return
+  await Linking.openURL(href).catch(() =>
+    showToast({ text: t("transcript.link.failed"), tone: "danger" }),
+  )
+}

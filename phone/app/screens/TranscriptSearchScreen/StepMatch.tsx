@@ -1,0 +1,49 @@
+import type { TranscriptStep } from "@reins/protocol"
+import { StyleSheet, View } from "react-native"
+import { Card, Text } from "@/components"
+import { t } from "@/i18n"
+import { color, layout } from "@/theme"
+import { dayAndTime } from "@/utils/time"
+import { visibleText } from "@/utils/visibleText"
+
+const AROUND = { before: 40, after: 160 }
+
+/** The first match with a little of what surrounds it, on one line. */
+function excerptOf(text: string, words: string): [before: string, match: string, after: string] {
+  const at = words ? text.toLowerCase().indexOf(words.toLowerCase()) : -1
+  const [start, end] = at < 0 ? [0, 0] : [at, at + words.length]
+  const from = Math.max(0, start - AROUND.before)
+  const part = (a: number, b: number) => visibleText(text.slice(a, b).replace(/\s+/g, " "))
+  return [
+    (from > 0 ? "…" : "") + part(from, start),
+    part(start, end),
+    part(end, end + AROUND.after),
+  ]
+}
+
+interface Props {
+  step: TranscriptStep
+  words: string
+  onPress(): void
+}
+
+export function StepMatch({ step, words, onPress }: Props) {
+  const [before, match, after] = excerptOf(step.text, words.trim())
+  return (
+    <Card testID="step-match" onPress={onPress}>
+      <View style={layout.spread}>
+        <Text preset="caption">{t(`transcript.kind.${step.kind}`)}</Text>
+        <Text preset="caption">{dayAndTime(step.at)}</Text>
+      </View>
+      <Text numberOfLines={3}>
+        {before}
+        <Text preset="strong" style={styles.match}>
+          {match}
+        </Text>
+        {after}
+      </Text>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({ match: { backgroundColor: color.muted } })
