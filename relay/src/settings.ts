@@ -4,6 +4,9 @@ import { z } from "zod"
 const url = (protocol: RegExp, example: string) =>
   z.url({ protocol, error: `Expected an address such as ${example}` }).optional()
 
+const ipSchema = z.union([z.ipv4(), z.ipv6()], "Expected an IP address")
+const PROXIES = "Expected a number of proxies, or their addresses"
+
 const settingsSchema = z
   .object({
     DATABASE_URL: z
@@ -15,16 +18,22 @@ const settingsSchema = z
     REINS_PUSH_URL: url(/^https?$/, "https://push.example.com/reins"),
     REINS_PUBLIC_URL: url(/^https?$/, "https://reins.example.com"),
     REINS_CRASH_REPORT_URL: url(/^https?$/, "https://notify.bugsnag.com"),
-    REINS_BIND: z.union([z.ipv4(), z.ipv6()], "Expected an IP address").optional(),
+    REINS_BIND: ipSchema.optional(),
     REINS_TLS_CERT: z.string().optional(),
     REINS_TLS_KEY: z.string().optional(),
     /** How many proxies stand in front (`true` is one), or their addresses. */
     REINS_TRUST_PROXY: z
-      .union([
-        z.string().regex(/^\d+$/).transform(Number),
-        z.stringbool().transform(Number),
-        z.string(),
-      ])
+      .union(
+        [
+          z.string().regex(/^\d+$/).transform(Number),
+          z.stringbool().transform(Number),
+          z
+            .string()
+            .transform((list) => list.split(/\s*,\s*/))
+            .pipe(z.array(z.union([ipSchema, z.cidrv4(), z.cidrv6()], PROXIES))),
+        ],
+        PROXIES,
+      )
       .default(0),
     REINS_SIGN_IN_RATE: z.coerce
       .number("Expected a number of requests a minute")

@@ -109,7 +109,10 @@ export async function missedInstructions(change: Change, agents: AgentRow[]): Pr
     .sort((a, b) => a.position - b.position)
     .map((row) => instructionOrder(messageOf(row), row.deliverBy))
   for (const row of (await change.sql.all(beingTakenBack, change)).filter(isTheirs)) {
-    orders.push({ type: "instruction.takeBack", agentId: messageOf(row).agentId, id: row.id })
+    const message = messageOf(row)
+    orders.push({ type: "instruction.takeBack", agentId: message.agentId, id: row.id })
+    // A host sends no receipt for a message that it never had, so it is told of those only once.
+    if (message.state === "failed") await saveMessage(change, { ...row, takingBack: 0 }, message)
   }
   return orders
 }

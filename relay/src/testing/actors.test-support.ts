@@ -138,7 +138,7 @@ export class ScriptedHost extends Bearer {
     const answer = {
       status: "auto_allowed",
       decidedBy: "rule",
-      ruleId: ruleIds[0],
+      ruleId: ruleIds[0] ?? null,
       ruleIds,
     } as const
     return this.ask(agentId, target, { ...answer, decidedAt: isoTime(this.clock.now()), ...fields })
