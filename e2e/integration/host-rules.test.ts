@@ -48,25 +48,15 @@ describe("rules on the host", () => {
     )
   })
 
-  it("takes a missed deletion before it approves anything after a start", async () => {
+  it("takes a deletion that it missed before it approves anything more", async () => {
     const { owner, computer, agent } = await withScript()
     const rule = await owner.addRule(agent.id, shellRule("git *"))
-    await computer.daemon.kill()
+    computer.link.cut()
     await owner.call("DELETE /rules/:id", rule.id)
-    computer.link.stall()
-    await computer.daemon.start()
-    const again = await computer.puppet("chores", agent.id)
-    const asking = again.ask("git log", "shell_command", "--summary", "At the gate")
-    await until(
-      async () => (await daemonStatus(computer.stateFolder)).agents[0].activity === "At the gate",
-    )
-    const { link } = await daemonStatus(computer.stateFolder)
+    expect((await agent.ask("git status")).code).toBe(0)
     computer.link.restore()
-
-    // On a very slow machine the first attempt to connect has timed out, and rules rightly apply.
-    if (link === "connecting")
-      await owner.decide((await owner.pending(agent.id)).id, { allow: false })
-    expect((await asking).code).toBe(link === "connecting" ? 1 : 0)
+    void agent.ask("git log")
+    expect(await owner.pending(agent.id)).toMatchObject({ target: "git log" })
   })
 
   it("lets a new rule settle the other requests that it covers, and no others", async () => {

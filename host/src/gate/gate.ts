@@ -123,6 +123,7 @@ export class Gate {
   /** Null: start again. Nothing is awaited between the last checks and the answer. */
   private async attempt(call: Call): Promise<GateAnswer | null> {
     const { link, journal, clock } = this.services
+    link.refresh()
     for (let hold; this.run.live && (hold = link.catchingUp());) {
       await Promise.race([hold, this.run.ended])
     }

@@ -24,6 +24,8 @@ export interface LinkHandlers {
 }
 
 const HANDSHAKE_MS = 3000
+/** How long an action waits on an attempt to reach a relay that was unreachable just before. */
+const RETRY_HOLD_MS = 500
 const FIRST_RETRY_MS = 100
 const LONGEST_RETRY_MS = 2000
 const DRAFT_BUFFER_BYTES = 256 * 1024
@@ -54,8 +56,15 @@ export class RelayLink {
     this.pairing = pairing
     this.attempts = 0
     this.problem = null
-    if (pairing) return this.connect(pairing, true)
-    this.settle("unpaired")
+    if (!pairing) return this.settle("unpaired")
+    this.state = "connecting"
+    this.connect(pairing)
+  }
+
+  /** Before an action is judged: if the relay can be reached, its orders come first. */
+  refresh(): void {
+    if (this.state === "online" && this.silent()) this.use(this.pairing)
+    else if (this.state === "offline" && !this.socket) this.connect(this.pairing!)
   }
 
   /**
@@ -63,7 +72,6 @@ export class RelayLink {
    * arrive. Nothing is approved until it resolves.
    */
   catchingUp(): Promise<void> | null {
-    if (this.state === "online" && this.silent()) this.use(this.pairing)
     return this.hold?.over ?? null
   }
 
@@ -73,9 +81,11 @@ export class RelayLink {
     if (this.socket!.bufferedAmount < DRAFT_BUFFER_BYTES) this.send(draft)
   }
 
-  /** `hold` from the outset is for when the relay was not known to be unreachable. */
-  private connect(pairing: Pairing, hold: boolean): void {
-    if (hold) this.holdGate()
+  private connect(pairing: Pairing): void {
+    clearTimeout(this.timer)
+    this.holdGate()
+    if (this.state === "offline")
+      this.timer = setTimeout(() => this.settle("offline"), RETRY_HOLD_MS)
     const socket = new WebSocket(`${pairing.relayUrl.replace(/\/+$/, "")}/host/ws`, {
       headers: { authorization: `Bearer ${pairing.token}` },
       ca: pairing.ca,
@@ -100,6 +110,8 @@ export class RelayLink {
   }
 
   private greet(): void {
+    clearTimeout(this.timer)
+    this.state = "connecting"
     this.holdGate()
     this.heardAt = Date.now()
     this.helloAt = this.clock.local.now()
@@ -158,10 +170,7 @@ export class RelayLink {
     this.problem = problem
     this.settle("offline")
     const delay = Math.min(FIRST_RETRY_MS * 2 ** this.attempts++, LONGEST_RETRY_MS)
-    this.timer = setTimeout(
-      () => this.pairing && this.connect(this.pairing, false),
-      delay * (0.5 + Math.random() / 2),
-    )
+    this.timer = setTimeout(() => this.connect(this.pairing!), delay * (0.5 + Math.random() / 2))
   }
 
   private revoke(): void {
@@ -181,7 +190,6 @@ export class RelayLink {
   }
 
   private holdGate(): void {
-    this.state = "connecting"
     if (this.hold) return
     let release!: () => void
     this.hold = { over: new Promise((resolve) => (release = resolve)), release }
