@@ -5,16 +5,21 @@ import { StyleSheet } from "react-native"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { KeyboardProvider } from "react-native-keyboard-controller"
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context"
-import { ConfirmationHost, ToastHost } from "@/components"
+import { ConfirmationHost, showToast, ToastHost } from "@/components"
+import { t } from "@/i18n"
 import { restoreSession, useSession } from "@/models"
 import { RootNavigator } from "@/navigators/RootNavigator"
 import { CrashGuard } from "@/screens/ErrorScreen/CrashGuard"
 import { announceFailedInstructions } from "@/screens/TranscriptScreen/failureNotices"
+import { watchForNewBuild } from "@/services/appUpdates"
 import { startCrashReports } from "@/services/crashReports"
 import { followDevice } from "@/services/socket/followDevice"
 import { color, fontFiles } from "@/theme"
 
 startCrashReports()
+
+const offerReload = (onPress: () => void) =>
+  showToast({ text: t("common.newBuild"), action: { label: t("common.reload"), onPress } })
 
 export function ReinsApp() {
   const [fontsLoaded, fontError] = useFonts(fontFiles)
@@ -23,6 +28,7 @@ export function ReinsApp() {
     void restoreSession()
     return followDevice()
   }, [])
+  useEffect(() => watchForNewBuild(offerReload), [])
   useEffect(() => announceFailedInstructions(), [])
 
   return (

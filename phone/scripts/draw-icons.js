@@ -1,10 +1,9 @@
-// Draws the app's mark, a ring with two reins running from it, into assets/.
+// Draws the app's mark, a ring with two reins running from it, into assets/ and public/.
 const { Buffer } = require("node:buffer")
 const { writeFileSync } = require("node:fs")
 const { join } = require("node:path")
 const { crc32, deflateSync } = require("node:zlib")
 
-const SIZE = 1024
 const STROKE = 0.03
 const RING = { y: -0.14, radius: 0.13 }
 const REIN = Array.from({ length: 121 }, (_, step) => {
@@ -13,12 +12,12 @@ const REIN = Array.from({ length: 121 }, (_, step) => {
 })
 
 /** How much of the pixel the mark covers. The mark is mirrored about its middle. */
-function coverage(column, row, scale) {
-  const x = Math.abs(column / SIZE - 0.5) / scale
-  const y = (row / SIZE - 0.5) / scale
+function coverage(column, row, size, scale) {
+  const x = Math.abs(column / size - 0.5) / scale
+  const y = (row / size - 0.5) / scale
   let distance = Math.abs(Math.hypot(x, y - RING.y) - RING.radius)
   for (const [a, b] of REIN) distance = Math.min(distance, Math.sqrt((x - a) ** 2 + (y - b) ** 2))
-  return Math.round(255 * Math.max(0, Math.min(1, (STROKE - distance) * SIZE * scale + 0.5)))
+  return Math.round(255 * Math.max(0, Math.min(1, (STROKE - distance) * size * scale + 0.5)))
 }
 
 function chunk(type, data) {
@@ -28,23 +27,26 @@ function chunk(type, data) {
   return bytes
 }
 
-function draw(name, { colourType, pixelAt }) {
+function draw(name, size, { colourType, pixelAt }) {
   const pixels = []
-  for (let row = 0; row < SIZE; row++) {
+  for (let row = 0; row < size; row++) {
     pixels.push(0)
-    for (let column = 0; column < SIZE; column++) pixels.push(...pixelAt(column, row))
+    for (let column = 0; column < size; column++) pixels.push(...pixelAt(column, row, size))
   }
   const header = Buffer.from([0, 0, 0, 0, 0, 0, 0, 0, 8, colourType, 0, 0, 0])
-  header.writeUInt32BE(SIZE, 0)
-  header.writeUInt32BE(SIZE, 4)
+  header.writeUInt32BE(size, 0)
+  header.writeUInt32BE(size, 4)
   const file = [
     Buffer.from("89504e470d0a1a0a", "hex"),
     chunk("IHDR", header),
     chunk("IDAT", deflateSync(Buffer.from(pixels))),
     chunk("IEND", Buffer.alloc(0)),
   ]
-  writeFileSync(join(module.path, "../assets", name), Buffer.concat(file))
+  writeFileSync(join(module.path, "..", name), Buffer.concat(file))
 }
 
-draw("icon.png", { colourType: 2, pixelAt: (x, y) => Array(3).fill(coverage(x, y, 1)) })
-draw("mark.png", { colourType: 6, pixelAt: (x, y) => [255, 255, 255, coverage(x, y, 0.7)] })
+const icon = { colourType: 2, pixelAt: (...place) => Array(3).fill(coverage(...place, 1)) }
+const mark = { colourType: 6, pixelAt: (...place) => [255, 255, 255, coverage(...place, 0.7)] }
+draw("assets/icon.png", 1024, icon)
+draw("assets/mark.png", 1024, mark)
+for (const size of [192, 512]) draw(`public/icon-${size}.png`, size, icon)

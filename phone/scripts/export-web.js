@@ -3,6 +3,7 @@ const { execFileSync } = require("node:child_process")
 const { readdirSync, readFileSync, writeFileSync } = require("node:fs")
 const { join, resolve } = require("node:path")
 const { brotliCompressSync, constants, gzipSync } = require("node:zlib")
+const { writeOfflineWorker } = require("./offline-worker")
 
 if (!process.argv[2]) {
   console.error("Usage: node scripts/export-web.js OUTPUT_FOLDER")
@@ -19,6 +20,8 @@ execFileSync(
     env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
   },
 )
+
+writeOfflineWorker(output)
 
 // The last level of brotli takes several times as long to save one part in a hundred.
 const brotli = { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }

@@ -53,7 +53,7 @@ export function RequestCard({ request, position, named }: Props) {
   const host = useHost(agent?.hostId)
   const obstacle = useObstacle(request)
   const answering = useRequests((state) => state.answering[id])
-  const steady = useSteady(`${id} ${position}`)
+  const steady = useSteady(`${id} ${position} ${obstacle}`)
   const whole = fitsOnCard(request)
   const type = t(`requests.actionType.${actionType}`)
 

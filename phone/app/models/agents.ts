@@ -1,7 +1,7 @@
 import { isoTime, stopApplies, type Agent, type AgentStatus, type StopAim } from "@reins/protocol"
 import { create } from "zustand"
 import { relayClock, relayLink } from "@/services/socket"
-import { flushCache, keepOffline } from "@/services/storage/offlineCache"
+import { flushCache, keepOffline, takeWithin } from "@/services/storage/offlineCache"
 import { indexById, keepWhere, without, type ById } from "@/utils/records"
 
 interface AgentsState {
@@ -25,33 +25,42 @@ export const useAgentStatus = (id: string) => useAgents((state) => statusOf(stat
 export function stopAgent(agentId: string): void {
   const { byId, keptStops } = useAgents.getState()
   const agent = byId[agentId]
-  if (!agent || agent.status === "stopped") return
+  if (!agent) return
   const aim = { runId: agent.runId, at: isoTime(relayClock.now()) }
-  relayLink.send({ type: "stop", agentId, ...aim })
-  if (!stillOwed(aim, agent)) return
   useAgents.setState({ keptStops: { ...keptStops, [agentId]: aim } })
+  relayLink.send({ type: "stop", agentId, ...aim })
   void flushCache()
 }
 
-function stillOwed(aim: StopAim, agent: Agent | undefined): boolean {
-  if (!agent || agent.stopRequestedAt) return false
-  return agent.status !== "stopped" && agent.status !== "stopping" && stopApplies(aim, agent)
+/** The relay answers every Stop with the agent's status. */
+function answers(agent: Agent, aim: StopAim): boolean {
+  return agent.stopRequestedAt !== null || agent.status === "stopped" || !stopApplies(aim, agent)
 }
 
-keepOffline("agents", useAgents, (state) => state)
+keepOffline("agents", useAgents, ({ byId, keptStops }) => {
+  const owed = ({ id }: Agent) => Number(id in keptStops)
+  const mostNeededFirst = Object.values(byId).sort(
+    (a, b) => owed(b) - owed(a) || Number(a.archived) - Number(b.archived),
+  )
+  return { byId: indexById(takeWithin(mostNeededFirst)), keptStops }
+})
 
 relayLink.onBatch((frames) => {
   const before = useAgents.getState()
-  let { byId } = before
+  let { byId, keptStops } = before
   for (const frame of frames) {
     if (frame.type === "snapshot") byId = indexById(frame.agents)
-    if (frame.type === "agent.status") byId = { ...byId, [frame.agent.id]: frame.agent }
     if (frame.type === "agent.removed") byId = without(byId, frame.agentId)
     if (frame.type === "host.removed") byId = keepWhere(byId, (a) => a.hostId !== frame.hostId)
+    if (frame.type !== "agent.status") continue
+    const { agent } = frame
+    byId = { ...byId, [agent.id]: agent }
+    // What arrives with a snapshot comes before the kept Stops have been sent again.
+    const aim = relayLink.state === "online" && keptStops[agent.id]
+    if (aim && answers(agent, aim)) keptStops = without(keptStops, agent.id)
   }
   if (byId === before.byId) return
-  const keptStops = keepWhere(before.keptStops, (aim, id) => stillOwed(aim, byId[id]))
-  useAgents.setState({ byId, keptStops })
+  useAgents.setState({ byId, keptStops: keepWhere(keptStops, (_, id) => id in byId) })
 })
 
 relayLink.onConnected(() => {

@@ -1,5 +1,6 @@
 // Importing a store subscribes it to the socket and the cache.
 export * from "./account"
+export * from "./agentControl"
 export * from "./agents"
 export * from "./answerable"
 export * from "./connection"

@@ -4,9 +4,24 @@ import Hourglass from "lucide-react-native/icons/hourglass"
 import Square from "lucide-react-native/icons/square"
 import { View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
-import { askToConfirm, Banner, Button, Header, IconButton, OfflineBanner } from "@/components"
+import {
+  askToConfirm,
+  Banner,
+  Button,
+  Header,
+  IconButton,
+  OfflineBanner,
+  StartButton,
+} from "@/components"
 import { t } from "@/i18n"
-import { stopAgent, useAgent, useAgents, useAgentStatus, useHost, useOnline } from "@/models"
+import {
+  stopAgent,
+  useAgent,
+  useAgentStatus,
+  useHost,
+  useStopWait,
+  useSurelyStopped,
+} from "@/models"
 import { layout } from "@/theme"
 
 export function AgentHeader({ agentId }: { agentId: string }) {
@@ -15,8 +30,8 @@ export function AgentHeader({ agentId }: { agentId: string }) {
   const agent = useAgent(agentId)
   const status = useAgentStatus(agentId)
   const host = useHost(agent?.hostId)
-  const online = useOnline()
-  const stopKept = useAgents((state) => agentId in state.keptStops)
+  const stopWait = useStopWait(agentId)
+  const stopped = useSurelyStopped(agentId)
   if (!agent || !status) return null
 
   const stop = async () => {
@@ -36,29 +51,36 @@ export function AgentHeader({ agentId }: { agentId: string }) {
         label={t("agents.options")}
         onPress={() => navigation.navigate("AgentOptions", { agentId })}
       />
-      <Button
-        preset="danger"
-        icon={Square}
-        label={t("agents.stop")}
-        disabled={status === "stopped"}
-        onPress={stop}
-      />
+      {agent.canStart && (
+        <StartButton agent={agent} label={t("agents.start.open")} hidden={!stopped} />
+      )}
+      {!(stopped && agent.canStart) && (
+        <Button
+          preset="danger"
+          icon={Square}
+          label={t("agents.stop")}
+          disabled={stopped}
+          onPress={stop}
+        />
+      )}
     </>
   )
 
+  // The status goes first, since a long host name is cut short.
+  const facts = [t(`agents.status.${status}`), agent.demo && t("agents.demo"), host?.name]
   return (
-    <View style={[layout.column, { paddingTop: top }]}>
+    <View testID="agent-header" style={[layout.column, { paddingTop: top }]}>
       <Header
         leave="back"
         title={agent.name}
-        subtitle={[host?.name, t(`agents.status.${status}`)].filter(Boolean).join(" · ")}
+        subtitle={facts.filter(Boolean).join(" · ")}
         actions={actions}
       />
       <OfflineBanner />
-      {stopKept && !online && (
+      {stopWait === "relay" && (
         <Banner inset icon={Hourglass} text={t("agents.stopWaitsForRelay")} />
       )}
-      {!!agent.stopRequestedAt && host && !host.online && (
+      {stopWait === "host" && host && (
         <Banner inset icon={Hourglass} text={t("agents.stopWaitsForHost", { host: host.name })} />
       )}
     </View>

@@ -30,6 +30,8 @@ export const common = {
   previewClipped: "… more in the review",
   previewLong_one: "{{count}} long line. Scroll inside the preview to read it all.",
   previewLong_other: "{{count}} lines. Scroll inside the preview to read them all.",
+  newBuild: "A new version of Reins is ready.",
+  reload: "Reload",
   crashTitle: "Something went wrong",
   crashHelp: "Your agents and rules are not affected.",
   crashRestart: "Start again",

@@ -1,5 +1,49 @@
+import { actionTypeSchema, requestStatusSchema } from "@reins/protocol"
+import { useState } from "react"
+import { StyleSheet, View } from "react-native"
 import { Screen } from "@/components"
+import { t } from "@/i18n"
+import { useAgentId } from "@/navigators/agentContext"
+import { layout, space } from "@/theme"
+import { FilterMenu } from "./FilterMenu"
+import { RequestList } from "./RequestList"
+import type { RequestFilter } from "./usePastRequests"
 
 export function AgentRequestsScreen() {
-  return <Screen />
+  const agentId = useAgentId()
+  const [filter, setFilter] = useState<RequestFilter>({})
+  return (
+    <Screen preset="fixed">
+      <View style={styles.filters}>
+        <FilterMenu
+          title={t("requests.filter.status")}
+          values={requestStatusSchema.options}
+          value={filter.status}
+          labelOf={(status) =>
+            status ? t(`requests.filter.statuses.${status}`) : t("requests.filter.anyStatus")
+          }
+          onChange={(status) => setFilter({ ...filter, status })}
+        />
+        <FilterMenu
+          title={t("requests.filter.actionType")}
+          values={actionTypeSchema.options}
+          value={filter.actionType}
+          labelOf={(type) =>
+            type ? t(`requests.actionType.${type}`) : t("requests.filter.anyActionType")
+          }
+          onChange={(actionType) => setFilter({ ...filter, actionType })}
+        />
+      </View>
+      <RequestList
+        key={`${filter.status} ${filter.actionType}`}
+        agentId={agentId}
+        filter={filter}
+        onClear={() => setFilter({})}
+      />
+    </Screen>
+  )
 }
+
+const styles = StyleSheet.create({
+  filters: { ...layout.row, ...layout.gutter, paddingTop: space.xxs, paddingBottom: space.xs },
+})

@@ -1,40 +1,85 @@
 import { useNavigation } from "@react-navigation/native"
-import type { Agent } from "@reins/protocol"
+import type { Agent, ApprovalRequest } from "@reins/protocol"
+import { memo } from "react"
 import { View } from "react-native"
-import { Card, StatusChip, Text } from "@/components"
+import { Card, Chip, StatusChip, Text } from "@/components"
+import { useRelayNow } from "@/hooks/useRelayTime"
 import { useSteady } from "@/hooks/useSteady"
 import { t } from "@/i18n"
-import { useAgentStatus, useHost } from "@/models"
-import { layout } from "@/theme"
-import { visibleLine } from "@/utils/visibleText"
+import { pendingOf, useAgent, useAgentStatus, useHost, useRequests, useStopWait } from "@/models"
+import { duration, layout } from "@/theme"
+import { glanceAt } from "@/utils/previewRows"
+import { agoText } from "@/utils/time"
+import { homePath, visibleLine } from "@/utils/visibleText"
 
-export function AgentRow({ agent, position }: { agent: Agent; position: number }) {
-  const navigation = useNavigation()
+function wishOf({ actionType, target, scene }: ApprovalRequest): string {
+  return t(`agents.wants.${actionType}`, { target: homePath(glanceAt(target).text, scene.home) })
+}
+
+function useActivity(agent: Agent): string {
   const host = useHost(agent.hostId)
   const status = useAgentStatus(agent.id) ?? agent.status
-  const steady = useSteady(`${agent.id} ${position}`)
+  const stopWait = useStopWait(agent.id)
+  const oldest = useRequests((state) => pendingOf(state, agent.id)[0])
+  const now = useRelayNow(duration.slowTick)
+  if (stopWait) {
+    const what = stopWait === "host" && host ? host.name : t("agents.aConnection")
+    return t("agents.stopWaiting", { what })
+  }
+  if (status === "offline" && host) {
+    return t("agents.lastSeen", { ago: agoText(host.lastSeenAt, now) })
+  }
+  if (status === "waiting" && oldest) return wishOf(oldest)
+  return (status !== "stopping" && agent.activity) || t(`agents.doing.${status}`)
+}
+
+/** Always three lines, so that news from one agent does not move the rows under it. */
+function Lines({ agent }: { agent: Agent }) {
+  const host = useHost(agent.hostId)
+  const status = useAgentStatus(agent.id) ?? agent.status
+  const activity = useActivity(agent)
   const actions = agent.askedCount + agent.automaticCount
   const percent = Math.floor((100 * agent.automaticCount) / actions)
+  const resting = status === "stopped" || status === "offline"
   return (
-    <Card
-      testID="agent-row"
-      attention={status === "waiting"}
-      held={!steady}
-      onPress={() => navigation.navigate("Agent", { agentId: agent.id })}
-    >
+    <>
       <View style={layout.spread}>
-        <Text preset="large" numberOfLines={1} style={layout.fill}>
-          {agent.name}
-        </Text>
+        <View style={[layout.row, layout.fill]}>
+          <Text preset="large" numberOfLines={1} style={layout.shrink}>
+            {agent.name}
+          </Text>
+          {agent.demo && <Chip label={t("agents.demo")} />}
+        </View>
         <StatusChip status={status} pending={agent.pendingCount} />
       </View>
-      {agent.activity !== "" && <Text numberOfLines={1}>{visibleLine(agent.activity)}</Text>}
+      <Text numberOfLines={1} tone={resting ? "dim" : "plain"}>
+        {visibleLine(activity)}
+      </Text>
       <View style={layout.spread}>
         <Text preset="caption" numberOfLines={1} style={layout.fill}>
           {host?.name}
         </Text>
         {actions > 0 && <Text preset="caption">{t("agents.onItsOwn", { percent })}</Text>}
       </View>
-    </Card>
+    </>
   )
 }
+
+export const AgentRow = memo(function AgentRow(props: { agentId: string; position: number }) {
+  const { agentId, position } = props
+  const navigation = useNavigation()
+  const agent = useAgent(agentId)
+  const status = useAgentStatus(agentId)
+  const steady = useSteady(`${agentId} ${position}`)
+  if (!agent) return null
+  return (
+    <Card
+      testID="agent-row"
+      attention={status === "waiting"}
+      held={!steady}
+      onPress={() => navigation.navigate("Agent", { agentId })}
+    >
+      <Lines agent={agent} />
+    </Card>
+  )
+})

@@ -1,39 +1,75 @@
 import { useNavigation } from "@react-navigation/native"
-import Bot from "lucide-react-native/icons/bot"
+import ChevronDown from "lucide-react-native/icons/chevron-down"
+import ChevronRight from "lucide-react-native/icons/chevron-right"
 import Plus from "lucide-react-native/icons/plus"
-import { EmptyState, IconButton, List, LoadingState, Screen } from "@/components"
+import { useMemo, useState } from "react"
+import { View } from "react-native"
+import { Button, IconButton, List, Screen, WhenKnown } from "@/components"
+import { useFingerOnList } from "@/hooks/useFingerOnList"
 import { t } from "@/i18n"
-import { useAgents, useConnection, useHosts } from "@/models"
+import { useAgents } from "@/models"
+import { layout } from "@/theme"
 import { AgentRow } from "./AgentRow"
+import { lineUp, type LineUp } from "./lineUp"
+import { NoAgents } from "./NoAgents"
+import { StopAllButton } from "./StopAllButton"
+
+/** The row that folds the archived agents away. No id holds a space. */
+const FOLD = "archived agents"
+
+/** While `held`, rows keep their places and only their content changes. */
+function useLineUp(held: boolean): LineUp {
+  const byId = useAgents((state) => state.byId)
+  const latest = useMemo(() => lineUp(Object.values(byId)), [byId])
+  const [shown, setShown] = useState(latest)
+  if (!held && shown !== latest) setShown(latest)
+  return held ? shown : latest
+}
 
 export function AgentsScreen() {
   const navigation = useNavigation()
-  const loading = useConnection((state) => !state.known && state.link === "connecting")
-  const unpaired = useHosts((state) => Object.keys(state.byId).length === 0)
-  const agents = Object.values(useAgents((state) => state.byId))
-    .filter((agent) => !agent.archived)
-    .sort(
-      (a, b) =>
-        Math.sign(b.pendingCount) - Math.sign(a.pendingCount) || a.name.localeCompare(b.name),
-    )
+  const { held, touches, onScroll } = useFingerOnList()
+  const { listed, archived } = useLineUp(held)
+  const [unfolded, setUnfolded] = useState(false)
+  const rows = archived.length > 0 ? [...listed, FOLD, ...(unfolded ? archived : [])] : listed
+
   const pair = {
     label: t("agents.pairHost"),
     onPress: () => navigation.navigate("Pair", { target: "host" }),
   }
-  const empty = (
-    <EmptyState icon={Bot} text={t("agents.empty")} action={unpaired ? pair : undefined} />
+  const actions = (
+    <>
+      <StopAllButton />
+      <IconButton icon={Plus} {...pair} />
+    </>
+  )
+  const fold = (
+    <Button
+      preset="quiet"
+      icon={unfolded ? ChevronDown : ChevronRight}
+      label={t("agents.archivedCount", { count: archived.length })}
+      aria-expanded={unfolded}
+      onPress={() => setUnfolded(!unfolded)}
+    />
   )
   return (
-    <Screen
-      preset="fixed"
-      header={{ title: t("agents.title"), actions: <IconButton icon={Plus} {...pair} /> }}
-    >
-      <List
-        data={agents}
-        keyExtractor={(agent) => agent.id}
-        renderItem={({ item, index }) => <AgentRow agent={item} position={index} />}
-        empty={loading ? <LoadingState /> : empty}
-      />
+    <Screen preset="fixed" header={{ title: t("agents.title"), actions }}>
+      <View testID="agent-list" style={layout.fill} {...touches}>
+        <List
+          data={rows}
+          keyExtractor={(id) => id}
+          getItemType={(id) => (id === FOLD ? "fold" : "agent")}
+          renderItem={({ item, index }) =>
+            item === FOLD ? fold : <AgentRow agentId={item} position={index} />
+          }
+          onScroll={onScroll}
+          empty={
+            <WhenKnown>
+              <NoAgents pair={pair} />
+            </WhenKnown>
+          }
+        />
+      </View>
     </Screen>
   )
 }

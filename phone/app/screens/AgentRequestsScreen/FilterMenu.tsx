@@ -1,0 +1,64 @@
+import Check from "lucide-react-native/icons/check"
+import ChevronDown from "lucide-react-native/icons/chevron-down"
+import { useState } from "react"
+import { StyleSheet, View } from "react-native"
+import { Button, Glyph, Sheet, Tappable, Text } from "@/components"
+import { t } from "@/i18n"
+import { color, layout, size, space } from "@/theme"
+
+interface Props<Value> {
+  title: string
+  values: readonly Value[]
+  /** Undefined is "any". */
+  value: Value | undefined
+  labelOf: (value: Value | undefined) => string
+  onChange: (value: Value | undefined) => void
+}
+
+export function FilterMenu<Value extends string>(props: Props<Value>) {
+  const { title, values, value, labelOf, onChange } = props
+  const [open, setOpen] = useState(false)
+  const choose = (choice: Value | undefined) => {
+    setOpen(false)
+    onChange(choice)
+  }
+  return (
+    <>
+      <Button
+        grow
+        preset={value ? "outline" : "quiet"}
+        label={labelOf(value)}
+        aria-label={t("requests.filter.chosen", { title, choice: labelOf(value) })}
+        trailing={<Glyph icon={ChevronDown} tone="dim" />}
+        onPress={() => setOpen(true)}
+        style={styles.menu}
+      />
+      <Sheet open={open} title={title} onClose={() => setOpen(false)}>
+        <View role="radiogroup" aria-label={title}>
+          {[undefined, ...values].map((choice) => (
+            <Tappable
+              key={choice ?? ""}
+              role="radio"
+              aria-checked={choice === value}
+              onPress={() => choose(choice)}
+              style={styles.choice}
+            >
+              <Text preset={choice === value ? "strong" : "body"}>{labelOf(choice)}</Text>
+              {choice === value && <Glyph icon={Check} />}
+            </Tappable>
+          ))}
+        </View>
+      </Sheet>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  menu: {
+    justifyContent: "space-between",
+    gap: 0,
+    paddingHorizontal: space.xs,
+    backgroundColor: color.surface,
+  },
+  choice: { ...layout.spread, minHeight: size.touch },
+})

@@ -1,0 +1,73 @@
+import { useNavigation } from "@react-navigation/native"
+import type { ApprovalRequest, Rule } from "@reins/protocol"
+import { isSameDay } from "date-fns/isSameDay"
+import Check from "lucide-react-native/icons/check"
+import Hand from "lucide-react-native/icons/hand"
+import TimerOff from "lucide-react-native/icons/timer-off"
+import X from "lucide-react-native/icons/x"
+import Zap from "lucide-react-native/icons/zap"
+import { memo } from "react"
+import { View } from "react-native"
+import { ACTION_GLYPHS, Card, Chip, Text } from "@/components"
+import { t } from "@/i18n"
+import { useRules } from "@/models"
+import { relayClock } from "@/services/socket"
+import { layout } from "@/theme"
+import { glanceAt } from "@/utils/previewRows"
+import { clockTime, dayAndTime } from "@/utils/time"
+import { homePath, visibleLine } from "@/utils/visibleText"
+
+const GLYPHS = { pending: Hand, allowed: Check, auto_allowed: Zap, denied: X, expired: TimerOff }
+
+const oneLine = (text: string) => visibleLine(glanceAt(text).text)
+
+function deciderOf(request: ApprovalRequest, rules: Rule[] | undefined): string {
+  const { closeCause, decidedBy, ruleIds } = request
+  if (closeCause) return t(`requests.by.${closeCause}`)
+  if (decidedBy !== "rule") return t("requests.by.user")
+  if (ruleIds.length === 0) return t("requests.by.noRuleNeeded")
+  if (!rules) return t("requests.by.unlistedRule")
+  const rule = rules.find(({ id }) => ruleIds.includes(id))
+  if (!rule) return t("requests.by.deletedRule")
+  const pattern = oneLine(rule.pattern)
+  const count = ruleIds.length - 1
+  return count ? t("requests.by.rules", { pattern, count }) : t("requests.by.rule", { pattern })
+}
+
+export const PastRequestRow = memo(function PastRequestRow(props: { request: ApprovalRequest }) {
+  const { request } = props
+  const { id, actionType, status, target, scene, note } = request
+  const navigation = useNavigation()
+  const decider = useRules(({ byAgent }) => deciderOf(request, byAgent[request.agentId]))
+  const at = request.decidedAt ?? request.expiresAt
+  return (
+    <Card
+      testID="past-request"
+      icon={ACTION_GLYPHS[actionType]}
+      title={t(`requests.actionType.${actionType}`)}
+      aside={
+        <Chip
+          icon={GLYPHS[status]}
+          label={t(`requests.status.${status}`)}
+          tone={status === "denied" ? "danger" : "dim"}
+        />
+      }
+      onPress={() => navigation.navigate("RequestReview", { requestId: id })}
+    >
+      <Text numberOfLines={2}>{oneLine(homePath(target, scene.home))}</Text>
+      {!!note && (
+        <Text preset="caption" numberOfLines={2}>
+          {t("requests.note", { note: oneLine(note) })}
+        </Text>
+      )}
+      <View style={layout.spread}>
+        <Text preset="caption" numberOfLines={2} style={layout.fill}>
+          {decider}
+        </Text>
+        <Text preset="caption">
+          {isSameDay(at, relayClock.now()) ? clockTime(at) : dayAndTime(at)}
+        </Text>
+      </View>
+    </Card>
+  )
+})

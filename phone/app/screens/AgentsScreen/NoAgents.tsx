@@ -1,0 +1,36 @@
+import Bot from "lucide-react-native/icons/bot"
+import CloudOff from "lucide-react-native/icons/cloud-off"
+import Laptop from "lucide-react-native/icons/laptop"
+import { ScrollView, StyleSheet } from "react-native"
+import { Card, EmptyState } from "@/components"
+import { t } from "@/i18n"
+import { useHosts } from "@/models"
+import { layout, space } from "@/theme"
+
+/** Shows the paired computers, so that a pairing is seen to have worked. */
+export function NoAgents({ pair }: { pair: { label: string; onPress: () => void } }) {
+  const hosts = Object.values(useHosts((state) => state.byId))
+  return (
+    <ScrollView contentContainerStyle={styles.page}>
+      {hosts.map(({ id, name, online }) => (
+        <Card
+          key={id}
+          testID="paired-host"
+          icon={online ? Laptop : CloudOff}
+          title={name}
+          aside={t(`agents.hostState.${online ? "online" : "offline"}`)}
+        />
+      ))}
+      <EmptyState
+        icon={Bot}
+        text={t("agents.empty")}
+        hint={hosts.length > 0 ? t("agents.emptyHint") : undefined}
+        action={hosts.length > 0 ? undefined : pair}
+      />
+    </ScrollView>
+  )
+}
+
+const styles = StyleSheet.create({
+  page: { ...layout.stack, ...layout.gutter, flexGrow: 1, paddingTop: space.xxs },
+})
