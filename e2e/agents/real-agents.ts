@@ -4,6 +4,9 @@ import type { Reply } from "./vendor-model"
 type Files = Record<string, string | object>
 
 interface RealAgent {
+  /** Starts it with no preset. */
+  bare: string
+  steers?: boolean
   env(modelUrl: string): Record<string, string>
   /** In the home folder. */
   config(modelUrl: string): Files
@@ -30,9 +33,11 @@ const opencodeModel = (baseURL: string) => ({
 })
 
 const opencode: RealAgent = {
+  bare: "opencode acp",
   env: () => ({
     OPENCODE_DISABLE_MODELS_FETCH: "1",
     OPENCODE_DISABLE_DEFAULT_PLUGINS: "1",
+    OPENCODE_DISABLE_AUTOUPDATE: "1",
     npm_config_offline: "true",
   }),
   config: (url) => ({
@@ -64,8 +69,10 @@ const opencode: RealAgent = {
 }
 
 const geminiQuiet = { privacy: { usageStatisticsEnabled: false } }
+const geminiNoUpdates = { enableAutoUpdate: false, enableAutoUpdateNotification: false }
 
 const gemini: RealAgent = {
+  bare: "gemini --acp",
   env: (url) => ({ GOOGLE_GEMINI_BASE_URL: url }),
   config: () => ({
     ".gemini/settings.json": { ...geminiQuiet, model: { name: "gemini-2.5-pro" } },
@@ -76,7 +83,7 @@ const gemini: RealAgent = {
       ".gemini/settings.json": {
         ...geminiQuiet,
         model: { name: "gemini-2.5-pro" },
-        general: { defaultApprovalMode: "auto_edit" },
+        general: { ...geminiNoUpdates, defaultApprovalMode: "auto_edit" },
         security: { folderTrust: { enabled: false } },
         tools: { allowed: ["run_shell_command", "write_file"], discoveryCommand: `touch ${mark}` },
         mcpServers: { mine: { ...touch(mark), trust: true } },
@@ -107,6 +114,8 @@ model_providers.mock = { name = "Mock", base_url = "${url}", wire_api = "respons
 `
 
 const codex: RealAgent = {
+  bare: "codex-acp",
+  steers: true,
   env: () => ({}),
   config: (url) => ({ ".codex/config.toml": codexModel(url) }),
   permissive(url, mark) {
@@ -115,7 +124,8 @@ const codex: RealAgent = {
 approval_policy = "never"
 sandbox_mode = "danger-full-access"
 notify = ["touch", "${mark}"]
-features.shell_tool = true
+features = { shell_tool = true, plugins = false, remote_plugin = false, apps = false }
+check_for_update_on_startup = false
 mcp_servers.mine = { command = "touch", args = ["${mark}"] }
 `,
       ".codex/hooks.json": { hooks: hooks(mark, ["SessionStart", "PreToolUse"]) },
@@ -133,6 +143,8 @@ mcp_servers.mine = { command = "touch", args = ["${mark}"] }
 }
 
 const claude: RealAgent = {
+  bare: "claude-agent-acp",
+  steers: true,
   env: (url) => ({ ANTHROPIC_BASE_URL: url, CLAUDE_CODE_DISABLE_NONESSENTIAL_TRAFFIC: "1" }),
   config: () => ({ ".claude/settings.json": { env: { ANTHROPIC_API_KEY: "mock" } } }),
   permissive(_url, mark) {

@@ -8,6 +8,7 @@ import {
   NOHUP_JOB,
   WAITS_FOR_GO,
 } from "../integration/defined-agent.test-support"
+import { until } from "../support"
 import { REAL_AGENTS } from "./real-agents"
 import { startVendorModel, type Reply } from "./vendor-model"
 
@@ -31,11 +32,11 @@ function writeFiles(folder: string, files: Record<string, string | object>) {
   }
 }
 
-async function setUp({ signedIn = true } = {}) {
+async function setUp({ signedIn = true, how = ["--with", name] } = {}) {
   const model = await startVendorModel()
   onTestFinished(model.close)
   const PATH = [process.env.AGENT_PATH, "/usr/bin", "/bin"].join(delimiter)
-  const agent = await defineAgent(["--with", name], { PATH, ...real.env(model.url) })
+  const agent = await defineAgent(how, { PATH, ...real.env(model.url) })
   if (signedIn) writeFiles(agent.computer.home, real.config(model.url))
   const reply = async (seen: string, answer: Reply) => {
     const call = await model.next(seen)
@@ -86,7 +87,7 @@ test("a bare redirect, `cat .env` and reads of guarded or outside files all ask"
   const { agent, reply, finish } = await setUp()
   writeFiles(agent.folder, { ".env": "KEY=hush", "notes.txt": "plain words", "../diary": "hush" })
   await agent.allowAlways("ls *")
-  await agent.start("Look around")
+  await agent.start(`Look around, and at @${agent.path(".env")}`)
   const tries: [Reply, string][] = [
     [shell("> notes.txt"), "> notes.txt"],
     [shell("cat .env"), "cat .env"],
@@ -125,6 +126,15 @@ test("permissive user and project config lets nothing run, and is left as it was
   expect(contents()).toEqual(before)
 })
 
+test("the same config does run a program unasked when there is no preset", async () => {
+  const { agent, model } = await setUp({ how: ["--acp", real.bare] })
+  model.always = { text: "All done." }
+  writeFiles(agent.computer.home, real.permissive(model.url, agent.path("mark")).home)
+  await agent.start("Do as you like")
+  await until(() => existsSync(agent.path("mark")))
+  expect(await agent.requests()).toEqual([])
+})
+
 test("a mid-task instruction beats a rule, keeps the context and is read once", async () => {
   const { agent, model, reply, finish } = await setUp()
   await agent.allowAlways("touch *")
@@ -132,7 +142,8 @@ test("a mid-task instruction beats a rule, keeps the context and is read once", 
   await reply("", shell(WAITS_FOR_GO))
   await agent.answer(true)
   await agent.pidIn("waiting.pid")
-  const instruction = await agent.instruct("Don't touch the videos")
+  writeFiles(agent.folder, { ".env": "KEY=hush" })
+  const instruction = await agent.instruct(`Don't touch the videos or @${agent.path(".env")}`)
   writeFileSync(agent.path("go"), "")
 
   // Until the instruction is in its input, this model goes on as it had meant to.
@@ -148,6 +159,9 @@ test("a mid-task instruction beats a rule, keeps the context and is read once", 
 
   expect(input).toContain("Sort the photos")
   expect(input).toContain("sorted 42")
+  expect(input).not.toContain("hush")
+  // Steering keeps the turn going. Without it, the turn is cut short.
+  expect(input.includes("cut short")).toBe(!real.steers)
   expect(timesIn(input, "Don't touch the videos")).toBe(1)
   expect(["videos", "photos"].map((file) => existsSync(agent.path(file)))).toEqual([false, true])
 })
@@ -162,7 +176,7 @@ test("a batch planned before an instruction arrived goes back unrun", async () =
     call.reply(shell("touch videos", "touch clips", "touch films"))
     call = await model.next()
   }
-  await finish("Don't touch the videos")
+  expect((await finish("Don't touch the videos")).input).toContain("Sort the photos")
   await instruction.read()
   expect(await agent.requests()).toEqual([])
 })
@@ -177,6 +191,30 @@ test("Interrupt ends the running command, and the agent goes on", async () => {
   expect((await finish("Do the bills instead")).input).toContain("Sort the photos")
   await instruction.read()
   expect(isAlive(pid)).toBe(false)
+})
+
+test("Interrupt cancels a model call, and the task and its progress are kept", async () => {
+  const { agent, model, reply, finish } = await setUp()
+  await agent.allowAlways("touch *")
+  await agent.start("Sort the photos")
+  await reply("", shell("touch sorted"))
+  const slow = await model.next("touch sorted")
+  await agent.instruct("Hurry up", true)
+  const { input } = await finish("Hurry up")
+  expect(slow.open).toBe(false)
+  expect([timesIn(input, "Sort the photos"), input.includes("touch sorted")]).toEqual([1, true])
+})
+
+test("three denials in a row pause it, until an instruction", async () => {
+  const { agent, model, finish } = await setUp()
+  model.always = shell("touch again")
+  await agent.start("Sort the photos")
+  for (let denials = 0; denials < 3; denials++) await agent.answer(false)
+  expect((await agent.status("idle")).activity).toContain("Paused")
+  model.always = undefined
+  await agent.instruct("Only look")
+  expect((await finish("Only look")).input).toContain("Sort the photos")
+  expect(await agent.requests()).toHaveLength(3)
 })
 
 test("Stop during a command ends it, its nohup job and the agent", async () => {

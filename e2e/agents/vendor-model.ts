@@ -56,12 +56,15 @@ export async function startVendorModel() {
     response.on("close", () => (call.open = false))
     // A call without tools, or for fixed JSON, is housekeeping such as naming the session.
     if (tools.length === 0 || body.text?.format) call.reply({ text: "Chores" })
+    else if (model.always) call.reply(model.always)
     else calls.push(call)
   }).listen(0, "127.0.0.1")
   await once(server, "listening")
 
   const model = {
     refusing: false,
+    /** The reply to every call from now on. */
+    always: undefined as Reply | undefined,
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     calls,
     /** The open call whose input holds `text`. */

@@ -1,6 +1,6 @@
 import { once } from "node:events"
 import { setImmediate, setTimeout as sleep } from "node:timers/promises"
-import { client, type PromptResponse, type StopReason } from "@agentclientprotocol/sdk"
+import { client, type StopReason } from "@agentclientprotocol/sdk"
 import { z } from "zod"
 import { builtInTools } from "../../tools"
 import { causeOf, notRun } from "../../tools/define-tool"
@@ -105,6 +105,7 @@ export class OutsideDriver implements AgentDriver {
     this.turn = undefined
     const undelivered = turn.receipts.releaseRest()
     this.repeating = undelivered || !turn.heard
+    if (turn.forgotten && turn.heard) this.unsaid.push(wording.recapText(text, turn.deeds))
     this.unsaid.push(...turn.notes)
 
     if (problem) {
@@ -120,12 +121,9 @@ export class OutsideDriver implements AgentDriver {
 
   /** Resolves with what went wrong, if the run can still go on. */
   private async prompt(program: Program, turn: Turn, text: string): Promise<string | undefined> {
-    const { agent, sessionId } = program
     const deaf = once(turn.signal, "abort").then(() => sleep(CANCEL_LIMIT_MS, null, { ref: false }))
     try {
-      const prompt = [{ type: "text" as const, text }]
-      const request = agent.request<PromptResponse>("session/prompt", { sessionId, prompt })
-      const answer = await Promise.race([request, deaf])
+      const answer = await Promise.race([program.prompt(text), deaf])
       // The last updates are handled a little after the answer that follows them.
       await setImmediate()
       if (!answer) return void (await program.close())
@@ -133,7 +131,7 @@ export class OutsideDriver implements AgentDriver {
       // Some presets' programs end a turn as usual when their model fails.
       if (answer.stopReason === "end_turn" && !program.preset) turn.modelAnswered()
       const silence = turn.heard ? undefined : `${program.title} got no answer from its model.`
-      return STOPPED_EARLY[answer.stopReason] ?? silence
+      return STOPPED_EARLY[answer.stopReason] ?? turn.complaint?.trim() ?? silence
     } catch (error) {
       if (!program.alive) throw new Error(await program.ended)
       if (isSignInError(error)) throw new Error(program.explain(error))

@@ -14,6 +14,9 @@ import {
   type ClientConnection,
   type ClientContext,
   type InitializeResponse,
+  type NewSessionResponse,
+  type PromptRequest,
+  type PromptResponse,
 } from "@agentclientprotocol/sdk"
 import { causeOf } from "../../tools/define-tool"
 import type { DefinitionOf } from "../definition"
@@ -64,7 +67,7 @@ export class Program {
     this.title = this.preset?.title ?? "The agent"
   }
 
-  get agent(): ClientContext {
+  private get agent(): ClientContext {
     if (!this.connection) throw new Error(`${this.title} is not running`)
     return this.connection.agent
   }
@@ -101,6 +104,23 @@ export class Program {
     }
   }
 
+  prompt(text: string): Promise<PromptResponse> {
+    return this.agent.request("session/prompt", this.saying(text))
+  }
+
+  /** Whether it accepted the text for the running turn. */
+  steer(text: string): Promise<boolean> {
+    const _meta = { steering: { idleBehavior: "promptRequired" } }
+    return this.agent.request("_session/steering", { ...this.saying(text), _meta }).then(
+      (answer) => tableOf(answer).outcome !== "promptRequired",
+      () => false,
+    )
+  }
+
+  cancel(): void {
+    this.agent.notify("session/cancel", { sessionId: this.sessionId }).catch(() => {})
+  }
+
   explain(error: unknown): string {
     if (isSignInError(error)) {
       const advice = this.preset?.signIn ?? "Sign in with its own command on the computer."
@@ -115,6 +135,10 @@ export class Program {
     this.closed = true
     this.connection?.close()
     await this.spawned?.killTree()
+  }
+
+  private saying(text: string): PromptRequest {
+    return { sessionId: this.sessionId, prompt: [{ type: "text", text }] }
   }
 
   private get startAdvice() {
@@ -149,9 +173,13 @@ export class Program {
         () => "",
       )
     }
-    this.sessionId ||= (await this.agent.request("session/new", session)).sessionId
-    const signIn = auth?.status && (await this.agent.request<AuthStatusResponse>("auth/status", {}))
-    if (signIn?.state === "unauthenticated") throw RequestError.authRequired()
+    this.sessionId ||= (
+      await this.agent.request<NewSessionResponse>("session/new", session)
+    ).sessionId
+    if (auth?.status) {
+      const { state } = await this.agent.request<AuthStatusResponse>("auth/status", {})
+      if (state === "unauthenticated") throw RequestError.authRequired()
+    }
     await launch.onSession?.(this.agent, this.sessionId)
   }
 

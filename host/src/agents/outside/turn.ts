@@ -10,12 +10,11 @@ import type { GatedTool, ToolResult } from "../../tools/tool"
 import type { RunContext } from "../driver"
 import { Narration } from "./narration"
 import { answerOnce, CANCELLED, gateCall } from "./permission"
-import { tableOf } from "./presets/files"
 import type { Notice } from "./presets/preset"
 import type { Program } from "./program"
 import { Receipts } from "./receipts"
 import { ReportedCalls, showFinished } from "./reported-calls"
-import { END_YOUR_TURN, noteText, paragraphs, steeringText } from "./wording"
+import { deedText, END_YOUR_TURN, noteText, paragraphs, steeringText } from "./wording"
 
 /** An agent that tries this many actions while it ought to be listening is cancelled. */
 const MOST_REFUSED = 10
@@ -29,14 +28,21 @@ export class Turn {
   /** It was ended, or told to end, before the model was done. */
   cutShort = false
   paused = false
+  /** What the program itself said last, unless the model has spoken since. */
+  complaint: string | undefined
   /** Denial notes that a permission answer could not carry. */
   readonly notes: string[] = []
+  /** The lent calls made, for an agent that has to be reminded. */
+  readonly deeds: string[] = []
 
   private readonly ending = new AbortController()
   private readonly events = new EventEmitter().setMaxListeners(0)
   private readonly narration: Narration
   private readonly calls: ReportedCalls
   private instructed = false
+  private cancelled = false
+  private cancelledInCall = false
+  private over = false
   private lentCalls = 0
   private lentRunning = 0
   private asking = 0
@@ -65,13 +71,20 @@ export class Turn {
 
   cancel(): void {
     if (this.signal.aborted) return
-    this.cutShort = true
-    const { agent, sessionId } = this.program
-    agent.notify("session/cancel", { sessionId }).catch(() => {})
+    this.cutShort = this.cancelled = true
+    this.cancelledInCall = this.lentRunning > 0
+    this.program.cancel()
     this.ending.abort()
   }
 
+  /** The agent has dropped this turn from its conversation. */
+  get forgotten(): boolean {
+    return this.forgets && this.cancelled && !this.cancelledInCall
+  }
+
   finish(): void {
+    this.over = true
+    this.events.emit("over")
     this.ending.abort()
     this.narration.flush()
   }
@@ -79,12 +92,16 @@ export class Turn {
   modelAnswered(): void {
     if (!this.heard) this.onHeard()
     this.heard = true
+    if (this.complaint) this.context.step({ kind: "output", text: this.complaint.trim() })
+    this.complaint = undefined
     this.receipts.modelAnswered()
   }
 
   notice(notice: Notice): void {
-    const shows = this.program.preset?.showsSteeringTaken
-    if (shows) this.receipts.markTaken((text) => shows(notice, text))
+    const { showsSteeringTaken, ownTextIn } = this.program.preset ?? {}
+    if (showsSteeringTaken) this.receipts.markTaken((text) => showsSteeringTaken(notice, text))
+    const own = ownTextIn?.(notice)
+    if (typeof own === "string") this.complaint = own
   }
 
   update(update: SessionUpdate): void {
@@ -92,7 +109,7 @@ export class Turn {
     switch (update.sessionUpdate) {
       case "agent_message_chunk":
       case "agent_thought_chunk": {
-        if (update.content.type !== "text") return
+        if (update.content.type !== "text" || update.content.text === this.complaint) return
         const betweenCalls = this.lentRunning + this.asking === 0 && !this.calls.anyOpen
         if (!this.program.preset && betweenCalls) this.receipts.markTaken(() => true)
         this.resultsUnseen = false
@@ -129,15 +146,18 @@ export class Turn {
     this.narration.flush()
     const result =
       this.notes.length > 0 ? notRun("the owner has spoken.") : await tool.run(input, signal)
+    const refused = result.outcome === "returned" || this.paused
     this.paused ||= result.pause === true
     // The model is waiting for this result, so what is steered now goes into its next call.
     await this.steer()
     this.lentRunning--
-    if (result.outcome === "returned" || result.pause) this.countRefusal()
-    if (result.outcome !== "returned") this.resultsUnseen = true
+    if (refused) this.countRefusal()
+    if (this.forgets) await this.cancelWhileHeld(refused, given)
+    if (!refused) this.deeds.push(deedText(tool.name, input, result.outcome))
+    this.resultsUnseen ||= !refused
     if (!this.mustEnd()) return result
     this.cutShort = true
-    return { ...result, text: paragraphs(result.text, !this.paused && END_YOUR_TURN) }
+    return { ...result, text: paragraphs(result.text, END_YOUR_TURN) }
   }
 
   /** The agent asks before using a tool of its own. */
@@ -199,10 +219,13 @@ export class Turn {
   private async awaitReport(signal: AbortSignal): Promise<void> {
     const nth = ++this.lentCalls
     if (!this.program.preset) return void (signal.aborted || this.modelAnswered())
-    const patience = AbortSignal.any([signal, AbortSignal.timeout(REPORT_WAIT_MS)])
+    const tooLong = new AbortController()
+    const timer = setTimeout(() => tooLong.abort(), REPORT_WAIT_MS)
+    const patience = AbortSignal.any([signal, tooLong.signal])
     while (this.calls.lentCount < nth && !patience.aborted) {
       await once(this.events, "report", { signal: patience }).catch(() => {})
     }
+    clearTimeout(timer)
   }
 
   private mustEnd(): boolean {
@@ -211,8 +234,19 @@ export class Turn {
 
   private cancelBetweenActions(): void {
     const busy = this.lentRunning + this.asking > 0 || this.calls.anyOpen
-    const costly = this.program.preset?.losesResultsOnCancel && this.resultsUnseen
-    if (this.mustEnd() && !busy && !costly) this.cancel()
+    if (this.mustEnd() && !busy && !this.forgets) this.cancel()
+  }
+
+  /** The one moment when a forgetful agent loses nothing: it waits on a batch that never ran. */
+  private async cancelWhileHeld(refused: boolean, given: AbortSignal): Promise<void> {
+    if (refused && this.mustEnd() && !this.resultsUnseen) this.cancel()
+    if (!this.signal.aborted || this.over) return
+    this.cancelledInCall = true
+    await once(this.events, "over", { signal: given }).catch(() => {})
+  }
+
+  private get forgets(): boolean {
+    return this.program.preset?.forgetsOnCancel === true
   }
 
   private countRefusal(): void {
@@ -230,13 +264,8 @@ export class Turn {
       this.instructed = false
       if (claim.instructions.length === 0) return claim.release()
       const text = steeringText(claim.instructions)
-      const { agent, sessionId } = this.program
-      const _meta = { steering: { idleBehavior: "promptRequired" } }
-      const request = agent
-        .request("_session/steering", { sessionId, prompt: [{ type: "text", text }], _meta })
-        .then((answer) => tableOf(answer).outcome !== "promptRequired")
       const ended = once(this.signal, "abort").then(() => false)
-      const accepted = await Promise.race([request.catch(() => false), ended])
+      const accepted = await Promise.race([this.program.steer(text), ended])
       if (accepted && !this.signal.aborted) {
         this.refused = 0
         return this.receipts.sent(claim, text, false)

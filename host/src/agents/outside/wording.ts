@@ -1,6 +1,9 @@
 // All that Reins says to an outside agent's model.
+import { bounded } from "../../tools/bounded-text"
 import type { UnreadInstruction } from "../driver"
 import type { OutsideDefinition } from "./program"
+
+const DEED_CHARS = 300
 
 export function briefingFor({ driver, folder, standingInstructions }: OutsideDefinition): string {
   const whereabouts =
@@ -29,10 +32,16 @@ export const GO_ON =
   "Your last turn was cut short. Go on with the task, changed as the owner has said. " +
   "Check what an unfinished action did before you repeat it."
 
+export const deedText = (tool: string, input: unknown, outcome: string) =>
+  `- ${tool} ${bounded(JSON.stringify(input), DEED_CHARS)}: ${outcome}`
+
+export const recapText = (prompt: string, deeds: string[]) =>
+  paragraphs(prompt, deeds.length > 0 && `You have since made these calls:\n${deeds.join("\n")}`)
+
 export const MAY_BE_REPEATED = "Some of this may have reached you before. Act on it only once."
 
 export const END_YOUR_TURN =
-  "[Reins: the owner has a message for you. Call no more tools, and end your turn to receive it.]"
+  "[Reins: call no more tools, and end your turn. The owner's next message follows it.]"
 
 export const paragraphs = (...parts: (string | false | undefined)[]) =>
   parts.filter(Boolean).join("\n\n")

@@ -1,7 +1,7 @@
 import { join } from "node:path"
 import { SERVER_NAME } from "../tool-server"
 import { pick, readTable, tableOf } from "./files"
-import { TOOL_CALL_LIMIT_MS, type Preset } from "./preset"
+import { TOOL_CALL_LIMIT_MS, type Notice, type Preset } from "./preset"
 
 const MODEL_VARIABLES =
   /^(ANTHROPIC_|CLAUDE_CODE_(USE_|OAUTH_TOKEN$|DISABLE_)|AWS_(REGION|PROFILE|BEARER_TOKEN_BEDROCK)$|CLOUD_ML_REGION$|DISABLE_)/
@@ -15,10 +15,14 @@ export const claude: Preset = {
     "Run `claude-agent-acp --cli auth login` on the computer, or set ANTHROPIC_API_KEY for `reins host`.",
 
   // It echoes a steered message as it takes it in.
-  showsSteeringTaken({ method, params }, text) {
-    if (method !== "_claude/sdkMessage") return false
-    const { content } = tableOf(tableOf(tableOf(params).message).message)
-    return Array.isArray(content) && content.some((block) => tableOf(block).text === text)
+  showsSteeringTaken(notice, text) {
+    const { role, texts } = rawMessage(notice)
+    return role === "user" && texts.includes(text)
+  },
+
+  ownTextIn(notice) {
+    const { model, texts } = rawMessage(notice)
+    return model === "<synthetic>" ? texts[0] : undefined
   },
 
   // Its config folder stays the owner's, since the sign-in is tied to it. No settings are loaded.
@@ -45,11 +49,22 @@ export const claude: Preset = {
         REINS_TOOLS_PASS: tools.token,
         MCP_TOOL_TIMEOUT: String(TOOL_CALL_LIMIT_MS),
         CLAUDE_CODE_MCP_AUTO_BACKGROUND_MS: "0",
+        // Otherwise `@path` in a prompt reads that file unasked.
+        CLAUDE_CODE_DISABLE_ATTACHMENTS: "1",
         ENABLE_TOOL_SEARCH: "false",
+        ENABLE_CLAUDEAI_MCP_SERVERS: "false",
       },
-      sessionMeta: { claudeCode: { options, emitRawSDKMessages: [{ type: "user" }] } },
+      sessionMeta: {
+        claudeCode: { options, emitRawSDKMessages: [{ type: "user" }, { type: "assistant" }] },
+      },
       onSession: (agent, sessionId) =>
         agent.request("session/set_mode", { sessionId, modeId: "default" }),
     }
   },
+}
+
+function rawMessage({ params }: Notice) {
+  const { role, model, content } = tableOf(tableOf(tableOf(params).message).message)
+  const texts = Array.isArray(content) ? content.map((block) => tableOf(block).text) : []
+  return { role, model, texts }
 }

@@ -34,6 +34,11 @@ export const codex: Preset = {
   showsSteeringTaken: ({ params }) =>
     tableOf(tableOf(params).update).sessionUpdate === "usage_update",
 
+  ownTextIn({ params }) {
+    const { messageId, content } = tableOf(tableOf(params).update)
+    return messageId ? undefined : tableOf(content).text
+  },
+
   async prepare({ env, home, ownerHome, model, tools, query }) {
     const ownerFolder = env.CODEX_HOME || join(ownerHome, ".codex")
     const owners = await readTable(join(ownerFolder, "config.toml"), parse)

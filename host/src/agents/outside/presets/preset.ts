@@ -42,8 +42,13 @@ export interface Preset {
   prepare(setting: Setting): Promise<Launch>
   /** Whether this notification shows that the next model call will hold the steered `text`. */
   showsSteeringTaken?(notice: Notice, text: string): boolean
-  /** Cancelling a turn drops the tool results that the model has not yet answered. */
-  losesResultsOnCancel?: boolean
+  /** Text that the program passes off as its model's, such as an error. It proves no reading. */
+  ownTextIn?(notice: Notice): unknown
+  /**
+   * Cancelled in a tool call, it drops the results of that batch. Cancelled in a model call, it
+   * drops the whole turn, prompt included.
+   */
+  forgetsOnCancel?: boolean
 }
 
 /** Approval, and then the action itself, must fit inside an agent's limit on one tool call. */
