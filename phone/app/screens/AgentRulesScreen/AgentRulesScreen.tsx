@@ -1,5 +1,80 @@
-import { Screen } from "@/components"
+import { useNavigation } from "@react-navigation/native"
+import Copy from "lucide-react-native/icons/copy"
+import ListChecks from "lucide-react-native/icons/list-checks"
+import Plus from "lucide-react-native/icons/plus"
+import SearchX from "lucide-react-native/icons/search-x"
+import { useDeferredValue, useMemo, useState } from "react"
+import { StyleSheet, View } from "react-native"
+import { EmptyState, IconButton, List, Screen } from "@/components"
+import { AskedChart } from "@/components/AskedChart"
+import { HostBehind, RulesMissing } from "@/components/rules/RuleNotices"
+import { RuleRow } from "@/components/rules/RuleRow"
+import { RuleSearch } from "@/components/rules/RuleSearch"
+import { searchRules } from "@/components/rules/ruleText"
+import { t } from "@/i18n"
+import { useAgent, useAgentRules, useOnline } from "@/models"
+import { useAgentId } from "@/navigators/agentContext"
+import { layout, space } from "@/theme"
+import { RuleOffer } from "./RuleOffer"
 
 export function AgentRulesScreen() {
-  return <Screen />
+  const navigation = useNavigation()
+  const agentId = useAgentId()
+  const agent = useAgent(agentId)
+  const rules = useAgentRules(agentId)
+  const online = useOnline()
+  const [typed, setTyped] = useState("")
+  const search = useDeferredValue(typed.trim())
+  const shown = useMemo(() => searchRules(rules ?? [], search), [rules, search])
+
+  if (!agent || !rules) {
+    return (
+      <Screen>
+        <RulesMissing agentId={agentId} />
+      </Screen>
+    )
+  }
+
+  const overview = (
+    <View style={[styles.overview, !!search && styles.hidden]}>
+      <HostBehind agent={agent} />
+      <AskedChart agentId={agentId} />
+      <RuleOffer agent={agent} />
+    </View>
+  )
+  const empty = search ? (
+    <EmptyState icon={SearchX} text={t("rules.noMatch")} />
+  ) : (
+    <EmptyState icon={ListChecks} text={t("rules.empty")} hint={t("rules.emptyHelp")} />
+  )
+  return (
+    <Screen preset="fixed">
+      <RuleSearch value={typed} onChange={setTyped}>
+        <IconButton
+          icon={Copy}
+          label={t("rules.copy.open")}
+          disabled={!online || rules.length === 0}
+          onPress={() => navigation.navigate("CopyRules", { agentId })}
+        />
+        <IconButton
+          icon={Plus}
+          label={t("rules.add")}
+          disabled={!online}
+          onPress={() => navigation.navigate("RuleEditor", { agentId })}
+        />
+      </RuleSearch>
+      <List
+        data={shown}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <RuleRow rule={item} />}
+        ListHeaderComponent={overview}
+        empty={empty}
+      />
+    </Screen>
+  )
 }
+
+const styles = StyleSheet.create({
+  overview: { ...layout.stack, paddingBottom: space.sm },
+  hidden: { display: "none" },
+})

@@ -1,5 +1,151 @@
-import { Screen } from "@/components"
+import type { Agent, Rule } from "@reins/protocol"
+import Copy from "lucide-react-native/icons/copy"
+import Hand from "lucide-react-native/icons/hand"
+import { useDeferredValue, useMemo, useState } from "react"
+import { StyleSheet, View } from "react-native"
+import {
+  Banner,
+  Button,
+  Chip,
+  EmptyState,
+  List,
+  Screen,
+  showProblem,
+  showToast,
+  Text,
+} from "@/components"
+import { ChoiceRow } from "@/components/rules/ChoiceRow"
+import { confirmBreadth } from "@/components/rules/ruleCommands"
+import { RulesMissing } from "@/components/rules/RuleNotices"
+import { RuleSearch } from "@/components/rules/RuleSearch"
+import { searchRules } from "@/components/rules/ruleText"
+import { t } from "@/i18n"
+import { copyRulesTo, useAgentRules, useAgents, useHosts, useOnline } from "@/models"
+import type { ScreenPropsOf } from "@/navigators/routes"
+import { relayClock } from "@/services/socket"
+import { layout, space } from "@/theme"
+import { RuleChoice } from "./RuleChoice"
 
-export function CopyRulesScreen() {
-  return <Screen />
+const stillApplies = ({ expiresAt }: Rule) => !expiresAt || Date.parse(expiresAt) > relayClock.now()
+
+export function CopyRulesScreen({ route, navigation }: ScreenPropsOf<"CopyRules">) {
+  const { agentId } = route.params
+  const agents = useAgents((state) => state.byId)
+  const hosts = useHosts((state) => state.byId)
+  const loaded = useAgentRules(agentId)
+  const online = useOnline()
+  const [typed, setTyped] = useState("")
+  const [chosenIds, setChosenIds] = useState<ReadonlySet<string>>(new Set())
+  const [targetId, setTargetId] = useState("")
+  const [busy, setBusy] = useState(false)
+  const search = useDeferredValue(typed)
+  const rules = useMemo(() => loaded?.filter(stillApplies) ?? [], [loaded])
+  const shown = useMemo(() => searchRules(rules, search), [rules, search])
+
+  const others = Object.values(agents)
+    .filter(({ id, archived }) => id !== agentId && !archived)
+    .sort((a, b) => a.name.localeCompare(b.name))
+  const target = others.length === 1 ? others[0] : agents[targetId]
+  const subtitle = agents[agentId] && t("rules.copy.from", { name: agents[agentId].name })
+  const header = { title: t("rules.copy.title"), subtitle, leave: "back" as const }
+  if (!loaded || rules.length === 0 || others.length === 0) {
+    const text = t(rules.length === 0 ? "rules.copy.nothing" : "rules.copy.noOther")
+    return (
+      <Screen header={header}>
+        {loaded ? <EmptyState icon={Copy} text={text} /> : <RulesMissing agentId={agentId} />}
+      </Screen>
+    )
+  }
+
+  const chosen = rules.filter(({ id }) => chosenIds.has(id))
+  const count = chosen.length
+  const allowed = new Set(
+    chosen.flatMap((rule) => (rule.effect === "allow" ? rule.actionType : [])),
+  )
+  // Ask and Never rules of every type reach into commands.
+  const leftBehind = rules.filter(
+    ({ id, effect, actionType }) =>
+      effect !== "allow" &&
+      !chosenIds.has(id) &&
+      (allowed.has(actionType) || allowed.has("shell_command")),
+  ).length
+  const allShownChosen = shown.every(({ id }) => chosenIds.has(id))
+
+  const choose = (some: Rule[], wanted: boolean) => {
+    const next = new Set(chosenIds)
+    for (const { id } of some) next[wanted ? "add" : "delete"](id)
+    setChosenIds(next)
+  }
+  const copy = async ({ id, name }: Agent) => {
+    if (!(await confirmBreadth(chosen, name))) return
+    setBusy(true)
+    const outcome = await copyRulesTo(
+      id,
+      chosen.map((rule) => rule.id),
+    )
+    setBusy(false)
+    if (!outcome.ok) return showProblem(outcome.problem)
+    showToast({ text: t("rules.copy.done", { count, name }) })
+    if (navigation.isFocused()) navigation.goBack()
+  }
+
+  const ready = count > 0 && target
+  const footer = (
+    <>
+      {leftBehind > 0 && (
+        <Banner icon={Hand} text={t("rules.copy.leftBehind", { count: leftBehind })} />
+      )}
+      <Button
+        preset="primary"
+        label={
+          ready ? t("rules.copy.action", { count, name: target.name }) : t("rules.copy.choose")
+        }
+        disabled={!ready || !online}
+        busy={busy}
+        onPress={() => ready && copy(target)}
+      />
+    </>
+  )
+  const top = (
+    <View style={styles.top}>
+      <ChoiceRow label={t("rules.copy.to")}>
+        {others.map(({ id, name, hostId }) => (
+          <Chip
+            key={id}
+            label={[name, hosts[hostId]?.name].filter(Boolean).join(" · ")}
+            selected={id === target?.id}
+            onPress={() => setTargetId(id)}
+          />
+        ))}
+      </ChoiceRow>
+      <Text preset="caption">{t("rules.copy.help")}</Text>
+    </View>
+  )
+  return (
+    <Screen preset="fixed" header={header} footer={footer}>
+      <RuleSearch value={typed} onChange={setTyped}>
+        <Button
+          label={t(allShownChosen ? "rules.copy.none" : "rules.copy.all")}
+          disabled={shown.length === 0}
+          onPress={() => choose(shown, !allShownChosen)}
+        />
+      </RuleSearch>
+      <List
+        data={shown}
+        extraData={chosenIds}
+        keyExtractor={({ id }) => id}
+        ListHeaderComponent={top}
+        empty={<EmptyState icon={Copy} text={t("rules.noMatch")} />}
+        renderItem={({ item }) => (
+          <RuleChoice
+            rule={item}
+            chosen={chosenIds.has(item.id)}
+            onToggle={() => choose([item], !chosenIds.has(item.id))}
+          />
+        )}
+      />
+    </Screen>
+  )
 }
+
+const styles = StyleSheet.create({ top: { ...layout.tight, paddingBottom: space.md } })

@@ -1,5 +1,77 @@
-import { Screen } from "@/components"
+import { actionTypeSchema, APPROVED_EACH_TIME, GRANT_MINUTES } from "@reins/protocol"
+import { review } from "@reins/rules"
+import Hand from "lucide-react-native/icons/hand"
+import SearchX from "lucide-react-native/icons/search-x"
+import { useState } from "react"
+import { EmptyState, LoadingState, ProblemState, Screen } from "@/components"
+import { RulesMissing } from "@/components/rules/RuleNotices"
+import { useOpenedRequest } from "@/hooks/useOpenedRequest"
+import { t } from "@/i18n"
+import { useAgent, useConnection, useRuleBook } from "@/models"
+import type { ScreenPropsOf } from "@/navigators/routes"
+import { relayClock } from "@/services/socket"
+import { visibleLine } from "@/utils/visibleText"
+import { RuleEditor } from "./RuleEditor"
+import { entryOf, type RuleForm, type Subject } from "./ruleForm"
 
-export function RuleEditorScreen() {
-  return <Screen />
+type Params = ScreenPropsOf<"RuleEditor">["route"]["params"]
+
+function openingFor({ book, request, rule }: Subject, params: Params) {
+  const reading =
+    request && review(book.index, request, { ...request.scene, now: relayClock.now() })
+  const blank = {
+    actionType: actionTypeSchema.catch("shell_command").parse(params.actionType),
+    pattern: params.pattern ?? "",
+  }
+  const drafts = reading?.proposals.map(({ draft }) => draft) ?? [rule ?? blank]
+  const minutes = GRANT_MINUTES.find((span) => String(span) === params.minutes)
+  const values: RuleForm = {
+    entries: drafts.map(entryOf),
+    lasts: rule?.expiresAt ? "kept" : (minutes ?? "always"),
+  }
+  return { values, reading }
+}
+
+/** The form starts from the rules as they were on opening, and is not reset under the owner. */
+function Opened({ subject, props }: { subject: Subject; props: ScreenPropsOf<"RuleEditor"> }) {
+  const { route, navigation } = props
+  const [{ values, reading }] = useState(() => openingFor(subject, route.params))
+  if (values.entries.length > 0) {
+    return <RuleEditor subject={subject} opening={values} proposals={reading?.proposals ?? []} />
+  }
+  const reason = reading?.noProposalReason ?? t("review.nowCovered")
+  const eachTime = reason === APPROVED_EACH_TIME
+  const subtitle = t("rules.editor.onlyFor", { name: subject.agent.name })
+  return (
+    <Screen header={{ title: t("rules.editor.always"), subtitle, leave: "close" }}>
+      <EmptyState
+        icon={Hand}
+        text={eachTime ? reason : t("rules.editor.nothingProposed")}
+        hint={eachTime ? t("rules.editor.eachTimeHelp") : visibleLine(reason)}
+        action={{ label: t("rules.editor.backToRequest"), onPress: navigation.goBack }}
+      />
+    </Screen>
+  )
+}
+
+export function RuleEditorScreen(props: ScreenPropsOf<"RuleEditor">) {
+  const { requestId, ruleId } = props.route.params
+  const { request, problem, retry } = useOpenedRequest(requestId)
+  const agentId = request?.agentId ?? props.route.params.agentId
+  const agent = useAgent(agentId)
+  const book = useRuleBook(agentId)
+  const known = useConnection((state) => state.known)
+  const rule = book?.byId[ruleId ?? ""]
+
+  const obstacle = () => {
+    if (!agent && known) return <EmptyState icon={SearchX} text={t("rules.agentGone")} />
+    if (!book) return <RulesMissing agentId={agentId} />
+    if (ruleId) return <EmptyState icon={SearchX} text={t("rules.detail.gone")} />
+    return problem ? <ProblemState problem={problem} onRetry={retry} /> : <LoadingState />
+  }
+  if (agent && book && (request || !requestId) && (rule || !ruleId)) {
+    const key = `${agentId} ${requestId} ${ruleId}`
+    return <Opened key={key} subject={{ agent, book, request, rule }} props={props} />
+  }
+  return <Screen header={{ title: t("rules.detail.title"), leave: "close" }}>{obstacle()}</Screen>
 }

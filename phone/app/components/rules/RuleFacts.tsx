@@ -1,0 +1,70 @@
+import type { Rule } from "@reins/protocol"
+import { millisecondsInMinute } from "date-fns/constants"
+import Ban from "lucide-react-native/icons/ban"
+import Hand from "lucide-react-native/icons/hand"
+import Layers from "lucide-react-native/icons/layers"
+import RefreshCw from "lucide-react-native/icons/refresh-cw"
+import { View } from "react-native"
+import { useHasPassed, useRelayNow } from "@/hooks/useRelayTime"
+import { t } from "@/i18n"
+import { useAgent, useHost, useRuleBook, widerRule } from "@/models"
+import { layout } from "@/theme"
+import { agoText } from "@/utils/time"
+import { Chip } from "../Chip"
+import { Countdown } from "../Countdown"
+import { Text } from "../Text"
+import { lineOf, narrowingOf } from "./ruleText"
+
+/** Allow is the usual effect, and goes unmarked. */
+export function EffectChip({ effect }: Pick<Rule, "effect">) {
+  if (effect === "allow") return null
+  const icon = effect === "deny" ? Ban : Hand
+  return <Chip icon={icon} tone="plain" label={t(`rules.effect.${effect}`)} />
+}
+
+/** Scope, time left, hits and last use, then what the owner should know about the rule. */
+export function RuleFacts({ rule }: { rule: Rule }) {
+  const { actionType, expiresAt, hitCount, lastHitAt } = rule
+  const agent = useAgent(rule.agentId)
+  const host = useHost(agent?.hostId)
+  const book = useRuleBook(rule.agentId)
+  const now = useRelayNow(millisecondsInMinute)
+  const expired = useHasPassed(expiresAt)
+  const narrowing = narrowingOf(rule)
+  const unconfirmed = !expired && agent && host && rule.version > agent.hostRulesVersion
+  const wider = !expired && agent && book && widerRule(book, rule.id, agent, now)
+  return (
+    <>
+      <View>
+        <View style={layout.spread}>
+          <Text preset="caption" style={layout.shrink}>
+            {t(`requests.actionType.${actionType}`)}
+            {" · "}
+            {expiresAt ? <Countdown until={expiresAt} /> : t("rules.always")}
+          </Text>
+          <Text preset="caption">{t("rules.hits", { count: hitCount })}</Text>
+        </View>
+        {!!(narrowing || lastHitAt) && (
+          <View style={layout.spread}>
+            <Text preset="caption" numberOfLines={2} style={layout.fill}>
+              {narrowing}
+            </Text>
+            {lastHitAt && (
+              <Text preset="caption">{t("rules.used", { ago: agoText(lastHitAt, now) })}</Text>
+            )}
+          </View>
+        )}
+      </View>
+      {(unconfirmed || wider) && (
+        <View style={layout.wrap}>
+          {unconfirmed && (
+            <Chip icon={RefreshCw} label={t("rules.notOnHost", { host: host.name })} />
+          )}
+          {wider && (
+            <Chip icon={Layers} label={t("rules.redundant", { pattern: lineOf(wider.pattern) })} />
+          )}
+        </View>
+      )}
+    </>
+  )
+}

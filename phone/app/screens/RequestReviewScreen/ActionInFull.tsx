@@ -1,0 +1,66 @@
+import type { ActionType, ApprovalRequest } from "@reins/protocol"
+import Copy from "lucide-react-native/icons/copy"
+import { StyleSheet, View } from "react-native"
+import { ACTION_GLYPHS, Chip, IconButton, PreviewBlock, Text } from "@/components"
+import { t } from "@/i18n"
+import { layout, space } from "@/theme"
+import { copyText } from "@/utils/copyText"
+import { homePath, visibleLine } from "@/utils/visibleText"
+
+const IN_A_FOLDER: ActionType[] = ["shell_command", "file_write", "file_delete"]
+
+interface Props {
+  request: ApprovalRequest
+  /** The engine's type for it: a command that deletes is a delete. */
+  readAs: ActionType
+}
+
+/** The target that rules judge comes first, since the preview is the agent's own account. */
+export function ActionInFull({ request, readAs }: Props) {
+  const { actionType, target, moreTargets = [], method, preview, cwd, scene } = request
+  const aim = [method ? `${method} ${target}` : target, ...moreTargets].join("\n")
+  const addsMore = ![target.trim(), aim.trim(), ""].includes(preview.body.trim())
+  const folder = visibleLine(homePath(cwd ?? scene.folder, scene.home))
+  return (
+    <View style={styles.action}>
+      <View style={layout.row}>
+        <View style={[layout.wrap, layout.fill]}>
+          {[...new Set([actionType, readAs])].map((type) => (
+            <Chip
+              key={type}
+              icon={ACTION_GLYPHS[type]}
+              tone={type === actionType ? "dim" : "danger"}
+              label={t(`requests.actionType.${type}`)}
+            />
+          ))}
+          {IN_A_FOLDER.includes(actionType) && (
+            <Text preset="caption" style={layout.shrink}>
+              {t("requests.inFolder", { folder })}
+            </Text>
+          )}
+        </View>
+        <IconButton
+          icon={Copy}
+          label={t("review.copyAction")}
+          onPress={() => copyText(addsMore ? `${aim}\n\n${preview.body}` : aim)}
+          style={styles.copy}
+        />
+      </View>
+      <PreviewBlock preview={{ kind: "command", body: aim }} />
+      {addsMore && (
+        <>
+          <Text preset="caption" style={styles.label}>
+            {t("review.preview")}
+          </Text>
+          <PreviewBlock preview={preview} />
+        </>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  action: { gap: space.xxs },
+  copy: { marginRight: -space.sm },
+  label: { marginTop: space.xs },
+})

@@ -1,0 +1,109 @@
+import { useNavigation } from "@react-navigation/native"
+import { GRANT_MINUTES, type RuleDraft } from "@reins/protocol"
+import type { Review } from "@reins/rules"
+import Check from "lucide-react-native/icons/check"
+import { useState } from "react"
+import { View } from "react-native"
+import { Button, Chip, Sheet, Text } from "@/components"
+import { FactLine } from "@/components/rules/FactLine"
+import { confirmBreadth } from "@/components/rules/ruleCommands"
+import { sentenceOf } from "@/components/rules/ruleText"
+import { useSteady } from "@/hooks/useSteady"
+import { t } from "@/i18n"
+import { useAgent, useIsPro, useRuleBook } from "@/models"
+import { layout } from "@/theme"
+import { askForPro } from "@/utils/askForPro"
+import { visibleLine } from "@/utils/visibleText"
+import type { AnswerProps } from "./useAnswer"
+
+export function AnswerButtons(props: AnswerProps & { reading: Review }) {
+  const { request, answering, obstacle, reading } = props
+  const { id: requestId, agentId } = request
+  const { given, give } = answering
+  const navigation = useNavigation()
+  const name = useAgent(agentId)?.name ?? ""
+  const isPro = useIsPro()
+  const rulesKnown = !!useRuleBook(agentId)
+  // The second half of a double tap on Review must not land on Allow.
+  const steady = useSteady(requestId)
+  const [granting, setGranting] = useState(false)
+  const drafts = reading.proposals.map(({ draft }) => draft)
+
+  const grant = async (minutes: RuleDraft["minutes"]) => {
+    setGranting(false)
+    if (!(await confirmBreadth(drafts, name))) return
+    await give({ allow: true, ruleDraft: drafts.map((draft) => ({ ...draft, minutes })) })
+  }
+  const openEditor = (more?: { minutes: string }) => {
+    setGranting(false)
+    navigation.navigate("RuleEditor", { agentId, requestId, ...more })
+  }
+
+  const shared = { grow: true, disabled: !!obstacle, held: !steady || !!given }
+  return (
+    <>
+      {obstacle && (
+        <Text preset="caption" role="status" centred>
+          {t(`requests.obstacle.${obstacle}`)}
+        </Text>
+      )}
+      <View style={layout.row}>
+        <Button {...shared} label={t("review.alwaysAllow")} onPress={() => openEditor()} />
+        <Button
+          {...shared}
+          label={t("review.allowFor")}
+          trailing={!isPro && <Chip label={t("common.pro")} />}
+          busy={!!given?.ruleDraft}
+          disabled={!!obstacle || !rulesKnown}
+          onPress={async () => setGranting(drafts.length === 0 || (await askForPro()))}
+        />
+      </View>
+      <View style={layout.row}>
+        <Button
+          {...shared}
+          label={t("requests.deny")}
+          busy={given?.allow === false}
+          onPress={() => give({ allow: false })}
+        />
+        <Button
+          {...shared}
+          preset="primary"
+          label={t("requests.allow")}
+          busy={given?.allow && !given.ruleDraft}
+          onPress={() => give({ allow: true })}
+        />
+      </View>
+      <Sheet
+        open={granting && !obstacle}
+        title={t("review.allowFor")}
+        onClose={() => setGranting(false)}
+      >
+        {drafts.length === 0 ? (
+          <Text>{visibleLine(reading.noProposalReason ?? t("review.nowCovered"))}</Text>
+        ) : (
+          <>
+            <Text tone="dim">{t("review.grantHelp")}</Text>
+            {drafts.map((draft, place) => (
+              <FactLine key={place} icon={Check} text={sentenceOf(draft, name)} />
+            ))}
+            <View style={layout.row}>
+              {GRANT_MINUTES.map((minutes) => (
+                <Button
+                  key={minutes}
+                  grow
+                  label={t(`rules.minutes.for${minutes}`)}
+                  onPress={() => grant(minutes)}
+                />
+              ))}
+            </View>
+            <Button
+              preset="quiet"
+              label={t("review.grantEdit")}
+              onPress={() => openEditor({ minutes: String(GRANT_MINUTES[0]) })}
+            />
+          </>
+        )}
+      </Sheet>
+    </>
+  )
+}

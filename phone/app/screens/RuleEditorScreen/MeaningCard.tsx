@@ -1,0 +1,68 @@
+import type { ApprovalRequest, RuleDraft } from "@reins/protocol"
+import { judge, RuleIndex, runsAnything, withScriptPins } from "@reins/rules"
+import Check from "lucide-react-native/icons/check"
+import Hand from "lucide-react-native/icons/hand"
+import TriangleAlert from "lucide-react-native/icons/triangle-alert"
+import { useMemo } from "react"
+import { View } from "react-native"
+import { Card, Text } from "@/components"
+import { FactLine } from "@/components/rules/FactLine"
+import { lineOf, sentenceOf } from "@/components/rules/ruleText"
+import { t } from "@/i18n"
+import { rulesInPlay, type RuleBook } from "@/models"
+import { relayClock } from "@/services/socket"
+import { visibleLine } from "@/utils/visibleText"
+import type { Subject } from "./ruleForm"
+
+interface CoverProps {
+  book: RuleBook
+  request: ApprovalRequest
+  drafts: RuleDraft[]
+}
+
+/** Judged as the host will: with the agent's other rules, and the scripts pinned as on saving. */
+function Coverage({ book, request, drafts }: CoverProps) {
+  const { verdict, reason } = useMemo(() => {
+    const now = relayClock.now()
+    const pinned = drafts.map((draft) => withScriptPins(draft, request, request.scene))
+    const index = new RuleIndex([...rulesInPlay(book, [request], now), ...pinned])
+    return judge(index, request, { ...request.scene, now })
+  }, [book, request, drafts])
+  const covers = verdict === "allow"
+  return (
+    <View role="status">
+      <FactLine
+        icon={covers ? Check : Hand}
+        text={t(covers ? "rules.editor.covers" : "rules.editor.misses")}
+      >
+        <Text preset="caption" numberOfLines={covers ? 1 : undefined}>
+          {covers
+            ? lineOf(request.target)
+            : t("rules.editor.missesHelp", { reason: visibleLine(reason) })}
+        </Text>
+      </FactLine>
+    </View>
+  )
+}
+
+export function MeaningCard({ subject, drafts }: { subject: Subject; drafts: RuleDraft[] }) {
+  const { agent, book, request } = subject
+  const { name } = agent
+  const openEnded = drafts.some(
+    ({ actionType, effect, pattern }) =>
+      actionType === "shell_command" && effect === "allow" && pattern.includes("*"),
+  )
+  return (
+    <Card testID="meaning">
+      {drafts.map((draft, place) => (
+        <Text key={place}>{sentenceOf(draft, name)}</Text>
+      ))}
+      {drafts.some(runsAnything) ? (
+        <FactLine icon={TriangleAlert} tone="danger" text={t("rules.anything.warning", { name })} />
+      ) : (
+        openEnded && <Text preset="caption">{t("rules.editor.deletesAsk")}</Text>
+      )}
+      {request && <Coverage book={book} request={request} drafts={drafts} />}
+    </Card>
+  )
+}
