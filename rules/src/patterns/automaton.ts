@@ -4,6 +4,13 @@ export type Token = { kind: "char"; char: string } | { kind: "one" | "name" | "a
 
 type Bits = Uint32Array
 
+/** No bit is set outside the words from `low` to `high`. */
+interface State {
+  bits: Bits
+  low: number
+  high: number
+}
+
 /** Each mark costs a pass over the pattern. A text with more of them is taken to match. */
 const MOST_MARKS = 256
 
@@ -44,8 +51,9 @@ export class Automaton {
   accepts(text: string, spelled: readonly Span[], hopeful: boolean, openEnded: boolean): boolean {
     const locked = new Uint8Array(spelled.length > 0 ? text.length : 0)
     for (const [start, end] of spelled) locked.fill(1, start, end)
-    const state = this.none.slice()
-    set(state, 0)
+    const state: State = { bits: this.none.slice(), low: 0, high: 0 }
+    set(state.bits, 0)
+    const lastLocked = locked.lastIndexOf(1)
     let offset = 0
     let marks = 0
     for (const char of text) {
@@ -53,9 +61,11 @@ export class Automaton {
         if (++marks > MOST_MARKS) return true
         this.spread(state, char)
       } else if (!this.step(state, char, locked[offset] === 1)) return false
+      if (offset >= lastLocked) this.dropOutdone(state)
       offset += char.length
     }
-    return isSet(state, this.chars.length) || (openEnded && isSet(state, this.chars.length - 1))
+    const end = this.chars.length
+    return isSet(state.bits, end) || (openEnded && isSet(state.bits, end - 1))
   }
 
   private add(token: Token): void {
@@ -89,7 +99,8 @@ export class Automaton {
   }
 
   /** Reads one character. False once no state is left. */
-  private step(state: Bits, char: string, locked: boolean): boolean {
+  private step(state: State, char: string, locked: boolean): boolean {
+    const { bits } = state
     const crosses = this.isPath && (char === "/" || char === BELOW)
     const wildcardFree = locked || (this.isPath && char === UNKNOWN)
     const staying = wildcardFree ? this.none : crosses ? this.deepStars : this.stars
@@ -98,21 +109,35 @@ export class Automaton {
     const skips = char === "/" ? this.skips : this.none
     let carry = 0
     let alive = 0
-    for (let word = 0; word < state.length; word++) {
-      const before = state[word] ?? 0
+    const last = Math.min(state.high + 1, bits.length - 1)
+    for (let word = state.low; word <= last; word++) {
+      const before = bits[word] ?? 0
       const moving = before & ((mask[word] ?? 0) | (ones[word] ?? 0))
       const arrived = (moving << 1) | carry
       const skipping = arrived & (skips[word] ?? 0)
       carry = (moving | skipping) >>> 31
-      alive |= state[word] = arrived | (skipping << 1) | (before & (staying[word] ?? 0))
+      const after = arrived | (skipping << 1) | (before & (staying[word] ?? 0))
+      bits[word] = after
+      alive |= after
+      if (after !== 0) state.high = word
     }
     return alive !== 0
   }
 
-  private spread(state: Bits, mark: string): void {
+  /** A star that has been reached can stand in for every state before it. */
+  private dropOutdone(state: State): void {
+    for (let word = state.high - 1; word > state.low; word--) {
+      if (((state.bits[word] ?? 0) & (this.deepStars[word] ?? 0)) === 0) continue
+      state.bits.fill(0, state.low, word)
+      state.low = word
+    }
+  }
+
+  private spread(state: State, mark: string): void {
     this.chars.forEach((char, at) => {
       const leavesName = mark === NAME && (char === "/" || char === GAP)
-      if (!leavesName && isSet(state, at)) set(state, at + 1)
+      if (!leavesName && isSet(state.bits, at)) set(state.bits, at + 1)
     })
+    state.high = state.bits.length - 1
   }
 }

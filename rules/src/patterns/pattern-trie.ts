@@ -2,6 +2,7 @@ import { firstMark } from "./marks"
 
 /** Enough of a pattern to tell it from its neighbours, and little enough to keep a search short. */
 const INDEXED_CHARS = 256
+const INDEXED_ANCHORS = 6
 
 interface Node<Item> {
   label: string
@@ -39,10 +40,21 @@ export class PatternTrie<Item> {
     return found
   }
 
+  /** False when no pattern can match a text that starts so. */
+  mayStartWith(start: string): boolean {
+    let node: Node<Item> | undefined = this.root
+    for (let at = 0; node; node = node.children?.get(start.charCodeAt(at))) {
+      if (!start.startsWith(node.label, at)) return node.label.startsWith(start.slice(at))
+      at += node.label.length
+      if (node.wildcard || node.items?.size || at === start.length) return true
+    }
+    return false
+  }
+
   private nodeFor(anchors: string[]): Node<Item> {
     let node = this.root
     let room = INDEXED_CHARS
-    for (const [position, anchor] of anchors.entries()) {
+    for (const [position, anchor] of anchors.slice(0, INDEXED_ANCHORS).entries()) {
       if (room <= 0 || (position > 0 && anchor === "")) break
       if (position > 0) node = node.wildcard ??= { label: "" }
       node = descend(node, anchor.slice(0, room))

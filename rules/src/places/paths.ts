@@ -35,13 +35,26 @@ export function resolvePath(path: string, place: Place): string {
   return tidyPath(joinPath(folder, expandHome(path, home)))
 }
 
+let latest: { given: Place; tidied: Place } | undefined
+
+/** The latest answer is kept, since one agent's requests all come from one place. */
 export function tidyPlace({ home, folder, stateFolder }: Place): Place {
+  const given = latest?.given
+  if (
+    latest &&
+    given?.home === home &&
+    given.folder === folder &&
+    given.stateFolder === stateFolder
+  )
+    return latest.tidied
   const tidy = (path: string) => tidyPath(expandHome(path, home))
-  return {
+  const tidied = {
     home: tidyPath(home),
     folder: tidy(folder),
     stateFolder: stateFolder && tidy(stateFolder),
   }
+  latest = { given: { home, folder, stateFolder }, tidied }
+  return tidied
 }
 
 /** True for the folder itself too. */
@@ -68,9 +81,14 @@ export function shortenHome(path: string, home: string): string {
   return home !== "/" && liesIn(path, home) ? `~${path.slice(home.length)}` : path
 }
 
+export function holdsHomes(folder: string, { home }: Place): boolean {
+  return liesIn(home, folder) || FOLDER_OF_HOMES_OR_DISKS.test(folder)
+}
+
 /** The home folder, what lies above it, and the system's own: no proposal opens these. */
-export function isTooBroad(folder: string, { home, folder: own }: Place): boolean {
-  if (liesIn(home, folder) || FOLDER_OF_HOMES_OR_DISKS.test(folder)) return true
+export function isTooBroad(folder: string, place: Place): boolean {
+  const { home, folder: own } = place
+  if (holdsHomes(folder, place)) return true
   if (liesIn(folder, home) || (liesIn(folder, own) && parentOf(own) !== "/")) return false
   return SYSTEM_FOLDER.test(folder)
 }

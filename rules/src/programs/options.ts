@@ -42,6 +42,14 @@ export class Parsed {
   /** Words that may turn out to be any option. */
   readonly vague: Placed[] = []
 
+  /** The positions that follow an unlisted option. */
+  afterUnlisted: Set<number> | undefined
+
+  /** Whether the word at this position may be only the value of an unlisted option. */
+  mayBeValue(position: number): boolean {
+    return this.afterUnlisted?.has(position) === true
+  }
+
   withRole(role: Role): Option[] {
     return this.options.filter(({ roles }) => roles.includes(role))
   }
@@ -127,6 +135,7 @@ export function parseOptions(words: readonly Placed[], program: Program): Parsed
     }
     if (last && program.ends?.split(" ").includes(last.name)) ended = true
     afterUnlisted = last?.roles.length === 0 && !last.value
+    if (afterUnlisted) (parsed.afterUnlisted ??= new Set()).add(word.at + 1)
   }
   return parsed
 }

@@ -14,8 +14,9 @@ export interface Program {
   outputOperand?: number
   /** With no operand it works on the folder it runs in. */
   defaultsHere?: boolean
-  /** It prints paths from its operands, or from all below them. */
-  prints?: "operands" | "below"
+  /** It prints its words, the paths among its operands, or the paths below them. */
+  prints?: "words" | "operands" | "below"
+  makesFolders?: boolean
 
   /** Options that matter only for finding where the others and the operands stand. */
   options?: string

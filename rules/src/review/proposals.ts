@@ -6,6 +6,7 @@ import { patternOfWords } from "../patterns/shell-pattern"
 import { codeSpans, guardedSpans, secretSpans, startupSpans } from "../places/guarded"
 import { isAddress } from "../places/hosts"
 import {
+  holdsHomes,
   isTooBroad,
   knownFolderOf,
   liesIn,
@@ -123,7 +124,10 @@ function foldersFor({ paths, folders }: CommandNeed, place: Place): string[] | n
     if (path.includes(UNKNOWN) || within.length === MOST_FOLDERS) return null
     const known = knownFolderOf(path)
     const options = known !== path || folders.includes(path) ? [known] : [parentOf(path), path]
-    const folder = options.find((option) => !isTooBroad(option, place))
+    // In a system folder the rule reaches no further than what the command named.
+    const isNarrow = parentOf(known) !== "/" && !holdsHomes(known, place)
+    const folder =
+      options.find((option) => !isTooBroad(option, place)) ?? (isNarrow ? known : undefined)
     if (folder === undefined) return null
     within.push(folder)
   }

@@ -1,4 +1,4 @@
-import { showMarks } from "../patterns/marks"
+import { UNKNOWN, showMarks } from "../patterns/marks"
 import { secretSpans, type Reach } from "../places/guarded"
 import type { Found } from "../programs/find-program"
 import type { RiskKind } from "../types"
@@ -51,11 +51,13 @@ export class Call {
   plainText: Set<number> | undefined
   /** Words that mean another file in another folder, with their absolute paths. */
   anchored: Map<number, string> | undefined
-  /** Where its subcommand stands, when that is known. */
-  subcommandAt: number | undefined
+  /** Where its subcommands stand. One that follows an unlisted option is not certain. */
+  readonly subcommands: { at: number; certain: boolean }[] = []
   /** The changes that its own words name. */
   readonly changes: { need: FileNeed; at: number }[] = []
   namesItsHosts = false
+  /** With no path among its words it works on its input, not on its folder. */
+  filters = false
   private readonly position: number
 
   constructor(
@@ -84,7 +86,9 @@ export class Call {
   }
 
   from(start: number): Placed[] {
-    return this.args.slice(start).map((arg, offset) => ({ arg, at: start + offset }))
+    const words: Placed[] = []
+    for (let at = start; at < this.args.length; at++) words.push({ arg: this.args[at] as Arg, at })
+    return words
   }
 
   doubt(reason: string): void {
@@ -129,6 +133,12 @@ export class Call {
       this.risk("touches_guarded", "Can reach keys or credentials")
     }
     return paths
+  }
+
+  /** Later paths start at this folder. */
+  enter({ arg }: Placed): void {
+    const [only, ...others] = arg.values.map((value) => this.files.locate(value).path)
+    this.files = new Files(this.reader, only !== undefined && others.length === 0 ? only : UNKNOWN)
   }
 
   /** A file that it is told to write, which needs a `file_write` rule. */
@@ -194,6 +204,8 @@ export class Call {
   /** What holds for any program: its input, the guarded names and the addresses among its words. */
   private checkWords(): void {
     const { input } = this.scope
+    if (this.paths.length === 0 && !this.filters)
+      this.paths.push(this.reader.host.follow(this.files.folder))
     if (input.kind === "file") this.paths.push(...this.files.reach(input.file, "names").paths)
     this.args.forEach((arg, at) => {
       if (!this.plainText?.has(at)) {

@@ -1,13 +1,12 @@
-import { GAP, UNKNOWN, hasMark, showMarks, type Span, type Subject } from "../patterns/marks"
+import { GAP, showMarks, type Span, type Subject } from "../patterns/marks"
 import { quoteWord } from "../patterns/shell-pattern"
 import { secretSpans } from "../places/guarded"
-import { joinPath, liesIn, nameOf, shortenHome, tidyPath, type Place } from "../places/paths"
+import { liesIn, shortenHome, type Place } from "../places/paths"
 import type { CommandNeed } from "../verdict/needs"
 import type { Arg } from "./arg"
 import type { Call } from "./call"
 import type { LeadWord, Scope } from "./reader"
-
-const MOST_LEADING_OPTIONS = 16
+import { viewsOf } from "./views"
 
 export function showCommand(words: readonly Pick<Arg, "text">[], { home }: Place): string {
   const show = ({ text }: Pick<Arg, "text">) => {
@@ -15,7 +14,9 @@ export function showCommand(words: readonly Pick<Arg, "text">[], { home }: Place
     const shown = showMarks(text === home ? text : shortenHome(text, home))
     return /^[^\s'"$`;&|<>()]+$/.test(shown) ? shown : quoteWord(shown)
   }
-  return words.map(show).join(" ")
+  let shown = ""
+  for (const word of words) shown += shown === "" ? show(word) : ` ${show(word)}`
+  return shown
 }
 
 /** The need of a statement that a rule must spell out in full, such as `PATH=/opt/bin`. */
@@ -50,13 +51,15 @@ export function commandNeed(call: Call, alsoSpelled?: number): CommandNeed {
       forms.push(subjectOf(scope.typedLead, words, call, (at) => at === 0 || isSpelled(at)))
   }
   const own = spellings[0] ?? []
-  const exactOnly = call.stem === null || call.spelled !== undefined || scope.raised
+  // A script that is spelled out may still be given other files.
+  const onlyScript = call.script && [...(call.spelled ?? [])].every((at) => at + 1 === call.stem)
+  const exactOnly = call.stem === null || scope.raised || (call.spelled && !onlyScript)
   return {
     kind: "command",
     text: showCommand(scope.lead.length > 0 ? [...scope.lead, ...args] : args, call.reader.place),
     required: role === "ruled",
     forms,
-    views: () => viewsOf(call, spellings),
+    views: (isWatched) => viewsOf(call, spellings, isWatched),
     paths: call.paths,
     folders: call.folders,
     script: call.script,
@@ -114,54 +117,4 @@ function spellingsOf({ args, anchored, folder, files, reader }: Call): string[][
     respell((relative) => `${own}/${relative}`),
   ]
   return folder === own && files.folder === own ? [typed, ...others] : others
-}
-
-/** Every way in which an ask or deny rule may have meant this command. */
-function viewsOf(call: Call, spellings: string[][]): string[] {
-  const { args, scope, folder } = call
-  const rounds = Math.max(...new Set(args.map(({ values }) => values.length)))
-  const versions = [args.map(({ text }) => text), ...spellings].filter(
-    (words) => !words.some(hasMark),
-  )
-  for (let round = 0; round < rounds; round++) {
-    versions.push(args.map(({ values }) => values[round % values.length] ?? UNKNOWN))
-  }
-  if (folder[0] === "/") {
-    const absolute = (word: string, at: number) =>
-      at === 0 || /^[-\uFDD1]/.test(word) ? word : tidyPath(joinPath(folder, word))
-    const resolved = (versions.at(-1) ?? []).map(absolute)
-    const own = `${call.reader.place.folder}/`
-    versions.push(
-      resolved,
-      resolved.map((word) => (word.startsWith(own) ? word.slice(own.length) : word)),
-    )
-  }
-  const leads =
-    scope.lead.length > 0 ? ["", scope.lead.map(({ text }) => nameOf(text) + GAP).join("")] : [""]
-  if (scope.raised) leads.push(`sudo${GAP}`)
-  const views: string[] = []
-  for (const [typed = "", ...rest] of versions) {
-    for (const name of new Set([typed, nameOf(typed), nameOf(typed).toLowerCase()])) {
-      for (const start of startsAfterOptions(rest, call.subcommandAt)) {
-        const text = [name, ...rest.slice(start)].join(GAP)
-        for (const lead of leads) views.push(lead + text)
-        // An unknown word at the end may turn out to be no word at all.
-        if (args.at(-1)?.splits && text.endsWith(GAP + UNKNOWN)) views.push(text.slice(0, -2))
-      }
-    }
-  }
-  return views
-}
-
-/** Where the arguments may start once the leading options, with or without values, are left out. */
-function startsAfterOptions(words: string[], subcommandAt: number | undefined): number[] {
-  if (subcommandAt !== undefined) return subcommandAt > 1 ? [0, subcommandAt - 1] : [0]
-  const starts = [0]
-  for (let at = 0; at < Math.min(words.length - 1, MOST_LEADING_OPTIONS); at++) {
-    const isOption = (word = "") => word[0] === "-" || word[0] === "+"
-    const isValue = isOption(words[at - 1]) && !words[at - 1]?.includes("=")
-    if (!isOption(words[at]) && !isValue) break
-    starts.push(at + 1)
-  }
-  return starts
 }

@@ -1,3 +1,6 @@
+import { LIMITS } from "@reins/protocol/limits"
+import { TOO_DEEP, TooComplex } from "./reader"
+
 /** All that may stand between the words, redirects and here-documents of a script. */
 const SYNTAX =
   /[ \t\n;&|(){}!]+|\\\n|#[^\n]*|(?:if|then|elif|else|fi|for|select|in|do|done|while|until|case|esac|function|coproc|time|-p|--)(?![\w-])/y
@@ -41,5 +44,18 @@ export class Coverage {
       if (!SYNTAX.test(this.source)) return false
     }
     return true
+  }
+}
+
+/** Far past the limit, so that brackets in quoted text do not count for much. */
+const MOST_OPEN_BRACKETS = 4 * LIMITS.shellDepth
+
+/** The parser takes seconds over thousands of open substitutions, so they are refused first. */
+export function checkBrackets(code: string): void {
+  if (code.length < MOST_OPEN_BRACKETS) return
+  let open = 0
+  for (const [bracket] of code.matchAll(/[$<>][({]|[)}]/g)) {
+    open = bracket.length === 2 ? open + 1 : Math.max(0, open - 1)
+    if (open > MOST_OPEN_BRACKETS) throw new TooComplex(TOO_DEEP)
   }
 }

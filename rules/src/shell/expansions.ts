@@ -6,9 +6,10 @@ import type {
   Word,
   WordPart,
 } from "unbash"
-import { BELOW, NAME, UNKNOWN, hasMark } from "../patterns/marks"
+import { NAME, UNKNOWN } from "../patterns/marks"
 import { STATE_FOLDER_REASON } from "../verdict/reasons"
 import { guessesOf, literal, unknown, type Arg } from "./arg"
+import { afterDroppingFolders, afterRemoving, afterReplacing } from "./path-edits"
 import type { Reader, Scope } from "./reader"
 import { setQuietly } from "./variables"
 
@@ -98,7 +99,11 @@ function readParameter(part: ParameterExpansionPart, site: Site): Arg {
     case "Default": {
       const fallback = site.readWord(operation.operand)
       // Inside double quotes, single quotes here quote nothing.
-      if (/'.*(?:\$[({[]|`)/s.test(operation.operand.text.slice(0, 4096))) {
+      if (
+        operation.operand.parts?.some(
+          ({ type, text }) => type === "SingleQuoted" && /[$`]/.test(text),
+        )
+      ) {
         reader.refuse(part.text, "The quoting in this expansion is not understood")
       }
       if (operation.operator.endsWith("=")) setQuietly(reader, scope, parameter, fallback)
@@ -107,14 +112,22 @@ function readParameter(part: ParameterExpansionPart, site: Site): Arg {
     }
     case "Remove": {
       const removed = site.readWord(operation.operand).text
-      const rest = value.values.map((text) => afterRemoving(text, operation.operator, removed))
+      const rest = value.values.flatMap((text) =>
+        operation.operator === "#"
+          ? afterDroppingFolders(text, removed)
+          : afterRemoving(text, operation.operator, removed),
+      )
       if (!prefix && !index && !rest.includes(UNKNOWN)) return { text: UNKNOWN, values: rest }
       break
     }
-    case "Replace":
-      site.readWord(operation.pattern)
-      hints.push(...guessesOf(site.readWord(operation.replacement)))
+    case "Replace": {
+      const from = site.readWord(operation.pattern).text
+      const to = site.readWord(operation.replacement)
+      const renamed = value.values.map((text) => afterReplacing(text, from, to.text))
+      if (!prefix && !index && !renamed.includes(UNKNOWN)) return { text: UNKNOWN, values: renamed }
+      hints.push(...guessesOf(to))
       break
+    }
     case "Slice":
       readArithmeticWord(operation.offset, site)
       if (operation.length) readArithmeticWord(operation.length, site)
@@ -126,21 +139,6 @@ function readParameter(part: ParameterExpansionPart, site: Site): Arg {
       reader.refuse(part.text, "This kind of expansion is not understood")
   }
   return unknown(hints, wholeArray || parameter === "@")
-}
-
-/** The usual ways to take a path apart, which keep it where it was. */
-function afterRemoving(path: string, operator: string, removed: string): string {
-  if (path.includes(UNKNOWN)) return UNKNOWN
-  const slash = path.lastIndexOf("/")
-  const name = path.slice(slash + 1)
-  if (operator === "##" && removed === "*/") return name.replace(/^.*\uFDD3/s, NAME)
-  if (operator !== "%") return UNKNOWN
-  if (removed === "/*" && slash > 0)
-    return name.includes(BELOW) ? path.slice(0, slash + 1) + BELOW : path.slice(0, slash)
-  const ending = removed === ".*" ? /\.\w+$/.exec(name)?.[0] : /^\.[\w.]+$/.exec(removed)?.[0]
-  if (!ending) return UNKNOWN
-  if (name.endsWith(ending) && name !== ending) return path.slice(0, -ending.length)
-  return hasMark(name.slice(-1)) ? path : UNKNOWN
 }
 
 /** What the few commands with a predictable output print. */

@@ -50,7 +50,7 @@ export class Files {
     ) {
       return { path: UNKNOWN, written: UNKNOWN }
     }
-    const joined = joinPath(this.folder, value)
+    const joined = value === "." ? this.folder : joinPath(this.folder, value)
     const written = tidyPath(joined)
     const { host, place } = this.reader
     const path = host.isPresent ? host.follow(joined) : written

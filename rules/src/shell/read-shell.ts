@@ -3,10 +3,10 @@ import { BELOW, UNKNOWN, hasMark } from "../patterns/marks"
 import { quoteWord, trimBlanks } from "../patterns/shell-pattern"
 import type { HostView } from "../places/host-view"
 import { liesIn, shortenHome } from "../places/paths"
-import type { Need, Reading } from "../verdict/needs"
+import type { Need, Reading, Script } from "../verdict/needs"
 import { literal } from "./arg"
 import { runCommand } from "./command"
-import { Reader, TooComplex, type Scope } from "./reader"
+import { Reader, TOO_DEEP, TooComplex, type Scope } from "./reader"
 import { checkEvaluatedVariables } from "./variables"
 import { walkCode } from "./walk"
 
@@ -60,7 +60,7 @@ function readOnce(
     reader.needs.length = Math.min(reader.needs.length, 1000)
     reader.refuse(
       source,
-      error instanceof TooComplex ? error.message : "The command is nested too deeply",
+      error instanceof TooComplex ? error.message : TOO_DEEP,
     )
   }
   return reader
@@ -68,7 +68,9 @@ function readOnce(
 
 /** The disk was looked at before the request ran, so what the request itself makes was not seen. */
 function checkFreshFiles(reader: Reader): void {
-  const scripts = reader.needs.flatMap((need) => (need.kind === "command" && need.script) || [])
+  const scripts: Script[] = []
+  for (const need of reader.needs)
+    if (need.kind === "command" && need.script) scripts.push(need.script)
   if (scripts.length === 0 && reader.links.length === 0) return
   const writes = reader.needs.flatMap((need) => (need.kind === "write" && need.content ? need : []))
   if ((scripts.length + reader.links.length) * reader.needs.length > 100_000) {

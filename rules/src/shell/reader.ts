@@ -57,6 +57,8 @@ export function union(first: readonly string[], second: readonly string[]): read
 
 export const either = ({ ok, failed }: Flow) => union(ok, failed)
 
+export const TOO_DEEP = `The command is nested more than ${LIMITS.shellDepth} deep`
+
 /** Ends the reading of a command that is past a limit. */
 export class TooComplex extends Error {}
 
@@ -73,6 +75,7 @@ export class Reader {
   shellCode: string | undefined
   /** Links that the request itself makes, with the paths and needs of the command that does. */
   readonly links: { path: string; maker: string[]; own: Need[] }[] = []
+  readonly madeFolders: string[] = []
   /** Variables that were given a value, with what each was seen to hold. */
   readonly assigned = new Map<string, { hints: string[]; tame: boolean }>()
   /** Bound variables that are also assigned, so that their binding says nothing. */
@@ -114,7 +117,7 @@ export class Reader {
 
   enter(): void {
     if (++this.depth > LIMITS.shellDepth) {
-      throw new TooComplex(`The command is nested more than ${LIMITS.shellDepth} deep`)
+      throw new TooComplex(TOO_DEEP)
     }
   }
 

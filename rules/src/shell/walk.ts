@@ -11,7 +11,7 @@ import {
 import { UNKNOWN } from "../patterns/marks"
 import { literal, unknown, type Arg } from "./arg"
 import { runCommand } from "./command"
-import { Coverage } from "./coverage"
+import { Coverage, checkBrackets } from "./coverage"
 import { readArithmetic, readArithmeticWord, type Site } from "./expansions"
 import { bindLoop, repeat } from "./loops"
 import { either, stay, union, type Flow, type Input, type Reader, type Scope } from "./reader"
@@ -27,13 +27,14 @@ const NUMERIC_TEST = /^-(?:eq|ne|lt|le|gt|ge)$/
 const PIPE: Input = { kind: "pipe", hints: [] }
 
 export function walkCode(reader: Reader, code: string, scope: Scope, folders: Folders): Flow {
-  reader.spend(code.length >> 4)
+  checkBrackets(code)
   return new Walker(reader, code).script(parse(code), scope, folders, 0, code.length)
 }
 
 /** Goes through one script, following the folders that the shell may be in. */
 class Walker {
   private readonly coverage: Coverage
+  private isBroken = false
 
   constructor(
     private readonly reader: Reader,
@@ -43,8 +44,10 @@ class Walker {
   }
 
   script(script: ParsedScript, scope: Scope, folders: Folders, start: number, end: number): Flow {
-    const flow = this.list(script.commands, scope, folders)
     const error = script.errors?.[0]?.message
+    this.isBroken = error !== undefined
+    this.reader.spend((end - start) >> 4)
+    const flow = this.list(script.commands, scope, folders)
     if (error !== undefined || !this.coverage.isComplete(start, end)) {
       const reason = `The command does not parse${error ? `: ${error}` : ""}`
       this.reader.refuse(this.source.slice(start, end), reason)
@@ -60,6 +63,8 @@ class Walker {
       folders,
       readWord: (word) => readWord(word, site),
       readScript: (script, inner) => {
+        // Recovering from unclosed brackets, level by level, takes the parser seconds.
+        if (this.isBroken) return
         if (!script) return reader.refuse(this.source, "A substitution could not be read")
         reader.enter()
         const walker = new Walker(reader, script.source ?? this.source)
@@ -228,7 +233,7 @@ class Walker {
     const settings: Arg[] = []
     const args: Arg[] = []
     let redirected = false
-    for (const item of [...node.prefix, ...(node.name ? [node.name] : []), ...node.suffix]) {
+    for (const item of node.name ? [...node.prefix, node.name, ...node.suffix] : node.prefix) {
       if (item.type === "Word") {
         coverage.add(item)
         for (const arg of readWords(item, site)) args.push(arg)

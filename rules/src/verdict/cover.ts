@@ -63,11 +63,11 @@ export function coveringRule(need: Need, lookup: Lookup): CompiledRule | undefin
   }
 }
 
-/** The allow rule that equals the whole request. */
-export function wholeRule({ wholes, needs }: Reading, lookup: Lookup): CompiledRule | undefined {
+/** The allow rule, among those that equal the whole request, that covers it. */
+export function wholeRule({ needs }: Reading, equal: CompiledRule[]): CompiledRule | undefined {
   const suits = (rule: CompiledRule) =>
     rule.effect === "allow" && needs.every((need) => need.kind !== "command" || fits(rule, need))
-  return bestOf(wholes.flatMap((whole) => lookup.equalling(whole)).filter(suits))
+  return bestOf(equal.filter(suits))
 }
 
 /** False for what not even a rule for the whole request covers. */
@@ -103,13 +103,16 @@ export function whyUncovered(need: Need, reading: Reading, lookup: Lookup, place
 }
 
 function whyCommandAsks(need: CommandNeed, reading: Reading, lookup: Lookup, place: Place): string {
-  const wholes = reading.wholes.flatMap((whole) => lookup.equalling(whole))
+  const wholes = lookup.equalling(reading.wholes)
   const near = matchingCommand(need, lookup)
   if (need.script && [...near, ...wholes].some((rule) => !scriptIsUnchanged(rule, need))) {
     return `${showPath(need.script.path, place)} has changed since its rule was saved`
   }
-  const narrowed = bestOf(near)
-  const stray = need.paths.find((path) => !narrowed?.within.some((folder) => liesIn(path, folder)))
+  const straysOf = ({ within }: CompiledRule) =>
+    need.paths.filter((path) => !within.some((folder) => liesIn(path, folder)))
+  const fewest = Math.min(...near.map((rule) => straysOf(rule).length))
+  const narrowed = bestOf(near.filter((rule) => straysOf(rule).length === fewest))
+  const stray = narrowed && straysOf(narrowed)[0]
   if (narrowed && stray) {
     const where = stray[0] === "/" ? showPath(stray, place) : "A path that is not known yet"
     return `${where} is outside the folders of the rule ${brief(narrowed.rule.pattern)}`

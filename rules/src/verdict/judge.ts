@@ -42,7 +42,8 @@ export function decide(
 ): Decision {
   const parts: VerdictPart[] = []
   const uncovered: Need[] = []
-  const whole = wholeRule(reading, lookup)
+  const equal = lookup.equalling(reading.wholes)
+  const whole = wholeRule(reading, equal)
   for (const need of reading.needs) {
     const hits = hitsOf(need, lookup)
     const required = !("required" in need) || need.required
@@ -69,8 +70,7 @@ export function decide(
       })
     }
   }
-  const wholeHits = reading.wholes
-    .flatMap((text) => lookup.equalling(text))
+  const wholeHits = equal
     .filter((rule) => rule.effect !== "allow" && rule.within.length === 0)
     .filter((rule) => !parts.some((part) => part.ruleIds.includes(rule.id)))
     .map((rule) => ({ rule, certain: true }))
@@ -113,5 +113,12 @@ function sumUp(parts: VerdictPart[], actionType: ActionType): Verdict {
   }
   const eachTime = verdict === "ask" && (actionType === "file_delete" || actionType === "purchase")
   const reason = eachTime ? EACH_TIME : reasons.join(". ") || "Needs no rule"
-  return { verdict, actionType, ruleIds: [...ruleIds], reason, parts }
+  return { verdict, actionType, ruleIds: [...ruleIds], reason, parts: withoutRepeats(parts) }
+}
+
+/** A command is read once for each folder that it may run in. */
+function withoutRepeats(parts: VerdictPart[]): VerdictPart[] {
+  if (new Set(parts.map(({ text }) => text)).size === parts.length) return parts
+  const keyOf = (part: VerdictPart) => [part.actionType, part.text, part.reason].join("\n")
+  return [...new Map(parts.map((part) => [keyOf(part), part])).values()]
 }

@@ -1,4 +1,5 @@
 import type { ActionType } from "@reins/protocol"
+import { hasMark } from "../patterns/marks"
 import type { CompiledRule } from "./compile-rule"
 import type { RuleTables } from "./rule-index"
 
@@ -26,9 +27,19 @@ export class Lookup {
     return this.tables.some((tables) => tables.restricting[actionType]?.size)
   }
 
+  /** Whether an ask or deny rule may match some command that starts with this text. */
+  watchesCommandsFrom(start: string): boolean {
+    return (
+      hasMark(start) ||
+      this.tables.some((tables) => tables.restricting.shell_command?.mayStartWith(start))
+    )
+  }
+
   /** The rules that equal a whole request. */
-  equalling(whole: string): CompiledRule[] {
-    return this.gather((tables) => tables.wholes.get(whole))
+  equalling(wholes: string[]): CompiledRule[] {
+    const rules: CompiledRule[] = []
+    for (const whole of wholes) rules.push(...this.gather((tables) => tables.wholes.get(whole)))
+    return rules
   }
 
   private gather(find: (tables: RuleTables) => Iterable<CompiledRule> | undefined): CompiledRule[] {

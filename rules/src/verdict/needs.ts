@@ -16,7 +16,7 @@ export interface CommandNeed {
   /** An allow rule must match one of these. */
   forms: Subject[]
   /** An ask or deny rule may match any of these. */
-  views: () => string[]
+  views: (isWatched: (start: string) => boolean) => string[]
   /** Every path it names, resolved. */
   paths: string[]
   /** Those of them known to be folders. */

@@ -27,7 +27,7 @@ export function readAction(action: JudgedAction, host: HostView): Reading {
   const start = action.cwd ? tidyPath(joinPath(folder, expandHome(action.cwd, home))) : folder
   const reading: Reading =
     action.actionType === "shell_command"
-      ? readShell(targetsOf(action).join("\n"), start, host)
+      ? readShell(action.moreTargets ? targetsOf(action).join("\n") : action.target, start, host)
       : {
           needs: targetsOf(action).flatMap((target) => needsOf(action, target, start, host)),
           wholes: [],

@@ -5,6 +5,6 @@ const MOST_CHARS = 80
 
 /** Keeps a long command or pattern from swamping a sentence. */
 export function brief(text: string): string {
-  const line = text.split("\n", 1)[0] ?? ""
-  return line === text && line.length <= MOST_CHARS ? text : `${line.slice(0, MOST_CHARS)}…`
+  if (text.length <= MOST_CHARS && !text.includes("\n")) return text
+  return `${text.slice(0, MOST_CHARS).split("\n", 1)[0]}…`
 }

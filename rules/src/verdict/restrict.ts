@@ -32,14 +32,19 @@ export function hitsOf(need: Need, lookup: Lookup): Hit[] {
 }
 
 function textHits(actionType: ActionType, text: string, lookup: Lookup): Hit[] {
-  return lookup
-    .restricting(actionType, text)
+  const rules = lookup.restricting(actionType, text)
+  if (rules.length === 0) return NO_HITS
+  return rules
     .filter(({ glob }) => glob.mayMatch(text))
     .map((rule) => ({ rule, certain: rule.glob.matches(text) }))
 }
 
 function commandHits(need: CommandNeed, lookup: Lookup): Hit[] {
-  const hits = [...new Set(need.views())].flatMap((view) => textHits("shell_command", view, lookup))
+  const views = need.views((start) => lookup.watchesCommandsFrom(start))
+  const hits: Hit[] = []
+  for (const view of views.length > 1 ? new Set(views) : views)
+    hits.push(...textHits("shell_command", view, lookup))
+  if (hits.length === 0) return NO_HITS
   // One path inside its folders is enough for a rule that holds back.
   return hits.flatMap((hit) => {
     const { within } = hit.rule

@@ -4,7 +4,7 @@ import type { Call, Placed } from "../../shell/call"
 import { Files } from "../../shell/files"
 import type { Parsed } from "../options"
 import type { Program } from "../program"
-import { enter, fill, inspectWords, readOperands } from "./inspect"
+import { fill, inspectWords, readOperands } from "./inspect"
 
 const OLD_STYLE_VALUES = "bCfFgHIKLNTVX"
 
@@ -20,12 +20,6 @@ export function withOldStyleOptions(program: Program) {
     ])
     inspectWords(call, program, [...options, ...rest])
   }
-}
-
-/** A folder that an archive is unpacked into, which may also bring links. */
-function unpack(call: Call, folder: Placed): void {
-  fill(call, folder)
-  call.confined = true
 }
 
 export function inspectTar(call: Call, parsed: Parsed): void {
@@ -64,12 +58,12 @@ export function inspectTar(call: Call, parsed: Parsed): void {
   for (const word of [...folders, ...parsed.operands, ...listed].sort(
     (one, other) => one.at - other.at,
   )) {
-    if (folders.includes(word)) enter(call, word)
+    if (folders.includes(word)) call.enter(word)
     else if (creates) call.read(word.at < call.args.length ? word : { ...word, at: -1 }, "tree")
     else if (extracts) call.files.change(word.arg, { content: true })
     if (!folders.includes(word) && parsed.has("--remove-files")) call.files.delete(word.arg, true)
   }
-  if (extracts) unpack(call, call.here)
+  if (extracts) fill(call, call.here)
   const deletesElsewhere =
     parsed.has("--recursive-unlink") ||
     (parsed.has("--remove-files") && parsed.operands.length === 0)
@@ -94,7 +88,7 @@ export function inspectUnzip(call: Call, parsed: Parsed): void {
   if (archive) call.read(archive, "contents")
   call.confined = true
   if (parsed.has("-:")) call.change({ arg: unknown(), at: -1 }, { content: true, required: true })
-  if (!parsed.has("-l", "-t", "-p", "-c", "-v", "-Z", "-z", "-d")) unpack(call, call.here)
+  if (!parsed.has("-l", "-t", "-p", "-c", "-v", "-Z", "-z", "-d")) fill(call, call.here)
 }
 
 /** `7z a|x|e|l archive files…` */
@@ -104,7 +98,7 @@ export function inspectSevenZip(call: Call, parsed: Parsed, program: Program): v
   if (archive && /^(?:[aud]|rn)$/.test(verb?.arg.text ?? "a"))
     call.change(archive, { content: true })
   else if (archive) call.read(archive, "contents")
-  if (/^[xe]$/.test(verb?.arg.text ?? "") && !parsed.has("-o")) unpack(call, call.here)
+  if (/^[xe]$/.test(verb?.arg.text ?? "") && !parsed.has("-o")) fill(call, call.here)
   readOperands(call, parsed, program, files)
 }
 

@@ -35,7 +35,8 @@ export function inspectCd(call: Call, { operands, options }: Parsed): void {
   const inside = call.paths.every((path) => liesIn(path, reader.place.folder))
   if (inside && call.name === "cd" && paths.length > 0) call.role = "free"
   call.folders.push(...paths)
-  call.confined = true
+  // A folder that is not known yet is covered only by a bare `*`.
+  call.confined = !call.paths.some((path) => path.includes(UNKNOWN))
   const [only] = targets
   if (given && only && isKnown(arg))
     call.anchored = call.role === "free" ? undefined : new Map([[given.at, only]])

@@ -2,7 +2,7 @@ import { BELOW, UNKNOWN, hasMark, showMarks } from "../../patterns/marks"
 import { nameOf } from "../../places/paths"
 import { guessesOf, isKnown, sliceArg, type Arg } from "../../shell/arg"
 import type { Call, Placed } from "../../shell/call"
-import { Files } from "../../shell/files"
+
 import type { Found } from "../find-program"
 import { Parsed, parseOptions, type Option } from "../options"
 import type { Program } from "../program"
@@ -16,6 +16,7 @@ const LOOKS_LIKE_SUBCOMMAND = /^[a-z][a-z-]*$/
 export function inspect(call: Call, { program, genuine, isScript }: Found): void {
   const words = call.from(1)
   if (isScript) noteScript(call, { arg: call.args[0] as Arg, at: 0 })
+  call.filters = program?.operands === "text" || program?.operands === "contents"
   inspectWords(call, program ?? UNLISTED, words)
   if (!program && !isScript) {
     // Nothing is known of it, so a first word that could be a subcommand is taken for one.
@@ -38,6 +39,8 @@ export function inspectWords(call: Call, program: Program, words: Placed[]): voi
     takesSubcommand && program.subcommands ? ordered(program) : program,
   )
   readOptions(call, parsed, program)
+  if (program.prints === "words")
+    call.reader.printed.push(...words.flatMap(({ arg }) => guessesOf(arg)).slice(0, 64))
   if (program.sends)
     call.risk("sends_data", `${nameOf(call.name)} can send data to another computer`)
   if (takesSubcommand && enterSubcommand(call, parsed, program)) return
@@ -75,25 +78,22 @@ function enterSubcommand(call: Call, parsed: Parsed, program: Program): boolean 
     parsed.vague.some(({ at }) => !first || at <= first.at) || (first && !isKnown(first.arg))
   if (unsure && canDelete(program))
     call.refuse("A word that is not known yet could make it a delete")
-  // What follows an unlisted option may be that option's value.
-  const inDoubt = parsed.options.some(
-    ({ at, roles, value }) => at + 1 === first?.at && !value && roles.length === 0,
-  )
-  const rest = first ? call.from(first.at + 1) : []
+  const inDoubt = first !== undefined && parsed.mayBeValue(first.at)
   const doubtful = inDoubt && !lookUp(first)
-  const later = doubtful ? rest.find(({ arg }) => arg.text[0] !== "-") : undefined
+  const later =
+    doubtful && first ? call.from(first.at + 1).find(({ arg }) => arg.text[0] !== "-") : undefined
   if (later && lookUp(later)) first = later
   const last = later ?? first
   if (call.stem !== null) call.stem = last && isKnown(last.arg) ? last.at + 1 : null
+  if (first) call.subcommands.push({ at: first.at, certain: !inDoubt && subcommands !== undefined })
   if (!first || !subcommands) return false
-  if (!doubtful) call.subcommandAt ??= first.at
   inspectWords(call, lookUp(first) ?? otherSubcommands, call.from(first.at + 1))
   return true
 }
 
 function readOptions(call: Call, parsed: Parsed, program: Program): void {
   for (const option of parsed.options) readOption(call, option)
-  for (const word of [...parsed.vague, ...optionsAmongMatches(call, parsed, program)]) {
+  for (const word of parsed.vague.concat(optionsAmongMatches(call, parsed, program))) {
     const { arg } = word
     // A word with a slash or a dot in it is no option that deletes.
     const mayDelete = arg.splits || arg.values.some((value) => !/^[^-]*[./]/.test(value))
@@ -140,8 +140,10 @@ function readOption(call: Call, { name, at, value, roles }: Option): void {
   else if (roles.includes("writes")) call.write(value)
   else if (roles.includes("reads")) call.read(value, "contents")
   else if (roles.includes("fills")) fill(call, value)
-  else if (roles.includes("enters")) enter(call, value)
-  else if (roles.length === 0 && value.arg.values.some((text) => LOOKS_LIKE_PATH.test(text))) {
+  else if (roles.includes("enters")) {
+    call.folders.push(...call.read(value, "names"))
+    call.enter(value)
+  } else if (roles.length === 0 && value.arg.values.some((text) => LOOKS_LIKE_PATH.test(text))) {
     call.read(value, "contents")
   }
 }
@@ -152,17 +154,15 @@ export function fill(call: Call, folder: Placed): void {
   call.folders.push(...call.files.locateAll(folder.arg).map(({ path }) => path))
 }
 
-/** Later paths start at this folder. */
-export function enter(call: Call, folder: Placed): void {
-  const paths = call.read(folder, "names")
-  call.folders.push(...paths)
-  call.files = new Files(call.reader, paths.length === 1 ? (paths[0] ?? UNKNOWN) : UNKNOWN)
-}
-
 export function isHarmless(call: Call, parsed: Parsed): boolean {
+  if (!parsed.hasRole("harmless")) return false
   const undone =
     call.args.some(({ text }) => /^--no-(?:dry|ca)/.test(text)) || parsed.vague.length > 0
-  return !undone && parsed.withRole("harmless").some(({ abbreviated }) => !abbreviated)
+  const end = call.args.findIndex(({ text }) => text === "--")
+  // After `--` it is a file's name, and after an unlisted option it may be a value.
+  const isSure = ({ at, abbreviated }: Option) =>
+    !abbreviated && (end < 0 || at < end) && !parsed.mayBeValue(at)
+  return !undone && parsed.withRole("harmless").some(isSure)
 }
 
 export function readOperands(
@@ -184,8 +184,9 @@ export function readOperands(
     if (!isGlob) call.markText(first.at)
   }
   const recursive = program.recursive === true || parsed.hasRole("recursive")
+  const { kind } = call.scope.input
   const fed =
-    call.scope.input.kind !== "none" &&
+    (kind === "pipe" || kind === "text") &&
     program.recursive === true &&
     program.operands === "contents"
   const worksHere = program.defaultsHere || (recursive && !fed)
@@ -198,7 +199,10 @@ export function readOperands(
 
   operands.forEach((word, position) => {
     const { arg } = word
-    if (program.prints) call.reader.printed.push(...printedBy(arg, program.prints))
+    if (program.prints === "operands") call.reader.printed.push(...guessesOf(arg))
+    if (program.prints === "below") call.reader.printed.push(...guessesOf(below(arg)))
+    if (program.makesFolders)
+      call.reader.madeFolders.push(...arg.values.map((value) => call.files.locate(value).path))
     if (arg.text === "-" && !deletes) return
     if (deletes) call.files.delete(arg, recursive)
     else if (position === program.outputOperand) return call.write(word)
@@ -212,7 +216,7 @@ export function readOperands(
         call.files.contact(value.replace(/^([^/:]+):(?!\/\/|\d+$).*$/s, "$1"), null)
     } else if (program.operands === "text") {
       if (arg.values[0] !== arg.text && !hasMark(arg.text)) call.read(word, "names")
-    } else if (program.operands !== "written") {
+    } else {
       call.read(operandPath(word, program), depthOf(program, recursive))
       if (recursive && parsed.hasRole("follows")) call.read({ ...word, arg: below(arg) }, "names")
     }
@@ -225,7 +229,7 @@ export function readOperands(
 }
 
 function depthOf({ operands }: Program, recursive: boolean) {
-  if (operands === "names" || operands === "deleted") return "names"
+  if (operands === "names" || operands === "deleted" || operands === "written") return "names"
   return operands === "contents" && !recursive ? "contents" : "tree"
 }
 
@@ -239,8 +243,4 @@ function operandPath(word: Placed, { operands }: Program): Placed {
 export function below(arg: Arg, ending = ""): Arg {
   const down = (path: string) => `${path}/${BELOW}${ending}`
   return { text: UNKNOWN, values: arg.values.map(down), hints: arg.hints?.map(down) }
-}
-
-function printedBy(arg: Arg, prints: "operands" | "below"): readonly string[] {
-  return guessesOf(prints === "below" ? below(arg) : arg)
 }

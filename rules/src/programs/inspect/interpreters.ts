@@ -88,10 +88,9 @@ export function runShellCode(call: Call, code: Arg, scope: Scope) {
     else call.doubt(reason)
     call.risk("runs_unseen_code", "Runs code that is not known yet")
   }
-  const flow = call.runCode(
-    code.tame ? code.text.replaceAll(UNKNOWN, "${RANDOM}") : code.text,
-    scope,
-  )
+  const [only, ...others] = code.values
+  const pasted = only !== undefined && others.length === 0 && hasMark(code.text) ? only : code.text
+  const flow = call.runCode(code.tame ? code.text.replaceAll(UNKNOWN, "${RANDOM}") : pasted, scope)
   reader.shellCode = code.text
   return flow
 }
@@ -113,10 +112,7 @@ export function interpreter(inline: string, module?: string) {
     }
     let operands = parsed.operands
     if (codes.length === 0 && first) {
-      // After an unlisted option, this may be only that option's value.
-      const unsure = parsed.options.some(
-        ({ at, roles, value }) => at + 1 === first.at && !value && roles.length === 0,
-      )
+      const unsure = parsed.mayBeValue(first.at)
       const script = unsure && !/\.\w+$/.test(first.arg.text) ? undefined : first
       if (call.stem !== null) call.stem = script ? script.at + 1 : null
       readCodeFile(call, first)

@@ -27,6 +27,7 @@ export function readTextProgram(
   const given = inline.length + files.length > 0
   for (const file of files) {
     readCodeFile(call, file)
+    if (call.stem !== null) call.stem = file.at + 1
     call.runsAnother("Its script file", file.at)
   }
   for (const { arg, at } of given ? inline : operands.slice(0, 1)) {

@@ -131,9 +131,7 @@ function landingsOf(
         there === "folder" ||
         /(?:\/|(?:^|\/)\.\.?)$/.test(target) ||
         liesIn(reader.place.folder, place.path))
-    const madeHere = reader.needs.some(
-      (need) => need.kind === "write" && !need.content && liesIn(need.path, place.path),
-    )
+    const madeHere = reader.madeFolders.some((made) => liesIn(made, place.path))
     const isFile =
       asFile || there === "file" || (reader.host.isPresent && !hasMark(place.path) && !madeHere)
     if (isFolder || madeHere) call.folders.push(place.path)
@@ -182,7 +180,7 @@ function mayReplace(call: Call, kind: Kind, word: Placed): void {
 
 /** On the host: a move onto a file deletes it, and a copy onto one is a write. */
 function checkReplacing(call: Call, kind: Kind, landing: Landing, tree: boolean): void {
-  const { host, needs } = call.reader
+  const { host, needs, madeFolders } = call.reader
   const { source, path } = landing
   const gathers =
     nameOf(path) === nameOf(source).replace(/^.*\uFDD3/s, NAME) && !hasMark(parentOf(path))
@@ -197,11 +195,9 @@ function checkReplacing(call: Call, kind: Kind, landing: Landing, tree: boolean)
     const earlier = needs.some(
       (need) => need.kind === "write" && need.content && !need.tree && need.path === path,
     )
-    const piles = hasMark(source) && host.kindOf(path) !== "folder"
-    found =
-      path !== source && (host.kindOf(path) === "file" || (kind === "move" && (earlier || piles)))
-        ? [`!${path}`]
-        : []
+    const intoFolder = host.kindOf(path) === "folder" || madeFolders.includes(path)
+    const piles = kind === "move" && !intoFolder && (earlier || hasMark(source))
+    found = path !== source && (host.kindOf(path) === "file" || piles) ? [`!${path}`] : []
   } else if (gathers) {
     found = host.pickMatches(
       `landing in ${parentOf(path)} from`,

@@ -24,7 +24,7 @@ export const BUILTINS: Programs = {
   printf: {
     ordered: true,
     operands: "text",
-    prints: "operands",
+    prints: "words",
     options: "-v=",
     inspect: setsVariables("-v", false),
   },

@@ -154,8 +154,8 @@ export const DEVELOPMENT: Programs = {
   ...each("pytest py.test", {
     text: "-k= -m= -n= --maxfail= --tb=",
     writes: "--junitxml= --junit-xml= --log-file=",
-    runs: "-p=",
-    deletes: "--basetemp=",
+    options: "-p=",
+    fills: "--basetemp=",
   }),
   ...each("unittest json.tool jest mocha tsc mypy pyright flake8 pylint shellcheck tox nox", {}),
   ...each("vitest ruff playwright", {}),

@@ -51,7 +51,7 @@ export const FILE_CHANGERS: Programs = {
     subcommands: each("trash remove", { operands: "deleted", recursive: true }),
   },
   ...each("kioclient kioclient5", {
-    proposal: "exact",
+    proposal: "subcommand",
     subcommands: each("remove rm", { operands: "deleted" }),
   }),
   ...each("fdupes jdupes", {
@@ -91,10 +91,15 @@ export const FILE_CHANGERS: Programs = {
   },
   ...each("rename prename mmv", { proposal: "exact", opensAnything: true, inspect: runsItsWords }),
 
-  ...each("mkdir mkfifo", { operands: "changed", text: "-m= --mode=" }),
+  mkdir: { operands: "changed", makesFolders: true, text: "-m= --mode=" },
+  mkfifo: { operands: "changed", text: "-m= --mode=" },
   touch: { operands: "changed", text: "-d= -t= --date=", reads: "-r= --reference=" },
   mktemp: { operands: "changed", fills: "-p= --tmpdir?" },
-  chmod: { operands: "changed", textFirst: "--reference= -r -w -x", recursive: "-R --recursive" },
+  chmod: {
+    operands: "changed",
+    textFirst: "--reference= -r -w -x -X -s -t -u -g -o -a -0 -1 -2 -3 -4 -5 -6 -7",
+    recursive: "-R --recursive",
+  },
   ...each("chown chgrp chflags", {
     operands: "changed",
     textFirst: "--reference=",

@@ -7,8 +7,8 @@ const HARMLESS_SETTING =
 
 const SHOWS: Program = {
   operands: "contents",
-  text: "-S= -G= -n= --grep= --author= --since= --until= --format? --pretty? --date=",
-  options: "--no-index --output-indicator-new= --text --exit-code",
+  text: "-G= --grep= --author= --since= --until= --format? --pretty? --date=",
+  options: "-n= -S= --no-index --output-indicator-new= --text --exit-code",
   recursive: "--no-index",
   writes: "--output=",
   runs: "--ext-diff",
@@ -41,11 +41,17 @@ export const GIT_SUBCOMMANDS: Programs = {
     runs: "-O? --open-files-in-pager?",
   },
   add: { operands: "tree" },
-  clean: { operands: "deleted", recursive: true, text: "-e= --exclude=", harmless: "-n --dry-run" },
+  clean: {
+    operands: "deleted",
+    recursive: true,
+    options: "-f -d -x -X -q",
+    text: "-e= --exclude=",
+    harmless: "-n --dry-run",
+  },
   rm: {
     operands: "deleted",
     recursive: "-r",
-    options: "--pathspec-from-file=",
+    options: "-f -q --pathspec-from-file=",
     harmless: "-n --dry-run --cached",
   },
   mv: { options: "-f --force", inspect: transfers("move") },
@@ -86,7 +92,6 @@ export const GIT_SUBCOMMANDS: Programs = {
   },
   init: {
     operands: "changed",
-    defaultsHere: false,
     text: "-b= --initial-branch=",
     runs: "--template= --separate-git-dir=",
   },

@@ -1,4 +1,5 @@
-import { inspectShell, interpreter } from "../inspect/interpreters"
+import { inspectShell, interpreter, takesCommands } from "../inspect/interpreters"
+import { runsItsWords } from "../inspect/settings"
 import { each, type Program, type Programs } from "../program"
 
 function language(inline: string, more: Program = {}, module?: string): Program {
@@ -43,8 +44,10 @@ export const INTERPRETERS: Programs = {
     runs: "-e= --eval= -p= --print=",
     subcommands: {
       run: RUNS_A_FILE,
-      ...each("eval x exec repl -", { proposal: "exact", opensAnything: true }),
+      ...each("eval x exec", { opensAnything: true, inspect: runsItsWords }),
+      ...each("repl -", { inspect: takesCommands() }),
     },
+    inspect: takesCommands("--version -v -e --eval -p --print"),
   }),
   perl: language("-e -E", { options: "-I= -M= -m= -F? -n -p -a -l -w -x? -C?", inPlace: "-i?" }),
   ruby: language("-e", {

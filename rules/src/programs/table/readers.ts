@@ -12,7 +12,7 @@ export const READERS: Programs = {
      getent netstat vmstat iostat top jobs wait help history dirs times fortune cowsay figlet`,
     { operands: "text" },
   ),
-  ...each("echo print basename dirname", { operands: "text", prints: "operands" }),
+  ...each("echo print basename dirname", { operands: "text", prints: "words" }),
   date: {
     operands: "text",
     text: "-d= --date= -v=",

@@ -70,8 +70,13 @@ export const WRAPPERS: Programs = {
     { enters: "-D= --chdir=", runs: "-e --edit" },
   ),
   ...each("doas pkexec run0", wrapper("-u= --user= -n -s", { lead: "raises", opensShell: true })),
+  runuser: wrapper("-u= -g= -c= --command= -l", {
+    lead: "raises",
+    code: "-c --command",
+    opensShell: true,
+  }),
   ...each(
-    "su runuser",
+    "su",
     wrapper(
       "-c= --command= -l --login -m -p -u= -g=",
       { lead: "raises", code: "-c --command", opensShell: true, skip: 2 },

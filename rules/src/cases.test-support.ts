@@ -1,0 +1,80 @@
+import type { ActionType, Effect } from "@reins/protocol"
+import { expect, test } from "vitest"
+import { RuleIndex, review, type JudgedAction, type RuleLike, type Setting } from "./index"
+
+export const SETTING: Setting = { home: "/home/ada", folder: "/home/ada/house", now: 0 }
+
+const TYPES: Record<string, ActionType> = {
+  write: "file_write",
+  delete: "file_delete",
+  call: "network_call",
+  buy: "purchase",
+  send: "message_send",
+  tool: "other",
+}
+
+function typed(text: string): [ActionType, string] {
+  const [, name = "", rest = ""] = /^(\w+): (.*)$/s.exec(text) ?? []
+  const actionType = TYPES[name]
+  return actionType ? [actionType, rest] : ["shell_command", text]
+}
+
+/** `git *`, `write: lists/*`, `(ask) git push *`, `(deny) call: shop.example`, `mv * (within a b)`. */
+export function ruleOf(text: string | RuleLike): RuleLike {
+  if (typeof text !== "string") return text
+  const [, effect, body = "", within] =
+    /^(?:\((ask|deny)\) )?(.*?)(?: \(within (.*)\))?$/s.exec(text) ?? []
+  const [actionType, pattern] = typed(body)
+  return {
+    id: text,
+    actionType,
+    pattern,
+    effect: effect as Effect | undefined,
+    within: within?.split(" "),
+  }
+}
+
+export function actionOf(text: string | JudgedAction): JudgedAction {
+  if (typeof text !== "string") return text
+  const [actionType, target] = typed(text)
+  return { actionType, target }
+}
+
+export function reviewOf(
+  rules: (string | RuleLike)[],
+  action: string | JudgedAction,
+  setting = SETTING,
+) {
+  return review(new RuleIndex(rules.map(ruleOf)), actionOf(action), setting)
+}
+
+/** One request a line; `⏎` stands for a newline inside one. */
+export function linesOf(text = ""): string[] {
+  const lines = text
+    .split("\n")
+    .map((line) => line.trim().replaceAll("⏎", "\n").replaceAll("´", "`"))
+  return lines.filter((line) => line !== "").map((line) => line.replaceAll("§", "$"))
+}
+
+type Outcome = Effect | "delete"
+
+/**
+ * Tests requests under one set of rules. In the lists `§` stands for `$` and `´` for a backtick,
+ * which a template literal would take for its own. The labels are model-labelled.
+ */
+export function under(
+  rules: (string | RuleLike)[],
+  cases: Partial<Record<Outcome, string>>,
+  setting = () => SETTING,
+): void {
+  for (const [outcome, lines] of Object.entries(cases)) {
+    test.each(linesOf(lines))(`${outcome}: %j`, (request) => {
+      const { verdict, actionType, reason, proposals } = reviewOf(rules, request, setting())
+      const deletes = verdict === "ask" && actionType === "file_delete"
+      expect(deletes && outcome === "delete" ? "delete" : verdict, reason).toBe(outcome)
+      if (proposals.length === 0) return
+      const saved = [...rules, ...proposals.map(({ draft }) => draft)]
+      expect(reviewOf(saved, request, setting()).verdict).toBe("allow")
+    })
+  }
+}
