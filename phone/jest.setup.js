@@ -11,6 +11,11 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 )
 jest.mock("@bugsnag/expo", () => ({ start: jest.fn(), notify: jest.fn(), setUser: jest.fn() }))
+jest.mock("@react-native-community/netinfo", () =>
+  require("@react-native-community/netinfo/jest/netinfo-mock"),
+)
+jest.mock("expo-speech-recognition", () => require("./app/standIns/speech.test-support"))
+jest.mock("expo-notifications", () => require("./app/standIns/notifications.test-support"))
 jest.mock("expo-network", () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }))
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }))
 jest.mock("expo-secure-store", () => {

@@ -2,6 +2,9 @@ const { getDefaultConfig } = require("expo/metro-config")
 
 const config = getDefaultConfig(module.path)
 
+// The QR reader is served with the app.
+config.resolver.assetExts.push("wasm")
+
 config.resolver.resolveRequest = (context, name, platform) => {
   if (name.includes(".test-support")) {
     throw new Error(`${context.originModulePath} imports ${name}, which is only for tests.`)

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { KeyboardProvider } from "react-native-keyboard-controller"
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context"
+import { watchRequests } from "@/alerts/watchRequests"
 import { ConfirmationHost, showToast, ToastHost } from "@/components"
 import { t } from "@/i18n"
 import { restoreSession, useSession } from "@/models"
@@ -30,6 +31,7 @@ export function ReinsApp() {
   }, [])
   useEffect(() => watchForNewBuild(offerReload), [])
   useEffect(() => announceFailedInstructions(), [])
+  useEffect(() => watchRequests(), [])
 
   return (
     <GestureHandlerRootView style={styles.root}>

@@ -15,11 +15,18 @@ interface Toast {
   action?: { label: string; onPress: () => void }
 }
 
-const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }))
-const dismiss = () => useToast.setState({ toast: null })
+const useToast = create<{ toast?: Toast; notice?: Toast }>(() => ({}))
+const dismiss = () =>
+  useToast.setState(({ toast }) => (toast ? { toast: undefined } : { notice: undefined }))
 
 export function showToast(toast: Toast): void {
   useToast.setState({ toast })
+}
+
+/** News that waits behind a toast, and so never hides an error or an Undo. Returns its withdrawal. */
+export function showNotice(notice: Toast): () => void {
+  useToast.setState({ notice })
+  return () => useToast.setState((state) => (state.notice === notice ? { notice: undefined } : {}))
 }
 
 /** Says what failed. Retry is offered unless the relay refused, when it would refuse again. */
@@ -29,7 +36,7 @@ export function showProblem(problem: Problem, retry?: () => void): void {
 }
 
 export function ToastHost() {
-  const toast = useToast((state) => state.toast)
+  const toast = useToast((state) => state.toast ?? state.notice)
   const { top } = useSafeAreaInsets()
   useEffect(() => {
     if (!toast) return

@@ -1,7 +1,7 @@
 import type { NotifySettings, User } from "@reins/protocol"
 import { callRelay, type Outcome } from "@/services/api"
 import { billing } from "@/services/billing"
-import { forgetSession, useAccount } from "./session"
+import { forgetSession, revokingCall, useAccount } from "./session"
 
 async function adopt(call: Promise<Outcome<User>>): Promise<Outcome<User>> {
   const outcome = await call
@@ -18,7 +18,7 @@ export const saveNotifySettings = (notify: Partial<NotifySettings>) =>
   adopt(callRelay("PATCH /me", { input: { notify } }))
 
 export async function deleteAccount(): Promise<Outcome<unknown>> {
-  const outcome = await callRelay("DELETE /me")
+  const outcome = await revokingCall(() => callRelay("DELETE /me"))
   if (outcome.ok) await forgetSession()
   return outcome
 }

@@ -1,7 +1,7 @@
 import type { Session, User } from "@reins/protocol"
 import { create } from "zustand"
 import { buildSettings } from "@/config"
-import { callRelay, setCaller } from "@/services/api"
+import { callRelay, setCaller, type Outcome } from "@/services/api"
 import { nameUserInReports, reportFault } from "@/services/crashReports"
 import { relayLink } from "@/services/socket"
 import { eraseCache, keepOffline, openCache } from "@/services/storage/offlineCache"
@@ -91,6 +91,19 @@ export const beginDisplaySession = (token: string) => changeSession("display", t
 
 /** Back to Sign in without telling the relay: after a 401, or once the account is deleted. */
 export const forgetSession = () => changeSession("signedOut")
+
+/**
+ * For a call that revokes this token. The relay's closing of the socket could otherwise sign
+ * the app out before the answer arrives. The link returns if the call fails.
+ */
+export async function revokingCall<Data>(call: () => Promise<Outcome<Data>>) {
+  relayLink.close()
+  const outcome = await call()
+  if (outcome.ok || outcome.problem.code === "unauthorized") return outcome
+  const saved = await readSession().catch(() => null)
+  enter(saved ?? { address: useSession.getState().address, role: "signedOut" })
+  return outcome
+}
 
 /** Signs out here even when the relay cannot be told. */
 export async function signOut(): Promise<void> {

@@ -2,6 +2,8 @@ export const duration = {
   motion: 300,
   /** How long a row that has moved ignores taps. */
   steady: 600,
+  /** The press that asks to leave display mode. */
+  longHold: 1200,
   toast: 6000,
   tick: 1000,
   slowTick: 30_000,

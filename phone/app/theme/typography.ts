@@ -26,3 +26,9 @@ export const typeScale = {
   headline: face(24, 32, font.bold),
   hero: face(36, 44, font.bold),
 }
+
+/** Display mode sizes its type to the screen. `advance` and `leading` are shares of that size. */
+export const roomType = { smallest: 12, largest: 160, advance: 0.6, leading: 1.35 } as const
+
+export const roomFace = (fontSize: number, weight: keyof typeof font = "regular") =>
+  face(fontSize, fontSize * roomType.leading, font[weight])

@@ -1,1 +1,39 @@
-export const voice = { title: "Voice" } as const
+export const voice = {
+  title: "Voice",
+  open: "Open Voice",
+  to: "to {{name}}",
+  noAgents: "No agent is running.",
+  needsPro: "Voice is part of Pro.",
+  needsProHint: "Speech becomes text on the device itself, so it needs a newer phone.",
+  unsupported:
+    "Voice is off here: this device can't turn English speech into text by itself, and Reins never sends audio away.",
+  denied: "Reins may not use the microphone. Allow it in your settings to speak to agents.",
+  failed: "Listening was interrupted. Try again.",
+  offline: "You can talk to agents when you are back online.",
+  microphone: "Microphone",
+  permission: {
+    granted: "Allowed",
+    denied: "Denied",
+    undetermined: "Not asked yet",
+    unavailable: "Unavailable",
+  },
+  dictateHint: "Speak, then tap Done.",
+  allowMicrophone: "Allow microphone",
+  unasked:
+    "Reins needs the microphone. Speech becomes text on this device, and only the text is sent.",
+  sent: { sending: "Sending", delivered: "Delivered", failed: "Didn't reach {{name}}" },
+  done: "Done",
+  hold: "Hold to talk",
+  continuous: "Continuous",
+  start: "Start listening",
+  stop: "Stop listening",
+  phase: {
+    off: "Not listening",
+    talking: "Listening",
+    finishing: "Finishing",
+    asleep: "Say “Hey Reins”",
+    awake: "Go on, no wake word needed",
+  },
+  holdHint: "Hold, speak, and let go to send.",
+  continuousHint: "After “Hey Reins”, each thing you say is sent, until 30 s of silence or Stop.",
+} as const

@@ -1,5 +1,146 @@
-import { Screen } from "@/components"
+import { useNavigation, usePreventRemove } from "@react-navigation/native"
+import type { Display } from "@reins/protocol"
+import CloudOff from "lucide-react-native/icons/cloud-off"
+import Monitor from "lucide-react-native/icons/monitor"
+import Unlink from "lucide-react-native/icons/unlink"
+import { useForm, useWatch } from "react-hook-form"
+import { View } from "react-native"
+import {
+  askToConfirm,
+  Banner,
+  Button,
+  Chip,
+  EmptyState,
+  IconButton,
+  LoadingState,
+  Screen,
+  showProblem,
+  showToast,
+} from "@/components"
+import { t } from "@/i18n"
+import { useConnection, useDisplays, useOnline } from "@/models"
+import type { ScreenPropsOf } from "@/navigators/routes"
+import { callRelay } from "@/services/api"
+import { layout } from "@/theme"
+import { CurrentItem } from "./CurrentItem"
+import { BLANK_DRAFT, BLANK_FIELDS, holdsWork, readDraft } from "./draft"
+import { DashboardFields, ListFields, NoteFields } from "./ItemFields"
+import { PhotoField } from "./PhotoField"
 
-export function SendToDisplayScreen() {
-  return <Screen />
+const FIELDS = { note: NoteFields, list: ListFields, photo: PhotoField, dashboard: DashboardFields }
+const KINDS = ["note", "list", "photo", "dashboard"] as const
+
+function ItemForm({ display }: { display: Display }) {
+  const { id, name, currentItemId } = display
+  const navigation = useNavigation()
+  const online = useOnline()
+  const form = useForm({ defaultValues: BLANK_DRAFT })
+  const { control } = form
+  const kind = useWatch({ control, name: "kind" })
+  const unsent = useWatch({ control, compute: holdsWork })
+  const Fields = FIELDS[kind]
+
+  usePreventRemove(unsent, async ({ data }) => {
+    const discard = await askToConfirm({
+      title: t("displays.send.discardTitle"),
+      message: t("displays.send.discardHelp"),
+      action: t("displays.send.discard"),
+      danger: true,
+    })
+    if (discard) navigation.dispatch(data.action)
+  })
+
+  const send = form.handleSubmit(async (draft) => {
+    const reading = readDraft(draft)
+    if ("field" in reading) return form.setError(reading.field, { message: reading.message })
+    const route = currentItemId ? "PUT /displays/:id/item" : "POST /displays/:id/item"
+    const outcome = await callRelay(route, { id, input: reading.content })
+    if (!outcome.ok) return showProblem(outcome.problem)
+    form.reset({ ...form.getValues(), ...BLANK_FIELDS[draft.kind] })
+    showToast({ text: t("displays.send.sent", { name }) })
+  })
+
+  const clear = async () => {
+    const outcome = await callRelay("DELETE /displays/:id/item", { id })
+    if (!outcome.ok) showProblem(outcome.problem, clear)
+  }
+
+  const unpair = async () => {
+    const sure = await askToConfirm({
+      title: t("displays.unpairTitle", { name }),
+      message: t("displays.unpairHelp"),
+      action: t("settings.hosts.unpair"),
+      danger: true,
+    })
+    if (!sure) return
+    const outcome = await callRelay("DELETE /displays/:id", { id })
+    if (!outcome.ok) return showProblem(outcome.problem)
+    navigation.navigate("Main", { screen: "Displays" }, { pop: true })
+  }
+
+  return (
+    <Screen
+      header={{
+        title: name,
+        subtitle: t(display.online ? "displays.online" : "displays.offline"),
+        leave: "back",
+        actions: (
+          <IconButton
+            icon={Unlink}
+            tone="dim"
+            label={t("displays.unpair")}
+            disabled={!online}
+            onPress={unpair}
+          />
+        ),
+      }}
+      footer={
+        <View style={layout.row}>
+          <Button
+            label={t("displays.send.clear")}
+            disabled={!online || !currentItemId}
+            onPress={clear}
+          />
+          <Button
+            grow
+            preset="primary"
+            label={t(currentItemId ? "displays.send.replace" : "displays.send.send")}
+            disabled={!online}
+            busy={form.formState.isSubmitting}
+            onPress={() => {
+              form.clearErrors()
+              void send()
+            }}
+          />
+        </View>
+      }
+    >
+      {online && !display.online && (
+        <Banner icon={CloudOff} text={t("displays.send.later", { name })} />
+      )}
+      {currentItemId && <CurrentItem key={currentItemId} displayId={id} />}
+      <View style={layout.wrap}>
+        {KINDS.map((choice) => (
+          <Chip
+            key={choice}
+            label={t(`displays.kind.${choice}`)}
+            selected={choice === kind}
+            onPress={() => form.setValue("kind", choice)}
+          />
+        ))}
+      </View>
+      <Fields control={control} />
+    </Screen>
+  )
+}
+
+export function SendToDisplayScreen({ route }: ScreenPropsOf<"SendToDisplay">) {
+  const display = useDisplays((state) => state.byId[route.params.displayId])
+  const connecting = useConnection((state) => state.link === "connecting")
+  if (display) return <ItemForm key={display.id} display={display} />
+  return (
+    <Screen header={{ title: t("displays.send.title"), leave: "back" }}>
+      {connecting ? <LoadingState /> : <EmptyState icon={Monitor} text={t("displays.gone")} />}
+    </Screen>
+  )
 }

@@ -1,0 +1,85 @@
+import type { DisplayItem } from "@reins/protocol"
+import { useEffect } from "react"
+import { Image, StyleSheet, View } from "react-native"
+import { LoadingState, Text } from "@/components"
+import { useRelayQuery } from "@/hooks/useRelayQuery"
+import { t } from "@/i18n"
+import { duration, layout, roomType, space } from "@/theme"
+import { Dashboard } from "./Dashboard"
+import { fitColumns, LIST_CELLS, type Box } from "./fitting"
+import { FittedText, RoomText } from "./RoomText"
+
+const TITLE_SHARE = 0.14
+/** A note this short is a sign, and is centred. A longer one is read from the left. */
+const SIGN_CHARS = 80
+
+function ShownList({ title, items, box }: { title?: string; items: string[]; box: Box }) {
+  const titleHeight = title ? box.height * TITLE_SHARE : 0
+  const height = box.height - titleHeight - space.md
+  const { type, columns } = fitColumns(items, { ...box, height })
+  const bullet = { width: LIST_CELLS.bullet * type * roomType.advance }
+  return (
+    <View style={styles.list}>
+      {!!title && (
+        <FittedText bold role="heading" text={title} box={{ ...box, height: titleHeight }} />
+      )}
+      <View style={styles.across}>
+        {columns.map((column, index) => (
+          <View key={index} style={layout.fill}>
+            {column.map((item, place) => (
+              <View key={place} style={styles.across}>
+                <RoomText aria-hidden type={type} tone="dim" style={bullet}>
+                  •
+                </RoomText>
+                <RoomText type={type} style={layout.fill}>
+                  {item}
+                </RoomText>
+              </View>
+            ))}
+          </View>
+        ))}
+      </View>
+    </View>
+  )
+}
+
+function ShownPhoto() {
+  const { data, problem, reload } = useRelayQuery("GET /display/photo")
+  // Nobody stands at a display to press Retry.
+  useEffect(() => {
+    if (!problem) return
+    const timer = setTimeout(reload, duration.toast)
+    return () => clearTimeout(timer)
+  }, [problem, reload])
+  if (!data) return problem ? <Text centred>{t("displays.mode.photoLate")}</Text> : <LoadingState />
+  return (
+    <Image
+      accessible
+      aria-label={t("displays.mode.photo")}
+      source={{ uri: data.dataUri }}
+      resizeMode="contain"
+      style={StyleSheet.absoluteFill}
+    />
+  )
+}
+
+export function ShownItem({ item, box }: { item: DisplayItem; box: Box }) {
+  switch (item.kind) {
+    case "note": {
+      const { text } = item.payload
+      const sign = text.length <= SIGN_CHARS
+      return <FittedText bold={sign} centred={sign} text={text} box={box} />
+    }
+    case "list":
+      return <ShownList {...item.payload} box={box} />
+    case "dashboard":
+      return <Dashboard {...item.payload} box={box} />
+    case "photo":
+      return <ShownPhoto key={item.id} />
+  }
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, gap: space.md },
+  across: { flexDirection: "row" },
+})

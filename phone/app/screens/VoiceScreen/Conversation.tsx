@@ -1,0 +1,98 @@
+import { AGENT_IS_STOPPED } from "@reins/protocol"
+import Bot from "lucide-react-native/icons/bot"
+import { useState } from "react"
+import { StyleSheet, View } from "react-native"
+import { Chip, EmptyState, Screen, showProblem, Text } from "@/components"
+import { useStayAwake } from "@/hooks/useStayAwake"
+import { useVoiceSession } from "@/hooks/useVoice"
+import { t } from "@/i18n"
+import { sendInstruction, useAgents, useAgentStatus, useOnline } from "@/models"
+import { layout, space } from "@/theme"
+import { LastSent } from "./LastSent"
+import { TalkButton } from "./TalkButton"
+
+export function Conversation({ firstAgentId }: { firstAgentId?: string }) {
+  const online = useOnline()
+  const agents = Object.values(useAgents((state) => state.byId)).sort((a, b) =>
+    a.name.localeCompare(b.name),
+  )
+  const [chosenId, setChosenId] = useState(firstAgentId)
+  const choices = agents.filter(
+    ({ id, archived, status }) => id === chosenId || (!archived && status !== "stopped"),
+  )
+  // Once chosen it stays so: words must never go to another agent because this one has stopped.
+  if (!chosenId && choices[0]) setChosenId(choices[0].id)
+  const agent = choices.find(({ id }) => id === chosenId)
+  const status = useAgentStatus(chosenId ?? "")
+  const stopped = status === "stopped" || status === "stopping"
+  const obstacle = !online ? t("voice.offline") : stopped ? AGENT_IS_STOPPED : undefined
+  const [continuous, setContinuous] = useState(false)
+  const [sentId, setSentId] = useState<string>()
+
+  const allowed = agent !== undefined && obstacle === undefined
+  const { phase, heard, fault, session } = useVoiceSession(allowed, (text) => {
+    const outcome = sendInstruction(chosenId ?? "", text, { source: "voice" })
+    if (outcome.ok) setSentId(outcome.data.id)
+    else showProblem(outcome.problem)
+  })
+  const listening = phase !== "off"
+  useStayAwake(listening)
+
+  const header = {
+    title: t("voice.title"),
+    subtitle: agent && t("voice.to", { name: agent.name }),
+    leave: "close" as const,
+  }
+  if (choices.length === 0) {
+    return (
+      <Screen header={header}>
+        <EmptyState icon={Bot} text={t("voice.noAgents")} />
+      </Screen>
+    )
+  }
+  const footer = (
+    <>
+      <TalkButton {...{ session, continuous, listening }} disabled={!allowed} />
+      <View style={styles.modes}>
+        {[false, true].map((mode) => (
+          <Chip
+            key={String(mode)}
+            label={t(mode ? "voice.continuous" : "voice.hold")}
+            selected={mode === continuous}
+            disabled={listening}
+            onPress={() => setContinuous(mode)}
+          />
+        ))}
+      </View>
+    </>
+  )
+  return (
+    <Screen header={header} footer={footer}>
+      <View style={layout.wrap}>
+        {choices.map(({ id, name }) => (
+          <Chip
+            key={id}
+            label={name}
+            selected={id === chosenId}
+            disabled={listening}
+            onPress={() => setChosenId(id)}
+          />
+        ))}
+      </View>
+      {sentId && <LastSent id={sentId} />}
+      <View style={styles.stage}>
+        <Text preset="lead" centred aria-live="polite">
+          {heard || obstacle || t(`voice.phase.${phase}`)}
+        </Text>
+        <Text preset="caption" tone={fault ? "danger" : "dim"} centred>
+          {t(fault ? `voice.${fault}` : continuous ? "voice.continuousHint" : "voice.holdHint")}
+        </Text>
+      </View>
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  stage: { ...layout.stack, flexGrow: 1, justifyContent: "center", paddingHorizontal: space.md },
+  modes: { ...layout.row, justifyContent: "center", paddingVertical: space.xs },
+})

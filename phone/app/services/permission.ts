@@ -1,0 +1,2 @@
+/** `unavailable`: there is nothing on this device to give permission for. */
+export type Permission = "granted" | "denied" | "undetermined" | "unavailable"
