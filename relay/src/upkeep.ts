@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from "node:timers/promises"
 import { proDeadline } from "./accounts/pro"
 import { eraseHistories } from "./agents/erasure"
 import type { Change } from "./change"
@@ -83,6 +84,7 @@ export class Upkeep {
       if (!next || next.at === null) return
       if (next.at > relay.clock.now()) return this.wakeAt(next.at)
       await relay.write(next.userId, settle)
+      await nextTurn()
     }
   }
 }

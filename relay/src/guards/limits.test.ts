@@ -96,6 +96,8 @@ describe("limits", () => {
     await expect(
       call(site.url, "POST /auth/code", { input: { email: text(70_000) } }),
     ).rejects.toMatchObject({ code: "over_limit", message: expect.stringContaining("64 KB") })
+    phone.send(Array(50_001).fill(0))
+    expect(await phone.next("error")).toMatchObject({ code: "over_limit" })
     phone.socket.send(text(LIMITS.socketMessageBytes + 1))
     expect(await phone.closed).toBe(1009)
     await owner.call("GET /me")

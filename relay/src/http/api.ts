@@ -25,9 +25,7 @@ import { isNavigation, sendApp } from "./web-app"
 
 const OPEN: AllHandlers<keyof OpenRoutes> = {
   "GET /health": async ({ relay }) => {
-    await relay.db.liveRelayIds().catch(() => {
-      throw new Refusal("unavailable", "The relay cannot reach its database")
-    })
+    if (!relay.db.reachable) throw new Refusal("unavailable", "The relay cannot reach its database")
     return DONE
   },
   ...signInRoutes,

@@ -22,6 +22,7 @@ import type { Wire } from "./wire"
 const BURST_FRAMES = 500
 /** With this much unhandled, the socket is not read, and the sender has to wait. */
 const BACKLOG_BYTES = 2 ** 20
+const FRAMES_PER_MESSAGE = 50_000
 
 export type Ping = z.output<typeof pingSchema>
 export type About = Pick<ErrorFrame, "requestId" | "messageId" | "agentId">
@@ -110,6 +111,9 @@ export abstract class Session {
       frames = framesOf(data.toString())
     } catch {
       return this.refuse(new Refusal("bad_input", "A socket message must be JSON"))
+    }
+    if (frames.length > FRAMES_PER_MESSAGE) {
+      return this.refuse(new Refusal("over_limit", "A socket message holds at most 50,000 frames"))
     }
     // A lone ping skips the backlog, since its answer sets the sender's clock.
     if (this.live && frames.length === 1 && this.answerPing(frames[0])) return

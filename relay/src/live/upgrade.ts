@@ -40,6 +40,7 @@ export function acceptSockets(relay: Relay) {
     new WebSocketServer({
       noServer: true,
       clientTracking: false,
+      autoPong: false,
       maxPayload,
       handleProtocols: (offers) => offers.has(SUBPROTOCOL) && SUBPROTOCOL,
     })

@@ -35,3 +35,11 @@ it("drops a link that has been silent too long, unless the relay was not reading
   wire.checkPulse(1)
   await once(client, "close")
 })
+
+it("drops a client that lets a great many small messages queue", async () => {
+  const { wire, client } = await connect()
+  client.pause()
+  while (wire.socket.bufferedAmount === 0) wire.send("x".repeat(65_536))
+  for (let count = 0; count <= 10_000; count++) wire.send("{}")
+  expect(wire.open).toBe(false)
+})

@@ -5,16 +5,24 @@ import type { WebSocket } from "ws"
 const BUSY_BYTES = 256 * 1024
 /** A client this far behind is cut off. It catches up from the database when it returns. */
 const STALLED_BYTES = 16 * 2 ** 20
+/** A small message costs far more memory to queue than its bytes. */
+const STALLED_MESSAGES = 10_000
 
 /** One socket's sending side and pulse. */
 export class Wire {
   /** The relay ended it, so what it had sent and is still queued must not be acted on. */
   cutOff = false
   private silentFor = 0
+  private queued = 0
+  private readonly onTaken = () => void this.queued--
 
   constructor(readonly socket: WebSocket) {
     const heard = () => (this.silentFor = 0)
     socket.on("message", heard).on("pong", heard)
+    socket.on("ping", (data) => {
+      heard()
+      if (this.admit()) socket.pong(data, false, this.onTaken)
+    })
     // A protocol error closes the socket, and that is all there is to do about it.
     socket.on("error", () => {})
   }
@@ -28,8 +36,7 @@ export class Wire {
   }
 
   send(message: string): void {
-    if (this.socket.bufferedAmount > STALLED_BYTES) this.drop()
-    else if (this.open) this.socket.send(message)
+    if (this.admit()) this.socket.send(message, this.onTaken)
   }
 
   /** Resolves once the system has taken the message, or the socket has closed. */
@@ -55,5 +62,13 @@ export class Wire {
   drop(): void {
     this.cutOff = true
     this.socket.terminate()
+  }
+
+  /** Counts one more message in the queue, if the socket can take it. */
+  private admit(): boolean {
+    const waiting = this.socket.bufferedAmount
+    if (waiting > STALLED_BYTES || (waiting > 0 && this.queued > STALLED_MESSAGES)) this.drop()
+    if (this.open) this.queued++
+    return this.open
   }
 }

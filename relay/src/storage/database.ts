@@ -19,6 +19,8 @@ export interface Database {
   readonly reader: Sql
   /** Names this relay among those that share the database. */
   readonly relayId: string
+  /** False while the connection is lost. */
+  readonly reachable: boolean
   /** One account's transactions run one at a time, and their events arrive in that order. */
   transact(userId: string, work: (sql: Sql) => Promise<News | void>): Promise<void>
   /** Delivers events that store nothing. */

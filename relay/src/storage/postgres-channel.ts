@@ -36,6 +36,10 @@ export class PostgresChannel {
     private readonly audience: Audience,
   ) {}
 
+  get listening(): boolean {
+    return this.client !== null
+  }
+
   async listen(): Promise<void> {
     const relayId = randomUUID()
     const client = new pg.Client({ ...this.config, query_timeout: DURATIONS.silence })

@@ -44,6 +44,9 @@ export async function openPostgres(url: string, audience: Audience): Promise<Dat
     get relayId() {
       return channel.relayId
     },
+    get reachable() {
+      return channel.listening
+    },
     async transact(userId, work) {
       const posted = await inTurn(userId, async () => {
         const client = await writers.connect()

@@ -70,6 +70,7 @@ export async function openSqlite(folder: string, audience: Audience): Promise<Da
   const database: Database = {
     reader: new Sql("sqlite", preparing(reader)),
     relayId: randomUUID(),
+    reachable: true,
     transact: (userId, work) =>
       inTurn(async () => {
         write("begin immediate")
