@@ -14,6 +14,7 @@ import { backupHost } from "../../host/src/store"
 import { call, startHousehold, startWorld, until } from "../support"
 import {
   allSent,
+  instruct,
   linkIs,
   mockModel,
   modelAgent,
@@ -93,6 +94,18 @@ describe("reins agent", () => {
         stderr: expect.stringContaining(cause),
       })
     }
+  })
+
+  it("moves an idle agent to its new folder and model, with its memory", async () => {
+    const { owner, computer } = await startHousehold()
+    const { id } = await modelAgent(computer, "cook", [{ text: "Soup it is." }])
+    await owner.agent("cook", "idle")
+    const model = await mockModel([shellCall("pwd")])
+    const folder = computer.folder("pantry")
+    await computer.reins("agent", "edit", "cook", "--folder", folder, "--endpoint", model.url)
+    await instruct(owner, id, "Where are you?")
+    expect((await owner.pending(id)).scene.folder).toBe(folder)
+    expect(JSON.stringify(model.requests[0].messages)).toContain("Soup it is.")
   })
 
   it("forgets an agent that the owner deletes", async () => {

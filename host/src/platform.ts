@@ -24,6 +24,7 @@ export const OS = process.platform === "darwin" ? "mac" : "linux"
 const onLinux = OS === "linux"
 const TAG_IN_ENVIRONMENT = new RegExp(`(?:^|[\\0 ])${TAG_VARIABLE}=(\\d+)`)
 const TAG_IN_LIMITS = /^Max file locks +(\d+)/m
+const NO_HARD_LIMIT = /^Max file locks +\S+ +unlimited/m
 const SCANNED_BETWEEN_BREATHS = 32
 
 /**
@@ -39,7 +40,10 @@ export function tagged(
   cwd: string,
 ) {
   const program = command.includes("/") ? resolve(cwd, command) : command
-  const prlimit = onLinux && which.sync("prlimit", { nothrow: true })
+  const prlimit =
+    onLinux &&
+    NO_HARD_LIMIT.test(readProc("self", "limits")) &&
+    which.sync("prlimit", { nothrow: true })
   // A missing program is started bare, so that the failure is the usual ENOENT.
   const wrap = prlimit && which.sync(program, { path: env.PATH, nothrow: true })
   return {
@@ -68,7 +72,8 @@ async function listFromProc(): Promise<ProcessInfo[]> {
     // The program's name comes first, in brackets, and may hold anything.
     const fields = stat.slice(stat.lastIndexOf(")") + 2).split(" ")
     const [state, parent, group] = fields
-    if (!stat || state === "Z" || state === "X") continue
+    // A process whose first thread has left shows as a zombie while the others work on.
+    if (!stat || state === "X" || (state === "Z" && Number(fields[17]) <= 1)) continue
     found.push({
       pid: Number(pid),
       parent: Number(parent),

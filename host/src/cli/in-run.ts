@@ -6,7 +6,6 @@ import { LIMITS } from "@reins/protocol/limits"
 import type { UnreadInstruction } from "../agents/driver"
 import type { ScriptAnswer } from "../local/calls"
 import { CREDENTIAL_VARIABLE, withDaemon, type DaemonClient } from "../local/client"
-import { reinsHome } from "../state/home"
 
 export interface AskOptions {
   type: string
@@ -47,9 +46,10 @@ export function readInput(path: string, limit: number, tooLong: string): Buffer 
 }
 
 function inRun(use: (daemon: DaemonClient, credential: string) => Promise<void>): Promise<void> {
-  const credential = process.env[CREDENTIAL_VARIABLE]
-  if (!credential) throw new Error("This works only inside a run: reins run NAME -- COMMAND")
-  return withDaemon(reinsHome(), (daemon) => use(daemon, credential))
+  const { [CREDENTIAL_VARIABLE]: credential, REINS_HOME: home } = process.env
+  if (!credential || !home)
+    throw new Error("This works only inside a run: reins run NAME -- COMMAND")
+  return withDaemon(home, (daemon) => use(daemon, credential))
 }
 
 async function report(answer: ScriptAnswer, daemon: DaemonClient, credential: string) {

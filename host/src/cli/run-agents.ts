@@ -8,6 +8,9 @@ export function runAgent(name: string, words: string[]): Promise<void> {
   const home = reinsHome()
   const [first, ...command] = words
   if (first === "--" && !command[0]) throw new Error("Give a command after --.")
+  if (first !== "--" && first?.startsWith("-")) {
+    throw new Error(`"${first}" is neither a task nor --. See reins run --help.`)
+  }
   return withDaemon(home, async (daemon) => {
     if (first === "--") {
       process.exitCode = await runScript(daemon, home, name, command)

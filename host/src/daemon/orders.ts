@@ -17,6 +17,8 @@ export class Orders {
   ) {}
 
   obey(orders: HostOrder[]): void {
+    // Runs that are put to sleep could not obey. Unanswered orders come again with the next welcome.
+    if (this.supervisor.closed) return
     // Stops go first: they need no write, so they work even when a later order fails.
     const stopsFirst = orders.toSorted((a, b) => +(b.type === "stop") - +(a.type === "stop"))
     const ruled = new Set<string>()

@@ -1,11 +1,7 @@
 import { randomUUID } from "node:crypto"
 import { isDeepStrictEqual } from "node:util"
 import {
-  actionSchema,
   AGENT_IS_STOPPED,
-  describeIssue,
-  DURATIONS,
-  isoTime,
   LIMITS,
   Refusal,
   type Action,
@@ -17,20 +13,12 @@ import {
 import type { GateAnswer } from "../agents/driver"
 import type { Run } from "../runs/run"
 import type { Services } from "../runs/services"
-import { oneLine } from "../runs/text"
 import { resolveNames, type Addresses } from "./host-probe"
-import { closedOutcome, decisionOf, RETURNED, type Decision } from "./ledger"
+import { CHANGED, closedOutcome, decisionOf, PAUSED, RETURNED, type Decision } from "./ledger"
+import { allows, checkAction, requestFor } from "./request"
 import { factsAbout, type Reading } from "./rule-book"
 
 const DENIALS_BEFORE_PAUSE = 3
-const PAUSED: Decision = {
-  outcome: "denied",
-  text: "Denied: paused after three denials in a row, until the owner sends an instruction",
-}
-const CHANGED: Decision = {
-  outcome: "expired",
-  text: "Not run: what it would act on changed after it was shown, so it is judged again",
-}
 
 /** One action on its way through the gate. */
 interface Call {
@@ -133,7 +121,7 @@ export class Gate {
     if (this.paused) return this.conclude(call, PAUSED, this.opening(call))
 
     const reading = this.read(call)
-    const request = this.requestFor(call, reading)
+    const request = requestFor(call.id, call.action, reading, this.run, clock.now())
     const opening = this.opening(call, request)
     if (request.status !== "pending") return this.decide(call, request, opening)
 
@@ -252,40 +240,9 @@ export class Gate {
     return this.services.rules.read(this.run.agentId, action, this.run.scene, addresses)
   }
 
-  private requestFor({ id, action }: Call, reading: Reading): ApprovalRequest {
-    const now = this.services.clock.now()
-    const asks = reading.verdict === "ask"
-    const ruleIds = asks ? [] : reading.ruleIds
-    return {
-      ...action,
-      id,
-      agentId: this.run.agentId,
-      runId: this.run.id,
-      createdAt: isoTime(now),
-      expiresAt: isoTime(now + DURATIONS.request),
-      scene: { ...this.run.scene, facts: reading.facts },
-      status: ({ ask: "pending", allow: "auto_allowed", deny: "denied" } as const)[reading.verdict],
-      decidedBy: asks ? null : "rule",
-      ruleId: ruleIds[0] ?? null,
-      ruleIds,
-      decidedAt: asks ? null : isoTime(now),
-      closeCause: null,
-      note: null,
-    }
-  }
-
   private countDenials(denials: number): void {
     if (denials === this.denials) return
     this.denials = denials
     this.services.journal.later(() => this.services.roster.saveDenials(this.run.agentId, denials))
   }
-}
-
-const allows = ({ status }: RequestOutcome) => status === "allowed" || status === "auto_allowed"
-
-function checkAction(action: Action): Action {
-  const summary = oneLine(action.summary, LIMITS.summaryChars)
-  const checked = actionSchema.safeParse({ ...action, summary })
-  if (checked.success) return checked.data
-  throw new Refusal("bad_input", describeIssue(checked.error))
 }

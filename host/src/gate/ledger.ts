@@ -10,6 +10,16 @@ export const RETURNED: Decision = {
   text: "Not run: an instruction from the owner has to be read first",
 }
 
+export const PAUSED: Decision = {
+  outcome: "denied",
+  text: "Denied: paused after three denials in a row, until the owner sends an instruction",
+}
+
+export const CHANGED: Decision = {
+  outcome: "expired",
+  text: "Not run: what it would act on changed after it was shown, so it is judged again",
+}
+
 const CLOSINGS: Record<CloseCause, Decision> = {
   stopped: { outcome: "denied", text: "Denied: the agent was stopped" },
   interrupted: { outcome: "returned", text: "Not run: the owner interrupted with an instruction" },

@@ -18,6 +18,7 @@ export interface Reading extends Verdict {
 }
 
 interface Shelf {
+  version: number
   index: RuleIndex
   byId: Map<string, Rule>
 }
@@ -60,13 +61,19 @@ export class RuleBook {
     return ruleIds.map((id) => ({ id, pattern: byId.get(id)?.pattern ?? "(deleted)" }))
   }
 
-  /** Applies at once. If the disk is full, the gate is shut until this is stored too. */
+  /**
+   * Applies at once. If the disk is full, the gate is shut until this is stored too.
+   * Throws when an update was skipped, so that the link starts over and gets the whole set.
+   */
   apply(update: RulesUpdate): void {
     const { journal, roster } = this.services
     const { agentId, version, replace } = update
     const agent = roster.byId(agentId)
     if (!agent) return
     const shelf = this.shelfOf(agentId)
+    if (!replace && version <= shelf.version) return
+    if (!replace && version !== shelf.version + 1) throw new Error("a change of rules was missed")
+    shelf.version = version
     const kept = new Set(update.put.map(({ id }) => id))
     const removed = replace ? [...shelf.byId.keys()].filter((id) => !kept.has(id)) : update.removed
     const put = update.put.map((rule) => pinned(rule, shelf.byId.get(rule.id), agent))
@@ -104,6 +111,7 @@ export class RuleBook {
     let shelf = this.shelves.get(agentId)
     if (shelf) return shelf
     this.shelves.set(agentId, (shelf = emptyShelf()))
+    shelf.version = this.versions()[agentId] ?? 0
     const rows = this.services.journal
       .sql<{ body: string }>("select body from rules where agent_id = ?")
       .all(agentId)
@@ -112,7 +120,7 @@ export class RuleBook {
   }
 }
 
-const emptyShelf = (): Shelf => ({ index: new RuleIndex(), byId: new Map() })
+const emptyShelf = (): Shelf => ({ version: 0, index: new RuleIndex(), byId: new Map() })
 
 function shelve({ index, byId }: Shelf, rule: Rule): void {
   byId.set(rule.id, rule)

@@ -25,7 +25,7 @@ export interface LinkHandlers {
 
 const HANDSHAKE_MS = 3000
 /** How long an action waits on an attempt to reach a relay that was unreachable just before. */
-const RETRY_HOLD_MS = 500
+const RETRY_HOLD_MS = 1000
 const FIRST_RETRY_MS = 100
 const LONGEST_RETRY_MS = 2000
 const DRAFT_BUFFER_BYTES = 256 * 1024

@@ -2,7 +2,6 @@
 import { realpathSync, statSync } from "node:fs"
 import { connect, type Socket } from "node:net"
 import { join } from "node:path"
-import { createInterface } from "node:readline"
 import type { AnswerMessage, Calls, DaemonStatus, InputOf, OutputOf } from "./calls"
 
 export type { AgentSummary, DaemonStatus } from "./calls"
@@ -18,15 +17,16 @@ export class DaemonClient {
   private calls = 0
 
   constructor(private readonly socket: Socket) {
-    createInterface({ input: socket })
-      .on("line", (line) => {
-        // The last line of a killed daemon can be cut short; closing rejects its call.
-        if (socket.readableEnded) return
+    let partial = ""
+    socket.setEncoding("utf8").on("data", (text: string) => {
+      const lines = (partial + text).split("\n")
+      partial = lines.pop()!
+      for (const line of lines) {
         const answer = JSON.parse(line) as AnswerMessage
         this.waiting.get(answer.id)?.(answer)
         this.waiting.delete(answer.id)
-      })
-      .on("error", () => {})
+      }
+    })
     socket.on("close", () => {
       for (const settle of this.waiting.values()) settle({ error: GONE })
     })

@@ -1,7 +1,7 @@
 import { EventEmitter } from "node:events"
 import { isoTime, type Instruction, type UnreadCause } from "@reins/protocol"
 import type { InstructionClaim, UnreadInstruction } from "../agents/driver"
-import type { Journal } from "../store/journal"
+import { closeInstruction, recordReceipt, unreadInstructions } from "../store/instructions"
 import type { Services } from "./services"
 import type { Transcript } from "./transcript"
 
@@ -9,25 +9,6 @@ interface Entry extends UnreadInstruction {
   claimed?: boolean
   /** Taken back while claimed. That takes effect if the claim is released. */
   unwanted?: boolean
-}
-
-interface Receipt {
-  messageId: string
-  ackAt: string
-  readAt: string | null
-  unreadCause: UnreadCause | null
-}
-
-/** Reports an instruction as it is stored. False if there is none of that id. */
-function recordReceipt(journal: Journal, agentId: string, id: string): boolean {
-  const receipt = journal
-    .sql<Receipt>(
-      `select id as messageId, ack_at as ackAt, read_at as readAt, unread_cause as unreadCause
-       from instructions where agent_id = ? and id = ?`,
-    )
-    .get(agentId, id)
-  if (receipt) journal.record(agentId, { type: "message.receipt", ...receipt })
-  return receipt !== undefined
 }
 
 /**
@@ -64,12 +45,7 @@ export class Inbox extends EventEmitter<{ unread: []; read: []; closed: [] }> {
   ) {
     super()
     this.setMaxListeners(0)
-    this.entries = services.journal
-      .sql<Entry>(
-        `select id, text from instructions
-         where agent_id = ? and read_at is null and unread_cause is null order by position`,
-      )
-      .all(agentId)
+    this.entries = unreadInstructions(services.journal, agentId)
   }
 
   get hasUnread(): boolean {
@@ -139,21 +115,15 @@ export class Inbox extends EventEmitter<{ unread: []; read: []; closed: [] }> {
     journal.flush()
   }
 
-  /** With no `cause` they were read. Only their ids are kept, to recognise a repeat. */
+  /** With no `cause` they were read. */
   private close(entries: Entry[], cause: UnreadCause | null): void {
     const { journal, clock } = this.services
     const readAt = cause ? null : isoTime(clock.now())
     this.entries = this.entries.filter((entry) => !entries.includes(entry))
     for (const { id } of entries) {
-      journal.later(() => {
-        journal
-          .sql(
-            `update instructions set text = '', read_at = ?, unread_cause = ?
-             where agent_id = ? and id = ?`,
-          )
-          .run(readAt, cause, this.agentId, id)
-        recordReceipt(journal, this.agentId, id)
-      })
+      journal.later(() =>
+        closeInstruction(journal, this.agentId, id, { readAt, unreadCause: cause }),
+      )
     }
   }
 }

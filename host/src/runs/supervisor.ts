@@ -13,8 +13,8 @@ export const stoppedBy = (activity: string): Ending => ({ cause: "stopped", acti
 
 /** Starts and ends runs. An agent has at most one. */
 export class Supervisor {
+  closed = false
   private readonly runs = new Map<string, Run>()
-  private closed = false
 
   constructor(private readonly services: Services) {}
 
@@ -148,9 +148,13 @@ export class Supervisor {
   }
 
   private resume(agentId: string): Run | undefined {
-    const agent = this.services.roster.byId(agentId)
+    const { journal, roster } = this.services
+    const agent = roster.byId(agentId)
     if (!agent?.definition || agent.kind === "script" || agent.state === "stopped") return
     if (this.closed || this.runs.has(agentId)) return
-    return this.track({ ...agent, state: "idle" })
+    // Its definition may have been edited since the run began.
+    const shown = { kind: kindOf(agent.definition), folder: agent.definition.folder }
+    journal.later(() => roster.update(agentId, shown))
+    return this.track({ ...agent, ...shown, state: "idle" })
   }
 }

@@ -3,6 +3,7 @@ import { rmSync } from "node:fs"
 import { join } from "node:path"
 import { describeIssue, isoTime, nameSchema, Refusal, type AgentReport } from "@reins/protocol"
 import { agentDefinitionSchema, type AgentDefinition } from "../agents/definition"
+import { closeInstruction, unreadInstructions } from "./instructions"
 import type { Journal } from "./journal"
 
 export interface StoredAgent extends AgentReport {
@@ -89,7 +90,7 @@ export class Roster {
     // Each driver has its own form of memory.
     if (driverOf(before.definition) !== driverOf(definition)) this.eraseMemory(id)
     const shown = { kind: kindOf(definition), folder: definition.folder }
-    this.update(id, before.state === "running" ? {} : shown)
+    this.update(id, before.state === "stopped" ? shown : {})
     return id
   }
 
@@ -127,6 +128,9 @@ export class Roster {
     this.update(id, { state: "stopped", activity: "Removed on the computer" })
     this.journal.sql("update agents set retired = 1 where id = ?").run(id)
     this.eraseMemory(id)
+    for (const unread of unreadInstructions(this.journal, id)) {
+      closeInstruction(this.journal, id, unread.id, { readAt: null, unreadCause: "run_ended" })
+    }
     this.journal.record(id, { type: "agent.retired", agentId: id })
   }
 

@@ -36,8 +36,6 @@ export async function passOutput(
     if (texts.length > 0) await transcribe(texts)
   }
 
-  // A reader that has left, such as `head`, does not end the run.
-  terminal.on("error", () => {})
   for await (const bytes of source as AsyncIterable<Buffer>) {
     await new Promise((written) => terminal.write(bytes, written))
     held += decoder.write(bytes)

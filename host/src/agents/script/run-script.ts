@@ -3,6 +3,7 @@ import { renameSync, writeFileSync } from "node:fs"
 import { constants } from "node:os"
 import { delimiter, join } from "node:path"
 import { setTimeout as sleep } from "node:timers/promises"
+import { shutdownAsked } from "../../cli/shutdown"
 import { CREDENTIAL_VARIABLE, type DaemonClient } from "../../local/client"
 import { thisCaller } from "../../local/caller"
 import { tagged } from "../../platform"
@@ -11,7 +12,6 @@ import { RunProcesses } from "../../processes/run-processes"
 import { ensurePrivateFolder } from "../../state/home"
 import { passOutput } from "./output"
 
-const ENDING_SIGNALS = ["SIGINT", "SIGTERM", "SIGHUP"] as const
 /** For a `tee` or the like to pass on the script's last words. */
 const LAST_OUTPUT_MS = 200
 
@@ -54,7 +54,7 @@ export async function runScript(
     child.once("exit", processes.adopt(child.pid))
     daemon.call("script.spawned", { credential, pid: child.pid }).catch(() => {})
   }
-  for (const signal of ENDING_SIGNALS) process.on(signal, () => void processes.killAll())
+  void shutdownAsked().then(() => processes.killAll())
   const farewell = daemon.call("script.ended", { credential }).then(
     (activity) => {
       // A Stop that came as the script was being started could not find it yet.
