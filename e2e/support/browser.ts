@@ -69,11 +69,11 @@ export const test = base.extend<Household>({
   device: async ({ browser, world, viewport }, use) => {
     const pages: Page[] = []
     await use(async ({ url, ...options } = {}) => {
-      const page = await browser.newPage({ viewport, ...options })
+      const page = await (await browser.newContext({ viewport, ...options })).newPage()
       pages.push(page)
       await signIn(page, world, { url })
       return page
     })
-    for (const page of pages) await page.close()
+    for (const page of pages) await page.context().close()
   },
 })
