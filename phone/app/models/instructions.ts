@@ -33,7 +33,9 @@ export const isOpen = (message: OutboundMessage) => !message.readAt && !message.
 
 const held = (id: string) => useInstructions.getState().byId[id]
 const newestFirst = (byId: ById<SentInstruction>) =>
-  Object.values(byId).sort((a, b) => Date.parse(b.sentAt) - Date.parse(a.sentAt))
+  Object.values(byId)
+    .reverse()
+    .sort((a, b) => Date.parse(b.sentAt) - Date.parse(a.sentAt))
 const deadlineOf = ({ sentAt }: OutboundMessage) => Date.parse(sentAt) + DURATIONS.messageAck
 
 /** For each load under way: the messages that changed since it began, and so are newer here. */

@@ -89,7 +89,7 @@ async function fetchPage(id: string, reader: Reader, order: "asc" | "desc", beyo
 }
 
 /** Brings the window up to the present, and follows it from its last step. */
-export async function showLatest(agentId: string): Promise<void> {
+export async function showLatest(agentId: string): Promise<Problem | void> {
   const reader = readers.get(agentId)
   if (!reader) return
   unfollow(agentId, reader)
@@ -97,7 +97,7 @@ export async function showLatest(agentId: string): Promise<void> {
   const { steps, known, behind, problem } = windowOf(agentId)
   if (!page) {
     if (problem && known && !behind && readers.get(agentId) === reader) follow(agentId, reader)
-    return
+    return problem
   }
   const missed = lastSeqOf(page.steps) - lastSeqOf(steps)
   // A relay restored from a backup can be short of what this device has seen.
@@ -135,7 +135,7 @@ export async function loadNewerSteps(agentId: string): Promise<void> {
 }
 
 /** Opens the steps round this one, in a transcript that is open. */
-export async function showStep(agentId: string, seq: number): Promise<void> {
+export async function showStep(agentId: string, seq: number): Promise<Problem | void> {
   const reader = readers.get(agentId)
   if (!reader) return
   const { steps } = windowOf(agentId)
@@ -144,7 +144,12 @@ export async function showStep(agentId: string, seq: number): Promise<void> {
     return swap(agentId, steps, seq)
   }
   const page = await fetchPage(agentId, reader, "asc", Math.max(0, seq - PAGE / 2))
-  if (!page) return
+  if (!page?.steps.length) {
+    const { problem, behind } = windowOf(agentId)
+    // This took the place of the fetch that would have started following.
+    if (!reader.following && !reader.fetching && !behind) void showLatest(agentId)
+    return problem
+  }
   fallBehind(agentId, reader)
   reader.atEnd = false
   swap(agentId, page.steps, seq)

@@ -12,7 +12,8 @@ export type MainTabParams = {
 
 /** These tabs learn their agent from `useAgentId()`. */
 export type AgentTabParams = {
-  Transcript: undefined
+  /** `step` is the seq to open on. */
+  Transcript: { step?: string } | undefined
   AgentRequests: undefined
   AgentRules: undefined
 }
@@ -22,7 +23,7 @@ export type StackParams = {
   SignIn: undefined
   Main: NavigatorScreenParams<MainTabParams> | undefined
   Pair: { target: PairingTarget }
-  Agent: { agentId: string; screen?: keyof AgentTabParams }
+  Agent: { agentId: string; screen?: keyof AgentTabParams; params?: AgentTabParams["Transcript"] }
   AgentOptions: { agentId: string }
   TranscriptSearch: { agentId: string }
   RequestReview: { requestId: string }

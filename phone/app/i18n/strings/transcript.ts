@@ -63,7 +63,6 @@ export const transcript = {
     tooLong: "A message is at most 4,000 characters",
     count: "{{length, number}} / {{limit, number}}",
     stopped: "Agent is stopped",
-    startAgain: "Start again",
     offline: "You can send when you are back online",
     hostOffline: "Its computer is offline",
     running: "Read before its next action",

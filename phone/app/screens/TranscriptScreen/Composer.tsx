@@ -1,10 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod"
-import { useNavigation } from "@react-navigation/native"
 import { LIMITS, messageTextSchema } from "@reins/protocol"
 import ArrowUp from "lucide-react-native/icons/arrow-up"
 import CloudOff from "lucide-react-native/icons/cloud-off"
 import FastForward from "lucide-react-native/icons/fast-forward"
-import Play from "lucide-react-native/icons/play"
 import Square from "lucide-react-native/icons/square"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import WifiOff from "lucide-react-native/icons/wifi-off"
@@ -38,9 +36,7 @@ interface Props {
 }
 
 export const Composer = memo(function Composer({ agentId, onSent }: Props) {
-  const navigation = useNavigation()
   const name = useAgents((state) => state.byId[agentId]?.name ?? "")
-  const canStart = useAgents((state) => state.byId[agentId]?.canStart)
   const status = useAgentStatus(agentId)
   const link = useConnection((state) => state.link)
   const input = useRef<TextInput>(null)
@@ -78,20 +74,7 @@ export const Composer = memo(function Composer({ agentId, onSent }: Props) {
 
   function notice() {
     if (link === "offline") return <Note icon={WifiOff} text={t("transcript.composer.offline")} />
-    if (stopped) {
-      return (
-        <>
-          <Note icon={Square} text={t("transcript.composer.stopped")} />
-          {canStart && status === "stopped" && (
-            <SlimButton
-              icon={Play}
-              text={t("transcript.composer.startAgain")}
-              onPress={() => navigation.navigate("AgentOptions", { agentId })}
-            />
-          )}
-        </>
-      )
-    }
+    if (stopped) return <Note icon={Square} text={t("transcript.composer.stopped")} />
     if (tooLong) {
       return <Note icon={TriangleAlert} tone="danger" text={t("transcript.composer.tooLong")} />
     }

@@ -3,7 +3,7 @@ import Hand from "lucide-react-native/icons/hand"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import { useCallback, useEffect, useImperativeHandle, useMemo, useState, type Ref } from "react"
 import { ActivityIndicator, StyleSheet, View } from "react-native"
-import { Button, List, Text } from "@/components"
+import { Button, List, showProblem, Text } from "@/components"
 import { t } from "@/i18n"
 import {
   loadNewerSteps,
@@ -75,7 +75,10 @@ export function StepList({ agentId, stretch, entries, news, ref }: Props) {
     ...(online && !problem && { onNearStart: loadOlder, onNearEnd: loadNewer }),
   })
 
-  const jumpToLatest = () => (behind ? void showLatest(agentId) : jump())
+  const jumpToLatest = () => {
+    if (behind) void showLatest(agentId).then((failure) => failure && showProblem(failure))
+    else jump()
+  }
   useImperativeHandle(ref, () => ({ jumpToLatest }))
   useEffect(() => setReadingAtEnd(agentId, atEnd), [agentId, atEnd])
 

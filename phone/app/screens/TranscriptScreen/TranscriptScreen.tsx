@@ -1,15 +1,17 @@
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs"
 import { useFocusEffect } from "@react-navigation/native"
 import ScrollText from "lucide-react-native/icons/scroll-text"
 import WifiOff from "lucide-react-native/icons/wifi-off"
 import { useCallback, useEffect, useMemo, useRef, type Ref } from "react"
 import { useShallow } from "zustand/react/shallow"
-import { EmptyState, LoadingState, ProblemState, Screen } from "@/components"
+import { EmptyState, LoadingState, ProblemState, Screen, showProblem } from "@/components"
 import { t } from "@/i18n"
 import {
   isOpen,
   loadInstructions,
   openTranscript,
   showLatest,
+  showStep,
   useAgents,
   useConnection,
   useInstructions,
@@ -17,6 +19,7 @@ import {
   useTranscript,
 } from "@/models"
 import { useAgentId } from "@/navigators/agentContext"
+import type { AgentTabParams } from "@/navigators/routes"
 import { relayLink } from "@/services/socket"
 import { Composer } from "./Composer"
 import { entriesOf } from "./entries"
@@ -62,12 +65,21 @@ function Steps({ agentId, ref }: { agentId: string; ref: Ref<StepListHandle> }) 
   return <StepList key={view} {...{ ref, agentId, stretch, entries, news }} />
 }
 
-export function TranscriptScreen() {
+export function TranscriptScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<AgentTabParams, "Transcript">) {
   const agentId = useAgentId()
   const list = useRef<StepListHandle>(null)
   const showSent = useCallback(() => list.current?.jumpToLatest(), [])
 
   useEffect(() => openTranscript(agentId), [agentId])
+  const step = Number(route.params?.step)
+  useEffect(() => {
+    if (!Number.isInteger(step)) return
+    navigation.setParams({ step: undefined })
+    void showStep(agentId, step).then((problem) => problem && showProblem(problem))
+  }, [agentId, step, navigation])
   useEffect(() => {
     const load = () => void loadInstructions(agentId)
     load()

@@ -3,6 +3,7 @@ import { isOpen, type SentInstruction, type TranscriptWindow } from "@/models"
 
 /** Loose output joins into one block, broken at fixed seqs so that paging never regroups it. */
 const BLOCK_STEPS = 25
+const BLOCK_STEP_CHARS = 1000
 const BLOCK_PAUSE = 60_000
 
 export interface CallEntry {
@@ -35,7 +36,10 @@ const before = (a: string, b: string) => Date.parse(a) < Date.parse(b)
 function continues(block: TranscriptStep[], step: TranscriptStep): boolean {
   const last = block.at(-1)
   if (!last || last.seq + 1 !== step.seq || step.seq % BLOCK_STEPS === 1) return false
-  if (last.failed || step.failed || last.truncated) return false
+  if (last.failed || step.failed || step.text.length + last.text.length > BLOCK_STEP_CHARS)
+    return false
+  // Several lines fold by themselves, and must not fold away the lines after them.
+  if (last.text.includes("\n") || step.text.includes("\n")) return false
   return Date.parse(step.at) - Date.parse(last.at) < BLOCK_PAUSE
 }
 

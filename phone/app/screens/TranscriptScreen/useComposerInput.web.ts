@@ -1,5 +1,5 @@
 import { useLayoutEffect, type RefObject } from "react"
-import type { TextInput, TextInputProps } from "react-native"
+import { useWindowDimensions, type TextInput, type TextInputProps } from "react-native"
 
 /** Grows a textarea with its text, and sends on Enter where there is a real keyboard. */
 export function useComposerInput(
@@ -7,12 +7,13 @@ export function useComposerInput(
   text: string,
   send: () => void,
 ): TextInputProps {
+  const { width } = useWindowDimensions()
   useLayoutEffect(() => {
     const area = input.current
     if (!(area instanceof HTMLTextAreaElement)) return
     area.style.height = "auto"
     if (text) area.style.height = `${area.scrollHeight}px`
-  }, [input, text])
+  }, [input, text, width])
 
   return {
     numberOfLines: 1,

@@ -1,7 +1,7 @@
 import { LIMITS, stepKindSchema, type StepKind, type TranscriptStep } from "@reins/protocol"
 import SearchX from "lucide-react-native/icons/search-x"
-import { useEffect, useState } from "react"
-import { StyleSheet, View } from "react-native"
+import { useState } from "react"
+import { ScrollView, StyleSheet, View } from "react-native"
 import {
   Chip,
   EmptyState,
@@ -13,7 +13,7 @@ import {
   Text,
 } from "@/components"
 import { t } from "@/i18n"
-import { openTranscript, showStep, useAgents, useConnection } from "@/models"
+import { useAgents, useConnection } from "@/models"
 import type { ScreenPropsOf } from "@/navigators/routes"
 import { layout, space } from "@/theme"
 import { StepMatch } from "./StepMatch"
@@ -26,11 +26,9 @@ export function TranscriptSearchScreen({ route, navigation }: ScreenPropsOf<"Tra
   const [words, setWords] = useState("")
   const [kind, setKind] = useState<StepKind>()
   const { steps, problem, retry, loadMore } = useStepSearch(agentId, words, kind)
-  useEffect(() => openTranscript(agentId), [agentId])
 
   const open = ({ seq }: TranscriptStep) => {
-    void showStep(agentId, seq)
-    navigation.popTo("Agent", { agentId, screen: "Transcript" })
+    navigation.popTo("Agent", { agentId, screen: "Transcript", params: { step: String(seq) } })
   }
 
   const failure = problem && <ProblemState problem={problem} onRetry={retry} />
@@ -59,7 +57,13 @@ export function TranscriptSearchScreen({ route, navigation }: ScreenPropsOf<"Tra
           value={words}
           onChangeText={setWords}
         />
-        <View style={styles.kinds}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.bleed}
+          contentContainerStyle={styles.kinds}
+        >
           {stepKindSchema.options.map((option) => (
             <Chip
               key={option}
@@ -68,7 +72,7 @@ export function TranscriptSearchScreen({ route, navigation }: ScreenPropsOf<"Tra
               onPress={() => setKind(kind === option ? undefined : option)}
             />
           ))}
-        </View>
+        </ScrollView>
         {link === "offline" && <Text preset="caption">{t("transcript.search.offline")}</Text>}
       </View>
       {!steps || link === "connecting" ? (
@@ -92,5 +96,6 @@ export function TranscriptSearchScreen({ route, navigation }: ScreenPropsOf<"Tra
 
 const styles = StyleSheet.create({
   controls: { ...layout.gutter, gap: space.xxs, paddingBottom: space.xxs },
-  kinds: { ...layout.wrap, rowGap: 0 },
+  bleed: { marginHorizontal: -space.md },
+  kinds: { ...layout.row, ...layout.gutter, gap: space.xxs },
 })

@@ -1,0 +1,71 @@
+import { isoTime } from "@reins/protocol"
+import { aMessage, aRequest, aStep } from "@/standIns/records.test-support"
+import { entriesOf } from "./entries"
+
+const at = (second: number) => isoTime(second * 1000)
+const step: typeof aStep = (seq, fields) => aStep(seq, { at: at(seq * 10), ...fields })
+const outline = (sources: Partial<Parameters<typeof entriesOf>[0]>) =>
+  entriesOf({
+    ...{ steps: [], draft: "", behind: false, pending: [], messages: [], startedAt: at(0) },
+    ...sources,
+  }).map(({ type, key, steps }) => `${type} ${steps?.map(({ seq }) => seq) ?? key}`)
+
+test("a call, its decision and its output form one card, among other calls too", () => {
+  const steps = [
+    step(2, { kind: "tool_call", callId: "a" }),
+    step(3, { kind: "tool_call", callId: "b" }),
+    step(4, { kind: "decision", callId: "a" }),
+    step(5, { kind: "output", callId: "b" }),
+    step(6, { kind: "output", callId: "a" }),
+  ]
+  expect(outline({ steps })).toEqual(["call 2,4,6", "call 3,5"])
+})
+
+test("loose lines join into the same blocks wherever the stretch starts", () => {
+  const steps = [23, 24, 25, 26, 27].map((seq) => step(seq, { kind: "output" }))
+  steps.push(step(28, { kind: "output", failed: true }))
+  expect(outline({ steps })).toEqual(["output 23,24,25", "output 26,27", "output 28"])
+  expect(outline({ steps: steps.slice(2) })).toEqual(["output 25", "output 26,27", "output 28"])
+})
+
+test("each message stands once: where it was read, taken back or left, or at the end", () => {
+  const steps = [
+    step(1),
+    step(2, { kind: "user_message", messageId: "read" }),
+    step(3),
+    step(4, { runId: "run2", kind: "tool_call", callId: "q1" }),
+  ]
+  const messages = [
+    aMessage({ id: "read", sentAt: at(1) }),
+    aMessage({ id: "withdrawn", sentAt: at(11), unreadCause: "taken_back" }),
+    aMessage({ id: "left", sentAt: at(21), unreadCause: "run_ended" }),
+    aMessage({ id: "failed", sentAt: at(22), state: "failed" }),
+    aMessage({ id: "discarded", sentAt: at(23), state: "failed", unreadCause: "taken_back" }),
+    aMessage({ id: "waiting", sentAt: at(41) }),
+  ]
+  expect(outline({ steps, messages, pending: [aRequest()], draft: "So" })).toEqual([
+    "run run s1",
+    "thought 1",
+    "instruction withdrawn",
+    "said 2",
+    "thought 3",
+    "instruction left",
+    "run run s4",
+    "draft draft",
+    "request q1",
+    "instruction failed",
+    "instruction waiting",
+  ])
+})
+
+test("messages from before the stretch stay out, unless they went unread in this run", () => {
+  const messages = [
+    aMessage({ id: "read", sentAt: at(60), readAt: at(61) }),
+    aMessage({ id: "old run", sentAt: at(5), unreadCause: "run_ended" }),
+    aMessage({ id: "this run", sentAt: at(70), unreadCause: "run_ended" }),
+  ]
+  expect(outline({ steps: [step(200)], messages, startedAt: at(50) })).toEqual([
+    "thought 200",
+    "instruction this run",
+  ])
+})
