@@ -6,41 +6,54 @@ import { endpointOf, isPrivateHost } from "../places/hosts"
 import { liesIn } from "../places/paths"
 import { quoteWord } from "../patterns/shell-pattern"
 import type { RuleLike } from "../types"
-import type { CompiledRule } from "../verdict/compile-rule"
+import { ruleKey, type CompiledRule } from "../verdict/compile-rule"
 import { decide } from "../verdict/judge"
 import { Lookup, bestOf } from "../verdict/lookup"
 import { readAction } from "../verdict/read-action"
 import { RuleIndex, RuleTables } from "../verdict/rule-index"
 
-/** For each active rule that adds nothing, the rule that does all it does for at least as long. */
+/** For each active rule that adds nothing, the rule that makes it redundant. */
 export function redundantRules(
   rules: readonly RuleLike[],
-  { home, folder }: Scene,
+  scene: Scene,
   now: number,
 ): Map<string, string> {
-  const host = new HostView({ home, folder })
-  const tables = new RuleIndex(rules).tablesFor(host.place)
+  const index = new RuleIndex(rules)
   const redundant = new Map<string, string>()
-  for (const rule of tables.byId.values()) {
-    if (!(now < rule.endsAt)) continue
-    const { actionType, agentId } = rule.rule
-    const lookup = new Lookup([tables], agentId, now)
-    const text = rule.glob.widestMatch
-    const others =
-      rule.effect === "allow"
-        ? lookup.allowing(actionType, text)
-        : lookup.restricting(actionType, text)
-    // Of two equal rules, one stays.
-    const wider = others.filter(
-      (other) =>
-        other !== rule &&
-        includes(other, rule, host) &&
-        (other.id < rule.id || !includes(rule, other, host)),
-    )
-    const by = bestOf(wider)
-    if (by) redundant.set(rule.id, by.id)
+  for (const rule of rules) {
+    const id = rule.id ?? ruleKey(rule)
+    const by = supersedingRuleId(index, id, scene, now)
+    if (by !== undefined) redundant.set(id, by)
   }
   return redundant
+}
+
+/** Another rule in the index that does all this one does, for at least as long. */
+export function supersedingRuleId(
+  index: RuleIndex,
+  ruleId: string,
+  { home, folder }: Scene,
+  now: number,
+): string | undefined {
+  const host = new HostView({ home, folder })
+  const tables = index.tablesFor(host.place)
+  const rule = tables.byId.get(ruleId)
+  if (!rule || !(now < rule.endsAt)) return undefined
+  const { actionType, agentId } = rule.rule
+  const lookup = new Lookup([tables], agentId, now)
+  const text = rule.glob.widestMatch
+  const others =
+    rule.effect === "allow"
+      ? lookup.allowing(actionType, text)
+      : lookup.restricting(actionType, text.replace(/[\uFDD1-\uFDD3]/g, "x"))
+  // Of two equal rules, one stays.
+  const wider = others.filter(
+    (other) =>
+      other !== rule &&
+      includes(other, rule, host) &&
+      (other.id < rule.id || !includes(rule, other, host)),
+  )
+  return bestOf(wider)?.id
 }
 
 function includes(wide: CompiledRule, narrow: CompiledRule, host: HostView): boolean {

@@ -132,7 +132,8 @@ describe("a move onto a file deletes it, and a copy onto one writes it", () => {
         cp -r Camera Copy/
         cp Inbox/* Empty/
         mv lists/out lists/moved && echo x > lists/moved/a.md
-        cd Odd && tar -cf ../a.tar *`,
+        cd Odd && tar -cf ../a.tar *
+        cd Odd && find *`,
     },
     () => setting,
   )

@@ -124,6 +124,10 @@ describe("guarded places need a pattern that names them", () => {
       cat ~/*/credentials
       cat .en*
       cat < .env
+      xargs -a .env echo
+      grep -r key §(dirname §PWD)
+      cp a ~/.b*c
+      touch ./-delete
       echo "§(< .env)"
       source .env
       cd ~/.gnupg

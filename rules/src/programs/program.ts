@@ -14,8 +14,8 @@ export interface Program {
   outputOperand?: number
   /** With no operand it works on the folder it runs in. */
   defaultsHere?: boolean
-  /** It prints its words, the paths among its operands, or the paths below them. */
-  prints?: "words" | "operands" | "below"
+  /** It prints its words, or its operands as paths, or the paths above or below those. */
+  prints?: "words" | "operands" | "parents" | "below"
   makesFolders?: boolean
 
   /** Options that matter only for finding where the others and the operands stand. */

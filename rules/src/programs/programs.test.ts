@@ -23,6 +23,8 @@ describe("a delete is a delete, however it is sent", () => {
       f() { rm a; }; f
       echo §(rm a)
       trash-put a
+      rbash -c 'rm a'
+      zstd --rm a
       gio trash a
       gfind . -delete
       find . -execdir shred {} +
@@ -114,6 +116,7 @@ describe("a file that a reading program is told to write needs a write rule", ()
       sed --in-pl s/a/b/ a
       sed -i s/a/b/ out/a.txt a
       sed -i s/a/b/ out/*
+      sed -i s/a/b/ out/back*h
       sed -n 'w a' b
       sed 's/a/b/w a' b
       sed -e p -e '1W a' b

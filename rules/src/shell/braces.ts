@@ -19,7 +19,7 @@ function rangeOf(body: string): string[] | null {
   )
 }
 
-/** Splits at the leftmost braces that expand; null when none do. */
+/** Splits at the leftmost braces that expand; null when none do, and empty when it is unclear. */
 function splitOnce(word: string): string[] | null {
   const open: { start: number; commas: number[] }[] = []
   let best: { start: number; end: number; items: string[] } | undefined
@@ -30,6 +30,8 @@ function splitOnce(word: string): string[] | null {
     else if (char === ",") open.at(-1)?.commas.push(at)
     else if (char === "}") {
       const group = open.pop()
+      // Bash pairs a stray brace with an earlier one that was already closed, as in `{a},}`.
+      if (!group && /^[^{]*\{.*,/s.test(word.slice(0, at))) return []
       if (!group || (best && best.start < group.start)) continue
       const { start, commas } = group
       const items =
@@ -42,7 +44,7 @@ function splitOnce(word: string): string[] | null {
   return best?.items.map((item) => word.slice(0, best.start) + item + word.slice(best.end)) ?? null
 }
 
-/** Brace expansion of a word whose quoted characters are escaped; null when it gives too much. */
+/** Brace expansion of a word whose quoted characters are escaped; null when it cannot be told. */
 export function expandBraces(word: string, spend: (steps: number) => void): string[] | null {
   if (!word.includes("{")) return [word]
   if (word.length > MOST_CHARS) return null
@@ -51,6 +53,7 @@ export function expandBraces(word: string, spend: (steps: number) => void): stri
   for (let next = pending.pop(); next !== undefined; next = pending.pop()) {
     spend(1 + (next.length >> 6))
     const split = splitOnce(next)
+    if (split?.length === 0) return null
     if (split) pending.push(...split.reverse())
     else done.push(next)
     if (done.length + pending.length > MOST_WORDS) return null

@@ -3,7 +3,7 @@ import { secretSpans, type Reach } from "../places/guarded"
 import type { Found } from "../programs/find-program"
 import type { RiskKind } from "../types"
 import type { CommandNeed, FileNeed, Need, Script } from "../verdict/needs"
-import { STATE_FOLDER_REASON, brief } from "../verdict/reasons"
+import { STATE_FOLDER_REASON, brief, guardedReason } from "../verdict/reasons"
 import { guessesOf, literal, type Arg } from "./arg"
 import { commandNeed, showCommand } from "./command-need"
 import { Files, type Change } from "./files"
@@ -125,7 +125,8 @@ export class Call {
   read({ arg, at }: Placed, depth: Reach): string[] {
     const { paths, guarded } = this.files.reach(arg, depth)
     for (const path of paths) this.paths.push(path)
-    if (guarded && secretSpans(arg.text).length === 0) {
+    if (guarded && secretSpans(arg.text).length > 0) this.spell(guardedReason(arg.text))
+    else if (guarded) {
       const what = at < 0 ? "Its folder" : brief(showMarks(arg.text))
       const reason = `${what} can reach keys or credentials, so a rule must name it`
       if (at < 0) this.doubt(reason)
@@ -215,8 +216,7 @@ export class Call {
           arg.values[0] !== arg.text &&
           guessesOf(arg).some((value) => secretSpans(value).length > 0)
         if (named || hidden) {
-          const reason = `${brief(showMarks(arg.text))} is a guarded place, so a rule must name it`
-          this.spell(reason, ...(hidden ? [at] : []))
+          this.spell(guardedReason(arg.text), ...(hidden ? [at] : []))
           this.risk("touches_guarded", "Touches keys or credentials")
         }
       }

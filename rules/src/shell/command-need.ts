@@ -116,5 +116,9 @@ function spellingsOf({ args, anchored, folder, files, reader }: Call): string[][
     respell((relative, at) => (at === 0 && relative.includes("/") ? relative : `./${relative}`)),
     respell((relative) => `${own}/${relative}`),
   ]
-  return folder === own && files.folder === own ? [typed, ...others] : others
+  // `tools/../x` must not pass for something in `tools`.
+  const climbs = [...anchored.keys()].some((at) =>
+    /[^./]\.*\/+(?:\.\/+)*\.\.(?:\/|$)/.test(typed[at] ?? ""),
+  )
+  return folder === own && files.folder === own && !climbs ? [typed, ...others] : others
 }

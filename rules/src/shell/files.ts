@@ -1,4 +1,4 @@
-import { NAME, UNKNOWN, firstMark, hasMark, showMarks } from "../patterns/marks"
+import { UNKNOWN, firstMark, hasMark, showMarks } from "../patterns/marks"
 import { Glob } from "../patterns/glob"
 import {
   guardedSpans,
@@ -9,7 +9,7 @@ import {
   type Reach,
 } from "../places/guarded"
 import { endpointOf } from "../places/hosts"
-import { joinPath, nameOf, tidyPath } from "../places/paths"
+import { joinPath, liesIn, nameOf, tidyPath } from "../places/paths"
 import type { FileNeed } from "../verdict/needs"
 import { STATE_FOLDER_REASON } from "../verdict/reasons"
 import { guessesOf, type Arg } from "./arg"
@@ -18,6 +18,9 @@ import type { Reader } from "./reader"
 const STREAM = /^\/dev\/(?:null|zero|u?random|tty|stdin|stdout|stderr|fd\/(?:[012]|63))$/
 /** In older shells `.*` matches `..`. */
 const MAY_CLIMB = /(?:^|\/)\.\.?\uFDD2+\//
+
+const HIDDEN_THEN_MARK = /\/\.[^\uFDD1-\uFDD3]{0,256}[\uFDD1-\uFDD3]/
+const MARK_IN_ENDING = /[\uFDD1-\uFDD3][^.]*$/
 
 export const isStream = (path: string) => STREAM.test(path)
 
@@ -93,13 +96,34 @@ export class Files {
     }
   }
 
+  /** A glob hands a program any file whose name starts with a dash, and it is taken for an option. */
+  dashedMatches({ values, tame }: Arg): string[] {
+    const globs = tame ? [] : values.filter((value) => /^\uFDD2[^/]*$/.test(value))
+    return globs.flatMap((glob) =>
+      this.reader.host.pickMatches("options among", this.locate(glob).path, (match) =>
+        nameOf(match)[0] === "-" ? nameOf(match) : null,
+      ),
+    )
+  }
+
   /** A write that needs a `file_write` rule. */
   write(arg: Arg): FileNeed[] {
     return this.change(arg, { content: true, required: true })
   }
 
   change(arg: Arg, change: Change): FileNeed[] {
-    const needs = this.locateAll(arg).flatMap((located) => this.changeAt(located, change) ?? [])
+    const places = this.locateAll(arg)
+    const guardedMatches = places
+      .filter(({ path }) => change.content && hasMark(path) && !path.includes(UNKNOWN))
+      .flatMap(({ path }) =>
+        this.reader.host.pickMatches("guarded among", path, (match) =>
+          guardedSpans(match).length > 0 ? match : null,
+        ),
+      )
+      .map((path) => ({ path, written: path }))
+    const needs = [...places, ...guardedMatches].flatMap(
+      (located) => this.changeAt(located, change) ?? [],
+    )
     for (const hint of arg.hints ?? []) {
       const located = this.locate(hint)
       if (isGuardedChange(located.path, change)) this.changeAt(located, change)
@@ -109,9 +133,20 @@ export class Files {
 
   changeAt({ path, written }: Located, change: Change): FileNeed | undefined {
     if (isStream(path) || isStream(written)) return undefined
-    const required = change.required === true || isGuardedChange(path, change)
     const { tree, movedTo, content } = change
-    const need: FileNeed = { kind: "write", path, written, required, tree, content }
+    const { folder } = this.reader.place
+    const amongHidden =
+      content === true &&
+      hasMark(path) &&
+      HIDDEN_THEN_MARK.test(liesIn(path, folder) ? path.slice(folder.length) : path)
+    const required = change.required === true || amongHidden || isGuardedChange(path, change)
+    const unnamed = amongHidden || MARK_IN_ENDING.test(nameOf(path).slice(-64))
+    if (!movedTo && nameOf(path)[0] === "-")
+      this.reader.doubt(
+        showMarks(path),
+        "A glob would hand this file's name to a program as an option",
+      )
+    const need: FileNeed = { kind: "write", path, written, required, tree, content, unnamed }
     this.reader.needs.push(need)
     if (movedTo)
       this.reader.needs.push({ kind: "delete", path, written, required: false, tree, movedTo })
@@ -139,8 +174,7 @@ export class Files {
 }
 
 function isGuardedChange(path: string, { content }: Change): boolean {
-  const spans = content ? guardedSpans(path) : startupSpans(path)
-  return spans.length > 0 || (content === true && path.includes(`/.${NAME}`))
+  return (content ? guardedSpans(path) : startupSpans(path)).length > 0
 }
 
 function mayBeEnvFile(path: string): boolean {

@@ -58,10 +58,7 @@ function readOnce(
     // The parser's own recursion can overflow the stack before the depth limit is seen.
     if (!(error instanceof TooComplex || error instanceof RangeError)) throw error
     reader.needs.length = Math.min(reader.needs.length, 1000)
-    reader.refuse(
-      source,
-      error instanceof TooComplex ? error.message : TOO_DEEP,
-    )
+    reader.refuse(source, error instanceof TooComplex ? error.message : TOO_DEEP)
   }
   return reader
 }

@@ -1,5 +1,6 @@
 import type { Redirection } from "unbash"
 import { UNKNOWN, showMarks } from "../patterns/marks"
+import { guardedReason } from "../verdict/reasons"
 import { isKnown, literal, type Arg } from "./arg"
 import type { Coverage } from "./coverage"
 import { PROCESS_PIPE, type Site } from "./expansions"
@@ -73,7 +74,7 @@ function readFile(operator: string, target: Arg, { reader, folders }: Site): voi
     const files = new Files(reader, folder)
     if (operator !== "<" && operator !== "<&") files.write(target)
     if (operator[0] === "<" && files.reach(target, "contents").guarded) {
-      reader.doubt(shown, `${showMarks(target.text)} is a guarded place, so a rule must name it`)
+      reader.doubt(shown, guardedReason(target.text))
       reader.risks.push({ kind: "touches_guarded", text: "Reads keys or credentials" })
     }
   }

@@ -386,8 +386,10 @@ describe("unknown words", () => {
 })
 
 describe("cd", () => {
-  under([...LOOKING, "exit *", "./tidy *", "python3 tools/mail.py *", "cd /mnt/backup"], {
-    allow: raw`
+  under(
+    [...LOOKING, "exit *", "./tidy *", "python3 tools/mail.py *", "cd /mnt/backup", "./jobs/*"],
+    {
+      allow: raw`
       cd lists/old && cd .. && ls
       cd "§HOME/house" && ls
       cd "§PWD/lists" && ls
@@ -397,9 +399,10 @@ describe("cd", () => {
       (cd lists && ls); ./tidy
       for d in */; do (cd "§d" && ls); done
       ~/house/tidy
+      ./jobs/nightly
       python3 ./tools/mail.py
       cd /mnt/backup && ls`,
-    ask: raw`
+      ask: raw`
       cd
       cd -
       cd ~ && ls
@@ -412,9 +415,11 @@ describe("cd", () => {
       if cd lists; then ./tidy; fi
       for n in 1 2; do ./tidy; cd lists; done
       cd old && python3 tools/mail.py
+      ./jobs/../other
       pushd lists
       pwd`,
-  })
+    },
+  )
   test("a request that starts in another folder is judged as a cd", () => {
     const inFolder = (cwd: string, target: string) =>
       reviewOf(["ls *", "./tidy", "ls > a"], { actionType: "shell_command", target, cwd }).verdict
@@ -450,6 +455,7 @@ describe("code that a rule has not seen", () => {
       cat a | ssh nas
       cat a | awk -f - b
       cat a | deno
+      cat a | uv run -
       cat a | sqlite3 b.db
       cat a > >(sh)
       sh <(cat a)

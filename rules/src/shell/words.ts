@@ -143,7 +143,7 @@ export function readWords(word: Word, site: Site): Arg[] {
     : unquoted(word.text, site)
   const templates = expandBraces(template, (steps) => site.reader.spend(steps))
   if (!templates) {
-    site.reader.doubt(word.text, "The braces expand to too many words to check")
+    site.reader.doubt(word.text, "What these braces expand to is not understood")
     return [unknown([], true)]
   }
   return templates

@@ -48,17 +48,23 @@ export function compileRule(id: string, rule: RuleLike, place: Place): CompiledR
     effect: rule.effect ?? "allow",
     glob,
     wholes: isShell && glob.isLiteral ? [...new Set([markWildcards(typed, "text"), typed])] : [],
-    within: isShell ? (rule.within ?? []).map((folder) => resolvePath(folder.trim(), place)) : [],
+    within: isShell
+      ? (rule.within ?? []).map((folder) =>
+          resolvePath(folder.trim().replace(/\/\*\*?$/, "/"), place),
+        )
+      : [],
     methods: rule.actionType === "network_call" ? tidyMethods(rule.methods) : [],
     endsAt: endOf(rule),
   }
 }
 
 /** A temporary rule whose end is missing or unreadable is never active. */
-export function endOf({ kind, expiresAt }: RuleLike): number {
+function endOf({ kind, expiresAt }: RuleLike): number {
   if (kind === "always" || (kind === undefined && !expiresAt)) return Infinity
   return Date.parse(expiresAt ?? "") || -Infinity
 }
+
+export const isRuleActive = (rule: RuleLike, now: number) => now < endOf(rule)
 
 const tidyMethods = (methods: string[] = []) => methods.map((name) => name.trim().toUpperCase())
 const sortedOnce = (list: string[]) => [...new Set(list)].sort()

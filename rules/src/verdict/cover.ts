@@ -1,10 +1,10 @@
-import { hasMark, isMark, showMarks, type Subject } from "../patterns/marks"
+import { hasMark, showMarks } from "../patterns/marks"
 import { codeSpans, guardedSpans } from "../places/guarded"
 import { liesIn, shortenHome, type Place } from "../places/paths"
 import type { CompiledRule } from "./compile-rule"
 import { bestOf, type Lookup } from "./lookup"
-import type { CommandNeed, FileNeed, Need, Reading } from "./needs"
-import { EACH_TIME, brief } from "./reasons"
+import type { CommandNeed, Need, Reading } from "./needs"
+import { EACH_TIME, brief, guardedReason } from "./reasons"
 
 export const showPath = (path: string, place: Place) => showMarks(shortenHome(path, place.home))
 
@@ -29,21 +29,16 @@ function matchingCommand(need: CommandNeed, lookup: Lookup): CompiledRule[] {
   return rules
 }
 
-/** Null where the file's ending is not known, since it may then be code. */
-function writeSubject({ path }: FileNeed): Subject | null {
-  return isMark(path.slice(-1)) ? null : { text: path, spelled: guardedSpans(path) }
-}
-
 /** The allow rule that covers one part. */
 export function coveringRule(need: Need, lookup: Lookup): CompiledRule | undefined {
   switch (need.kind) {
     case "command":
       return bestOf(matchingCommand(need, lookup).filter((rule) => fits(rule, need)))
     case "write": {
-      const subject = writeSubject(need)
+      const spelled = guardedSpans(need.path)
       const rules = lookup
         .allowing("file_write", need.path)
-        .filter(({ glob }) => subject && glob.matches(subject.text, subject.spelled))
+        .filter(({ glob }) => !need.unnamed && glob.matches(need.path, spelled))
       return bestOf(rules) ?? (need.namedBy && coveringRule(need.namedBy, lookup))
     }
     case "network":
@@ -91,7 +86,7 @@ export function whyUncovered(need: Need, reading: Reading, lookup: Lookup, place
       if (guardedSpans(need.path).length === 0) return `No rule covers writing ${path}`
       return codeSpans(need.path).length > 0
         ? `${path} is code, so a rule must name the file or its ending`
-        : `${path} is a guarded place, so a rule must name it`
+        : guardedReason(path)
     }
     case "network":
       return need.spelled > 0

@@ -44,6 +44,8 @@ export interface FileNeed {
   required: boolean
   /** It reaches all that lies under the path. */
   tree?: boolean
+  /** Too little of its name is known to tell that it is neither code nor guarded. */
+  unnamed?: boolean
   /** It puts new content there. */
   content?: boolean
   /** For a file that leaves its place by a move: where it goes. */

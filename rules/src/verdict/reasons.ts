@@ -1,5 +1,10 @@
+import { showMarks } from "../patterns/marks"
+
 export const EACH_TIME = "Must be approved each time"
 export const STATE_FOLDER_REASON = "No rule covers Reins' own state"
+
+export const MAY_DELETE = "A word that is not known yet could make it a delete"
+export const UNKNOWN_CODE = "The code it runs is not known until it runs"
 
 const MOST_CHARS = 80
 
@@ -8,3 +13,6 @@ export function brief(text: string): string {
   if (text.length <= MOST_CHARS && !text.includes("\n")) return text
   return `${text.slice(0, MOST_CHARS).split("\n", 1)[0]}…`
 }
+
+export const guardedReason = (place: string) =>
+  `${brief(showMarks(place))} is a guarded place, so a rule must name it`

@@ -1,6 +1,6 @@
 import { UNKNOWN } from "../../patterns/marks"
 import { literal, sliceArg, unknown } from "../../shell/arg"
-import type { Call, Placed } from "../../shell/call"
+import type { Call } from "../../shell/call"
 import { Files } from "../../shell/files"
 import type { Parsed } from "../options"
 import type { Program } from "../program"

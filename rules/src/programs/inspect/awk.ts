@@ -50,7 +50,8 @@ function tokensOf(code: string): string[] | null {
 function scanAwk(code: string): TextProgram {
   const tokens = tokensOf(code)
   const found: TextProgram = {
-    runs: !tokens || /\bsystem\s*\(/.test(code),
+    // A slash can be read two ways, so with one about, a string may not be a string.
+    runs: !tokens || (code.includes("/") && /\bsystem\s*\(/.test(code)),
     commands: [],
     writes: [],
     reads: [],

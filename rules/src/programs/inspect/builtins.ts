@@ -5,7 +5,7 @@ import type { Call } from "../../shell/call"
 import { setVariable } from "../../shell/settings"
 import { stay } from "../../shell/reader"
 import { hidesSubscriptCode, noteValue, setQuietly } from "../../shell/variables"
-import { STATE_FOLDER_REASON } from "../../verdict/reasons"
+import { STATE_FOLDER_REASON, UNKNOWN_CODE } from "../../verdict/reasons"
 import type { Parsed } from "../options"
 import type { Program } from "../program"
 import { readOperands } from "./inspect"
@@ -132,7 +132,7 @@ export function inspectLaterCode(call: Call, { operands }: Parsed): void {
   if (operands.length === 0) return void (call.stem = null)
   call.doubt("It changes what later commands run")
   for (const { arg } of operands) {
-    if (!isKnown(arg)) call.refuse("The code it runs is not known until it runs")
+    if (!isKnown(arg)) call.refuse(UNKNOWN_CODE)
     call.peek(arg.text.replace(/^[^\s=]+=/, ""))
   }
 }

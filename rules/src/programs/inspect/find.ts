@@ -2,6 +2,7 @@ import { BELOW, NAME, UNKNOWN } from "../../patterns/marks"
 import { fillPlaceholder, guessesOf, isKnown, literal, unknown, type Arg } from "../../shell/arg"
 import type { Call, Placed } from "../../shell/call"
 import { anyOf } from "../../shell/loops"
+import { MAY_DELETE } from "../../verdict/reasons"
 import { mayBeOption, type Parsed } from "../options"
 import type { Program } from "../program"
 import { below, readOperands } from "./inspect"
@@ -78,8 +79,9 @@ export function inspectFind(call: Call): void {
 
 function checkVague(call: Call, arg: Arg): void {
   // No primary has a slash or a dot in it.
-  if (mayBeOption(arg) && (arg.splits || arg.values.some((value) => !/[./]/.test(value)))) {
-    call.refuse("A word that is not known yet could make it a delete")
+  const options = [...(mayBeOption(arg) ? arg.values : []), ...call.files.dashedMatches(arg)]
+  if (arg.splits || options.some((value) => !/[./]/.test(value))) {
+    call.refuse(MAY_DELETE)
   }
 }
 

@@ -2,6 +2,7 @@ import { BELOW, UNKNOWN, hasMark, showMarks } from "../../patterns/marks"
 import { nameOf } from "../../places/paths"
 import { guessesOf, isKnown, sliceArg, type Arg } from "../../shell/arg"
 import type { Call, Placed } from "../../shell/call"
+import { MAY_DELETE } from "../../verdict/reasons"
 
 import type { Found } from "../find-program"
 import { Parsed, parseOptions, type Option } from "../options"
@@ -76,8 +77,7 @@ function enterSubcommand(call: Call, parsed: Parsed, program: Program): boolean 
   let [first] = parsed.operands
   const unsure =
     parsed.vague.some(({ at }) => !first || at <= first.at) || (first && !isKnown(first.arg))
-  if (unsure && canDelete(program))
-    call.refuse("A word that is not known yet could make it a delete")
+  if (unsure && canDelete(program)) call.refuse(MAY_DELETE)
   const inDoubt = first !== undefined && parsed.mayBeValue(first.at)
   const doubtful = inDoubt && !lookUp(first)
   const later =
@@ -99,7 +99,7 @@ function readOptions(call: Call, parsed: Parsed, program: Program): void {
     const mayDelete = arg.splits || arg.values.some((value) => !/^[^-]*[./]/.test(value))
     const dashed = guessesOf(arg).some((guess) => /(?:^|\s)-/.test(guess))
     if (program.deletes !== undefined && mayDelete) {
-      call.refuse("A word that is not known yet could make it a delete")
+      call.refuse(MAY_DELETE)
     } else if (
       dashed &&
       (program.runs ?? program.writes ?? program.inPlace ?? program.recursive) !== undefined
@@ -109,22 +109,16 @@ function readOptions(call: Call, parsed: Parsed, program: Program): void {
   }
 }
 
-/** A glob hands a program any file whose name starts with a dash. */
 function optionsAmongMatches(call: Call, { operands }: Parsed, program: Program): Placed[] {
-  const { host } = call.reader
-  if (!host.isPresent || (program.deletes ?? program.runs ?? program.writes) === undefined)
+  if (
+    !call.reader.host.isPresent ||
+    !(program.deletes ?? program.runs ?? program.writes ?? program.inPlace)
+  )
     return []
   const end = call.args.findIndex(({ text }) => text === "--")
   return operands.flatMap(({ arg, at }) => {
-    const globs = arg.values.filter(
-      (value) => /^\uFDD2[^/]*$/.test(value) && !arg.tame && (end < 0 || at < end),
-    )
-    const dashed = globs.flatMap((glob) =>
-      host.pickMatches("options among", call.files.locate(glob).path, (match) =>
-        nameOf(match)[0] === "-" ? nameOf(match) : null,
-      ),
-    )
-    return dashed.length > 0 ? [{ arg: { ...arg, values: dashed }, at }] : []
+    const values = end < 0 || at < end ? call.files.dashedMatches(arg) : []
+    return values.length > 0 ? [{ arg: { ...arg, values }, at }] : []
   })
 }
 
@@ -201,6 +195,8 @@ export function readOperands(
     const { arg } = word
     if (program.prints === "operands") call.reader.printed.push(...guessesOf(arg))
     if (program.prints === "below") call.reader.printed.push(...guessesOf(below(arg)))
+    if (program.prints === "parents")
+      call.reader.printed.push(...guessesOf(arg).map((path) => `${path}/..`))
     if (program.makesFolders)
       call.reader.madeFolders.push(...arg.values.map((value) => call.files.locate(value).path))
     if (arg.text === "-" && !deletes) return

@@ -3,6 +3,7 @@ import { isKnown, literal, type Arg } from "../../shell/arg"
 import type { Call, Placed } from "../../shell/call"
 import { anyOf } from "../../shell/loops"
 import type { Scope } from "../../shell/reader"
+import { UNKNOWN_CODE } from "../../verdict/reasons"
 
 import { Parsed, mayBeOption } from "../options"
 import type { Program } from "../program"
@@ -47,7 +48,7 @@ export function inspectShell(call: Call): void {
       ),
     )
   } else if (first && !fromInput) {
-    if (mayBeOption(first.arg)) call.refuse("The code it runs is not known until it runs")
+    if (mayBeOption(first.arg)) call.refuse(UNKNOWN_CODE)
     call.stem = first.at + 1
     readCodeFile(call, first, (code) => call.peek(code))
     readOperands(
@@ -82,7 +83,7 @@ function withParameters(scope: Scope, parameters: Arg[]): Scope {
 export function runShellCode(call: Call, code: Arg, scope: Scope) {
   const { reader } = call
   if (!isKnown(code) && !code.tame) {
-    const reason = "The code it runs is not known until it runs"
+    const reason = UNKNOWN_CODE
     // A file's name pasted into code is a slip; text from anywhere is code that nobody has seen.
     if (code.values.some((value) => value.includes(UNKNOWN))) call.refuse(reason)
     else call.doubt(reason)
@@ -106,8 +107,7 @@ export function interpreter(inline: string, module?: string) {
     if (parsed.has("-i", "--interactive") && !program.inPlace) readCodeFromInput(call)
     if (moduleName && moduleName.at < firstCode) return runModule(call, moduleName)
     for (const { arg } of codes) {
-      if (arg.values.some((value) => value.includes(UNKNOWN)))
-        call.doubt("The code it runs is not known until it runs")
+      if (arg.values.some((value) => value.includes(UNKNOWN))) call.doubt(UNKNOWN_CODE)
       noteInlineCode(call, arg.text)
     }
     let operands = parsed.operands

@@ -2,6 +2,7 @@ import { UNKNOWN, hasMark } from "../../patterns/marks"
 import { secretSpans } from "../../places/guarded"
 import { isKnown, unknown } from "../../shell/arg"
 import type { Call, Placed } from "../../shell/call"
+import { UNKNOWN_CODE } from "../../verdict/reasons"
 
 const STANDARD_INPUT = /^(?:-|\/dev\/stdin|\/(?:dev|proc\/self)\/fd\/0)$/
 const OTHER_STREAM = /^\/(?:dev|proc)\//
@@ -47,7 +48,7 @@ export function readCodeFromInput(
   if (input.kind === "none") return
   call.doubt("It runs code from its input, so only a rule for this whole request covers it")
   if (input.kind === "file") return noteScript(call, { arg: input.file, at: -1 })
-  if (hasMark(input.text)) call.refuse("The code it runs is not known until it runs")
+  if (hasMark(input.text)) call.refuse(UNKNOWN_CODE)
   onText(input.text)
 }
 

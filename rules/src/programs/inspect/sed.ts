@@ -1,6 +1,7 @@
 import { NAME, hasMark } from "../../patterns/marks"
 import { literal } from "../../shell/arg"
 import type { Call, Placed } from "../../shell/call"
+import { guardedReason } from "../../verdict/reasons"
 import type { Parsed } from "../options"
 import type { Program } from "../program"
 import { readOperands } from "./inspect"
@@ -39,10 +40,11 @@ export function readTextProgram(
       if (found.runs || (hasMark(arg.text) && hasMark(code))) call.runsAnother(arg.text, at)
       for (const command of found.commands) call.peek(command)
       for (const file of found.writes) call.write({ arg: literal(file), at })
-      for (const file of found.reads)
-        if (call.files.reach(literal(file), "contents").guarded)
-          call.spell(`${file} is a guarded place, so a rule must name it`, at)
-      for (const file of found.reads) call.read({ arg: literal(file), at }, "names")
+      for (const file of found.reads) {
+        const { paths, guarded } = call.files.reach(literal(file), "contents")
+        call.paths.push(...paths)
+        if (guarded) call.spell(guardedReason(file), at)
+      }
     }
   }
   return given ? operands : operands.slice(1)

@@ -5,6 +5,7 @@ import type { Call, Placed } from "../../shell/call"
 import { Files } from "../../shell/files"
 import type { Input, LeadWord, Scope } from "../../shell/reader"
 import { noteValue } from "../../shell/variables"
+import { UNKNOWN_CODE } from "../../verdict/reasons"
 import type { Parsed } from "../options"
 import { runShellCode } from "./interpreters"
 import { readCodeFromInput } from "./scripts"
@@ -185,6 +186,6 @@ export function inspectParallel(call: Call, { operands }: Parsed): void {
   call.doubt("It runs commands that are put together as it goes")
   const end = operands.findIndex(({ arg }) => arg.text.startsWith(":::"))
   const words = operands.slice(0, end < 0 ? undefined : end).map(({ arg }) => arg.text)
-  if (words.length === 0) call.refuse("The code it runs is not known until it runs")
+  if (words.length === 0) call.refuse(UNKNOWN_CODE)
   call.peek(`${words.join(" ")} "$names"`)
 }

@@ -158,7 +158,8 @@ export const DEVELOPMENT: Programs = {
     fills: "--basetemp=",
   }),
   ...each("unittest json.tool jest mocha tsc mypy pyright flake8 pylint shellcheck tox nox", {}),
-  ...each("vitest ruff playwright", {}),
+  vitest: {},
+  ...each("ruff playwright", GROUP),
   ...each("eslint prettier black isort rustfmt gofmt clang-format", {
     writes: "-o= --output-file=",
     runs: "--plugin= --rulesdir=",

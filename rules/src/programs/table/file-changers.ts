@@ -31,6 +31,16 @@ const TAR: Program = {
   inspect: inspectTar,
 }
 
+const COMPRESSOR: Program = {
+  operands: "changed",
+  recursive: "-r --recursive",
+  text: "-S= --suffix= -T= --threads=",
+  writes: "-o=",
+
+  harmless: "-c --stdout --to-stdout -l --list -t --test",
+  inspect: inspectCompressor,
+}
+
 /** Programs that change or delete files. */
 export const FILE_CHANGERS: Programs = {
   rm: { operands: "deleted", recursive: "-r -R --recursive" },
@@ -144,14 +154,8 @@ export const FILE_CHANGERS: Programs = {
     deletes: "-sdel",
     inspect: inspectSevenZip,
   }),
-  ...each("gzip gunzip pigz bzip2 bunzip2 xz unxz lzma zstd unzstd lz4 compress uncompress", {
-    operands: "changed",
-    recursive: "-r --recursive",
-    text: "-S= --suffix= -T= --threads=",
-    writes: "-o=",
-    harmless: "-c --stdout --to-stdout -l --list -t --test",
-    inspect: inspectCompressor,
-  }),
+  ...each("gzip gunzip pigz bzip2 bunzip2 xz unxz lzma compress uncompress", COMPRESSOR),
+  ...each("zstd unzstd lz4", { ...COMPRESSOR, deletes: "--rm" }),
   ...each("cpio pax", { proposal: "exact", runs: "--rsh-command=" }),
   split: {
     text: "-a= -b= -C= -l= -n= -t= --bytes= --lines= --number= --suffix-length=",

@@ -24,7 +24,7 @@ const RUNS_A_FILE = language("-e --eval", { options: "-A --allow-all --watch" })
 
 /** Programs that run code. A rule for one names its script. */
 export const INTERPRETERS: Programs = {
-  ...each("sh bash zsh dash ash ksh mksh", {
+  ...each("sh bash rbash zsh dash ash ksh mksh", {
     ownGrammar: true,
     opensAnything: true,
     inspect: inspectShell,

@@ -12,7 +12,8 @@ export const READERS: Programs = {
      getent netstat vmstat iostat top jobs wait help history dirs times fortune cowsay figlet`,
     { operands: "text" },
   ),
-  ...each("echo print basename dirname", { operands: "text", prints: "words" }),
+  dirname: { operands: "text", prints: "parents" },
+  ...each("echo print basename", { operands: "text", prints: "words" }),
   date: {
     operands: "text",
     text: "-d= --date= -v=",
@@ -49,7 +50,7 @@ export const READERS: Programs = {
     prints: "operands",
   }),
   ...each("locate mlocate plocate mdfind", { operands: "text" }),
-  find: { ownGrammar: true, inspect: inspectFind },
+  ...each("find bfs", { ownGrammar: true, inspect: inspectFind }),
   ...each("fd fdfind", {
     operands: "names",
     defaultsHere: true,

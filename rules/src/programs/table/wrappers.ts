@@ -38,7 +38,9 @@ export const WRAPPERS: Programs = {
   setsid: wrapper("-c -f -w --ctty --fork --wait"),
   caffeinate: wrapper("-d -i -m -s -u -t= -w="),
   ...each("nohup unbuffer chronic busybox toybox", wrapper("")),
-  ...each("builtin noglob nocorrect -", wrapper("", { sameShell: true })),
+  "-": wrapper("", { opensShell: true }),
+  coreutils: wrapper("", {}, { runs: "--coreutils-prog=" }),
+  ...each("builtin noglob nocorrect", wrapper("", { sameShell: true })),
   repeat: wrapper("", { skip: 1 }),
   command: wrapper("-p -v -V", { sameShell: true, idle: "-v -V" }),
   flock: wrapper(
