@@ -16,7 +16,7 @@ export class Computer {
   readonly stateFolder: string
   readonly daemon: Served
   hostId = ""
-  owner: Owner
+  owner!: Owner
   private readonly launched: Launched[] = []
 
   constructor(

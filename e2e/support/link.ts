@@ -57,7 +57,7 @@ export class Link {
     for (const [from, to] of [
       [near, far],
       [far, near],
-    ]) {
+    ] as const) {
       from.on("data", (bytes) => to.writable && to.write(bytes))
       from.on("end", () => to.end())
       from.on("error", () => to.destroy())

@@ -30,7 +30,7 @@ export async function call<Name extends keyof Routes>(
 export class Owner {
   /** Every frame received, over reconnects. */
   readonly frames: ToPhone[] = []
-  private socket: WebSocket
+  private socket!: WebSocket
   private closed = false
   private readonly heartbeat = setInterval(() => {
     if (this.connected) this.socket.send('{"type":"ping"}')
@@ -100,15 +100,15 @@ export class Owner {
   rulesOnHost(agentId: string) {
     return until(async () => {
       const agent = (await this.call("GET /agents")).items.find(({ id }) => id === agentId)
-      return agent.hostRulesVersion === agent.rulesVersion
+      return agent && agent.hostRulesVersion === agent.rulesVersion
     }, "the host to confirm its rules")
   }
 
   /** Every page of an agent's list. */
   async all<List extends "steps" | "requests" | "rules" | "messages">(list: List, agentId: string) {
     const items = []
-    for (let cursor; ;) {
-      const query = { limit: 1000, ...(cursor && { cursor }) }
+    for (let cursor: string | null = null; ;) {
+      const query: object = { limit: 1000, ...(cursor && { cursor }) }
       const page = await this.call(
         `GET /agents/:id/${list}` as "GET /agents/:id/steps",
         agentId,

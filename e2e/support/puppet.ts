@@ -17,7 +17,7 @@ export class Puppet {
     createInterface({ input: socket })
       .on("line", (line) => {
         const { id, ...result } = JSON.parse(line)
-        this.waiting.get(id)(result)
+        this.waiting.get(id)?.(result)
       })
       .on("error", () => {})
     socket.on("close", () => {

@@ -7,7 +7,7 @@ export class Served {
   /** All it has printed, over restarts. */
   output = ""
   port = 0
-  private child?: ChildProcess
+  private child!: ChildProcess
 
   constructor(
     private readonly part: "relay" | "host",
@@ -35,7 +35,7 @@ export class Served {
     })
     this.child = child
     for (const stream of [child.stdout, child.stderr]) {
-      stream.setEncoding("utf8").on("data", (text) => (this.output += text))
+      stream?.setEncoding("utf8").on("data", (text) => (this.output += text))
     }
     this.port = await new Promise((resolve, reject) => {
       child.once("message", (ready: { port?: number }) => resolve(ready.port ?? 0))

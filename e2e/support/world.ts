@@ -12,7 +12,7 @@ import { until } from "./until"
 /** A real relay in a scratch folder, and the owners and computers that a test adds to it. */
 export class World {
   readonly root = realpathSync(mkdtempSync(join(tmpdir(), "reins-")))
-  relay: Served
+  relay!: Served
   private readonly computers: Computer[] = []
   private readonly cleanUps: (() => unknown)[] = []
   private skipped = 0

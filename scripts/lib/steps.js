@@ -44,7 +44,7 @@ export async function step({ name, title, inputs, output }, work) {
   const wanted = fingerprint(inputs)
   const upToDate = existsSync(stamp) && readFileSync(stamp, "utf8") === wanted
   if (upToDate && existsSync(join(root, output))) return
-  console.log(`→ ${title}`)
+  console.error(`→ ${title}`)
   await work()
   mkdirSync(dirname(stamp), { recursive: true })
   writeFileSync(stamp, wanted)
