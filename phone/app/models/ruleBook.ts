@@ -1,5 +1,5 @@
-import type { ApprovalRequest, Rule, Scene } from "@reins/protocol"
-import { judge, redundantRules, RuleIndex } from "@reins/rules"
+import type { ApprovalRequest, Rule } from "@reins/protocol"
+import { judge, RuleIndex } from "@reins/rules"
 import { indexById, type ById } from "@/utils/records"
 import { useRules } from "./rules"
 
@@ -58,13 +58,4 @@ export function rulesInPlay(
   const leftOut = byId[leftOutId]
   if (leftOut) index.put(leftOut)
   return [...new Set(ids)].flatMap((id) => byId[id] ?? [])
-}
-
-const redundancies = new WeakMap<RuleBook, Map<string, string>>()
-
-/** The rule that makes this one redundant. */
-export function widerRule(book: RuleBook, ruleId: string, scene: Scene, now: number) {
-  const found = redundancies.get(book) ?? redundantRules(book.rules, scene, now)
-  redundancies.set(book, found)
-  return book.byId[found.get(ruleId) ?? ""]
 }

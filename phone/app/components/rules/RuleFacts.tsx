@@ -1,4 +1,5 @@
 import type { Rule } from "@reins/protocol"
+import { supersedingRuleId } from "@reins/rules"
 import { millisecondsInMinute } from "date-fns/constants"
 import Ban from "lucide-react-native/icons/ban"
 import Hand from "lucide-react-native/icons/hand"
@@ -7,7 +8,7 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw"
 import { View } from "react-native"
 import { useHasPassed, useRelayNow } from "@/hooks/useRelayTime"
 import { t } from "@/i18n"
-import { useAgent, useHost, useRuleBook, widerRule } from "@/models"
+import { useAgent, useHost, useRuleBook } from "@/models"
 import { layout } from "@/theme"
 import { agoText } from "@/utils/time"
 import { Chip } from "../Chip"
@@ -30,9 +31,11 @@ export function RuleFacts({ rule }: { rule: Rule }) {
   const book = useRuleBook(rule.agentId)
   const now = useRelayNow(millisecondsInMinute)
   const expired = useHasPassed(expiresAt)
-  const narrowing = narrowingOf(rule)
+  const used = lastHitAt && t("rules.used", { ago: agoText(lastHitAt, now) })
+  const detail = [narrowingOf(rule), used].filter(Boolean).join(" · ")
   const unconfirmed = !expired && agent && host && rule.version > agent.hostRulesVersion
-  const wider = !expired && agent && book && widerRule(book, rule.id, agent, now)
+  const wider =
+    !expired && agent && book?.byId[supersedingRuleId(book.index, rule.id, agent, now) ?? ""]
   return (
     <>
       <View>
@@ -44,16 +47,7 @@ export function RuleFacts({ rule }: { rule: Rule }) {
           </Text>
           <Text preset="caption">{t("rules.hits", { count: hitCount })}</Text>
         </View>
-        {!!(narrowing || lastHitAt) && (
-          <View style={layout.spread}>
-            <Text preset="caption" numberOfLines={2} style={layout.fill}>
-              {narrowing}
-            </Text>
-            {lastHitAt && (
-              <Text preset="caption">{t("rules.used", { ago: agoText(lastHitAt, now) })}</Text>
-            )}
-          </View>
-        )}
+        {detail !== "" && <Text preset="caption">{detail}</Text>}
       </View>
       {(unconfirmed || wider) && (
         <View style={layout.wrap}>

@@ -1,7 +1,7 @@
 import type { Rule, RuleDraft } from "@reins/protocol"
 import { describeRule } from "@reins/rules"
 import { t } from "@/i18n"
-import { visibleLine } from "@/utils/visibleText"
+import { homePath, visibleLine } from "@/utils/visibleText"
 
 const LINE_CHARS = 200
 
@@ -11,6 +11,13 @@ export const lineOf = (text: string) =>
 
 export const sentenceOf = (rule: RuleDraft, agentName: string) =>
   visibleLine(describeRule(rule, agentName))
+
+/** Names the scripts that these rules hold to their present content, or "" for none. */
+export function pinNoteOf(rules: RuleDraft[], home: string): string {
+  const paths = new Set(rules.flatMap(({ scriptPins = {} }) => Object.keys(scriptPins)))
+  const scripts = lineOf([...paths].map((path) => homePath(path, home)).join(", "))
+  return scripts && t("rules.detail.pinned", { scripts })
+}
 
 /** How a rule is narrowed, or "" when it is not. */
 export function narrowingOf({ within, methods }: RuleDraft): string {

@@ -1,4 +1,5 @@
 import type { Agent, Rule } from "@reins/protocol"
+import { isRuleActive } from "@reins/rules"
 import Copy from "lucide-react-native/icons/copy"
 import Hand from "lucide-react-native/icons/hand"
 import { useDeferredValue, useMemo, useState } from "react"
@@ -26,8 +27,6 @@ import { relayClock } from "@/services/socket"
 import { layout, space } from "@/theme"
 import { RuleChoice } from "./RuleChoice"
 
-const stillApplies = ({ expiresAt }: Rule) => !expiresAt || Date.parse(expiresAt) > relayClock.now()
-
 export function CopyRulesScreen({ route, navigation }: ScreenPropsOf<"CopyRules">) {
   const { agentId } = route.params
   const agents = useAgents((state) => state.byId)
@@ -39,7 +38,10 @@ export function CopyRulesScreen({ route, navigation }: ScreenPropsOf<"CopyRules"
   const [targetId, setTargetId] = useState("")
   const [busy, setBusy] = useState(false)
   const search = useDeferredValue(typed)
-  const rules = useMemo(() => loaded?.filter(stillApplies) ?? [], [loaded])
+  const rules = useMemo(
+    () => loaded?.filter((rule) => isRuleActive(rule, relayClock.now())) ?? [],
+    [loaded],
+  )
   const shown = useMemo(() => searchRules(rules, search), [rules, search])
 
   const others = Object.values(agents)

@@ -9,6 +9,12 @@ import { homePath, visibleLine } from "@/utils/visibleText"
 
 const IN_A_FOLDER: ActionType[] = ["shell_command", "file_write", "file_delete"]
 
+/** A preview often opens with the target, which is already on the screen. */
+function withoutHeading(body: string, headings: string[]): string {
+  const heading = headings.find((text) => `${body}\n`.startsWith(`${text}\n`))
+  return heading === undefined ? body : body.slice(heading.length).replace(/^\n\n?/, "")
+}
+
 interface Props {
   request: ApprovalRequest
   /** The engine's type for it: a command that deletes is a delete. */
@@ -18,8 +24,10 @@ interface Props {
 /** The target that rules judge comes first, since the preview is the agent's own account. */
 export function ActionInFull({ request, readAs }: Props) {
   const { actionType, target, moreTargets = [], method, preview, cwd, scene } = request
-  const aim = [method ? `${method} ${target}` : target, ...moreTargets].join("\n")
-  const addsMore = ![target.trim(), aim.trim(), ""].includes(preview.body.trim())
+  const verb = actionType === "network_call" ? `${method ?? "GET"} ` : ""
+  const aim = [verb + target, ...moreTargets].join("\n")
+  const body = withoutHeading(preview.body, [aim, target])
+  const addsMore = body.trim() !== ""
   const folder = visibleLine(homePath(cwd ?? scene.folder, scene.home))
   return (
     <View style={styles.action}>
@@ -42,7 +50,7 @@ export function ActionInFull({ request, readAs }: Props) {
         <IconButton
           icon={Copy}
           label={t("review.copyAction")}
-          onPress={() => copyText(addsMore ? `${aim}\n\n${preview.body}` : aim)}
+          onPress={() => copyText(addsMore ? `${aim}\n\n${body}` : aim)}
           style={styles.copy}
         />
       </View>
@@ -52,7 +60,7 @@ export function ActionInFull({ request, readAs }: Props) {
           <Text preset="caption" style={styles.label}>
             {t("review.preview")}
           </Text>
-          <PreviewBlock preview={preview} />
+          <PreviewBlock preview={{ kind: preview.kind, body }} />
         </>
       )}
     </View>

@@ -13,10 +13,11 @@ import { visibleText } from "@/utils/visibleText"
 
 const GLYPHS = { allowed: Check, auto_allowed: Zap, denied: Ban, expired: TimerOff }
 
-function outcomeOf({ status, closeCause, decidedBy }: ApprovalRequest) {
+function outcomeOf({ status, closeCause, decidedBy, ruleIds }: ApprovalRequest) {
   if (closeCause) return closeCause
   // Still pending here means that its time ran out before the relay said so.
   if (status === "pending" || status === "expired") return "timed_out"
+  if (status === "auto_allowed" && ruleIds.length === 0) return "free"
   return status === "denied" && decidedBy === "rule" ? "auto_denied" : status
 }
 

@@ -69,7 +69,7 @@ function Review({ request }: { request: ApprovalRequest }) {
   return (
     <Screen header={header} footer={!closed && <AnswerButtons {...answers} reading={reading} />}>
       {closed && <OutcomeCard request={request} />}
-      {summary !== "" && summary !== request.target.trim() && <Summary text={summary} />}
+      {!request.target.trim().startsWith(summary) && <Summary text={summary} />}
       {riskFirst && <RiskCard risks={reading.risks} />}
       <ActionInFull request={request} readAs={reading.actionType} />
       {!riskFirst && <RiskCard risks={reading.risks} />}

@@ -24,14 +24,14 @@ function verdictWord({ verdict, reason }: VerdictPart, rule: Rule | undefined): 
 }
 
 function Part({ part, rule }: { part: VerdictPart; rule: Rule | undefined }) {
-  const { text, verdict, reason } = part
+  const { text, actionType, verdict, reason } = part
   // A reason that ends with the part itself only repeats the line above it.
   const saysMore = verdict !== "allow" && !reason.endsWith(text) && !reason.endsWith("…")
   return (
     <FactLine
       icon={GLYPHS[verdict]}
       tone={verdict === "allow" ? "dim" : "plain"}
-      text={lineOf(text)}
+      text={t(`review.part.${actionType}`, { text: lineOf(text) })}
       lines={2}
       aside={rule && saysMore ? undefined : verdictWord(part, rule)}
     >

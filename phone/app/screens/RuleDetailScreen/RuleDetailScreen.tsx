@@ -18,7 +18,7 @@ import { FactLine } from "@/components/rules/FactLine"
 import { deleteWithUndo, undoDelete } from "@/components/rules/ruleCommands"
 import { RuleFacts } from "@/components/rules/RuleFacts"
 import { HostBehind, RulesMissing } from "@/components/rules/RuleNotices"
-import { lineOf, sentenceOf } from "@/components/rules/ruleText"
+import { lineOf, pinNoteOf, sentenceOf } from "@/components/rules/ruleText"
 import { t } from "@/i18n"
 import { useAgent, useAgentRules, useOnline } from "@/models"
 import type { ScreenPropsOf } from "@/navigators/routes"
@@ -28,15 +28,13 @@ import { homePath } from "@/utils/visibleText"
 import { useAnswered } from "./useAnswered"
 
 function RuleInFull({ rule, agent }: { rule: Rule; agent: Agent }) {
-  const scripts = Object.keys(rule.scriptPins ?? {}).map((path) => homePath(path, agent.home))
+  const pinNote = pinNoteOf([rule], agent.home)
   return (
     <>
       <PreviewBlock preview={{ kind: "command", body: rule.pattern }} />
       <Card testID="rule-detail">
         <Text>{sentenceOf(rule, agent.name)}</Text>
-        {scripts.length > 0 && (
-          <Text>{t("rules.detail.pinned", { scripts: lineOf(scripts.join(", ")) })}</Text>
-        )}
+        {!!pinNote && <Text>{pinNote}</Text>}
         <RuleFacts rule={rule} />
         <Text preset="caption">
           {t("rules.detail.created", { time: dayAndTime(rule.createdAt) })}

@@ -58,7 +58,10 @@ export function DryRunCard({ subject: { agent, book, rule }, drafts, onException
       </Card>
     )
   }
-  if (history.all.length === 0) return <Text preset="caption">{t("rules.dryRun.noHistory")}</Text>
+  if (run.covered.length === 0) {
+    const text = t(history.all.length === 0 ? "rules.dryRun.noHistory" : "rules.dryRun.none")
+    return <Text preset="caption">{text}</Text>
+  }
 
   const effect = drafts[0]?.effect ?? "allow"
   const recentIds = new Set(history.recent.map(({ id }) => id))

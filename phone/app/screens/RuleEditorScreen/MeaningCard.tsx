@@ -7,7 +7,7 @@ import { useMemo } from "react"
 import { View } from "react-native"
 import { Card, Text } from "@/components"
 import { FactLine } from "@/components/rules/FactLine"
-import { lineOf, sentenceOf } from "@/components/rules/ruleText"
+import { lineOf, pinNoteOf, sentenceOf } from "@/components/rules/ruleText"
 import { t } from "@/i18n"
 import { rulesInPlay, type RuleBook } from "@/models"
 import { relayClock } from "@/services/socket"
@@ -20,12 +20,11 @@ interface CoverProps {
   drafts: RuleDraft[]
 }
 
-/** Judged as the host will: with the agent's other rules, and the scripts pinned as on saving. */
+/** Judged as the host will: together with the agent's other rules. */
 function Coverage({ book, request, drafts }: CoverProps) {
   const { verdict, reason } = useMemo(() => {
     const now = relayClock.now()
-    const pinned = drafts.map((draft) => withScriptPins(draft, request, request.scene))
-    const index = new RuleIndex([...rulesInPlay(book, [request], now), ...pinned])
+    const index = new RuleIndex([...rulesInPlay(book, [request], now), ...drafts])
     return judge(index, request, { ...request.scene, now })
   }, [book, request, drafts])
   const covers = verdict === "allow"
@@ -48,6 +47,12 @@ function Coverage({ book, request, drafts }: CoverProps) {
 export function MeaningCard({ subject, drafts }: { subject: Subject; drafts: RuleDraft[] }) {
   const { agent, book, request } = subject
   const { name } = agent
+  // The relay pins a rule's scripts in this way when it saves it.
+  const pinned = useMemo(
+    () => drafts.map((draft) => (request ? withScriptPins(draft, request, request.scene) : draft)),
+    [drafts, request],
+  )
+  const pinNote = pinNoteOf(pinned, agent.home)
   const openEnded = drafts.some(
     ({ actionType, effect, pattern }) =>
       actionType === "shell_command" && effect === "allow" && pattern.includes("*"),
@@ -57,12 +62,13 @@ export function MeaningCard({ subject, drafts }: { subject: Subject; drafts: Rul
       {drafts.map((draft, place) => (
         <Text key={place}>{sentenceOf(draft, name)}</Text>
       ))}
+      {!!pinNote && <Text preset="caption">{pinNote}</Text>}
       {drafts.some(runsAnything) ? (
         <FactLine icon={TriangleAlert} tone="danger" text={t("rules.anything.warning", { name })} />
       ) : (
         openEnded && <Text preset="caption">{t("rules.editor.deletesAsk")}</Text>
       )}
-      {request && <Coverage book={book} request={request} drafts={drafts} />}
+      {request && <Coverage book={book} request={request} drafts={pinned} />}
     </Card>
   )
 }

@@ -94,8 +94,8 @@ export function RuleEditor({ subject, opening, proposals }: Props) {
   return (
     <FormProvider {...form}>
       <Screen header={{ title: titleOf(subject, lasts), subtitle, leave: "close" }} footer={footer}>
-        {fields.map(({ id }, place) => {
-          const isException = place >= opening.entries.length
+        {fields.map(({ id, origin }, place) => {
+          const isException = origin === undefined
           return (
             <RuleFields
               key={id}
@@ -103,8 +103,8 @@ export function RuleEditor({ subject, opening, proposals }: Props) {
               numbered={count > 1}
               open={!request && !isException}
               autoFocus={!request && !rule && !isException}
-              choices={proposals[place]?.choices ?? []}
-              onRemove={isException ? () => remove(place) : undefined}
+              choices={proposals[origin ?? -1]?.choices ?? []}
+              onRemove={count > 1 && (isException || request) ? () => remove(place) : undefined}
             />
           )
         })}

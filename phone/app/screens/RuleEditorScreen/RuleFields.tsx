@@ -1,5 +1,5 @@
 import { ACTION_TYPES, effectSchema } from "@reins/protocol"
-import { refusalOf, ruleKey, type Proposal } from "@reins/rules"
+import { refusalOf, type Proposal } from "@reins/rules"
 import Folder from "lucide-react-native/icons/folder"
 import Hand from "lucide-react-native/icons/hand"
 import X from "lucide-react-native/icons/x"
@@ -11,22 +11,12 @@ import { ChoiceRow } from "@/components/rules/ChoiceRow"
 import { EffectChip } from "@/components/rules/RuleFacts"
 import { lineOf } from "@/components/rules/ruleText"
 import { t } from "@/i18n"
-import { layout, size, space } from "@/theme"
-import { draftOf, entryOf, type Entry, type RuleForm } from "./ruleForm"
+import { color, layout, size, space } from "@/theme"
+import { BreadthChoice } from "./BreadthChoice"
+import { type Entry, type RuleForm } from "./ruleForm"
 
 const METHODS = ["GET", "HEAD", "POST", "PUT", "PATCH", "DELETE"]
 const FIELD = { characterWidth: 9.6, margins: 2 * (space.md + space.sm + size.line), lines: 8 }
-
-type Choice = Proposal["choices"][number]
-
-function choiceLabel({ breadth, draft }: Choice, all: Choice[]): string {
-  if (breadth === "exact") return t("rules.editor.exactly")
-  const pattern = lineOf(draft.pattern)
-  const liftsNarrowing = all.find((other) => other.draft.pattern === draft.pattern)?.draft !== draft
-  if (!liftsNarrowing) return pattern
-  const isCall = draft.actionType === "network_call"
-  return isCall ? t("rules.editor.anyMethod") : t("rules.editor.anywhere", { pattern })
-}
 
 /** A browser's text area does not grow by itself. The font's fixed width makes this close. */
 function useLinesFor() {
@@ -49,7 +39,7 @@ interface Props {
   /** Lets the owner choose the action type and effect, which a request has already fixed. */
   open: boolean
   autoFocus: boolean
-  choices: Choice[]
+  choices: Proposal["choices"]
   onRemove?: () => void
 }
 
@@ -61,6 +51,7 @@ export function RuleFields({ place, numbered, open, autoFocus, choices, onRemove
   const [foldersShown, setFoldersShown] = useState(false)
   if (within !== "" && !foldersShown) setFoldersShown(true)
   const linesFor = useLinesFor()
+  const isException = entry.origin === undefined
   const refusal = refusalOf(entry)
 
   const change = (fields: Partial<Entry>) =>
@@ -81,7 +72,7 @@ export function RuleFields({ place, numbered, open, autoFocus, choices, onRemove
   })
 
   return (
-    <View testID="rule-fields" style={layout.tight}>
+    <View testID="rule-fields" style={[layout.tight, place > 0 && styles.further]}>
       {open ? (
         <>
           <ChoiceRow label={t("rules.editor.actionType")}>
@@ -125,7 +116,7 @@ export function RuleFields({ place, numbered, open, autoFocus, choices, onRemove
         control={control}
         name={`${name}.pattern`}
         label={numbered ? t("rules.editor.numbered", { n: place + 1 }) : t("rules.editor.pattern")}
-        hint={choices.length > 1 || onRemove ? undefined : t(`rules.editor.hint.${actionType}`)}
+        hint={choices.length > 1 || isException ? undefined : t(`rules.editor.hint.${actionType}`)}
         verbatim
         multiline
         blurOnSubmit
@@ -133,19 +124,8 @@ export function RuleFields({ place, numbered, open, autoFocus, choices, onRemove
         numberOfLines={linesFor(pattern)}
       />
       <View>
-        {choices.length > 1 && (
-          <ChoiceRow>
-            {choices.map((choice) => (
-              <Chip
-                key={ruleKey(choice.draft)}
-                label={choiceLabel(choice, choices)}
-                selected={ruleKey(choice.draft) === ruleKey(draftOf(entry))}
-                onPress={() => change(entryOf(choice.draft))}
-              />
-            ))}
-          </ChoiceRow>
-        )}
-        {actionType === "shell_command" && !foldersShown && !onRemove && (
+        <BreadthChoice choices={choices} entry={entry} onChange={change} />
+        {actionType === "shell_command" && !foldersShown && !isException && (
           <Button
             preset="quiet"
             icon={Folder}
@@ -188,6 +168,7 @@ export function RuleFields({ place, numbered, open, autoFocus, choices, onRemove
 }
 
 const styles = StyleSheet.create({
+  further: { paddingTop: space.md, borderTopWidth: size.line, borderColor: color.border },
   remove: { marginLeft: "auto", marginVertical: -space.xs },
   opener: { alignSelf: "flex-start", paddingHorizontal: 0 },
 })

@@ -34,6 +34,8 @@ const entrySchema = z.object({
     if (message) context.addIssue({ code: "custom", message })
   }),
   methods: methods.unwrap(),
+  /** Its place among the rules that the editor opened with. An added exception has none. */
+  origin: z.number().optional(),
 })
 
 export const ruleFormSchema = z.object({
@@ -44,7 +46,8 @@ export const ruleFormSchema = z.object({
 export type RuleForm = z.infer<typeof ruleFormSchema>
 export type Entry = RuleForm["entries"][number]
 
-export const entryOf = (draft: RuleDraft): Entry => ({
+export const entryOf = (draft: RuleDraft, origin?: number): Entry => ({
+  origin,
   actionType: draft.actionType,
   effect: draft.effect ?? "allow",
   pattern: draft.pattern,
@@ -55,7 +58,9 @@ export const entryOf = (draft: RuleDraft): Entry => ({
 /** A narrowing left over from another action type is dropped. */
 export function draftOf(entry: Entry, lasts: RuleForm["lasts"] = "always"): RuleDraft {
   return {
-    ...entry,
+    actionType: entry.actionType,
+    effect: entry.effect,
+    pattern: entry.pattern,
     within: entry.actionType === "shell_command" ? foldersIn(entry.within) : [],
     methods: entry.actionType === "network_call" ? entry.methods : [],
     ...(typeof lasts === "number" && { minutes: lasts }),

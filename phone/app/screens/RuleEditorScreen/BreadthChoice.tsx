@@ -1,0 +1,39 @@
+import type { Proposal } from "@reins/rules"
+import { Chip } from "@/components"
+import { ChoiceRow } from "@/components/rules/ChoiceRow"
+import { lineOf } from "@/components/rules/ruleText"
+import { t } from "@/i18n"
+import { entryOf, foldersIn, type Entry } from "./ruleForm"
+
+interface Props {
+  choices: Proposal["choices"]
+  entry: Entry
+  onChange: (fields: Partial<Entry>) => void
+}
+
+/** Narrower and wider patterns. Methods, and folders that the owner added, stay as they are. */
+export function BreadthChoice({ choices, entry, onChange }: Props) {
+  const confined = choices.some(({ draft }) => draft.within)
+  const options = choices.flatMap(({ breadth, draft }, place) => {
+    const { pattern, within } = entryOf(draft)
+    const repeats = choices.slice(0, place).some((other) => other.draft.pattern === pattern)
+    if (repeats && !confined) return []
+    const wording = repeats
+      ? t("rules.editor.anywhere", { pattern: lineOf(pattern) })
+      : lineOf(pattern)
+    const sameReach = !confined || (within === "") === (foldersIn(entry.within).length === 0)
+    return {
+      label: breadth === "exact" ? t("rules.editor.exactly") : wording,
+      selected: pattern === entry.pattern.trim() && sameReach,
+      onPress: () => onChange(confined ? { pattern, within } : { pattern }),
+    }
+  })
+  if (options.length < 2) return null
+  return (
+    <ChoiceRow>
+      {options.map((option, place) => (
+        <Chip key={place} {...option} />
+      ))}
+    </ChoiceRow>
+  )
+}
