@@ -29,6 +29,8 @@ export function stopAgent(agentId: string): void {
   const aim = { runId: agent.runId, at: isoTime(relayClock.now()) }
   useAgents.setState({ keptStops: { ...keptStops, [agentId]: aim } })
   relayLink.send({ type: "stop", agentId, ...aim })
+  // A Stop must not sit out the back-off, or a link that has died unnoticed.
+  relayLink.wake()
   void flushCache()
 }
 

@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native"
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical"
 import Hourglass from "lucide-react-native/icons/hourglass"
+import Search from "lucide-react-native/icons/search"
 import Square from "lucide-react-native/icons/square"
-import { View } from "react-native"
+import { StyleSheet, useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import {
   askToConfirm,
@@ -22,11 +23,12 @@ import {
   useStopWait,
   useSurelyStopped,
 } from "@/models"
-import { layout } from "@/theme"
+import { layout, size, space } from "@/theme"
 
 export function AgentHeader({ agentId }: { agentId: string }) {
   const navigation = useNavigation()
   const { top } = useSafeAreaInsets()
+  const { width, fontScale } = useWindowDimensions()
   const agent = useAgent(agentId)
   const status = useAgentStatus(agentId)
   const host = useHost(agent?.hostId)
@@ -46,6 +48,14 @@ export function AgentHeader({ agentId }: { agentId: string }) {
 
   const actions = (
     <>
+      {width / fontScale >= size.roomyHeader && (
+        <IconButton
+          icon={Search}
+          label={t("transcript.search.title")}
+          onPress={() => navigation.navigate("TranscriptSearch", { agentId })}
+          style={styles.close}
+        />
+      )}
       <IconButton
         icon={EllipsisVertical}
         label={t("agents.options")}
@@ -86,3 +96,5 @@ export function AgentHeader({ agentId }: { agentId: string }) {
     </View>
   )
 }
+
+const styles = StyleSheet.create({ close: { marginRight: -space.xxs } })

@@ -14,6 +14,8 @@ export const size = {
   longText: 176,
   talk: 112,
   chart: 64,
+  /** From this width, an agent's header has room for Search. */
+  roomyHeader: 375,
   longPreview: 360,
   textArea: 112,
   composer: 140,

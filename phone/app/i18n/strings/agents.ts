@@ -27,7 +27,7 @@ export const agents = {
   stopAllHelp: "This ends what they are doing now and denies their pending requests.",
   stopAllConfirm: "Stop them all",
   demo: "demo",
-  emptyHint: "There, reins agent add defines an agent and reins run starts it.",
+  emptyHint: "Define one with “reins agent add”, then start it with “reins run”.",
   hostState: { online: "online", offline: "offline" },
   unknown: "Can't reach the relay, and nothing is saved on this device yet.",
   archivedCount: "Archived · {{count}}",
@@ -58,7 +58,7 @@ export const agents = {
     offline: "You can start it when you are back online.",
     hostOffline: "You can start it when its computer is back online.",
     running: "Stop it first, or send it an instruction from its transcript.",
-    onComputer: "This agent is a script. Start it on its computer with reins run.",
+    onComputer: "This agent is a script. Start it on its computer with “reins run”.",
   },
   manage: {
     name: "Name",

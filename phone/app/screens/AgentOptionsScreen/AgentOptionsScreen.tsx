@@ -2,6 +2,7 @@ import type { Agent } from "@reins/protocol"
 import Archive from "lucide-react-native/icons/archive"
 import ArchiveRestore from "lucide-react-native/icons/archive-restore"
 import Bot from "lucide-react-native/icons/bot"
+import Search from "lucide-react-native/icons/search"
 import Trash from "lucide-react-native/icons/trash"
 import { useState, type ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
@@ -87,6 +88,11 @@ function Options({ agent, navigation }: { agent: Agent; navigation: Navigation }
           onStarted={() => navigation.popTo("Agent", { agentId: id, screen: "Transcript" })}
         />
       </Explained>
+      <Button
+        icon={Search}
+        label={t("transcript.search.title")}
+        onPress={() => navigation.navigate("TranscriptSearch", { agentId: id })}
+      />
       <RenameForm agent={agent} />
       <AgentFacts agent={agent} />
       <Explained by={t("agents.manage.archiveHint")}>

@@ -2,12 +2,12 @@ import { actionTypeSchema, requestStatusSchema } from "@reins/protocol"
 import { useState } from "react"
 import { StyleSheet, View } from "react-native"
 import { Screen } from "@/components"
+import type { RequestFilter } from "@/hooks/usePastRequests"
 import { t } from "@/i18n"
 import { useAgentId } from "@/navigators/agentContext"
 import { layout, space } from "@/theme"
 import { FilterMenu } from "./FilterMenu"
 import { RequestList } from "./RequestList"
-import type { RequestFilter } from "./usePastRequests"
 
 export function AgentRequestsScreen() {
   const agentId = useAgentId()

@@ -5,11 +5,11 @@ import WifiOff from "lucide-react-native/icons/wifi-off"
 import { useMemo, useState } from "react"
 import { EmptyState, List, LoadingState, ProblemState, RequestCard } from "@/components"
 import { useDepartures } from "@/hooks/useDepartures"
+import { passes, usePastRequests, type RequestFilter } from "@/hooks/usePastRequests"
 import { t } from "@/i18n"
 import { useConnection, usePendingRequests } from "@/models"
 import { size } from "@/theme"
 import { PastRequestRow } from "./PastRequestRow"
-import { passes, usePastRequests, type RequestFilter } from "./usePastRequests"
 
 interface Props {
   agentId: string

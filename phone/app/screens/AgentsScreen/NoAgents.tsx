@@ -12,6 +12,12 @@ export function NoAgents({ pair }: { pair: { label: string; onPress: () => void 
   const hosts = Object.values(useHosts((state) => state.byId))
   return (
     <ScrollView contentContainerStyle={styles.page}>
+      <EmptyState
+        icon={Bot}
+        text={t("agents.empty")}
+        hint={hosts.length > 0 ? t("agents.emptyHint") : undefined}
+        action={hosts.length > 0 ? undefined : pair}
+      />
       {hosts.map(({ id, name, online }) => (
         <Card
           key={id}
@@ -21,16 +27,10 @@ export function NoAgents({ pair }: { pair: { label: string; onPress: () => void 
           aside={t(`agents.hostState.${online ? "online" : "offline"}`)}
         />
       ))}
-      <EmptyState
-        icon={Bot}
-        text={t("agents.empty")}
-        hint={hosts.length > 0 ? t("agents.emptyHint") : undefined}
-        action={hosts.length > 0 ? undefined : pair}
-      />
     </ScrollView>
   )
 }
 
 const styles = StyleSheet.create({
-  page: { ...layout.stack, ...layout.gutter, flexGrow: 1, paddingTop: space.xxs },
+  page: { ...layout.stack, flexGrow: 1, padding: space.md },
 })

@@ -8,14 +8,18 @@ import { relayLink } from "@/services/socket"
 export interface RequestFilter {
   status?: RequestStatus
   actionType?: ActionType
+  /** Only those that this rule answered. */
+  ruleId?: string
 }
 
 const PAGE = 50
 /** After this many live rows the list starts afresh, so a busy agent cannot fill the memory. */
 const LIVE_ROWS = 2000
 
-export const passes = (request: ApprovalRequest, { status, actionType }: RequestFilter) =>
-  (!status || request.status === status) && (!actionType || request.actionType === actionType)
+export const passes = (request: ApprovalRequest, { status, actionType, ruleId }: RequestFilter) =>
+  (!status || request.status === status) &&
+  (!actionType || request.actionType === actionType) &&
+  (!ruleId || request.ruleIds.includes(ruleId))
 
 interface Pages {
   /** Closed requests, newest first, without their previews. */
@@ -89,10 +93,10 @@ function openHistory(id: string, filter: RequestFilter) {
 }
 
 /** An agent's closed requests, a page at a time, joined by those that close meanwhile. */
-export function usePastRequests(agentId: string, { status, actionType }: RequestFilter) {
+export function usePastRequests(agentId: string, { status, actionType, ruleId }: RequestFilter) {
   const history = useMemo(
-    () => openHistory(agentId, { status, actionType }),
-    [agentId, status, actionType],
+    () => openHistory(agentId, { status, actionType, ruleId }),
+    [agentId, status, actionType, ruleId],
   )
   useEffect(() => history.follow(), [history])
   return { ...useStore(history.store), readMore: history.readMore }
