@@ -35,7 +35,8 @@ export class Upkeep {
       this.relay.hub.checkPulses(ROUND_MS)
       this.sweepSoon()
     }, ROUND_MS)
-    this.relay.tasks.run("Erasing history", () => eraseHistories(this.relay))
+    // An erasure that the last shutdown interrupted.
+    void eraseHistories(this.relay)
   }
 
   stop(): void {

@@ -48,7 +48,6 @@ export const accountRoutes = {
   "DELETE /me": async ({ relay, write }) => {
     await write(deleteAccount)
     await eraseHistories(relay)
-    await relay.db.scrub()
     return DONE
   },
   "PUT /me/pro": ({ write, input }) => {

@@ -6,6 +6,8 @@ import { query } from "../storage/query"
 import type { AgentRow } from "./records"
 
 const ROWS_AT_ONCE = 1000
+/** Well within the time that the phone waits for an answer. */
+const PATIENCE_MS = 4000
 
 type Erasure = { agentKey: number }
 
@@ -39,10 +41,10 @@ export function queueErasure(change: Change, agent: AgentRow): Promise<void> {
 }
 
 /** A little at a time, so that erasing a million steps holds up nobody's request. */
-export async function eraseHistories(relay: Relay): Promise<void> {
+async function eraseQueued(relay: Relay): Promise<void> {
   while (!relay.tasks.closing) {
     const erasure = await relay.db.reader.first(next, undefined)
-    if (!erasure) return
+    if (!erasure) return relay.db.scrub()
     await relay.db.transact("", async (transaction) => {
       for (const eraseSome of ERASE_SOME) {
         if ((await transaction.all(eraseSome, erasure)).length > 0) return
@@ -51,4 +53,12 @@ export async function eraseHistories(relay: Relay): Promise<void> {
     })
     await nextTurn()
   }
+}
+
+/** Resolves when all is erased, or after a few seconds while a long history is still going. */
+export function eraseHistories(relay: Relay): Promise<void> {
+  return new Promise((resolve) => {
+    setTimeout(resolve, PATIENCE_MS).unref()
+    relay.tasks.run("Erasing history", () => eraseQueued(relay).finally(resolve))
+  })
 }

@@ -36,7 +36,7 @@ export const agentRoutes = {
   },
   "DELETE /agents/:id": async ({ relay, withAgent }) => {
     await withAgent(deleteAgent)
-    relay.tasks.run("Erasing history", () => eraseHistories(relay))
+    void eraseHistories(relay)
     return DONE
   },
   "POST /agents/:id/start": async ({ withAgent, input }) => {

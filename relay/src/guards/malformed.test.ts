@@ -183,6 +183,8 @@ describe.each(STORES)("malformed input on %s", (store) => {
       code: "internal",
     })
     phone.socket.send('{"SECRET')
+    phone.send({ type: "stop", agentId: "photos" })
+    expect(await host.link.next("stop")).toMatchObject({ runId: "run-1" })
     const events = [
       host.step("photos", "SECRET"),
       { type: "request", request: host.request("photos", "SECRET") },

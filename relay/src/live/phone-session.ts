@@ -1,7 +1,7 @@
-import { fromPhoneSchema, isoTime, type FromPhone } from "@reins/protocol"
+import { fromPhoneSchema, isoTime, Refusal, type FromPhone } from "@reins/protocol"
 import { readUser } from "../accounts/users"
 import { listAgents } from "../agents/records"
-import { stopAgent } from "../agents/stop"
+import { passOnUnstored, stopAgent } from "../agents/stop"
 import type { Change } from "../change"
 import { listDisplays } from "../displays/records"
 import { interruptFor, sendMessage, takeBack } from "../messages/sending"
@@ -103,6 +103,10 @@ export class PhoneSession extends Session {
       case "stop":
         return this.write(async (change) => {
           await stopAgent(change, await change.agents.require(frame.agentId), frame)
+        }).catch(async (error: unknown) => {
+          if (!(error instanceof Refusal))
+            await passOnUnstored(this.relay, this.caller.userId, frame)
+          throw error
         })
       case "resume":
         return this.feed.follow(frame.agentId, frame.lastSeq)

@@ -15,8 +15,14 @@ interface Source {
 }
 
 function stepsIn(db: Builder, { agentKey, kind }: Source, span: Span) {
-  const steps = db.selectFrom("steps").where("agentKey", "=", agentKey).where(inSpan("seq", span))
-  return (kind ? steps.where("kind", "=", kind) : steps).orderBy("seq", span.order)
+  const steps = db.selectFrom("steps").where("agentKey", "=", agentKey)
+  if (!kind) return steps.where(inSpan("seq", span)).orderBy("seq", span.order)
+  // Compared as pairs, or SQLite passes over its index of kinds and reads every step.
+  return steps
+    .where((is) => is(is.refTuple("kind", "seq"), ">", is.tuple(kind, span.above)))
+    .where((is) => is(is.refTuple("kind", "seq"), "<", is.tuple(kind, span.below)))
+    .orderBy("kind", span.order)
+    .orderBy("seq", span.order)
 }
 
 /** With `like`, only the steps whose stored form matches it. */

@@ -7,6 +7,7 @@ import { DATABASE_FILE, ensurePrivateFile } from "./files"
 import { migrate, refuseNewerFormat } from "./migrate"
 import { Sql } from "./query"
 
+const BUSY_MS = 5000
 const CACHE = "cache_size = -4000"
 
 function preparing(connection: Sqlite.Database) {
@@ -51,7 +52,7 @@ export async function openSqlite(folder: string, audience: Audience): Promise<Da
   const path = join(folder, DATABASE_FILE)
   if (existsSync(path)) checkFormat(path)
   const lock = lockFolder(folder)
-  const writer = new Sqlite(ensurePrivateFile(path))
+  const writer = new Sqlite(ensurePrivateFile(path), { timeout: BUSY_MS })
   for (const setting of ["journal_mode = WAL", "synchronous = FULL", "secure_delete = ON", CACHE]) {
     writer.pragma(setting)
   }
@@ -86,7 +87,13 @@ export async function openSqlite(folder: string, audience: Audience): Promise<Da
       }),
     broadcast: async (userId, events) => audience.deliver(userId, events),
     liveRelayIds: async () => [database.relayId],
-    scrub: () => inTurn(() => void writer.pragma("wal_checkpoint(TRUNCATE)")),
+    scrub: () =>
+      inTurn(() => {
+        // Waiting for a backup to finish reading would hold up every request.
+        writer.pragma("busy_timeout = 0")
+        writer.pragma("wal_checkpoint(TRUNCATE)")
+        writer.pragma(`busy_timeout = ${BUSY_MS}`)
+      }),
     close: () => inTurn(() => [reader, writer, lock].forEach((connection) => connection.close())),
   }
   try {
