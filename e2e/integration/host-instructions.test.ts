@@ -61,6 +61,17 @@ describe("instructions to a script", () => {
     expect(await agent.ask("ls")).toMatchObject({ code: 3, stdout: line(id, "Later") })
   })
 
+  it("keep a new rule from answering a request that was raised before them", async () => {
+    const { owner, computer, agent } = await withScript()
+    void agent.ask("ls videos")
+    const request = await owner.pending(agent.id)
+    await instruct(owner, agent.id, "Not the videos")
+    await agent.reins("inbox")
+    await owner.addRule(agent.id, shellRule("ls *"))
+    await allSent(computer)
+    expect(await owner.call("GET /requests/:id", request.id)).toMatchObject({ status: "pending" })
+  })
+
   it("withdraw a pending request with Interrupt, at once or afterwards", async () => {
     const { owner, agent } = await withScript()
     for (const interrupt of [true, false]) {

@@ -34,6 +34,8 @@ interface Waiting {
   outcome: RequestOutcome | null
   /** The host closed it, and the relay has to be told. */
   closedHere: boolean
+  /** An instruction came after it was raised. Read or not, only the owner's hand allows it now. */
+  overtaken?: boolean
   wake: () => void
 }
 
@@ -50,6 +52,7 @@ export class Gate {
     private denials: number,
   ) {
     run.inbox.on("read", () => this.countDenials(0))
+    run.inbox.on("unread", () => this.waiting.forEach((waiting) => (waiting.overtaken = true)))
   }
 
   get paused(): boolean {
@@ -95,13 +98,13 @@ export class Gate {
 
   /** After a change of rules: asks the relay to settle the requests that they now answer. */
   offerCovered(): void {
-    const { agentId, inbox } = this.run
+    const { agentId } = this.run
     const { journal } = this.services
-    for (const { call, outcome } of this.waiting.values()) {
+    for (const { call, outcome, overtaken } of this.waiting.values()) {
       if (outcome) continue
       const { verdict, ruleIds } = this.read(call)
       const allow = verdict === "allow"
-      if (verdict === "ask" || ruleIds.length === 0 || (allow && inbox.hasUnread)) continue
+      if (verdict === "ask" || ruleIds.length === 0 || (allow && overtaken)) continue
       journal.later(() =>
         journal.record(agentId, { type: "request.covered", requestId: call.id, allow, ruleIds }),
       )
@@ -153,9 +156,8 @@ export class Gate {
 
     // A computer that slept can get an old allow before its own timer fires.
     if (clock.now() >= expiresAt) this.close(waiting, "timed_out")
-    // Only the owner's own hand outranks an unread instruction.
     const byRule = waiting.outcome!.decidedBy === "rule"
-    if (byRule && this.run.inbox.hasUnread) this.close(waiting, "interrupted")
+    if (byRule && waiting.overtaken) this.close(waiting, "interrupted")
     return this.settle(waiting, shown)
   }
 
