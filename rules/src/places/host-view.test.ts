@@ -123,6 +123,9 @@ describe("a move onto a file deletes it, and a copy onto one writes it", () => {
         mv Camera/a.jpg c.jpg; mv Camera/b.jpg c.jpg
         find Camera Sorted -name '*.jpg' -exec mv {} Sorted/ \;
         find . -name 'a.jpg' -exec mv {} Empty/ \;
+        mv Camera/* Empty/; mv Sorted/* Empty/
+        mv Camera/* Empty/; mv Sorted/a.jpg Empty/
+        mv Sorted/a.jpg Empty/; mv Camera/* Empty/
         ln -sf b.jpg Camera/a.jpg`,
       ask: `
         mv "§file" Sorted/

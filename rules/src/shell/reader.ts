@@ -76,6 +76,8 @@ export class Reader {
   /** Links that the request itself makes, with the paths and needs of the command that does. */
   readonly links: { path: string; maker: string[]; own: Need[] }[] = []
   readonly madeFolders: string[] = []
+  /** The source of each file that the request puts somewhere, to see two land on one name. */
+  readonly landed = new Map<string, string>()
   /** Variables that were given a value, with what each was seen to hold. */
   readonly assigned = new Map<string, { hints: string[]; tame: boolean }>()
   /** Bound variables that are also assigned, so that their binding says nothing. */

@@ -180,14 +180,14 @@ function mayReplace(call: Call, kind: Kind, word: Placed): void {
 
 /** On the host: a move onto a file deletes it, and a copy onto one is a write. */
 function checkReplacing(call: Call, kind: Kind, landing: Landing, tree: boolean): void {
-  const { host, needs, madeFolders } = call.reader
+  const { host, needs, madeFolders, landed } = call.reader
   const { source, path } = landing
   const gathers =
     nameOf(path) === nameOf(source).replace(/^.*\uFDD3/s, NAME) && !hasMark(parentOf(path))
-  const taken = new Set<string>()
-  const pick = (target: string, exists: boolean, guarded: boolean) => {
-    const clashes = exists || taken.has(target)
-    taken.add(target)
+  // A file that would be replaced is marked with "!", and a guarded new one is not.
+  const pick = (from: string, target: string, exists: boolean, guarded: boolean) => {
+    const clashes = exists || (landed.get(target) ?? from) !== from
+    landed.set(target, from)
     return clashes ? `!${target}` : guarded ? target : null
   }
   let found: string[]
@@ -198,6 +198,11 @@ function checkReplacing(call: Call, kind: Kind, landing: Landing, tree: boolean)
     const intoFolder = host.kindOf(path) === "folder" || madeFolders.includes(path)
     const piles = kind === "move" && !intoFolder && (earlier || hasMark(source))
     found = path !== source && (host.kindOf(path) === "file" || piles) ? [`!${path}`] : []
+    if (found.length === 0 && !intoFolder && !hasMark(source)) {
+      found = host.pickMatches(`landing at ${path} from`, source, () =>
+        pick(source, path, false, false),
+      )
+    }
   } else if (gathers) {
     found = host.pickMatches(
       `landing in ${parentOf(path)} from`,
@@ -206,7 +211,7 @@ function checkReplacing(call: Call, kind: Kind, landing: Landing, tree: boolean)
         const target = tidyPath(`${parentOf(path)}/${nameOf(match)}`)
         return match === target
           ? null
-          : pick(target, probe.kindOf(target) === "file", guardedSpans(target).length > 0)
+          : pick(match, target, probe.kindOf(target) === "file", guardedSpans(target).length > 0)
       },
     )
   } else
@@ -226,7 +231,7 @@ function checkReplacing(call: Call, kind: Kind, landing: Landing, tree: boolean)
       `${source}/${BELOW}`,
       (match, _isLink, probe) => {
         const target = tidyPath(to + match.slice(from.length))
-        return pick(target, probe.kindOf(target) === "file", startupSpans(target).length > 0)
+        return pick(match, target, probe.kindOf(target) === "file", startupSpans(target).length > 0)
       },
     )
     found = [...found, ...nested]
