@@ -9,10 +9,12 @@ export const notifications = {
   denied: "Denied",
   channel: { usual: "Requests", urgent: "Time-sensitive requests" },
   requests: "New requests",
-  requestsHint: "When an agent asks and Reins is not on screen.",
+  requestsHint: "Each time an agent asks.",
   timeSensitive: "Time-sensitive",
   timeSensitiveHint: "Break through Focus modes.",
   blocked: "Notifications are turned off for Reins.",
+  onPhone:
+    "They stop once the phone suspends Reins. Then your relay can post to a push address of your own.",
   inBrowser:
-    "In a browser, requests show only while Reins is open. These switches also control your relay's own push address.",
+    "In a browser, requests show only while Reins is open. When it is closed, your relay can post to a push address of your own.",
 } as const

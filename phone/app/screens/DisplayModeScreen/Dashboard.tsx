@@ -8,7 +8,7 @@ import { clockTime } from "@/utils/time"
 import { fitType, type Box } from "./fitting"
 import { FittedText, RoomText } from "./RoomText"
 
-const TITLE_SHARE = 0.1
+const TITLE_SHARE = 0.12
 const GAP = space.md
 const PADDING = space.lg
 
@@ -60,7 +60,7 @@ interface Props {
 }
 
 export function Dashboard({ title, widgets, box }: Props) {
-  const titleBox = { width: box.width, height: box.height * TITLE_SHARE }
+  const titleBox = { width: box.width, height: Math.min(box.width, box.height) * TITLE_SHARE }
   const across = box.width > box.height ? 2 : 1
   const rows = Array.from({ length: Math.ceil(widgets.length / across) }, (_, row) =>
     widgets.slice(row * across, (row + 1) * across),

@@ -14,7 +14,7 @@ const TITLE_SHARE = 0.14
 const SIGN_CHARS = 80
 
 function ShownList({ title, items, box }: { title?: string; items: string[]; box: Box }) {
-  const titleHeight = title ? box.height * TITLE_SHARE : 0
+  const titleHeight = title ? Math.min(box.width, box.height) * TITLE_SHARE : 0
   const height = box.height - titleHeight - space.md
   const { type, columns } = fitColumns(items, { ...box, height })
   const bullet = { width: LIST_CELLS.bullet * type * roomType.advance }

@@ -15,7 +15,6 @@ import {
   LoadingState,
   Screen,
   showProblem,
-  showToast,
 } from "@/components"
 import { t } from "@/i18n"
 import { useConnection, useDisplays, useOnline } from "@/models"
@@ -57,7 +56,6 @@ function ItemForm({ display }: { display: Display }) {
     const outcome = await callRelay(route, { id, input: reading.content })
     if (!outcome.ok) return showProblem(outcome.problem)
     form.reset({ ...form.getValues(), ...BLANK_FIELDS[draft.kind] })
-    showToast({ text: t("displays.send.sent", { name }) })
   })
 
   const clear = async () => {

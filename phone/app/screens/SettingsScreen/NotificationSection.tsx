@@ -40,7 +40,9 @@ export function NotificationSection({ user: { isPro, notify } }: { user: User })
       )}
       <Toggle {...toggle("requests")} disabled={!online} />
       <Toggle {...toggle("timeSensitive")} disabled={!online || (isPro && !notify.requests)} />
-      {permission === "unavailable" && <Text preset="caption">{t("notifications.inBrowser")}</Text>}
+      <Text preset="caption">
+        {t(permission === "unavailable" ? "notifications.inBrowser" : "notifications.onPhone")}
+      </Text>
     </Card>
   )
 }

@@ -12,7 +12,7 @@ const Stack = createNativeStackNavigator()
 const dictated = jest.fn()
 const Composer = () => <DictateButton onText={dictated} />
 const button = (name) => screen.getByRole("button", { name })
-const tap = (name) => act(async () => fireEvent.press(button(name)))
+const tap = (name) => act(async () => void fireEvent.press(button(name)))
 
 async function open(component, { isPro = true, version = 34, ...speech } = {}) {
   jest.spyOn(Platform, "Version", "get").mockReturnValue(version)

@@ -89,9 +89,9 @@ export const pushGateway: LocalPushGateway = {
       })
       // Android asks for permission only once there is a channel.
       await declareKinds()
-      if ((await pushGateway.permission()) === "undetermined") {
-        await Notifications.requestPermissionsAsync()
-      }
+      // Not by `status`: Android 13 says "denied" before it has ever asked.
+      const { granted, canAskAgain } = await Notifications.getPermissionsAsync()
+      if (!granted && canAskAgain) await Notifications.requestPermissionsAsync()
     }),
 
   unregister: () =>

@@ -1,0 +1,88 @@
+import type { Page } from "@playwright/test"
+import { expect, expectAccessible, test } from "../support/browser"
+import { button, openTab } from "./display.test-support"
+
+/** Replaces the browser's recogniser with one that the test speaks for, and counts recordings. */
+async function fakeRecogniser(page: Page, onDevice: string) {
+  await page.addInitScript((availability) => {
+    const recordings = []
+    class Recognition {
+      static available = async () => availability
+      onend?: () => void
+      start = () => recordings.push(this)
+      stop = () => this.onend()
+      abort() {}
+    }
+    navigator.mediaDevices.getUserMedia = async () => {
+      recordings.push("microphone")
+      return new MediaStream()
+    }
+    Object.assign(window, { recordings, SpeechRecognition: Recognition })
+  }, onDevice)
+  await page.reload()
+}
+
+async function say(page: Page, transcript: string) {
+  await page.waitForFunction("recordings.at(-1)?.processLocally")
+  await page.evaluate(
+    `recordings.at(-1).onresult(${JSON.stringify({ results: [[{ transcript }]] })})`,
+  )
+}
+
+test("Check 10: Pro gating", async ({ phone, computer, owner }) => {
+  await computer.puppet("Groceries")
+  await fakeRecogniser(phone, "available")
+  await phone.getByTestId("agent-row").click()
+  await button(phone, "Voice").click()
+  await expect(phone.getByRole("heading", { name: "Upgrade to Pro" })).toBeVisible()
+  await expectAccessible(phone)
+  await button(phone, "Cancel").click()
+
+  await button(phone, "Back").click()
+  await openTab(phone, "Settings")
+  await button(phone, "Open Voice").click()
+  await expect(button(phone, "Upgrade to Pro")).toBeVisible()
+  await expect(button(phone, "Hold to talk")).toHaveCount(0)
+  await expectAccessible(phone)
+  expect(await phone.evaluate("recordings")).toEqual([])
+  expect((await owner.call("GET /me")).isPro).toBe(false)
+})
+
+test("with Pro, speech reaches the agent", async ({ phone, computer, owner }) => {
+  const agent = await computer.puppet("Groceries")
+  await owner.call("PUT /me/pro", "", { active: true })
+  await phone.context().grantPermissions(["microphone"])
+  await fakeRecogniser(phone, "available")
+  await phone.getByTestId("agent-row").click()
+  await button(phone, "Voice").click()
+  await say(phone, "Dictated words")
+  await button(phone, "Done").click()
+  await expect(phone.getByRole("textbox")).toHaveValue(/Dictated words/)
+
+  await button(phone, "Voice").click()
+  await button(phone, "Open Voice").click()
+  await button(phone, "Hold to talk").hover()
+  await phone.mouse.down()
+  await expect(phone.getByText("Listening", { exact: true })).toBeVisible()
+  await say(phone, "Buy milk too")
+  await phone.mouse.up()
+  await expect(phone.getByTestId("last-sent")).toHaveText("Buy milk tooDelivered")
+  await expectAccessible(phone)
+
+  await phone.getByRole("checkbox", { name: "Continuous" }).click()
+  await button(phone, "Start listening").click()
+  await say(phone, "Hey Reins, and eggs")
+  await expect(phone.getByTestId("last-sent")).toHaveText("and eggsDelivered")
+  await button(phone, "Stop listening").click()
+  expect((await agent.reins("inbox")).stdout).toMatch(/Buy milk too.*\n.*and eggs/)
+  const messages = await owner.all("messages", agent.id)
+  expect(messages.map(({ source }) => source)).toEqual(["voice", "voice"])
+})
+
+test("a browser with no model of its own hides voice and says why", async ({ phone, owner }) => {
+  await fakeRecogniser(phone, "downloadable")
+  await owner.call("PUT /me/pro", "", { active: true })
+  await openTab(phone, "Settings")
+  await expect(phone.getByText("never sends audio away")).toBeVisible()
+  await expect(button(phone, "Open Voice")).toHaveCount(0)
+})
