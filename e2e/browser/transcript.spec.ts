@@ -134,6 +134,37 @@ test("the list follows only at its end, and pages back without jumping", async (
   expect(seqs).toEqual(seqs.map((_, index) => 6311 - seqs.length + index))
 })
 
+test("steps too fast to read show as lines, until the reader scrolls up or they slow", async ({
+  phone,
+  owner,
+}) => {
+  const narrator = await Narrator.pair(owner)
+  await narrator.addAgent("archive", 100, numbered)
+  await openAgent(phone, "archive")
+  await expect(stepShown(phone, 100)).toBeInViewport()
+  let pouring = true
+  const poured = (async () => {
+    for (;;) {
+      const last = await narrator.tell("archive", 10, numbered)
+      if (!pouring) return last
+    }
+  })()
+  const lines = phone.getByTestId("rush")
+  try {
+    await expect(lines).toBeInViewport()
+    await scroll(phone, -100)
+    await expect(lines).toBeHidden()
+    const seqs = (await restingRows(phone)).map(({ text }) => Number(/Step (\d+)/.exec(text)[1]))
+    expect(seqs.length).toBeGreaterThan(5)
+    expect(seqs).toEqual(seqs.map((_, index) => seqs[0] + index))
+    await button(phone, "Jump to latest").click()
+    await expect(lines).toBeInViewport()
+  } finally {
+    pouring = false
+  }
+  await expect(stepShown(phone, await poured)).toBeInViewport()
+})
+
 test("search filters by kind, and opens the transcript at a match", async ({ phone, owner }) => {
   const odd = {
     700: { kind: "thought", text: "Step 700. The Plumber wants 120%" },

@@ -9,6 +9,7 @@ export const transcript = {
   run: "Run started {{time}}",
   stamp: "{{time}} · {{what}}",
   writing: "writing…",
+  rush: "Arriving fast. Scroll up to read.",
   cut: "Cut at 20,000 characters",
   unfold_one: "Show it all",
   unfold_other: "Show all {{count, number}} lines",

@@ -11,6 +11,7 @@ import type { Entry } from "./entries"
 import { InstructionRow, ReadInstruction } from "./InstructionRow"
 import { Markdown } from "./Markdown"
 import { Copyable, CutMark, FoldedText } from "./parts"
+import { RushRow } from "./RushRow"
 import { styles } from "./styles"
 
 /** A whole block of one-line steps shows unfolded, so that a script's latest line is in view. */
@@ -70,6 +71,8 @@ function content(entry: Entry) {
       return <InstructionRow message={entry.message} />
     case "request":
       return <RequestCard request={entry.request} position={entry.place} />
+    case "rush":
+      return <RushRow steps={entry.steps} />
     case "end":
       return null
   }

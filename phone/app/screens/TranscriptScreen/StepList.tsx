@@ -14,11 +14,12 @@ import {
   type TranscriptWindow,
 } from "@/models"
 import { color, layout, radius, space } from "@/theme"
-import { withoutPartialStart, type Entry } from "./entries"
+import { inRush, showsStep, withoutPartialStart, type Entry } from "./entries"
 import { EntryRow } from "./EntryRow"
 import { HoldPlaceContext, SlimButton } from "./parts"
 import { styles } from "./styles"
 import { useFollowEnd } from "./useFollowEnd"
+import { useRush } from "./useRush"
 
 export interface StepListHandle {
   jumpToLatest(): void
@@ -44,7 +45,6 @@ const END: Entry = { type: "end", key: "end" }
 const KEEP_PLACE = { disabled: false }
 const keyOf = ({ key }: Entry) => key
 const typeOf = ({ type }: Entry) => type
-const holds = (entry: Entry, seq?: number) => !!entry.steps?.some((step) => step.seq === seq)
 
 /** Where more steps are to come from the relay. */
 function Edge({ failed, onRetry }: { failed: boolean; onRetry: () => void }) {
@@ -64,12 +64,14 @@ export function StepList({ agentId, stretch, entries, news, ref }: Props) {
   const { steps, behind, foundSeq, problem } = stretch
   const online = useOnline()
   const rows = useMemo(() => [...withoutPartialStart(entries), END], [entries])
-  const [foundAt] = useState(() => rows.findIndex((row) => holds(row, foundSeq)))
+  const [foundAt] = useState(() => rows.findIndex((row) => showsStep(row, foundSeq)))
   const [firstRow] = useState(foundAt < 0 ? rows.length - 1 : Math.max(0, foundAt - 1))
   const firstSeq = steps[0]?.seq ?? 1
+  const rushing = useRush(steps.at(-1)?.seq ?? 0)
   const loadOlder = () => void loadOlderSteps(agentId)
   const loadNewer = () => void loadNewerSteps(agentId)
-  const { atEnd, hold, jump, listProps, onFrameLayout } = useFollowEnd<Entry>({
+  const { atEnd, hold, jump, listProps, frameProps } = useFollowEnd({
+    rows,
     startsAtEnd: foundAt < 0,
     hasEnd: !behind,
     ...(online && !problem && { onNearStart: loadOlder, onNearEnd: loadNewer }),
@@ -83,12 +85,12 @@ export function StepList({ agentId, stretch, entries, news, ref }: Props) {
   useEffect(() => setReadingAtEnd(agentId, atEnd), [agentId, atEnd])
 
   const renderItem = useCallback(
-    ({ item }: { item: Entry }) => <EntryRow entry={item} found={holds(item, foundSeq)} />,
+    ({ item }: { item: Entry }) => <EntryRow entry={item} found={showsStep(item, foundSeq)} />,
     [foundSeq],
   )
 
   return (
-    <View style={layout.fill} onLayout={onFrameLayout}>
+    <View style={layout.fill} {...frameProps}>
       <HoldPlaceContext value={hold}>
         <List
           {...listProps}
@@ -96,7 +98,7 @@ export function StepList({ agentId, stretch, entries, news, ref }: Props) {
           aria-label={t("transcript.title")}
           role="region"
           tabIndex={0}
-          data={rows}
+          data={rushing && atEnd ? [...inRush(entries, steps), END] : rows}
           renderItem={renderItem}
           keyExtractor={keyOf}
           getItemType={typeOf}

@@ -5,6 +5,7 @@ import { isOpen, type SentInstruction, type TranscriptWindow } from "@/models"
 const BLOCK_STEPS = 25
 const BLOCK_STEP_CHARS = 1000
 const BLOCK_PAUSE = 60_000
+const RUSH_STEPS = 60
 
 export interface CallEntry {
   type: "call"
@@ -20,6 +21,7 @@ export type Entry = { key: string; steps?: TranscriptStep[] } & (
   | { type: "draft"; text: string }
   | { type: "request"; request: ApprovalRequest; place: string }
   | { type: "instruction"; message: SentInstruction }
+  | { type: "rush"; steps: TranscriptStep[] }
   | { type: "end" }
 )
 
@@ -129,4 +131,19 @@ export function withoutPartialStart(entries: Entry[]): Entry[] {
   const [first] = entries[0]?.steps ?? []
   const partial = first && first.seq > 1 && (first.kind === "output" || first.kind === "decision")
   return partial && entries.length > 3 ? entries.slice(1) : entries
+}
+
+export const showsStep = (entry: Entry, seq: number | undefined) =>
+  !!entry.steps?.some((step) => step.seq === seq)
+
+/**
+ * One plain row in place of the history, for steps that come too fast to draw as cards. It takes the
+ * key of a recent row, so the list lands on that row when the reader scrolls up.
+ */
+export function inRush(entries: Entry[], steps: TranscriptStep[]): Entry[] {
+  const latest = steps.slice(-RUSH_STEPS)
+  const middle = latest[latest.length >> 1]?.seq
+  const key = entries.findLast((entry) => showsStep(entry, middle))?.key ?? "rush"
+  const open = entries.slice(entries.findLastIndex((entry) => entry.steps) + 1)
+  return [{ type: "rush", key, steps: latest }, ...open]
 }
