@@ -4,7 +4,7 @@ import { callRelay } from "@/services/api"
 import { relayLink } from "@/services/socket"
 import { keepOffline } from "@/services/storage/offlineCache"
 import { indexById, without, type ById } from "@/utils/records"
-import { beginDisplaySession, revokingCall, useSession } from "./session"
+import { beginDisplaySession, beginOwnerSession, revokingCall, useSession } from "./session"
 
 /** The owner's displays. */
 export const useDisplays = create<{ byId: ById<Display> }>(() => ({ byId: {} }))
@@ -15,6 +15,12 @@ export const useShown = create<{ item?: DisplayItem | null; agents?: AgentGlance
 export async function becomeDisplay(input: { code: string; name: string }) {
   const outcome = await revokingCall(() => callRelay("POST /pairing/display", { input }))
   if (outcome.ok) await beginDisplaySession(outcome.data.token)
+  return outcome
+}
+
+export async function exitDisplayMode(input: { code: string }) {
+  const outcome = await revokingCall(() => callRelay("POST /display/exit", { input }))
+  if (outcome.ok) await beginOwnerSession(outcome.data)
   return outcome
 }
 

@@ -4,7 +4,7 @@ import { useState } from "react"
 import { useForm } from "react-hook-form"
 import { Button, FormField, Sheet, Text } from "@/components"
 import { t } from "@/i18n"
-import { beginOwnerSession } from "@/models"
+import { exitDisplayMode } from "@/models"
 import { callRelay } from "@/services/api"
 
 function ExitForm() {
@@ -13,9 +13,8 @@ function ExitForm() {
     defaultValues: { code: "" },
   })
   const submit = handleSubmit(async (input) => {
-    const outcome = await callRelay("POST /display/exit", { input })
-    if (outcome.ok) await beginOwnerSession(outcome.data)
-    else setError("code", { message: outcome.problem.message })
+    const outcome = await exitDisplayMode(input)
+    if (!outcome.ok) setError("code", { message: outcome.problem.message })
   })
   return (
     <>
