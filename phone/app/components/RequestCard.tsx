@@ -16,6 +16,9 @@ import { PreviewBlock } from "./PreviewBlock"
 import { Text } from "./Text"
 import { showProblem } from "./Toast"
 
+/** A longer name goes under the title, where it cannot push the action type out of sight. */
+const TITLE_NAME_CHARS = 14
+
 interface Props {
   request: ApprovalRequest
   /** Anything that changes when the card moves, such as its index. It then ignores taps briefly. */
@@ -56,6 +59,9 @@ export function RequestCard({ request, position, named }: Props) {
   const steady = useSteady(`${id} ${position} ${obstacle}`)
   const whole = fitsOnCard(request)
   const type = t(`requests.actionType.${actionType}`)
+  const name = agent?.name
+  const nameInTitle = named && name && name.length <= TITLE_NAME_CHARS
+  const origin = [!nameInTitle && name, host?.name, agent?.demo && t("agents.demo")]
 
   const answerWith = (choice: "allow" | "deny") => ({
     label: t(`requests.${choice}`),
@@ -73,10 +79,10 @@ export function RequestCard({ request, position, named }: Props) {
       testID="request-card"
       attention={!named && !obstacle}
       icon={named ? ACTION_GLYPHS[actionType] : Hand}
-      title={named && agent ? `${agent.name} · ${type}` : type}
+      title={nameInTitle ? `${name} · ${type}` : type}
       aside={<Countdown until={request.expiresAt} />}
     >
-      {named && host && <Text preset="caption">{host.name}</Text>}
+      {named && <Text preset="caption">{origin.filter(Boolean).join(" · ")}</Text>}
       <ActionGlance request={request} />
       {(actionType === "purchase" || actionType === "file_delete") && (
         <Text preset="caption">{t("requests.eachTime")}</Text>

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
 import Bot from "lucide-react-native/icons/bot"
 import { View } from "react-native"
-import { EmptyState, LoadingState, Screen } from "@/components"
+import { EmptyState, LoadingState, Screen, WhenKnown } from "@/components"
 import { t } from "@/i18n"
 import { useAgents, useConnection } from "@/models"
 import { AgentRequestsScreen } from "@/screens/AgentRequestsScreen/AgentRequestsScreen"
@@ -22,7 +22,9 @@ export function AgentTabs({ route }: ScreenPropsOf<"Agent">) {
   if (!exists) {
     return (
       <Screen header={{ title: t("agents.title"), leave: "back" }}>
-        {connecting ? <LoadingState /> : <EmptyState icon={Bot} text={t("agents.gone")} />}
+        <WhenKnown>
+          {connecting ? <LoadingState /> : <EmptyState icon={Bot} text={t("agents.gone")} />}
+        </WhenKnown>
       </Screen>
     )
   }

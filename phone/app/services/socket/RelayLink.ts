@@ -12,7 +12,7 @@ import { mishap, type Outcome } from "@/services/api/outcome"
 import { reportFault } from "@/services/crashReports"
 import { dial } from "./dial"
 
-/** `connecting` is only the first attempt, when it is too early to say "Offline". */
+/** `connecting` is only the first moments, when it is too early to say "Offline". */
 export type LinkState = "connecting" | "online" | "offline"
 export type FrameOf<Type extends ToPhone["type"]> = Extract<ToPhone, { type: Type }>
 
@@ -63,12 +63,16 @@ export class RelayLink {
   private queue: ToPhone[] = []
   private attempt = 0
   private looking = true
-  private timers: Partial<Record<"retry" | "silence" | "beat" | "batch", Timer>> = {}
+  private timers: Partial<Record<"retry" | "silence" | "beat" | "batch" | "patience", Timer>> = {}
 
   open(destination: Destination): void {
     this.close()
     this.destination = destination
     this.connect()
+    // The attempt goes on, but cached state must not pass for live all that time.
+    this.schedule("patience", PROOF_WAIT, () => {
+      if (this.state === "connecting") this.become("offline")
+    })
   }
 
   close(): void {

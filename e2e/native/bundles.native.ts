@@ -1,0 +1,62 @@
+import { readdirSync, readFileSync } from "node:fs"
+import { join } from "node:path"
+import { beforeAll, describe, expect, test } from "vitest"
+import { expo, phone, root, scratchFolder } from "./expo.test-support"
+
+const output = scratchFolder()
+
+/** What would be left of the stand-ins after minifying. */
+const STAND_IN_TRACES = [/["'`]000000["'`]/, /owner-token/, /relay\.test/, /\.dialled\b/]
+
+function textOf(folder: string, ending: string) {
+  const names = readdirSync(folder).filter((name) => name.endsWith(ending))
+  expect(names).not.toEqual([])
+  return names.map((name) => readFileSync(join(folder, name), "utf8"))
+}
+
+const tracesIn = (texts: string[]) =>
+  STAND_IN_TRACES.filter((trace) => texts.some((text) => trace.test(text)))
+
+beforeAll(async () => {
+  const platforms = ["--platform", "ios", "--platform", "android"]
+  await expo(
+    phone,
+    "export",
+    ...platforms,
+    "--no-bytecode",
+    "--source-maps",
+    "--output-dir",
+    output,
+  )
+})
+
+test("each trace looked for is in the stand-ins", () => {
+  expect(tracesIn(textOf(join(phone, "app/standIns"), ".ts"))).toEqual(STAND_IN_TRACES)
+})
+
+describe.each(["ios", "android"])("the %s release bundle", (platform) => {
+  const folder = join(output, "_expo/static/js", platform)
+  const sources = () => textOf(folder, ".map").flatMap((map) => JSON.parse(map).sources)
+
+  test("holds every screen", () => {
+    const bundled = sources().join("\n")
+    const screens = readdirSync(join(phone, "app/screens"))
+    expect(screens.filter((screen) => !bundled.includes(`app/screens/${screen}/`))).toEqual([])
+  })
+
+  test("keeps the token in the keychain, and takes none of the web's twins", () => {
+    expect(sources()).toContainEqual(expect.stringContaining("expo-secure-store"))
+    const webOnly = /phone\/app\/.*\.web\.tsx?$|^\/app\/.*\.web\.tsx?$|\/react-native-web\//
+    expect(sources().filter((source) => webOnly.test(source))).toEqual([])
+  })
+
+  test('has no stand-in and no "000000" sign-in', () => {
+    const forTests = /standIns|\.test-support|\.test\.tsx?$|eventemitter3|protocol\/src\/testing/
+    expect(sources().filter((source) => forTests.test(source))).toEqual([])
+    expect(tracesIn(textOf(folder, ".js"))).toEqual([])
+  })
+})
+
+test('the built web app has no stand-in and no "000000" sign-in', () => {
+  expect(tracesIn(textOf(join(root, "dist/web/_expo/static/js/web"), ".js"))).toEqual([])
+})

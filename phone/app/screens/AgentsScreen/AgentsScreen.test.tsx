@@ -1,0 +1,69 @@
+import { NavigationContainer } from "@react-navigation/native"
+import { fireEvent, render, screen, within } from "@testing-library/react-native"
+import { ConfirmationHost } from "@/components"
+import { aHost, anAgent, aRequest } from "@/standIns/records.test-support"
+import { standIn } from "@/standIns/relay.test-support"
+import { AgentsScreen } from "./AgentsScreen"
+import { lineUp } from "./lineUp"
+
+const agent = (id, status, fields = {}) => anAgent({ id, name: id, status, ...fields })
+
+async function show(agents, state = {}, pending = []) {
+  await standIn.signIn({ agents, ...state }, pending)
+  render(
+    <NavigationContainer>
+      <AgentsScreen />
+      <ConfirmationHost />
+    </NavigationContainer>,
+  )
+  await standIn.pass(600)
+}
+
+test("those that wait come first, and archiving hides only an agent at rest", () => {
+  const archived = { archived: true }
+  const agents = [
+    agent("away", "offline", { pendingCount: 1 }),
+    agent("busy", "running", archived),
+    agent("calm", "idle"),
+    agent("old", "stopped", archived),
+    agent("waits", "waiting", archived),
+  ]
+  expect(lineUp(agents)).toEqual({ listed: ["waits", "busy", "calm", "away"], archived: ["old"] })
+})
+
+test("a row names the host, the wish, the demo, and a share that is never rounded up", async () => {
+  const fields = { demo: true, pendingCount: 1, askedCount: 1, automaticCount: 999 }
+  await show([agent("a1", "waiting", fields)], {}, [aRequest({ target: "cat \u202efdp.sh" })])
+  const row = within(screen.getByTestId("agent-row"))
+  const texts = [
+    "demo",
+    "waiting · 1",
+    "Wants to run cat ‹U+202E›fdp.sh",
+    "study-pc",
+    "99% on its own",
+  ]
+  for (const text of texts) expect(row.getByText(text)).toBeOnTheScreen()
+})
+
+test("a row that has just moved ignores taps", async () => {
+  await show([agent("bills", "running"), agent("photos", "running")])
+  await standIn.replay({ type: "agent.status", agent: agent("photos", "waiting") })
+  for (const row of screen.getAllByTestId("agent-row")) expect(row).toBeDisabled()
+  await standIn.pass(600)
+  for (const row of screen.getAllByTestId("agent-row")) expect(row).toBeEnabled()
+})
+
+test("Stop all reaches every agent that may be running, and no other", async () => {
+  const hosts = [aHost(), aHost({ id: "h2", online: false })]
+  await show(
+    [agent("idle", "idle"), agent("done", "stopped"), agent("unseen", "stopped", { hostId: "h2" })],
+    { hosts },
+  )
+  fireEvent.press(screen.getByRole("button", { name: "Stop all" }))
+  await standIn.replay({ type: "agent.status", agent: agent("late", "running") })
+  fireEvent.press(screen.getByRole("button", { name: "Stop them all" }))
+  await standIn.pass(1)
+  expect(standIn.socket.sent).toMatchObject(
+    ["idle", "unseen", "late"].map((agentId) => ({ type: "stop", agentId })),
+  )
+})
