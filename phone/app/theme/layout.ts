@@ -2,8 +2,9 @@ import { StyleSheet } from "react-native"
 import { size, space } from "./spacing"
 
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  // In a browser, a long word would otherwise push its neighbours out of the row.
+  fill: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   row: { flexDirection: "row", alignItems: "center", gap: space.xs },
   spread: {
     flexDirection: "row",
