@@ -52,6 +52,7 @@ export const RuleRow = memo(function RuleRow({ rule }: { rule: Rule }) {
     <Swipeable
       ref={swipe}
       enabled={online}
+      childrenContainerStyle={styles.front}
       rightThreshold={SWIPE_TO_DELETE}
       overshootRight={false}
       renderRightActions={deleteBacking}
@@ -73,6 +74,8 @@ export const RuleRow = memo(function RuleRow({ rule }: { rule: Rule }) {
 })
 
 const styles = StyleSheet.create({
+  // A pressed card is see-through, and would show the red behind it.
+  front: { backgroundColor: color.ground, borderRadius: radius.card },
   backing: {
     ...layout.row,
     flex: 1,

@@ -1,15 +1,16 @@
 import { useNavigation } from "@react-navigation/native"
+import type { Rule } from "@reins/protocol"
 import Copy from "lucide-react-native/icons/copy"
 import ListChecks from "lucide-react-native/icons/list-checks"
 import Plus from "lucide-react-native/icons/plus"
 import SearchX from "lucide-react-native/icons/search-x"
-import { useDeferredValue, useMemo, useState } from "react"
+import { useMemo } from "react"
 import { StyleSheet, View } from "react-native"
 import { EmptyState, IconButton, List, Screen } from "@/components"
 import { AskedChart } from "@/components/AskedChart"
 import { HostBehind, RulesMissing } from "@/components/rules/RuleNotices"
 import { RuleRow } from "@/components/rules/RuleRow"
-import { RuleSearch } from "@/components/rules/RuleSearch"
+import { RuleSearch, useRuleSearch } from "@/components/rules/RuleSearch"
 import { searchRules } from "@/components/rules/ruleText"
 import { t } from "@/i18n"
 import { useAgent, useAgentRules, useOnline } from "@/models"
@@ -23,8 +24,7 @@ export function AgentRulesScreen() {
   const agent = useAgent(agentId)
   const rules = useAgentRules(agentId)
   const online = useOnline()
-  const [typed, setTyped] = useState("")
-  const search = useDeferredValue(typed.trim())
+  const { field, search, list } = useRuleSearch<Rule>()
   const shown = useMemo(() => searchRules(rules ?? [], search), [rules, search])
 
   if (!agent || !rules) {
@@ -49,7 +49,7 @@ export function AgentRulesScreen() {
   )
   return (
     <Screen preset="fixed">
-      <RuleSearch value={typed} onChange={setTyped}>
+      <RuleSearch {...field}>
         <IconButton
           icon={Copy}
           label={t("rules.copy.open")}
@@ -64,6 +64,7 @@ export function AgentRulesScreen() {
         />
       </RuleSearch>
       <List
+        ref={list}
         data={shown}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <RuleRow rule={item} />}

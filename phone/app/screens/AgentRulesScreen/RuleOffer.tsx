@@ -33,12 +33,7 @@ function Answers({ agent, offerKey, drafts, label, primary }: AnswerProps) {
   }
   return (
     <View style={layout.row}>
-      <Button
-        grow
-        label={t("rules.notNow")}
-        held={!steady}
-        onPress={() => declineOffer(offerKey)}
-      />
+      <Button label={t("rules.notNow")} held={!steady} onPress={() => declineOffer(offerKey)} />
       <Button
         grow
         label={label}

@@ -1,10 +1,10 @@
 import type { Agent, Rule } from "@reins/protocol"
 import ListChecks from "lucide-react-native/icons/list-checks"
 import SearchX from "lucide-react-native/icons/search-x"
-import { useDeferredValue, useMemo, useState } from "react"
+import { useMemo } from "react"
 import { EmptyState, List, LoadingState, Screen } from "@/components"
 import { RuleRow } from "@/components/rules/RuleRow"
-import { RuleSearch } from "@/components/rules/RuleSearch"
+import { RuleSearch, useRuleSearch } from "@/components/rules/RuleSearch"
 import { searchRules } from "@/components/rules/ruleText"
 import { t } from "@/i18n"
 import { useAgents, useConnection, useRules } from "@/models"
@@ -29,8 +29,7 @@ export function AllRulesScreen() {
   const agents = useAgents((state) => state.byId)
   const rules = useRules((state) => state.byAgent)
   const loading = useConnection(({ known, link }) => !known && link !== "offline")
-  const [typed, setTyped] = useState("")
-  const search = useDeferredValue(typed.trim())
+  const { field, search, list } = useRuleSearch<Row>()
   const rows = useMemo(() => rowsOf(agents, rules, search), [agents, rules, search])
 
   const empty = loading ? (
@@ -42,8 +41,9 @@ export function AllRulesScreen() {
   )
   return (
     <Screen preset="fixed" header={{ title: t("rules.title") }}>
-      {(rows.length > 0 || typed !== "") && <RuleSearch value={typed} onChange={setTyped} />}
+      {(rows.length > 0 || field.value !== "") && <RuleSearch {...field} />}
       <List
+        ref={list}
         data={rows}
         keyExtractor={({ id }) => id}
         getItemType={(row) => (isRule(row) ? "rule" : "agent")}

@@ -2,7 +2,7 @@ import type { Agent, Rule } from "@reins/protocol"
 import { isRuleActive } from "@reins/rules"
 import Copy from "lucide-react-native/icons/copy"
 import Hand from "lucide-react-native/icons/hand"
-import { useDeferredValue, useMemo, useState } from "react"
+import { useMemo, useState } from "react"
 import { StyleSheet, View } from "react-native"
 import {
   Banner,
@@ -18,7 +18,7 @@ import {
 import { ChoiceRow } from "@/components/rules/ChoiceRow"
 import { confirmBreadth } from "@/components/rules/ruleCommands"
 import { RulesMissing } from "@/components/rules/RuleNotices"
-import { RuleSearch } from "@/components/rules/RuleSearch"
+import { RuleSearch, useRuleSearch } from "@/components/rules/RuleSearch"
 import { searchRules } from "@/components/rules/ruleText"
 import { t } from "@/i18n"
 import { copyRulesTo, useAgentRules, useAgents, useHosts, useOnline } from "@/models"
@@ -33,11 +33,10 @@ export function CopyRulesScreen({ route, navigation }: ScreenPropsOf<"CopyRules"
   const hosts = useHosts((state) => state.byId)
   const loaded = useAgentRules(agentId)
   const online = useOnline()
-  const [typed, setTyped] = useState("")
   const [chosenIds, setChosenIds] = useState<ReadonlySet<string>>(new Set())
   const [targetId, setTargetId] = useState("")
   const [busy, setBusy] = useState(false)
-  const search = useDeferredValue(typed)
+  const { field, search, list } = useRuleSearch<Rule>()
   const rules = useMemo(
     () => loaded?.filter((rule) => isRuleActive(rule, relayClock.now())) ?? [],
     [loaded],
@@ -125,7 +124,7 @@ export function CopyRulesScreen({ route, navigation }: ScreenPropsOf<"CopyRules"
   )
   return (
     <Screen preset="fixed" header={header} footer={footer}>
-      <RuleSearch value={typed} onChange={setTyped}>
+      <RuleSearch {...field}>
         <Button
           label={t(allShownChosen ? "rules.copy.none" : "rules.copy.all")}
           disabled={shown.length === 0}
@@ -133,6 +132,7 @@ export function CopyRulesScreen({ route, navigation }: ScreenPropsOf<"CopyRules"
         />
       </RuleSearch>
       <List
+        ref={list}
         data={shown}
         extraData={chosenIds}
         keyExtractor={({ id }) => id}

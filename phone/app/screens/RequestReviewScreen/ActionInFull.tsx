@@ -7,8 +7,6 @@ import { layout, space } from "@/theme"
 import { copyText } from "@/utils/copyText"
 import { homePath, visibleLine } from "@/utils/visibleText"
 
-const IN_A_FOLDER: ActionType[] = ["shell_command", "file_write", "file_delete"]
-
 /** A preview often opens with the target, which is already on the screen. */
 function withoutHeading(body: string, headings: string[]): string {
   const heading = headings.find((text) => `${body}\n`.startsWith(`${text}\n`))
@@ -26,6 +24,8 @@ export function ActionInFull({ request, readAs }: Props) {
   const { actionType, target, moreTargets = [], method, preview, cwd, scene } = request
   const verb = actionType === "network_call" ? `${method ?? "GET"} ` : ""
   const aim = [verb + target, ...moreTargets].join("\n")
+  const onFiles = actionType === "file_write" || actionType === "file_delete"
+  const paths = [target, ...moreTargets].map((path) => visibleLine(homePath(path, scene.home)))
   const body = withoutHeading(preview.body, [aim, target])
   const addsMore = body.trim() !== ""
   const folder = visibleLine(homePath(cwd ?? scene.folder, scene.home))
@@ -41,7 +41,7 @@ export function ActionInFull({ request, readAs }: Props) {
               label={t(`requests.actionType.${type}`)}
             />
           ))}
-          {IN_A_FOLDER.includes(actionType) && (
+          {(onFiles || actionType === "shell_command") && (
             <Text preset="caption" style={layout.shrink}>
               {t("requests.inFolder", { folder })}
             </Text>
@@ -54,7 +54,7 @@ export function ActionInFull({ request, readAs }: Props) {
           style={styles.copy}
         />
       </View>
-      <PreviewBlock preview={{ kind: "command", body: aim }} />
+      <PreviewBlock preview={{ kind: "command", body: onFiles ? paths.join("\n") : aim }} />
       {addsMore && (
         <>
           <Text preset="caption" style={styles.label}>

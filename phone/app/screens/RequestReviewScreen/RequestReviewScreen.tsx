@@ -8,7 +8,6 @@ import { useAgent, useHost, useObstacle, useRuleBook } from "@/models"
 import type { ScreenPropsOf } from "@/navigators/routes"
 import { relayClock } from "@/services/socket"
 import { space } from "@/theme"
-import { fitsOnCard } from "@/utils/previewRows"
 import { dayAndTime } from "@/utils/time"
 import { visibleLine } from "@/utils/visibleText"
 import { ActionInFull } from "./ActionInFull"
@@ -20,6 +19,10 @@ import { useAnswer } from "./useAnswer"
 import { WhyCard } from "./WhyCard"
 
 const SUMMARY_LINES = 2
+const ONE_LINER = /^.{0,160}$/
+
+const isOneLiner = ({ target, moreTargets, preview }: ApprovalRequest) =>
+  ONE_LINER.test(target) && ONE_LINER.test(preview.body) && !moreTargets?.length
 
 /** The agent's own words, quoted, and kept short so that they cannot crowd out the action. */
 function Summary({ text }: { text: string }) {
@@ -63,7 +66,7 @@ function Review({ request }: { request: ApprovalRequest }) {
   }
   const answers = { request, answering, obstacle: answering.given ? null : obstacle }
   // A long action must not push its own risk out of sight.
-  const riskFirst = reading.risks.length > 0 && !fitsOnCard(request)
+  const riskFirst = reading.risks.length > 0 && !isOneLiner(request)
   const summary = request.summary.trim()
 
   return (

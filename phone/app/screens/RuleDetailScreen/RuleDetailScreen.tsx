@@ -19,13 +19,13 @@ import { deleteWithUndo, undoDelete } from "@/components/rules/ruleCommands"
 import { RuleFacts } from "@/components/rules/RuleFacts"
 import { HostBehind, RulesMissing } from "@/components/rules/RuleNotices"
 import { lineOf, pinNoteOf, sentenceOf } from "@/components/rules/ruleText"
+import { usePastRequests } from "@/hooks/usePastRequests"
 import { t } from "@/i18n"
 import { useAgent, useAgentRules, useOnline } from "@/models"
 import type { ScreenPropsOf } from "@/navigators/routes"
 import { layout, space } from "@/theme"
 import { dayAndTime } from "@/utils/time"
 import { homePath } from "@/utils/visibleText"
-import { useAnswered } from "./useAnswered"
 
 function RuleInFull({ rule, agent }: { rule: Rule; agent: Agent }) {
   const pinNote = pinNoteOf([rule], agent.home)
@@ -49,7 +49,7 @@ export function RuleDetailScreen({ route, navigation }: ScreenPropsOf<"RuleDetai
   const agent = useAgent(agentId)
   const rules = useAgentRules(agentId)
   const online = useOnline()
-  const { requests, problem, reload, loadOlder } = useAnswered(agentId, ruleId)
+  const { rows, next, problem, readMore } = usePastRequests(agentId, { ruleId })
   const [revoking, setRevoking] = useState<Rule>()
   const header = { title: t("rules.detail.title"), subtitle: agent?.name, leave: "back" as const }
   if (!agent || !rules) {
@@ -105,10 +105,10 @@ export function RuleDetailScreen({ route, navigation }: ScreenPropsOf<"RuleDetai
       </Text>
     </View>
   )
-  const empty = requests ? (
-    <Text tone="dim">{t("rules.detail.noneAnswered")}</Text>
-  ) : problem ? (
-    <ProblemState problem={problem} onRetry={reload} />
+  const bottom = problem ? (
+    <ProblemState problem={problem} onRetry={readMore} />
+  ) : next === null ? (
+    rows.length === 0 && <Text tone="dim">{t("rules.detail.noneAnswered")}</Text>
   ) : (
     <LoadingState />
   )
@@ -116,11 +116,11 @@ export function RuleDetailScreen({ route, navigation }: ScreenPropsOf<"RuleDetai
   return (
     <Screen preset="fixed" header={header} footer={footer}>
       <List
-        data={requests}
+        data={rows}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={top}
-        empty={empty}
-        onEndReached={loadOlder}
+        ListFooterComponent={bottom || null}
+        onEndReached={problem ? undefined : readMore}
         renderItem={({ item: { id, status, target, scene, createdAt } }) => (
           <Card
             testID="answered"

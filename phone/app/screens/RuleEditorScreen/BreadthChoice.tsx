@@ -5,6 +5,14 @@ import { lineOf } from "@/components/rules/ruleText"
 import { t } from "@/i18n"
 import { entryOf, foldersIn, type Entry } from "./ruleForm"
 
+const LABEL_CHARS = 24
+
+/** Choices for one request begin alike, so a long one keeps its end. */
+function labelOf(pattern: string): string {
+  if (pattern.length <= LABEL_CHARS) return lineOf(pattern)
+  return `…${lineOf(pattern.slice(-LABEL_CHARS).replace(/^[^/]+(?=\/)/, ""))}`
+}
+
 interface Props {
   choices: Proposal["choices"]
   entry: Entry
@@ -18,9 +26,8 @@ export function BreadthChoice({ choices, entry, onChange }: Props) {
     const { pattern, within } = entryOf(draft)
     const repeats = choices.slice(0, place).some((other) => other.draft.pattern === pattern)
     if (repeats && !confined) return []
-    const wording = repeats
-      ? t("rules.editor.anywhere", { pattern: lineOf(pattern) })
-      : lineOf(pattern)
+    const short = labelOf(pattern)
+    const wording = repeats ? t("rules.editor.anywhere", { pattern: short }) : short
     const sameReach = !confined || (within === "") === (foldersIn(entry.within).length === 0)
     return {
       label: breadth === "exact" ? t("rules.editor.exactly") : wording,
