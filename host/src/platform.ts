@@ -1,7 +1,7 @@
-// All that differs between Linux and macOS in finding a run's processes. The macOS half has not
-// been run on a Mac.
+// All that differs between Linux and macOS. The macOS half has not been run on a Mac.
 import { execFile } from "node:child_process"
 import { readdirSync, readFileSync } from "node:fs"
+import { uptime } from "node:os"
 import { resolve } from "node:path"
 import { setImmediate as breathe } from "node:timers/promises"
 import { promisify } from "node:util"
@@ -25,7 +25,12 @@ const onLinux = OS === "linux"
 const TAG_IN_ENVIRONMENT = new RegExp(`(?:^|[\\0 ])${TAG_VARIABLE}=(\\d+)`)
 const TAG_IN_LIMITS = /^Max file locks +(\d+)/m
 const NO_HARD_LIMIT = /^Max file locks +\S+ +unlimited/m
-const SCANNED_BETWEEN_BREATHS = 32
+const SCANNED_BETWEEN_BREATHS = 256
+const TICKS_A_SECOND = 100
+/** A tag is set as its process starts, so an older process's tags need reading only once. */
+const SETTLED_SECONDS = 2
+
+let settledTags = new Map<string, number[]>()
 
 /**
  * How to start a program so that it and all its descendants carry `tag`. The tag is in their
@@ -65,6 +70,8 @@ export function ownTags(): number[] {
 
 async function listFromProc(): Promise<ProcessInfo[]> {
   const found: ProcessInfo[] = []
+  const settled = new Map<string, number[]>()
+  const settledBefore = (uptime() - SETTLED_SECONDS) * TICKS_A_SECOND
   const pids = readdirSync("/proc").filter((name) => /^\d+$/.test(name))
   for (const [index, pid] of pids.entries()) {
     if (index % SCANNED_BETWEEN_BREATHS === 0) await breathe()
@@ -74,14 +81,13 @@ async function listFromProc(): Promise<ProcessInfo[]> {
     const [state, parent, group] = fields
     // A process whose first thread has left shows as a zombie while the others work on.
     if (!stat || state === "X" || (state === "Z" && Number(fields[17]) <= 1)) continue
-    found.push({
-      pid: Number(pid),
-      parent: Number(parent),
-      group: Number(group),
-      started: fields[19] ?? "",
-      tags: tagsFromProc(pid),
-    })
+    const started = fields[19] ?? ""
+    const key = `${pid}@${started}`
+    const tags = settledTags.get(key) ?? tagsFromProc(pid)
+    if (Number(started) < settledBefore) settled.set(key, tags)
+    found.push({ pid: Number(pid), parent: Number(parent), group: Number(group), started, tags })
   }
+  settledTags = settled
   return found
 }
 

@@ -9,6 +9,7 @@ export function bundle(entryPoints, outdir) {
     outdir,
     bundle: true,
     splitting: true,
+    metafile: true,
     chunkNames: "chunk-[hash]",
     format: "esm",
     loader: { ".wasm": "binary" },

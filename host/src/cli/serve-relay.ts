@@ -40,7 +40,7 @@ export async function announce({ url, authority }: OpenRelay): Promise<void> {
      Android: Settings > Security > Encryption & credentials > Install a certificate > CA.
   3. Check that the certificate's SHA-256 fingerprint is
      ${authority.fingerprint}
-  It can vouch for this relay only, never for another site.
+  It can vouch only for this computer and private addresses, never for a site on the internet.
 `)
 }
 

@@ -2,7 +2,7 @@ import { mkdirSync, realpathSync, rmSync, writeFileSync } from "node:fs"
 import { dirname } from "node:path"
 import { SERVICE_MANAGERS } from "../service/service-files"
 import { ensurePrivateFolder, reinsHome } from "../state/home"
-import { OS } from "../state/os"
+import { OS } from "../platform"
 import { readAgents } from "../store"
 import type { RelayOptions } from "./serve-relay"
 

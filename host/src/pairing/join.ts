@@ -5,7 +5,7 @@ import { join } from "node:path"
 import { LIMITS } from "@reins/protocol"
 import { callRelay, type RelayAddress } from "../link/call-relay"
 import { ensurePrivateFolder } from "../state/home"
-import { OS } from "../state/os"
+import { OS } from "../platform"
 import { writePairing, type Pairing } from "./pairing-file"
 
 export const machineIdPath = (home: string) => join(home, "machine-id")

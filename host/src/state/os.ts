@@ -1,1 +1,0 @@
-export const OS = process.platform === "darwin" ? "mac" : "linux"
