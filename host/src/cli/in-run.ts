@@ -1,6 +1,6 @@
 // The commands that a script calls. `reins ask` runs once for every action, so nothing heavy is
 // imported here: the daemon does the checking.
-import { readFileSync, statSync } from "node:fs"
+import { openSync, readSync } from "node:fs"
 import type { Action, ActionType, DisplayContent, Preview } from "@reins/protocol"
 import { LIMITS } from "@reins/protocol/limits"
 import type { UnreadInstruction } from "../agents/driver"
@@ -37,12 +37,15 @@ export function inbox(wait: boolean): Promise<void> {
   )
 }
 
-/** A file or, for `-`, standard input. */
+/** A file or, for `-`, standard input. A pipe may never end, so reading stops past the limit. */
 export function readInput(path: string, limit: number, tooLong: string): Buffer {
-  if (path !== "-" && statSync(path).size > limit) throw new Error(tooLong)
-  const bytes = readFileSync(path === "-" ? 0 : path)
-  if (bytes.length > limit) throw new Error(tooLong)
-  return bytes
+  const file = path === "-" ? 0 : openSync(path, "r")
+  const bytes = Buffer.alloc(limit + 1)
+  let length = 0
+  for (let count; (count = readSync(file, bytes, length, bytes.length - length, null));) {
+    if ((length += count) > limit) throw new Error(tooLong)
+  }
+  return bytes.subarray(0, length)
 }
 
 function inRun(use: (daemon: DaemonClient, credential: string) => Promise<void>): Promise<void> {
