@@ -5,12 +5,16 @@ import { t } from "@/i18n"
 import { useShown } from "@/models"
 import { color, layout, radius, roomType, size, space } from "@/theme"
 import { clockTime } from "@/utils/time"
-import { fitType, type Box } from "./fitting"
+import type { Box } from "./fitting"
 import { FittedText, RoomText } from "./RoomText"
 
 const TITLE_SHARE = 0.12
 const GAP = space.md
 const PADDING = space.lg
+/** A longer name is cut, so that the rest can still be read across a room. */
+const NAME_CELLS = 12
+const STATUS_CELLS = 10
+const LEAST_ROWS = 3
 
 function Clock({ box }: { box: Box }) {
   return <FittedText bold centred text={clockTime(useRelayNow())} box={box} />
@@ -19,19 +23,20 @@ function Clock({ box }: { box: Box }) {
 function AgentStates({ box }: { box: Box }) {
   const agents = useShown((state) => state.agents)
   if (!agents) return null
-  const rows = agents.map((agent) => ({ ...agent, word: t(`agents.status.${agent.status}`) }))
   // One width for every status, so that the type does not jump as agents change.
-  const lines = rows.map(({ name }) => `${name}  ${t("agents.status.stopping")}`)
-  const height = Math.min(box.height, (box.height / 3) * Math.max(1, rows.length))
-  const widest = Math.max(...lines.map((line) => line.length))
-  const unwrapped = Math.max(roomType.smallest, box.width / (widest * roomType.advance))
-  if (rows.length === 0) {
+  const longestName = Math.min(NAME_CELLS, Math.max(0, ...agents.map(({ name }) => name.length)))
+  const cells = longestName + STATUS_CELLS
+  const byWidth = box.width / (cells * roomType.advance)
+  const byHeight = box.height / (Math.max(LEAST_ROWS, agents.length) * roomType.leading)
+  const type = Math.max(roomType.smallest, Math.floor(Math.min(byWidth, byHeight)))
+  if (agents.length === 0) {
     return (
-      <FittedText centred tone="dim" text={t("displays.mode.noAgents")} box={{ ...box, height }} />
+      <RoomText centred type={type} tone="dim">
+        {t("displays.mode.noAgents")}
+      </RoomText>
     )
   }
-  const type = Math.min(fitType(lines, { ...box, height }), Math.floor(unwrapped))
-  return rows.map(({ id, name, status, word }) => (
+  return agents.map(({ id, name, status }) => (
     <View key={id} style={layout.spread}>
       <RoomText type={type} numberOfLines={1} style={layout.fill}>
         {name}
@@ -41,7 +46,7 @@ function AgentStates({ box }: { box: Box }) {
         bold={status === "waiting"}
         tone={status === "waiting" ? "plain" : "dim"}
       >
-        {word}
+        {t(`agents.status.${status}`)}
       </RoomText>
     </View>
   ))
