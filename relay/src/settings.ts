@@ -17,7 +17,6 @@ const settingsSchema = z
     SMTP_FROM: z.string().optional(),
     REINS_PUSH_URL: url(/^https?$/, "https://push.example.com/reins"),
     REINS_PUBLIC_URL: url(/^https?$/, "https://reins.example.com"),
-    REINS_CRASH_REPORT_URL: url(/^https?$/, "https://notify.bugsnag.com"),
     REINS_BIND: ipSchema.optional(),
     REINS_TLS_CERT: z.string().optional(),
     REINS_TLS_KEY: z.string().optional(),

@@ -6,7 +6,7 @@ import { asRefusal, notFound } from "../refusals"
 import type { Relay } from "../relay"
 import { addApi } from "./api"
 import { isExposed } from "./exposure"
-import { addWebApp, contentSecurityPolicy, isNavigation, sendApp } from "./web-app"
+import { addWebApp, CONTENT_SECURITY_POLICY, isNavigation, sendApp } from "./web-app"
 
 const AUTHORITY_PATH = "/reins-ca.pem"
 
@@ -34,7 +34,7 @@ export async function createApp(relay: Relay): Promise<FastifyInstance> {
   })
 
   const headers = {
-    "content-security-policy": contentSecurityPolicy(settings),
+    "content-security-policy": CONTENT_SECURITY_POLICY,
     "x-content-type-options": "nosniff",
     "referrer-policy": "no-referrer",
     "cache-control": "no-store",

@@ -1,6 +1,5 @@
 import { resolve } from "node:path"
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify"
-import type { Settings } from "../settings"
 
 /** The exporter puts a hash of the content in these files' names. */
 const HASHED = /[.-][0-9a-f]{20,}(@\dx)?\.[\w.]+$/
@@ -9,22 +8,20 @@ const HASHED = /[.-][0-9a-f]{20,}(@\dx)?\.[\w.]+$/
  * Scripts come only from the relay, and the page can reach nothing else. Inline styles are how
  * react-native-web draws, and WebAssembly is the QR reader.
  */
-export function contentSecurityPolicy({ REINS_CRASH_REPORT_URL: reports }: Settings): string {
-  return [
-    "default-src 'none'",
-    "script-src 'self' 'wasm-unsafe-eval'",
-    "style-src 'self' 'unsafe-inline'",
-    "img-src 'self' data: blob:",
-    "font-src 'self'",
-    "media-src 'self' blob:",
-    `connect-src 'self' data: blob:${reports ? ` ${new URL(reports).origin}` : ""}`,
-    "worker-src 'self'",
-    "manifest-src 'self'",
-    "base-uri 'none'",
-    "form-action 'none'",
-    "frame-ancestors 'none'",
-  ].join("; ")
-}
+export const CONTENT_SECURITY_POLICY = [
+  "default-src 'none'",
+  "script-src 'self' 'wasm-unsafe-eval'",
+  "style-src 'self' 'unsafe-inline'",
+  "img-src 'self' data: blob:",
+  "font-src 'self'",
+  "media-src 'self' blob:",
+  "connect-src 'self' data: blob:",
+  "worker-src 'self'",
+  "manifest-src 'self'",
+  "base-uri 'none'",
+  "form-action 'none'",
+  "frame-ancestors 'none'",
+].join("; ")
 
 /** A browser opening a page, as opposed to the app calling the API. */
 export const isNavigation = ({ method, headers }: FastifyRequest) =>
