@@ -5,8 +5,13 @@ import { expo, phone, root, scratchFolder } from "./expo.test-support"
 
 const output = scratchFolder()
 
-/** What would be left of the stand-ins after minifying. */
-const STAND_IN_TRACES = [/["'`]000000["'`]/, /owner-token/, /relay\.test/, /\.dialled\b/]
+/** What minifying would leave of the stand-ins. A colour library pads with "000000".substring. */
+const STAND_IN_TRACES = [
+  /["'`]000000["'`](?!\.substring)/,
+  /owner-token/,
+  /relay\.test/,
+  /\.dialled\b/,
+]
 
 function textOf(folder: string, ending: string) {
   const names = readdirSync(folder).filter((name) => name.endsWith(ending))

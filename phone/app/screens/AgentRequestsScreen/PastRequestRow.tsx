@@ -9,17 +9,16 @@ import Zap from "lucide-react-native/icons/zap"
 import { memo } from "react"
 import { View } from "react-native"
 import { ACTION_GLYPHS, Card, Chip, Text } from "@/components"
+import { lineOf } from "@/components/rules/ruleText"
 import { t } from "@/i18n"
 import { useRules } from "@/models"
 import { relayClock } from "@/services/socket"
 import { layout } from "@/theme"
-import { glanceAt } from "@/utils/previewRows"
+import { shortTarget } from "@/utils/shortTarget"
 import { clockTime, dayAndTime } from "@/utils/time"
-import { homePath, visibleLine } from "@/utils/visibleText"
+import { visibleLine } from "@/utils/visibleText"
 
 const GLYPHS = { pending: Hand, allowed: Check, auto_allowed: Zap, denied: X, expired: TimerOff }
-
-const oneLine = (text: string) => visibleLine(glanceAt(text).text)
 
 function deciderOf(request: ApprovalRequest, rules: Rule[] | undefined): string {
   const { closeCause, decidedBy, ruleIds } = request
@@ -29,14 +28,14 @@ function deciderOf(request: ApprovalRequest, rules: Rule[] | undefined): string 
   if (!rules) return t("requests.by.unlistedRule")
   const rule = rules.find(({ id }) => ruleIds.includes(id))
   if (!rule) return t("requests.by.deletedRule")
-  const pattern = oneLine(rule.pattern)
+  const pattern = lineOf(rule.pattern)
   const count = ruleIds.length - 1
   return count ? t("requests.by.rules", { pattern, count }) : t("requests.by.rule", { pattern })
 }
 
 export const PastRequestRow = memo(function PastRequestRow(props: { request: ApprovalRequest }) {
   const { request } = props
-  const { id, actionType, status, target, scene, note } = request
+  const { id, actionType, status, note } = request
   const navigation = useNavigation()
   const decider = useRules(({ byAgent }) => deciderOf(request, byAgent[request.agentId]))
   const at = request.decidedAt ?? request.expiresAt
@@ -54,10 +53,10 @@ export const PastRequestRow = memo(function PastRequestRow(props: { request: App
       }
       onPress={() => navigation.navigate("RequestReview", { requestId: id })}
     >
-      <Text numberOfLines={2}>{oneLine(homePath(target, scene.home))}</Text>
+      <Text numberOfLines={2}>{visibleLine(shortTarget(request))}</Text>
       {!!note && (
         <Text preset="caption" numberOfLines={2}>
-          {t("requests.note", { note: oneLine(note) })}
+          {t("requests.note", { note: lineOf(note) })}
         </Text>
       )}
       <View style={layout.spread}>

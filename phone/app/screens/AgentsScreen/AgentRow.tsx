@@ -1,20 +1,24 @@
 import { useNavigation } from "@react-navigation/native"
-import type { Agent, ApprovalRequest } from "@reins/protocol"
+import type { Agent } from "@reins/protocol"
 import { memo } from "react"
 import { View } from "react-native"
 import { Card, Chip, StatusChip, Text } from "@/components"
 import { useRelayNow } from "@/hooks/useRelayTime"
 import { useSteady } from "@/hooks/useSteady"
 import { t } from "@/i18n"
-import { pendingOf, useAgent, useAgentStatus, useHost, useRequests, useStopWait } from "@/models"
+import {
+  pendingOf,
+  useAgent,
+  useAgentStatus,
+  useConnection,
+  useHost,
+  useRequests,
+  useStopWait,
+} from "@/models"
 import { duration, layout } from "@/theme"
-import { glanceAt } from "@/utils/previewRows"
+import { shortTarget } from "@/utils/shortTarget"
 import { agoText } from "@/utils/time"
-import { homePath, visibleLine } from "@/utils/visibleText"
-
-function wishOf({ actionType, target, scene }: ApprovalRequest): string {
-  return t(`agents.wants.${actionType}`, { target: homePath(glanceAt(target).text, scene.home) })
-}
+import { visibleLine } from "@/utils/visibleText"
 
 function useActivity(agent: Agent): string {
   const host = useHost(agent.hostId)
@@ -29,7 +33,9 @@ function useActivity(agent: Agent): string {
   if (status === "offline" && host) {
     return t("agents.lastSeen", { ago: agoText(host.lastSeenAt, now) })
   }
-  if (status === "waiting" && oldest) return wishOf(oldest)
+  if (status === "waiting" && oldest) {
+    return t(`agents.wants.${oldest.actionType}`, { target: shortTarget(oldest) })
+  }
   return (status !== "stopping" && agent.activity) || t(`agents.doing.${status}`)
 }
 
@@ -70,7 +76,9 @@ export const AgentRow = memo(function AgentRow(props: { agentId: string; positio
   const navigation = useNavigation()
   const agent = useAgent(agentId)
   const status = useAgentStatus(agentId)
-  const steady = useSteady(`${agentId} ${position}`)
+  // The Offline banner moves every row as it comes and goes.
+  const offline = useConnection((state) => state.link === "offline")
+  const steady = useSteady(`${agentId} ${position} ${offline}`)
   if (!agent) return null
   return (
     <Card

@@ -45,6 +45,12 @@ test("a row names the host, the wish, the demo, and a share that is never rounde
   for (const text of texts) expect(row.getByText(text)).toBeOnTheScreen()
 })
 
+test("a file in the agent's folder is named without that folder", async () => {
+  const request = aRequest({ actionType: "file_write", target: "/home/owner/Pictures/list.md" })
+  await show([agent("a1", "waiting")], {}, [request])
+  expect(screen.getByText("Wants to write list.md")).toBeOnTheScreen()
+})
+
 test("a row that has just moved ignores taps", async () => {
   await show([agent("bills", "running"), agent("photos", "running")])
   await standIn.replay({ type: "agent.status", agent: agent("photos", "waiting") })
