@@ -8,6 +8,9 @@ const project = (platform) => {
     moduleNameMapper: {
       "^lucide-react-native/icons/(.*)$":
         "<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js",
+      // As in Metro: only its source gets its worklets compiled.
+      "^react-native-gesture-handler/ReanimatedSwipeable$":
+        "react-native-gesture-handler/src/components/ReanimatedSwipeable",
       ...preset.moduleNameMapper,
       "^@/(.*)$": "<rootDir>/app/$1",
     },

@@ -1,8 +1,9 @@
 import type { Agent } from "@reins/protocol"
 import RefreshCw from "lucide-react-native/icons/refresh-cw"
+import SearchX from "lucide-react-native/icons/search-x"
 import WifiOff from "lucide-react-native/icons/wifi-off"
 import { t } from "@/i18n"
-import { loadRules, useConnection, useHost, useRules } from "@/models"
+import { loadRules, useAgent, useConnection, useHost, useRules } from "@/models"
 import { Banner } from "../Banner"
 import { EmptyState, LoadingState, ProblemState } from "../States"
 
@@ -10,6 +11,9 @@ import { EmptyState, LoadingState, ProblemState } from "../States"
 export function RulesMissing({ agentId }: { agentId: string }) {
   const problem = useRules((state) => state.problems[agentId])
   const offline = useConnection((state) => state.link === "offline")
+  const known = useConnection((state) => state.known)
+  const agent = useAgent(agentId)
+  if (known && !agent) return <EmptyState icon={SearchX} text={t("rules.agentGone")} />
   if (offline) return <EmptyState icon={WifiOff} text={t("rules.notCached")} />
   if (!problem) return <LoadingState />
   return <ProblemState problem={problem} onRetry={() => void loadRules(agentId)} />

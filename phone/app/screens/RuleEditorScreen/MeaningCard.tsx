@@ -11,7 +11,7 @@ import { lineOf, pinNoteOf, sentenceOf } from "@/components/rules/ruleText"
 import { t } from "@/i18n"
 import { rulesInPlay, type RuleBook } from "@/models"
 import { relayClock } from "@/services/socket"
-import { visibleLine } from "@/utils/visibleText"
+import { homePath, visibleLine } from "@/utils/visibleText"
 import type { Subject } from "./ruleForm"
 
 interface CoverProps {
@@ -36,7 +36,7 @@ function Coverage({ book, request, drafts }: CoverProps) {
       >
         <Text preset="caption" numberOfLines={covers ? 1 : undefined}>
           {covers
-            ? lineOf(request.target)
+            ? lineOf(homePath(request.target, request.scene.home))
             : t("rules.editor.missesHelp", { reason: visibleLine(reason) })}
         </Text>
       </FactLine>

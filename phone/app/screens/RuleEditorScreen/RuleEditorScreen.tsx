@@ -7,7 +7,7 @@ import { EmptyState, LoadingState, ProblemState, Screen } from "@/components"
 import { RulesMissing } from "@/components/rules/RuleNotices"
 import { useOpenedRequest } from "@/hooks/useOpenedRequest"
 import { t } from "@/i18n"
-import { useAgent, useConnection, useRuleBook } from "@/models"
+import { useAgent, useRuleBook } from "@/models"
 import type { ScreenPropsOf } from "@/navigators/routes"
 import { relayClock } from "@/services/socket"
 import { visibleLine } from "@/utils/visibleText"
@@ -60,12 +60,10 @@ export function RuleEditorScreen(props: ScreenPropsOf<"RuleEditor">) {
   const agentId = request?.agentId ?? props.route.params.agentId
   const agent = useAgent(agentId)
   const book = useRuleBook(agentId)
-  const known = useConnection((state) => state.known)
   const rule = book?.byId[ruleId ?? ""]
 
   const obstacle = () => {
-    if (!agent && known) return <EmptyState icon={SearchX} text={t("rules.agentGone")} />
-    if (!book) return <RulesMissing agentId={agentId} />
+    if (!agent || !book) return <RulesMissing agentId={agentId} />
     if (ruleId) return <EmptyState icon={SearchX} text={t("rules.detail.gone")} />
     return problem ? <ProblemState problem={problem} onRetry={retry} /> : <LoadingState />
   }
