@@ -120,6 +120,12 @@ test("the list follows only at its end, and pages back without jumping", async (
   await expect(stepShown(phone, 150)).toBeAttached()
   expect((await restingRows(phone)).slice(-reading.length)).toEqual(reading)
 
+  await button(phone, "Agent options").click()
+  await button(phone, "Search transcript").last().waitFor()
+  await phone.goBack()
+  await expect(stepShown(phone, 151)).toBeInViewport()
+  await expect(stepShown(phone, 158)).toBeInViewport()
+
   await reach(1)
   await expect(phone.getByText(/^Run started/)).toBeVisible()
   // More than the phone holds arrives while the reader is at the start.
@@ -130,8 +136,14 @@ test("the list follows only at its end, and pages back without jumping", async (
   await narrator.tell("archive", 3000, numbered)
   await expect(stepShown(phone, 6310)).toBeInViewport()
   await expect(button(phone, "Jump to latest")).toBeHidden()
+
+  await button(phone, "Agent options").click()
+  await narrator.tell("archive", 15, numbered)
+  await phone.goBack()
+  await expect(stepShown(phone, 6325)).toBeInViewport()
+  expect(await phone.getByTestId("thought").count()).toBeLessThan(100)
   const seqs = await seqsInView(phone)
-  expect(seqs).toEqual(seqs.map((_, index) => 6311 - seqs.length + index))
+  expect(seqs).toEqual(seqs.map((_, index) => 6326 - seqs.length + index))
 })
 
 test("steps too fast to read show as lines, until the reader scrolls up or they slow", async ({

@@ -1,7 +1,5 @@
 // Only the library's parser: its views fetch images, and bring a highlighter and an icon font.
-import { createMarkdownIt } from "@ronradtke/react-native-markdown-display/dist/lib/view/createMarkdownIt"
 import type { ASTNode } from "@ronradtke/react-native-markdown-display/dist/lib/view/types"
-import { stringToTokens } from "@ronradtke/react-native-markdown-display/dist/lib/view/util/stringToTokens"
 import tokensToAST from "@ronradtke/react-native-markdown-display/dist/lib/view/util/tokensToAST"
 import { Fragment, memo, type ReactNode } from "react"
 import { Text as Span, StyleSheet, View } from "react-native"
@@ -10,11 +8,9 @@ import { t } from "@/i18n"
 import { color, font, layout, size, space } from "@/theme"
 import { visibleText } from "@/utils/visibleText"
 import { addressOf, offerLink } from "./links"
+import { piecesOf, type Piece } from "./markdownPieces"
 import { Copyable } from "./parts"
 import { styles } from "./styles"
-
-// Typography would turn `--force` into a dash.
-const parser = createMarkdownIt({ typographer: false })
 
 function Link({ to, children }: { to: string | undefined; children: ReactNode }) {
   const address = addressOf(to ?? "")
@@ -98,9 +94,25 @@ function draw(node: ASTNode): ReactNode {
 const drawAll = (nodes: ASTNode[]) =>
   nodes.map((node, index) => <Fragment key={index}>{draw(node)}</Fragment>)
 
+/** Of a text that is being written, only the last block changes. */
+const Block = memo(
+  function Block({ tokens }: Piece) {
+    return drawAll(tokensToAST(tokens))
+  },
+  (a, b) => a.signature === b.signature,
+)
+
 /** An agent's text. It loads nothing, and a link opens only after its address has been shown. */
 export const Markdown = memo(function Markdown({ text }: { text: string }) {
-  return <View style={layout.tight}>{drawAll(tokensToAST(stringToTokens(text, parser)))}</View>
+  const pieces = piecesOf(text)
+  if (!pieces) return <Text>{visibleText(text)}</Text>
+  return (
+    <View style={layout.tight}>
+      {pieces.map((piece, index) => (
+        <Block key={index} {...piece} />
+      ))}
+    </View>
+  )
 })
 
 const looks = StyleSheet.create({

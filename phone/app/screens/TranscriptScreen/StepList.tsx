@@ -1,8 +1,9 @@
+import { useFocusEffect, useIsFocused } from "@react-navigation/native"
 import ArrowDown from "lucide-react-native/icons/arrow-down"
 import Hand from "lucide-react-native/icons/hand"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import { useCallback, useEffect, useImperativeHandle, useMemo, useState, type Ref } from "react"
-import { ActivityIndicator, StyleSheet, View } from "react-native"
+import { ActivityIndicator, Platform, StyleSheet, View } from "react-native"
 import { Button, List, showProblem, Text } from "@/components"
 import { t } from "@/i18n"
 import {
@@ -64,18 +65,38 @@ export function StepList({ agentId, stretch, entries, news, ref }: Props) {
   const { steps, behind, foundSeq, problem } = stretch
   const online = useOnline()
   const rows = useMemo(() => [...withoutPartialStart(entries), END], [entries])
-  const [foundAt] = useState(() => rows.findIndex((row) => showsStep(row, foundSeq)))
-  const [firstRow] = useState(foundAt < 0 ? rows.length - 1 : Math.max(0, foundAt - 1))
+  // Which list this is, and the row it opens on if not the last.
+  const [start, setStart] = useState<{ count: number; key?: string }>(() => {
+    const found = rows.findIndex((row) => showsStep(row, foundSeq))
+    return { count: 0, key: found < 0 ? undefined : rows[Math.max(0, found - 1)]?.key }
+  })
   const firstSeq = steps[0]?.seq ?? 1
-  const rushing = useRush(steps.at(-1)?.seq ?? 0)
+  const rushing = useRush(steps)
   const loadOlder = () => void loadOlderSteps(agentId)
   const loadNewer = () => void loadNewerSteps(agentId)
-  const { atEnd, hold, jump, listProps, frameProps } = useFollowEnd({
+  const { atEnd, hold, jump, readingAt, listProps, frameProps } = useFollowEnd({
     rows,
-    startsAtEnd: foundAt < 0,
+    startsAtEnd: !start.key,
     hasEnd: !behind,
     ...(online && !problem && { onNearStart: loadOlder, onNearEnd: loadNewer }),
   })
+
+  const data = rushing && atEnd ? [...inRush(entries, steps), END] : rows
+  // When a rush ends, a new list at the end is quicker than moving the old one there.
+  const [rushed, setRushed] = useState(rushing)
+  if (rushed !== rushing) {
+    setRushed(rushing)
+    if (rushed && atEnd) setStart({ count: start.count + 1 })
+  }
+  // A browser lays out a covered screen at no size, where a list loses its place and draws every row.
+  const covered = !useIsFocused() && Platform.OS === "web"
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== "web") return undefined
+      return () => setStart(({ count }) => ({ count: count + 1, key: readingAt()?.key }))
+    }, [readingAt]),
+  )
+  const startRow = data.findIndex(({ key }) => key === start.key)
 
   const jumpToLatest = () => {
     if (behind) void showLatest(agentId).then((failure) => failure && showProblem(failure))
@@ -89,20 +110,22 @@ export function StepList({ agentId, stretch, entries, news, ref }: Props) {
     [foundSeq],
   )
 
+  if (covered) return null
   return (
     <View style={layout.fill} {...frameProps}>
       <HoldPlaceContext value={hold}>
         <List
+          key={start.count}
           {...listProps}
           testID="transcript"
           aria-label={t("transcript.title")}
           role="region"
           tabIndex={0}
-          data={rushing && atEnd ? [...inRush(entries, steps), END] : rows}
+          data={data}
           renderItem={renderItem}
           keyExtractor={keyOf}
           getItemType={typeOf}
-          initialScrollIndex={firstRow}
+          initialScrollIndex={startRow < 0 ? data.length - 1 : startRow}
           maintainVisibleContentPosition={KEEP_PLACE}
           contentContainerStyle={layout.gutter}
           ListHeaderComponent={

@@ -9,6 +9,7 @@ import type { AgentTabParams } from "@/navigators/routes"
 import { aStep } from "@/standIns/records.test-support"
 import { standIn } from "@/standIns/relay.test-support"
 import { announceFailedInstructions } from "./failureNotices"
+import { Markdown } from "./Markdown"
 import { TranscriptScreen } from "./TranscriptScreen"
 
 const Tabs = createBottomTabNavigator<AgentTabParams>()
@@ -38,6 +39,15 @@ test("a failed load offers Retry, and Markdown shows no image and no hidden char
   expect(screen.getByText("use rm --force‹U+202E›")).toBeTruthy()
   expect(screen.getByText("Image: chart")).toBeTruthy()
   expect(screen.UNSAFE_queryAllByType(Image)).toEqual([])
+})
+
+test.each([
+  ["endless emphasis", `${"*".repeat(9000)}deep${"*".repeat(9000)}`],
+  ["endless quotes", `${">".repeat(5000)} deep`],
+  ["only a link definition", "[deep]: https://shop.example"],
+])("a thought of %s is shown as it was written", (_, text) => {
+  render(<Markdown text={text} />)
+  expect(screen.getByText(text)).toBeTruthy()
 })
 
 test("a double tap on Send sends once, and the row tells of the failure", async () => {

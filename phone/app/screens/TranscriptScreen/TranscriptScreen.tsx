@@ -10,12 +10,14 @@ import {
   isOpen,
   loadInstructions,
   openTranscript,
+  pendingOf,
   showLatest,
   showStep,
   useAgents,
   useConnection,
   useInstructions,
   usePendingRequests,
+  useRequests,
   useTranscript,
 } from "@/models"
 import { useAgentId } from "@/navigators/agentContext"
@@ -71,9 +73,18 @@ export function TranscriptScreen({
 }: BottomTabScreenProps<AgentTabParams, "Transcript">) {
   const agentId = useAgentId()
   const list = useRef<StepListHandle>(null)
-  const showSent = useCallback(() => list.current?.jumpToLatest(), [])
+  const showEnd = useCallback(() => list.current?.jumpToLatest(), [])
 
   useEffect(() => openTranscript(agentId), [agentId])
+  // Whoever answers the last request wants to see what comes of it.
+  const answeringLast = useRequests((state) => {
+    const [only, another] = pendingOf(state, agentId)
+    return !!only && !another && only.id in state.answering
+  })
+  useEffect(() => {
+    if (answeringLast) showEnd()
+  }, [answeringLast, showEnd])
+
   const step = Number(route.params?.step)
   useEffect(() => {
     if (!Number.isInteger(step)) return
@@ -88,7 +99,7 @@ export function TranscriptScreen({
   useFocusEffect(useCallback(() => markInView(agentId), [agentId]))
 
   return (
-    <Screen preset="fixed" footer={<Composer key={agentId} agentId={agentId} onSent={showSent} />}>
+    <Screen preset="fixed" footer={<Composer key={agentId} agentId={agentId} onSent={showEnd} />}>
       <Steps key={agentId} ref={list} agentId={agentId} />
     </Screen>
   )

@@ -1,6 +1,11 @@
 import { useLayoutEffect, type RefObject } from "react"
 import { useWindowDimensions, type TextInput, type TextInputProps } from "react-native"
 
+function fit(area: HTMLTextAreaElement): void {
+  area.style.height = "auto"
+  if (area.value) area.style.height = `${area.scrollHeight}px`
+}
+
 /** Grows a textarea with its text, and sends on Enter where there is a real keyboard. */
 export function useComposerInput(
   input: RefObject<TextInput | null>,
@@ -9,10 +14,7 @@ export function useComposerInput(
 ): TextInputProps {
   const { width } = useWindowDimensions()
   useLayoutEffect(() => {
-    const area = input.current
-    if (!(area instanceof HTMLTextAreaElement)) return
-    area.style.height = "auto"
-    if (text) area.style.height = `${area.scrollHeight}px`
+    if (input.current instanceof HTMLTextAreaElement) fit(input.current)
   }, [input, text, width])
 
   return {

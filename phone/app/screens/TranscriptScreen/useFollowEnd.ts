@@ -40,6 +40,7 @@ export function useFollowEnd<Item>(options: Options<Item>) {
   const list = useRef<FlashListRef<Item>>(null)
   const [atEnd, setAtEnd] = useState(startsAtEnd)
   const seen = useRef({ atEnd: startsAtEnd, offset: 0, viewport: 0, height: 0 })
+  const topRow = useRef<Item>(undefined)
   const [settling, unsettle] = useMoment()
   const [handled, onHand] = useMoment()
 
@@ -58,14 +59,18 @@ export function useFollowEnd<Item>(options: Options<Item>) {
     keepUp()
   }
 
+  /** The row at the top of the view, unless the reader is at the end. */
+  const readingAt = useCallback(() => (seen.current.atEnd ? undefined : topRow.current), [])
+
   if (!hasEnd && atEnd) setAtEnd(false)
   useLayoutEffect(() => {
     if (!hasEnd) seen.current.atEnd = false
   }, [hasEnd])
   useEffect(unsettle, [rows, unsettle])
 
-  const askForMore = () => {
+  const lookAround = () => {
     if (!list.current) return
+    topRow.current = list.current.props.data?.[list.current.getFirstVisibleIndex()]
     const offset = list.current.getAbsoluteLastScrollOffset()
     const { height } = list.current.getWindowSize()
     const short = seen.current.height <= height
@@ -86,7 +91,7 @@ export function useFollowEnd<Item>(options: Options<Item>) {
       else if (handled.current ? movedUp : movedUp && !settling.current) hold()
       else keepUp()
       // On leaving the end the rows may be about to change, and their commit will ask.
-      if (wasAtEnd === seen.current.atEnd) askForMore()
+      if (wasAtEnd === seen.current.atEnd) lookAround()
     },
     onScrollBeginDrag: onHand,
     // Before the frame is painted, so that the end never slips out of view.
@@ -94,7 +99,7 @@ export function useFollowEnd<Item>(options: Options<Item>) {
       const height = list.current?.getChildContainerDimensions().height ?? 0
       if (height !== seen.current.height && !handled.current) keepUp()
       seen.current.height = height
-      askForMore()
+      lookAround()
     },
     onContentSizeChange(_width: number, height: number) {
       if (hasEnd && height <= seen.current.viewport) mark(true)
@@ -116,5 +121,5 @@ export function useFollowEnd<Item>(options: Options<Item>) {
     },
   }
 
-  return { atEnd, hold, jump, listProps, frameProps }
+  return { atEnd, hold, jump, readingAt, listProps, frameProps }
 }

@@ -1,25 +1,27 @@
-import { useEffect, useRef, useState } from "react"
+import type { TranscriptStep } from "@reins/protocol"
+import { useEffect, useState } from "react"
 
-/** Faster than anyone reads, and kept up: one large batch, as after a reconnection, is no rush. */
-const RUSH = { withinMs: 800, steps: 25, batches: 3 }
+/** Faster than anyone reads, and more than a batch of parallel tool calls. */
+const BURST = { steps: 20, withinMs: 400 }
+const CALM_MS = 800
 
-/** True while steps pour in. */
-export function useRush(lastSeq: number): boolean {
-  const [rushing, setRushing] = useState(false)
-  const arrivals = useRef<{ at: number; seq: number }[]>([])
-  const calm = useRef<ReturnType<typeof setTimeout>>(undefined)
+function endsInBurst(steps: TranscriptStep[]): boolean {
+  const [first, last] = [steps.at(-BURST.steps), steps.at(-1)]
+  return !!first && !!last && Date.parse(last.at) - Date.parse(first.at) < BURST.withinMs
+}
 
+/** True while steps pour in, and for a moment after. */
+export function useRush(steps: TranscriptStep[]): boolean {
+  const seq = steps.at(-1)?.seq ?? 0
+  const [seen, setSeen] = useState({ seq, burstSeq: 0 })
+  // Set while rendering, so that the batch which starts a rush is not first drawn as cards.
+  if (seen.seq !== seq) setSeen({ seq, burstSeq: endsInBurst(steps) ? seq : seen.burstSeq })
+
+  const { burstSeq } = seen
   useEffect(() => {
-    const at = performance.now()
-    const earlier = arrivals.current.filter((arrival) => at - arrival.at < RUSH.withinMs)
-    arrivals.current = [...earlier, { at, seq: lastSeq }]
-    const since = earlier[0]?.seq ?? lastSeq
-    if (arrivals.current.length < RUSH.batches || lastSeq - since < RUSH.steps) return
-    setRushing(true)
-    clearTimeout(calm.current)
-    calm.current = setTimeout(() => setRushing(false), RUSH.withinMs)
-  }, [lastSeq])
-  useEffect(() => () => clearTimeout(calm.current), [])
-
-  return rushing
+    if (burstSeq === 0) return
+    const calm = setTimeout(() => setSeen((last) => ({ ...last, burstSeq: 0 })), CALM_MS)
+    return () => clearTimeout(calm)
+  }, [burstSeq])
+  return burstSeq > 0
 }
