@@ -172,6 +172,9 @@ test.each([
   "-a ",
   "for a in *;do cd a;",
   "$((1+",
+  "$((a)",
+  "$(a)",
+  "find -exec ",
   "\\",
   " ",
 ])("64 KB of %j does not stall the engine", (piece) => {
@@ -183,6 +186,23 @@ test.each([
   ]
   for (const start of ["cat ", "write: "])
     expect(reviewOf(rules, start + target).verdict).toBe("ask")
+})
+
+test.each([
+  ["paths", `mv ${"a ".repeat(10_000)}b`],
+  ["commands", "a;".repeat(10_000)],
+  ["variables", `echo ${"$a".repeat(10_000)}`],
+  ["here-documents", `cat ${"<<a ".repeat(1000)}`],
+])("a command with too many %s is asked, with nothing to propose", (_, command) => {
+  expect(reviewOf(["*"], command)).toMatchObject({
+    verdict: "ask",
+    noProposalReason: "The command is too long to check",
+  })
+})
+
+test("a long file written through a here-document is still judged", () => {
+  const command = `cat > a.txt <<'END'\n${"out << f(a) << '{';\n".repeat(3000)}END`
+  expect(reviewOf(["cat *", "write: *"], command).verdict).toBe("allow")
 })
 
 test("the longest pattern and the longest target are matched in one pass", () => {

@@ -24,7 +24,7 @@ function replay(request: PastRequest, now: number) {
   const reading = readAction(request, host)
   const under = (...indexes: RuleIndex[]) => {
     const tables = indexes.map((index) => index.tablesFor(place))
-    return decide(request, reading, new Lookup(tables, request.agentId, now), place)
+    return decide(request, reading, new Lookup(tables, request.agentId, now, host), place)
   }
   return { place, under }
 }

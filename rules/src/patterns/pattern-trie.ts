@@ -40,6 +40,12 @@ export class PatternTrie<Item> {
     return found
   }
 
+  all(): Item[] {
+    const found: Item[] = []
+    gatherFromPrefix(this.root, "", found)
+    return found
+  }
+
   /** False when no pattern can match a text that starts so. */
   mayStartWith(start: string): boolean {
     let node: Node<Item> | undefined = this.root

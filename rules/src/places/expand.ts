@@ -3,7 +3,13 @@ import { BELOW, NAME, UNKNOWN } from "../patterns/marks"
 import type { HostProbe } from "../types"
 import { knownFolderOf } from "./paths"
 
-const MOST_ENTRIES = 50_000
+/** How many folder entries one decision may still look at. */
+export interface Budget {
+  entries: number
+}
+
+/** Opening a folder takes about as long as looking at this many entries. */
+const COST_OF_LISTING = 5
 
 export interface DiskMatch {
   path: string
@@ -11,7 +17,7 @@ export interface DiskMatch {
 }
 
 /** What a path with marks stands for on the disk; null when that is unknown or too much. */
-export function expandOnDisk(path: string, probe: HostProbe): DiskMatch[] | null {
+export function expandOnDisk(path: string, probe: HostProbe, budget: Budget): DiskMatch[] | null {
   if (path.includes(UNKNOWN)) return null
   const start = knownFolderOf(path)
   if (start === path) return [{ path, isLink: false }]
@@ -21,11 +27,12 @@ export function expandOnDisk(path: string, probe: HostProbe): DiskMatch[] | null
   const walksTree = path.includes(BELOW)
   const whole = new Glob(path, "path")
   const globs = names.map((name) => new Glob(name, "path"))
-  let seen = 0
   for (let next = pending.pop(); next; next = pending.pop()) {
     const { folder, depth, viaLink } = next
+    budget.entries -= COST_OF_LISTING
+    if (budget.entries < 0) return null
     for (const entry of probe.list(folder)) {
-      if (++seen > MOST_ENTRIES) return null
+      if (--budget.entries < 0) return null
       const name = entry.name.normalize("NFC")
       const found = `${folder === "/" ? "" : folder}/${name}`
       const isLink = viaLink || entry.kind === "link"

@@ -70,6 +70,56 @@ fs.symlinkSync(join(root, "outside/new.md"), join(folder, "lists/dangling.md"))
 fs.symlinkSync("../../.ssh/id_rsa", join(folder, "Links/key.txt"))
 const setting = { home, folder, now: 0, probe }
 
+describe("a pattern that goes through a link", () => {
+  const at = (path) => join(root, path)
+  put("volume/taxes/2026.txt")
+  put("volume/scratch/a.txt")
+  fs.symlinkSync(at("volume/taxes"), join(home, "Taxes"))
+  fs.symlinkSync(at("volume/scratch"), at("scratch"))
+  fs.symlinkSync(at("disk/.ssh"), at("keys"))
+  const verdictOf = (rules, request) => reviewOf(rules, request, setting).verdict
+
+  test.each([
+    `write: ${at("volume/taxes/2026.txt")}`,
+    "write: ~/Taxes/2026.txt",
+    `cp lists/a.md ${at("volume/taxes")}`,
+    `mv ~/Taxes/2026.txt .`,
+    `rm -r ${at("volume")}`,
+  ])("denies %s", (request) => {
+    expect(verdictOf(["*", "write: /**", "(deny) write: ~/Taxes/**"], request)).toBe("deny")
+  })
+
+  test("holds back a write to the target of one file's link, and one through a link", () => {
+    const asks = (pattern, path) =>
+      verdictOf(["write: /**", `(ask) write: ${pattern}`], `write: ${path}`)
+    expect(asks("lists/dangling.md", at("outside/new.md"))).toBe("ask")
+    expect(asks(at("outside/**"), "lists/out/a.md")).toBe("ask")
+    expect(asks("lists/dangling.md", at("outside/other.md"))).toBe("allow")
+  })
+
+  test("covers what lies behind it, also as a rule's folder", () => {
+    const rules = [`write: ${at("scratch/*")}`, `mkdir * (within ${at("scratch")})`]
+    expect(verdictOf(rules, `write: ${at("scratch/b.txt")}`)).toBe("allow")
+    expect(verdictOf(rules, `write: ${at("volume/scratch/b.txt")}`)).toBe("allow")
+    expect(verdictOf(rules, `mkdir ${at("scratch/new")}`)).toBe("allow")
+    expect(verdictOf(rules, `mkdir ${at("volume/new")}`)).toBe("ask")
+  })
+
+  test("covers nothing behind a link in the agent's folder, or a link to keys", () => {
+    expect(verdictOf(["write: lists/out/*"], "write: lists/out/a.md")).toBe("ask")
+    expect(verdictOf(["mkdir * (within lists/out)"], "mkdir lists/out/new")).toBe("ask")
+    expect(verdictOf([`write: ${at("keys/*")}`], `write: ${at("keys/config")}`)).toBe("ask")
+  })
+
+  test("is read the same way from the recorded facts", () => {
+    const { probe: recording, facts } = recordFacts(probe)
+    const rules = ["write: /**", "(deny) write: ~/Taxes/**"]
+    const request = `write: ${at("volume/taxes/2026.txt")}`
+    reviewOf(rules, request, { ...setting, probe: recording })
+    expect(reviewOf(rules, request, { home, folder, now: 0, facts }).verdict).toBe("deny")
+  })
+})
+
 describe("links are followed", () => {
   under(
     ["write: lists/**", "cat *", "echo *", "grep *", "ls * (within .)", "call: *"],

@@ -1,7 +1,7 @@
 import type { HostFacts } from "@reins/protocol"
 import { UNKNOWN, hasMark } from "../patterns/marks"
 import type { HostProbe, Setting } from "../types"
-import { expandOnDisk } from "./expand"
+import { expandOnDisk, type Budget } from "./expand"
 import { knownFolderOf, liesIn, parentOf, tidyPath, tidyPlace, type Place } from "./paths"
 
 type Fact = HostFacts[string]
@@ -9,6 +9,9 @@ type Fact = HostFacts[string]
 /** The pin of a script that does not exist, so that creating it counts as a change. */
 export const MISSING_SCRIPT = "missing"
 const MOST_PATHS_IN_A_FACT = 50
+const MOST_ENTRIES = 100_000
+/** No system opens a longer path. */
+const LONGEST_PATH = 4096
 
 const recordings = new WeakMap<HostProbe, HostFacts>()
 
@@ -33,6 +36,7 @@ export class HostView {
   readonly isPresent: boolean
   private readonly probe: HostProbe | undefined
   private readonly facts: HostFacts | undefined
+  private readonly budget: Budget = { entries: MOST_ENTRIES }
   private answers: Map<string, Fact> | undefined
 
   constructor(setting: Omit<Setting, "now">) {
@@ -46,6 +50,7 @@ export class HostView {
   follow(path: string): string {
     if (path[0] !== "/") return UNKNOWN
     if (!this.isPresent) return tidyPath(path)
+    if (path.length > LONGEST_PATH) return UNKNOWN
     const [first = "", ...rest] = path.split(/\/\.\.(?=\/|$)/)
     let reached = this.followLinks(tidyPath(first || "/"))
     for (const piece of rest) reached = this.followLinks(tidyPath(`${reached}/..${piece}`))
@@ -76,7 +81,7 @@ export class HostView {
     pick: (match: string, isLink: boolean, probe: HostProbe) => string | null,
   ): string[] {
     const answer = this.ask(question, path, (probe) => {
-      const matches = expandOnDisk(path, probe)
+      const matches = expandOnDisk(path, probe, this.budget)
       if (!matches) return [UNKNOWN]
       const picked = matches.flatMap((match) => pick(match.path, match.isLink, probe) ?? [])
       if (picked.length <= MOST_PATHS_IN_A_FACT) return picked.length > 0 ? picked : null

@@ -34,7 +34,7 @@ export interface Program {
   inPlace?: string
   /** Options that run another program. */
   runs?: string
-  /** Options that throw work away. */
+  /** Options that throw work away, which is shown as a risk and never proposed with a wildcard. */
   discards?: string
   /** Options that make it delete. */
   deletes?: string

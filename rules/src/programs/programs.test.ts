@@ -1,5 +1,5 @@
-import { describe } from "vitest"
-import { under } from "../cases.test-support"
+import { describe, expect, test } from "vitest"
+import { reviewOf, under } from "../cases.test-support"
 
 const { raw } = String
 
@@ -184,7 +184,12 @@ describe("an option that runs another program is not covered by a wildcard", () 
       git config --global core.editor x
       git config set core.hooksPath x
       git config "§key" x
-      git reset --hard
+      less '+!x' a
+      less '+|§x' a
+      less --cmd '!x' a
+      less §'+/milk\\n!x' a
+      compgen -C x
+      compgen -W '§(x)'
       tar xIf x a.tar
       tar -cf a.tar --use-compress-prog x a
       tar -cf a.tar --checkpoint-action=exec=x a
@@ -382,4 +387,37 @@ describe("ask and deny rules of other types reach into commands", () => {
       delete: ~`,
     },
   )
+})
+
+describe("a wildcard covers what neither deletes a file nor runs another program", () => {
+  under(["git *", "less *", "date *", "compgen *", "trap *", "declare *", "file *", "echo *"], {
+    allow: `
+      git reset --hard HEAD~1
+      less +G a
+      less +/milk -p eggs a
+      date -s 10:00
+      compgen -A function
+      trap - EXIT
+      declare -A seen
+      echo "§(<notes.txt)"`,
+    ask: `
+      file -C -m a
+      echo "§(<.env)"`,
+    delete: "less '+!rm a' b",
+  })
+
+  test("throwing changes away is a risk, and is proposed exactly", () => {
+    const { risks, proposals } = reviewOf([], "git reset --hard")
+    expect(risks.map(({ kind }) => kind)).toEqual(["deletes"])
+    expect(proposals.map(({ draft }) => draft.pattern)).toEqual(["git reset --hard"])
+  })
+})
+
+describe("tar's list of files lies under the start of the find that prints it", () => {
+  under(["find *", "tar * (within .)"], {
+    allow: "find lists -print0 | tar czf a.tgz --null -T -",
+    ask: `
+      find lists | tar czf a.tgz -T -
+      find ~/Taxes -print0 | tar czf a.tgz --null -T -`,
+  })
 })

@@ -15,7 +15,7 @@ export function review(index: RuleIndex, action: JudgedAction, setting: Setting)
   const { place } = host
   const tables = index.tablesFor(place)
   const reading = readAction(action, host)
-  const lookup = new Lookup([tables], action.agentId, setting.now)
+  const lookup = new Lookup([tables], action.agentId, setting.now, host)
   const { verdict, uncovered } = decide(action, reading, lookup, place)
   const risks = risksOf(reading, place)
   const without = (noProposalReason: string | null) => ({
@@ -34,7 +34,7 @@ export function review(index: RuleIndex, action: JudgedAction, setting: Setting)
 
   const covers = (proposals: Proposal[]) => {
     const added = new RuleIndex(proposals.map(({ draft }) => draft)).tablesFor(place)
-    const both = new Lookup([tables, added], action.agentId, setting.now)
+    const both = new Lookup([tables, added], action.agentId, setting.now, host)
     return decide(action, reading, both, place).verdict.verdict === "allow"
   }
   for (const propose of [() => proposeParts(uncovered, place), () => proposeWhole(reading)]) {

@@ -12,6 +12,10 @@ export interface Arg {
   splits?: boolean
   /** Its unknown parts are only numbers or dates. */
   tame?: boolean
+  /** Its unknown parts come from the host's environment, and the request sets none of them. */
+  inherited?: boolean
+  /** It was parsed as `name=value`, and its value has been noted. */
+  assigns?: boolean
   /** It stands for regular files, so no link hides among them. */
   linkFree?: boolean
 }
@@ -50,7 +54,7 @@ export function combine(
 
 /** Fills a placeholder such as `{}` of `find` and `xargs`. */
 export function fillPlaceholder(arg: Arg, placeholder: string, filling: Arg): Arg {
-  if (!arg.text.includes(placeholder)) return arg
+  if (![arg.text, ...arg.values].some((text) => text.includes(placeholder))) return arg
   if (arg.text === placeholder) return filling
   const fill = (text: string, value: string) => text.split(placeholder).join(value)
   return {
@@ -59,5 +63,6 @@ export function fillPlaceholder(arg: Arg, placeholder: string, filling: Arg): Ar
     values: combine(arg.values, filling.values, fill),
     hints: combine(arg.values, filling.hints ?? [], fill),
     tame: false,
+    inherited: false,
   }
 }

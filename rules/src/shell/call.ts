@@ -3,7 +3,7 @@ import { secretSpans, type Reach } from "../places/guarded"
 import type { Found } from "../programs/find-program"
 import type { RiskKind } from "../types"
 import type { CommandNeed, FileNeed, Need, Script } from "../verdict/needs"
-import { STATE_FOLDER_REASON, brief, guardedReason } from "../verdict/reasons"
+import { MAY_DELETE, STATE_FOLDER_REASON, brief, guardedReason } from "../verdict/reasons"
 import { guessesOf, literal, type Arg } from "./arg"
 import { commandNeed, showCommand } from "./command-need"
 import { Files, type Change } from "./files"
@@ -97,6 +97,12 @@ export class Call {
 
   refuse(reason: string): void {
     this.reader.refuse(showCommand(this.args, this.reader.place), reason)
+  }
+
+  /** A word that may turn out to make it a delete. A whole rule covers one that the agent cannot set. */
+  mayDelete({ inherited }: Arg): void {
+    if (inherited) this.doubt(MAY_DELETE)
+    else this.refuse(MAY_DELETE)
   }
 
   risk(kind: RiskKind, text: string): void {

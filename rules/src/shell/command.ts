@@ -18,7 +18,7 @@ export function runCommand(
 ): Flow {
   const [first] = args
   if (!first) return stay([folder])
-  reader.spend(args.length)
+  reader.spend(args.length + 2)
   const scope = withSettings(reader, outer, settings, first.text)
   const call = new Call(reader, scope, folder, args, ENGINE)
   // zsh turns `=name` into the program's path.

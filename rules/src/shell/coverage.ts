@@ -1,5 +1,5 @@
 import { LIMITS } from "@reins/protocol/limits"
-import { TOO_DEEP, TooComplex } from "./reader"
+import { TOO_DEEP, TOO_LONG, TooComplex } from "./reader"
 
 /** All that may stand between the words, redirects and here-documents of a script. */
 const SYNTAX =
@@ -50,12 +50,17 @@ export class Coverage {
 /** Far past the limit, so that brackets in quoted text do not count for much. */
 const MOST_OPEN_BRACKETS = 4 * LIMITS.shellDepth
 
-/** The parser takes seconds over thousands of open substitutions, so they are refused first. */
+/** The parser takes seconds over thousands of open substitutions or here-documents. */
 export function checkBrackets(code: string): void {
   if (code.length < MOST_OPEN_BRACKETS) return
   let open = 0
-  for (const [bracket] of code.matchAll(/[$<>][({]|[)}]/g)) {
-    open = bracket.length === 2 ? open + 1 : Math.max(0, open - 1)
+  let documents = 0
+  for (const [token] of code.matchAll(/\$\(\(|[$<>][({]|[)}]|<<(?![({])|\\?\n/g)) {
+    if (token === "<<") documents++
+    else if (token === "\n") documents = 0
+    else if (token !== "\\\n")
+      open = token.length > 1 ? open + token.length - 1 : Math.max(0, open - 1)
+    if (documents > MOST_OPEN_BRACKETS) throw new TooComplex(TOO_LONG)
     if (open > MOST_OPEN_BRACKETS) throw new TooComplex(TOO_DEEP)
   }
 }

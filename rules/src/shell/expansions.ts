@@ -11,7 +11,7 @@ import { STATE_FOLDER_REASON } from "../verdict/reasons"
 import { guessesOf, literal, unknown, type Arg } from "./arg"
 import { afterDroppingFolders, afterRemoving, afterReplacing } from "./path-edits"
 import type { Reader, Scope } from "./reader"
-import { setQuietly } from "./variables"
+import { inheritedValue, setQuietly } from "./variables"
 
 /** Where a word stands, and how to read what is nested in it. */
 export interface Site {
@@ -31,6 +31,7 @@ const ASSIGNING = /^(?:[-+*/%&|^]|<<|>>)?=$|^\+\+$|^--$/
 /** Reads the commands inside an expansion, and says what it can turn into. */
 export function readExpansion(part: WordPart, site: Site): Arg {
   const { reader, scope } = site
+  reader.spend(1)
   switch (part.type) {
     case "SimpleExpansion":
       return readVariable(part.text.slice(1), site)
@@ -79,7 +80,7 @@ function readVariable(name: string, site: Site): Arg {
   if (assigned) return unknown(assigned.hints)
   if (name === "HOME") return literal(reader.place.home)
   if (name === "PWD") return workingFolder(site)
-  return NUMERIC_PARAMETER.test(name) ? NUMBER : unknown()
+  return NUMERIC_PARAMETER.test(name) ? NUMBER : inheritedValue(reader, name)
 }
 
 function readParameter(part: ParameterExpansionPart, site: Site): Arg {

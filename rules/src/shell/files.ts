@@ -54,6 +54,7 @@ export class Files {
       return { path: UNKNOWN, written: UNKNOWN }
     }
     const joined = value === "." ? this.folder : joinPath(this.folder, value)
+    this.reader.spend(1 + (joined.length >> 7))
     const written = tidyPath(joined)
     const { host, place } = this.reader
     const path = host.isPresent ? host.follow(joined) : written

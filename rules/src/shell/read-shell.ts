@@ -6,7 +6,7 @@ import { liesIn, shortenHome } from "../places/paths"
 import type { Need, Reading, Script } from "../verdict/needs"
 import { literal } from "./arg"
 import { runCommand } from "./command"
-import { Reader, TOO_DEEP, TooComplex, type Scope } from "./reader"
+import { Reader, TOO_DEEP, TOO_LONG, TooComplex, type Scope } from "./reader"
 import { checkEvaluatedVariables } from "./variables"
 import { walkCode } from "./walk"
 
@@ -71,7 +71,7 @@ function checkFreshFiles(reader: Reader): void {
   if (scripts.length === 0 && reader.links.length === 0) return
   const writes = reader.needs.flatMap((need) => (need.kind === "write" && need.content ? need : []))
   if ((scripts.length + reader.links.length) * reader.needs.length > 100_000) {
-    return reader.refuse("", "The command is too long to check")
+    return reader.refuse("", TOO_LONG)
   }
   for (const { path } of scripts) {
     const real = reader.host.follow(path)

@@ -37,6 +37,14 @@ export interface Scope {
   viaRunner?: boolean
 }
 
+/** What a variable was seen to hold. */
+export interface Assigned {
+  hints: string[]
+  tame: boolean
+  /** Its value, while it has been given only one. */
+  only?: Arg
+}
+
 /** The folders the shell may be in after a command has succeeded, and after it has failed. */
 export interface Flow {
   ok: readonly string[]
@@ -44,7 +52,8 @@ export interface Flow {
 }
 
 const MOST_FOLDERS = 6
-const MOST_STEPS = 40_000
+/** A step is about one word or one path, and this many take a tenth of a second at worst. */
+const MOST_STEPS = 6000
 const MOST_HINTS = 32
 
 export const stay = (folders: readonly string[]): Flow => ({ ok: folders, failed: folders })
@@ -58,6 +67,8 @@ export function union(first: readonly string[], second: readonly string[]): read
 export const either = ({ ok, failed }: Flow) => union(ok, failed)
 
 export const TOO_DEEP = `The command is nested more than ${LIMITS.shellDepth} deep`
+
+export const TOO_LONG = "The command is too long to check"
 
 /** Ends the reading of a command that is past a limit. */
 export class TooComplex extends Error {}
@@ -79,13 +90,18 @@ export class Reader {
   /** The source of each file that the request puts somewhere, to see two land on one name. */
   readonly landed = new Map<string, string>()
   /** Variables that were given a value, with what each was seen to hold. */
-  readonly assigned = new Map<string, { hints: string[]; tame: boolean }>()
+  readonly assigned = new Map<string, Assigned>()
   /** Bound variables that are also assigned, so that their binding says nothing. */
   readonly rebound = new Set<string>()
+  /** Variables whose value was relied on, so that any later assignment makes them rebound. */
+  readonly settled = new Set<string>()
   /** Variables whose content the shell evaluates as arithmetic. */
   readonly evaluated = new Set<string>()
   /** `exec` has given the whole shell another input. */
   inputReplaced = false
+  namesZsh = false
+  /** A file was run in the shell itself, and may have set any variable. */
+  sourced = false
   private steps = 0
   private depth = 0
 
@@ -114,7 +130,7 @@ export class Reader {
 
   spend(steps: number): void {
     this.steps += steps
-    if (this.steps > MOST_STEPS) throw new TooComplex("The command is too long to check")
+    if (this.steps > MOST_STEPS) throw new TooComplex(TOO_LONG)
   }
 
   enter(): void {

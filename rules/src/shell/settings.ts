@@ -14,7 +14,7 @@ export function setVariable(reader: Reader, scope: Scope, setting: Arg, exported
   const name = nameOfSetting(setting)
   const risky = exported
     ? !isHarmlessVariable(name)
-    : matters(name, sliceArg(setting, name.length + 1))
+    : matters(reader, name, sliceArg(setting, name.length + 1))
   if (!risky) return
   if (movesPaths(name) || !setting.text.includes("="))
     reader.doubt(showMarks(setting.text), changesWhatRuns(name))

@@ -1,6 +1,5 @@
 import {
   parse,
-  type Assignment,
   type Command,
   type CommandNode,
   type ParsedScript,
@@ -8,8 +7,8 @@ import {
   type Statement,
   type TestExpression,
 } from "unbash"
-import { UNKNOWN } from "../patterns/marks"
-import { literal, unknown, type Arg } from "./arg"
+import { unknown, type Arg } from "./arg"
+import { readAssignment, scopeAfter } from "./assignments"
 import { runCommand } from "./command"
 import { Coverage, checkBrackets } from "./coverage"
 import { readArithmetic, readArithmeticWord, type Site } from "./expansions"
@@ -17,7 +16,6 @@ import { bindLoop, repeat } from "./loops"
 import { either, stay, union, type Flow, type Input, type Reader, type Scope } from "./reader"
 import { readRedirects } from "./redirects"
 import { setVariable } from "./settings"
-import { noteValue } from "./variables"
 import { readWord, readWords } from "./words"
 
 type Folders = readonly string[]
@@ -46,7 +44,7 @@ class Walker {
   script(script: ParsedScript, scope: Scope, folders: Folders, start: number, end: number): Flow {
     const error = script.errors?.[0]?.message
     this.isBroken = error !== undefined
-    this.reader.spend((end - start) >> 4)
+    this.reader.spend((end - start) >> 6)
     const flow = this.list(script.commands, scope, folders)
     if (error !== undefined || !this.coverage.isComplete(start, end)) {
       const reason = `The command does not parse${error ? `: ${error}` : ""}`
@@ -78,11 +76,13 @@ class Walker {
   private list(statements: readonly Statement[], scope: Scope, folders: Folders): Flow {
     let flow = stay(folders)
     let before = folders
+    let inner = scope
     for (const { command, background } of statements) {
       // What follows `exit` is still read.
       if (either(flow).length > 0) before = either(flow)
-      const after = this.node(command, scope, before)
+      const after = this.node(command, inner, before)
       flow = background ? stay(before) : after
+      if (!background) inner = scopeAfter(this.reader, command, inner)
     }
     return flow
   }
@@ -92,10 +92,18 @@ class Walker {
     if (node.type === "Pipeline") return this.pipeline(node, scope, folders)
     if (node.type === "AndOr") {
       let flow: Flow = { ok: folders, failed: [] }
+      let inner = scope
+      let allRan = true
       node.commands.forEach((command, at) => {
         const onFailure = node.operators[at - 1] === "||"
         const before = onFailure ? flow.failed : flow.ok
-        const { ok, failed } = this.node(command, scope, before.length > 0 ? before : folders)
+        allRan &&= !onFailure
+        const { ok, failed } = this.node(
+          command,
+          allRan ? inner : scope,
+          before.length > 0 ? before : folders,
+        )
+        if (allRan) inner = scopeAfter(this.reader, command, inner)
         flow = onFailure
           ? { ok: union(flow.ok, ok), failed }
           : { ok, failed: union(flow.failed, failed) }
@@ -239,14 +247,15 @@ class Walker {
         for (const arg of readWords(item, site)) args.push(arg)
       } else if (item.type === "Assignment") {
         coverage.add(item)
-        ;(args.length === 0 ? settings : args).push(this.assignment(item, site))
+        ;(args.length === 0 ? settings : args).push(readAssignment(item, site))
       } else redirected = true
     }
     coverage.endCommand(node.end)
     const input = redirected ? readRedirects(node.redirects, site, coverage) : scope.input
     if (args.length === 0) {
       for (const setting of settings) setVariable(reader, scope, setting, false)
-      if (input !== scope.input)
+      // `$(<file)` only reads, but zsh hands a lone redirect to a pager.
+      if (input !== scope.input && this.source.slice(node.pos - 2, node.pos + 1) !== "$(<")
         reader.doubt(this.source.slice(node.pos, node.end), "It reads a file with no command")
       return stay(folders)
     }
@@ -258,24 +267,5 @@ class Walker {
     }
     flow ??= stay(folders)
     return redirected ? { ok: flow.ok, failed: union(flow.failed, folders) } : flow
-  }
-
-  /** Gives the assignment as one word, `name=value`. */
-  private assignment({ name, index, value, append }: Assignment, site: Site): Arg {
-    if (index) readArithmeticWord(index, site)
-    const items =
-      value.type === "Word"
-        ? [readWord(value, site)]
-        : value.elements.flatMap((word) => readWords(word, site))
-    if (
-      value.type === "ArrayValue" &&
-      value.elements.some(({ text }) => /^\[[^\]]*\D[^\]]*\]\+?=/.test(text.slice(0, 200)))
-    ) {
-      this.reader.doubt(name, "An array's index can run a command")
-    }
-    for (const item of items.length > 0 ? items : [literal("")])
-      noteValue(this.reader, site.scope, name, item)
-    const text = `${name}=${value.type === "Word" && !append && !index ? (items[0]?.text ?? "") : UNKNOWN}`
-    return literal(text)
   }
 }

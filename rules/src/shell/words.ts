@@ -91,6 +91,7 @@ function argOf(template: string, slots: Slot[], globs: boolean): Arg {
   let tame = true
   let expansions = 0
   let linkFree = false
+  let inherited = true
   for (const [token] of template.matchAll(TOKEN)) {
     const slot = token[0] === SLOT ? slots[Number(token.slice(1, -1))] : undefined
     if (slot) {
@@ -106,6 +107,7 @@ function argOf(template: string, slots: Slot[], globs: boolean): Arg {
       )
       splits ||= reshaped || value.splits === true
       tame &&= value.tame === true || !hasMark(value.text)
+      inherited &&= value.inherited === true
       linkFree = value.linkFree === true
       expansions++
       continue
@@ -117,7 +119,7 @@ function argOf(template: string, slots: Slot[], globs: boolean): Arg {
     text += typed
     values = values.map((value) => value + piece)
     hints = hints.map((hint) => hint + piece)
-    if (isGlob) tame = false
+    if (isGlob) tame = inherited = false
     if (piece !== "") linkFree = false
   }
   if (expansions === 0) return { text, values }
@@ -129,6 +131,7 @@ function argOf(template: string, slots: Slot[], globs: boolean): Arg {
     splits,
     tame: tame && hasMark(text),
     linkFree,
+    inherited,
   }
 }
 

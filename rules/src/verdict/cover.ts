@@ -36,10 +36,13 @@ export function coveringRule(need: Need, lookup: Lookup): CompiledRule | undefin
       return bestOf(matchingCommand(need, lookup).filter((rule) => fits(rule, need)))
     case "write": {
       const spelled = guardedSpans(need.path)
-      const rules = lookup
-        .allowing("file_write", need.path)
-        .filter(({ glob }) => !need.unnamed && glob.matches(need.path, spelled))
-      return bestOf(rules) ?? (need.namedBy && coveringRule(need.namedBy, lookup))
+      const among = (rules: CompiledRule[]) =>
+        bestOf(rules.filter(({ glob }) => !need.unnamed && glob.matches(need.path, spelled)))
+      return (
+        among(lookup.allowing("file_write", need.path)) ??
+        among(lookup.linked("file_write", "allowing")) ??
+        (need.namedBy && coveringRule(need.namedBy, lookup))
+      )
     }
     case "network":
       return bestOf(

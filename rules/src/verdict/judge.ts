@@ -30,7 +30,7 @@ const TYPE_OF_NEED = {
 /** Allows a request only when everything it will do is covered by the agent's active rules. */
 export function judge(index: RuleIndex, action: JudgedAction, setting: Setting): Verdict {
   const host = new HostView(setting)
-  const lookup = new Lookup([index.tablesFor(host.place)], action.agentId, setting.now)
+  const lookup = new Lookup([index.tablesFor(host.place)], action.agentId, setting.now, host)
   return decide(action, readAction(action, host), lookup, host.place).verdict
 }
 

@@ -1,16 +1,21 @@
 import type { ActionType } from "@reins/protocol"
 import { hasMark } from "../patterns/marks"
+import type { HostView } from "../places/host-view"
 import type { CompiledRule } from "./compile-rule"
+import { followFolders, followPattern } from "./linked-rules"
 import type { RuleTables } from "./rule-index"
 
 const NONE: CompiledRule[] = []
 
 /** The rules that are active for one agent at one moment. */
 export class Lookup {
+  private linkedRules: Map<string, CompiledRule[]> | undefined
+
   constructor(
     private readonly tables: RuleTables[],
     private readonly agentId: string | undefined,
     private readonly now: number,
+    private readonly host?: HostView,
   ) {}
 
   /** The allow rules that may match a text. */
@@ -21,6 +26,21 @@ export class Lookup {
   /** The ask and deny rules that may match a text, whatever its marks turn out to be. */
   restricting(actionType: ActionType, text: string): CompiledRule[] {
     return this.gather((tables) => tables.restricting[actionType]?.candidates(text, true))
+  }
+
+  /** The file rules whose patterns go through a link, as they read at its target. */
+  linked(actionType: ActionType, shelf: "allowing" | "restricting"): CompiledRule[] {
+    const { host } = this
+    if (!host?.isPresent) return NONE
+    const key = `${shelf} ${actionType}`
+    let rules = (this.linkedRules ??= new Map()).get(key)
+    if (!rules) {
+      rules = this.gather((tables) => tables[shelf][actionType]?.all()).flatMap((rule) =>
+        followPattern(rule, host),
+      )
+      this.linkedRules.set(key, rules)
+    }
+    return rules
   }
 
   restricts(actionType: ActionType): boolean {
@@ -50,7 +70,8 @@ export class Lookup {
         const foreign = owner !== undefined && this.agentId !== undefined && owner !== this.agentId
         if (foreign || !(this.now < candidate.endsAt)) continue
         if (active === NONE) active = []
-        active.push(candidate)
+        const hasFolders = this.host?.isPresent && candidate.within.length > 0
+        active.push(hasFolders ? followFolders(candidate, this.host) : candidate)
       }
     }
     return active

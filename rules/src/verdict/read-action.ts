@@ -9,6 +9,8 @@ import type { JudgedAction } from "../types"
 import type { Doubt, Need, Reading } from "./needs"
 import { STATE_FOLDER_REASON } from "./reasons"
 
+const MOST_RECIPIENTS = 1000
+
 const refusal = (text: string, reason: string): Doubt => ({
   kind: "doubt",
   text,
@@ -84,6 +86,8 @@ function fileNeeds(
 
 function recipientNeeds(target: string): Need[] {
   const recipients = target.toLowerCase().split(/[,;\r\n]/)
+  if (recipients.length > MOST_RECIPIENTS)
+    return [refusal(target, "It has too many recipients to check")]
   const needs = recipients.flatMap((recipient): Need[] => {
     const text = (/^[^<>@]*<([^<>]+)>\s*$/.exec(recipient)?.[1] ?? recipient).trim()
     if (text === "") return []

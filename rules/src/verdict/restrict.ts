@@ -72,6 +72,7 @@ function fileHits(actionType: ActionType, need: FileNeed, lookup: Lookup): Hit[]
     const inside = `${path === "/" ? "" : path}/${BELOW}`
     return lookup
       .restricting(actionType, need.tree ? path + BELOW : path)
+      .concat(lookup.linked(actionType, "restricting"))
       .flatMap((rule): Hit[] => {
         const { glob } = rule
         const staysCovered = need.movedTo !== undefined && glob.matches(need.movedTo)

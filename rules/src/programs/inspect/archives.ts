@@ -1,6 +1,6 @@
 import { UNKNOWN } from "../../patterns/marks"
-import { literal, sliceArg, unknown } from "../../shell/arg"
-import type { Call } from "../../shell/call"
+import { isKnown, literal, sliceArg, unknown, type Arg } from "../../shell/arg"
+import type { Call, Placed } from "../../shell/call"
 import { Files } from "../../shell/files"
 import type { Parsed } from "../options"
 import type { Program } from "../program"
@@ -12,6 +12,7 @@ const OLD_STYLE_VALUES = "bCfFgHIKLNTVX"
 export function withOldStyleOptions(program: Program) {
   return (call: Call, { operands: [first, ...rest] }: Parsed): void => {
     if (!first) return
+    if (first.arg.text[0] !== "-" && !isKnown(first.arg)) call.mayDelete(first.arg)
     if (!/^[A-Za-z]{1,32}$/.test(first.arg.text))
       return inspectWords(call, program, [first, ...rest])
     const options = [...first.arg.text].flatMap((letter) => [
@@ -38,7 +39,7 @@ export function inspectTar(call: Call, parsed: Parsed): void {
   call.confined = true
   for (const archive of parsed.valuesOf("-f", "--file")) {
     if (archive.arg.text === "-") continue
-    if (/^[^/]+:/.test(archive.arg.text) && !parsed.has("--force-local"))
+    if (archive.arg.values.some((value) => /^[^/]+:/.test(value)) && !parsed.has("--force-local"))
       call.runsAnother(archive.arg.text, archive.at)
     if (creates) call.change(archive, { content: true })
     else call.read(archive, "contents")
@@ -46,14 +47,9 @@ export function inspectTar(call: Call, parsed: Parsed): void {
   }
   if (extracts && parsed.has("-P", "--absolute-names"))
     call.change({ arg: unknown(), at: -1 }, { content: true, required: true })
-  const listed = parsed.has("-T", "--files-from")
-    ? [
-        {
-          arg: unknown(call.scope.input.kind === "pipe" ? call.scope.input.hints : []),
-          at: call.args.length,
-        },
-      ]
-    : []
+  const listed = parsed
+    .valuesOf("-T", "--files-from")
+    .map((list) => ({ arg: namesListedIn(call, parsed, list), at: call.args.length }))
   const folders = parsed.valuesOf("-C", "--directory", "--cd")
   for (const word of [...folders, ...parsed.operands, ...listed].sort(
     (one, other) => one.at - other.at,
@@ -69,6 +65,16 @@ export function inspectTar(call: Call, parsed: Parsed): void {
     (parsed.has("--remove-files") && parsed.operands.length === 0)
   if (deletesElsewhere) call.files.delete(literal("."), true)
   call.files = new Files(call.reader, call.folder)
+}
+
+/** Only after `--null` does tar take each name that `find -print0` lists as it is. */
+function namesListedIn({ scope: { input } }: Call, parsed: Parsed, list: Placed): Arg {
+  if (input.kind !== "pipe") return unknown([])
+  const verbatim =
+    list.arg.text === "-" &&
+    parsed.named("--null").some(({ at }) => at < list.at) &&
+    !parsed.options.some(({ name }) => /^--no-[nv]/.test(name))
+  return (verbatim && input.names) || unknown(input.hints)
 }
 
 /** `zip archive files…` */

@@ -1,4 +1,4 @@
-import { UNKNOWN, hasMark } from "../../patterns/marks"
+import { UNKNOWN } from "../../patterns/marks"
 import { liesIn } from "../../places/paths"
 import { isKnown, literal, sliceArg, unknown } from "../../shell/arg"
 import type { Call } from "../../shell/call"
@@ -20,7 +20,7 @@ export function inspectCd(call: Call, { operands, options }: Parsed): void {
   const [given] = operands
   const strange =
     operands.length > 1 ||
-    /^[-+]/.test(given?.arg.text ?? "") ||
+    given?.arg.values.some((value) => /^[-+]/.test(value)) ||
     options.some(({ roles }) => roles.length === 0)
   const fallback = call.name === "cd" ? literal(reader.place.home) : unknown()
   const arg = strange ? unknown() : (given?.arg ?? fallback)
@@ -91,8 +91,7 @@ export function inspectDeclaration(call: Call, parsed: Parsed): void {
       call.refuse("The variable it sets is not known until it runs")
       continue
     }
-    if (!reader.assigned.has(name) || !hasMark(arg.text))
-      noteValue(reader, scope, name, sliceArg(arg, name.length + 1))
+    if (!arg.assigns) noteValue(reader, scope, name, sliceArg(arg, name.length + 1))
     if (exported || arg.text !== name) setVariable(reader, scope, arg, exported)
   }
 }
@@ -129,7 +128,8 @@ export function inspectEval(call: Call, { operands }: Parsed): void {
 
 /** `alias`, `trap` and the like keep code for later, or give a name another meaning. */
 export function inspectLaterCode(call: Call, { operands }: Parsed): void {
-  if (operands.length === 0) return void (call.stem = null)
+  const clearsTrap = call.name === "trap" && /^-?$/.test(operands[0]?.arg.text ?? "")
+  if (operands.length === 0 || clearsTrap) return void (call.stem = null)
   call.doubt("It changes what later commands run")
   for (const { arg } of operands) {
     if (!isKnown(arg)) call.refuse(UNKNOWN_CODE)
@@ -137,7 +137,16 @@ export function inspectLaterCode(call: Call, { operands }: Parsed): void {
   }
 }
 
+/** `compgen` only lists, unless it is given a word list to expand, a function or a command. */
+export function inspectCompgen(call: Call, parsed: Parsed): void {
+  if (parsed.hasRole("runs") || parsed.vague.length > 0) call.doubt("It runs text as a command")
+}
+
 export function inspectSource(call: Call, { operands: [file] }: Parsed): void {
+  const { reader, scope } = call
+  // The file may set any variable.
+  for (const name of [...scope.bound.keys(), ...reader.settled]) reader.rebound.add(name)
+  reader.sourced = true
   call.stem = file ? file.at + 1 : null
   if (file) readCodeFile(call, file, (code) => call.peek(code))
 }

@@ -2,7 +2,6 @@ import { BELOW, NAME, UNKNOWN } from "../../patterns/marks"
 import { fillPlaceholder, guessesOf, isKnown, literal, unknown, type Arg } from "../../shell/arg"
 import type { Call, Placed } from "../../shell/call"
 import { anyOf } from "../../shell/loops"
-import { MAY_DELETE } from "../../verdict/reasons"
 import { mayBeOption, type Parsed } from "../options"
 import type { Program } from "../program"
 import { below, readOperands } from "./inspect"
@@ -13,6 +12,7 @@ const TAKES_VALUE =
   /^-(?:i?(?:name|path|wholename|regex|lname)|[acmB](?:min|time|newer)|newer\w*|x?type|size|perm|user|group|[ug]id|links|inum|samefile|used|fstype|(?:max|min)depth|regextype|printf|context|flags|D)$/
 const RUNS = /^-(?:exec|ok)(dir)?$/
 const WRITES = /^-(?:fprint0?|fprintf|fls)$/
+const ACTS = /^-(?:delete|(?:exec|ok)(?:dir)?|fprint[0f]?|fls)$/
 const WIDENS = /^(?:-o|-or|!|-not|,)$/
 
 interface Expression {
@@ -81,7 +81,7 @@ function checkVague(call: Call, arg: Arg): void {
   // No primary has a slash or a dot in it.
   const options = [...(mayBeOption(arg) ? arg.values : []), ...call.files.dashedMatches(arg)]
   if (arg.splits || options.some((value) => !/[./]/.test(value))) {
-    call.refuse(MAY_DELETE)
+    call.mayDelete(arg)
   }
 }
 
@@ -105,8 +105,7 @@ function readExpression(call: Call, words: Placed[]): Expression {
       if (many) break
       // An unknown word could end the command early, and what follows would be find's own.
       if (word.arg.splits) checkVague(call, word.arg)
-      if (/^-(?:delete|exec|execdir)$/.test(word.arg.text) && !args.every(isKnown))
-        checkVague(call, unknown())
+      if (ACTS.test(word.arg.text) && !args.every(isKnown)) checkVague(call, unknown())
       args.push(word.arg)
     }
     expression.commands.push({ args, inFolder: name.endsWith("dir"), many })

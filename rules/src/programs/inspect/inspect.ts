@@ -2,7 +2,6 @@ import { BELOW, UNKNOWN, hasMark, showMarks } from "../../patterns/marks"
 import { nameOf } from "../../places/paths"
 import { guessesOf, isKnown, sliceArg, type Arg } from "../../shell/arg"
 import type { Call, Placed } from "../../shell/call"
-import { MAY_DELETE } from "../../verdict/reasons"
 
 import type { Found } from "../find-program"
 import { Parsed, parseOptions, type Option } from "../options"
@@ -75,9 +74,9 @@ function enterSubcommand(call: Call, parsed: Parsed, program: Program): boolean 
       ? subcommands[word.arg.text]
       : undefined
   let [first] = parsed.operands
-  const unsure =
-    parsed.vague.some(({ at }) => !first || at <= first.at) || (first && !isKnown(first.arg))
-  if (unsure && canDelete(program)) call.refuse(MAY_DELETE)
+  const unsure = parsed.vague.filter(({ at }) => !first || at < first.at)
+  if (first && !isKnown(first.arg)) unsure.push(first)
+  for (const { arg } of unsure) if (canDelete(program)) call.mayDelete(arg)
   const inDoubt = first !== undefined && parsed.mayBeValue(first.at)
   const doubtful = inDoubt && !lookUp(first)
   const later =
@@ -98,8 +97,10 @@ function readOptions(call: Call, parsed: Parsed, program: Program): void {
     // A word with a slash or a dot in it is no option that deletes.
     const mayDelete = arg.splits || arg.values.some((value) => !/^[^-]*[./]/.test(value))
     const dashed = guessesOf(arg).some((guess) => /(?:^|\s)-/.test(guess))
+    // As an option it may name any path, as `-t/etc` does.
+    if (dashed && program.operands !== "text") call.paths.push(UNKNOWN)
     if (program.deletes !== undefined && mayDelete) {
-      call.refuse(MAY_DELETE)
+      call.mayDelete(arg)
     } else if (
       dashed &&
       (program.runs ?? program.writes ?? program.inPlace ?? program.recursive) !== undefined
@@ -127,8 +128,10 @@ function readOption(call: Call, { name, at, value, roles }: Option): void {
     call.runsAnother(name, at, value?.at ?? at)
     if (value) call.peek(value.arg.text.replace(/^[\w.-]+=!?/, ""))
   }
-  if (roles.includes("discards"))
-    call.spell(`${name} throws work away, so no wildcard covers it`, at)
+  if (roles.includes("discards")) {
+    call.stem = null
+    call.risk("deletes", "Throws away changes that are not committed")
+  }
   if (!value) return
   if (roles.includes("text")) call.markText(value.at)
   else if (roles.includes("writes")) call.write(value)

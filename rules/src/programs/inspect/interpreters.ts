@@ -18,6 +18,7 @@ const ASKS_ONLY = /^--?(?:version|help|V|v|h)$/
 /** `sh` and its kin: `-c` code is looked through, and a script is pinned. */
 export function inspectShell(call: Call): void {
   const words = call.from(1)
+  call.reader.namesZsh ||= /zsh/i.test(call.name)
   let next = 0
   let inline = false
   let fromInput = false
@@ -107,8 +108,8 @@ export function interpreter(inline: string, module?: string) {
     if (parsed.has("-i", "--interactive") && !program.inPlace) readCodeFromInput(call)
     if (moduleName && moduleName.at < firstCode) return runModule(call, moduleName)
     for (const { arg } of codes) {
-      if (arg.values.some((value) => value.includes(UNKNOWN))) call.doubt(UNKNOWN_CODE)
-      noteInlineCode(call, arg.text)
+      if (hasMark(arg.text) && !arg.tame) call.doubt(UNKNOWN_CODE)
+      for (const code of hasMark(arg.text) ? arg.values : [arg.text]) noteInlineCode(call, code)
     }
     let operands = parsed.operands
     if (codes.length === 0 && first) {
@@ -162,7 +163,7 @@ export function takesCommands(options = "", operandsBeforeCommands = Infinity) {
     if (!given) readCodeFromInput(call)
     for (const { arg, at } of call.from(1)) {
       const escape =
-        /(?:^|[\n;])\s*(?:\.(?:shell|system|load|once|output)\b|\\!|!|system\b)(.*)/.exec(
+        /(?:^(?:\+:?)?|[\n;])[ \t]*(?:\.(?:shell|system|load|once|output)\b|\\!|!|system\b)(.*)/.exec(
           arg.text.slice(0, 4096),
         )
       if (!escape) continue

@@ -1,4 +1,4 @@
-import { isKnown } from "../../shell/arg"
+import { guessesOf, isKnown, type Arg } from "../../shell/arg"
 import type { Call } from "../../shell/call"
 import type { Parsed } from "../options"
 import type { Program } from "../program"
@@ -38,7 +38,7 @@ export function runsItsWords(call: Call, { operands }: Parsed): void {
 /** git's `ext::` addresses are commands. */
 export function inspectGitRemote(call: Call, parsed: Parsed, program: Program): void {
   for (const { arg, at } of parsed.operands) {
-    if (/^\w+::/.test(arg.text)) call.runsAnother(arg.text, at)
+    if (guessesOf(arg).some((value) => /^\w+::/.test(value))) call.runsAnother(arg.text, at)
     const host = /^[\w.-]+@([^/:]+):/.exec(arg.text)?.[1]
     if (host) call.files.contact(host, null)
   }
@@ -47,9 +47,9 @@ export function inspectGitRemote(call: Call, parsed: Parsed, program: Program): 
 
 /** A variable on make's command line can replace any program that the build file runs. */
 export function inspectMake(call: Call, parsed: Parsed): void {
-  const targets = parsed.operands.filter(({ arg }) => !arg.text.includes("="))
-  for (const { arg, at } of parsed.operands)
-    if (arg.text.includes("=")) call.runsAnother(arg.text, at)
+  const sets = (arg: Arg) => guessesOf(arg).some((value) => value.includes("="))
+  const targets = parsed.operands.filter(({ arg }) => !sets(arg))
+  for (const { arg, at } of parsed.operands) if (sets(arg)) call.runsAnother(arg.text, at)
   for (const file of parsed.valuesOf("-f", "--file", "--makefile")) {
     readCodeFile(call, file)
     call.runsAnother("Another build file", file.at)

@@ -80,9 +80,10 @@ export function transfers(kind: Kind) {
 }
 
 function readRemote(call: Call, { arg }: Placed): boolean {
-  if (!REMOTE.test(arg.text)) return false
+  const remote = [...arg.values, arg.text].find((text) => REMOTE.test(text))
+  if (remote === undefined) return false
   call.files.contact(
-    arg.text.startsWith("rsync://") ? arg.text : arg.text.slice(0, arg.text.indexOf(":")),
+    remote.startsWith("rsync://") ? remote : remote.slice(0, remote.indexOf(":")),
     null,
   )
   call.risk("sends_data", "Copies files to or from another computer")

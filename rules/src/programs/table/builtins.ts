@@ -1,5 +1,6 @@
 import {
   inspectCd,
+  inspectCompgen,
   inspectDeclaration,
   inspectEval,
   inspectExec,
@@ -40,16 +41,17 @@ export const BUILTINS: Programs = {
   }),
   ...each("unset getopts", { inspect: setsVariables("", true) }),
   ...each("export declare typeset local readonly", {
-    options: "-x -r -a -g -p",
+    options: "-x -r -a -A -g -p",
     inspect: inspectDeclaration,
   }),
   set: { ownGrammar: true, inspect: inspectSet },
+  compgen: { options: "-A= -G= -P= -S= -X= -o=", runs: "-C= -F= -W= -V=", inspect: inspectCompgen },
   shift: { inspect: inspectShift },
   ...each("shopt setopt unsetopt", { inspect: inspectShellOptions }),
   eval: { ownGrammar: true, inspect: inspectEval },
   ...each("source .", { ordered: true, opensAnything: true, inspect: inspectSource }),
   exec: { ordered: true, options: "-a= -c -l", inspect: inspectExec },
-  ...each("alias trap hash enable let bind complete compgen fc autoload zmodload emulate", {
+  ...each("alias trap hash enable let bind complete fc autoload zmodload emulate", {
     inspect: inspectLaterCode,
   }),
 }

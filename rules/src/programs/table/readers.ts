@@ -1,5 +1,6 @@
 import { inspectAwk } from "../inspect/awk"
 import { inspectFd, inspectFind } from "../inspect/find"
+import { inspectFile, inspectPager } from "../inspect/readers"
 import { inspectSed } from "../inspect/sed"
 import { each, type Programs } from "../program"
 
@@ -7,7 +8,7 @@ import { each, type Programs } from "../program"
 export const READERS: Programs = {
   ...each(
     `pwd whoami id groups uname arch nproc uptime cal ncal seq sleep yes expr factor printenv tty
-     locale getconf free vm_stat ps pgrep pidof pstree lsof w who users last logname lscpu lsblk
+     locale getconf free vm_stat ps pgrep pidof pstree lsof w who users last logname lscpu lsblk hostname
      lsusb lspci lsmod sw_vers lsb_release which whereis whatis apropos type tr numfmt clear tput
      getent netstat vmstat iostat top jobs wait help history dirs times fortune cowsay figlet`,
     { operands: "text" },
@@ -16,12 +17,10 @@ export const READERS: Programs = {
   ...each("echo print basename", { operands: "text", prints: "words" }),
   date: {
     operands: "text",
-    text: "-d= --date= -v=",
+    text: "-d= --date= -v= -s= --set=",
     reads: "-f= --file= -r= --reference=",
-    discards: "-s= --set=",
     options: "-I?",
   },
-  hostname: { operands: "text", proposal: "exact" },
 
   ...each("ls dir vdir exa eza lsd", {
     operands: "names",
@@ -73,7 +72,8 @@ export const READERS: Programs = {
     operands: "contents",
     reads: "-f= --files-from= -m= --magic-file=",
     text: "-F= -e=",
-    discards: "-C --compile",
+    options: "-C --compile",
+    inspect: inspectFile,
   },
   ...each("head tail", { operands: "contents", text: "-n= -c= --lines= --bytes= -s= --pid=" }),
   cut: {
@@ -125,7 +125,9 @@ export const READERS: Programs = {
     runs: "--diff-program=",
   }),
   sdiff: { operands: "contents", writes: "-o= --output=", runs: "--diff-program=", text: "-w=" },
-  ...each("less more", {
+  ...each("less more most zless zmore", {
+    options: "-p= --pattern= --cmd=",
+    inspect: inspectPager,
     operands: "contents",
     writes: "-o= -O= --log-file= --LOG-FILE=",
     runs: "-k= --lesskey-file= --lesskey-src= --lesskey-content=",

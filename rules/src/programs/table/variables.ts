@@ -4,8 +4,8 @@ const HARMLESS =
 /** Names that the shell acts on, or that are commonly exported already. */
 const ACTED_ON = new RegExp(
   `^(?:${[
-    "path|fpath|cdpath|manpath|module_path|commands|functions|aliases|options|\\w+_proxy|npm_config_\\w+",
-    "PATH|\\w+PATH|(?:CLASS|GEM_|NODE_|LIBRARY_|PKG_CONFIG_)PATH|\\w*HOME|(?:OLD)?PWD|IFS|ENV|SHELL|SHELLOPTS|BASHOPTS",
+    "\\w+_proxy|npm_config_\\w+",
+    "[A-Z\\d]*PATH|\\w*(?:LIBRARY|INCLUDE|COMPILER|PREFIX|MODULE|PLUGIN|LUA|NIX|GCONV)_C?PATH|\\w*HOME|(?:OLD)?PWD|IFS|ENV|SHELL|SHELLOPTS|BASHOPTS",
     "PS\\d|PROMPT\\w*|GLOBIGNORE|EXECIGNORE|POSIXLY_CORRECT|HISTFILE|ZDOTDIR|(?:READ)?NULLCMD|TMPDIR|DISPLAY",
     "\\w*PAGER|\\w*EDITOR|VISUAL|BROWSER|\\w*ASKPASS|LESS\\w*|\\w+_PROXY|\\w+_OPTIONS|\\w+_OPTS|\\w+_CONFIG\\w*|\\w*FLAGS",
     "CC|CXX|CPP|LD|AR|GZIP|KUBECONFIG|VIRTUAL_ENV|MAKEFILES",
@@ -19,12 +19,22 @@ export const isHarmlessVariable = (name: string) => HARMLESS.test(name)
 
 /** Unless it is exported, it matters only to the words that use it. */
 export function isScratchVariable(name: string): boolean {
-  // `FILE_PATH` is a script's own; the search paths have no underscore or are listed.
+  // The search paths have no underscore, or are listed.
   return (
     !ACTED_ON.test(name) ||
-    /^(?:FILE|DIR|SRC|DEST|OUT(?:PUT)?|INPUT|LOG|BACKUP|TARGET)_?PATH$/.test(name)
+    /^(?:FILE|DIR|SRC|DEST|OUT(?:PUT)?|INPUT|LOG|BACKUP|TARGET)PATH$/.test(name)
   )
 }
+
+/** In zsh it is the search path, or a table of what names run. Elsewhere it is an ordinary name. */
+export const isZshVariable = (name: string) =>
+  /^(?:[fm]?path|manpath|module_path|commands|functions|[gs]?aliases|options)$/.test(name)
+
+/** It does not hold what it was given, because the shell keeps it up to date. */
+export const isKeptByShell = (name: string) =>
+  /^(?:S?RANDOM|(?:EPOCH)?SECONDS|EPOCHREALTIME|LINENO|BASHPID|PPID|E?[UG]ID|USERNAME|GROUPS|FUNCNAME|DIRSTACK|HISTCMD|OPTIND|PIPESTATUS|COPROC|MATCH|match|(?:pipe)?status|argv|reply)$/.test(
+    name,
+  )
 
 /** It changes what later words mean, so that the engine could no longer follow them. */
 export const movesPaths = (name: string) =>

@@ -1,0 +1,33 @@
+import { nameOf } from "../../places/paths"
+import { guessesOf, literal } from "../../shell/arg"
+import type { Call } from "../../shell/call"
+import type { Parsed } from "../options"
+import type { Program } from "../program"
+import { readOperands } from "./inspect"
+
+/** A jump or a search. A control character would end the search and start another command. */
+const ONLY_MOVES = /^\+{1,2}(?:\d*[gGFp%]?|[/?]\P{Cc}*)$/u
+
+/** A pager takes `+keys` as typed into it, and `!` or `|` among them runs a command. */
+export function inspectPager(call: Call, parsed: Parsed, program: Program): void {
+  const searches = parsed.valuesOf("-p", "--pattern")
+  const commands = parsed.valuesOf("--cmd")
+  for (const word of [...parsed.operands, ...searches, ...commands]) {
+    const start = searches.includes(word) ? "+/" : commands.includes(word) ? "+" : ""
+    const keys = guessesOf(word.arg)
+      .map((value) => start + value)
+      .find((value) => value[0] === "+" && !ONLY_MOVES.test(value))
+    if (keys === undefined) continue
+    call.runsAnother(keys, word.at)
+    call.peek(/[!#]([^]*)|\|.([^]*)/.exec(keys)?.slice(1).join("") ?? "")
+  }
+  const files = parsed.operands.filter(({ arg }) => arg.text[0] !== "+")
+  readOperands(call, parsed, program, files)
+}
+
+/** `file -C` compiles its magic file into the folder it runs in. */
+export function inspectFile(call: Call, parsed: Parsed, program: Program): void {
+  const magic = parsed.valuesOf("-m", "--magic-file")[0]?.arg.text ?? "magic"
+  if (parsed.has("-C", "--compile")) call.files.write(literal(`${nameOf(magic)}.mgc`))
+  readOperands(call, parsed, program)
+}
