@@ -46,8 +46,7 @@ const RUNS_LATER = new RegExp(
 const CODE_ENDINGS = words(`
   .sh .bash .zsh .ksh .fish .command .py .pyw .pyc .pth .js .mjs .cjs .jsx .ts .mts .cts .tsx .rb
   .pl .pm .php .lua .tcl .awk .sed .ps1 .bat .cmd .applescript .scpt .go .rs .c .cc .cpp .h .hpp
-  .java .kt .kts .swift .cs .gradle .groovy .mk .cmake .gemspec .rake .so .dylib .node .jar
-  .desktop .service`)
+  .java .kt .kts .swift .cs .gradle .groovy .mk .cmake .gemspec .rake .so .dylib .node .jar`)
 const BUILD_FILES = words(`
   Makefile GNUmakefile package.json pyproject.toml setup.cfg tox.ini pytest.ini Cargo.toml Gemfile
   Rakefile Justfile Taskfile.yml Dockerfile docker-compose.yml docker-compose.yaml compose.yml

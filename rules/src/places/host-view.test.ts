@@ -120,6 +120,26 @@ describe("a pattern that goes through a link", () => {
   })
 })
 
+test("one decision looks at a bounded part of the disk", () => {
+  let looks = 0
+  const entries = Array.from({ length: 1000 }, (_, n) => ({ name: `f${n}`, kind: "file" as const }))
+  const endless: HostProbe = {
+    ...probe,
+    realPath: (path) => (looks++, path),
+    list: () => ((looks += entries.length), entries),
+  }
+  const globs = Array.from({ length: 1000 }, (_, n) => `d${n}/*`).join(" ")
+  for (const command of [
+    `mv ${globs} Empty`,
+    `mv ${"a/".repeat(900)}${"../".repeat(900)}b Empty`,
+  ]) {
+    expect(reviewOf(["mv * (within .)"], command, { ...setting, probe: endless }).verdict).toBe(
+      "ask",
+    )
+  }
+  expect(looks).toBeLessThan(110_000)
+})
+
 describe("links are followed", () => {
   under(
     ["write: lists/**", "cat *", "echo *", "grep *", "ls * (within .)", "call: *"],
@@ -139,6 +159,7 @@ describe("links are followed", () => {
         echo x > lists/*.md
         cat Links/key.txt
         cat Links/*.txt
+        cat ${"lists/../".repeat(40)}Links/key.txt
         cat < Links/key.txt
         grep -R a Links
         ls lists/out

@@ -10,8 +10,8 @@ type Fact = HostFacts[string]
 export const MISSING_SCRIPT = "missing"
 const MOST_PATHS_IN_A_FACT = 50
 const MOST_ENTRIES = 100_000
-/** No system opens a longer path. */
-const LONGEST_PATH = 4096
+/** Each name in a path costs a look at the disk. */
+const MOST_NAMES = 64
 
 const recordings = new WeakMap<HostProbe, HostFacts>()
 
@@ -50,7 +50,7 @@ export class HostView {
   follow(path: string): string {
     if (path[0] !== "/") return UNKNOWN
     if (!this.isPresent) return tidyPath(path)
-    if (path.length > LONGEST_PATH) return UNKNOWN
+    if (path.split("/", MOST_NAMES + 1).length > MOST_NAMES) return UNKNOWN
     const [first = "", ...rest] = path.split(/\/\.\.(?=\/|$)/)
     let reached = this.followLinks(tidyPath(first || "/"))
     for (const piece of rest) reached = this.followLinks(tidyPath(`${reached}/..${piece}`))

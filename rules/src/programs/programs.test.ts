@@ -187,7 +187,7 @@ describe("an option that runs another program is not covered by a wildcard", () 
       less '+!x' a
       less '+|§x' a
       less --cmd '!x' a
-      less §'+/milk\\n!x' a
+      less '+/milk⏎!x' a
       compgen -C x
       compgen -W '§(x)'
       tar xIf x a.tar

@@ -58,6 +58,8 @@ export class Files {
     const written = tidyPath(joined)
     const { host, place } = this.reader
     const path = host.isPresent ? host.follow(joined) : written
+    if (path === UNKNOWN && !hasMark(joined))
+      this.reader.doubt(value, "The path is too deep to check")
     if (isStatePath(path, place) || (path !== written && isStatePath(written, place))) {
       this.reader.refuse(showMarks(value), STATE_FOLDER_REASON)
     }
