@@ -1,7 +1,15 @@
+import type { ToPhone } from "@reins/protocol"
 import { flushCache, openCache } from "@/services/storage/offlineCache"
 import { anAgent, aStep } from "@/standIns/records.test-support"
 import { standIn } from "@/standIns/relay.test-support"
-import { loadNewerSteps, loadOlderSteps, openTranscript, setReadingAtEnd, useTranscripts } from "."
+import {
+  GATHER_MS,
+  loadNewerSteps,
+  loadOlderSteps,
+  openTranscript,
+  setReadingAtEnd,
+  useTranscripts,
+} from "."
 import { WINDOW } from "./stepWindow"
 
 const range = (from: number, through: number) =>
@@ -13,10 +21,15 @@ const lastSent = () => standIn.socket.sent.at(-1)
 let stored: number
 let close: () => void
 
+async function replay(...frames: ToPhone[]) {
+  await standIn.replay(...frames)
+  await standIn.pass(GATHER_MS)
+}
+
 function arrive(from: number, through: number, fields = {}) {
   stored = Math.max(stored, through)
   const steps = range(from, through).map((seq) => aStep(seq, fields))
-  return standIn.replay(...steps.map((step) => ({ type: "step" as const, step })))
+  return replay(...steps.map((step) => ({ type: "step" as const, step })))
 }
 
 async function reconnect(missed: number) {
@@ -91,7 +104,7 @@ test("a reader who is further back keeps their steps, and pages on to the presen
 })
 
 test("text being written ends with its thought, and is never cached", async () => {
-  const write = (text: string) => standIn.replay({ type: "step.draft", agentId: "a1", text })
+  const write = (text: string) => replay({ type: "step.draft", agentId: "a1", text })
   await write("I will")
   expect(stretch().draft).toBe("I will")
   await arrive(100_001, 100_001)

@@ -11,6 +11,8 @@ const PAGE = 100
 /** Further behind than this, the newest page is shown at once and the rest is left to paging. */
 const CATCH_UP_STEPS = 500
 const KEPT_OFFLINE = 200
+/** Arrivals wait this long to be shown together, so that a flood is known for one from its start. */
+export const GATHER_MS = 150
 
 /** An unbroken stretch of one agent's steps. */
 export interface TranscriptWindow {
@@ -42,6 +44,8 @@ interface Reader {
   following: boolean
   /** The page being fetched. Only the latest asked for is used. */
   fetching?: object
+  /** What has arrived and is yet to be shown. */
+  gathered?: { steps: TranscriptStep[]; draft?: string }
 }
 
 /** By agent whose transcript is open. */
@@ -64,6 +68,7 @@ function follow(agentId: string, reader: Reader): void {
 function unfollow(agentId: string, reader: Reader): void {
   if (reader.following) relayLink.send({ type: "unfollow", agentId })
   reader.following = false
+  reader.gathered = undefined
 }
 
 function fallBehind(agentId: string, reader: Reader): void {
@@ -186,7 +191,10 @@ function atRest({ steps, known }: TranscriptWindow): TranscriptWindow {
   }
 }
 
-function receive(agentId: string, reader: Reader, arrived: TranscriptStep[], draft: string): void {
+function showGathered(agentId: string, reader: Reader): void {
+  if (!reader.gathered) return
+  const { steps: arrived, draft = windowOf(agentId).draft } = reader.gathered
+  reader.gathered = undefined
   const joined = appended(windowOf(agentId).steps, arrived)
   const steps = bounded(joined, reader.atEnd ? "newest" : "oldest")
   // What the reader is looking at stays. The rest waits on the relay.
@@ -195,29 +203,38 @@ function receive(agentId: string, reader: Reader, arrived: TranscriptStep[], dra
   if (lastSeqOf(arrived) > lastSeqOf(steps)) follow(agentId, reader)
 }
 
+function gatheredFor(agentId: string): Reader["gathered"] {
+  const reader = readers.get(agentId)
+  if (!reader?.following) return undefined
+  if (!reader.gathered) setTimeout(() => showGathered(agentId, reader), GATHER_MS)
+  return (reader.gathered ??= { steps: [] })
+}
+
+function setDraft(agentId: string, text: string): void {
+  const gathered = gatheredFor(agentId)
+  if (gathered) gathered.draft = text
+}
+
 relayLink.onBatch((frames) => {
-  for (const [agentId, reader] of readers) {
-    if (!reader.following) continue
-    const arrived: TranscriptStep[] = []
-    let { draft } = windowOf(agentId)
-    for (const frame of frames) {
-      if (frame.type === "step" && frame.step.agentId === agentId) {
-        arrived.push(frame.step)
-        if (frame.step.kind === "thought") draft = ""
-      } else if (frame.type === "step.draft" && frame.agentId === agentId) {
-        draft = frame.text
-      } else if (frame.type === "agent.status" && frame.agent.id === agentId) {
-        if (frame.agent.status === "stopped" || frame.agent.status === "offline") draft = ""
-      }
-    }
-    if (arrived.length > 0 || draft !== windowOf(agentId).draft) {
-      receive(agentId, reader, arrived, draft)
+  for (const frame of frames) {
+    if (frame.type === "step") {
+      const { agentId, kind } = frame.step
+      gatheredFor(agentId)?.steps.push(frame.step)
+      if (kind === "thought") setDraft(agentId, "")
+    } else if (frame.type === "step.draft") {
+      setDraft(frame.agentId, frame.text)
+    } else if (frame.type === "agent.status") {
+      const { id, status } = frame.agent
+      if (status === "stopped" || status === "offline") setDraft(id, "")
     }
   }
 })
 
 relayLink.onState((state) => {
   for (const [agentId, reader] of readers) {
+    // A session that has ended leaves nothing to show.
+    if (state === "offline") showGathered(agentId, reader)
+    reader.gathered = undefined
     reader.following = false
     if (windowOf(agentId).draft) change(agentId, { draft: "" })
     if (state === "online" && !windowOf(agentId).behind) void showLatest(agentId)

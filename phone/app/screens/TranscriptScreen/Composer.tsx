@@ -6,7 +6,7 @@ import FastForward from "lucide-react-native/icons/fast-forward"
 import Square from "lucide-react-native/icons/square"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import WifiOff from "lucide-react-native/icons/wifi-off"
-import { memo, useEffect, useRef, useState } from "react"
+import { memo, useEffect, useMemo, useRef, useState } from "react"
 import { useController, useForm } from "react-hook-form"
 import { StyleSheet, TextInput, View } from "react-native"
 import { z } from "zod"
@@ -29,6 +29,14 @@ import { useComposerInput } from "./useComposerInput"
 
 const resolver = zodResolver(z.object({ text: messageTextSchema }))
 const COUNT_FROM = LIMITS.messageChars * 0.9
+
+const Arrow = memo(function Arrow() {
+  return (
+    <View style={looks.disc}>
+      <Glyph icon={ArrowUp} size="large" tone="inverse" />
+    </View>
+  )
+})
 
 interface Props {
   agentId: string
@@ -72,6 +80,20 @@ export const Composer = memo(function Composer({ agentId, onSent }: Props) {
     })()
   const platformProps = useComposerInput(input, text, () => send(false))
 
+  // Made once, as is the arrow, so that a key press draws only the field.
+  const microphone = useMemo(
+    () => (
+      <DictateButton
+        disabled={stopped}
+        onText={(words) => {
+          extendDraft(agentId, words)
+          setDictated(true)
+        }}
+      />
+    ),
+    [agentId, stopped],
+  )
+
   function notice() {
     if (link === "offline") return <Note icon={WifiOff} text={t("transcript.composer.offline")} />
     if (stopped) return <Note icon={Square} text={t("transcript.composer.stopped")} />
@@ -103,13 +125,7 @@ export const Composer = memo(function Composer({ agentId, onSent }: Props) {
     <View style={layout.tight}>
       {above && <View style={layout.spread}>{above}</View>}
       <View style={[looks.surface, focused && looks.focused, tooLong && looks.invalid]}>
-        <DictateButton
-          disabled={stopped}
-          onText={(words) => {
-            extendDraft(agentId, words)
-            setDictated(true)
-          }}
-        />
+        {microphone}
         <TextInput
           ref={input}
           multiline
@@ -132,9 +148,7 @@ export const Composer = memo(function Composer({ agentId, onSent }: Props) {
           onPress={() => send(false)}
           style={looks.send}
         >
-          <View style={looks.disc}>
-            <Glyph icon={ArrowUp} size="large" tone="inverse" />
-          </View>
+          <Arrow />
         </Tappable>
       </View>
       {length >= COUNT_FROM && (

@@ -96,6 +96,8 @@ export function useFollowEnd<Item>(options: Options<Item>) {
     onScrollBeginDrag: onHand,
     // Before the frame is painted, so that the end never slips out of view.
     onCommitLayoutEffect() {
+      // Each of the list's own moves comes with a commit, even one that keeps its height.
+      if (seen.current.atEnd) unsettle()
       const height = list.current?.getChildContainerDimensions().height ?? 0
       if (height !== seen.current.height && !handled.current) keepUp()
       seen.current.height = height
