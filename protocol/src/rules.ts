@@ -36,9 +36,18 @@ export const ruleDraftSchema = z.object({
 })
 export type RuleDraft = z.infer<typeof ruleDraftSchema>
 
+/** Ignoring a stored rule's `kind` or `expiresAt` would make a grant that was meant to end last. */
+export const sentDraftSchema = z
+  .looseObject({})
+  .refine(
+    ({ kind, expiresAt, minutes }) => minutes !== undefined || (kind !== "temporary" && !expiresAt),
+    "Make a temporary rule with minutes: 15, 60 or 480, not with kind or expiresAt",
+  )
+  .pipe(ruleDraftSchema)
+
 export const ruleDraftsSchema = z.preprocess(
   (drafts): unknown => (Array.isArray(drafts) ? drafts : [drafts]),
-  z.array(ruleDraftSchema).max(LIMITS.pageItems),
+  z.array(sentDraftSchema).max(LIMITS.pageItems),
 )
 
 /** An empty `within` or `methods` lifts that narrowing; `minutes: null` makes the rule lasting. */

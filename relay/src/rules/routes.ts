@@ -1,9 +1,9 @@
 import {
   pageQuerySchema,
   ruleCopySchema,
-  ruleDraftSchema,
   ruleDraftsSchema,
   rulePatchSchema,
+  sentDraftSchema,
 } from "@reins/protocol"
 import { z } from "zod"
 import { DONE, wholeList, type Handlers } from "../http/handlers"
@@ -17,7 +17,7 @@ export const ruleRoutes = {
     listRules(sql, await readAgent(), relay.clock.now(), input(pageQuerySchema)),
   "POST /agents/:id/rules": ({ withAgent, input }) =>
     withAgent(
-      async (change, agent) => (await saveDrafts(change, agent, [input(ruleDraftSchema)]))[0]!,
+      async (change, agent) => (await saveDrafts(change, agent, [input(sentDraftSchema)]))[0]!,
     ),
   "POST /agents/:id/rules/batch": ({ withAgent, input }) =>
     withAgent(async (change, agent) =>

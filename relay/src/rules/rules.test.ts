@@ -72,6 +72,20 @@ describe.each(STORES)("rules on %s", (store) => {
     expect(await owner.rules("photos")).toHaveLength(2)
   })
 
+  it("never makes a lasting rule of one that was sent with an end", async () => {
+    const { owner, add } = await setUp({ pro: true })
+    for (const end of [{ kind: "temporary" }, { expiresAt: "2040-01-01T00:00:00.000Z" }]) {
+      const drafts = [shell("ls *", end)]
+      await expect(add(drafts[0])).rejects.toThrow("minutes")
+      await expect(
+        owner.call("POST /agents/:id/rules/batch", "photos", { drafts }),
+      ).rejects.toThrow("minutes")
+    }
+    expect(await owner.rules("photos")).toEqual([])
+    expect((await add(shell("ls *", { kind: "always", expiresAt: null }))).kind).toBe("always")
+    expect((await add(shell("du *", { kind: "temporary", minutes: 15 }))).kind).toBe("temporary")
+  })
+
   it("lets no path lead to an allow rule for purchases or deletes", async () => {
     const { owner, add } = await setUp({ pro: true })
     const refused = { code: "approved_each_time" }
