@@ -22,6 +22,10 @@ export const TAG_VARIABLE = "REINS_PROCESS_TAG"
 export const OS = process.platform === "darwin" ? "mac" : "linux"
 
 const onLinux = OS === "linux"
+
+/** What Node calls a pipe is a socket, and Linux cannot open that as /dev/stdout or /dev/stderr. */
+export const NEEDS_REAL_PIPES = onLinux
+
 const TAG_IN_ENVIRONMENT = new RegExp(`(?:^|[\\0 ])${TAG_VARIABLE}=(\\d+)`)
 const TAG_IN_LIMITS = /^Max file locks +(\d+)/m
 const NO_HARD_LIMIT = /^Max file locks +\S+ +unlimited/m

@@ -89,12 +89,18 @@ export interface RunContext {
 
   /**
    * Starts a process that Stop will end. Its environment is the daemon's without model keys or
-   * Reins' credentials, plus `env`. `keepModelKeys` is for an outside agent's own program.
+   * Reins' credentials, plus `env`. `keepModelKeys` is for an outside agent's own program, and
+   * `realPipes` is as `spawnOnPipes`.
    */
   spawn(
     command: string,
     args: string[],
-    options?: { cwd?: string; env?: Record<string, string>; keepModelKeys?: boolean },
+    options?: {
+      cwd?: string
+      env?: Record<string, string>
+      keepModelKeys?: boolean
+      realPipes?: boolean
+    },
   ): SpawnedProcess
 
   displays(): Promise<Display[]>

@@ -1,14 +1,14 @@
 import { cpSync, existsSync, readdirSync } from "node:fs"
-import { join, relative, resolve } from "node:path"
+import { join, relative } from "node:path"
 import { machineIdPath } from "../pairing/join"
 import { relayFolder } from "../pairing/local-relay"
-import { ensurePrivateFolder, reinsHome } from "../state/home"
+import { ensurePrivateFolder, reinsHome, typedPath } from "../state/home"
 import { backupHost } from "../store"
 import { databasePath } from "../store/database"
 import { backupRelay } from "./serve-relay"
 
 export async function backUp(given: string): Promise<void> {
-  const [home, copy] = [reinsHome(), resolve(given)]
+  const [home, copy] = [reinsHome(), typedPath(given)]
   const hasHost = existsSync(databasePath(home))
   const hasRelay = existsSync(relayFolder(home)) && !process.env.DATABASE_URL
   if (!hasHost && !hasRelay) throw new Error(`There is nothing to back up in ${home}.`)

@@ -1,6 +1,4 @@
 import { readFileSync, realpathSync } from "node:fs"
-import { homedir } from "node:os"
-import { resolve } from "node:path"
 import { describeIssue } from "@reins/protocol"
 import { z } from "zod"
 import {
@@ -10,6 +8,7 @@ import {
   type AgentDefinition,
 } from "../agents/definition"
 import { checkFolder } from "../runs/load-driver"
+import { typedPath } from "../state/home"
 
 export interface DefinitionOptions {
   folder?: string
@@ -97,13 +96,15 @@ function read<Value>(text: string | undefined, parse: (text: string) => Value) {
 }
 
 function folderAt(path: string): string {
-  const folder = resolve(path.replace(/^~(?=\/|$)/, homedir()))
+  const folder = typedPath(path)
   checkFolder(folder)
   return realpathSync(folder)
 }
 
 function endpointAt(url: string): string {
-  if (/^https?:\/\//i.test(url) && URL.canParse(url)) return url
+  if (/^https?:\/\//i.test(url) && URL.canParse(url)) {
+    return url.replace(/(\/chat\/completions)?\/*$/, "")
+  }
   throw new Error("--endpoint takes a web address, such as http://localhost:11434/v1.")
 }
 
@@ -126,7 +127,7 @@ function presetNamed(name: string): string {
 
 function serversIn(path: string) {
   try {
-    const file: unknown = JSON.parse(new TextDecoder().decode(readFileSync(path)))
+    const file: unknown = JSON.parse(new TextDecoder().decode(readFileSync(typedPath(path))))
     return z.object({ mcpServers: serversSchema }).parse(file).mcpServers
   } catch (error) {
     const cause = error instanceof z.ZodError ? describeIssue(error) : (error as Error).message

@@ -13,7 +13,7 @@ export async function printHistory(name: string, options: HistoryOptions): Promi
   const pairing = readPairing(home)
   if (!pairing) throw new Error("The relay keeps the history, and this computer is not paired.")
   const { journal, roster } = openStore(home)
-  const { id } = roster.named(name)
+  const { id } = roster.everNamed(name) ?? roster.named(name)
   journal.close()
 
   const list = options.requests ? "requests" : "steps"

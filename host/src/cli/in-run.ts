@@ -1,6 +1,7 @@
 // The commands that a script calls. `reins ask` runs once for every action, so nothing heavy is
 // imported here: the daemon does the checking.
-import { openSync, readSync } from "node:fs"
+import { closeSync, openSync, readSync } from "node:fs"
+import { isatty } from "node:tty"
 import type { Action, ActionType, DisplayContent, Preview } from "@reins/protocol"
 import { LIMITS } from "@reins/protocol/limits"
 import type { UnreadInstruction } from "../agents/driver"
@@ -18,8 +19,8 @@ export interface AskOptions {
 const EXIT_STATUS = { allowed: 0, denied: 1, returned: 3 }
 
 export function ask(options: AskOptions): Promise<void> {
+  const action = actionOf(options)
   return inRun(async (daemon, credential) => {
-    const action = actionOf(options)
     await report(await daemon.call("script.ask", { credential, action }), daemon, credential)
   })
 }
@@ -52,6 +53,11 @@ function inRun(use: (daemon: DaemonClient, credential: string) => Promise<void>)
   const { [CREDENTIAL_VARIABLE]: credential, REINS_HOME: home } = process.env
   if (!credential || !home)
     throw new Error("This works only inside a run: reins run NAME -- COMMAND")
+  // On exit Node restores the terminal, and aborts into the transcript if that has closed.
+  if (isatty(0)) {
+    closeSync(0)
+    openSync("/dev/null", "r")
+  }
   return withDaemon(home, (daemon) => use(daemon, credential))
 }
 

@@ -19,7 +19,9 @@ export function contentOf(kind: string, words: string[], options: ShowOptions): 
     case "note":
       return { kind, payload: { text: words.length > 0 ? words.join(" ") : typed() } }
     case "list": {
-      const items = (words.length > 0 ? words : typed().split("\n")).filter((item) => item.trim())
+      const items = (words.length > 0 ? words : typed().split(/[\r\n]/)).filter((item) =>
+        item.trim(),
+      )
       return { kind, payload: { title: options.title, items } }
     }
     case "photo": {

@@ -12,6 +12,8 @@ import { startDemoWhenPaired } from "./start-demo"
 
 export type StartOptions = RelayOptions & { demo?: boolean }
 
+const LOOK_EVERY_MS = 1000
+
 const FIRST_STEPS = `  1. Open that address and enter your email. The sign-in code is printed here, or mailed
      to you when SMTP_URL is set.
   2. The app then shows a pairing code. Type it here and press Enter.
@@ -35,11 +37,12 @@ export async function start(options: StartOptions): Promise<void> {
     console.log(`Until then, this computer stays paired with ${email} at ${relayUrl}.`)
   }
 
-  void pairFromTerminal(home, relay.localUrl, daemon)
+  const stopListening = pairFromTerminal(home, relay.localUrl, daemon)
   if (options.demo) void startDemoWhenPaired(home, daemon)
 
   await shutdown
   console.log("\nStopping.")
+  stopListening()
   await daemon.close()
   await relay.close()
   process.exit(0)
@@ -57,20 +60,32 @@ async function repointPairing(home: string, relayUrl: string): Promise<boolean> 
   return known
 }
 
-/** Keeps listening, so that a computer unpaired from the phone can be paired again. */
-async function pairFromTerminal(home: string, relayUrl: string, daemon: Daemon): Promise<void> {
-  for await (const line of createInterface({ input: process.stdin })) {
+/** Takes a code whenever one is needed, also after an Unpair. Returns the way to stop. */
+function pairFromTerminal(home: string, relayUrl: string, daemon: Daemon): () => void {
+  const pairedHere = () => {
     const status = daemon.status()
-    const pairedHere = status.link === "online" && status.relayUrl === relayUrl
-    if (pairedHere || !line.trim()) continue
-    const code = parsePairingLink(line)?.code
-    try {
-      if (!code) throw new Error("A pairing code is 8 letters and digits, shown in the app")
-      const name = status.hostName ?? defaultHostName()
-      const { email, hostName } = await joinAccount(home, { relayUrl }, code, name)
-      console.log(`Paired "${hostName}" with ${email}. Ctrl-C stops everything.`)
-    } catch (error) {
-      console.log(`Not paired: ${(error as Error).message}\nType the code again.`)
-    }
+    return status.link !== "revoked" && status.relayUrl === relayUrl
+  }
+  const input = createInterface({ input: process.stdin })
+  // Reading the terminal suspends a background job, and its agents with it.
+  const listenIfNeeded = () => (pairedHere() ? input.pause() : input.resume())
+  const watch = setInterval(listenIfNeeded, LOOK_EVERY_MS)
+  input.once("close", () => clearInterval(watch))
+  input.on("line", (line) => {
+    if (pairedHere() || !line.trim()) return
+    void pairWithTyped(home, relayUrl, line, daemon.status().hostName ?? defaultHostName())
+  })
+  listenIfNeeded()
+  return () => input.close()
+}
+
+async function pairWithTyped(home: string, relayUrl: string, line: string, name: string) {
+  const code = parsePairingLink(line)?.code
+  try {
+    if (!code) throw new Error("A pairing code is 8 letters and digits, shown in the app")
+    const { email, hostName } = await joinAccount(home, { relayUrl }, code, name)
+    console.log(`Paired "${hostName}" with ${email}. Ctrl-C stops everything.`)
+  } catch (error) {
+    console.log(`Not paired: ${(error as Error).message}\nType the code again.`)
   }
 }

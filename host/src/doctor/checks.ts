@@ -74,5 +74,9 @@ async function checkEndpoint({ endpoint, model, keyVariable }: DefinitionOf<"hou
   if ([401, 403].includes(response.status)) {
     throw new Error(`${endpoint} refused the key. Name its variable with --key-env.`)
   }
+  if (response.status === 404) {
+    const withVersion = await fetchText("the model", endpoint, "/v1/models", { headers })
+    if (withVersion.status === 200) throw new Error(`Add /v1 to the end of --endpoint ${endpoint}`)
+  }
   return `${model} at ${endpoint}, which answers.`
 }

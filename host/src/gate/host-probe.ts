@@ -1,16 +1,15 @@
 import { createHash } from "node:crypto"
 import { lookup } from "node:dns/promises"
-import { readdirSync, readFileSync, readlinkSync, realpathSync, statSync } from "node:fs"
-import { basename, dirname, join } from "node:path"
+import { readdirSync, readFileSync, statSync } from "node:fs"
 import { setTimeout as sleep } from "node:timers/promises"
 import type { Action } from "@reins/protocol"
 import { hostNamesOf, isPrivateAddress, type HostProbe } from "@reins/rules"
+import { orNull, realLocation } from "./real-location"
 
 /** DNS answers by name. Empty for a name that does not resolve. */
 export type Addresses = Map<string, string[]>
 
 const DNS_PATIENCE_MS = 3000
-const MOST_LINKS = 40
 /** Reading more would hold up every other agent. */
 const LARGEST_HASHED_BYTES = 4n * 1024n * 1024n
 
@@ -28,7 +27,7 @@ export async function resolveNames(action: Action): Promise<Addresses> {
 /** This computer's disk as it is now, and the given DNS answers. */
 export function probeHost(addresses: Addresses = new Map()): HostProbe {
   return {
-    realPath: (path) => realPath(path, MOST_LINKS),
+    realPath: realLocation,
     kindOf: (path) => orNull(() => (statSync(path).isDirectory() ? "folder" : "file")),
     hashOf: (path) => orNull(() => hashOf(path)),
     list: (folder) =>
@@ -38,30 +37,6 @@ export function probeHost(addresses: Addresses = new Map()): HostProbe {
       })),
     resolvesPrivately: (name) => addresses.get(name)?.some(isPrivateAddress) ?? false,
   }
-}
-
-/** Walks down from the root, since `realpath` gives up on a dangling link or a missing name. */
-function realPath(path: string, linksLeft: number): string {
-  const whole = orNull(() => realpathSync.native(path))
-  if (whole) return whole
-  let reached = "/"
-  const names = path.split("/").reverse()
-  for (let name; (name = names.pop()) !== undefined;) {
-    const next = join(reached, name)
-    const target = linksLeft > 0 ? orNull(() => readlinkSync(next)) : null
-    if (target === null) {
-      reached = next
-      continue
-    }
-    linksLeft--
-    if (target.startsWith("/")) reached = "/"
-    names.push(...target.split("/").reverse())
-  }
-  // On a disk that ignores letter case, this gives the folder's own spelling.
-  return join(
-    orNull(() => realpathSync.native(dirname(reached))) ?? dirname(reached),
-    basename(reached),
-  )
 }
 
 function hashOf(path: string): string | null {
@@ -74,12 +49,4 @@ function hashOf(path: string): string | null {
       ? `${stats.ino}:${stats.size}:${stats.ctimeNs}`
       : readFileSync(path)
   return createHash("sha256").update(identity).digest("hex")
-}
-
-function orNull<Value>(look: () => Value): Value | null {
-  try {
-    return look()
-  } catch {
-    return null
-  }
 }

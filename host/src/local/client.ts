@@ -48,6 +48,8 @@ export class DaemonClient {
 }
 
 const GONE = "The Reins daemon has stopped, so nothing is approved."
+const SILENT = "The Reins daemon does not answer. If it was suspended with Ctrl-Z, run fg there."
+const STATUS_PATIENCE_MS = 10_000
 const NOT_RUNNING = ["ENOENT", "ECONNREFUSED", "ENOTDIR"]
 
 /** Null when no daemon runs for this state folder. */
@@ -79,5 +81,18 @@ export async function withDaemon<Result>(
 /** Null when no daemon runs. */
 export async function daemonStatus(home: string): Promise<DaemonStatus | null> {
   const daemon = await connectToDaemon(home)
-  return daemon && daemon.call("status", {}).finally(() => daemon.close())
+  if (!daemon) return null
+  return new Promise((resolve, reject) => {
+    const patience = setTimeout(() => {
+      reject(new Error(SILENT))
+      daemon.close()
+    }, STATUS_PATIENCE_MS)
+    daemon
+      .call("status", {})
+      .then(resolve, reject)
+      .finally(() => {
+        clearTimeout(patience)
+        daemon.close()
+      })
+  })
 }

@@ -1,6 +1,7 @@
-import { spawn } from "node:child_process"
+import { spawn, type ChildProcessWithoutNullStreams } from "node:child_process"
 import type { SpawnedProcess } from "../agents/driver"
 import { tagged, type ProcessInfo } from "../platform"
+import { spawnOnPipes } from "./pipes"
 import { commandTag, runTagOf } from "./tags"
 import { killTree } from "./tree"
 
@@ -15,10 +16,19 @@ export class RunProcesses {
   readonly includes = ({ pid, tags }: ProcessInfo): boolean =>
     this.roots.has(pid) || tags.some((tag) => runTagOf(tag) === this.tag)
 
-  spawn(command: string, args: string[], cwd: string, env: NodeJS.ProcessEnv): SpawnedProcess {
+  spawn(
+    command: string,
+    args: string[],
+    cwd: string,
+    env: NodeJS.ProcessEnv,
+    realPipes = false,
+  ): SpawnedProcess {
     const tag = commandTag(this.tag, ++this.commands)
     const start = tagged(tag, command, args, env, cwd)
-    const child = spawn(start.command, start.args, { cwd, env: start.env, detached: true })
+    const options = { cwd, env: start.env, detached: true }
+    const child = realPipes
+      ? (spawnOnPipes(start.command, start.args, "pipe", options) as ChildProcessWithoutNullStreams)
+      : spawn(start.command, start.args, options)
     // Writing to a program that has just been ended is no reason for the daemon to fall.
     child.stdin.on("error", () => {})
     child.on("error", () => {})

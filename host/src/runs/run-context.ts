@@ -77,7 +77,13 @@ export function contextOf(services: Services, run: Run): RunContext {
       const secrets = [...keyVariables(roster), ...(keyVariable ? [keyVariable] : [])]
       const inherited = withoutSecrets(env, secrets, options.keepModelKeys)
       const cwd = options.cwd ?? run.scene.folder
-      return run.processes.spawn(command, args, cwd, { ...inherited, ...options.env })
+      return run.processes.spawn(
+        command,
+        args,
+        cwd,
+        { ...inherited, ...options.env },
+        options.realPipes,
+      )
     },
 
     displays: async () => (await callRelay(pairing(), "GET /host/displays")).items,

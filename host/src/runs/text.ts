@@ -11,7 +11,7 @@ export function cut(text: string, limit: number): string {
 export function withoutEscapes(text: string): string {
   return stripVTControlCharacters(text)
     .replace(/\r\n?/g, "\n")
-    .replace(/[^\P{Cc}\n\t]/gu, "")
+    .replace(/[^\P{Cc}\n\t]+/gu, "")
 }
 
 export function oneLine(text: string, limit: number): string {

@@ -54,10 +54,16 @@ export class Roster {
   }
 
   byName(name: string): StoredAgent | undefined {
-    const row = this.journal
-      .sql<Row>(`${SELECT} where handle = ? and not retired`)
-      .get(checkName(name))
-    return row && fromRow(row)
+    const agent = this.everNamed(name)
+    return agent?.retired ? undefined : agent
+  }
+
+  /** Also one that was removed. SQLite ignores the case of ASCII letters only. */
+  everNamed(name: string): StoredAgent | undefined {
+    const wanted = checkName(name).toLowerCase()
+    const names = this.journal.sql<Pick<Row, "id" | "handle">>("select id, handle from agents")
+    const found = names.all().find(({ handle }) => handle.toLowerCase() === wanted)
+    return found && this.byId(found.id)
   }
 
   named(name: string): StoredAgent {
@@ -74,7 +80,7 @@ export class Roster {
          values (?, ?, 'script', '', ?, ?)
          on conflict (handle) do update set retired = 0 returning id`,
       )
-      .get(randomUUID(), checkName(name), this.home, isoTime(now))!
+      .get(randomUUID(), this.everNamed(name)?.handle ?? checkName(name), this.home, isoTime(now))!
     return id
   }
 

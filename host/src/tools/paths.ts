@@ -1,9 +1,10 @@
-import { lstatSync, readlinkSync, realpathSync } from "node:fs"
-import { basename, dirname, join, relative, resolve, sep } from "node:path"
+import { lstatSync } from "node:fs"
+import { join, relative, resolve, sep } from "node:path"
 import type { Scene } from "@reins/protocol"
 import { z } from "zod"
+import { realLocation } from "../gate/real-location"
 
-const MOST_LINKS = 40
+export { realLocation }
 
 export const pathSchema = z
   .string()
@@ -15,16 +16,6 @@ export const entryAt = (path: string) => lstatSync(path, { throwIfNoEntry: false
 
 export function absolutePath(path: string, scene: Scene): string {
   return /^~(\/|$)/.test(path) ? join(scene.home, path.slice(1)) : resolve(scene.folder, path)
-}
-
-/** Where a path leads with every link followed, even when its end does not exist yet. */
-export function realLocation(path: string, linksFollowed = 0): string {
-  if (linksFollowed > MOST_LINKS) throw new Error(`${path} is a loop of symbolic links`)
-  const entry = entryAt(path)
-  if (entry && !entry.isSymbolicLink()) return realpathSync.native(path)
-  const parent = realLocation(dirname(path), linksFollowed)
-  if (!entry) return join(parent, basename(path))
-  return realLocation(resolve(parent, readlinkSync(path)), linksFollowed + 1)
 }
 
 export function isInside(folder: string, path: string): boolean {

@@ -99,8 +99,8 @@ export class StandInRun implements RunContext {
     return { instructions, confirm, release() {} }
   }
 
-  spawn: RunContext["spawn"] = (command, args, { cwd = this.scene.folder, env } = {}) =>
-    this.processes.spawn(command, args, cwd, { ...this.env, ...env })
+  spawn: RunContext["spawn"] = (command, args, { cwd = this.scene.folder, env, realPipes } = {}) =>
+    this.processes.spawn(command, args, cwd, { ...this.env, ...env }, realPipes)
 
   step = (step: NewStep) => void this.steps.push(step)
   draft = (text: string) => void this.drafts.push(text)

@@ -86,3 +86,11 @@ test.each([{}, { command: " " }, { command: "a\0b" }, null])(
     expect(run.asked).toEqual([])
   },
 )
+
+test("a command can write to /dev/stdout and /dev/stderr by name", async () => {
+  const run = new StandInRun()
+  for (const stream of ["/dev/stdout", "/dev/stderr"]) {
+    const result = await run.use("shell", { command: `echo hello > ${stream}` })
+    expect(result).toEqual({ outcome: "done", text: "hello" })
+  }
+})

@@ -48,12 +48,13 @@ async function runBash(
   const spawned = context.spawn("bash", [...BASH_OPTIONS, command], {
     cwd: context.scene.folder,
     env: NO_START_UP_FILES,
+    realPipes: true,
   })
   const { child } = spawned
   const output = new BoundedText()
   const collect = (text: string) => void output.add(text)
   const pipes = [child.stdout, child.stderr]
-  const closed = new Promise<boolean>((resolve) => child.once("close", () => resolve(true)))
+  const closed = Promise.allSettled(pipes.map((pipe) => once(pipe, "close"))).then(() => true)
   for (const pipe of pipes) pipe.setEncoding("utf8").on("data", collect)
   child.stdin.destroy()
 

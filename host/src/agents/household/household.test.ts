@@ -215,3 +215,12 @@ test("a model that goes round in circles is paused", async () => {
   )
   expect(await work("Task")).toMatch(/^Paused after 200 steps/)
 })
+
+test("works with an endpoint that answers all at once when asked for a stream", async () => {
+  const { run, work } = await household([
+    { whole: true, calls: [shell("echo one"), shell("echo two")] },
+    { whole: true, text: "Both done." },
+  ])
+  expect(await work("Check")).toBe("Both done.")
+  expect(run.steps.map(({ text }) => text)).toEqual(["one", "two", "Both done."])
+})

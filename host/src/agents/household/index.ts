@@ -6,6 +6,7 @@ import type { AgentDriver, RunContext } from "../driver"
 import { AgentLoop } from "./agent-loop"
 import { explainModelFailure } from "./model-failure"
 import { systemPrompt } from "./system-prompt"
+import { fetchAsStream } from "./whole-answers"
 
 /** Ollama's own default. It cuts a longer prompt silently, instructions and all. */
 const DEFAULT_CONTEXT_TOKENS = 4096
@@ -19,6 +20,7 @@ export function createHouseholdDriver(
     name: "household",
     baseURL: definition.endpoint,
     apiKey: modelKey,
+    fetch: fetchAsStream,
   })
   const ownTools = builtInTools(context)
   const servers = new McpServers(context, definition.mcpServers ?? {})

@@ -14,6 +14,8 @@ export interface MockReply {
   error?: { status: number; message: string }
   /** Drops the connection after `text`. */
   cut?: boolean
+  /** Answers with one JSON body even when asked for a stream. */
+  whole?: boolean
 }
 
 export interface MockMessage {
@@ -111,7 +113,7 @@ async function answer(request: MockRequest, reply: MockReply, response: ServerRe
   const envelope = { id: `chatcmpl-${randomUUID()}`, created: 0, model: request.model }
   const usage = { prompt_tokens: 1, completion_tokens: 1, total_tokens: 2 }
 
-  if (!request.stream) {
+  if (!request.stream || reply.whole) {
     await reply.hold
     const message = { role: "assistant", content: reply.text ?? null, tool_calls: calls }
     response.writeHead(200, { "content-type": "application/json" })

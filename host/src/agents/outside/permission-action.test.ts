@@ -27,6 +27,16 @@ test("a command is taken from the arguments, with its folder and its word bounda
   })
 })
 
+test("a path with .. after a link is judged where it leads on disk too", () => {
+  const edit = (path) => read({ kind: "edit", content: [diff(path, "", "x")] })
+  expect(edit("link/../note.md")).toMatchObject({
+    target: at("note.md"),
+    moreTargets: [join(home, "note.md")],
+  })
+  expect(edit("lists/../note.md").moreTargets).toBeUndefined()
+  expect(read({ kind: "read", locations: [{ path: "link/../list.md" }] }).free).toBe(false)
+})
+
 test("an edit names every file, and shows what a whole-file write replaces", () => {
   const content = [diff("list.md", null, "milk\n"), diff("b.md", "a\n", "b\n")]
   const action = read({ kind: "edit", content, locations: [{ path: "~/c.md" }] })

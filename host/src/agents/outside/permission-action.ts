@@ -119,7 +119,16 @@ const stringsOf = (...values: unknown[]) =>
 function pathsOf(call: ReportedCall, input: Table, scene: Scene): string[] {
   const named = [...diffsOf(call), ...(call.locations ?? [])].map(({ path }) => path)
   const paths = stringsOf(...named, input.path, input.file_path, input.filePath)
-  return [...new Set(paths.map((path) => absolutePath(path, scene)))]
+  return [...new Set(paths.flatMap((path) => meaningsOf(path, scene)))]
+}
+
+/** After a link, `..` leads one way as text and another on disk. An agent may take either. */
+function meaningsOf(path: string, scene: Scene): string[] {
+  const asText = absolutePath(path, scene)
+  if (!path.split("/").includes("..")) return [asText]
+  const [first = "", ...rest] = path.split("/")
+  const onDisk = realLocation([absolutePath(first || "/", scene), ...rest].join("/"))
+  return onDisk === realLocation(asText) ? [asText] : [asText, onDisk]
 }
 
 function onFiles(

@@ -16,3 +16,7 @@ it("leaves a flood out of the transcript with one mark, and resumes later", () =
   expect(allowance.take(10, 1000)).toBe("drop")
   expect(allowance.take(10, 120_000)).toBe("keep")
 })
+
+it("makes no step of output that would show as nothing", () => {
+  expect(stepTexts(`${"\0".repeat(50_000)}\x07 \n`)).toEqual([])
+})

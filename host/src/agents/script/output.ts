@@ -16,7 +16,7 @@ export function stepTexts(output: string): string[] {
     texts.push(piece.replace(/\r?\n$/, ""))
     rest = rest.slice(piece.length)
   }
-  return texts.filter((text) => text.trim() !== "")
+  return texts.filter((text) => /[^\s\p{Cc}]/u.test(text))
 }
 
 /** Copies a script's stream to the terminal byte for byte, and to the transcript as text. */
@@ -37,8 +37,12 @@ export async function passOutput(
   }
 
   for await (const bytes of source as AsyncIterable<Buffer>) {
-    await new Promise((written) => terminal.write(bytes, written))
+    const failure = await new Promise<NodeJS.ErrnoException | null | undefined>((written) =>
+      terminal.write(bytes, written),
+    )
     held += decoder.write(bytes)
+    // A reader such as `head` has seen enough. Leaving closes the script's pipe, as a shell would.
+    if (failure?.code === "EPIPE") break
     const whole = held.length > LIMITS.stepChars && !held.includes("\n")
     const length = whole ? held.length : held.lastIndexOf("\n") + 1
     if (length > 0) await release(length)

@@ -1,4 +1,3 @@
-import { spawn } from "node:child_process"
 import { renameSync, writeFileSync } from "node:fs"
 import { constants } from "node:os"
 import { delimiter, join } from "node:path"
@@ -8,12 +7,18 @@ import { CREDENTIAL_VARIABLE, type DaemonClient } from "../../local/client"
 import { thisCaller } from "../../local/caller"
 import { tagged } from "../../platform"
 import { withoutSecrets } from "../../processes/environment"
+import { spawnOnPipes } from "../../processes/pipes"
 import { RunProcesses } from "../../processes/run-processes"
 import { ensurePrivateFolder } from "../../state/home"
 import { passOutput } from "./output"
 
 /** For a `tee` or the like to pass on the script's last words. */
 const LAST_OUTPUT_MS = 200
+
+const START_FAILURES: Record<string, string> = {
+  ENOENT: "no such program",
+  EACCES: "it is not executable. Try chmod +x, or name its interpreter",
+}
 
 interface Exit {
   status: number
@@ -36,15 +41,16 @@ export async function runScript(
   const started = await daemon.call("script.start", { caller: thisCaller(), name, folder, command })
   const { credential, tag, keyVariables } = started
   const env = {
+    // On a pipe, Python would hold its output back from the transcript until it ends.
+    PYTHONUNBUFFERED: "1",
     ...withoutSecrets(process.env, keyVariables),
     PATH: path,
     REINS_HOME: home,
     [CREDENTIAL_VARIABLE]: credential,
   }
   const start = tagged(tag, program, args, env, folder)
-  const child = spawn(start.command, start.args, {
+  const child = spawnOnPipes(start.command, start.args, "inherit", {
     env: start.env,
-    stdio: ["inherit", "pipe", "pipe"],
     // A group of its own would cost it the terminal, and with that any password prompt.
     detached: !process.stdin.isTTY,
   })
@@ -95,7 +101,7 @@ function exitOf(code: number | null, signal: NodeJS.Signals | null): Exit {
 
 /** With the statuses that a shell gives. */
 function failureToStart(program: string, { code }: NodeJS.ErrnoException): Exit {
-  const activity = `Could not start ${program}: ${code === "ENOENT" ? "no such program" : code}`
+  const activity = `Could not start ${program}: ${START_FAILURES[code ?? ""] ?? code}`
   console.error(`reins: ${activity}`)
   return { status: code === "ENOENT" ? 127 : 126, activity }
 }
