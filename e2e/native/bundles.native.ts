@@ -55,6 +55,12 @@ describe.each(["ios", "android"])("the %s release bundle", (platform) => {
     expect(sources().filter((source) => webOnly.test(source))).toEqual([])
   })
 
+  test("takes the fonts that have no ligatures", () => {
+    const bundle = textOf(folder, ".js").join()
+    expect(bundle).toContain("dist/fonts")
+    expect(bundle).not.toContain("@expo-google-fonts")
+  })
+
   test('has no stand-in and no "000000" sign-in', () => {
     const forTests = /standIns|\.test-support|\.test\.tsx?$|eventemitter3|protocol\/src\/testing/
     expect(sources().filter((source) => forTests.test(source))).toEqual([])
