@@ -6,7 +6,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { KeyboardProvider } from "react-native-keyboard-controller"
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context"
 import { watchRequests } from "@/alerts/watchRequests"
-import { ConfirmationHost, showToast, ToastHost } from "@/components"
+import { ConfirmationHost, showToast } from "@/components"
 import { t } from "@/i18n"
 import { restoreSession, useSession } from "@/models"
 import { RootNavigator } from "@/navigators/RootNavigator"
@@ -41,7 +41,6 @@ export function ReinsApp() {
           {!starting && (fontsLoaded || fontError) && (
             <CrashGuard>
               <RootNavigator />
-              <ToastHost />
               <ConfirmationHost />
             </CrashGuard>
           )}

@@ -1,7 +1,7 @@
 import type { ApprovalRequest } from "@reins/protocol"
 import { t } from "@/i18n"
 import type { RequestNotice } from "@/services/push"
-import { fitsOnCard } from "@/utils/previewRows"
+import { aimOf, detailOf, fitsOnCard } from "@/utils/actionText"
 import { homePath, visibleLine, visibleText } from "@/utils/visibleText"
 
 /** What a small phone's notification shows without cutting. */
@@ -12,14 +12,14 @@ export function noticeOf(
   request: ApprovalRequest,
   agent: string,
 ): Omit<RequestNotice, "timeSensitive"> {
-  const { id, actionType, target, method, preview, cwd, scene } = request
+  const { id, actionType, cwd, scene } = request
   const title = t("notifications.askingFor", {
     agent,
     type: t(`requests.actionType.${actionType}`),
   })
-  const lines = [visibleLine([method, target].filter(Boolean).join(" "))]
-  const shown = preview.body.trim()
-  if (shown !== "" && shown !== target.trim()) lines.push(visibleText(shown))
+  const lines = [visibleLine(aimOf(request))]
+  const shown = detailOf(request).trim()
+  if (shown !== "") lines.push(visibleText(shown))
   if (cwd && cwd !== scene.folder) {
     lines.push(t("requests.inFolder", { folder: visibleLine(homePath(cwd, scene.home)) }))
   }

@@ -3,7 +3,6 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import { Refusal } from "@reins/protocol"
 import { act, fireEvent, render, screen } from "@testing-library/react-native"
 import { Linking, Platform } from "react-native"
-import { ToastHost } from "@/components"
 import { forgetSession, useSession } from "@/models"
 import { rootNavigation } from "@/navigators/linking"
 import { SettingsScreen } from "@/screens/SettingsScreen/SettingsScreen"
@@ -27,7 +26,6 @@ async function mount() {
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="RequestReview" component={Review} />
       </Stack.Navigator>
-      <ToastHost />
     </NavigationContainer>,
   )
   await standIn.pass(0)

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react"
 import { ActivityIndicator, StyleSheet } from "react-native"
-import { color, layout, radius, size, space, tones } from "@/theme"
+import { color, layout, mostEnlarged, radius, size, space, tones } from "@/theme"
 import { Glyph, type LucideIcon } from "./Glyph"
 import { Tappable, type TappableProps } from "./Tappable"
 import { Text } from "./Text"
@@ -36,7 +36,7 @@ export function Button(props: Props) {
       style={[
         styles.button,
         { backgroundColor: fill, borderColor: edge },
-        grow && layout.fill,
+        grow && styles.grown,
         style,
       ]}
     >
@@ -46,6 +46,7 @@ export function Button(props: Props) {
         preset={preset === "quiet" ? "body" : "strong"}
         tone={tone}
         centred
+        maxFontSizeMultiplier={mostEnlarged.control}
         style={layout.shrink}
       >
         {label}
@@ -80,5 +81,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     borderWidth: size.line,
   },
+  // Its width is given, so its label may have nearly all of it.
+  grown: { ...layout.fill, paddingHorizontal: space.hair },
   icon: { width: size.touch, height: size.touch, alignItems: "center", justifyContent: "center" },
 })

@@ -29,6 +29,9 @@ export function askToConfirm(question: Question): Promise<boolean> {
   return new Promise((resolve) => useQuestion.setState({ open: { ...question, resolve } }))
 }
 
+/** A question belongs to the screen that asked it. */
+export const dropQuestion = () => answer(false)
+
 export function ConfirmationHost() {
   const question = useQuestion((state) => state.open)
   if (!question) return null

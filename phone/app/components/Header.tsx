@@ -4,7 +4,7 @@ import X from "lucide-react-native/icons/x"
 import type { ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import { t } from "@/i18n"
-import { layout, size, space } from "@/theme"
+import { layout, mostEnlarged, size, space } from "@/theme"
 import { IconButton } from "./Button"
 import { Text } from "./Text"
 
@@ -15,6 +15,8 @@ export interface HeaderProps {
   leave?: "back" | "close"
   actions?: ReactNode
 }
+
+const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: mostEnlarged.control }
 
 function LeaveButton({ kind }: { kind: "back" | "close" }) {
   const navigation = useNavigation()
@@ -34,11 +36,11 @@ export function Header({ title, subtitle, leave, actions }: HeaderProps) {
     <View style={styles.header}>
       {leave && <LeaveButton kind={leave} />}
       <View style={layout.fill}>
-        <Text preset="title" role="heading" numberOfLines={1}>
+        <Text preset="title" role="heading" {...ONE_LINE}>
           {title}
         </Text>
         {subtitle ? (
-          <Text preset="caption" numberOfLines={1}>
+          <Text preset="caption" {...ONE_LINE}>
             {subtitle}
           </Text>
         ) : null}

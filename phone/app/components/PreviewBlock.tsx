@@ -1,7 +1,7 @@
 import type { Preview } from "@reins/protocol"
 import { FlashList } from "@shopify/flash-list"
 import { useMemo } from "react"
-import { StyleSheet, View } from "react-native"
+import { Platform, StyleSheet, View } from "react-native"
 import { t } from "@/i18n"
 import { color, layout, radius, size, space } from "@/theme"
 import { glanceAt, linesOf, previewRows, type PreviewRow } from "@/utils/previewRows"
@@ -11,6 +11,13 @@ import { Text } from "./Text"
 const INLINE = { rows: 200, chars: 20_000 }
 const TONES = { plain: "plain", context: "dim", added: "plain", removed: "danger" } as const
 
+const RIGHT_TO_LEFT =
+  /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u
+
+/** Android has no `writingDirection`, and takes a line's direction from its first letter. */
+const fromTheLeft = (text: string) =>
+  Platform.OS === "android" && RIGHT_TO_LEFT.test(text) ? `\u200e${text}` : text
+
 function Row({ text, look }: PreviewRow) {
   return (
     <Text
@@ -19,7 +26,7 @@ function Row({ text, look }: PreviewRow) {
       tone={TONES[look]}
       style={styles.row}
     >
-      {text}
+      {fromTheLeft(text)}
     </Text>
   )
 }

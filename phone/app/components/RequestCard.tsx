@@ -6,7 +6,8 @@ import { useSteady } from "@/hooks/useSteady"
 import { t } from "@/i18n"
 import { decide, useAgent, useHost, useObstacle, useRequests } from "@/models"
 import { layout } from "@/theme"
-import { fitsOnCard, glanceAt } from "@/utils/previewRows"
+import { aimOf, detailOf, fitsOnCard, shortPath } from "@/utils/actionText"
+import { glanceAt } from "@/utils/previewRows"
 import { homePath, visibleLine } from "@/utils/visibleText"
 import { ACTION_GLYPHS } from "./actionGlyphs"
 import { Button } from "./Button"
@@ -14,7 +15,7 @@ import { Card } from "./Card"
 import { Countdown } from "./Countdown"
 import { PreviewBlock } from "./PreviewBlock"
 import { Text } from "./Text"
-import { showProblem } from "./Toast"
+import { showProblem, useToasting } from "./Toast"
 
 /** A longer name goes under the title, where it cannot push the action type out of sight. */
 const TITLE_NAME_CHARS = 14
@@ -29,17 +30,22 @@ interface Props {
 
 /** The action itself. The agent's summary is left to the review, where the risk stands beside it. */
 function ActionGlance({ request }: { request: ApprovalRequest }) {
-  const { target, method, preview, cwd, scene, moreTargets = [] } = request
-  const { text, whole } = glanceAt(target)
-  const aim = [method, visibleLine(homePath(text, scene.home)) + (whole ? "" : "…")]
-  const repeated = target.trim() === preview.body.trim() && !method
+  const { actionType, method, preview, cwd, scene, moreTargets = [] } = request
+  const target = actionType.startsWith("file_") ? shortPath(request.target, scene) : request.target
+  const aim = aimOf({ actionType, method, target })
+  const detail = detailOf(request)
+  const { text, whole } = glanceAt(aim)
+  const alone = detail.trim() === ""
   return (
     <>
-      {!repeated && <Text>{aim.filter(Boolean).join(" ")}</Text>}
+      {!alone && <Text>{visibleLine(text) + (whole ? "" : "…")}</Text>}
+      <PreviewBlock
+        glance
+        preview={alone ? { kind: "command", body: aim } : { ...preview, body: detail }}
+      />
       {moreTargets.length > 0 && (
         <Text preset="caption">{t("requests.moreFiles", { count: moreTargets.length })}</Text>
       )}
-      {preview.body !== "" && <PreviewBlock glance preview={preview} />}
       {!!cwd && cwd !== scene.folder && (
         <Text preset="caption">
           {t("requests.inFolder", { folder: visibleLine(homePath(cwd, scene.home)) })}
@@ -56,7 +62,9 @@ export function RequestCard({ request, position, named }: Props) {
   const host = useHost(agent?.hostId)
   const obstacle = useObstacle(request)
   const answering = useRequests((state) => state.answering[id])
-  const steady = useSteady(`${id} ${position} ${obstacle}`)
+  // A tap meant for a toast that has just gone would land here.
+  const toasting = useToasting()
+  const steady = useSteady(`${id} ${position} ${obstacle} ${toasting}`)
   const whole = fitsOnCard(request)
   const type = t(`requests.actionType.${actionType}`)
   const name = agent?.name

@@ -1,12 +1,13 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs"
 import { useIsFocused } from "@react-navigation/native"
-import { useContext, type ReactNode } from "react"
+import { useContext, useState, type ReactNode } from "react"
 import { Platform, ScrollView, StyleSheet, View } from "react-native"
-import { KeyboardAvoidingView } from "react-native-keyboard-controller"
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { color, layout, space } from "@/theme"
 import { OfflineBanner } from "./Banner"
 import { Header, type HeaderProps } from "./Header"
+import { ToastHost } from "./Toast"
 
 interface Props {
   /** Left out by an agent's tabs, which sit under the agent's own header. */
@@ -18,11 +19,24 @@ interface Props {
   children?: ReactNode
 }
 
+/** Android and browsers scroll the focused field into view as the keyboard opens. iOS does not. */
+function Page({ footerHeight, children }: { footerHeight: number; children: ReactNode }) {
+  const props = {
+    keyboardShouldPersistTaps: "handled",
+    contentContainerStyle: styles.content,
+    children,
+  } as const
+  if (Platform.OS !== "ios") return <ScrollView {...props} />
+  return <KeyboardAwareScrollView {...props} bottomOffset={footerHeight + space.xl} />
+}
+
 export function Screen({ header, preset = "scroll", footer, children }: Props) {
   const insets = useSafeAreaInsets()
   const inTabs = useContext(BottomTabBarHeightContext) !== undefined
+  const focused = useIsFocused()
+  const [footerHeight, setFooterHeight] = useState(0)
   // A browser would otherwise let the keyboard reach the controls of a covered tab.
-  const covered = !useIsFocused() && Platform.OS === "web"
+  const covered = !focused && Platform.OS === "web"
   const edges = {
     paddingTop: header || !inTabs ? insets.top : 0,
     paddingBottom: inTabs ? 0 : insets.bottom,
@@ -35,13 +49,19 @@ export function Screen({ header, preset = "scroll", footer, children }: Props) {
         {header && <Header {...header} />}
         {header && <OfflineBanner />}
         {preset === "scroll" ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <Page footerHeight={footerHeight}>{children}</Page>
         ) : (
           <View style={layout.fill}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {focused && <ToastHost />}
+        {footer ? (
+          <View
+            style={styles.footer}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   )

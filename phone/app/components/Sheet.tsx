@@ -1,10 +1,18 @@
 import X from "lucide-react-native/icons/x"
-import type { ReactNode } from "react"
-import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native"
+import { useLayoutEffect, useState, type ReactNode } from "react"
+import {
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ModalProps,
+} from "react-native"
 import { KeyboardAvoidingView } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { t } from "@/i18n"
-import { color, layout, radius, size, space } from "@/theme"
+import { color, duration, layout, radius, size, space } from "@/theme"
 import { IconButton } from "./Button"
 import { Text } from "./Text"
 
@@ -15,15 +23,40 @@ interface Props {
   children: ReactNode
 }
 
+const ORIENTATIONS: ModalProps["supportedOrientations"] = ["portrait", "landscape"]
+
+/** Set for the rest of the render in which a sheet closed. */
+let fading = false
+
+/** iOS never shows a modal that is opened while another fades out, so it waits. */
+function useTurn(): boolean {
+  const [begun, setBegun] = useState(Platform.OS !== "ios")
+  useLayoutEffect(() => {
+    const begin = () => setBegun(true)
+    const timer = fading ? setTimeout(begin, duration.steady) : void begin()
+    return () => {
+      clearTimeout(timer)
+      fading = true
+      void Promise.resolve().then(() => (fading = false))
+    }
+  }, [])
+  return begun
+}
+
 /** iOS shows one at a time: close a sheet before opening another or calling `askToConfirm`. */
-export function Sheet({ open, title, onClose, children }: Props) {
+export function Sheet({ open, ...props }: Props) {
+  return open ? <OpenSheet {...props} /> : null
+}
+
+function OpenSheet({ title, onClose, children }: Omit<Props, "open">) {
   const { bottom } = useSafeAreaInsets()
-  if (!open) return null
+  if (!useTurn()) return null
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={ORIENTATIONS}
       animationType="fade"
       aria-label={title}
       onRequestClose={onClose}

@@ -1,5 +1,5 @@
 import { Text as NativeText, type TextProps } from "react-native"
-import { tones, typeScale, type Tone } from "@/theme"
+import { mostEnlarged, tones, typeScale, type Tone } from "@/theme"
 
 interface Props extends TextProps {
   preset?: keyof typeof typeScale
@@ -12,6 +12,7 @@ export function Text({ preset = "body", tone, centred, style, ...rest }: Props) 
   const color = tones[tone ?? (preset === "caption" ? "dim" : "plain")]
   return (
     <NativeText
+      maxFontSizeMultiplier={mostEnlarged.text}
       {...rest}
       style={[typeScale[preset], { color }, centred && { textAlign: "center" }, style]}
     />

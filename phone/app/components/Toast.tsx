@@ -1,7 +1,5 @@
 import X from "lucide-react-native/icons/x"
-import { useEffect } from "react"
 import { AccessibilityInfo, StyleSheet, View } from "react-native"
-import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { create } from "zustand"
 import { t } from "@/i18n"
 import type { Problem } from "@/services/api"
@@ -15,7 +13,10 @@ interface Toast {
   action?: { label: string; onPress: () => void }
 }
 
-const useToast = create<{ toast?: Toast; notice?: Toast }>(() => ({}))
+type Toasts = { toast?: Toast; notice?: Toast }
+
+const useToast = create<Toasts>(() => ({}))
+const current = ({ toast, notice }: Toasts) => toast ?? notice
 const dismiss = () =>
   useToast.setState(({ toast }) => (toast ? { toast: undefined } : { notice: undefined }))
 
@@ -35,21 +36,26 @@ export function showProblem(problem: Problem, retry?: () => void): void {
   showToast({ text: problem.message, tone: "danger", action })
 }
 
+export const useToasting = () => useToast((state) => current(state) !== undefined)
+
+let timer: ReturnType<typeof setTimeout> | undefined
+useToast.subscribe((state, before) => {
+  const toast = current(state)
+  if (toast === current(before)) return
+  clearTimeout(timer)
+  if (!toast) return
+  AccessibilityInfo.announceForAccessibility(toast.text)
+  timer = setTimeout(dismiss, duration.toast)
+})
+
+/** Takes room of its own at the foot of a screen, so that it hides nothing of a request. */
 export function ToastHost() {
-  const toast = useToast((state) => state.toast ?? state.notice)
-  const { top } = useSafeAreaInsets()
-  useEffect(() => {
-    if (!toast) return
-    AccessibilityInfo.announceForAccessibility(toast.text)
-    const timer = setTimeout(dismiss, duration.toast)
-    return () => clearTimeout(timer)
-  }, [toast])
+  const toast = useToast(current)
   if (!toast) return null
   const { text, tone, action } = toast
-  // Under the header: it covers neither Stop nor the answers, and the keyboard cannot cover it.
   return (
-    <View style={[styles.place, { top: top + size.header + space.xs }]}>
-      <View role="status" style={styles.toast}>
+    <View style={styles.place}>
+      <View testID="toast" role="status" style={styles.toast}>
         <Text tone={tone} numberOfLines={4} style={layout.fill}>
           {text}
         </Text>
@@ -69,10 +75,9 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  place: { position: "absolute", left: space.md, right: space.md, pointerEvents: "box-none" },
+  place: { ...layout.gutter, paddingVertical: space.xs },
   toast: {
     ...layout.row,
-    ...layout.column,
     padding: space.xxs,
     paddingLeft: space.sm,
     borderRadius: radius.card,

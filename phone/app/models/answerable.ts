@@ -14,7 +14,7 @@ interface Circumstances {
   agentStatus: AgentStatus | undefined
 }
 
-export function obstacleTo(request: ApprovalRequest, now: Circumstances): Obstacle | null {
+function obstacleTo(request: ApprovalRequest, now: Circumstances): Obstacle | null {
   if (request.status === "expired") return "expired"
   if (request.status !== "pending") return "decided"
   if (now.overdue) return "expired"

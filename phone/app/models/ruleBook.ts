@@ -1,7 +1,7 @@
 import type { ApprovalRequest, Rule } from "@reins/protocol"
 import { judge, RuleIndex } from "@reins/rules"
 import { indexById, type ById } from "@/utils/records"
-import { useRules } from "./rules"
+import { useRules, useRulesWanted } from "./rules"
 
 /** An agent's rules, ready for judging. A hit leaves it the same object, so its counts are stale. */
 export interface RuleBook {
@@ -38,8 +38,10 @@ useRules.subscribe(({ byAgent }) => {
 })
 
 /** Undefined until the agent's rules have loaded. */
-export const useRuleBook = (agentId: string) =>
-  useRules((state) => bookOf(agentId, state.byAgent[agentId]))
+export function useRuleBook(agentId: string) {
+  useRulesWanted(agentId)
+  return useRules((state) => bookOf(agentId, state.byAgent[agentId]))
+}
 
 /**
  * The few rules that decide any part of these requests. Judging the requests again under these

@@ -1,4 +1,5 @@
 import { LIMITS, type Rule } from "@reins/protocol"
+import { useEffect } from "react"
 import { create } from "zustand"
 import { callRelay, everyPage, type Problem } from "@/services/api"
 import { relayLink } from "@/services/socket"
@@ -20,8 +21,22 @@ export interface RuleChange {
 
 export const useRules = create<RulesState>(() => ({ byAgent: {}, problems: {} }))
 
+/** The agents whose rules some screen shows, once for each such screen. */
+const wanted: string[] = []
+
+/** Puts this agent's rules ahead of the others that are still to be loaded. */
+export function useRulesWanted(agentId: string): void {
+  useEffect(() => {
+    wanted.push(agentId)
+    return () => void wanted.splice(wanted.indexOf(agentId), 1)
+  }, [agentId])
+}
+
 /** Undefined until loaded. */
-export const useAgentRules = (agentId: string) => useRules((state) => state.byAgent[agentId])
+export function useAgentRules(agentId: string) {
+  useRulesWanted(agentId)
+  return useRules((state) => state.byAgent[agentId])
+}
 
 /** By agent being loaded: the changes since the load began, which its answer may lack. */
 const loads = new Map<string, RuleChange[]>()
@@ -79,8 +94,24 @@ relayLink.onBatch((frames) => {
   changes.forEach((ofAgent, agentId) => applyRuleChanges(agentId, ...ofAgent))
 })
 
+/** A browser makes six calls at once, and the screen in view must not wait behind fifty. */
+const LOADS_AT_ONCE = 3
+let stale = new Set<string>()
+
+async function loadEach(ids: Set<string>): Promise<void> {
+  while (ids === stale && relayLink.state === "online") {
+    const id = [...wanted, ...ids].find((one) => ids.has(one))
+    if (id === undefined) return
+    ids.delete(id)
+    await loadRules(id)
+  }
+}
+
 // Hits and edits made while the link was down came in no frame.
-relayLink.onConnected(() => Object.keys(useAgents.getState().byId).forEach(loadRules))
+relayLink.onConnected(() => {
+  stale = new Set(Object.keys(useAgents.getState().byId))
+  for (let n = 0; n < LOADS_AT_ONCE; n++) void loadEach(stale)
+})
 
 useAgents.subscribe(({ byId }, before) => {
   const { byAgent } = useRules.getState()

@@ -1,5 +1,6 @@
 import { DarkTheme, NavigationContainer, type Theme } from "@react-navigation/native"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
+import { dropQuestion } from "@/components"
 import { t } from "@/i18n"
 import { useSession } from "@/models"
 import { AgentOptionsScreen } from "@/screens/AgentOptionsScreen/AgentOptionsScreen"
@@ -33,6 +34,7 @@ export function RootNavigator() {
       ref={rootNavigation}
       linking={linking}
       theme={theme}
+      onStateChange={dropQuestion}
       documentTitle={documentTitle}
     >
       <Stack.Navigator screenOptions={{ headerShown: false, animationDuration: duration.motion }}>

@@ -10,7 +10,7 @@ import { StyleSheet, View } from "react-native"
 import { Glyph, Tappable, Text } from "@/components"
 import { t } from "@/i18n"
 import { usePendingCount } from "@/models"
-import { color, font, layout, size, space } from "@/theme"
+import { color, font, layout, mostEnlarged, size, space } from "@/theme"
 
 const GLYPHS = {
   Agents: Bot,
@@ -23,6 +23,9 @@ const GLYPHS = {
   AgentRules: ListChecks,
 }
 
+/** What the narrowest bar holds. Tabs are even, until a count needs more than its share. */
+const BAR_CHARS = 40
+
 export function TabBar({
   state,
   navigation,
@@ -30,6 +33,7 @@ export function TabBar({
   agentId,
 }: BottomTabBarProps & { agentId?: string }) {
   const pending = usePendingCount(agentId)
+  const evenShare = BAR_CHARS / state.routes.length
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
@@ -37,6 +41,7 @@ export function TabBar({
           const name = route.name as keyof typeof GLYPHS
           const selected = index === state.index
           const counted = pending > 0 && (name === "Inbox" || name === "AgentRequests")
+          const label = t(`common.tabs.${name}`) + (counted ? ` ${pending}` : "")
           const tone = selected || counted ? "plain" : "dim"
           return (
             <Tappable
@@ -44,7 +49,7 @@ export function TabBar({
               role="tab"
               aria-selected={selected}
               onPress={() => navigation.navigate(name)}
-              style={styles.tab}
+              style={[styles.tab, { flex: Math.max(evenShare, label.length) }]}
             >
               <Glyph icon={GLYPHS[name]} size="large" tone={tone} />
               <Text
@@ -52,9 +57,10 @@ export function TabBar({
                 tone={tone}
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={mostEnlarged.control}
                 style={selected && styles.selected}
               >
-                {t(`common.tabs.${name}`) + (counted ? ` ${pending}` : "")}
+                {label}
               </Text>
             </Tappable>
           )
@@ -68,7 +74,6 @@ const styles = StyleSheet.create({
   bar: { backgroundColor: color.ground, borderTopWidth: size.line, borderTopColor: color.border },
   tabs: { ...layout.column, flexDirection: "row" },
   tab: {
-    flex: 1,
     minHeight: size.tabBar,
     alignItems: "center",
     justifyContent: "center",

@@ -2,6 +2,7 @@ import { JetBrainsMono_400Regular } from "@expo-google-fonts/jetbrains-mono/400R
 import { JetBrainsMono_700Bold } from "@expo-google-fonts/jetbrains-mono/700Bold"
 import type { TextStyle } from "react-native"
 
+/** Metro swaps in copies with no ligatures: see scripts/plain-fonts.js. */
 export const fontFiles = { JetBrainsMono_400Regular, JetBrainsMono_700Bold }
 
 export const font = { regular: "JetBrainsMono_400Regular", bold: "JetBrainsMono_700Bold" } as const
@@ -10,8 +11,6 @@ const face = (fontSize: number, lineHeight: number, fontFamily: string): TextSty
   fontSize,
   lineHeight,
   fontFamily,
-  // Ligatures would redraw `--` and `!=`, and a command must read as it was typed.
-  fontVariant: ["no-contextual", "no-common-ligatures"],
 })
 
 export const typeScale = {
@@ -27,8 +26,11 @@ export const typeScale = {
   hero: face(36, 44, font.bold),
 }
 
+/** How far the phone's text size may enlarge text. Controls must still fit side by side. */
+export const mostEnlarged = { text: 2, control: 1.5 } as const
+
 /** Display mode sizes its type to the screen. `advance` and `leading` are shares of that size. */
-export const roomType = { smallest: 12, largest: 160, advance: 0.6, leading: 1.35 } as const
+export const roomType = { smallest: 12, largest: 128, advance: 0.6, leading: 1.35 } as const
 
 export const roomFace = (fontSize: number, weight: keyof typeof font = "regular") =>
   face(fontSize, fontSize * roomType.leading, font[weight])

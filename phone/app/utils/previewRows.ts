@@ -1,4 +1,4 @@
-import type { Action, Preview } from "@reins/protocol"
+import type { Preview } from "@reins/protocol"
 import { visibleText } from "./visibleText"
 
 export interface PreviewRow {
@@ -8,7 +8,7 @@ export interface PreviewRow {
 
 /** A longer line is drawn in pieces, so that no single view holds a megabyte. */
 const PIECE = /[^]{1,1000}/gu
-export const GLANCE = { lines: 12, chars: 600 }
+const GLANCE = { lines: 12, chars: 600 }
 
 function lookOf(line: string, kind: Preview["kind"], inHunk: boolean): PreviewRow["look"] {
   if (kind !== "diff") return "plain"
@@ -32,10 +32,4 @@ export function previewRows({ kind, body }: Preview): PreviewRow[] {
 export function glanceAt(body: string): { text: string; whole: boolean } {
   const text = linesOf(body.slice(0, GLANCE.chars)).slice(0, GLANCE.lines).join("\n")
   return { text, whole: text === body || `${text}\n` === body }
-}
-
-/** Allow is offered outside the review only when this holds. */
-export function fitsOnCard(action: Action): boolean {
-  if (action.unreadable || action.moreTargets?.length) return false
-  return glanceAt(action.target).whole && glanceAt(action.preview.body).whole
 }

@@ -15,3 +15,8 @@ export function without<Item>(items: ById<Item>, id: string): ById<Item> {
   const { [id]: _dropped, ...rest } = items
   return rest
 }
+
+// One collator: on Android, each `localeCompare` makes its own.
+const names = new Intl.Collator(undefined, { numeric: true })
+
+export const byName = (a: { name: string }, b: { name: string }) => names.compare(a.name, b.name)

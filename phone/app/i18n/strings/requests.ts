@@ -48,7 +48,6 @@ export const requests = {
     anyStatus: "Any status",
     actionType: "Action type",
     anyActionType: "Any action",
-    chosen: "{{title}}: {{choice}}",
     statuses: {
       pending: "Pending",
       allowed: "Allowed",

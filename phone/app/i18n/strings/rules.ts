@@ -117,7 +117,7 @@ export const rules = {
     open: "Copy rules to another agent",
     title: "Copy rules",
     from: "from {{name}}",
-    to: "To",
+    to: "Copy to",
     until: "until {{time}}",
     help: "Each copy is a rule of its own. Folders stay as they are written.",
     all: "Select all",

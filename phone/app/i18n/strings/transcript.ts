@@ -27,6 +27,8 @@ export const transcript = {
   },
   failure: "error",
   call: "Tool call",
+  you: "you",
+  youSend: "you send",
   byRule: { allowed: "Allowed by rule", denied: "Denied by rule" },
   ruleGone: "since removed",
   revoke: "Revoke",
@@ -59,6 +61,7 @@ export const transcript = {
   show: "Show",
   composer: {
     label: "Message {{name}}",
+    unnamed: "Message",
     send: "Send",
     interrupt: "Interrupt and send",
     tooLong: "A message is at most 4,000 characters",

@@ -1,4 +1,5 @@
 export const voice = {
+  agent: "Talk to",
   title: "Voice",
   open: "Open Voice",
   to: "to {{name}}",

@@ -1,12 +1,11 @@
 import { actionTypeSchema, requestStatusSchema } from "@reins/protocol"
 import { useState } from "react"
 import { StyleSheet, View } from "react-native"
-import { Screen } from "@/components"
+import { Menu, Screen } from "@/components"
 import type { RequestFilter } from "@/hooks/usePastRequests"
 import { t } from "@/i18n"
 import { useAgentId } from "@/navigators/agentContext"
 import { layout, space } from "@/theme"
-import { FilterMenu } from "./FilterMenu"
 import { RequestList } from "./RequestList"
 
 export function AgentRequestsScreen() {
@@ -15,18 +14,18 @@ export function AgentRequestsScreen() {
   return (
     <Screen preset="fixed">
       <View style={styles.filters}>
-        <FilterMenu
+        <Menu
           title={t("requests.filter.status")}
-          values={requestStatusSchema.options}
+          values={[undefined, ...requestStatusSchema.options]}
           value={filter.status}
           labelOf={(status) =>
             status ? t(`requests.filter.statuses.${status}`) : t("requests.filter.anyStatus")
           }
           onChange={(status) => setFilter({ ...filter, status })}
         />
-        <FilterMenu
+        <Menu
           title={t("requests.filter.actionType")}
-          values={actionTypeSchema.options}
+          values={[undefined, ...actionTypeSchema.options]}
           value={filter.actionType}
           labelOf={(type) =>
             type ? t(`requests.actionType.${type}`) : t("requests.filter.anyActionType")

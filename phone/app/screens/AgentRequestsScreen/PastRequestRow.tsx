@@ -14,7 +14,7 @@ import { t } from "@/i18n"
 import { useRules } from "@/models"
 import { relayClock } from "@/services/socket"
 import { layout } from "@/theme"
-import { shortTarget } from "@/utils/shortTarget"
+import { shortTarget } from "@/utils/actionText"
 import { clockTime, dayAndTime } from "@/utils/time"
 import { visibleLine } from "@/utils/visibleText"
 

@@ -16,7 +16,7 @@ import {
   useStopWait,
 } from "@/models"
 import { duration, layout } from "@/theme"
-import { shortTarget } from "@/utils/shortTarget"
+import { shortTarget } from "@/utils/actionText"
 import { agoText } from "@/utils/time"
 import { visibleLine } from "@/utils/visibleText"
 

@@ -1,4 +1,5 @@
 import type { Agent, AgentStatus } from "@reins/protocol"
+import { byName } from "@/utils/records"
 
 /** Running and idle share a rank: an agent goes between them too often to move its row. */
 const RANK: Record<AgentStatus, number> = {
@@ -22,8 +23,7 @@ export interface LineUp {
 /** The agents' ids, those that need the owner first and then by name. */
 export function lineUp(agents: Agent[]): LineUp {
   const sorted = [...agents].sort(
-    (a, b) =>
-      RANK[a.status] - RANK[b.status] || a.name.localeCompare(b.name) || a.id.localeCompare(b.id),
+    (a, b) => RANK[a.status] - RANK[b.status] || byName(a, b) || a.id.localeCompare(b.id),
   )
   const idsOf = (putAway: boolean) =>
     sorted.filter((agent) => isPutAway(agent) === putAway).map(({ id }) => id)

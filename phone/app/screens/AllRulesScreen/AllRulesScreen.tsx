@@ -8,16 +8,17 @@ import { RuleSearch, useRuleSearch } from "@/components/rules/RuleSearch"
 import { searchRules } from "@/components/rules/ruleText"
 import { t } from "@/i18n"
 import { useAgents, useConnection, useRules } from "@/models"
-import type { ById } from "@/utils/records"
+import { byName, type ById } from "@/utils/records"
 import { AgentHeading } from "./AgentHeading"
 
 type Row = Rule | Agent
 const isRule = (row: Row): row is Rule => "pattern" in row
 
-/** Each agent, then its rules. One with none is left out only of a search, or when archived. */
+/** Each agent, then its rules. One with none comes last, or not at all in a search or archived. */
 function rowsOf(agents: ById<Agent>, rules: ById<Rule[]>, search: string): Row[] {
+  const bare = ({ id }: Agent) => Number(rules[id]?.length === 0)
   return Object.values(agents)
-    .sort((a, b) => a.name.localeCompare(b.name))
+    .sort((a, b) => bare(a) - bare(b) || byName(a, b))
     .flatMap((agent) => {
       const all = rules[agent.id]
       const found = searchRules(all ?? [], search, agent.name)

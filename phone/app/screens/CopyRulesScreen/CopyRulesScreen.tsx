@@ -7,15 +7,14 @@ import { StyleSheet, View } from "react-native"
 import {
   Banner,
   Button,
-  Chip,
   EmptyState,
   List,
+  Menu,
   Screen,
   showProblem,
   showToast,
   Text,
 } from "@/components"
-import { ChoiceRow } from "@/components/rules/ChoiceRow"
 import { confirmBreadth } from "@/components/rules/ruleCommands"
 import { RulesMissing } from "@/components/rules/RuleNotices"
 import { RuleSearch, useRuleSearch } from "@/components/rules/RuleSearch"
@@ -25,6 +24,7 @@ import { copyRulesTo, useAgentRules, useAgents, useHosts, useOnline } from "@/mo
 import type { ScreenPropsOf } from "@/navigators/routes"
 import { relayClock } from "@/services/socket"
 import { layout, space } from "@/theme"
+import { byName } from "@/utils/records"
 import { RuleChoice } from "./RuleChoice"
 
 export function CopyRulesScreen({ route, navigation }: ScreenPropsOf<"CopyRules">) {
@@ -45,7 +45,7 @@ export function CopyRulesScreen({ route, navigation }: ScreenPropsOf<"CopyRules"
 
   const others = Object.values(agents)
     .filter(({ id, archived }) => id !== agentId && !archived)
-    .sort((a, b) => a.name.localeCompare(b.name))
+    .sort(byName)
   const target = others.length === 1 ? others[0] : agents[targetId]
   const subtitle = agents[agentId] && t("rules.copy.from", { name: agents[agentId].name })
   const header = { title: t("rules.copy.title"), subtitle, leave: "back" as const }
@@ -107,18 +107,23 @@ export function CopyRulesScreen({ route, navigation }: ScreenPropsOf<"CopyRules"
       />
     </>
   )
+  const labelOf = (id = "") => {
+    const agent = agents[id]
+    if (!agent) return t("common.chooseAgent")
+    return [agent.name, hosts[agent.hostId]?.name].filter(Boolean).join(" · ")
+  }
   const top = (
     <View style={styles.top}>
-      <ChoiceRow label={t("rules.copy.to")}>
-        {others.map(({ id, name, hostId }) => (
-          <Chip
-            key={id}
-            label={[name, hosts[hostId]?.name].filter(Boolean).join(" · ")}
-            selected={id === target?.id}
-            onPress={() => setTargetId(id)}
-          />
-        ))}
-      </ChoiceRow>
+      <Text preset="caption">{t("rules.copy.to")}</Text>
+      <View style={layout.row}>
+        <Menu
+          title={t("rules.copy.to")}
+          values={others.map(({ id }) => id)}
+          value={target?.id}
+          labelOf={labelOf}
+          onChange={(id = "") => setTargetId(id)}
+        />
+      </View>
       <Text preset="caption">{t("rules.copy.help")}</Text>
     </View>
   )

@@ -2,13 +2,13 @@ import { zodResolver } from "@hookform/resolvers/zod"
 import { displayExitSchema } from "@reins/protocol"
 import { useState } from "react"
 import { useForm } from "react-hook-form"
-import { Button, FormField, Sheet, Text } from "@/components"
+import { Button, OneTimeCode, Sheet, Text } from "@/components"
 import { t } from "@/i18n"
 import { exitDisplayMode } from "@/models"
 import { callRelay } from "@/services/api"
 
 function ExitForm() {
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(displayExitSchema),
     defaultValues: { code: "" },
   })
@@ -16,26 +16,7 @@ function ExitForm() {
     const outcome = await exitDisplayMode(input)
     if (!outcome.ok) setError("code", { message: outcome.problem.message })
   })
-  return (
-    <>
-      <FormField
-        control={control}
-        name="code"
-        label={t("signIn.code")}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        onSubmitEditing={() => submit()}
-        autoFocus
-        verbatim
-      />
-      <Button
-        preset="primary"
-        label={t("displays.mode.exit")}
-        busy={formState.isSubmitting}
-        onPress={() => submit()}
-      />
-    </>
-  )
+  return <OneTimeCode control={control} action={t("displays.mode.exit")} onSubmit={submit} />
 }
 
 /** A code is sent only on a second, deliberate tap, since anyone in the room can press the screen. */

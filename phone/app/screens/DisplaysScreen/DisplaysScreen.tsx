@@ -20,6 +20,7 @@ import {
 import { t } from "@/i18n"
 import { useConnection, useDisplays } from "@/models"
 import { layout } from "@/theme"
+import { byName } from "@/utils/records"
 
 function DisplayRow({ display }: { display: Display }) {
   const navigation = useNavigation()
@@ -46,9 +47,7 @@ function DisplayRow({ display }: { display: Display }) {
 export function DisplaysScreen() {
   const navigation = useNavigation()
   const loading = useConnection((state) => !state.known && state.link === "connecting")
-  const displays = Object.values(useDisplays((state) => state.byId)).sort((a, b) =>
-    a.name.localeCompare(b.name),
-  )
+  const displays = Object.values(useDisplays((state) => state.byId)).sort(byName)
   const pair = {
     label: t("displays.pair"),
     onPress: () => navigation.navigate("Pair", { target: "display" }),

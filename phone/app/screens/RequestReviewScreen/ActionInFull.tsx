@@ -4,14 +4,9 @@ import { StyleSheet, View } from "react-native"
 import { ACTION_GLYPHS, Chip, IconButton, PreviewBlock, Text } from "@/components"
 import { t } from "@/i18n"
 import { layout, space } from "@/theme"
+import { aimOf, detailOf } from "@/utils/actionText"
 import { copyText } from "@/utils/copyText"
 import { homePath, visibleLine } from "@/utils/visibleText"
-
-/** A preview often opens with the target, which is already on the screen. */
-function withoutHeading(body: string, headings: string[]): string {
-  const heading = headings.find((text) => `${body}\n`.startsWith(`${text}\n`))
-  return heading === undefined ? body : body.slice(heading.length).replace(/^\n\n?/, "")
-}
 
 interface Props {
   request: ApprovalRequest
@@ -21,12 +16,11 @@ interface Props {
 
 /** The target that rules judge comes first, since the preview is the agent's own account. */
 export function ActionInFull({ request, readAs }: Props) {
-  const { actionType, target, moreTargets = [], method, preview, cwd, scene } = request
-  const verb = actionType === "network_call" ? `${method ?? "GET"} ` : ""
-  const aim = [verb + target, ...moreTargets].join("\n")
+  const { actionType, target, moreTargets = [], preview, cwd, scene } = request
+  const aim = aimOf(request)
   const onFiles = actionType === "file_write" || actionType === "file_delete"
   const paths = [target, ...moreTargets].map((path) => visibleLine(homePath(path, scene.home)))
-  const body = withoutHeading(preview.body, [aim, target])
+  const body = detailOf(request)
   const addsMore = body.trim() !== ""
   const folder = visibleLine(homePath(cwd ?? scene.folder, scene.home))
   return (

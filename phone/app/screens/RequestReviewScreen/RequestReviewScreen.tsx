@@ -53,14 +53,15 @@ function Review({ request }: { request: ApprovalRequest }) {
   const header = {
     leave: "close" as const,
     title: name ? t(closed ? "review.asked" : "review.asks", { name }) : t("review.title"),
+    // The time goes first, since a long host name is cut short.
     subtitle: (
       <>
-        {host && `${host.name} · `}
         {closed ? (
           dayAndTime(request.createdAt)
         ) : (
           <Countdown until={request.expiresAt} phrase={(time) => t("review.expiresIn", { time })} />
         )}
+        {host && ` · ${host.name}`}
       </>
     ),
   }

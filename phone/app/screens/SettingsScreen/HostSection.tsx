@@ -8,6 +8,7 @@ import { t } from "@/i18n"
 import { useHosts, useOnline } from "@/models"
 import { callRelay } from "@/services/api"
 import { layout } from "@/theme"
+import { byName } from "@/utils/records"
 import { agoText } from "@/utils/time"
 
 async function unpair({ id, name }: Host): Promise<void> {
@@ -47,9 +48,7 @@ function HostRow({ host, disabled }: { host: Host; disabled: boolean }) {
 export function HostSection() {
   const navigation = useNavigation()
   const online = useOnline()
-  const hosts = Object.values(useHosts((state) => state.byId)).sort((a, b) =>
-    a.name.localeCompare(b.name),
-  )
+  const hosts = Object.values(useHosts((state) => state.byId)).sort(byName)
   return (
     <Card icon={Computer} title={t("settings.hosts.title")}>
       {hosts.map((host) => (

@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod"
 import { verifySchema } from "@reins/protocol"
 import { useForm } from "react-hook-form"
 import { View } from "react-native"
-import { Button, FormField, showProblem, showToast, Text } from "@/components"
+import { Button, OneTimeCode, showProblem, showToast, Text } from "@/components"
 import { t } from "@/i18n"
 import { beginOwnerSession } from "@/models"
 import { callRelay } from "@/services/api"
@@ -15,7 +15,7 @@ export interface SentCode {
 
 export function CodeForm({ sent, onChangeEmail }: { sent: SentCode; onChangeEmail: () => void }) {
   const { email, sentBy } = sent
-  const { control, handleSubmit, setError, reset, formState } = useForm({
+  const { control, handleSubmit, setError, reset } = useForm({
     resolver: zodResolver(verifySchema),
     defaultValues: { email, code: "" },
   })
@@ -36,23 +36,7 @@ export function CodeForm({ sent, onChangeEmail }: { sent: SentCode; onChangeEmai
   return (
     <View style={layout.stack}>
       <Text>{t(`signIn.sentBy.${sentBy}`, { email })}</Text>
-      <FormField
-        control={control}
-        name="code"
-        label={t("signIn.code")}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        enterKeyHint="done"
-        onSubmitEditing={() => submit()}
-        autoFocus
-        verbatim
-      />
-      <Button
-        preset="primary"
-        label={t("signIn.submit")}
-        busy={formState.isSubmitting}
-        onPress={() => submit()}
-      />
+      <OneTimeCode control={control} action={t("signIn.submit")} onSubmit={submit} />
       <View style={layout.row}>
         <Button grow preset="quiet" label={t("signIn.resend")} onPress={resend} />
         <Button grow preset="quiet" label={t("signIn.changeEmail")} onPress={onChangeEmail} />

@@ -9,13 +9,16 @@ import Hand from "lucide-react-native/icons/hand"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import Zap from "lucide-react-native/icons/zap"
 import { StyleSheet, View } from "react-native"
+import { useShallow } from "zustand/react/shallow"
 import { Card, Glyph, Tappable, Text } from "@/components"
 import { deleteWithUndo } from "@/components/rules/ruleCommands"
 import { t } from "@/i18n"
 import { useAgents, useOnline, useRules } from "@/models"
 import { layout, size, space, typeScale } from "@/theme"
+import { shortPath } from "@/utils/actionText"
 import { clockTime } from "@/utils/time"
-import { homePath, visibleLine, visibleText } from "@/utils/visibleText"
+import { visibleLine, visibleText } from "@/utils/visibleText"
+import { toTheOwner } from "./decisionText"
 import { CutMark, FoldedText, Note } from "./parts"
 import { styles } from "./styles"
 
@@ -74,7 +77,8 @@ function RuleLine({ decision: { agentId, outcome }, id, pattern }: RuleLineProps
 
 function Decision({ step }: { step: TranscriptStep }) {
   const { rules = [], outcome = "allowed", text } = step
-  if (rules.length === 0) return <Note icon={OUTCOME_GLYPHS[outcome]} text={visibleText(text)} />
+  if (rules.length === 0)
+    return <Note icon={OUTCOME_GLYPHS[outcome]} text={visibleText(toTheOwner(text))} />
   return (
     <View style={looks.rules}>
       {rules.map((rule) => (
@@ -95,7 +99,12 @@ function glyphOf(decision: TranscriptStep | undefined, outputs: TranscriptStep[]
 /** A tool call with its decision and its output. Any of the three may be missing. */
 export function CallCard({ steps }: { steps: TranscriptStep[] }) {
   const [first] = steps
-  const home = useAgents((state) => state.byId[first?.agentId ?? ""]?.home ?? "")
+  const { home, folder } = useAgents(
+    useShallow(({ byId }) => {
+      const { home, folder } = byId[first?.agentId ?? ""] ?? {}
+      return { home, folder }
+    }),
+  )
   if (!first) return null
   const call = steps.find(({ kind }) => kind === "tool_call")
   const decision = steps.findLast(({ kind }) => kind === "decision")
@@ -114,7 +123,7 @@ export function CallCard({ steps }: { steps: TranscriptStep[] }) {
             owner={first.id}
             preset="body"
             lines={4}
-            text={ofFile ? homePath(text, home) : text}
+            text={ofFile && home && folder ? shortPath(text, { home, folder }) : text}
           />
           {actionType && actionType !== "shell_command" && (
             <Text preset="caption">{t(`requests.actionType.${actionType}`)}</Text>
@@ -137,7 +146,11 @@ export function CallCard({ steps }: { steps: TranscriptStep[] }) {
 
 const looks = StyleSheet.create({
   head: { flexDirection: "row", gap: space.xs },
-  firstLine: { height: typeScale.body.lineHeight, justifyContent: "center" },
+  firstLine: {
+    minHeight: typeScale.body.lineHeight,
+    alignSelf: "flex-start",
+    justifyContent: "center",
+  },
   rules: { marginTop: -space.xs, marginBottom: -space.sm },
   target: { ...styles.note, minHeight: size.touch },
 })

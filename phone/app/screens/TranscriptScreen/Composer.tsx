@@ -28,6 +28,8 @@ import { Note, SlimButton } from "./parts"
 import { useComposerInput } from "./useComposerInput"
 
 const resolver = zodResolver(z.object({ text: messageTextSchema }))
+/** A longer one would wrap on a small phone. */
+const PLACEHOLDER_CHARS = 19
 const COUNT_FROM = LIMITS.messageChars * 0.9
 
 const Arrow = memo(function Arrow() {
@@ -131,7 +133,7 @@ export const Composer = memo(function Composer({ agentId, onSent }: Props) {
           multiline
           aria-label={label}
           aria-invalid={tooLong}
-          placeholder={label}
+          placeholder={label.length > PLACEHOLDER_CHARS ? t("transcript.composer.unnamed") : label}
           placeholderTextColor={color.dim}
           selectionColor={color.dim}
           keyboardAppearance="dark"

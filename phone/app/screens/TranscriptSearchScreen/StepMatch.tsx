@@ -5,6 +5,7 @@ import { t } from "@/i18n"
 import { color, layout } from "@/theme"
 import { dayAndTime } from "@/utils/time"
 import { visibleText } from "@/utils/visibleText"
+import { toTheOwner } from "../TranscriptScreen/decisionText"
 
 const AROUND = { before: 40, after: 160 }
 
@@ -28,7 +29,8 @@ interface Props {
 }
 
 export function StepMatch({ step, words, onPress }: Props) {
-  const [before, match, after] = excerptOf(step.text, words.trim())
+  const text = step.kind === "decision" ? toTheOwner(step.text) : step.text
+  const [before, match, after] = excerptOf(text, words.trim())
   return (
     <Card testID="step-match" onPress={onPress}>
       <View style={layout.spread}>

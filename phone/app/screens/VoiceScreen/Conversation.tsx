@@ -2,20 +2,19 @@ import { AGENT_IS_STOPPED } from "@reins/protocol"
 import Bot from "lucide-react-native/icons/bot"
 import { useState } from "react"
 import { StyleSheet, View } from "react-native"
-import { Chip, EmptyState, Screen, showProblem, Text } from "@/components"
+import { Chip, Menu, EmptyState, Screen, showProblem, Text } from "@/components"
 import { useStayAwake } from "@/hooks/useStayAwake"
 import { useVoiceSession } from "@/hooks/useVoice"
 import { t } from "@/i18n"
 import { sendInstruction, useAgents, useAgentStatus, useOnline } from "@/models"
 import { layout, space } from "@/theme"
+import { byName } from "@/utils/records"
 import { LastSent } from "./LastSent"
 import { TalkButton } from "./TalkButton"
 
 export function Conversation({ firstAgentId }: { firstAgentId?: string }) {
   const online = useOnline()
-  const agents = Object.values(useAgents((state) => state.byId)).sort((a, b) =>
-    a.name.localeCompare(b.name),
-  )
+  const agents = Object.values(useAgents((state) => state.byId)).sort(byName)
   const [chosenId, setChosenId] = useState(firstAgentId)
   const choices = agents.filter(
     ({ id, archived, status }) => id === chosenId || (!archived && status !== "stopped"),
@@ -68,16 +67,15 @@ export function Conversation({ firstAgentId }: { firstAgentId?: string }) {
   )
   return (
     <Screen header={header} footer={footer}>
-      <View style={layout.wrap}>
-        {choices.map(({ id, name }) => (
-          <Chip
-            key={id}
-            label={name}
-            selected={id === chosenId}
-            disabled={listening}
-            onPress={() => setChosenId(id)}
-          />
-        ))}
+      <View style={layout.row}>
+        <Menu
+          title={t("voice.agent")}
+          values={choices.map(({ id }) => id)}
+          value={chosenId}
+          labelOf={(id) => agents.find((one) => one.id === id)?.name ?? t("common.chooseAgent")}
+          disabled={listening}
+          onChange={setChosenId}
+        />
       </View>
       {sentId && <LastSent id={sentId} />}
       <View style={styles.stage}>

@@ -23,7 +23,7 @@ async function open(component, { isPro = true, version = 34, ...speech } = {}) {
       <Stack.Navigator>
         <Stack.Screen name="Voice" component={component} />
       </Stack.Navigator>
-      <ToastHost />
+      {component !== VoiceScreen && <ToastHost />}
       <ConfirmationHost />
     </NavigationContainer>,
   )

@@ -2,21 +2,26 @@ import Check from "lucide-react-native/icons/check"
 import ChevronDown from "lucide-react-native/icons/chevron-down"
 import { useState } from "react"
 import { StyleSheet, View } from "react-native"
-import { Button, Glyph, Sheet, Tappable, Text } from "@/components"
 import { t } from "@/i18n"
 import { color, layout, size, space } from "@/theme"
+import { Button } from "./Button"
+import { Glyph } from "./Glyph"
+import { Sheet } from "./Sheet"
+import { Tappable } from "./Tappable"
+import { Text } from "./Text"
 
 interface Props<Value> {
   title: string
-  values: readonly Value[]
-  /** Undefined is "any". */
+  values: readonly (Value | undefined)[]
   value: Value | undefined
   labelOf: (value: Value | undefined) => string
+  disabled?: boolean
   onChange: (value: Value | undefined) => void
 }
 
-export function FilterMenu<Value extends string>(props: Props<Value>) {
-  const { title, values, value, labelOf, onChange } = props
+/** A button that shows the choice, and opens a sheet of them all. */
+export function Menu<Value extends string>(props: Props<Value>) {
+  const { title, values, value, labelOf, disabled, onChange } = props
   const [open, setOpen] = useState(false)
   const choose = (choice: Value | undefined) => {
     setOpen(false)
@@ -26,16 +31,17 @@ export function FilterMenu<Value extends string>(props: Props<Value>) {
     <>
       <Button
         grow
+        disabled={disabled}
         preset={value ? "outline" : "quiet"}
         label={labelOf(value)}
-        aria-label={t("requests.filter.chosen", { title, choice: labelOf(value) })}
+        aria-label={t("common.chosen", { title, choice: labelOf(value) })}
         trailing={<Glyph icon={ChevronDown} tone="dim" />}
         onPress={() => setOpen(true)}
         style={styles.menu}
       />
       <Sheet open={open} title={title} onClose={() => setOpen(false)}>
         <View role="radiogroup" aria-label={title}>
-          {[undefined, ...values].map((choice) => (
+          {values.map((choice) => (
             <Tappable
               key={choice ?? ""}
               role="radio"
@@ -43,7 +49,9 @@ export function FilterMenu<Value extends string>(props: Props<Value>) {
               onPress={() => choose(choice)}
               style={styles.choice}
             >
-              <Text preset={choice === value ? "strong" : "body"}>{labelOf(choice)}</Text>
+              <Text preset={choice === value ? "strong" : "body"} style={layout.fill}>
+                {labelOf(choice)}
+              </Text>
               {choice === value && <Glyph icon={Check} />}
             </Tappable>
           ))}
