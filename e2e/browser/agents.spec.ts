@@ -12,7 +12,7 @@ import {
   seen,
   stop,
   topToBottom,
-} from "./agents.test-support"
+} from "./app.test-support"
 
 test("three agents on two hosts, answered from two devices", async ({
   phone,

@@ -12,7 +12,7 @@ import {
   showPairingCode,
   startDisplayMode,
   TABLET,
-} from "./display.test-support"
+} from "./app.test-support"
 
 /** `tablet` is in display mode, and `phone` is on Send to display for it. */
 const test = base.extend<{ tablet: Page }>({

@@ -5,15 +5,14 @@ import { prepareDemo } from "../../host/src/agents/demo"
 import { startMockModel, textsOf } from "../../host/src/agents/household/mock-model.test-support"
 import { expect, expectAccessible, test, until } from "../support/browser"
 import {
+  button,
   composerOf,
   instruction,
   openAgent,
   rowsInView,
   send,
   transcriptOf,
-} from "./transcript.test-support"
-
-const button = (scope, name) => scope.getByRole("button", { name, exact: true })
+} from "./app.test-support"
 
 test("Check 8: Failed message", async ({ phone, computer }) => {
   const agent = await computer.puppet("groceries")

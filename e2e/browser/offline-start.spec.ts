@@ -5,7 +5,7 @@ import { writeOfflineWorker } from "../../phone/scripts/offline-worker.js"
 import { expect, expectAccessible, signIn, test } from "../support/browser"
 import { webFolder } from "../support/programs"
 import { Served } from "../support/served"
-import { button, cards, OFFLINE, openTab, row, seen } from "./agents.test-support"
+import { button, cards, OFFLINE, openTab, row, seen } from "./app.test-support"
 
 const keptPaths = (page: Page) =>
   page.evaluate(async () => {

@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs"
 import { expect, expectAccessible, signIn, test } from "../support/browser"
-import { startDisplayMode } from "./display.test-support"
+import { startDisplayMode } from "./app.test-support"
 import { call } from "../support/owner"
 
 const routes = readFileSync(

@@ -1,7 +1,7 @@
 import { writeFileSync } from "node:fs"
 import { join } from "node:path"
 import { expect, expectAccessible, test } from "../support/browser"
-import { button, part, reviewOf, ruleRow, shell, visit, words } from "./rules.test-support"
+import { button, part, reviewOf, ruleRow, seen, shell, visit } from "./app.test-support"
 
 const MINUTE = 60_000
 
@@ -25,7 +25,7 @@ test("Check 2: Allow", async ({ phone, owner, computer }) => {
   expect((await answer).code).toBe(0)
   expect(await owner.call("GET /requests/:id", id)).toMatchObject({ status: "allowed" })
   await expect(phone).toHaveURL(/transcript$/)
-  await expect(words(phone, "Allowed").first()).toBeVisible()
+  await expect(seen(phone, "Allowed").first()).toBeVisible()
   const steps = await owner.all("steps", agent.id)
   expect(steps.filter(({ kind }) => kind === "decision")).toHaveLength(1)
 })
@@ -36,7 +36,7 @@ test("Check 4: Purchase rule refused", async ({ phone, owner, computer }) => {
   await expect(part(phone, "risk")).toContainText("Spends money")
   await button(phone, "Always Allow").click()
   await expect(button(phone, "Back to the request")).toBeVisible()
-  await expect(words(phone, "Must be approved each time")).toBeVisible()
+  await expect(seen(phone, "Must be approved each time")).toBeVisible()
   await expect(button(phone, /^Save/)).toHaveCount(0)
   await expectAccessible(phone)
 

@@ -8,10 +8,10 @@ import {
   part,
   reviewOf,
   ruleRow,
+  seen,
   shell,
   visit,
-  words,
-} from "./rules.test-support"
+} from "./app.test-support"
 
 const field = (page, name) => page.getByRole("textbox", { name, exact: true })
 
@@ -67,7 +67,7 @@ test("a dry run flags what the owner denied, and its exception is saved too", as
   await reviewOf(phone, owner, agent, "git push --force")
   await expect(part(phone, "why")).toContainText("The ask rule git push")
   await button(phone, "Always Allow").click()
-  await expect(words(phone, "No rule can be offered")).toBeVisible()
+  await expect(seen(phone, "No rule can be offered")).toBeVisible()
 })
 
 test("each uncovered part gets a rule, narrowed by folder, method or script", async ({
@@ -137,7 +137,7 @@ test("running anything takes a second yes, and a lost race saves no rule", async
   await button(phone, "Save rule and allow").click()
   await owner.decide(request.id, { allow: false })
   await button(phone, "Allow anything").click()
-  await expect(words(phone, "Already decided")).toHaveCount(2)
+  await expect(seen(phone, "Already decided")).toHaveCount(2)
   await expect(button(phone, "Save rule and allow")).toBeDisabled()
   expect(await owner.all("rules", agent.id)).toEqual([])
 })
@@ -148,10 +148,10 @@ test("rules are written and edited by hand", async ({ phone, owner, computer }) 
   await visit(phone, `agents/${agent.id}/rules`)
   await button(phone, "New rule").click()
   await button(phone, "Save rule").click()
-  await expect(words(phone, "Enter a pattern")).toBeVisible()
+  await expect(seen(phone, "Enter a pattern")).toBeVisible()
   await field(phone, "Pattern").fill("~/Photos/Originals/**")
   await choice(phone, "File delete").click()
-  await expect(words(phone, "Must be approved each time")).toBeVisible()
+  await expect(seen(phone, "Must be approved each time")).toBeVisible()
   await expect(button(phone, "Save rule")).toBeDisabled()
   await choice(phone, "Never").click()
   await expect(part(phone, "meaning")).toContainText("Photos may never delete files")

@@ -1,5 +1,5 @@
 import { expect, expectAccessible, test } from "../support/browser"
-import { answered, button, choice, part, ruleRow, shell, visit, words } from "./rules.test-support"
+import { answered, button, choice, part, ruleRow, seen, shell, visit } from "./app.test-support"
 
 async function swipeLeft(page, row, distance) {
   await row.hover()
@@ -58,7 +58,7 @@ test("rules are listed by agent, searched, deleted and brought back", async ({
   await computer.online(false)
   await owner.call("POST /agents/:id/rules", bills.id, shell("du *"))
   await expect(ruleRow(phone, "du *")).toContainText("not on study-pc yet")
-  await expect(words(phone, "It keeps its earlier rules")).toBeVisible()
+  await expect(seen(phone, "It keeps its earlier rules")).toBeVisible()
   await expectAccessible(phone)
   computer.link.restore()
   await owner.rulesOnHost(bills.id)
@@ -112,13 +112,14 @@ test("chosen rules are copied to another agent as rules of its own", async ({
   await owner.addRule(photos.id, shell("du *"))
   await visit(phone, `agents/${photos.id}/rules`)
   await button(phone, "Copy rules to another agent").click()
-  await choice(phone, "Bills · study-pc").click()
+  await button(phone, "Copy to: Choose an agent").click()
+  await phone.getByRole("radio", { name: "Bills · study-pc" }).click()
   await choice(phone, /^git \*/).click()
-  await expect(words(phone, "1 ask or Never rule is not selected")).toBeVisible()
+  await expect(seen(phone, "1 ask or Never rule is not selected")).toBeVisible()
   await expectAccessible(phone)
   await choice(phone, /^git push/).click()
   await button(phone, "Copy 2 rules to Bills").click()
-  await expect(words(phone, "Copied 2 rules to Bills")).toBeVisible()
+  await expect(seen(phone, "Copied 2 rules to Bills")).toBeVisible()
 
   await owner.call("DELETE /rules/:id", original.id)
   expect(await patternsOf(owner, bills)).toEqual(["git *", "git push *"])
@@ -139,7 +140,7 @@ test("10,000 rules draw only a screenful, and any of them can be found", async (
   }
   await owner.rulesOnHost(agent.id)
   await visit(phone, "rules")
-  await expect(words(phone, "10,000 rules")).toBeVisible()
+  await expect(seen(phone, "10,000 rules")).toBeVisible()
   expect(await part(phone, "rule-row").count()).toBeLessThan(40)
   await phone.getByLabel("Search rules").pressSequentially("tool1234 ")
   await expect(part(phone, "rule-row")).toHaveCount(1)

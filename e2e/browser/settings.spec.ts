@@ -8,7 +8,7 @@ import {
   savedToken,
   showPairingCode,
   startDisplayMode,
-} from "./display.test-support"
+} from "./app.test-support"
 
 const confirm = (page: Page, name: string) =>
   page.getByRole("dialog").getByRole("button", { name }).click()

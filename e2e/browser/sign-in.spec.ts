@@ -1,6 +1,6 @@
 import { call } from "../support/owner"
 import { expect, expectAccessible, signIn, test } from "../support/browser"
-import { button, row, seen } from "./agents.test-support"
+import { button, row, seen } from "./app.test-support"
 
 const EMPTY = "No agents yet. Start one on your computer after pairing."
 const EMAIL = "owner@home.example"

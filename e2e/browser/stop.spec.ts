@@ -14,7 +14,7 @@ import {
   rows,
   seen,
   stop,
-} from "./agents.test-support"
+} from "./app.test-support"
 
 /** Starts a plain child, one that ignores SIGTERM, and an orphan in a session of its own. */
 const CHILDREN = `

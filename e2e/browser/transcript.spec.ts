@@ -1,8 +1,7 @@
 import { expect, expectAccessible, signIn, test } from "../support/browser"
 import { Narrator } from "./narrator.test-support"
-import { composerOf, openAgent, rowsInView, transcriptOf } from "./transcript.test-support"
+import { button, composerOf, openAgent, rowsInView, transcriptOf } from "./app.test-support"
 
-const button = (scope, name) => scope.getByRole("button", { name, exact: true })
 const numbered = (seq) => ({ kind: "thought", text: `Step ${seq}.` }) as const
 const stepShown = (page, seq) => transcriptOf(page).getByText(`Step ${seq}.`, { exact: true })
 const seqsInView = async (page) =>

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test"
 import { expect, expectAccessible, test } from "../support/browser"
-import { button, openTab } from "./display.test-support"
+import { button, openTab } from "./app.test-support"
 
 /** Replaces the browser's recogniser with one that the test speaks for, and counts recordings. */
 async function fakeRecogniser(page: Page, onDevice: string) {
