@@ -44,6 +44,12 @@ describe("a script", () => {
     await stepSaying(owner, (await owner.agent("lists")).id, "warning")
   })
 
+  it("runs without a usable temporary folder", async () => {
+    const { computer } = await startHousehold()
+    const shell = await shellOn(computer, `TMPDIR=missing "$NODE" "$REINS" run lists -- echo fine`)
+    expect(await shell.finished).toMatchObject({ code: 0, stdout: "fine\n" })
+  })
+
   it("ends when the reader of its output has seen enough", async () => {
     const { owner, computer } = await startHousehold()
     const shell = await shellOn(computer, `"$NODE" "$REINS" run lists -- yes | head -1`)

@@ -10,7 +10,6 @@ import {
 import { randomUUID } from "node:crypto"
 import { closeSync, constants, openSync, rmSync } from "node:fs"
 import { Socket } from "node:net"
-import { tmpdir } from "node:os"
 import { join } from "node:path"
 import type { Readable } from "node:stream"
 import { NEEDS_REAL_PIPES } from "../platform"
@@ -23,9 +22,10 @@ export function spawnOnPipes(
   command: string,
   args: string[],
   stdin: StdioPipe | StdioNull,
+  pipeFolder: string,
   options: Omit<SpawnOptions, "stdio">,
 ): ChildProcess & { stdout: Readable; stderr: Readable } {
-  const pipes = NEEDS_REAL_PIPES ? openPipes(2) : []
+  const pipes = NEEDS_REAL_PIPES ? openPipes(2, pipeFolder) : []
   const [out, err] = pipes
   try {
     const stdio: StdioOptions = [stdin, out?.writeEnd ?? "pipe", err?.writeEnd ?? "pipe"]
@@ -40,8 +40,8 @@ export function spawnOnPipes(
 }
 
 /** Node cannot make a nameless pipe, so each has a name until both its ends are open. */
-function openPipes(count: number): { reader: Readable; writeEnd: number }[] {
-  const paths = Array.from({ length: count }, () => join(tmpdir(), `reins-pipe-${randomUUID()}`))
+function openPipes(count: number, folder: string): { reader: Readable; writeEnd: number }[] {
+  const paths = Array.from({ length: count }, () => join(folder, `.pipe-${randomUUID()}`))
   try {
     const env = { PATH: `/usr/bin:/bin:${process.env.PATH}` }
     execFileSync("mkfifo", ["-m", "600", ...paths], { env, stdio: "pipe" })

@@ -21,13 +21,19 @@ export class RunProcesses {
     args: string[],
     cwd: string,
     env: NodeJS.ProcessEnv,
-    realPipes = false,
+    pipeFolder?: string,
   ): SpawnedProcess {
     const tag = commandTag(this.tag, ++this.commands)
     const start = tagged(tag, command, args, env, cwd)
     const options = { cwd, env: start.env, detached: true }
-    const child = realPipes
-      ? (spawnOnPipes(start.command, start.args, "pipe", options) as ChildProcessWithoutNullStreams)
+    const child = pipeFolder
+      ? (spawnOnPipes(
+          start.command,
+          start.args,
+          "pipe",
+          pipeFolder,
+          options,
+        ) as ChildProcessWithoutNullStreams)
       : spawn(start.command, start.args, options)
     // Writing to a program that has just been ended is no reason for the daemon to fall.
     child.stdin.on("error", () => {})

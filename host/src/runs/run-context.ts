@@ -77,13 +77,8 @@ export function contextOf(services: Services, run: Run): RunContext {
       const secrets = [...keyVariables(roster), ...(keyVariable ? [keyVariable] : [])]
       const inherited = withoutSecrets(env, secrets, options.keepModelKeys)
       const cwd = options.cwd ?? run.scene.folder
-      return run.processes.spawn(
-        command,
-        args,
-        cwd,
-        { ...inherited, ...options.env },
-        options.realPipes,
-      )
+      const pipeFolder = options.realPipes ? stateFolder : undefined
+      return run.processes.spawn(command, args, cwd, { ...inherited, ...options.env }, pipeFolder)
     },
 
     displays: async () => (await callRelay(pairing(), "GET /host/displays")).items,

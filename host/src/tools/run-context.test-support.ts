@@ -100,7 +100,13 @@ export class StandInRun implements RunContext {
   }
 
   spawn: RunContext["spawn"] = (command, args, { cwd = this.scene.folder, env, realPipes } = {}) =>
-    this.processes.spawn(command, args, cwd, { ...this.env, ...env }, realPipes)
+    this.processes.spawn(
+      command,
+      args,
+      cwd,
+      { ...this.env, ...env },
+      realPipes ? this.root : undefined,
+    )
 
   step = (step: NewStep) => void this.steps.push(step)
   draft = (text: string) => void this.drafts.push(text)

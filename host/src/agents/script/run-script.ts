@@ -49,7 +49,7 @@ export async function runScript(
     [CREDENTIAL_VARIABLE]: credential,
   }
   const start = tagged(tag, program, args, env, folder)
-  const child = spawnOnPipes(start.command, start.args, "inherit", {
+  const child = spawnOnPipes(start.command, start.args, "inherit", home, {
     env: start.env,
     // A group of its own would cost it the terminal, and with that any password prompt.
     detached: !process.stdin.isTTY,
