@@ -12,11 +12,14 @@ export function addressOf(href: string): URL | undefined {
   }
 }
 
+/** A phone's URL parser has no punycode, and would leave a look-alike letter in a host. */
+const inAscii = (text: string) => text.replace(/[^ -~]+/gu, encodeURIComponent)
+
 /** Names the real host first, since the link's text and even its address can pose as another. */
 export async function offerLink({ host, href }: URL): Promise<void> {
   const confirmed = await askToConfirm({
     title: t("transcript.link.title"),
-    message: t("transcript.link.goesTo", { host, address: href }),
+    message: t("transcript.link.goesTo", { host: inAscii(host), address: inAscii(href) }),
     action: t("transcript.link.open"),
   })
   if (!confirmed) return
