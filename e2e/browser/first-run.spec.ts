@@ -1,0 +1,63 @@
+// A newcomer's first minutes, on the built `reins start --demo`.
+// With SCREENSHOTS=1 it also takes the README's pictures.
+import { mkdtempSync, readdirSync, rmSync } from "node:fs"
+import { tmpdir } from "node:os"
+import { join } from "node:path"
+import { root } from "../../scripts/lib/steps.js"
+import { expect, test } from "../support/browser"
+import { launch } from "../support/command"
+import { Terminal } from "../support/terminal"
+import { button, cards, openAgent, rows, seen, send } from "./app.test-support"
+
+test.use({ deviceScaleFactor: 2 })
+
+test("an allowed action changes a file, a denied one does not, and a rule answers next time", async ({
+  page,
+}) => {
+  const home = mkdtempSync(join(tmpdir(), "reins-"))
+  const args = [join(root, "dist/reins.js"), "start", "--demo", "--port", "0"]
+  const env = { PATH: process.env.PATH, HOME: home, REINS_HOME: join(home, "reins") }
+  const terminal = new Terminal(launch(process.execPath, args, { env }))
+  const backedUp = () => readdirSync(join(home, "reins/demo/photos/Backup"))
+  const asking = (text) => cards(page).filter({ hasText: text })
+  async function picture(name) {
+    if (!process.env.SCREENSHOTS) return
+    // Lets any toast pass.
+    await page.waitForTimeout(7000)
+    await page.screenshot({ path: join(root, `docs/screens/${name}.png`) })
+  }
+
+  try {
+    await page.goto(await terminal.address())
+    await page.getByLabel("Email").fill(" Owner@Home.example ")
+    await button(page, "Send code").click()
+    await page.getByLabel("One-time code").fill(await terminal.read(/code for \S+: (\d{6})/))
+    await button(page, "Sign in").click()
+    terminal.type((await page.getByTestId("pairing-code").innerText()).toLowerCase())
+    await expect(rows(page).filter({ hasText: "Wants to" })).toHaveCount(3)
+    // Cards ignore a tap as a toast leaves.
+    await expect(seen(page, /^Paired /)).toHaveCount(0)
+    await picture("agents")
+
+    await openAgent(page, "photos")
+    await button(asking("du -ck"), "Review").click()
+    await button(page, "Always Allow").click()
+    await expect(seen(page, "Covers this request")).toBeVisible()
+    await picture("always-allow")
+    await button(page, "Save rule and allow").click()
+    await expect(asking("beach-1.jpg")).toBeVisible()
+    await expect(seen(page, /Allowed by rule/).first()).toBeVisible()
+
+    await send(page, "Skip the videos")
+    await expect(seen(page, /read after you answer/)).toBeVisible()
+    await picture("transcript")
+    expect(backedUp()).toEqual(["about.txt"])
+    await button(asking("beach-1.jpg"), "Allow").click()
+    await button(asking("birthday-1.jpg"), "Deny").click()
+    await expect(asking("garden-1.jpg")).toBeVisible()
+    expect(backedUp()).toEqual(["about.txt", "beach-1.jpg", "beach-2.jpg"])
+  } finally {
+    await terminal.pressCtrlC()
+    rmSync(home, { recursive: true })
+  }
+})
