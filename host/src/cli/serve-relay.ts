@@ -33,6 +33,11 @@ export async function announce({ url, authority }: OpenRelay): Promise<void> {
   const { toString: draw } = (await import("qrcode")).default
   console.log(await draw(url, { type: "terminal", small: true }))
   if (!authority) return
+  if (new URL(url).hostname === "127.0.0.1") {
+    console.log(`This computer has no private IPv4 address, so no phone can reach that one. Join a home
+network or a VPN, or set REINS_TLS_CERT, REINS_TLS_KEY and REINS_PUBLIC_URL.
+`)
+  }
   console.log(`The first time on each phone, trust this relay's certificate:
   1. Open ${url}/reins-ca.pem, and pass the browser's warning this once.
   2. iPhone: install the profile in Settings > General > VPN & Device Management, then turn
