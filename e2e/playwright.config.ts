@@ -7,9 +7,6 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
   workers: 2,
-  // The app ignores a tap on a card that has just moved, and a click can land in that moment.
-  // The report lists such a test as flaky.
-  retries: 1,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: "list",

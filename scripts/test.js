@@ -12,7 +12,7 @@ const phone = join(root, "phone")
 
 const vitest = ["vitest", "run", "--reporter=default", "--reporter=json", `--outputFile=${report}`]
 const jestCounts = (result) => [result.numPassedTests, result.numFailedTests]
-const playwrightCounts = ({ stats }) => [stats.expected + stats.flaky, stats.unexpected]
+const playwrightCounts = ({ stats }) => [stats.expected, stats.unexpected]
 
 const stages = [
   { name: "lint", command: ["eslint", ".", "--max-warnings=0"] },
