@@ -1,4 +1,4 @@
-import { startMockModel, textsOf } from "../../host/src/agents/household/mock-model.test-support"
+import { startMockModel, textsOf } from "../../host/src/agents/built-in/mock-model.test-support"
 import { expect, expectAccessible, test } from "../support/browser"
 import {
   button,

@@ -2,7 +2,7 @@ import { readdirSync } from "node:fs"
 import { join } from "node:path"
 import { startDaemon } from "../../host/src"
 import { prepareDemo } from "../../host/src/agents/demo"
-import { startMockModel, textsOf } from "../../host/src/agents/household/mock-model.test-support"
+import { startMockModel, textsOf } from "../../host/src/agents/built-in/mock-model.test-support"
 import { expect, expectAccessible, test, until } from "../support/browser"
 import {
   button,
@@ -133,7 +133,7 @@ test("the composer grows, counts, sends on Enter and keeps a draft for each agen
   ])
 })
 
-test("a household agent streams Markdown that loads nothing, and is interrupted", async ({
+test("a built-in agent streams Markdown that loads nothing, and is interrupted", async ({
   phone,
   computer,
   context,

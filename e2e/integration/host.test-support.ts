@@ -4,13 +4,13 @@ import { onTestFinished } from "vitest"
 import {
   startMockModel,
   type MockScript,
-} from "../../host/src/agents/household/mock-model.test-support"
+} from "../../host/src/agents/built-in/mock-model.test-support"
 import { daemonStatus } from "../../host/src/local/client"
 import { until } from "../support"
 import type { Computer } from "../support/computer"
 import type { Owner } from "../support/owner"
 
-export { textsOf } from "../../host/src/agents/household/mock-model.test-support"
+export { textsOf } from "../../host/src/agents/built-in/mock-model.test-support"
 
 export const MINUTE = 60_000
 
@@ -25,7 +25,7 @@ export async function mockModel(script: MockScript) {
   return model
 }
 
-/** Defines a household agent on a mock model, and starts it with this task. */
+/** Defines a built-in agent on a mock model, and starts it with this task. */
 export async function modelAgent(
   computer: Computer,
   name: string,

@@ -65,7 +65,7 @@ export const fromPhoneSchema = z.discriminatedUnion("type", [
 ])
 export type FromPhone = z.infer<typeof fromPhoneSchema>
 
-export type AgentGlance = Pick<Agent, "id" | "name" | "status">
+export type DashboardAgent = Pick<Agent, "id" | "name" | "status">
 
 export type ToPhone =
   /** First on every owner's socket. A `request.new` follows for each of `pendingIds`. */
@@ -101,7 +101,7 @@ export type ToPhone =
   /** A display's socket gets its own item, on connecting too. */
   | { type: "display.item"; displayId: string; item: DisplayItem | null }
   /** To a display that shows the agents widget. */
-  | { type: "display.agents"; agents: AgentGlance[] }
+  | { type: "display.agents"; agents: DashboardAgent[] }
   | PongFrame
   | ErrorFrame
 

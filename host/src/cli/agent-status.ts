@@ -1,4 +1,4 @@
-import type { AgentDefinition } from "../agents/definition"
+import type { AgentDefinition } from "../driver/definition"
 import { daemonStatus, type AgentSummary, type DaemonStatus } from "../local/client"
 import { reinsHome } from "../state/home"
 

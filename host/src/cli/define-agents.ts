@@ -1,6 +1,6 @@
 import { realpathSync } from "node:fs"
 import { setTimeout as sleep } from "node:timers/promises"
-import type { AgentDefinition } from "../agents/definition"
+import type { AgentDefinition } from "../driver/definition"
 import { refuseTagged } from "../daemon/inside-run"
 import { thisCaller } from "../local/caller"
 import { connectToDaemon, type DaemonClient } from "../local/client"

@@ -6,7 +6,7 @@ import {
   mcpServerSchema,
   PRESET_NAMES,
   type AgentDefinition,
-} from "../agents/definition"
+} from "../driver/definition"
 import { checkFolder } from "../runs/load-driver"
 import { typedPath } from "../state/home"
 

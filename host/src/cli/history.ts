@@ -1,5 +1,5 @@
 import { pagesOfHistory, writeHistory, type HistoryFormat } from "../history/export"
-import { readPairing } from "../pairing/pairing-file"
+import { readPairing } from "../state/pairing-file"
 import { reinsHome } from "../state/home"
 import { openStore } from "../store"
 

@@ -4,7 +4,7 @@ import { closeSync, openSync, readSync } from "node:fs"
 import { isatty } from "node:tty"
 import type { Action, ActionType, DisplayContent, Preview } from "@reins/protocol"
 import { LIMITS } from "@reins/protocol/limits"
-import type { UnreadInstruction } from "../agents/driver"
+import type { UnreadInstruction } from "../driver/driver"
 import type { ScriptAnswer } from "../local/calls"
 import { CREDENTIAL_VARIABLE, withDaemon, type DaemonClient } from "../local/client"
 

@@ -5,7 +5,7 @@ import { callRelay, type RelayAddress } from "../link/call-relay"
 import { daemonStatus } from "../local/client"
 import { defaultHostName, joinAccount } from "../pairing/join"
 import { DEFAULT_PORT, localRelayUrl } from "../pairing/local-relay"
-import { readPairing, type Pairing } from "../pairing/pairing-file"
+import { readPairing, type Pairing } from "../state/pairing-file"
 import { fetchAuthority, parseRelayUrl } from "../pairing/relay-address"
 import { reinsHome } from "../state/home"
 

@@ -1,6 +1,6 @@
 import { unwatchFile, watchFile } from "node:fs"
 import { isDeepStrictEqual } from "node:util"
-import { pairingPath, readPairing, type Pairing } from "../pairing/pairing-file"
+import { pairingPath, readPairing, type Pairing } from "../state/pairing-file"
 import type { Services } from "../runs/services"
 import type { Supervisor } from "../runs/supervisor"
 

@@ -1,9 +1,9 @@
 import { existsSync, statSync } from "node:fs"
-import type { AgentDefinition, DefinitionOf } from "../agents/definition"
+import type { AgentDefinition, DefinitionOf } from "../driver/definition"
 import { callRelay } from "../link/call-relay"
 import { fetchText } from "../link/fetch-text"
 import { daemonStatus } from "../local/client"
-import { readPairing } from "../pairing/pairing-file"
+import { readPairing } from "../state/pairing-file"
 import { readAgents } from "../store"
 
 export interface Finding {

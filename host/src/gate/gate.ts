@@ -10,7 +10,7 @@ import {
   type HostFacts,
   type RequestOutcome,
 } from "@reins/protocol"
-import type { GateAnswer } from "../agents/driver"
+import type { GateAnswer } from "../driver/driver"
 import type { Run } from "../runs/run"
 import type { Services } from "../runs/services"
 import { resolveNames, type Addresses } from "./host-probe"

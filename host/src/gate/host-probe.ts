@@ -4,7 +4,7 @@ import { readdirSync, readFileSync, statSync } from "node:fs"
 import { setTimeout as sleep } from "node:timers/promises"
 import type { Action } from "@reins/protocol"
 import { hostNamesOf, isPrivateAddress, type HostProbe } from "@reins/rules"
-import { orNull, realLocation } from "./real-location"
+import { orNull, realLocation } from "../paths/real-location"
 
 /** DNS answers by name. Empty for a name that does not resolve. */
 export type Addresses = Map<string, string[]>

@@ -10,7 +10,7 @@ import {
   type RequestOutcome,
 } from "@reins/protocol"
 import type { Run } from "../runs/run"
-import { oneLine } from "../runs/text"
+import { oneLine } from "../text/plain"
 import type { Reading } from "./rule-book"
 
 const STATUS_OF = { ask: "pending", allow: "auto_allowed", deny: "denied" } as const

@@ -8,7 +8,7 @@ import {
   type ToHost,
 } from "@reins/protocol"
 import WebSocket from "ws"
-import type { Pairing } from "../pairing/pairing-file"
+import type { Pairing } from "../state/pairing-file"
 import type { HostClock } from "./host-clock"
 import type { Outbox } from "./outbox"
 

@@ -1,7 +1,7 @@
 // What the CLI and the daemon say to each other, one JSON value a line. Types only.
 import type { Action, AgentReport, AgentStatus, DisplayContent } from "@reins/protocol"
-import type { AgentDefinition } from "../agents/definition"
-import type { UnreadInstruction } from "../agents/driver"
+import type { AgentDefinition } from "../driver/definition"
+import type { UnreadInstruction } from "../driver/driver"
 import type { LinkState } from "../link/relay-link"
 
 export interface AgentSummary extends Pick<AgentReport, "id" | "kind" | "folder" | "activity"> {

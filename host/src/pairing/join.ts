@@ -6,7 +6,7 @@ import { LIMITS } from "@reins/protocol"
 import { callRelay, type RelayAddress } from "../link/call-relay"
 import { ensurePrivateFolder } from "../state/home"
 import { OS } from "../platform"
-import { writePairing, type Pairing } from "./pairing-file"
+import { writePairing, type Pairing } from "../state/pairing-file"
 
 export const machineIdPath = (home: string) => join(home, "machine-id")
 

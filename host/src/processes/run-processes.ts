@@ -1,5 +1,5 @@
 import { spawn, type ChildProcessWithoutNullStreams } from "node:child_process"
-import type { SpawnedProcess } from "../agents/driver"
+import type { SpawnedProcess } from "../driver/driver"
 import { tagged, type ProcessInfo } from "../platform"
 import { spawnOnPipes } from "./pipes"
 import { commandTag, runTagOf } from "./tags"

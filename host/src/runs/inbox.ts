@@ -1,6 +1,6 @@
 import { EventEmitter } from "node:events"
 import { isoTime, type Instruction, type UnreadCause } from "@reins/protocol"
-import type { InstructionClaim, UnreadInstruction } from "../agents/driver"
+import type { InstructionClaim, UnreadInstruction } from "../driver/driver"
 import { closeInstruction, recordReceipt, unreadInstructions } from "../store/instructions"
 import type { Services } from "./services"
 import type { Transcript } from "./transcript"

@@ -1,6 +1,6 @@
 import { statSync } from "node:fs"
-import type { AgentDefinition } from "../agents/definition"
-import type { AgentDriver, RunContext } from "../agents/driver"
+import type { AgentDefinition } from "../driver/definition"
+import type { AgentDriver, RunContext } from "../driver/driver"
 
 export function checkFolder(folder: string): void {
   if (!statSync(folder, { throwIfNoEntry: false })?.isDirectory()) {
@@ -16,7 +16,7 @@ export async function loadDriver(
   checkFolder(definition.folder)
   switch (definition.driver) {
     case "household":
-      return (await import("../agents/household")).createHouseholdDriver(definition, context)
+      return (await import("../agents/built-in")).createBuiltInDriver(definition, context)
     case "demo":
       return (await import("../agents/demo")).createDemoDriver(definition, context)
     default:

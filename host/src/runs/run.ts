@@ -1,7 +1,7 @@
 import { randomBytes } from "node:crypto"
 import { LIMITS, type AgentReport, type CloseCause, type Instruction } from "@reins/protocol"
-import type { AgentDefinition } from "../agents/definition"
-import type { AgentDriver, RunContext } from "../agents/driver"
+import type { AgentDefinition } from "../driver/definition"
+import type { AgentDriver, RunContext } from "../driver/driver"
 import { Gate } from "../gate/gate"
 import { RunProcesses } from "../processes/run-processes"
 import { runTag } from "../processes/tags"
@@ -10,7 +10,7 @@ import { Inbox } from "./inbox"
 import { loadDriver } from "./load-driver"
 import { contextOf } from "./run-context"
 import type { Services } from "./services"
-import { oneLine } from "./text"
+import { oneLine } from "../text/plain"
 import { Transcript } from "./transcript"
 
 export interface Ending {

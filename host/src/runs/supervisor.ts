@@ -1,13 +1,13 @@
 import { randomUUID } from "node:crypto"
 import { isDeepStrictEqual } from "node:util"
 import { describeIssue, isoTime, LIMITS, messageTextSchema, Refusal } from "@reins/protocol"
-import type { AgentDefinition } from "../agents/definition"
+import type { AgentDefinition } from "../driver/definition"
 import { closeLeftoverRequests } from "../gate/ledger"
 import { kindOf, type StoredAgent } from "../store/roster"
 import { checkFolder } from "./load-driver"
 import { Run, type Ending } from "./run"
 import type { Services } from "./services"
-import { oneLine } from "./text"
+import { oneLine } from "../text/plain"
 
 export const stoppedBy = (activity: string): Ending => ({ cause: "stopped", activity })
 

@@ -1,7 +1,7 @@
 import { isoTime, LIMITS } from "@reins/protocol"
 import type { UnsavedStep } from "../store/journal"
 import type { Services } from "./services"
-import { cut, withoutEscapes } from "./text"
+import { cut, withoutEscapes } from "../text/plain"
 
 export type StepContent = Omit<UnsavedStep, "agentId" | "runId" | "at" | "truncated">
 

@@ -1,7 +1,7 @@
 import { cpSync, existsSync } from "node:fs"
 import { join, relative } from "node:path"
 import Sqlite from "better-sqlite3"
-import { pairingPath } from "../pairing/pairing-file"
+import { pairingPath } from "../state/pairing-file"
 import { ensurePrivateFolder } from "../state/home"
 import { createPrivateFile, databasePath, openDatabase } from "./database"
 import { agentsFolder } from "./roster"

@@ -1,5 +1,5 @@
 import type { UnreadCause } from "@reins/protocol"
-import type { UnreadInstruction } from "../agents/driver"
+import type { UnreadInstruction } from "../driver/driver"
 import type { Journal } from "./journal"
 
 interface Receipt {

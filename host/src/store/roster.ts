@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto"
 import { rmSync } from "node:fs"
 import { join } from "node:path"
 import { describeIssue, isoTime, nameSchema, Refusal, type AgentReport } from "@reins/protocol"
-import { agentDefinitionSchema, type AgentDefinition } from "../agents/definition"
+import { agentDefinitionSchema, type AgentDefinition } from "../driver/definition"
 import { closeInstruction, unreadInstructions } from "./instructions"
 import type { Journal } from "./journal"
 

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto"
 import { describeIssue, LIMITS, type Action } from "@reins/protocol"
 import { z } from "zod"
-import type { GateAnswer, RunContext } from "../agents/driver"
+import type { GateAnswer, RunContext } from "../driver/driver"
 import type { GatedTool, ToolResult } from "./tool"
 
 /** Begins the result of a call that was begun and not seen to its end. */

@@ -1,7 +1,7 @@
 import { readlinkSync, rmdirSync, unlinkSync, type Stats } from "node:fs"
 import { basename, dirname, join } from "node:path"
 import { z } from "zod"
-import type { RunContext } from "../agents/driver"
+import type { RunContext } from "../driver/driver"
 import { defineTool, done, summarySchema } from "./define-tool"
 import {
   absolutePath,
@@ -10,7 +10,7 @@ import {
   pathSchema,
   realLocation,
   shownPath,
-} from "./paths"
+} from "../paths/agent-paths"
 import type { GatedTool } from "./tool"
 
 export function deleteFileTool(context: RunContext): GatedTool {

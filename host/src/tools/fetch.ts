@@ -1,7 +1,7 @@
 import { validateHeaderName, validateHeaderValue } from "node:http"
 import { methodSchema } from "@reins/protocol"
 import { z } from "zod"
-import type { RunContext } from "../agents/driver"
+import type { RunContext } from "../driver/driver"
 import { causeOf, defineTool, done, failed, summarySchema, type ToolCall } from "./define-tool"
 import { previewOf, readBody, send, type HttpCall } from "./http-request"
 import type { GatedTool, ToolResult } from "./tool"

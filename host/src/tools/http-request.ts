@@ -2,7 +2,7 @@ import { request as httpRequest, type IncomingMessage } from "node:http"
 import { request as httpsRequest } from "node:https"
 import { isIP, type LookupFunction } from "node:net"
 import { MIMEType } from "node:util"
-import { BoundedText } from "./bounded-text"
+import { BoundedText } from "../text/bounded-text"
 
 const SILENCE_MS = 60_000
 const MOST_BYTES = 2 ** 20

@@ -1,4 +1,4 @@
-import type { RunContext } from "../agents/driver"
+import type { RunContext } from "../driver/driver"
 import { deleteFileTool } from "./delete-file"
 import { fetchTool } from "./fetch"
 import { readFileTool } from "./read-file"
@@ -7,7 +7,7 @@ import { displayTool } from "./show-on-display"
 import type { GatedTool } from "./tool"
 import { writeFileTool } from "./write-file"
 
-/** The household agent's tools, which are also lent to outside agents. */
+/** The built-in agent's tools, which are also lent to outside agents. */
 export function builtInTools(context: RunContext): GatedTool[] {
   return [shellTool, readFileTool, writeFileTool, deleteFileTool, fetchTool, displayTool].map(
     (create) => create(context),

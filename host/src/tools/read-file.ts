@@ -4,8 +4,8 @@ import { StringDecoder } from "node:string_decoder"
 import type { Scene } from "@reins/protocol"
 import { isGuardedForReading } from "@reins/rules"
 import { z } from "zod"
-import type { RunContext } from "../agents/driver"
-import { OUTPUT_CHARS } from "./bounded-text"
+import type { RunContext } from "../driver/driver"
+import { OUTPUT_CHARS } from "../text/bounded-text"
 import { defineTool, done, summarySchema } from "./define-tool"
 import {
   absolutePath,
@@ -15,7 +15,7 @@ import {
   pathSchema,
   realLocation,
   shownPath,
-} from "./paths"
+} from "../paths/agent-paths"
 import { commandAction, quoteWord } from "./shell"
 import type { GatedTool } from "./tool"
 

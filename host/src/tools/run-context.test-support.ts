@@ -4,7 +4,7 @@ import { tmpdir } from "node:os"
 import { dirname, join } from "node:path"
 import { actionSchema, type Action, type DisplayContent } from "@reins/protocol"
 import { onTestFinished } from "vitest"
-import type { GateAnswer, NewStep, RunContext, UnreadInstruction } from "../agents/driver"
+import type { GateAnswer, NewStep, RunContext, UnreadInstruction } from "../driver/driver"
 import { RunProcesses } from "../processes/run-processes"
 import { builtInTools } from "."
 

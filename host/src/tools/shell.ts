@@ -1,8 +1,8 @@
 import { once } from "node:events"
 import { setImmediate, setTimeout } from "node:timers/promises"
 import { z } from "zod"
-import type { RunContext } from "../agents/driver"
-import { BoundedText } from "./bounded-text"
+import type { RunContext } from "../driver/driver"
+import { BoundedText } from "../text/bounded-text"
 import { CUT_OFF, defineTool, done, failed, summarySchema } from "./define-tool"
 import type { GatedTool, ToolResult } from "./tool"
 

@@ -1,10 +1,10 @@
 import { readFileSync } from "node:fs"
 import { displayContentSchema, LIMITS } from "@reins/protocol"
 import { z } from "zod"
-import type { RunContext } from "../agents/driver"
-import { showOnDisplay } from "../displays/show"
+import type { RunContext } from "../driver/driver"
+import { showOnDisplay } from "./show"
 import { defineTool } from "./define-tool"
-import { absolutePath, entryAt, realLocation } from "./paths"
+import { absolutePath, entryAt, realLocation } from "../paths/agent-paths"
 import { isFreeToRead } from "./read-file"
 import type { GatedTool } from "./tool"
 

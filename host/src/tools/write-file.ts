@@ -4,7 +4,7 @@ import * as fs from "node:fs"
 import { dirname, join } from "node:path"
 import { LIMITS, textOfBytes } from "@reins/protocol"
 import { z } from "zod"
-import type { RunContext } from "../agents/driver"
+import type { RunContext } from "../driver/driver"
 import { defineTool, done, summarySchema } from "./define-tool"
 import {
   absolutePath,
@@ -13,7 +13,7 @@ import {
   pathSchema,
   realLocation,
   shownPath,
-} from "./paths"
+} from "../paths/agent-paths"
 import { isFreeToRead } from "./read-file"
 import type { GatedTool } from "./tool"
 import { unifiedDiff } from "./unified-diff"

@@ -1,4 +1,4 @@
-import type { AgentGlance, Display, DisplayItem } from "@reins/protocol"
+import type { DashboardAgent, Display, DisplayItem } from "@reins/protocol"
 import { create } from "zustand"
 import { callRelay } from "@/services/api"
 import { relayLink } from "@/services/socket"
@@ -10,7 +10,7 @@ import { beginDisplaySession, beginOwnerSession, revokingCall, useSession } from
 export const useDisplays = create<{ byId: ById<Display> }>(() => ({ byId: {} }))
 
 /** What this device shows in display mode. `item` is undefined until the relay has said. */
-export const useShown = create<{ item?: DisplayItem | null; agents?: AgentGlance[] }>(() => ({}))
+export const useShown = create<{ item?: DisplayItem | null; agents?: DashboardAgent[] }>(() => ({}))
 
 export async function becomeDisplay(input: { code: string; name: string }) {
   const outcome = await revokingCall(() => callRelay("POST /pairing/display", { input }))

@@ -1,4 +1,4 @@
-import type { AgentDriver, RunContext } from "../driver"
+import type { AgentDriver, RunContext } from "../../driver/driver"
 import { OutsideDriver } from "./outside-driver"
 import type { OutsideDefinition } from "./program"
 

@@ -1,5 +1,5 @@
 import { LIMITS } from "@reins/protocol"
-import type { RunContext } from "../driver"
+import type { RunContext } from "../../driver/driver"
 
 /** Gathers a model's chunks into a live draft, and then into one step for each message. */
 export class Narration {

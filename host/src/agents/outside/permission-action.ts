@@ -2,11 +2,11 @@ import { readFileSync, statSync } from "node:fs"
 import { LIMITS, methodSchema, type Action } from "@reins/protocol"
 import { z } from "zod"
 import { toolAction } from "../../tools/mcp/tool-action"
-import { absolutePath, entryAt, realLocation } from "../../tools/paths"
+import { absolutePath, entryAt, realLocation } from "../../paths/agent-paths"
 import { isFreeToRead } from "../../tools/read-file"
 import { commandAction, quoteWord } from "../../tools/shell"
 import { unifiedDiff } from "../../tools/unified-diff"
-import type { RunContext } from "../driver"
+import type { RunContext } from "../../driver/driver"
 import { tableOf, type Table } from "./presets/files"
 import { textOf, type ReportedCall } from "./reported-calls"
 
@@ -83,7 +83,7 @@ const fetch: Reader = (_call, { url, method, ...rest }) => {
   return { actionType: "network_call", target: url, method: verb, preview }
 }
 
-/** Asked as the command that does the same, as the household agent's reads are. */
+/** Asked as the command that does the same, as the built-in agent's reads are. */
 const read: Reader = (call, input, scene) => {
   const paths = pathsOf(call, input, scene)
   // A folder may stand for all that is in it, guarded files included.

@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from "node:util"
 import type { PermissionOption, RequestPermissionResponse } from "@agentclientprotocol/sdk"
 import { randomUUID } from "node:crypto"
 import { causeOf } from "../../tools/define-tool"
-import type { GateAnswer, RunContext } from "../driver"
+import type { GateAnswer, RunContext } from "../../driver/driver"
 import { actionOf } from "./permission-action"
 import type { ReportedCall } from "./reported-calls"
 

@@ -19,8 +19,8 @@ import {
   type PromptResponse,
 } from "@agentclientprotocol/sdk"
 import { causeOf } from "../../tools/define-tool"
-import type { DefinitionOf } from "../definition"
-import type { RunContext, SpawnedProcess } from "../driver"
+import type { DefinitionOf } from "../../driver/definition"
+import type { RunContext, SpawnedProcess } from "../../driver/driver"
 import { checkVersion, installAdvice, PRESETS } from "./presets"
 import { tableOf } from "./presets/files"
 import type { Launch, Preset } from "./presets/preset"

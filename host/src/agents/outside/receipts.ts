@@ -1,4 +1,4 @@
-import type { InstructionClaim } from "../driver"
+import type { InstructionClaim } from "../../driver/driver"
 
 interface Delivery {
   claim: InstructionClaim

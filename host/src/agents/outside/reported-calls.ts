@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto"
 import type { ToolCallUpdate } from "@agentclientprotocol/sdk"
-import type { RunContext } from "../driver"
+import type { RunContext } from "../../driver/driver"
 import { tableOf } from "./presets/files"
 import { installAdvice } from "./presets"
 import type { Preset } from "./presets/preset"

@@ -7,7 +7,7 @@ import type {
 } from "@agentclientprotocol/sdk"
 import { notRun } from "../../tools/define-tool"
 import type { GatedTool, ToolResult } from "../../tools/tool"
-import type { RunContext } from "../driver"
+import type { RunContext } from "../../driver/driver"
 import { Narration } from "./narration"
 import { answerOnce, CANCELLED, gateCall } from "./permission"
 import type { Notice } from "./presets/preset"

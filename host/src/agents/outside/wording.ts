@@ -1,6 +1,6 @@
 // All that Reins says to an outside agent's model.
-import { bounded } from "../../tools/bounded-text"
-import type { UnreadInstruction } from "../driver"
+import { bounded } from "../../text/bounded-text"
+import type { UnreadInstruction } from "../../driver/driver"
 import type { OutsideDefinition } from "./program"
 
 const DEED_CHARS = 300

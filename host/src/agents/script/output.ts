@@ -1,7 +1,7 @@
 import type { Readable, Writable } from "node:stream"
 import { StringDecoder } from "node:string_decoder"
 import { LIMITS } from "@reins/protocol/limits"
-import { cut } from "../../runs/text"
+import { cut } from "../../text/plain"
 
 /** How long half a line, such as a prompt, waits for its end. */
 const PARTIAL_LINE_MS = 100

@@ -7,7 +7,7 @@ import type { Run } from "../../runs/run"
 import { keyVariables } from "../../runs/run-context"
 import type { Services } from "../../runs/services"
 import type { Supervisor } from "../../runs/supervisor"
-import type { InstructionClaim, UnreadInstruction } from "../driver"
+import type { InstructionClaim, UnreadInstruction } from "../../driver/driver"
 import { OutputAllowance } from "./output-allowance"
 
 const TOO_MUCH_OUTPUT = "[Too much output: for a while it is shown only on the terminal]"
@@ -118,7 +118,7 @@ export function scriptCalls(
     "script.show"({ credential, display, content }) {
       const run = runOf(credential)
       return throughGate(run, async () => {
-        const { showOnDisplay } = await import("../../displays/show")
+        const { showOnDisplay } = await import("../../tools/show")
         const { outcome, text, note } = await showOnDisplay(run.context, display, content, closed)
         if (outcome === "failed") throw new Error(text)
         if (outcome === "denied") return { outcome, reason: text, note }

@@ -2,8 +2,8 @@ import { once } from "node:events"
 import { ReadBuffer, serializeMessage } from "@modelcontextprotocol/sdk/shared/stdio.js"
 import type { Transport } from "@modelcontextprotocol/sdk/shared/transport.js"
 import type { JSONRPCMessage } from "@modelcontextprotocol/sdk/types.js"
-import type { SpawnedProcess } from "../../agents/driver"
-import { BoundedText } from "../bounded-text"
+import type { SpawnedProcess } from "../../driver/driver"
+import { BoundedText } from "../../text/bounded-text"
 
 /** MCP over stdio. The SDK's own transport starts the process itself, out of Stop's reach. */
 export class ProcessTransport implements Transport {

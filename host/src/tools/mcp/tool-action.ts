@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto"
 import { fitsBytes, LIMITS, methodSchema, type Action } from "@reins/protocol"
-import type { McpServerDefinition } from "../../agents/definition"
+import type { McpServerDefinition } from "../../driver/definition"
 
 type Mapping = NonNullable<McpServerDefinition["tools"]>[string]
 type Arguments = Record<string, unknown>

@@ -1,4 +1,4 @@
-import type { PresetName } from "../../definition"
+import type { PresetName } from "../../../driver/definition"
 import { claude } from "./claude"
 import { codex } from "./codex"
 import { gemini } from "./gemini"

@@ -1,7 +1,7 @@
 import type { LanguageModel } from "ai"
 import { causeOf, notRun, RETURNED } from "../../tools/define-tool"
 import type { GatedTool, ToolResult } from "../../tools/tool"
-import type { AgentDriver, RunContext } from "../driver"
+import type { AgentDriver, RunContext } from "../../driver/driver"
 import { askModel, type Answer, type Question } from "./ask-model"
 import { fromOwner, recall, type Entry, type Memory, type RecordedCall } from "./conversation"
 import { estimateTokens, trimConversation } from "./trim"

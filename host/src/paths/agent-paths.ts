@@ -2,7 +2,7 @@ import { lstatSync } from "node:fs"
 import { join, relative, resolve, sep } from "node:path"
 import type { Scene } from "@reins/protocol"
 import { z } from "zod"
-import { realLocation } from "../gate/real-location"
+import { realLocation } from "./real-location"
 
 export { realLocation }
 

@@ -9,7 +9,7 @@ import {
   startMockModel,
   textsOf,
   type MockScript,
-} from "../../host/src/agents/household/mock-model.test-support"
+} from "../../host/src/agents/built-in/mock-model.test-support"
 import { startWorld, until } from "../support"
 
 const SHOP_SERVER = fileURLToPath(
@@ -18,7 +18,7 @@ const SHOP_SERVER = fileURLToPath(
 const shell = (command) => ({ name: "shell", input: { command } })
 const allowing = (pattern) => ({ actionType: "shell_command", pattern }) as const
 
-/** A household agent, defined and started with the CLI, whose model is the mock endpoint. */
+/** A built-in agent, defined and started with the CLI, whose model is the mock endpoint. */
 async function startAgent(script: MockScript, mcpServers = {}) {
   const model = await startMockModel(script)
   onTestFinished(() => model.close())

@@ -6,9 +6,9 @@ import {
   type Display,
   type DisplayContent,
 } from "@reins/protocol"
-import type { RunContext } from "../agents/driver"
-import { RETURNED } from "../tools/define-tool"
-import type { ToolResult } from "../tools/tool"
+import type { RunContext } from "../driver/driver"
+import { RETURNED } from "./define-tool"
+import type { ToolResult } from "./tool"
 
 /**
  * Puts an item on a display if the gate allows it, and writes the steps. Without a name it takes

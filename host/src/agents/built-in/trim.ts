@@ -1,4 +1,4 @@
-import { bounded } from "../../tools/bounded-text"
+import { bounded } from "../../text/bounded-text"
 import type { Entry, ModelEntry } from "./conversation"
 
 const LEFT_OUT = "[My earlier work is left out here to save room.]"

@@ -10,7 +10,7 @@ export interface MockReply {
   calls?: { name: string; input: unknown }[]
   /** The answer stays open after `text` until this settles. */
   hold?: Promise<unknown>
-  /** Refuses the request. The household agent tries once more after a 429 or 5xx. */
+  /** Refuses the request. The built-in agent tries once more after a 429 or 5xx. */
   error?: { status: number; message: string }
   /** Drops the connection after `text`. */
   cut?: boolean

@@ -4,16 +4,16 @@ import { createServer } from "node:http"
 import type { AddressInfo } from "node:net"
 import { expect, onTestFinished, test, vi } from "vitest"
 import { StandInRun } from "../../tools/run-context.test-support"
-import { createHouseholdDriver } from "."
+import { createBuiltInDriver } from "."
 import { startMockModel, textsOf, type MockScript } from "./mock-model.test-support"
 
 const never = new Promise(() => {})
 const eventually = (check) => vi.waitFor(check, { timeout: 30_000 })
 const shell = (command) => ({ name: "shell", input: { command } })
 
-async function household(script: MockScript, extra = {}, run = new StandInRun()) {
+async function builtInAgent(script: MockScript, extra = {}, run = new StandInRun()) {
   const model = await startMockModel(script)
-  const driver = createHouseholdDriver(
+  const driver = createBuiltInDriver(
     {
       driver: "household",
       folder: run.scene.folder,
@@ -36,7 +36,7 @@ async function household(script: MockScript, extra = {}, run = new StandInRun())
 }
 
 test("streams its words, runs a tool and reports", async () => {
-  const { run, requests, work } = await household(
+  const { run, requests, work } = await builtInAgent(
     [{ text: "I will look.", calls: [shell("echo hi")] }, { text: "All well.\nDetails." }],
     { standingInstructions: "Be brief" },
   )
@@ -48,13 +48,13 @@ test("streams its words, runs a tool and reports", async () => {
 })
 
 test("with no task and nothing unread it does not call the model", async () => {
-  const { requests, work } = await household([])
+  const { requests, work } = await builtInAgent([])
   expect(await work()).toBe("Waiting for an instruction")
   expect(requests).toEqual([])
 })
 
 test("an instruction sends the rest of a batch back, even when taken back meanwhile", async () => {
-  const { run, requests, work } = await household([
+  const { run, requests, work } = await builtInAgent([
     { calls: ["a", "b", "c"].map((name) => shell(`touch ${name}`)) },
   ])
   run.whileAsked(() => run.tell("Wait"))
@@ -74,14 +74,14 @@ test("an instruction sends the rest of a batch back, even when taken back meanwh
 })
 
 test("a denial's note comes after an instruction sent while the request waited", async () => {
-  const { run, requests, work } = await household([{ calls: [shell("date")] }])
+  const { run, requests, work } = await builtInAgent([{ calls: [shell("date")] }])
   run.answer = () => (run.tell("Earlier"), { allow: false, note: "Later" })
   await work("Task")
   expect(textsOf(requests[1], "user")).toEqual(["Task", "Earlier", "Later"])
 })
 
 test("an instruction during the last answer begins another round", async () => {
-  const agent = await household((_request, index) => {
+  const agent = await builtInAgent((_request, index) => {
     if (index === 0) agent.tell("One more thing")
     return { text: `Answer ${index}` }
   })
@@ -91,7 +91,7 @@ test("an instruction during the last answer begins another round", async () => {
 
 test("an instruction stays unread while the endpoint refuses it, then is sent once", async () => {
   const error = { status: 500, message: "out of memory" }
-  const { run, requests, tell } = await household([{ error }, { error }])
+  const { run, requests, tell } = await builtInAgent([{ error }, { error }])
   expect(await run.turn(() => tell("First"))).toMatch(/^HTTP 500 .* small .*out of memory/)
   expect(run.steps).toMatchObject([{ kind: "output", failed: true }])
   expect(run.read).toEqual([])
@@ -110,13 +110,13 @@ test.each([
   await once(server.listen(0, "127.0.0.1"), "listening")
   onTestFinished(() => void server.close().closeAllConnections())
   const endpoint = `http://127.0.0.1:${(server.address() as AddressInfo).port}`
-  const { run, tell } = await household([], { endpoint })
+  const { run, tell } = await builtInAgent([], { endpoint })
   expect(await run.turn(() => tell("Hello"))).toMatch(cause)
   expect(run.read).toEqual([])
 })
 
 test("an unreachable model is named with the cause", async () => {
-  const { model, work } = await household([])
+  const { model, work } = await builtInAgent([])
   await model.close()
   expect(await work("Task")).toMatch(/^Cannot reach the model small at .*ECONNREFUSED/)
 })
@@ -125,19 +125,19 @@ test("the key goes to the endpoint and never into a step", async () => {
   const run = new StandInRun()
   run.modelKey = "sk-secret"
   const error = { status: 401, message: "Wrong key sk-secret" }
-  const { requests, work } = await household([{ error }], { keyVariable: "MODEL_KEY" }, run)
+  const { requests, work } = await builtInAgent([{ error }], { keyVariable: "MODEL_KEY" }, run)
   expect(await work("Task")).toMatch(/Wrong key \[key\]\. Check MODEL_KEY/)
   expect(requests[0]?.headers.authorization).toBe("Bearer sk-secret")
 })
 
 test("a dropped connection keeps the words so far", async () => {
-  const { run, work } = await household([{ text: "Half a thought", cut: true }])
+  const { run, work } = await builtInAgent([{ text: "Half a thought", cut: true }])
   expect(await work("Task")).toMatch(/^No usable answer/)
   expect(run.steps).toMatchObject([{ text: "Half a thought" }, { failed: true }])
 })
 
 test("an answer without end is hung up on", async () => {
-  const { requests, work } = await household([
+  const { requests, work } = await builtInAgent([
     { text: `${"a".repeat(50_000)} `.repeat(41), hold: never },
   ])
   expect(await work("Task")).toMatch(/past two million characters/)
@@ -149,7 +149,7 @@ test("an unknown tool and broken arguments go back to the model", async () => {
     { name: "teleport", input: {} },
     { name: "shell", input: '{"command": "ls' },
   ]
-  const { run, requests, work } = await household([{ calls }])
+  const { run, requests, work } = await builtInAgent([{ calls }])
   expect(await work("Task")).toBe("Done.")
   expect(textsOf(requests[1], "tool")).toEqual([
     expect.stringMatching(/teleport/),
@@ -159,7 +159,7 @@ test("an unknown tool and broken arguments go back to the model", async () => {
 })
 
 test("Interrupt cancels the model call and goes on with the instruction", async () => {
-  const { run, requests, tell, work } = await household([{ text: "Long plan", hold: never }])
+  const { run, requests, tell, work } = await builtInAgent([{ text: "Long plan", hold: never }])
   const ended = work("Task")
   await eventually(() => expect(run.drafts).toContain("Long plan"))
   tell("Be quick", true)
@@ -169,12 +169,12 @@ test("Interrupt cancels the model call and goes on with the instruction", async 
 })
 
 test("a conversation left mid-call is repaired for the next run", async () => {
-  const first = await household([{ calls: [shell("touch a"), shell("touch b")] }])
+  const first = await builtInAgent([{ calls: [shell("touch a"), shell("touch b")] }])
   let atCrash
   first.run.whileAsked(() => (atCrash ??= first.run.loadMemory()))
   await first.work("Make two")
 
-  const { run, requests, work } = await household([])
+  const { run, requests, work } = await builtInAgent([])
   run.saveMemory(atCrash)
   expect(await work("Go on")).toBe("Done.")
   expect(textsOf(requests[0], "tool")).toEqual([
@@ -184,7 +184,7 @@ test("a conversation left mid-call is repaired for the next run", async () => {
 })
 
 test("a long conversation fits the window and keeps what the owner said", async () => {
-  const agent = await household(
+  const agent = await builtInAgent(
     (_request, index) => {
       if (index === 2) agent.tell("Skip the videos")
       return index < 12
@@ -203,13 +203,13 @@ test("a long conversation fits the window and keeps what the owner said", async 
 })
 
 test("a window too small to hold a conversation is named as the cause", async () => {
-  const { requests, work } = await household([], { contextTokens: 1024 })
+  const { requests, work } = await builtInAgent([], { contextTokens: 1024 })
   expect(await work("Task")).toMatch(/window of 1024 tokens.*--context-tokens/)
   expect(requests).toEqual([])
 })
 
 test("a model that goes round in circles is paused", async () => {
-  const { work } = await household(
+  const { work } = await builtInAgent(
     () => ({ calls: [{ name: "read_file", input: { path: "." } }] }),
     { contextTokens: 3000 },
   )
@@ -217,7 +217,7 @@ test("a model that goes round in circles is paused", async () => {
 })
 
 test("works with an endpoint that answers all at once when asked for a stream", async () => {
-  const { run, work } = await household([
+  const { run, work } = await builtInAgent([
     { whole: true, calls: [shell("echo one"), shell("echo two")] },
     { whole: true, text: "Both done." },
   ])

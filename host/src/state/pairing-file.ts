@@ -2,7 +2,7 @@ import { existsSync, readFileSync, renameSync, writeFileSync } from "node:fs"
 import { join } from "node:path"
 import { describeIssue } from "@reins/protocol"
 import { z } from "zod"
-import { ensurePrivateFolder } from "../state/home"
+import { ensurePrivateFolder } from "./home"
 
 const pairingSchema = z.object({
   relayUrl: z.url(),

@@ -1,4 +1,4 @@
-import type { RunContext } from "../driver"
+import type { RunContext } from "../../driver/driver"
 
 export function systemPrompt(context: RunContext, standingInstructions?: string): string {
   const system = process.platform === "darwin" ? "macOS" : "Linux"

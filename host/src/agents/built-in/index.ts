@@ -1,8 +1,8 @@
 import { createOpenAICompatible } from "@ai-sdk/openai-compatible"
 import { builtInTools } from "../../tools"
 import { McpServers } from "../../tools/mcp/servers"
-import type { DefinitionOf } from "../definition"
-import type { AgentDriver, RunContext } from "../driver"
+import type { DefinitionOf } from "../../driver/definition"
+import type { AgentDriver, RunContext } from "../../driver/driver"
 import { AgentLoop } from "./agent-loop"
 import { explainModelFailure } from "./model-failure"
 import { systemPrompt } from "./system-prompt"
@@ -11,7 +11,7 @@ import { fetchAsStream } from "./whole-answers"
 /** Ollama's own default. It cuts a longer prompt silently, instructions and all. */
 const DEFAULT_CONTEXT_TOKENS = 4096
 
-export function createHouseholdDriver(
+export function createBuiltInDriver(
   definition: DefinitionOf<"household">,
   context: RunContext,
 ): AgentDriver {

@@ -1,6 +1,6 @@
 import { APICallError, RetryError } from "ai"
-import { bounded } from "../../tools/bounded-text"
-import type { DefinitionOf } from "../definition"
+import { bounded } from "../../text/bounded-text"
+import type { DefinitionOf } from "../../driver/definition"
 
 const DETAIL_CHARS = 400
 
