@@ -7,6 +7,8 @@ export interface User {
   isPro: boolean
   proExpiresAt: string | null
   notify: NotifySettings
+  /** The relay was restored from a backup. No rule approves anything until the owner has seen so. */
+  restoredAt?: string
 }
 
 export const notifySettingsSchema = z.object({ requests: z.boolean(), timeSensitive: z.boolean() })

@@ -2,6 +2,9 @@ import { z } from "zod"
 import { idSchema, nameSchema, timeSchema } from "./fields"
 import { LIMITS } from "./limits"
 import { messageTextSchema } from "./messages"
+import { sandboxModeSchema } from "./sandbox"
+import { scheduleSchema } from "./schedules"
+import { taskResultSchema } from "./steps"
 
 export type AgentStatus = "running" | "waiting" | "idle" | "stopping" | "stopped" | "offline"
 
@@ -9,7 +12,8 @@ export type AgentStatus = "running" | "waiting" | "idle" | "stopping" | "stopped
 export const agentReportSchema = z.object({
   id: idSchema,
   /** Its name on the computer. Renaming on the phone leaves this alone, so scripts keep working. */
-  handle: nameSchema,
+  handle: z.string().min(1).max(LIMITS.nameChars),
+  /** `household` is the built-in agent. */
   kind: z.enum(["household", "outside", "script"]),
   demo: z.boolean(),
   /** Defined on the computer, so the phone may start it. */
@@ -22,6 +26,21 @@ export const agentReportSchema = z.object({
   startedAt: timeSchema,
   /** One line on what it is doing now, or how it ended. */
   activity: z.string().max(LIMITS.activityChars),
+  /** How its commands run. Absent for the owner's own programs, which are not confined. */
+  sandbox: sandboxModeSchema.optional(),
+  /** It uses MCP servers, which are not confined. */
+  usesMcp: z.boolean().optional(),
+  /** How its latest task ended. Absent while it works, and after a Stop. */
+  result: taskResultSchema.optional(),
+  /** It stands in Inbox until it works again. `silent`: a command has printed nothing for long. */
+  attention: z
+    .object({
+      kind: z.enum(["paused", "failed", "silent"]),
+      cause: z.string().max(LIMITS.messageChars),
+      at: timeSchema,
+    })
+    .optional(),
+  schedules: z.array(scheduleSchema).optional(),
 })
 export type AgentReport = z.infer<typeof agentReportSchema>
 
@@ -30,6 +49,8 @@ export interface Agent extends Omit<AgentReport, "state"> {
   name: string
   status: AgentStatus
   pendingCount: number
+  /** Open questions. With any, its status is `waiting`. */
+  questionCount?: number
   archived: boolean
   /** Set while a Stop has not reached the host. */
   stopRequestedAt: string | null
@@ -42,7 +63,11 @@ export interface Agent extends Omit<AgentReport, "state"> {
 }
 
 export const agentPatchSchema = z.object({ name: nameSchema, archived: z.boolean() }).partial()
-export const agentStartSchema = z.object({ task: messageTextSchema })
+export const agentStartSchema = z.object({
+  task: messageTextSchema,
+  /** The task travels as a message with this id. Sending it again retries it, and never doubles it. */
+  id: idSchema.optional(),
+})
 
 /** One bar of the chart. `day` is YYYY-MM-DD in the caller's time zone. */
 export interface DayCount {

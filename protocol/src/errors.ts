@@ -1,3 +1,5 @@
+import { z } from "zod"
+
 export const ERROR_STATUS = {
   bad_input: 400,
   wrong_code: 400,
@@ -14,6 +16,11 @@ export const ERROR_STATUS = {
   cannot_start: 409,
   host_offline: 409,
   display_occupied: 409,
+  /** The record is no longer the one that the caller saw. */
+  changed: 409,
+  name_taken: 409,
+  /** The computer's Reins is too old for this. */
+  host_outdated: 409,
   over_limit: 413,
   rate_limited: 429,
   internal: 500,
@@ -22,10 +29,11 @@ export const ERROR_STATUS = {
 
 export type ErrorCode = keyof typeof ERROR_STATUS
 
-export interface ErrorBody {
-  code: ErrorCode
-  message: string
-}
+export const errorBodySchema = z.object({
+  code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),
+  message: z.string(),
+})
+export type ErrorBody = z.infer<typeof errorBodySchema>
 
 /** A refusal whose message is fit to show to the owner. */
 export class Refusal extends Error implements ErrorBody {
@@ -43,3 +51,14 @@ export const AGENT_IS_STOPPED = "Agent is stopped"
 
 /** The socket close code for a revoked token. The client signs out and does not reconnect. */
 export const CLOSE_UNAUTHORIZED = 4401
+
+/** The close reasons that come with it, so that a computer knows what to stop and what to erase. */
+export const REVOKED = {
+  unpaired: "unpaired",
+  /** The same computer paired again with the same account. Its agents go on. */
+  replaced: "replaced",
+  accountDeleted: "account_deleted",
+} as const
+
+/** Another daemon is already connected as this computer. The reason says so. */
+export const CLOSE_DUPLICATE_HOST = 4409

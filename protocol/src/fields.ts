@@ -8,12 +8,25 @@ export const timeSchema = z.iso.datetime({ offset: true })
 
 export const countSchema = z.number().int().min(0)
 
+export const pathSchema = z.string().min(1).max(4096)
+
+/** The signed-in device that decided, saved or sent something, by its name at that time. */
+export const deviceRefSchema = z.object({ id: idSchema, name: z.string() })
+export type DeviceRef = z.infer<typeof deviceRefSchema>
+
 export const nameSchema = z
   .string()
   .trim()
   .min(1, "Enter a name")
   .max(LIMITS.nameChars, `A name is at most ${LIMITS.nameChars} characters`)
   .regex(/^[^\p{Cc}\u202a-\u202e\u2066-\u2069]*$/u, "A name cannot hold control characters")
+  .regex(/[^\s\p{Default_Ignorable_Code_Point}\p{Cf}\p{M}\u2800]/u, "Enter a name that can be seen")
+
+/** Two names with one key would look alike, so they cannot stand side by side. */
+export function nameKey(name: string): string {
+  const seen = name.normalize("NFKC").replace(/\p{Default_Ignorable_Code_Point}/gu, "")
+  return seen.replace(/\s+/g, " ").trim().toLowerCase()
+}
 
 export function textOfBytes(what: string, limit: number) {
   const size = limit >= 2 ** 20 ? `${limit / 2 ** 20} MB` : `${limit / 1024} KB`

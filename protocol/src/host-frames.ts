@@ -1,10 +1,13 @@
 import { z } from "zod"
 import { agentReportSchema } from "./agents"
+import { errorBodySchema } from "./errors"
 import { countSchema, idSchema, timeSchema } from "./fields"
 import { unreadCauseSchema } from "./messages"
-import { pingSchema, type ErrorFrame, type PongFrame } from "./phone-frames"
-import { approvalRequestSchema, closeCauseSchema, type RequestOutcome } from "./requests"
-import type { Rule } from "./rules"
+import { pingSchema } from "./phone-frames"
+import { questionSchema } from "./questions"
+import { amendmentSchema, approvalRequestSchema, closeCauseSchema } from "./requests"
+import { ruleSchema } from "./rules"
+import { sandboxReportSchema } from "./sandbox"
 import { stepDraftSchema, stepSchema } from "./steps"
 
 /** The event's place in the host's outbox. The relay acknowledges by it. */
@@ -21,6 +24,12 @@ export const hostEventSchema = z.discriminatedUnion("type", [
   numbered.extend({ type: z.literal("step"), step: stepSchema }),
   /** Pending, or already answered by rules, whose hits count when it is first stored. */
   numbered.extend({ type: z.literal("request"), request: approvalRequestSchema }),
+  /** A trial has begun or ended. Ignored once the request is answered. */
+  numbered.extend({
+    type: z.literal("request.amended"),
+    requestId: idSchema,
+    amendment: amendmentSchema,
+  }),
   /** The host no longer waits. This overrides an allow that never reached it. */
   numbered.extend({
     type: z.literal("request.closed"),
@@ -34,6 +43,9 @@ export const hostEventSchema = z.discriminatedUnion("type", [
     allow: z.boolean(),
     ruleIds: z.array(idSchema).min(1),
   }),
+  numbered.extend({ type: z.literal("question"), question: questionSchema }),
+  /** Its answer was delivered, or its run was stopped. */
+  numbered.extend({ type: z.literal("question.closed"), questionId: idSchema }),
   numbered.extend({
     type: z.literal("message.receipt"),
     messageId: idSchema,
@@ -42,6 +54,16 @@ export const hostEventSchema = z.discriminatedUnion("type", [
     unreadCause: unreadCauseSchema.nullable(),
   }),
   numbered.extend({ type: z.literal("rules.applied"), agentId: idSchema, version: countSchema }),
+  /** The content that a rule's scripts had on its first arrival. The relay keeps it with the rule. */
+  numbered.extend({
+    type: z.literal("rule.pinned"),
+    agentId: idSchema,
+    ruleId: idSchema,
+    version: countSchema,
+    scriptPins: ruleSchema.shape.scriptPins.unwrap(),
+  }),
+  /** Answers `restored`: the Never and ask rules that the host held and the relay has lost. */
+  numbered.extend({ type: z.literal("rules.kept"), agentId: idSchema, rules: z.array(ruleSchema) }),
   /** The run it was meant for has ended, or had already. */
   numbered.extend({ type: z.literal("stop.done"), agentId: idSchema, stopId: idSchema }),
 ])
@@ -55,49 +77,24 @@ export const fromHostSchema = z.discriminatedUnion("type", [
     rulesVersions: z.record(idSchema, countSchema),
     /** The requests it still waits on. */
     pendingIds: z.array(idSchema),
+    protocol: countSchema.optional(),
+    /** New with each start of the daemon. A second one is refused while the first still answers. */
+    instanceId: idSchema.optional(),
+    sandbox: sandboxReportSchema.optional(),
+    /** The instructions it holds as unread. */
+    unreadIds: z.array(idSchema).optional(),
+    /** The questions it holds as open. The relay closes its others. */
+    questionIds: z.array(idSchema).optional(),
   }),
   ...hostEventSchema.options,
+  /** Answers a `call`, with `output` or with `error`. Never resent. */
+  z.object({
+    type: z.literal("reply"),
+    callId: idSchema,
+    output: z.unknown().optional(),
+    error: errorBodySchema.optional(),
+  }),
   stepDraftSchema,
   pingSchema,
 ])
 export type FromHost = z.infer<typeof fromHostSchema>
-
-/** With `replace`, `put` is the whole set. Otherwise it follows `version - 1`. */
-export interface RulesUpdate {
-  agentId: string
-  version: number
-  replace: boolean
-  put: Rule[]
-  removed: string[]
-}
-
-export interface Instruction {
-  id: string
-  agentId: string
-  text: string
-  interrupt: boolean
-  /** Past this the owner has been told it failed, so the host drops it. */
-  deliverBy: string
-}
-
-export type HostOrder =
-  | ({ type: "rules" } & RulesUpdate)
-  /** Any rule saved with it comes just before, in the same socket message. */
-  | ({ type: "decision"; requestId: string } & RequestOutcome)
-  | { type: "instruction"; instruction: Instruction }
-  | { type: "instruction.interrupt"; agentId: string; id: string }
-  | { type: "instruction.takeBack"; agentId: string; id: string }
-  | { type: "stop"; agentId: string; stopId: string; runId: string | null; at: string }
-  /** Never kept for later. The run's `startedAt` is `at`; the host drops it after 15 s. */
-  | { type: "start"; agentId: string; task: string; at: string }
-  /** The owner deleted the agent: stop it, and erase its definition, rules and memory. */
-  | { type: "forget"; agentId: string }
-
-export type ToHost =
-  /** `orders` holds all that the host missed. It applies them before it approves anything more. */
-  | { type: "welcome"; now: string; lastSeqs: Record<string, number>; orders: HostOrder[] }
-  /** Every event up to `through` is stored, or was refused for good. */
-  | { type: "ack"; through: number }
-  | HostOrder
-  | PongFrame
-  | ErrorFrame

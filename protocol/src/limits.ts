@@ -24,6 +24,12 @@ export const LIMITS = {
   photoEdgePixels: 2048,
   photoBytes: 5 * MB,
   pageItems: 1000,
+  /** Changes that a request or a step carries. The rest are paged from the computer. */
+  listedChanges: 100,
+  choices: 10,
+  attachments: 10,
+  attachmentBytes: 25 * MB,
+  filePieceBytes: 512 * KB,
   /** One socket message. A full preview can grow sixfold when written as JSON. */
   socketMessageBytes: 16 * MB,
 } as const
@@ -35,6 +41,11 @@ export const DURATIONS = {
   messageAck: 15 * SECOND,
   expiredGrantListed: 24 * 60 * MINUTE,
   restTimeout: 10 * SECOND,
+  /** How long the relay waits for a computer's answer. An undo may take `undo`. */
+  computerCall: 8 * SECOND,
+  undo: 10 * MINUTE,
+  /** How long deleted and replaced files are kept. */
+  keptFiles: 30 * 24 * 60 * MINUTE,
   /** Phones and hosts ping this often. */
   heartbeat: 8 * SECOND,
   /** A link that has been silent this long is dead. */

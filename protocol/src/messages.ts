@@ -1,4 +1,6 @@
 import { z } from "zod"
+import type { DeviceRef } from "./fields"
+import type { Attachment } from "./files"
 import { LIMITS } from "./limits"
 
 export const messageTextSchema = z
@@ -25,4 +27,10 @@ export interface OutboundMessage {
   ackAt: string | null
   readAt: string | null
   unreadCause: UnreadCause | null
+  device?: DeviceRef
+  attachments?: Attachment[]
+  /** The question that it answers. */
+  questionId?: string
+  /** It is the task of a Start. */
+  starts?: boolean
 }

@@ -7,6 +7,8 @@ export interface Page<Item> {
   next: string | null
 }
 
+export type Done = { ok: true }
+
 export const pageQuerySchema = z.object({
   cursor: z.string().max(200).optional(),
   limit: z.coerce.number().int().min(1).max(LIMITS.pageItems).default(200),

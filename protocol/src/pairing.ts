@@ -1,5 +1,6 @@
 import { z } from "zod"
 import { idSchema, nameSchema } from "./fields"
+import type { SandboxReport } from "./sandbox"
 
 /** No 0, O, 1, I or L. */
 export const PAIRING_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
@@ -33,6 +34,9 @@ export interface Host {
   pairedAt: string
   lastSeenAt: string
   online: boolean
+  /** As of its last connection. */
+  protocol?: number
+  sandbox?: SandboxReport
 }
 
 export const newPairingSchema = z.object({ target: pairingTargetSchema })

@@ -3,9 +3,11 @@ import type { User } from "./accounts"
 import type { Agent } from "./agents"
 import type { Display, DisplayItem } from "./displays"
 import type { ErrorBody } from "./errors"
-import { countSchema, idSchema, timeSchema } from "./fields"
+import { countSchema, idSchema, timeSchema, type DeviceRef } from "./fields"
+import { attachmentsSchema } from "./files"
 import { messageSourceSchema, messageTextSchema, type OutboundMessage } from "./messages"
 import type { Host } from "./pairing"
+import type { Question } from "./questions"
 import { decisionSchema, type ApprovalRequest } from "./requests"
 import type { Rule } from "./rules"
 import type { StepDraftFrame, TranscriptStep } from "./steps"
@@ -48,6 +50,8 @@ export const fromPhoneSchema = z.discriminatedUnion("type", [
     source: messageSourceSchema.optional(),
     /** Starts the 15 s, so a frame held up in a stalled link is not delivered late. */
     sentAt: timeSchema.optional(),
+    /** Uploaded to the computer beforehand. */
+    attachments: attachmentsSchema.optional(),
   }),
   /** Interrupts for a message that is delivered and still unread. */
   z.object({ type: z.literal("message.interrupt"), id: idSchema }),
@@ -77,11 +81,17 @@ export type ToPhone =
       agents: Agent[]
       displays: Display[]
       pendingIds: string[]
+      questions?: Question[]
+      protocol?: number
+      /** This device. */
+      deviceId?: string
     }
   /** Only for a request that waits for the owner. */
   | { type: "request.new"; request: ApprovalRequest }
   /** Also announces a request that rules answered at once. */
   | { type: "request.updated"; request: ApprovalRequest }
+  | { type: "question.new"; question: Question }
+  | { type: "question.closed"; questionId: string; agentId: string }
   /** Steps and drafts come only after `resume`. */
   | { type: "step"; step: TranscriptStep }
   | StepDraftFrame
@@ -96,6 +106,8 @@ export type ToPhone =
   | { type: "host.updated"; host: Host }
   | { type: "host.removed"; hostId: string }
   | { type: "user.updated"; user: User }
+  /** The list of devices has changed. `joined` names one that has just signed in. */
+  | { type: "devices.changed"; joined?: DeviceRef }
   | { type: "display.updated"; display: Display }
   | { type: "display.removed"; displayId: string }
   /** A display's socket gets its own item, on connecting too. */

@@ -1,9 +1,18 @@
 import { z } from "zod"
-import { idSchema, textOfBytes, timeSchema } from "./fields"
+import { changesSchema } from "./changes"
+import {
+  countSchema,
+  deviceRefSchema,
+  idSchema,
+  pathSchema,
+  textOfBytes,
+  timeSchema,
+} from "./fields"
 import { LIMITS } from "./limits"
 import { messageTextSchema } from "./messages"
 import { pageQuerySchema } from "./pages"
-import { actionTypeSchema, methodSchema, ruleDraftsSchema } from "./rules"
+import { actionTypeSchema, methodSchema, namedRulesSchema, ruleDraftsSchema } from "./rules"
+import { sandboxModeSchema } from "./sandbox"
 
 export const previewSchema = z.object({
   kind: z.enum(["command", "diff", "http", "text"]),
@@ -25,6 +34,12 @@ export const actionSchema = z.object({
   cwd: z.string().max(4096).optional(),
   /** The real action could not be read, so no allow rule covers it. */
   unreadable: z.boolean().optional(),
+  /** Further folders that a command asks to work in. */
+  folders: z.array(pathSchema).max(16).optional(),
+  /** It runs outside the sandbox, so it can do anything and cannot be undone. */
+  unconfined: z.boolean().optional(),
+  /** A small JPEG, as a data URI, of the photo that it would show. */
+  picture: z.string().max(300_000).startsWith("data:image/jpeg;base64,").optional(),
 })
 export type Action = z.infer<typeof actionSchema>
 
@@ -43,6 +58,8 @@ export const sceneSchema = z.object({
   folder: z.string().max(4096),
   /** Reins' own state folder. */
   stateFolder: z.string().max(4096).optional(),
+  /** Absent where Reins does not perform the action, as for a script: the words alone decide. */
+  sandbox: sandboxModeSchema.optional(),
   facts: hostFactsSchema.optional(),
 })
 export type Scene = z.infer<typeof sceneSchema>
@@ -59,6 +76,20 @@ export type RequestStatus = z.infer<typeof requestStatusSchema>
 /** Why a request closed without an answer to it. */
 export const closeCauseSchema = z.enum(["stopped", "interrupted", "run_ended", "timed_out"])
 export type CloseCause = z.infer<typeof closeCauseSchema>
+
+/**
+ * `offered`: Try it first may be used. `done`: `changes` is what Allow will land. The rest say why a
+ * trial was thrown away, so that the request stands on its words.
+ */
+export const trialStateSchema = z.enum([
+  "offered",
+  "running",
+  "done",
+  "too_large",
+  "needs_network",
+  "failed",
+])
+export type TrialState = z.infer<typeof trialStateSchema>
 
 export const approvalRequestSchema = actionSchema.extend({
   id: idSchema,
@@ -77,13 +108,36 @@ export const approvalRequestSchema = actionSchema.extend({
   closeCause: closeCauseSchema.nullable(),
   /** The owner's note on a denial. */
   note: z.string().nullable(),
+  rules: namedRulesSchema.optional(),
+  /** Who answered it. */
+  device: deviceRefSchema.optional(),
+  /** What it will do to files. It has landed once the request is allowed and acted on. */
+  changes: changesSchema.optional(),
+  trial: trialStateSchema.optional(),
+  /** Grows when a trial adds to what the request shows. Absent means 0. */
+  revision: countSchema.optional(),
+  /** It ran out of time unanswered, and has been neither dismissed nor tried again. */
+  missed: z.boolean().optional(),
 })
 export type ApprovalRequest = z.infer<typeof approvalRequestSchema>
 
-export type RequestOutcome = Pick<
-  ApprovalRequest,
-  "status" | "decidedBy" | "ruleIds" | "closeCause" | "note"
->
+/** The fields of a pending request that a trial replaces, all together. */
+export const amendmentSchema = approvalRequestSchema
+  .pick({ actionType: true, scene: true, changes: true, trial: true })
+  .extend({ revision: countSchema })
+export type Amendment = z.infer<typeof amendmentSchema>
+
+/** `revision` is the request's when it was answered. */
+export const requestOutcomeSchema = approvalRequestSchema.pick({
+  status: true,
+  decidedBy: true,
+  ruleIds: true,
+  closeCause: true,
+  note: true,
+  device: true,
+  revision: true,
+})
+export type RequestOutcome = z.infer<typeof requestOutcomeSchema>
 
 export const CLOSED_AS = {
   stopped: { status: "denied", decidedBy: "user" },
@@ -97,6 +151,8 @@ export const decisionSchema = z.object({
   /** Saved in the same write as the decision, or neither is. */
   ruleDraft: ruleDraftsSchema.optional(),
   note: messageTextSchema.optional(),
+  /** The revision that the owner saw. An allow of an older one gets `changed`. */
+  revision: countSchema.optional(),
 })
 
 export const requestQuerySchema = pageQuerySchema.extend({

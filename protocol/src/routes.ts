@@ -14,6 +14,7 @@ import type {
   DayCount,
   dayCountQuerySchema,
 } from "./agents"
+import type { ComputerRoutes } from "./computer-routes"
 import type {
   agentItemSchema,
   Display,
@@ -22,7 +23,7 @@ import type {
   DisplayItem,
 } from "./displays"
 import type { OutboundMessage } from "./messages"
-import type { Page, pageQuerySchema } from "./pages"
+import type { Done, Page, pageQuerySchema } from "./pages"
 import type {
   displayClaimSchema,
   Host,
@@ -32,8 +33,10 @@ import type {
   pairingPeekSchema,
   PairingTarget,
 } from "./pairing"
+import type { answerSchema, Question } from "./questions"
 import type { ApprovalRequest, decisionSchema, requestQuerySchema } from "./requests"
 import type { Rule, ruleCopySchema, RuleDraft, RulePatch } from "./rules"
+import type { Schedule } from "./schedules"
 import type { stepQuerySchema, TranscriptStep } from "./steps"
 
 type Of<Schema> = z.output<Schema>
@@ -44,7 +47,6 @@ interface Route<Input, Output> {
   output: Output
 }
 type None = undefined
-type Done = { ok: true }
 
 /** Routes that need no token. */
 export interface OpenRoutes {
@@ -67,6 +69,8 @@ export interface OwnerRoutes {
   "GET /me": Route<None, User>
   "PATCH /me": Route<Of<typeof userPatchSchema>, User>
   "DELETE /me": Route<None, Done>
+  /** The owner has seen `restoredAt`, so rules approve again. */
+  "DELETE /me/restored": Route<None, User>
   /** The local billing switch. Nothing is charged. */
   "PUT /me/pro": Route<Of<typeof proSwitchSchema>, User>
 
@@ -80,7 +84,11 @@ export interface OwnerRoutes {
   "GET /agents": Route<None, Page<Agent>>
   "PATCH /agents/:id": Route<Of<typeof agentPatchSchema>, Agent>
   "DELETE /agents/:id": Route<None, Done>
-  "POST /agents/:id/start": Route<Of<typeof agentStartSchema>, Done>
+  "POST /agents/:id/start": Route<Of<typeof agentStartSchema>, Done & { message: OutboundMessage }>
+  /** Takes its `attention` out of Inbox. */
+  "DELETE /agents/:id/attention": Route<None, Done>
+  /** As the computer last reported them. */
+  "GET /agents/:id/schedules": Route<None, Page<Schedule>>
   /** Oldest first by default. */
   "GET /agents/:id/steps": Route<Query<typeof stepQuerySchema>, Page<TranscriptStep>>
   /** Newest first by default. */
@@ -93,6 +101,16 @@ export interface OwnerRoutes {
   "GET /requests/:id": Route<None, ApprovalRequest>
   /** The `decision` frame, for a notification answered from a cold start. */
   "POST /requests/:id/decision": Route<Of<typeof decisionSchema>, ApprovalRequest>
+
+  /** Newest first, with empty previews. */
+  "GET /missed": Route<Query<typeof pageQuerySchema>, Page<ApprovalRequest>>
+  "POST /requests/:id/dismiss": Route<None, ApprovalRequest>
+  /** Try again: tells the agent to go on, starting it if it has stopped. */
+  "POST /requests/:id/retry": Route<None, OutboundMessage>
+
+  /** The open ones, oldest first. */
+  "GET /questions": Route<None, Page<Question>>
+  "POST /questions/:id/answer": Route<Of<typeof answerSchema>, OutboundMessage>
 
   "GET /agents/:id/rules": Route<Query<typeof pageQuerySchema>, Page<Rule>>
   /** A draft equal to an existing rule renews that rule. */
@@ -133,4 +151,4 @@ export interface HostRoutes {
   "PUT /host/displays/:id/item": Route<Of<typeof agentItemSchema>, DisplayItem>
 }
 
-export type Routes = OpenRoutes & OwnerRoutes & DisplayRoutes & HostRoutes
+export type Routes = OpenRoutes & OwnerRoutes & ComputerRoutes & DisplayRoutes & HostRoutes

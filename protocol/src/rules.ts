@@ -1,5 +1,5 @@
 import { z } from "zod"
-import { idSchema, textOfBytes } from "./fields"
+import { countSchema, deviceRefSchema, idSchema, textOfBytes, timeSchema } from "./fields"
 import { GRANT_MINUTES, LIMITS } from "./limits"
 
 export const ACTION_TYPES = [
@@ -29,6 +29,10 @@ export const ruleDraftSchema = z.object({
   effect: effectSchema.optional(),
   within: z.array(z.string().trim().min(1).max(4096)).max(64).optional(),
   methods: z.array(methodSchema).max(16).optional(),
+  /** A trial rule: any command may be tried in the folders of `within`, and its changes decide. */
+  trial: z.boolean().optional(),
+  /** It also covers commands that run outside the sandbox. */
+  unconfined: z.boolean().optional(),
   /** Makes it a temporary grant. */
   minutes: z.literal(GRANT_MINUTES, "A grant lasts 15, 60 or 480 minutes").optional(),
   /** Content hashes, by path, of the scripts this rule was saved for. */
@@ -52,23 +56,40 @@ export const ruleDraftsSchema = z.preprocess(
 
 /** An empty `within` or `methods` lifts that narrowing; `minutes: null` makes the rule lasting. */
 export const rulePatchSchema = ruleDraftSchema
-  .extend({ minutes: ruleDraftSchema.shape.minutes.nullable() })
+  .extend({
+    minutes: ruleDraftSchema.shape.minutes.nullable(),
+    /** The `version` that the form was opened on. If the rule has a newer one: `changed`. */
+    ifVersion: countSchema,
+  })
   .partial()
 export type RulePatch = z.infer<typeof rulePatchSchema>
 
 export const ruleCopySchema = z.object({
   ruleIds: z.array(idSchema).min(1).max(LIMITS.rulesPerAgent),
+  /** Points what names the first agent's folder at this agent's. */
+  retarget: z.boolean().optional(),
 })
 
-export interface Rule extends Omit<RuleDraft, "minutes"> {
-  id: string
-  agentId: string
-  effect: Effect
-  kind: "always" | "temporary"
-  expiresAt: string | null
-  createdAt: string
-  hitCount: number
-  lastHitAt: string | null
+export const ruleSchema = ruleDraftSchema.omit({ minutes: true }).extend({
+  id: idSchema,
+  agentId: idSchema,
+  effect: effectSchema,
+  kind: z.enum(["always", "temporary"]),
+  expiresAt: timeSchema.nullable(),
+  createdAt: timeSchema,
+  hitCount: countSchema,
+  lastHitAt: timeSchema.nullable(),
   /** The agent's `rulesVersion` when this rule last changed. */
-  version: number
-}
+  version: countSchema,
+  /** Who last saved it. */
+  device: deviceRefSchema.optional(),
+})
+export type Rule = z.infer<typeof ruleSchema>
+
+/** Rules as they stood when they answered, so that an edit does not rewrite history. */
+export const namedRulesSchema = z.array(
+  ruleSchema.pick({ id: true, pattern: true, trial: true }).extend({
+    actionType: actionTypeSchema.optional(),
+  }),
+)
+export type NamedRules = z.infer<typeof namedRulesSchema>

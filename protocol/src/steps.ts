@@ -1,11 +1,15 @@
 import { z } from "zod"
-import { idSchema, timeSchema } from "./fields"
+import { changesSchema } from "./changes"
+import { countSchema, deviceRefSchema, idSchema, pathSchema, timeSchema } from "./fields"
 import { LIMITS } from "./limits"
 import { pageQuerySchema } from "./pages"
-import { actionTypeSchema } from "./rules"
+import { actionTypeSchema, namedRulesSchema } from "./rules"
 
 export const stepKindSchema = z.enum(["thought", "tool_call", "output", "user_message", "decision"])
 export type StepKind = z.infer<typeof stepKindSchema>
+
+export const taskResultSchema = z.enum(["done", "failed", "needs_you"])
+export type TaskResult = z.infer<typeof taskResultSchema>
 
 export const stepSchema = z.object({
   id: idSchema,
@@ -23,13 +27,31 @@ export const stepSchema = z.object({
   /** On a decision. `returned`: handed back unrun, because an instruction was unread. */
   outcome: z.enum(["allowed", "auto_allowed", "denied", "expired", "returned"]).optional(),
   /** On a decision made by rules, as they stood then. */
-  rules: z.array(z.object({ id: idSchema, pattern: z.string() })).optional(),
+  rules: namedRulesSchema.optional(),
   /** On a user_message that came from the phone. */
   messageId: idSchema.optional(),
   /** An output that reports a failure or a crash. */
   failed: z.boolean().optional(),
   /** The text was cut at the limit. */
   truncated: z.boolean().optional(),
+  /** On a decision or a user_message: who gave it. */
+  device: deviceRefSchema.optional(),
+  /** On a user_message: where its attachments landed. */
+  files: z.array(pathSchema).optional(),
+  /** On the tool call that asks a question, and on the user_message that answers it. */
+  questionId: idSchema.optional(),
+  /** On a call's output, what landed. Beside `result`, all that has landed in the run. */
+  changes: changesSchema.optional(),
+  /** On a call's output: it did something that no undo reaches. */
+  irreversible: z.boolean().optional(),
+  /** On a call's output: how long it ran. */
+  ms: countSchema.optional(),
+  /** On the output that ends a task. */
+  result: taskResultSchema.optional(),
+  /** On the output that marks a Stop, and on that of a call which it cut off. */
+  stopped: z.boolean().optional(),
+  /** On the output of an undo, which has a `callId` and `changes` of its own: what it undid. */
+  undid: z.object({ callId: idSchema.optional(), runId: idSchema.optional() }).optional(),
 })
 export type TranscriptStep = z.infer<typeof stepSchema>
 
@@ -45,5 +67,7 @@ export const stepDraftSchema = z.object({
   type: z.literal("step.draft"),
   agentId: idSchema,
   text: z.string().max(LIMITS.stepChars),
+  /** With this, `text` is the end of that call's output so far, until its output step comes. */
+  callId: idSchema.optional(),
 })
 export type StepDraftFrame = z.infer<typeof stepDraftSchema>

@@ -56,7 +56,7 @@ export type NewStep = Pick<TranscriptStep, "text" | "callId" | "failed"> & {
 /** All that the daemon lends a run. After the run ends its writes are ignored and its gate denies. */
 export interface RunContext {
   readonly agentName: string
-  readonly scene: Required<Omit<Scene, "facts">>
+  readonly scene: Omit<Scene, "facts"> & { stateFolder: string }
   /** A private folder for this agent's own files, inside the state folder. */
   readonly privateFolder: string
   /** The value of the definition's `keyVariable` in the daemon's environment. */

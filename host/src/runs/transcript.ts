@@ -1,7 +1,7 @@
-import { isoTime, LIMITS } from "@reins/protocol"
+import { cutText, isoTime, LIMITS } from "@reins/protocol"
 import type { UnsavedStep } from "../store/journal"
 import type { Services } from "./services"
-import { cut, withoutEscapes } from "../text/plain"
+import { withoutEscapes } from "../text/plain"
 
 export type StepContent = Omit<UnsavedStep, "agentId" | "runId" | "at" | "truncated">
 
@@ -33,14 +33,14 @@ export class Transcript {
     const verbatim = content.kind !== "output" && content.kind !== "thought"
     const whole = verbatim
       ? content.text.replaceAll("\x1b", "␛").replaceAll("\0", "␀")
-      : withoutEscapes(cut(content.text, CLEANED_CHARS))
+      : withoutEscapes(cutText(content.text, CLEANED_CHARS))
     const truncated = whole.length > LIMITS.stepChars || content.text.length > CLEANED_CHARS
     const step: UnsavedStep = {
       ...content,
       agentId,
       runId,
       at: isoTime(this.services.clock.now()),
-      text: cut(whole, LIMITS.stepChars),
+      text: cutText(whole, LIMITS.stepChars),
       ...(truncated && { truncated }),
     }
     return () => this.services.journal.recordStep(step)
@@ -72,7 +72,7 @@ export class Transcript {
     const text = this.waitingDraft
     this.waitingDraft = null
     this.drafting = text !== ""
-    this.send(withoutEscapes(cut(text, LIMITS.stepChars)))
+    this.send(withoutEscapes(cutText(text, LIMITS.stepChars)))
     this.draftTimer = setTimeout(() => this.sendDraft(), DRAFT_EVERY_MS)
   }
 

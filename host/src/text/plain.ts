@@ -1,11 +1,5 @@
 import { stripVTControlCharacters } from "node:util"
-
-/** At most `limit` UTF-16 units, never ending in half a character. */
-export function cut(text: string, limit: number): string {
-  if (text.length <= limit) return text
-  const splitsPair = text.codePointAt(limit - 1)! > 0xffff
-  return text.slice(0, splitsPair ? limit - 1 : limit)
-}
+import { cutText, shortenText } from "@reins/protocol/text"
 
 /** Output as a terminal would leave it, without colours, bells or cursor movement. */
 export function withoutEscapes(text: string): string {
@@ -15,8 +9,8 @@ export function withoutEscapes(text: string): string {
 }
 
 export function oneLine(text: string, limit: number): string {
-  const line = withoutEscapes(cut(text, limit * 8))
+  const line = withoutEscapes(cutText(text, limit * 8))
     .replace(/\s+/g, " ")
     .trim()
-  return line.length > limit ? `${cut(line, limit - 1)}…` : line
+  return shortenText(line, limit)
 }

@@ -1,7 +1,6 @@
 import { constants } from "node:fs"
 import { open, opendir } from "node:fs/promises"
 import { StringDecoder } from "node:string_decoder"
-import type { Scene } from "@reins/protocol"
 import { isGuardedForReading } from "@reins/rules"
 import { z } from "zod"
 import type { RunContext } from "../driver/driver"
@@ -48,7 +47,7 @@ export function readFileTool(context: RunContext): GatedTool {
 }
 
 export function isFreeToRead(named: string, real: string, scene: RunContext["scene"]): boolean {
-  const realScene: Required<Omit<Scene, "facts">> = {
+  const realScene = {
     home: realLocation(scene.home),
     folder: realLocation(scene.folder),
     stateFolder: realLocation(scene.stateFolder),

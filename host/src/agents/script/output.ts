@@ -1,7 +1,7 @@
 import type { Readable, Writable } from "node:stream"
 import { StringDecoder } from "node:string_decoder"
 import { LIMITS } from "@reins/protocol/limits"
-import { cut } from "../../text/plain"
+import { cutText } from "@reins/protocol/text"
 
 /** How long half a line, such as a prompt, waits for its end. */
 const PARTIAL_LINE_MS = 100
@@ -10,7 +10,7 @@ const PARTIAL_LINE_MS = 100
 export function stepTexts(output: string): string[] {
   const texts: string[] = []
   for (let rest = output; rest !== "";) {
-    const room = cut(rest, LIMITS.stepChars)
+    const room = cutText(rest, LIMITS.stepChars)
     const lineEnd = room.length < rest.length ? room.lastIndexOf("\n") + 1 : 0
     const piece = lineEnd > 0 ? room.slice(0, lineEnd) : room
     texts.push(piece.replace(/\r?\n$/, ""))

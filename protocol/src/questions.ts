@@ -1,0 +1,23 @@
+import { z } from "zod"
+import { idSchema, timeSchema } from "./fields"
+import { LIMITS } from "./limits"
+import { messageSourceSchema, messageTextSchema } from "./messages"
+
+/** An agent's question. It grants nothing and does not expire. */
+export const questionSchema = z.object({
+  id: idSchema,
+  agentId: idSchema,
+  runId: idSchema,
+  question: messageTextSchema,
+  choices: z.array(z.string().trim().min(1).max(LIMITS.listItemChars)).max(LIMITS.choices),
+  createdAt: timeSchema,
+})
+export type Question = z.infer<typeof questionSchema>
+
+/** It is sent as an instruction, and the question closes once that is delivered. */
+export const answerSchema = z.object({
+  text: messageTextSchema,
+  /** The instruction's id. Sending it again retries a failed answer, and never doubles it. */
+  id: idSchema.optional(),
+  source: messageSourceSchema.optional(),
+})

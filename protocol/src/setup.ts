@@ -1,0 +1,35 @@
+import { z } from "zod"
+import { idSchema, nameSchema, pathSchema } from "./fields"
+import { LIMITS } from "./limits"
+
+/** What `reins setup` has made available on a computer. The phone never names a program or a key. */
+export interface ComputerSetup {
+  home: string
+  models: { id: string; label: string; kind: "built_in" | "outside" }[]
+  folders: string[]
+}
+
+/** `path` is an offered folder, or lies in one. */
+export const subfolderQuerySchema = z.object({ path: pathSchema })
+
+const standingInstructionsSchema = z
+  .string()
+  .trim()
+  .max(LIMITS.stepChars, "Standing instructions are at most 20,000 characters")
+
+export const newAgentSchema = z.object({
+  name: nameSchema,
+  folder: pathSchema,
+  modelId: idSchema,
+  standingInstructions: standingInstructionsSchema.optional(),
+})
+
+export const agentSettingsPatchSchema = z.object({
+  standingInstructions: standingInstructionsSchema,
+})
+
+export interface AgentSettings {
+  standingInstructions: string
+  /** The model's or the outside agent's name, for display. */
+  model: string
+}
