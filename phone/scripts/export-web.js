@@ -23,6 +23,9 @@ execFileSync(
 
 writeOfflineWorker(output)
 
+// For a quick build while working on the app.
+if (process.env.REINS_UNCOMPRESSED) process.exit(0)
+
 // The last level of brotli takes several times as long to save one part in a hundred.
 const brotli = { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }
 for (const name of readdirSync(output, { recursive: true })) {
