@@ -1,7 +1,7 @@
 import { showProblem, showToast } from "@/components"
 import { t } from "@/i18n"
 import { restoreSession, useAccount, useSession } from "@/models"
-import { rootNavigation } from "@/navigators/linking"
+import { rootNavigation } from "@/routes"
 import { callRelay } from "@/services/api"
 import type { NoticeTap } from "@/services/push"
 

@@ -1,12 +1,12 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
 import { useEffect } from "react"
 import { useConnection, useHosts, useSession } from "@/models"
+import type { MainTabParams, ScreenPropsOf } from "@/routes"
 import { AgentsScreen } from "@/screens/AgentsScreen/AgentsScreen"
 import { AllRulesScreen } from "@/screens/AllRulesScreen/AllRulesScreen"
 import { DisplaysScreen } from "@/screens/DisplaysScreen/DisplaysScreen"
 import { InboxScreen } from "@/screens/InboxScreen/InboxScreen"
 import { SettingsScreen } from "@/screens/SettingsScreen/SettingsScreen"
-import type { MainTabParams, ScreenPropsOf } from "./routes"
 import { TabBar } from "./TabBar"
 
 const Tabs = createBottomTabNavigator<MainTabParams>()

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import { dropQuestion } from "@/components"
 import { t } from "@/i18n"
 import { useSession } from "@/models"
+import { rootNavigation, type StackParams } from "@/routes"
 import { AgentOptionsScreen } from "@/screens/AgentOptionsScreen/AgentOptionsScreen"
 import { BecomeDisplayScreen } from "@/screens/BecomeDisplayScreen/BecomeDisplayScreen"
 import { CopyRulesScreen } from "@/screens/CopyRulesScreen/CopyRulesScreen"
@@ -17,9 +18,8 @@ import { TranscriptSearchScreen } from "@/screens/TranscriptSearchScreen/Transcr
 import { VoiceScreen } from "@/screens/VoiceScreen/VoiceScreen"
 import { color, duration } from "@/theme"
 import { AgentTabs } from "./AgentTabs"
-import { linking, rootNavigation } from "./linking"
+import { linking } from "./linking"
 import { MainTabs } from "./MainTabs"
-import type { StackParams } from "./routes"
 
 const Stack = createNativeStackNavigator<StackParams>()
 

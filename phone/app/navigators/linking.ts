@@ -1,8 +1,5 @@
-import { createNavigationContainerRef, type LinkingOptions } from "@react-navigation/native"
-import type { StackParams } from "./routes"
-
-/** For navigating from outside a screen, as when a notification is tapped. */
-export const rootNavigation = createNavigationContainerRef<StackParams>()
+import type { LinkingOptions } from "@react-navigation/native"
+import type { StackParams } from "@/routes"
 
 const agentTabs = { Transcript: "transcript", AgentRequests: "requests", AgentRules: "rules" }
 

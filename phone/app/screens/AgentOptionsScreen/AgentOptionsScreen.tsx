@@ -19,7 +19,7 @@ import {
 } from "@/components"
 import { t } from "@/i18n"
 import { changeAgent, deleteAgent, useAgent, useHost, useOnline } from "@/models"
-import type { ScreenPropsOf } from "@/navigators/routes"
+import type { ScreenPropsOf } from "@/routes"
 import { layout, space } from "@/theme"
 import { AgentFacts } from "./AgentFacts"
 import { RenameForm } from "./RenameForm"

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native"
 import { Menu, Screen } from "@/components"
 import type { RequestFilter } from "@/hooks/usePastRequests"
 import { t } from "@/i18n"
-import { useAgentId } from "@/navigators/agentContext"
+import { useAgentId } from "@/routes"
 import { layout, space } from "@/theme"
 import { RequestList } from "./RequestList"
 

@@ -14,7 +14,7 @@ import { RuleSearch, useRuleSearch } from "@/components/rules/RuleSearch"
 import { searchRules } from "@/components/rules/ruleText"
 import { t } from "@/i18n"
 import { useAgent, useAgentRules, useOnline } from "@/models"
-import { useAgentId } from "@/navigators/agentContext"
+import { useAgentId } from "@/routes"
 import { layout, space } from "@/theme"
 import { RuleOffer } from "./RuleOffer"
 

@@ -17,7 +17,7 @@ import {
 import { useHasPassed } from "@/hooks/useRelayTime"
 import { t } from "@/i18n"
 import { useSession } from "@/models"
-import type { ScreenPropsOf } from "@/navigators/routes"
+import type { ScreenPropsOf } from "@/routes"
 import { color, layout, radius, size, space } from "@/theme"
 import { copyText } from "@/utils/copyText"
 import { usePairing } from "./usePairing"

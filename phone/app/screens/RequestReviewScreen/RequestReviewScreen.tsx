@@ -5,7 +5,7 @@ import { Countdown, LoadingState, ProblemState, Screen, Tappable, Text } from "@
 import { useOpenedRequest } from "@/hooks/useOpenedRequest"
 import { t } from "@/i18n"
 import { useAgent, useHost, useObstacle, useRuleBook } from "@/models"
-import type { ScreenPropsOf } from "@/navigators/routes"
+import type { ScreenPropsOf } from "@/routes"
 import { relayClock } from "@/services/socket"
 import { space } from "@/theme"
 import { dayAndTime } from "@/utils/time"

@@ -4,7 +4,7 @@ import { askToConfirm, showProblem, showToast } from "@/components"
 import { confirmBreadth } from "@/components/rules/ruleCommands"
 import { t } from "@/i18n"
 import { decide, editRule, saveRules } from "@/models"
-import type { ScreenPropsOf } from "@/navigators/routes"
+import type { ScreenPropsOf } from "@/routes"
 import type { Outcome } from "@/services/api"
 import { draftOf, type RuleForm, type Subject } from "./ruleForm"
 

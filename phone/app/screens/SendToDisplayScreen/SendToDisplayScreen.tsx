@@ -18,7 +18,7 @@ import {
 } from "@/components"
 import { t } from "@/i18n"
 import { useConnection, useDisplays, useOnline } from "@/models"
-import type { ScreenPropsOf } from "@/navigators/routes"
+import type { ScreenPropsOf } from "@/routes"
 import { callRelay } from "@/services/api"
 import { layout } from "@/theme"
 import { CurrentItem } from "./CurrentItem"

@@ -20,8 +20,7 @@ import {
   useRequests,
   useTranscript,
 } from "@/models"
-import { useAgentId } from "@/navigators/agentContext"
-import type { AgentTabParams } from "@/navigators/routes"
+import { useAgentId, type AgentTabParams } from "@/routes"
 import { relayLink } from "@/services/socket"
 import { Composer } from "./Composer"
 import { entriesOf } from "./entries"

@@ -1,7 +1,7 @@
 import { showToast } from "@/components"
 import { t } from "@/i18n"
 import { isOpen, useAgents, useInstructions, type SentInstruction } from "@/models"
-import { rootNavigation } from "@/navigators/linking"
+import { rootNavigation } from "@/routes"
 
 let inView: string | undefined
 

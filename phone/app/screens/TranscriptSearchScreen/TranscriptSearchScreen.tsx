@@ -14,7 +14,7 @@ import {
 } from "@/components"
 import { t } from "@/i18n"
 import { useAgents, useConnection } from "@/models"
-import type { ScreenPropsOf } from "@/navigators/routes"
+import type { ScreenPropsOf } from "@/routes"
 import { layout, space } from "@/theme"
 import { StepMatch } from "./StepMatch"
 import { useStepSearch } from "./useStepSearch"

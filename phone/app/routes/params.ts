@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
-import type { ActionType, PairingTarget } from "@reins/protocol"
+import type { ActionType, ChangeScope, PairingTarget } from "@reins/protocol"
 
 export type MainTabParams = {
   Agents: undefined
@@ -26,6 +26,16 @@ export type StackParams = {
   Agent: { agentId: string; screen?: keyof AgentTabParams; params?: AgentTabParams["Transcript"] }
   AgentOptions: { agentId: string }
   TranscriptSearch: { agentId: string }
+  NewAgent: undefined
+  Schedules: { agentId: string }
+  ScheduleEditor: { agentId: string; scheduleId?: string }
+  StandingInstructions: { agentId: string }
+  /** The changes of one call or one run, or their undo. */
+  Changes: { agentId: string } & ChangeScope
+  Undo: { agentId: string } & ChangeScope
+  /** `path` is absolute. Without it, the agent's own folder. */
+  Folder: { agentId: string; path?: string }
+  File: { agentId: string; path: string }
   RequestReview: { requestId: string }
   /** From a request, of an existing rule, or new and perhaps prefilled. */
   RuleEditor: {

@@ -1,0 +1,3 @@
+export * from "./agentContext"
+export * from "./params"
+export * from "./rootNavigation"
