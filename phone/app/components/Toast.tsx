@@ -3,6 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native"
 import { create } from "zustand"
 import { t } from "@/i18n"
 import type { Problem } from "@/services/api"
+import { haptic } from "@/services/haptics"
 import { color, duration, layout, radius, size, space } from "@/theme"
 import { Button, IconButton } from "./Button"
 import { Text } from "./Text"
@@ -33,6 +34,7 @@ export function showNotice(notice: Toast): () => void {
 /** Says what failed. Retry is offered unless the relay refused, when it would refuse again. */
 export function showProblem(problem: Problem, retry?: () => void): void {
   const action = retry && !problem.code ? { label: t("common.retry"), onPress: retry } : undefined
+  haptic("failed")
   showToast({ text: problem.message, tone: "danger", action })
 }
 

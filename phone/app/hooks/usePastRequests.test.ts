@@ -37,14 +37,15 @@ test("a page of pending requests is passed over, and a failed page can be read a
     return pages[cursor]
   }
   const { result, ids } = await open()
-  act(result.current.readMore)
+  await standIn.pass(1)
+  act(result.current.loadMore)
   await standIn.pass(1)
   expect(result.current.problem.message).toBe("The relay is busy")
   expect(ids()).toEqual(["q9"])
 
   pages.third = { items: [closed(8)], next: null }
-  act(result.current.readMore)
+  act(result.current.reload)
   await standIn.pass(1)
-  expect(result.current).toMatchObject({ next: null, problem: undefined })
+  expect(result.current).toMatchObject({ complete: true, problem: undefined })
   expect(ids()).toEqual(["q9", "q8"])
 })

@@ -2,30 +2,25 @@ import { LIMITS, type RequestStatus } from "@reins/protocol"
 import { useEffect, useMemo } from "react"
 import { relayLink } from "@/services/socket"
 import { indexById } from "@/utils/records"
-import { useRelayQuery } from "./useRelayQuery"
+import { refreshRoute, useRelayQuery } from "./useRelayQuery"
 
+const ROUTE = "GET /agents/:id/requests"
 const RECENT = 200
 
 /** An agent's latest closed requests, and its older denials too, which a new rule must respect. */
 export function useRequestHistory(id: string, status?: RequestStatus) {
-  const latest = useRelayQuery("GET /agents/:id/requests", {
-    id,
-    input: { brief: true, limit: RECENT, status },
-  })
-  const denied = useRelayQuery("GET /agents/:id/requests", {
+  const latest = useRelayQuery(ROUTE, { id, input: { brief: true, limit: RECENT, status } })
+  const denied = useRelayQuery(ROUTE, {
     id,
     input: { brief: true, limit: LIMITS.pageItems, status: "denied" },
   })
-  const { reload: reloadLatest } = latest
-  const { reload: reloadDenied } = denied
+  const reload = () => void refreshRoute(ROUTE, id)
   useEffect(
     () =>
       relayLink.onFrame("request.updated", ({ request }) => {
-        if (request.agentId !== id || request.decidedBy !== "user") return
-        if (request.status === "denied") reloadDenied()
-        reloadLatest()
+        if (request.agentId === id && request.decidedBy === "user") void refreshRoute(ROUTE, id)
       }),
-    [id, reloadLatest, reloadDenied],
+    [id],
   )
 
   const history = useMemo(() => {
@@ -34,9 +29,5 @@ export function useRequestHistory(id: string, status?: RequestStatus) {
     return { recent, all: Object.values(indexById([...recent, ...denied.data.items])) }
   }, [latest.data, denied.data])
 
-  const reload = () => {
-    reloadLatest()
-    reloadDenied()
-  }
   return { history, problem: latest.problem ?? denied.problem, reload }
 }

@@ -2,7 +2,6 @@
 export * from "./account"
 export * from "./agentControl"
 export * from "./agents"
-export * from "./answerable"
 export * from "./connection"
 export * from "./displays"
 export * from "./hosts"

@@ -9,7 +9,7 @@ import {
 import { randomUUID } from "expo-crypto"
 import { create } from "zustand"
 import { callRelay, refused, type Outcome } from "@/services/api"
-import { mishap } from "@/services/api/outcome"
+import { noAnswer } from "@/services/api/outcome"
 import { relayClock, relayLink } from "@/services/socket"
 import { flushCache, keepOffline, takeWithin } from "@/services/storage/offlineCache"
 import { indexById, keepWhere, without, type ById } from "@/utils/records"
@@ -64,7 +64,7 @@ function attempt(message: Omit<OutboundMessage, "state" | "sentAt">): Outcome<Ou
     return refused({ code: "agent_stopped", message: AGENT_IS_STOPPED })
   }
   const sending = { ...message, state: "sending" as const, sentAt: isoTime(relayClock.now()) }
-  if (!transmit(sending)) return mishap("unreachable")
+  if (!transmit(sending)) return noAnswer("unreachable")
   put([sending])
   // If the app ends now, its next start must still know to ask what became of this.
   void flushCache()

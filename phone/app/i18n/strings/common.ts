@@ -15,6 +15,7 @@ export const common = {
   pro: "Pro",
   offline: "Offline — showing last known state",
   timeout: "The relay took more than 10 seconds to answer. Try again.",
+  slow: "The computer took too long to answer. It may still be working on it.",
   unreachable: "Can't reach the relay. Check your connection and try again.",
   notRelay: "That address answered, but not as a Reins relay.",
   unconfirmed: "The relay did not confirm this. Check its state before you try again.",

@@ -21,7 +21,7 @@ interface Props {
 export function RequestList({ agentId, filter, onClear }: Props) {
   const pending = usePendingRequests(agentId)
   const departures = useDepartures(pending)
-  const { rows: past, next, problem, readMore } = usePastRequests(agentId, filter)
+  const { rows: past, complete, problem, loadMore, reload } = usePastRequests(agentId, filter)
   const offline = useConnection((state) => state.link === "offline")
   // While the owner reads further down, newer rows wait, and do not push the list about.
   const [newest, setNewest] = useState(Infinity)
@@ -37,14 +37,14 @@ export function RequestList({ agentId, filter, onClear }: Props) {
     else if (newest === Infinity) setNewest(times().reduce((a, b) => Math.max(a, b), 0))
   }
 
-  const complete = next === null || filter.status === "pending"
-  const rest = complete ? null : offline ? (
-    <EmptyState icon={WifiOff} text={t("requests.pastOffline")} />
-  ) : problem ? (
-    <ProblemState problem={problem} onRetry={readMore} />
-  ) : (
-    <LoadingState />
-  )
+  const rest =
+    complete || filter.status === "pending" ? null : offline ? (
+      <EmptyState icon={WifiOff} text={t("requests.pastOffline")} />
+    ) : problem ? (
+      <ProblemState problem={problem} onRetry={reload} />
+    ) : (
+      <LoadingState />
+    )
   const clear = { label: t("requests.filter.clear"), onPress: onClear }
   const nothing =
     filter.status || filter.actionType ? (
@@ -67,7 +67,7 @@ export function RequestList({ agentId, filter, onClear }: Props) {
         )
       }
       onScroll={({ nativeEvent }) => noteScroll(nativeEvent.contentOffset.y)}
-      onEndReached={() => !problem && readMore()}
+      onEndReached={loadMore}
       onEndReachedThreshold={1}
       ListFooterComponent={rest}
       empty={rest ?? nothing}

@@ -19,7 +19,7 @@ import { t } from "@/i18n"
 import { useSession } from "@/models"
 import type { ScreenPropsOf } from "@/routes"
 import { color, layout, radius, size, space } from "@/theme"
-import { copyText } from "@/utils/copyText"
+import { copyText } from "@/components/copyText"
 import { usePairing } from "./usePairing"
 
 function Invitation({ pairing, onRegenerate }: { pairing: PairingCode; onRegenerate: () => void }) {

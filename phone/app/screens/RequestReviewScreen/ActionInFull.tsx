@@ -5,7 +5,7 @@ import { ACTION_GLYPHS, Chip, IconButton, PreviewBlock, Text } from "@/component
 import { t } from "@/i18n"
 import { layout, space } from "@/theme"
 import { aimOf, detailOf } from "@/utils/actionText"
-import { copyText } from "@/utils/copyText"
+import { copyText } from "@/components/copyText"
 import { homePath, visibleLine } from "@/utils/visibleText"
 
 interface Props {

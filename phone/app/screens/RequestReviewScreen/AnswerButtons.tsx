@@ -12,7 +12,7 @@ import { useSteady } from "@/hooks/useSteady"
 import { t } from "@/i18n"
 import { useAgent, useIsPro, useRuleBook } from "@/models"
 import { layout } from "@/theme"
-import { askForPro } from "@/utils/askForPro"
+import { askForPro } from "@/components/askForPro"
 import { visibleLine } from "@/utils/visibleText"
 import type { AnswerProps } from "./useAnswer"
 

@@ -2,7 +2,8 @@ import { useNavigation } from "@react-navigation/native"
 import type { ApprovalRequest } from "@reins/protocol"
 import { useState } from "react"
 import { showProblem } from "@/components"
-import { decide, type Answer, type Obstacle } from "@/models"
+import { type Obstacle } from "@/hooks/useObstacle"
+import { decide, type Answer } from "@/models"
 
 /** Sends an answer, and returns to the previous screen once the relay has recorded it. */
 export function useAnswer({ id }: ApprovalRequest) {

@@ -49,7 +49,7 @@ export function RuleDetailScreen({ route, navigation }: ScreenPropsOf<"RuleDetai
   const agent = useAgent(agentId)
   const rules = useAgentRules(agentId)
   const online = useOnline()
-  const { rows, next, problem, readMore } = usePastRequests(agentId, { ruleId })
+  const { rows, complete, problem, loadMore, reload } = usePastRequests(agentId, { ruleId })
   const [revoking, setRevoking] = useState<Rule>()
   const header = { title: t("rules.detail.title"), subtitle: agent?.name, leave: "back" as const }
   if (!agent || !rules) {
@@ -106,8 +106,8 @@ export function RuleDetailScreen({ route, navigation }: ScreenPropsOf<"RuleDetai
     </View>
   )
   const bottom = problem ? (
-    <ProblemState problem={problem} onRetry={readMore} />
-  ) : next === null ? (
+    <ProblemState problem={problem} onRetry={reload} />
+  ) : complete ? (
     rows.length === 0 && <Text tone="dim">{t("rules.detail.noneAnswered")}</Text>
   ) : (
     <LoadingState />
@@ -120,7 +120,7 @@ export function RuleDetailScreen({ route, navigation }: ScreenPropsOf<"RuleDetai
         keyExtractor={({ id }) => id}
         ListHeaderComponent={top}
         ListFooterComponent={bottom || null}
-        onEndReached={problem ? undefined : readMore}
+        onEndReached={loadMore}
         renderItem={({ item: { id, status, target, scene, createdAt } }) => (
           <Card
             testID="answered"

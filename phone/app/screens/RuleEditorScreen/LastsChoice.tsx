@@ -4,7 +4,7 @@ import { Chip } from "@/components"
 import { ChoiceRow } from "@/components/rules/ChoiceRow"
 import { t } from "@/i18n"
 import { useIsPro } from "@/models"
-import { askForPro } from "@/utils/askForPro"
+import { askForPro } from "@/components/askForPro"
 import type { RuleForm } from "./ruleForm"
 
 export function LastsChoice({ rule }: { rule: Rule | undefined }) {

@@ -6,7 +6,7 @@ import { useDeviceState } from "@/hooks/useDeviceState"
 import { t } from "@/i18n"
 import { saveNotifySettings, useOnline } from "@/models"
 import { pushGateway } from "@/services/push"
-import { askForPro } from "@/utils/askForPro"
+import { askForPro } from "@/components/askForPro"
 import { systemSettingsAction } from "@/utils/systemSettings"
 
 export function NotificationSection({ user: { isPro, notify } }: { user: User }) {

@@ -4,7 +4,7 @@ import { EmptyState, LoadingState, Screen } from "@/components"
 import { useVoiceAccess } from "@/hooks/useVoice"
 import { t } from "@/i18n"
 import type { ScreenPropsOf } from "@/routes"
-import { askForPro } from "@/utils/askForPro"
+import { askForPro } from "@/components/askForPro"
 import { systemSettingsAction } from "@/utils/systemSettings"
 import { Conversation } from "./Conversation"
 

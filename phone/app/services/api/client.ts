@@ -1,14 +1,15 @@
 import { DURATIONS, type ErrorBody, type Page, type Routes } from "@reins/protocol"
 import { create } from "apisauce"
-import { mishap, refused, type Outcome } from "./outcome"
+import { millisecondsInMinute } from "date-fns/constants"
+import { noAnswer, refused, type Outcome } from "./outcome"
+import { queryClient } from "./queryClient"
 
 export type RouteName = keyof Routes
 export type OutputOf<Name extends RouteName> = Routes[Name]["output"]
-/** `id` fills the path. `input` is a GET's query, else the body. */
+/** `input` is a GET's query, else the body. `id` fills `:id`, and `input` any other parameter. */
 export type CallOf<Name extends RouteName> = (Name extends `${string}:id${string}`
   ? { id: string }
-  : { id?: undefined }) &
-  (Routes[Name]["input"] extends undefined
+  : { id?: undefined }) & { signal?: AbortSignal } & (Routes[Name]["input"] extends undefined
     ? { input?: undefined }
     : object extends Routes[Name]["input"]
       ? { input?: Routes[Name]["input"] }
@@ -18,6 +19,14 @@ export type CallArguments<Name extends RouteName> =
 
 export const http = create({ baseURL: undefined, timeout: DURATIONS.restTimeout })
 
+const SLOW_ROUTES: Partial<Record<RouteName, number>> = {
+  "GET /agents/:id/undo": DURATIONS.undo + DURATIONS.restTimeout,
+  "POST /agents/:id/undo": DURATIONS.undo + DURATIONS.restTimeout,
+  // Half a megabyte, perhaps over a weak mobile link.
+  "GET /agents/:id/file": millisecondsInMinute,
+  "PUT /agents/:id/upload": millisecondsInMinute,
+}
+
 interface Caller {
   address: string
   token?: string
@@ -26,6 +35,7 @@ interface Caller {
 let caller: Caller = { address: "" }
 
 export function setCaller(next: Caller): void {
+  if (next.token !== caller.token) queryClient.clear()
   caller = next
 }
 
@@ -36,24 +46,27 @@ export async function callRelay<Name extends RouteName>(
 ): Promise<Outcome<OutputOf<Name>>> {
   const { address, token, onUnauthorized } = caller
   const [method, path = ""] = route.split(" ")
+  const fields: Record<string, unknown> = { ...(call?.input as object), id: call?.id }
   const response = await http.any<OutputOf<Name>, Partial<ErrorBody>>({
     method,
     baseURL: address,
-    url: path.replace(":id", encodeURIComponent(call?.id ?? "")),
+    url: path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(String(fields[name]))),
+    timeout: SLOW_ROUTES[route] ?? DURATIONS.restTimeout,
+    signal: call?.signal,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
     ...(method === "GET" ? { params: call?.input } : { data: call?.input ?? {} }),
   })
   // An answer to a session that has ended must not reach the next one's stores.
-  if (caller.token !== token) return mishap("unconfirmed")
+  if (caller.token !== token) return noAnswer("unconfirmed")
   if (response.status === 401) onUnauthorized?.()
   if (response.ok) {
     const { data } = response
-    return data && typeof data === "object" ? { ok: true, data } : mishap("notRelay")
+    return data && typeof data === "object" ? { ok: true, data } : noAnswer("notRelay")
   }
   const { code, message } = response.data ?? {}
   if (code && message) return refused({ code, message })
-  if (response.problem === "TIMEOUT_ERROR") return mishap("timeout")
-  return mishap(response.problem === "CLIENT_ERROR" ? "notRelay" : "unreachable")
+  if (response.problem === "TIMEOUT_ERROR") return noAnswer(SLOW_ROUTES[route] ? "slow" : "timeout")
+  return noAnswer(response.problem === "CLIENT_ERROR" ? "notRelay" : "unreachable")
 }
 
 /** Follows `next` to the last page. */

@@ -8,7 +8,7 @@ import {
   type FromPhone,
   type ToPhone,
 } from "@reins/protocol"
-import { mishap, type Outcome } from "@/services/api/outcome"
+import { noAnswer, type Outcome } from "@/services/api/outcome"
 import { reportFault } from "@/services/crashReports"
 import { dial } from "./dial"
 
@@ -98,7 +98,7 @@ export class RelayLink {
     return new Promise((resolve) => {
       // Frames already received are not answers to this one.
       this.deliver()
-      if (!this.send(frame)) return resolve(mishap("unreachable"))
+      if (!this.send(frame)) return resolve(noAnswer("unreachable"))
       const settle = (outcome: Outcome<Data> | undefined) => {
         if (!outcome) return
         endings.forEach((end) => end())
@@ -106,8 +106,8 @@ export class RelayLink {
       }
       const endings = [
         this.onBatch((frames) => frames.forEach((answer) => settle(read(answer)))),
-        this.onState(() => settle(mishap("unconfirmed"))),
-        systemClock.after(DURATIONS.restTimeout, () => settle(mishap("timeout"))),
+        this.onState(() => settle(noAnswer("unconfirmed"))),
+        systemClock.after(DURATIONS.restTimeout, () => settle(noAnswer("timeout"))),
       ]
     })
   }

@@ -1,5 +1,5 @@
 import { setStringAsync } from "expo-clipboard"
-import { showToast } from "@/components/Toast"
+import { showToast } from "./Toast"
 import { t } from "@/i18n"
 
 export async function copyText(text: string): Promise<void> {

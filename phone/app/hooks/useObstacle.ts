@@ -1,8 +1,6 @@
 import type { AgentStatus, ApprovalRequest } from "@reins/protocol"
-import { useHasPassed } from "@/hooks/useRelayTime"
-import { useAgent, useAgentStatus } from "./agents"
-import { useOnline } from "./connection"
-import { useHost } from "./hosts"
+import { useAgent, useAgentStatus, useHost, useOnline } from "@/models"
+import { useHasPassed } from "./useRelayTime"
 
 /** Each has its words at `requests.obstacle.*`. */
 export type Obstacle = "decided" | "expired" | "offline" | "hostOffline" | "stopping"

@@ -1,5 +1,5 @@
-import { askToConfirm } from "@/components/Confirmation"
-import { showProblem } from "@/components/Toast"
+import { askToConfirm } from "./Confirmation"
+import { showProblem } from "./Toast"
 import { t } from "@/i18n"
 import { purchasePro, useAccount } from "@/models"
 
