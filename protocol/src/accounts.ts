@@ -1,4 +1,6 @@
 import { z } from "zod"
+import { idSchema, nameSchema, timeSchema } from "./fields"
+import { noticeSwitchesSchema } from "./notices"
 
 export interface User {
   id: string
@@ -11,7 +13,8 @@ export interface User {
   restoredAt?: string
 }
 
-export const notifySettingsSchema = z.object({ requests: z.boolean(), timeSensitive: z.boolean() })
+/** The switches are those of the relay's push address. Each device has its own. */
+export const notifySettingsSchema = noticeSwitchesSchema.extend({ timeSensitive: z.boolean() })
 export type NotifySettings = z.infer<typeof notifySettingsSchema>
 
 export interface Session {
@@ -33,6 +36,32 @@ export const signInCodeSchema = z
   .pipe(z.string().regex(/^\d{6}$/, "The code is 6 digits"))
 
 export const codeRequestSchema = z.object({ email: emailSchema })
-export const verifySchema = z.object({ email: emailSchema, code: signInCodeSchema })
+export const oneTimeCodeSchema = z.object({ code: signInCodeSchema })
+export const verifySchema = oneTimeCodeSchema.extend({
+  email: emailSchema,
+  /** Of the device that signs in. */
+  name: nameSchema.optional(),
+})
+
+export interface CodeSent {
+  sentBy: "email" | "terminal"
+}
+
+/** The Stops that were still waiting on the device. They are carried out first. */
+export const signOutSchema = z
+  .object({
+    stops: z
+      .array(
+        z.object({
+          agentId: idSchema,
+          runId: idSchema.nullable().optional(),
+          at: timeSchema.optional(),
+        }),
+      )
+      .optional(),
+  })
+  .optional()
+export type WaitingStop = NonNullable<NonNullable<z.infer<typeof signOutSchema>>["stops"]>[number]
+
 export const userPatchSchema = z.object({ notify: notifySettingsSchema.partial() })
 export const proSwitchSchema = z.object({ active: z.boolean() })

@@ -1,5 +1,4 @@
 import { z } from "zod"
-import { signInCodeSchema } from "./accounts"
 import { idSchema } from "./fields"
 import { LIMITS } from "./limits"
 
@@ -67,4 +66,4 @@ export interface Display {
 }
 
 export const agentItemSchema = z.object({ agentId: idSchema, content: displayContentSchema })
-export const displayExitSchema = z.object({ code: signInCodeSchema })
+export { oneTimeCodeSchema as displayExitSchema } from "./accounts"

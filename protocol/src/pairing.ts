@@ -5,7 +5,7 @@ import type { SandboxReport } from "./sandbox"
 /** No 0, O, 1, I or L. */
 export const PAIRING_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
 
-export const pairingTargetSchema = z.enum(["host", "display"])
+export const pairingTargetSchema = z.enum(["host", "display", "device"])
 export type PairingTarget = z.infer<typeof pairingTargetSchema>
 
 export interface PairingCode {
@@ -41,7 +41,9 @@ export interface Host {
 
 export const newPairingSchema = z.object({ target: pairingTargetSchema })
 export const pairingPeekSchema = z.object({ code: pairingCodeSchema })
-export const displayClaimSchema = z.object({ code: pairingCodeSchema, name: nameSchema })
+export const renameSchema = z.object({ name: nameSchema })
+export const displayClaimSchema = renameSchema.extend({ code: pairingCodeSchema })
+export const deviceClaimSchema = displayClaimSchema
 export const hostClaimSchema = displayClaimSchema.extend({
   os: osSchema,
   /** Made once by the computer, so that pairing again finds the same host. */
@@ -62,8 +64,14 @@ export function formatPairingLink({ code, relay, caFingerprint }: PairingLink): 
   return `reins://pair?${query.toString()}`
 }
 
+/** The text of Add a device's QR code: a web address, so that any phone's camera opens it. */
+export const formatJoinLink = (relay: string, code: string) => `${relay}/app/sign-in?join=${code}`
+
 /** Reads a typed code or a QR code's text. */
 export function parsePairingLink(text: string): PairingLink | null {
+  const [, relay, joinCode] =
+    /^(https?:\/\/[^/]+)\/app\/sign-in\?join=(\w+)$/.exec(text.trim()) ?? []
+  if (joinCode) return parsePairingLink(formatPairingLink({ code: joinCode, relay }))
   const query = /^reins:\/\/pair\?(.*)$/i.exec(text.trim())?.[1]
   const fields = new URLSearchParams(query ?? { code: text })
   const code = pairingCodeSchema.safeParse(fields.get("code"))

@@ -1,8 +1,11 @@
 import type { z } from "zod"
 import type {
   codeRequestSchema,
+  CodeSent,
+  oneTimeCodeSchema,
   proSwitchSchema,
   Session,
+  signOutSchema,
   User,
   userPatchSchema,
   verifySchema,
@@ -16,15 +19,18 @@ import type {
 } from "./agents"
 import type { ComputerRoutes } from "./computer-routes"
 import type {
-  agentItemSchema,
-  Display,
-  DisplayContent,
-  displayExitSchema,
-  DisplayItem,
-} from "./displays"
+  Device,
+  devicePatchSchema,
+  NoticeReach,
+  PushAddress,
+  pushSubscriptionSchema,
+  pushTestSchema,
+} from "./devices"
+import type { agentItemSchema, Display, DisplayContent, DisplayItem } from "./displays"
 import type { OutboundMessage } from "./messages"
 import type { Done, Page, pageQuerySchema } from "./pages"
 import type {
+  deviceClaimSchema,
   displayClaimSchema,
   Host,
   hostClaimSchema,
@@ -32,6 +38,7 @@ import type {
   PairingCode,
   pairingPeekSchema,
   PairingTarget,
+  renameSchema,
 } from "./pairing"
 import type { answerSchema, Question } from "./questions"
 import type { ApprovalRequest, decisionSchema, requestQuerySchema } from "./requests"
@@ -51,7 +58,7 @@ type None = undefined
 /** Routes that need no token. */
 export interface OpenRoutes {
   "GET /health": Route<None, Done>
-  "POST /auth/code": Route<Of<typeof codeRequestSchema>, { sentBy: "email" | "terminal" }>
+  "POST /auth/code": Route<Of<typeof codeRequestSchema>, CodeSent>
   "POST /auth/verify": Route<Of<typeof verifySchema>, Session>
   /** Whose account a code joins. It does not use the code up. */
   "POST /pairing/peek": Route<
@@ -62,22 +69,41 @@ export interface OpenRoutes {
     Of<typeof hostClaimSchema>,
     { token: string; host: Host; email: string }
   >
+  /** Signs a further device in, with a code from Add a device. */
+  "POST /pairing/device": Route<Of<typeof deviceClaimSchema>, Session>
 }
 
 export interface OwnerRoutes {
-  "POST /auth/signout": Route<None, Done>
+  "POST /auth/signout": Route<Of<typeof signOutSchema>, Done>
   "GET /me": Route<None, User>
   "PATCH /me": Route<Of<typeof userPatchSchema>, User>
-  "DELETE /me": Route<None, Done>
+  /** Sends the one-time code that `DELETE /me` takes. */
+  "POST /me/delete-code": Route<None, CodeSent>
+  "DELETE /me": Route<Of<typeof oneTimeCodeSchema>, Done>
   /** The owner has seen `restoredAt`, so rules approve again. */
   "DELETE /me/restored": Route<None, User>
   /** The local billing switch. Nothing is charged. */
   "PUT /me/pro": Route<Of<typeof proSwitchSchema>, User>
 
+  "GET /devices": Route<None, Page<Device>>
+  "PATCH /devices/:id": Route<Of<typeof devicePatchSchema>, Device>
+  /** Signs it out, closes its sockets and ends its notifications. */
+  "DELETE /devices/:id": Route<None, Done>
+  /** The same for every device but the caller. */
+  "DELETE /devices": Route<None, Done>
+
+  /** `publicKey` is what a browser subscribes with. */
+  "GET /push": Route<None, { publicKey: string; address: PushAddress | null }>
+  "PUT /push/subscription": Route<Of<typeof pushSubscriptionSchema>, Device>
+  "DELETE /push/subscription": Route<None, Device>
+  /** Sends one notice now. A failure is refused as `unavailable`, with its cause. */
+  "POST /push/test": Route<Of<typeof pushTestSchema>, Done>
+
   "POST /pairing": Route<Of<typeof newPairingSchema>, PairingCode>
   /** Revokes the calling token, and answers with one that can only show items. */
   "POST /pairing/display": Route<Of<typeof displayClaimSchema>, { token: string; display: Display }>
   "GET /hosts": Route<None, Page<Host>>
+  "PATCH /hosts/:id": Route<Of<typeof renameSchema>, Host>
   /** Unpairs it. Its agents are hidden until the same computer is paired again. */
   "DELETE /hosts/:id": Route<None, Done>
 
@@ -125,7 +151,9 @@ export interface OwnerRoutes {
   "POST /rules/:id/restore": Route<None, Rule>
 
   "GET /displays": Route<None, Page<Display>>
+  "PATCH /displays/:id": Route<Of<typeof renameSchema>, Display>
   "DELETE /displays/:id": Route<None, Done>
+  "GET /displays/:id/photo": DisplayRoutes["GET /display/photo"]
   "GET /displays/:id/item": Route<None, { item: DisplayItem | null }>
   /** Send: refused with `display_occupied` when the display shows something. */
   "POST /displays/:id/item": Route<DisplayContent, DisplayItem>
@@ -138,15 +166,16 @@ export interface DisplayRoutes {
   /** The current item's photo. */
   "GET /display/photo": Route<None, { itemId: string; dataUri: string }>
   /** Sends a one-time code to the account. */
-  "POST /display/exit-code": Route<None, { sentBy: "email" | "terminal" }>
+  "POST /display/exit-code": Route<None, CodeSent>
   /** Unpairs the display and signs the owner back in. */
-  "POST /display/exit": Route<Of<typeof displayExitSchema>, Session>
+  "POST /display/exit": Route<Of<typeof oneTimeCodeSchema>, Session>
 }
 
 /** A host reads only its own agents. Its socket is `/host/ws`. */
 export interface HostRoutes {
   "GET /host/agents/:id/steps": OwnerRoutes["GET /agents/:id/steps"]
   "GET /host/agents/:id/requests": OwnerRoutes["GET /agents/:id/requests"]
+  "GET /host/notifications": Route<None, NoticeReach>
   "GET /host/displays": Route<None, Page<Display>>
   "PUT /host/displays/:id/item": Route<Of<typeof agentItemSchema>, DisplayItem>
 }

@@ -1,0 +1,138 @@
+import { z } from "zod"
+import type { AgentReport } from "./agents"
+import type { Question } from "./questions"
+import type { ApprovalRequest } from "./requests"
+import { shortenText } from "./text"
+
+export const NOTICE_KINDS = ["requests", "questions", "failures", "finished"] as const
+export type NoticeKind = (typeof NOTICE_KINDS)[number]
+
+export const noticeSwitchesSchema = z.object({
+  requests: z.boolean(),
+  questions: z.boolean(),
+  failures: z.boolean(),
+  finished: z.boolean(),
+})
+export type NoticeSwitches = z.infer<typeof noticeSwitchesSchema>
+
+/** What a notification says. The relay writes it for Web Push, and the native app for itself. */
+export interface Notice {
+  /** `closed` and `missed` take the place, without a sound, of the notice with the same tag. */
+  kind: NoticeKind | "test" | "closed" | "missed"
+  /** A newer notice with the same tag replaces this one. */
+  tag: string
+  title: string
+  body: string
+  /** The screen that it opens, after `/app/`. */
+  path: string
+  agentId?: string
+  /** `whole`: the body holds the whole action, so Allow may be offered. */
+  request?: { id: string; revision: number; whole: boolean }
+}
+
+/** A Web Push message, before encryption. */
+export interface PushedNotice extends Notice {
+  userId: string
+  timeSensitive: boolean
+}
+
+export const requestTag = (id: string) => `request:${id}`
+export const questionTag = (id: string) => `question:${id}`
+
+/** What a small phone's notification shows without cutting. */
+const ROOM = { actionChars: 100, actionLines: 3, bodyChars: 300 }
+/** Would hide or reorder text, or pass for a plain space. */
+const UNSEEN = /[^\P{C}\n]|[^\P{Z} ]|[\p{Default_Ignorable_Code_Point}\u2800]/gu
+
+const oneLine = (text: string, limit: number) =>
+  shortenText(text.replace(UNSEEN, " ").replace(/\s+/g, " ").trim(), limit)
+
+/** All that the action is aimed at and holds, or null where a notification cannot show that. */
+function actionInFull(request: ApprovalRequest): string | null {
+  const { actionType, target, method = "GET", preview, cwd, scene } = request
+  if (request.unreadable || request.unconfined || request.picture) return null
+  if (request.moreTargets?.length || request.folders?.length) return null
+  const aim = actionType === "network_call" ? `${method} ${target}` : target
+  const body = preview.body.trim()
+  const repeated = [aim, target].find((heading) => `${body}\n`.startsWith(`${heading}\n`)) ?? ""
+  const lines = [
+    aim,
+    body.slice(repeated.length).trim(),
+    cwd && cwd !== scene.folder && `in ${cwd}`,
+  ]
+  const text = lines.filter(Boolean).join("\n")
+  const fits = text.length <= ROOM.actionChars && text.split("\n").length <= ROOM.actionLines
+  return fits && text.search(UNSEEN) < 0 ? text : null
+}
+
+/** Reins' own reading and the action itself, never the agent's summary of it. */
+export function requestNotice(
+  request: ApprovalRequest,
+  agentName: string,
+  reading: { headline: string; risks: string[] },
+): Notice {
+  const { id, agentId, revision = 0 } = request
+  const lead = [reading.headline, ...reading.risks].map((line) => oneLine(line, ROOM.bodyChars))
+  const action = actionInFull(request)
+  const inFull = [...lead, action].join("\n")
+  const whole = action !== null && inFull.length <= ROOM.bodyChars
+  return {
+    kind: "requests",
+    tag: requestTag(id),
+    title: `${agentName} is asking`,
+    body: whole
+      ? inFull
+      : `${shortenText(lead.join("\n"), ROOM.bodyChars)}\nReview it before you allow it.`,
+    path: `requests/${id}`,
+    agentId,
+    request: { id, revision, whole },
+  }
+}
+
+export function questionNotice({ id, agentId, question }: Question, agentName: string): Notice {
+  return {
+    kind: "questions",
+    tag: questionTag(id),
+    title: `${agentName} has a question`,
+    body: oneLine(question, ROOM.bodyChars),
+    path: "inbox",
+    agentId,
+  }
+}
+
+type Progress = Pick<AgentReport, "id" | "runId" | "activity" | "result" | "attention">
+
+const TROUBLES = { paused: "has paused", failed: "has failed", silent: "may be stuck" }
+
+/** The notice, if any, for a task that has ended or run into trouble between these two reports. */
+export function outcomeNotice(
+  before: Progress | undefined,
+  after: Progress,
+  agentName: string,
+): Notice | null {
+  const { id, runId, result, attention, activity } = after
+  const notice = (kind: NoticeKind, what: string, text: string): Notice => ({
+    kind,
+    tag: `agent:${id}`,
+    title: `${agentName} ${what}`,
+    body: oneLine(text, ROOM.bodyChars),
+    path: `agents/${id}/transcript`,
+    agentId: id,
+  })
+  if (attention) {
+    const known = attention.at === before?.attention?.at
+    return known ? null : notice("failures", TROUBLES[attention.kind], attention.cause)
+  }
+  if (!result || (result === before?.result && runId === before.runId)) return null
+  if (result === "failed") return notice("failures", TROUBLES.failed, activity)
+  // One that needs the owner has asked a question, which has its own notice.
+  return result === "done" ? notice("finished", "has finished", activity) : null
+}
+
+export const TEST_NOTICE: Notice = {
+  kind: "test",
+  tag: "test",
+  title: "Reins can reach you",
+  body: "This is the test that you asked for.",
+  path: "settings",
+}
