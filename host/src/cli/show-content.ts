@@ -1,5 +1,6 @@
 import type { DashboardWidget, DisplayContent } from "@reins/protocol"
 import { LIMITS } from "@reins/protocol/limits"
+import { decodeText } from "../files/decode-text"
 import { readInput } from "./in-run"
 
 export interface ShowOptions {
@@ -14,7 +15,7 @@ const MOST_TEXT_BYTES = 2 ** 20
 
 /** With no words, a note or a list is read from standard input. */
 export function contentOf(kind: string, words: string[], options: ShowOptions): DisplayContent {
-  const typed = () => new TextDecoder().decode(readInput("-", MOST_TEXT_BYTES, "Too much text"))
+  const typed = () => decodeText(readInput("-", MOST_TEXT_BYTES, "Too much text")).text
   switch (kind) {
     case "note":
       return { kind, payload: { text: words.length > 0 ? words.join(" ") : typed() } }

@@ -4,7 +4,7 @@ import { applyPatch } from "diff"
 import fc from "fast-check"
 import { describe, expect, test } from "vitest"
 import { StandInRun } from "./run-context.test-support"
-import { unifiedDiff } from "./unified-diff"
+import { unifiedDiff } from "../files/unified-diff"
 
 const textOf = (path) => fs.readFileSync(path, "utf8")
 
@@ -64,7 +64,7 @@ describe("read_file", () => {
     execFileSync("mkfifo", [run.path("pipe")])
     run.put("photo", Buffer.from([255, 0, 1]))
     expect((await run.use("read_file", { path: "pipe" })).text).toMatch(/not a regular file/)
-    expect((await run.use("read_file", { path: "photo" })).text).toMatch(/not UTF-8 text/)
+    expect((await run.use("read_file", { path: "photo" })).text).toMatch(/not text/)
     expect((await run.use("read_file", { path: "none" })).text).toMatch(/no such file/)
   })
 })
@@ -77,7 +77,7 @@ describe("write_file", () => {
     await run.use("write_file", { path: "budget.csv", replace: "71", content: "$& 84" })
     expect(run.asked[0]).toMatchObject({ actionType: "file_write", target: path })
     expect(run.asked[0]?.preview.body).toBe(
-      "--- budget.csv\n+++ budget.csv\n@@ -1,2 +1,2 @@\n \ufeffWater,38\r\n-Power,71\r\n+Power,$& 84\r\n",
+      "--- budget.csv\n+++ budget.csv\n@@ -1,2 +1,2 @@\n Water,38\n-Power,71\n+Power,$& 84\n",
     )
     expect(textOf(path)).toBe("\ufeffWater,38\r\nPower,$& 84\r\n")
     expect(fs.statSync(path).mode & 0o777).toBe(0o640)
@@ -136,11 +136,11 @@ describe("write_file", () => {
 
   test("refuses, unasked, what it cannot preview or may not read", async () => {
     const run = new StandInRun()
-    run.put("photo", Buffer.from([255, 254]))
+    run.put("photo", Buffer.from([255, 0, 1]))
     run.put("twice", "a a")
     run.put(".env", "KEY=a")
     for (const [input, cause] of [
-      [{ path: "photo", content: "" }, /not UTF-8/],
+      [{ path: "photo", content: "" }, /not plain text/],
       [{ path: "big", content: "x".repeat(2 ** 20 + 1) }, /at most 1 MB/],
       [{ path: "twice", replace: "a", content: "b" }, /exactly once/],
       [{ path: ".env", replace: "KEY=a", content: "b" }, /free to read/],

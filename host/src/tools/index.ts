@@ -1,6 +1,7 @@
 import type { RunContext } from "../driver/driver"
 import { deleteFileTool } from "./delete-file"
 import { fetchTool } from "./fetch"
+import { acceptingNulls } from "./null-arguments"
 import { readFileTool } from "./read-file"
 import { shellTool } from "./shell"
 import { displayTool } from "./show-on-display"
@@ -8,8 +9,13 @@ import type { GatedTool } from "./tool"
 import { writeFileTool } from "./write-file"
 
 /** The built-in agent's tools, which are also lent to outside agents. */
-export function builtInTools(context: RunContext): GatedTool[] {
-  return [shellTool, readFileTool, writeFileTool, deleteFileTool, fetchTool, displayTool].map(
-    (create) => create(context),
-  )
+export function builtInTools(context: RunContext, pageBytes?: () => number): GatedTool[] {
+  return [
+    shellTool(context),
+    readFileTool(context, pageBytes),
+    writeFileTool(context),
+    deleteFileTool(context),
+    fetchTool(context),
+    displayTool(context),
+  ].map(acceptingNulls)
 }

@@ -1,9 +1,9 @@
-import { constants } from "node:fs"
-import { open, opendir } from "node:fs/promises"
-import { StringDecoder } from "node:string_decoder"
+import { readdir } from "node:fs/promises"
 import { isGuardedForReading } from "@reins/rules"
 import { z } from "zod"
 import type { RunContext } from "../driver/driver"
+import { noSuchFile, requireFolder } from "../files/missing"
+import { readContent } from "../files/read-content"
 import { OUTPUT_CHARS } from "../text/bounded-text"
 import { defineTool, done, summarySchema } from "./define-tool"
 import {
@@ -16,26 +16,33 @@ import {
   shownPath,
 } from "../paths/agent-paths"
 import { commandAction, quoteWord } from "./shell"
-import type { GatedTool } from "./tool"
+import type { GatedTool, ToolResult } from "./tool"
 
-export function readFileTool(context: RunContext): GatedTool {
+/** `pageBytes` is the most that the model has room for now. */
+export function readFileTool(context: RunContext, pageBytes = () => OUTPUT_CHARS): GatedTool {
   const { scene } = context
   return defineTool(context, {
     name: "read_file",
-    description: "Read a text file, or list a folder. Inside your folder this needs no approval.",
+    description: "Read a text file, PDF or picture, or list a folder. Free inside your folder.",
     input: z.object({
       path: pathSchema,
-      offset: z.number().int().min(0).optional().describe("The byte to go on from, in a long file"),
+      offset: z
+        .number()
+        .int()
+        .min(0)
+        .optional()
+        .describe("Where to go on, when a result gives one"),
       summary: summarySchema,
     }),
     run({ path, offset = 0, summary }, call) {
       const named = absolutePath(path, scene)
       const real = realLocation(named)
+      if (isInside(scene.folder, named)) requireFolder(scene.folder)
       const isFolder = entryAt(real)?.isDirectory()
       const title = `${isFolder ? "List" : "Read"} ${shownPath(real, scene)}`
       const read = async () => {
         if (realLocation(named) !== real) throw changedSincePreview(named)
-        return done(isFolder ? await listFolder(real) : await readPage(real, offset))
+        return readAt(real, offset, pageBytes())
       }
       if (isFreeToRead(named, real, scene)) return call.free(title, read)
       // Asked as the command that does the same, so one set of rules governs both ways to read.
@@ -59,33 +66,28 @@ export function isFreeToRead(named: string, real: string, scene: RunContext["sce
   )
 }
 
+async function readAt(real: string, offset: number, pageBytes: number): Promise<ToolResult> {
+  const entry = entryAt(real)
+  if (!entry) throw noSuchFile(real)
+  const content = entry.isDirectory()
+    ? { text: await listFolder(real) }
+    : await readContent(real, offset + pageBytes)
+  if ("picture" in content) return { ...done(`A picture: ${real}`), picture: content.picture }
+  return { ...done(pageOf(content.text, offset, pageBytes)), isPage: true }
+}
+
 async function listFolder(folder: string): Promise<string> {
-  const names: string[] = []
-  let length = 0
-  for await (const entry of await opendir(folder)) {
-    length += entry.name.length + 2
-    if (length > OUTPUT_CHARS) return [...names.sort(), "[More entries are left out]"].join("\n")
-    names.push(entry.isDirectory() ? `${entry.name}/` : entry.name)
-  }
+  const entries = await readdir(folder, { withFileTypes: true })
+  const names = entries.map((entry) => (entry.isDirectory() ? `${entry.name}/` : entry.name))
   return names.sort().join("\n") || "[Empty folder]"
 }
 
-async function readPage(path: string, offset: number): Promise<string> {
-  // Without O_NONBLOCK, opening a named pipe would wait for a writer.
-  const file = await open(path, constants.O_RDONLY | constants.O_NOFOLLOW | constants.O_NONBLOCK)
-  try {
-    const stats = await file.stat()
-    if (!stats.isFile()) throw new Error(`${path} is not a regular file`)
-    const page = Buffer.alloc(Math.max(0, Math.min(OUTPUT_CHARS, stats.size - offset)))
-    const { bytesRead } = await file.read(page, 0, page.length, offset)
-    const bytes = page.subarray(0, bytesRead)
-    if (bytes.includes(0)) throw new Error(`${path} is not UTF-8 text (${stats.size} bytes)`)
-    if (offset + bytesRead >= stats.size) return bytes.toString() || "[No text]"
-    // The decoder holds back a character that the page cuts in two.
-    const text = new StringDecoder().write(bytes)
-    const next = offset + Math.min(bytesRead, Buffer.byteLength(text))
-    return `${text}\n[${stats.size - next} more bytes: read on with offset ${next}]`
-  } finally {
-    await file.close()
-  }
+function pageOf(text: string, offset: number, pageBytes: number): string {
+  const rest = text.slice(offset)
+  const { read } = new TextEncoder().encodeInto(rest, new Uint8Array(pageBytes))
+  if (read === rest.length) return rest || "[No text]"
+  // A row or an amount is not split, unless the line is very long.
+  const lineEnd = rest.lastIndexOf("\n", read - 1) + 1
+  const length = lineEnd > read / 2 ? lineEnd : read
+  return `${rest.slice(0, length)}\n[There is more: read on with offset ${offset + length}]`
 }

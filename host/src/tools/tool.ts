@@ -2,6 +2,10 @@ export interface ToolResult {
   /** For the model. It says why when the call did not run. */
   text: string
   outcome: "done" | "failed" | "denied" | "returned"
+  /** A JPEG, as a data URI, for a model that takes pictures. */
+  picture?: string
+  /** The model gets it whole or not at all, since reading on from a cut page would skip text. */
+  isPage?: boolean
   /** The turn ends here and waits for an instruction. */
   pause?: boolean
   /** The owner's note on a denial. `text` holds it too. */
@@ -14,6 +18,8 @@ export interface GatedTool {
   description: string
   /** JSON Schema. */
   inputSchema: Record<string, unknown>
+  /** Adjacent calls of it in one answer start at the same time, so that they make one request. */
+  together?: boolean
   /** Checks `input`, and never rejects. Aborting `signal` ends whatever it started. */
   run(input: unknown, signal: AbortSignal): Promise<ToolResult>
 }

@@ -1,22 +1,28 @@
-import { isUtf8 } from "node:buffer"
 import { randomUUID } from "node:crypto"
 import * as fs from "node:fs"
 import { dirname, join } from "node:path"
+import { isDeepStrictEqual } from "node:util"
 import { LIMITS, textOfBytes } from "@reins/protocol"
 import { z } from "zod"
 import type { RunContext } from "../driver/driver"
+import { decodeText, isText, type DecodedText } from "../files/decode-text"
+import { encodeLike, withPlainLineEnds } from "../files/edit-text"
+import { exactSpelling, lookAlikeOf, noSuchFile, requireFolder } from "../files/missing"
+import { isPdf } from "../files/pdf-text"
+import { unifiedDiff } from "../files/unified-diff"
 import { defineTool, done, summarySchema } from "./define-tool"
 import {
   absolutePath,
   changedSincePreview,
   entryAt,
+  isInside,
   pathSchema,
   realLocation,
   shownPath,
 } from "../paths/agent-paths"
+import { orNull } from "../paths/real-location"
 import { isFreeToRead } from "./read-file"
 import type { GatedTool } from "./tool"
-import { unifiedDiff } from "./unified-diff"
 
 export function writeFileTool(context: RunContext): GatedTool {
   const { scene } = context
@@ -36,44 +42,74 @@ export function writeFileTool(context: RunContext): GatedTool {
       const real = realLocation(named)
       const shown = shownPath(real, scene)
       const isLinked = named !== real && named !== join(scene.folder, shown)
+      const isReadable = isFreeToRead(named, real, scene)
+      const checkFolder = () => isInside(scene.folder, named) && requireFolder(scene.folder)
+      checkFolder()
       // Whether a passage matches would give away text that the owner has not let it read.
-      if (replace && !isFreeToRead(named, real, scene)) {
+      if (replace && !isReadable) {
         throw new Error("`replace` works only on files that are free to read. Give the whole text.")
       }
-      const before = currentText(real)
-      const whole = replace ? replaceOnce(before ?? "", replace, content) : content
-      // The round trip turns half a surrogate pair into what the disk will hold.
-      const after = Buffer.from(whole).toString()
+      const before = currentBytes(real)
+      if (!before && replace) throw noSuchFile(real)
+      if (!before && isReadable) refuseLookAlike(real)
+      const { after, diff } = planEdit(shown, before, content, replace)
       return call.gated(
         {
           actionType: "file_write",
           target: real,
           // A link's own name can be a guarded place, such as ~/.bashrc or .git/hooks.
           ...(isLinked ? { moreTargets: [named] } : {}),
-          summary: summary || `${before === null ? "Create" : "Change"} ${shown}`,
-          preview: { kind: "diff", body: unifiedDiff(shown, before, after) },
+          summary: summary || `${before ? "Change" : "Create"} ${shown}`,
+          preview: { kind: "diff", body: diff },
         },
         // Synchronous, so that nothing in this process comes between the check and the write.
         async () => {
-          if (realLocation(named) !== real || currentText(real) !== before) {
+          checkFolder()
+          if (realLocation(named) !== real || !isDeepStrictEqual(currentBytes(real), before)) {
             throw changedSincePreview(shown)
           }
           replaceFile(real, after)
-          return done(`Wrote ${shown} (${Buffer.byteLength(after)} bytes)`)
+          return done(`Wrote ${shown} (${after.length} bytes)`)
         },
       )
     },
   })
 }
 
-function currentText(path: string): string | null {
+function currentBytes(path: string): Buffer | null {
   const entry = entryAt(path)
   if (!entry) return null
   if (!entry.isFile()) throw new Error(`${path} is not a regular file`)
   if (entry.size > LIMITS.previewBytes) throw new Error(`${path} is over 1 MB, too long to preview`)
-  const bytes = fs.readFileSync(path)
-  if (!isUtf8(bytes)) throw new Error(`${path} is not UTF-8 text, so no diff can show the change`)
-  return bytes.toString()
+  return fs.readFileSync(path)
+}
+
+/** The owner could not tell the two files apart. */
+function refuseLookAlike(path: string): void {
+  const alike = lookAlikeOf(path)
+  if (alike && alike !== path)
+    throw new Error(`A file has nearly that name. ${exactSpelling(alike)}`)
+}
+
+function planEdit(name: string, before: Buffer | null, content: string, replace?: string) {
+  // The round trip turns half a surrogate pair into what the disk will hold.
+  const given = Buffer.from(content).toString()
+  if (!before?.length && !replace) {
+    return { after: Buffer.from(given), diff: unifiedDiff(name, before && "", given) }
+  }
+  const original = editableText(name, before ?? Buffer.alloc(0))
+  const oldText = withPlainLineEnds(original.text)
+  const written = withPlainLineEnds(given).replace(/^\ufeff/, "")
+  const newText = replace ? replaceOnce(oldText, withPlainLineEnds(replace), written) : written
+  return { after: encodeLike(original, newText), diff: unifiedDiff(name, oldText, newText) }
+}
+
+/** Text that would be written back byte for byte, so that the diff is the whole change. */
+function editableText(name: string, bytes: Buffer): DecodedText {
+  const decoded = decodeText(bytes)
+  const isExact = () => encodeLike(decoded, decoded.text).equals(bytes)
+  if (isText(decoded) && !isPdf(bytes) && orNull(isExact)) return decoded
+  throw new Error(`${name} is not plain text, so no diff can show the change`)
 }
 
 function replaceOnce(text: string, passage: string, replacement: string): string {
@@ -85,13 +121,13 @@ function replaceOnce(text: string, passage: string, replacement: string): string
 }
 
 /** A full disk leaves the old text whole, and a hard link's other names keep it. */
-function replaceFile(path: string, text: string): void {
+function replaceFile(path: string, bytes: Buffer): void {
   const existing = entryAt(path)
   if (existing) fs.accessSync(path, fs.constants.W_OK)
   fs.mkdirSync(dirname(path), { recursive: true })
   const draft = join(dirname(path), `.reins-${randomUUID()}`)
   try {
-    fs.writeFileSync(draft, text, { flag: "wx", flush: true, mode: existing ? 0o600 : 0o666 })
+    fs.writeFileSync(draft, bytes, { flag: "wx", flush: true, mode: existing ? 0o600 : 0o666 })
     if (existing) fs.chmodSync(draft, existing.mode & 0o777)
     fs.renameSync(draft, path)
   } finally {

@@ -1,0 +1,37 @@
+import { realLocation } from "../paths/real-location"
+import { withFile } from "./open-file"
+
+export const JPEG_URI = "data:image/jpeg;base64,"
+/** A receipt's small print is still legible. */
+export const MODEL_PICTURE_EDGE = 1568
+export const THUMBNAIL_EDGE = 512
+
+const LARGEST_BYTES = 64 * 2 ** 20
+/** JPEG, PNG, GIF, WebP, TIFF, AVIF and HEIC. Nothing else, such as SVG, may reach a decoder. */
+const RASTER =
+  /^(\xff\xd8\xff|\x89PNG\r\n|GIF8[79]a|RIFF.{4}WEBP|II\*\0|MM\0\*|.{4}ftyp(avif|hei[cx]|mif1))/s
+
+export const isPicture = (start: Buffer) => RASTER.test(start.toString("latin1", 0, 16))
+
+/** An upright JPEG, as a data URI, at most `edge` pixels a side, of a file or of its bytes. */
+export async function pictureOf(source: string | Buffer, edge: number): Promise<string> {
+  const bytes = typeof source === "string" ? await readPicture(source) : source
+  if (!isPicture(bytes)) throw new Error("This is not a picture")
+  const { default: sharp } = await import("sharp")
+  const jpeg = await sharp(bytes, { autoOrient: true, failOn: "error" })
+    .resize(edge, edge, { fit: "inside", withoutEnlargement: true })
+    .flatten({ background: "white" })
+    .jpeg({ quality: 75 })
+    .toBuffer()
+    .catch((cause: unknown) => {
+      throw new Error("The picture is damaged, or in a format that Reins cannot open", { cause })
+    })
+  return JPEG_URI + jpeg.toString("base64")
+}
+
+function readPicture(path: string): Promise<Buffer> {
+  return withFile(realLocation(path), async (file, { size }) => {
+    if (size > LARGEST_BYTES) throw new Error("The picture is over 64 MB")
+    return file.readFile()
+  })
+}
