@@ -42,6 +42,8 @@ export const hostEventSchema = z.discriminatedUnion("type", [
     requestId: idSchema,
     allow: z.boolean(),
     ruleIds: z.array(idSchema).min(1),
+    /** The revision that the host judged. */
+    revision: countSchema.optional(),
   }),
   numbered.extend({ type: z.literal("question"), question: questionSchema }),
   /** Its answer was delivered, or its run was stopped. */

@@ -2,6 +2,8 @@ import { z } from "zod"
 import type { DeviceRef } from "./fields"
 import type { Attachment } from "./files"
 import { LIMITS } from "./limits"
+import { pageQuerySchema } from "./pages"
+import { stepQuerySchema } from "./steps"
 
 export const messageTextSchema = z
   .string()
@@ -14,6 +16,8 @@ export const messageSourceSchema = z.enum(["typed", "voice"])
 /** Why a delivered message will never be read. */
 export const unreadCauseSchema = z.enum(["run_ended", "taken_back"])
 export type UnreadCause = z.infer<typeof unreadCauseSchema>
+
+export const messageQuerySchema = pageQuerySchema.extend({ search: stepQuerySchema.shape.search })
 
 export interface OutboundMessage {
   id: string

@@ -27,7 +27,7 @@ import type {
   pushTestSchema,
 } from "./devices"
 import type { agentItemSchema, Display, DisplayContent, DisplayItem } from "./displays"
-import type { OutboundMessage } from "./messages"
+import type { messageQuerySchema, OutboundMessage } from "./messages"
 import type { Done, Page, pageQuerySchema } from "./pages"
 import type {
   deviceClaimSchema,
@@ -120,7 +120,7 @@ export interface OwnerRoutes {
   /** Newest first by default. */
   "GET /agents/:id/requests": Route<Query<typeof requestQuerySchema>, Page<ApprovalRequest>>
   /** Newest first by default. */
-  "GET /agents/:id/messages": Route<Query<typeof pageQuerySchema>, Page<OutboundMessage>>
+  "GET /agents/:id/messages": Route<Query<typeof messageQuerySchema>, Page<OutboundMessage>>
   /** Oldest first, with every day present. */
   "GET /agents/:id/days": Route<Query<typeof dayCountQuerySchema>, Page<DayCount>>
 
@@ -176,6 +176,8 @@ export interface HostRoutes {
   "GET /host/agents/:id/steps": OwnerRoutes["GET /agents/:id/steps"]
   "GET /host/agents/:id/requests": OwnerRoutes["GET /agents/:id/requests"]
   "GET /host/notifications": Route<None, NoticeReach>
+  /** A computer unpairs itself, before it joins another account. */
+  "DELETE /host": Route<None, Done>
   "GET /host/displays": Route<None, Page<Display>>
   "PUT /host/displays/:id/item": Route<Of<typeof agentItemSchema>, DisplayItem>
 }

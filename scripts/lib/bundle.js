@@ -17,7 +17,7 @@ export function bundle(entryPoints, outdir) {
     target: "node20",
     minifyWhitespace: true,
     minifySyntax: true,
-    external: ["better-sqlite3", "pg-native", "bufferutil", "utf-8-validate"],
+    external: ["better-sqlite3", "sharp", "pg-native", "bufferutil", "utf-8-validate"],
     // Bundled CommonJS packages call require for Node's own modules.
     banner: {
       js: `import { createRequire as __createRequire } from "node:module"; const require = __createRequire(import.meta.url);`,
