@@ -16,10 +16,11 @@ export interface AskOptions {
   method?: string
 }
 
+const PREVIEW_TOO_LONG = "A preview is at most 1 MB"
 const EXIT_STATUS = { allowed: 0, denied: 1, returned: 3 }
 
-export function ask(options: AskOptions): Promise<void> {
-  const action = actionOf(options)
+export async function ask(options: AskOptions): Promise<void> {
+  const action = await actionOf(options)
   return inRun(async (daemon, credential) => {
     await report(await daemon.call("script.ask", { credential, action }), daemon, credential)
   })
@@ -63,10 +64,8 @@ function inRun(use: (daemon: DaemonClient, credential: string) => Promise<void>)
 
 async function report(answer: ScriptAnswer, daemon: DaemonClient, credential: string) {
   process.exitCode = EXIT_STATUS[answer.outcome]
-  if (answer.outcome === "returned") await read(answer.instructions, daemon, credential)
-  if (answer.outcome !== "denied") return
-  console.error(answer.reason)
-  if (answer.note) await print([answer.note])
+  if (answer.outcome === "denied") console.error(answer.reason)
+  await read(answer.instructions, daemon, credential)
 }
 
 /** They count as read only once they are printed. */
@@ -77,20 +76,20 @@ async function read(instructions: UnreadInstruction[], daemon: DaemonClient, cre
 }
 
 function print(instructions: UnreadInstruction[]): Promise<void> {
-  const lines = instructions.map(({ id, text }) => `${JSON.stringify({ id, text })}\n`).join("")
+  const lines = instructions
+    .map(({ id, text, files }) => `${JSON.stringify({ id, text, files })}\n`)
+    .join("")
   return new Promise((resolve, reject) => {
     process.stdout.on("error", reject).write(lines, (error) => (error ? reject(error) : resolve()))
   })
 }
 
-function actionOf({ type, target, summary, previewFile, method }: AskOptions): Action {
+async function actionOf(options: AskOptions): Promise<Action> {
+  const { type, target, summary, previewFile, method } = options
   const actionType = type.trim().toLowerCase().replace(/[ -]/g, "_") as ActionType
   const cwd = process.cwd()
-  const detail = previewFile
-    ? new TextDecoder().decode(
-        readInput(previewFile, LIMITS.previewBytes, "A preview is at most 1 MB"),
-      )
-    : ""
+  const bytes = previewFile && readInput(previewFile, LIMITS.previewBytes, PREVIEW_TOO_LONG)
+  const detail = bytes ? (await import("../files/decode-text")).decodeText(bytes).text : ""
   return {
     actionType,
     target,

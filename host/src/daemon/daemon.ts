@@ -3,7 +3,6 @@ import { homedir } from "node:os"
 import { setTimeout as sleep } from "node:timers/promises"
 import { systemClock, type Clock } from "@reins/protocol"
 import type { AgentDefinition } from "../driver/definition"
-import { scriptCalls } from "../agents/script/script-calls"
 import { RuleBook } from "../gate/rule-book"
 import { HostClock, type SavedClock } from "../link/host-clock"
 import { Outbox } from "../link/outbox"
@@ -14,10 +13,13 @@ import type { Services } from "../runs/services"
 import { Supervisor } from "../runs/supervisor"
 import { ensurePrivateFolder } from "../state/home"
 import { openStore } from "../store"
+import { openQuestions } from "../store/questions"
 import { tryLock } from "../store/lock"
+import { computerHandlers } from "./computer-handlers"
 import { Orders } from "./orders"
 import { ownerCalls } from "./owner-calls"
 import { PairingFollower } from "./pairing-follower"
+import { Scripts } from "./scripts"
 import { summarise } from "./summary"
 
 export interface DaemonOptions {
@@ -92,12 +94,15 @@ async function assemble(
     hello: () => ({
       rulesVersions: rules.versions(),
       pendingIds: supervisor.all().flatMap((run) => run.gate.pendingIds),
+      unreadIds: supervisor.all().flatMap((run) => run.inbox.messageIds),
+      questionIds: openQuestions(journal).map(({ id }) => id),
     }),
     obey: (batch) => orders.obey(batch),
     welcomed() {
       // After either side is restored from a backup, the relay's picture of them is stale.
       journal.later(() => roster.list().forEach(({ id }) => roster.update(id)))
       saveClock()
+      supervisor.wakeAll()
     },
     revoked() {
       log("This computer was unpaired. Its agents are stopped; run reins pair to pair it again.")
@@ -106,7 +111,8 @@ async function assemble(
   })
   const services: Services = { stateFolder, home, env, clock, journal, roster, rules, outbox, link }
   const supervisor = new Supervisor(services)
-  const orders = new Orders(services, supervisor, log)
+  const orders = new Orders(services, supervisor, computerHandlers(), log)
+  const scripts = new Scripts(services, supervisor)
   const follower = new PairingFollower(services, supervisor, log)
 
   const summaryOf = (id: string) => summarise(roster.byId(id)!, supervisor.runOf(id))
@@ -144,11 +150,9 @@ async function assemble(
   })
   await supervisor.recover()
   await follower.start()
-  // A Stop that waited on the relay comes before any instruction left unread.
-  void Promise.resolve(link.catchingUp()).then(() => supervisor.all().forEach((run) => run.wake()))
   stopListening = await listenLocally(stateFolder, (session) => ({
     ...ownerCalls(services, supervisor, daemon),
-    ...scriptCalls(services, supervisor, session),
+    ...scripts.callsOf(session),
   }))
   return daemon
 }

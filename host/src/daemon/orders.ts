@@ -1,9 +1,14 @@
-import { DURATIONS, stopApplies, type HostOrder } from "@reins/protocol"
-import { storeInstruction } from "../runs/inbox"
+import { DURATIONS, isoTime, Refusal, stopApplies, type HostOrder } from "@reins/protocol"
+import { stoppedBy } from "../runs/ending"
+import { declineInstruction, isNewInstruction } from "../runs/receive-instruction"
 import type { Services } from "../runs/services"
-import { stoppedBy, type Supervisor } from "../runs/supervisor"
+import type { Supervisor } from "../runs/supervisor"
+import { answerCall, type ComputerHandlers } from "./computer-calls"
 
 type Order<Type> = Extract<HostOrder, { type: Type }>
+
+/** These only take away, and need no write, so they work even when a later order fails. */
+const FIRST: HostOrder["type"][] = ["forget", "stop", "instruction.settled"]
 
 /** Carries out what the relay sends. Whatever forbids an action takes effect before this returns. */
 export class Orders {
@@ -13,16 +18,17 @@ export class Orders {
   constructor(
     private readonly services: Services,
     private readonly supervisor: Supervisor,
+    private readonly handlers: ComputerHandlers,
     private readonly log: (line: string) => void,
   ) {}
 
   obey(orders: HostOrder[]): void {
     // Runs that are put to sleep could not obey. Unanswered orders come again with the next welcome.
     if (this.supervisor.closed) return
-    // Stops go first: they need no write, so they work even when a later order fails.
-    const stopsFirst = orders.toSorted((a, b) => +(b.type === "stop") - +(a.type === "stop"))
+    const first = FIRST.flatMap((type) => orders.filter((order) => order.type === type))
+    const rest = orders.filter(({ type }) => !FIRST.includes(type))
     const ruled = new Set<string>()
-    for (const order of stopsFirst) {
+    for (const order of [...first, ...rest]) {
       if (order.type === "rules") ruled.add(order.agentId)
       this.carryOut(order)
     }
@@ -35,27 +41,32 @@ export class Orders {
       case "rules":
         return services.rules.apply(order)
       case "decision":
-        for (const run of supervisor.all()) run.gate.answer(order.requestId, order)
-        return
+        return supervisor.all().forEach((run) => run.answer(order.requestId, order))
       case "instruction":
         return this.instruct(order)
       case "instruction.interrupt":
         return supervisor.runOf(order.agentId)?.interrupt(order.id)
       case "instruction.takeBack":
         return supervisor.runOf(order.agentId)?.inbox.takeBack(order.id)
+      case "instruction.settled":
+        return supervisor.all().forEach((run) => run.inbox.dropSettled(({ id }) => id === order.id))
       case "stop":
         return void this.stop(order)
       case "start":
-        return this.start(order)
+        return void this.start(order).catch(({ message }: Error) =>
+          this.log(`A start from the phone was refused: ${message}`),
+        )
       case "forget":
         return void this.forget(order)
+      case "call":
+        return void answerCall(services, this.handlers, order)
     }
   }
 
-  private instruct({ instruction }: Order<"instruction">): void {
+  private instruct({ instruction }: Pick<Order<"instruction">, "instruction">): void {
     const run = this.supervisor.runOf(instruction.agentId)
     if (run && (run.live || run.ending?.suspend)) run.deliver(instruction)
-    else storeInstruction(this.services, instruction, "run_ended")
+    else declineInstruction(this.services, instruction)
   }
 
   private async stop(order: Order<"stop">): Promise<void> {
@@ -69,12 +80,21 @@ export class Orders {
     journal.later(() => journal.record(agentId, { type: "stop.done", agentId, stopId }))
   }
 
-  private start({ agentId, task, at }: Order<"start">): void {
-    const late = this.services.clock.now() > Date.parse(at) + DURATIONS.messageAck
-    if (late || Date.parse(at) <= (this.stoppedAt.get(agentId) ?? 0)) return
-    this.supervisor
-      .start(agentId, task, at)
-      .catch((error: Error) => this.log(`A start from the phone was refused: ${error.message}`))
+  private async start({ agentId, task, at, messageId, device }: Order<"start">): Promise<void> {
+    const deliverBy = isoTime(Date.parse(at) + DURATIONS.messageAck)
+    const id = messageId ?? `start:${at}`
+    const instruction = { id, agentId, text: task, interrupt: false, deliverBy, device }
+    if (!isNewInstruction(this.services, instruction)) return
+    if (Date.parse(at) <= (this.stoppedAt.get(agentId) ?? 0)) {
+      return declineInstruction(this.services, instruction)
+    }
+    try {
+      await this.supervisor.startFromPhone(instruction, at)
+    } catch (error) {
+      // Something else started it a moment before, and the task is still the owner's word to it.
+      if (!(error instanceof Refusal) || error.code !== "already_running") throw error
+      this.instruct({ instruction })
+    }
   }
 
   private async forget({ agentId }: Order<"forget">): Promise<void> {

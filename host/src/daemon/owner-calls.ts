@@ -1,6 +1,7 @@
 import type { Caller, Handlers, OwnerCalls } from "../local/calls"
 import type { Services } from "../runs/services"
-import { stoppedBy, type Supervisor } from "../runs/supervisor"
+import { stoppedBy } from "../runs/ending"
+import type { Supervisor } from "../runs/supervisor"
 import type { Daemon } from "./daemon"
 import { refuseInsideRun } from "./inside-run"
 

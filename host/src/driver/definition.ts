@@ -13,7 +13,11 @@ export const mcpServerSchema = z
     command: z.string().optional(),
     args: z.array(z.string()).optional(),
     env: z.record(z.string(), z.string()).optional(),
-    url: z.url().optional(),
+    cwd: z.string().optional(),
+    type: z.string().optional(),
+    disabled: z.boolean().optional(),
+    /** Checked on connecting, since it may hold a `${VARIABLE}`. */
+    url: z.string().optional(),
     headers: z.record(z.string(), z.string()).optional(),
     tools: z.record(z.string(), toolMappingSchema).optional(),
   })

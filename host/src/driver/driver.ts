@@ -1,5 +1,12 @@
 import type { ChildProcessWithoutNullStreams } from "node:child_process"
-import type { Action, Display, DisplayContent, Scene, TranscriptStep } from "@reins/protocol"
+import type {
+  Action,
+  Display,
+  DisplayContent,
+  Scene,
+  TaskResult,
+  TranscriptStep,
+} from "@reins/protocol"
 
 /** One run of one agent, of any kind. */
 export interface AgentDriver {
@@ -22,17 +29,27 @@ export type GateAnswer =
    */
   | { outcome: "allowed"; callId: string; addresses?: string[] }
   /**
-   * Denied, expired, withdrawn or stopped. `reason` is for the model, and holds the owner's note.
+   * Denied, expired, withdrawn or stopped. `reason` is for the model. A note from the owner is
+   * already unread, behind any earlier instruction.
    * With `pause`, the third denial in a row, the turn ends and waits for an instruction.
    */
-  | { outcome: "denied"; callId: string; reason: string; pause: boolean; note?: string }
+  | { outcome: "denied"; callId: string; reason: string; pause: boolean }
   /** Not run, because an instruction is unread. */
   | { outcome: "returned"; callId: string }
 
 export interface UnreadInstruction {
   id: string
   text: string
+  /** `note`: the owner's words on a denial. `notice`: Reins' own, not the owner's. */
+  kind?: "note" | "notice"
+  /** Where its attachments landed, as absolute paths. */
+  files?: string[]
+  /** The agent's question that it answers. */
+  question?: string
 }
+
+/** `paused`: it gave up for now, and stands in Inbox as a failed one does. */
+export type TaskEnd = TaskResult | "paused"
 
 /** Instructions on their way into the model. They cannot be taken back, and still hold the gate. */
 export interface InstructionClaim {
@@ -49,9 +66,10 @@ export interface SpawnedProcess {
   killTree(): Promise<void>
 }
 
-export type NewStep = Pick<TranscriptStep, "text" | "callId" | "failed"> & {
-  kind: "thought" | "tool_call" | "output"
-}
+export type NewStep = Pick<
+  TranscriptStep,
+  "text" | "callId" | "failed" | "changes" | "irreversible" | "ms" | "stopped"
+> & { kind: "thought" | "tool_call" | "output" }
 
 /** All that the daemon lends a run. After the run ends its writes are ignored and its gate denies. */
 export interface RunContext {
@@ -61,6 +79,8 @@ export interface RunContext {
   readonly privateFolder: string
   /** The value of the definition's `keyVariable` in the daemon's environment. */
   readonly modelKey?: string
+  /** From the daemon's environment, so that a definition can name a secret without storing it. */
+  variable(name: string): string | undefined
 
   /**
    * Writes the tool call and decision steps itself. Aborting `signal` withdraws the request.
@@ -70,8 +90,15 @@ export interface RunContext {
 
   /** Strips terminal escapes and cuts at the limit. */
   step(step: NewStep): void
-  /** The model's text so far. Throttled here, so call it on every chunk. */
-  draft(text: string): void
+  /** The model's text so far, or a call's output so far. Throttled here, so call it on every chunk. */
+  draft(text: string, callId?: string): void
+  /**
+   * Puts a question in Inbox and the transcript, and returns the id of that call. The answer comes
+   * as an instruction. Throws a `Refusal` for a question past a limit.
+   */
+  askOwner(question: string, choices?: string[]): string
+  /** Brings a silent command to the owner's attention. Call the result once it prints or ends. */
+  markSilent(cause: string): () => void
 
   hasUnread(): boolean
   /** Everything unread and unclaimed, in order. */
@@ -82,8 +109,13 @@ export interface RunContext {
   saveMemory(memory: unknown): void
 
   working(activity: string): void
-  /** The turn is over. Instructions still unread stay so, and hold the gate, until the next one. */
+  /** It waits with no task to report on. Unread instructions stay so, and hold the gate. */
   idle(activity: string): void
+  /**
+   * The task is over: writes `text` as the output that carries the result, and goes idle. `done`
+   * with a question open counts as `needs_you`. The status line is `activity`, or else `text`.
+   */
+  endTask(end: TaskEnd, text: string, activity?: string): void
   /** The run cannot go on. Leaves a failed step with the cause, and ends it. */
   crashed(cause: string): void
 

@@ -81,6 +81,11 @@ export class RelayLink {
     if (this.socket!.bufferedAmount < DRAFT_BUFFER_BYTES) this.send(draft)
   }
 
+  /** An answer to a call is of use only on the connection that brought the call. */
+  reply(frame: Extract<FromHost, { type: "reply" }>): void {
+    if (this.state === "online") this.send(frame)
+  }
+
   private connect(pairing: Pairing): void {
     clearTimeout(this.timer)
     this.holdGate()

@@ -45,11 +45,10 @@ export interface OwnerCalls {
   stop(input: { caller: Caller; name: string | null }): string[]
 }
 
-export type ScriptAnswer =
-  | { outcome: "allowed" }
-  | { outcome: "denied"; reason: string; note?: UnreadInstruction }
-  /** The instructions are claimed; `script.read` confirms them. */
-  | { outcome: "returned"; instructions: UnreadInstruction[] }
+/** Its `instructions` are claimed; `script.read` confirms them. A denial has some if it has a note. */
+export type ScriptAnswer = { instructions: UnreadInstruction[] } & (
+  { outcome: "allowed" | "returned" } | { outcome: "denied"; reason: string }
+)
 
 export interface ScriptCalls {
   /** The run lasts as long as this connection. */
@@ -61,7 +60,7 @@ export interface ScriptCalls {
   "script.spawned"(input: InRun & { pid: number }): void
   /** Answers when the daemon is ready for more. */
   "script.output"(input: InRun & { texts: string[] }): void
-  "script.exited"(input: InRun & { activity: string; failed: boolean }): void
+  "script.exited"(input: InRun & { activity: string; status: number }): void
   /** Answers when the run has ended, with how. */
   "script.ended"(input: InRun): string
 

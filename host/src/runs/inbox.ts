@@ -1,50 +1,36 @@
 import { EventEmitter } from "node:events"
-import { isoTime, type Instruction, type UnreadCause } from "@reins/protocol"
-import type { InstructionClaim, UnreadInstruction } from "../driver/driver"
-import { closeInstruction, recordReceipt, unreadInstructions } from "../store/instructions"
+import { isoTime, type UnreadCause } from "@reins/protocol"
+import type { InstructionClaim } from "../driver/driver"
+import {
+  closeInstruction,
+  eraseInstruction,
+  unreadInstructions,
+  type StoredInstruction,
+} from "../store/instructions"
 import type { Services } from "./services"
 import type { Transcript } from "./transcript"
 
-interface Entry extends UnreadInstruction {
+interface Entry extends StoredInstruction {
   claimed?: boolean
   /** Taken back while claimed. That takes effect if the claim is released. */
   unwanted?: boolean
 }
 
-/**
- * Stores an instruction together with its receipt, and says whether it is new. A repeat only gets
- * its receipt again. One that the owner has already seen fail is dropped.
- */
-export function storeInstruction(
-  { journal, clock }: Services,
-  { id, agentId, text, deliverBy }: Instruction,
-  unreadCause: UnreadCause | null,
-): boolean {
-  let stored = false
-  journal.commit(() => {
-    if (recordReceipt(journal, agentId, id) || clock.now() > Date.parse(deliverBy)) return
-    journal
-      .sql(
-        `insert into instructions (agent_id, id, text, ack_at, unread_cause)
-         select id, ?, ?, ?, ? from agents where id = ?`,
-      )
-      .run(id, unreadCause ? "" : text, isoTime(clock.now()), unreadCause, agentId)
-    stored = recordReceipt(journal, agentId, id)
-  })
-  return stored
-}
+const fromOwner = ({ kind }: Entry) => kind !== "notice"
 
-/** A run's unread instructions, oldest first. */
-export class Inbox extends EventEmitter<{ unread: []; read: []; closed: [] }> {
+/**
+ * All that a run has yet to read, oldest first: instructions, notes on denials, and notices.
+ * `read` is for the owner's words alone.
+ */
+export class Inbox extends EventEmitter<{ unread: []; read: [] }> {
   private entries: Entry[]
 
   constructor(
-    private readonly services: Services,
+    private readonly services: Pick<Services, "journal" | "roster" | "clock">,
     private readonly agentId: string,
     private readonly transcript: Transcript,
   ) {
     super()
-    this.setMaxListeners(0)
     this.entries = unreadInstructions(services.journal, agentId)
   }
 
@@ -52,16 +38,24 @@ export class Inbox extends EventEmitter<{ unread: []; read: []; closed: [] }> {
     return this.entries.length > 0
   }
 
+  get hasOwnersWords(): boolean {
+    return this.entries.some(fromOwner)
+  }
+
+  /** Those that the relay holds as messages. */
+  get messageIds(): string[] {
+    return this.entries.filter(({ kind }) => !kind).map(({ id }) => id)
+  }
+
   /** Unread, and not already on its way into the model. */
   isWaiting(id?: string): boolean {
     return this.entries.some((entry) => !entry.claimed && (id === undefined || entry.id === id))
   }
 
-  deliver(instruction: Instruction): boolean {
-    if (!storeInstruction(this.services, instruction, null)) return false
-    this.entries.push({ id: instruction.id, text: instruction.text })
+  /** The caller stores it. */
+  add(instruction: StoredInstruction): void {
+    this.entries.push({ ...instruction })
     this.emit("unread")
-    return true
   }
 
   takeBack(id: string): void {
@@ -70,13 +64,27 @@ export class Inbox extends EventEmitter<{ unread: []; read: []; closed: [] }> {
     else if (entry) this.close([entry], "taken_back")
   }
 
+  /** Drops what was dealt with after the backup that this store was restored from. */
+  dropSettled(isSettled: (instruction: StoredInstruction) => boolean): void {
+    const { journal } = this.services
+    const settled = this.entries.filter((entry) => !entry.claimed && isSettled(entry))
+    this.entries = this.entries.filter((entry) => !settled.includes(entry))
+    for (const { id } of settled) journal.later(() => eraseInstruction(journal, this.agentId, id))
+  }
+
   claim(): InstructionClaim {
     const claimed = this.entries.filter((entry) => !entry.claimed)
     for (const entry of claimed) entry.claimed = true
     let open = true
     const stillUnread = () => claimed.filter((entry) => this.entries.includes(entry))
     return {
-      instructions: claimed.map(({ id, text }) => ({ id, text })),
+      instructions: claimed.map(({ id, text, kind, files, question }) => ({
+        id,
+        text,
+        kind,
+        files,
+        question,
+      })),
       confirm: (memory) => {
         if (!open) return
         open = false
@@ -95,10 +103,9 @@ export class Inbox extends EventEmitter<{ unread: []; read: []; closed: [] }> {
     }
   }
 
-  /** The run is over, so what is unread will stay so. */
+  /** The run is over, so the owner's unread words will stay so. A notice waits for the next run. */
   abandon(): void {
-    this.close(this.entries, "run_ended")
-    this.emit("closed")
+    this.close(this.entries.filter(fromOwner), "run_ended")
   }
 
   private markRead(entries: Entry[], memory: unknown): void {
@@ -107,11 +114,12 @@ export class Inbox extends EventEmitter<{ unread: []; read: []; closed: [] }> {
       const json = JSON.stringify(memory)
       journal.later(() => roster.saveMemory(this.agentId, json))
     }
-    for (const { id, text } of entries) {
-      this.transcript.add({ kind: "user_message", text, messageId: id })
+    for (const { id, text, kind, device, files, questionId } of entries.filter(fromOwner)) {
+      const messageId = kind ? undefined : id
+      this.transcript.add({ kind: "user_message", text, messageId, device, files, questionId })
     }
     this.close(entries, null)
-    if (entries.length > 0) this.emit("read")
+    if (entries.some(fromOwner)) this.emit("read")
     journal.flush()
   }
 

@@ -6,6 +6,7 @@ import { callRelay } from "../link/call-relay"
 import { withoutSecrets } from "../processes/environment"
 import { ensurePrivateFolder } from "../state/home"
 import { agentsFolder, type Roster } from "../store/roster"
+import { askQuestion } from "./ask-question"
 import type { Run } from "./run"
 import type { Services } from "./services"
 
@@ -17,7 +18,7 @@ export function keyVariables(roster: Roster): string[] {
   return roster.list().flatMap(({ definition }) => keyVariableOf(definition) ?? [])
 }
 
-/** What a driver, or the local socket on a script's behalf, may do with a run. */
+/** What a driver may do with a run. */
 export function contextOf(services: Services, run: Run): RunContext {
   const { journal, roster, link, env, stateFolder } = services
   const keyVariable = keyVariableOf(run.definition)
@@ -36,15 +37,21 @@ export function contextOf(services: Services, run: Run): RunContext {
       return ensurePrivateFolder(join(agentsFolder(stateFolder), run.agentId))
     },
     modelKey: keyVariable && env[keyVariable],
+    variable: (name) => env[name],
 
     gate: (action, signal) => run.gate.pass(action, signal),
 
-    step({ kind, text, callId, failed }) {
-      if (run.live) run.transcript.add({ kind, text, callId, failed })
+    step(step) {
+      if (run.live) run.transcript.add(step)
     },
-    draft(text) {
-      if (run.live) run.transcript.draft(text)
+    draft(text, callId) {
+      if (run.live) run.transcript.draft(text, callId)
     },
+    askOwner(question, choices = []) {
+      requireLive()
+      return askQuestion(services, run, question, choices)
+    },
+    markSilent: (cause) => run.status.markSilent(cause),
 
     hasUnread: () => run.inbox.hasUnread,
     claimInstructions() {
@@ -66,8 +73,12 @@ export function contextOf(services: Services, run: Run): RunContext {
       if (run.live) journal.later(() => roster.saveMemory(run.agentId, json))
     },
 
-    working: (activity) => run.report("running", activity),
-    idle: (activity) => run.report("idle", activity),
+    working: (activity) => run.status.report("running", activity),
+    idle(activity) {
+      run.transcript.endTurn()
+      run.status.report("idle", activity)
+    },
+    endTask: (end, text, activity) => run.endTask(end, text, activity),
     crashed(cause) {
       if (run.live) run.crash(cause)
     },

@@ -1,29 +1,21 @@
-import { randomBytes } from "node:crypto"
-import { LIMITS, type AgentReport, type CloseCause, type Instruction } from "@reins/protocol"
+import { isoTime, type AgentReport, type Instruction, type RequestOutcome } from "@reins/protocol"
 import type { AgentDefinition } from "../driver/definition"
-import type { AgentDriver, RunContext } from "../driver/driver"
+import type { AgentDriver, RunContext, TaskEnd } from "../driver/driver"
 import { Gate } from "../gate/gate"
 import { RunProcesses } from "../processes/run-processes"
 import { runTag } from "../processes/tags"
+import { saveInstruction, type StoredInstruction } from "../store/instructions"
+import { closeQuestions, openQuestions } from "../store/questions"
 import type { StoredAgent } from "../store/roster"
+import { failedWith, type Ending } from "./ending"
 import { Inbox } from "./inbox"
 import { loadDriver } from "./load-driver"
+import { acceptInstruction, isNewInstruction } from "./receive-instruction"
 import { contextOf } from "./run-context"
 import type { Services } from "./services"
-import { oneLine } from "../text/plain"
+import { resultOf, Status } from "./status"
 import { Transcript } from "./transcript"
 
-export interface Ending {
-  /** How its pending requests close. */
-  cause: Extract<CloseCause, "stopped" | "run_ended">
-  activity: string
-  /** A last step. */
-  step?: { text: string; failed?: boolean }
-  /** The run is only put to sleep: it stays idle, and keeps what is unread. */
-  suspend?: boolean
-}
-
-const ACTIVITY_EVERY_MS = 500
 /** How long a driver may take to wind down. Its processes are ended meanwhile either way. */
 const DRIVER_STOP_MS = 500
 
@@ -34,21 +26,17 @@ export class Run {
   readonly name: string
   readonly startedAt: string
   readonly scene: RunContext["scene"]
-  /** Null for a script, which is started and read by `reins run`. */
+  /** Null for a script, whose driver comes from `reins run`. */
   readonly definition: AgentDefinition | null
-  /** Lets a script ask in this run's name, and in no other. */
-  readonly credential = randomBytes(32).toString("base64url")
   readonly transcript: Transcript
+  readonly status: Status
   readonly inbox: Inbox
   readonly gate: Gate
   readonly processes: RunProcesses
   readonly context: RunContext
   /** Resolves when no process of the run is left. */
   readonly ended: Promise<Ending>
-  state: AgentReport["state"]
   ending: Ending | null = null
-  private activity: string
-  private activityTimer?: NodeJS.Timeout
   private driver: Promise<AgentDriver | null> | null = null
   private announceEnd!: (ending: Ending) => void
 
@@ -60,11 +48,10 @@ export class Run {
     this.agentId = agent.id
     this.name = agent.handle
     this.startedAt = agent.startedAt
-    this.state = agent.state
-    this.activity = agent.activity
     this.definition = agent.kind === "script" ? null : agent.definition
     this.scene = { home: services.home, folder: agent.folder, stateFolder: services.stateFolder }
     this.transcript = new Transcript(services, agent.id, this.id)
+    this.status = new Status(services, agent)
     this.inbox = new Inbox(services, agent.id, this.transcript)
     this.gate = new Gate(services, this, agent.denials)
     this.processes = new RunProcesses(runTag(services.stateFolder, this.id))
@@ -76,10 +63,17 @@ export class Run {
     return this.ending === null
   }
 
+  get state(): AgentReport["state"] {
+    return this.status.current.state
+  }
+
   /** Loads a defined agent's driver. A run found idle at start-up waits for an instruction. */
   begin(task?: string): void {
-    if (!this.definition) return
-    this.driver = loadDriver(this.definition, this.context).catch((error: Error) => {
+    if (this.definition) this.driveWith(loadDriver(this.definition, this.context), task)
+  }
+
+  driveWith(driver: AgentDriver | Promise<AgentDriver>, task?: string): void {
+    this.driver = Promise.resolve(driver).catch((error: Error) => {
       this.crash(error.message)
       return null
     })
@@ -88,13 +82,34 @@ export class Run {
 
   /** Has a resumed run read what was left unread. */
   wake(): void {
-    if (!this.driver && this.inbox.hasUnread) this.instruct(false)
+    if (!this.driver && this.inbox.hasOwnersWords) this.instruct(false)
   }
 
   deliver(instruction: Instruction): void {
-    const isNew = this.inbox.deliver(instruction)
+    const isNew = isNewInstruction(this.services, instruction)
+    if (isNew) this.inbox.add(acceptInstruction(this.services, instruction))
     if (instruction.interrupt) this.interrupt(instruction.id)
     else if (isNew) this.instruct(false)
+  }
+
+  /** The relay's answer to a request. A note on a denial takes its place among the instructions. */
+  answer(requestId: string, outcome: RequestOutcome): void {
+    const { status, decidedBy, note, device } = outcome
+    const noted = note && status === "denied" && decidedBy === "user"
+    if (!noted || !this.gate.pendingIds.includes(requestId)) {
+      return this.gate.answer(requestId, outcome)
+    }
+    this.enqueue({ id: requestId, kind: "note", text: note, device })
+    this.gate.answer(requestId, outcome)
+    this.instruct(false)
+  }
+
+  /** For a note or a notice, which the relay has no message for. */
+  enqueue(entry: StoredInstruction): void {
+    const { journal, clock } = this.services
+    const at = isoTime(clock.now())
+    journal.later(() => saveInstruction(journal, this.agentId, entry, at))
+    this.inbox.add(entry)
   }
 
   interrupt(instructionId: string): void {
@@ -103,22 +118,18 @@ export class Run {
     this.instruct(true)
   }
 
-  /** A change of state is reported at once; a change of activity alone is throttled. */
-  report(state: "running" | "idle", activity: string): void {
-    const line = oneLine(activity, LIMITS.activityChars)
-    if (!this.live || (state === this.state && line === this.activity)) return
-    this.activity = line
-    if (state === "idle") this.transcript.endDraft()
-    if (state === this.state) {
-      this.activityTimer ??= setTimeout(() => this.saveStatus(), ACTIVITY_EVERY_MS)
-      return
-    }
-    this.state = state
-    this.saveStatus()
+  endTask(given: TaskEnd, text: string, activity = text): void {
+    if (!this.live) return
+    const questions = openQuestions(this.services.journal, this.agentId)
+    const asking = given === "done" && questions.some(({ runId }) => runId === this.id)
+    const end = asking ? "needs_you" : given
+    this.transcript.endTurn()
+    this.writeResult(end, text)
+    this.status.save({ state: "idle", activity, ...this.status.afterTask(end, text) })
   }
 
   crash(cause: string): void {
-    void this.end({ cause: "run_ended", activity: cause, step: { text: cause, failed: true } })
+    void this.end(failedWith(cause))
   }
 
   /** From this call on, nothing is approved. It is reported stopped once its processes are gone. */
@@ -126,10 +137,13 @@ export class Run {
     const first = this.live
     if (!first && !this.ending?.suspend) return this.ended
     this.ending = ending
-    clearTimeout(this.activityTimer)
+    this.status.freeze()
     this.gate.withdrawAll(ending.cause)
-    this.transcript.endDraft()
     if (!ending.suspend) this.inbox.abandon()
+    if (!ending.suspend && !ending.replaced) {
+      const { journal } = this.services
+      journal.later(() => closeQuestions(journal, this.agentId))
+    }
     if (first) void this.windDown()
     return this.ended
   }
@@ -146,15 +160,32 @@ export class Run {
     )
     await driverStopped
     clearTimeout(timer)
-
-    const ending = this.ending!
-    if (problem) this.transcript.add({ kind: "output", text: problem, failed: true })
-    if (ending.step) this.transcript.add({ kind: "output", ...ending.step })
-    this.state = ending.suspend ? "idle" : "stopped"
-    this.activity = oneLine(problem || ending.activity, LIMITS.activityChars)
-    this.saveStatus()
+    this.recordEnd(this.ending!, problem || undefined)
     this.services.journal.flush()
-    this.announceEnd(ending)
+    this.announceEnd(this.ending!)
+  }
+
+  private recordEnd({ cause, activity, task, suspend }: Ending, problem?: string): void {
+    const { transcript, status } = this
+    const stopped = cause === "stopped"
+    // Reins does not run a script's actions, so it cannot know which were under way.
+    if (this.definition) transcript.cutOffCalls(activity, stopped ? { stopped } : { failed: true })
+    transcript.endTurn()
+    if (problem) transcript.add({ kind: "output", text: problem, failed: true })
+    if (stopped) transcript.add({ kind: "output", text: activity, stopped })
+    if (task) this.writeResult(task.result, task.text)
+    status.save({
+      state: suspend ? "idle" : "stopped",
+      activity: problem ?? activity,
+      ...(task && status.afterTask(task.result, task.text)),
+      ...(!task && !suspend && { result: undefined, attention: undefined }),
+      ...(task?.quiet && { attention: undefined }),
+    })
+  }
+
+  private writeResult(end: TaskEnd, text: string): void {
+    const failed = end === "failed" || undefined
+    this.transcript.add({ kind: "output", text, result: resultOf(end), failed })
   }
 
   private instruct(interrupt: boolean): void {
@@ -167,12 +198,5 @@ export class Run {
     this.driver
       ?.then((driver) => driver && this.live && call(driver))
       .catch((error: Error) => this.crash(error.message))
-  }
-
-  private saveStatus(): void {
-    clearTimeout(this.activityTimer)
-    this.activityTimer = undefined
-    const { agentId, state, activity } = this
-    this.services.journal.later(() => this.services.roster.update(agentId, { state, activity }))
   }
 }

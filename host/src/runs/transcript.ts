@@ -1,34 +1,37 @@
 import { cutText, isoTime, LIMITS } from "@reins/protocol"
 import type { UnsavedStep } from "../store/journal"
-import type { Services } from "./services"
+import { bounded } from "../text/bounded-text"
 import { withoutEscapes } from "../text/plain"
+import { Drafts } from "./drafts"
+import type { Services } from "./services"
 
 export type StepContent = Omit<UnsavedStep, "agentId" | "runId" | "at" | "truncated">
 
-const DRAFT_EVERY_MS = 80
 /** Enough to fill a step even if most of it is escapes, without cleaning megabytes to drop them. */
 const CLEANED_CHARS = LIMITS.stepChars * 8
 
 /** One run's steps and drafts. */
 export class Transcript {
-  private draftTimer?: NodeJS.Timeout
-  private waitingDraft: string | null = null
-  private drafting = false
+  private readonly drafts: Drafts
+  /** The latest allowed calls that have no output yet. A script's never get one. */
+  private readonly underWay = new Set<string>()
 
   constructor(
-    private readonly services: Services,
+    private readonly services: Pick<Services, "journal" | "clock" | "link">,
     private readonly agentId: string,
     private readonly runId: string,
-  ) {}
+  ) {
+    this.drafts = new Drafts(services, agentId)
+  }
 
   add(content: StepContent): void {
-    if (content.kind === "thought") this.dropDraft()
     this.services.journal.later(this.writer(content))
   }
 
   /** The step as part of a larger journal write. */
   writer(content: StepContent): () => void {
     const { agentId, runId } = this
+    this.follow(content)
     // Stripping an escape from a command or a message could hide part of what it says.
     const verbatim = content.kind !== "output" && content.kind !== "thought"
     const whole = verbatim
@@ -46,40 +49,32 @@ export class Transcript {
     return () => this.services.journal.recordStep(step)
   }
 
-  draft(text: string): void {
-    this.waitingDraft = text
-    if (!this.draftTimer) this.sendDraft()
+  draft(text: string, callId?: string): void {
+    this.drafts.set(text, callId)
   }
 
-  /** Takes an unfinished draft off the phone. */
-  endDraft(): void {
-    if (this.drafting) this.send("")
-    this.dropDraft()
+  /** The turn is over, and nothing of it is under way. */
+  endTurn(): void {
+    this.drafts.endAll()
+    this.underWay.clear()
   }
 
-  private dropDraft(): void {
-    clearTimeout(this.draftTimer)
-    this.draftTimer = undefined
-    this.waitingDraft = null
-    this.drafting = false
+  /** Gives each call that is under way an output: what it had printed, and why it ended. */
+  cutOffCalls(why: string, flag: Pick<StepContent, "stopped" | "failed">): void {
+    for (const callId of this.underWay) {
+      const text = `${bounded(this.drafts.shown(callId)).trimEnd()}\nCut off: ${why}`.trimStart()
+      this.add({ kind: "output", callId, text, ...flag })
+    }
   }
 
-  private sendDraft(): void {
-    this.draftTimer = undefined
-    if (this.waitingDraft === null) return
-    // Steps written before this draft must reach the phone before it.
-    this.services.journal.flush()
-    const text = this.waitingDraft
-    this.waitingDraft = null
-    this.drafting = text !== ""
-    this.send(withoutEscapes(cutText(text, LIMITS.stepChars)))
-    this.draftTimer = setTimeout(() => this.sendDraft(), DRAFT_EVERY_MS)
-  }
-
-  private send(text: string): void {
-    // After the outbox, which sends in a microtask too.
-    queueMicrotask(() =>
-      this.services.link.sendDraft({ type: "step.draft", agentId: this.agentId, text }),
-    )
+  private follow({ kind, callId, outcome }: StepContent): void {
+    if (kind === "thought") this.drafts.drop()
+    if (!callId) return
+    if (kind === "output") this.drafts.drop(callId)
+    if (outcome === "allowed" || outcome === "auto_allowed") this.underWay.add(callId)
+    else this.underWay.delete(callId)
+    if (this.underWay.size > LIMITS.pendingPerAgent) {
+      this.underWay.delete(this.underWay.values().next().value!)
+    }
   }
 }

@@ -57,4 +57,28 @@ export const MIGRATIONS = [
   ) strict;
   create index outbox_by_agent on outbox (agent_id, position);
   `,
+  `
+  alter table agents add column result text;
+  alter table agents add column attention text;
+  alter table agents add column schedules_paused integer not null default 0;
+
+  alter table instructions add column kind text;
+  alter table instructions add column details text not null default '{}';
+
+  create table questions (
+    id text primary key,
+    agent_id text not null references agents on delete cascade,
+    body text not null
+  ) strict;
+
+  create table schedules (
+    id text primary key,
+    agent_id text not null references agents on delete cascade,
+    cron text not null,
+    time_zone text not null,
+    task text not null,
+    next_at text,
+    last text
+  ) strict;
+  `,
 ]

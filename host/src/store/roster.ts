@@ -1,10 +1,20 @@
 import { randomUUID } from "node:crypto"
 import { rmSync } from "node:fs"
 import { join } from "node:path"
-import { describeIssue, isoTime, nameSchema, Refusal, type AgentReport } from "@reins/protocol"
+import {
+  describeIssue,
+  isoTime,
+  nameKey,
+  nameSchema,
+  Refusal,
+  type AgentReport,
+  type SandboxMode,
+} from "@reins/protocol"
 import { agentDefinitionSchema, type AgentDefinition } from "../driver/definition"
 import { closeInstruction, unreadInstructions } from "./instructions"
 import type { Journal } from "./journal"
+import { closeQuestions } from "./questions"
+import { eraseSchedules, schedulesOf } from "./schedules"
 
 export interface StoredAgent extends AgentReport {
   /** Null for a name that only scripts have run under. */
@@ -14,14 +24,18 @@ export interface StoredAgent extends AgentReport {
   denials: number
 }
 
-type RunFields = Pick<StoredAgent, "kind" | "folder" | "state" | "runId" | "startedAt" | "activity">
-type Row = Omit<StoredAgent, "definition" | "retired" | "demo" | "canStart"> & {
-  definition: string | null
-  retired: number
-}
+export type RunStatus = Pick<StoredAgent, "state" | "activity" | "result" | "attention">
+type RunFields = RunStatus & Pick<StoredAgent, "kind" | "folder" | "runId" | "startedAt">
+type Row = Omit<RunFields, "result" | "attention"> &
+  Pick<StoredAgent, "id" | "handle" | "home" | "denials"> & {
+    definition: string | null
+    retired: number
+    result: StoredAgent["result"] | null
+    attention: string | null
+  }
 
 const SELECT = `select id, handle, definition, retired, kind, folder, home, state, run_id as runId,
-  started_at as startedAt, activity, denials from agents`
+  started_at as startedAt, activity, denials, result, attention from agents`
 
 export const agentsFolder = (stateFolder: string) => join(stateFolder, "agents")
 
@@ -37,6 +51,9 @@ export function checkName(name: string): string {
 
 /** The agents of this computer. Methods that change them run inside a journal write. */
 export class Roster {
+  /** How this computer runs commands, for the reports. Only a daemon knows. */
+  sandbox?: SandboxMode
+
   constructor(
     private readonly journal: Journal,
     private readonly stateFolder: string,
@@ -53,16 +70,24 @@ export class Roster {
     return row && fromRow(row)
   }
 
+  /** For an id from the relay, which a restored or older store may not have. */
+  known(id: string): StoredAgent {
+    const agent = this.byId(id)
+    if (agent && !agent.retired) return agent
+    throw new Refusal("not_found", "The computer no longer has this agent.")
+  }
+
   byName(name: string): StoredAgent | undefined {
     const agent = this.everNamed(name)
     return agent?.retired ? undefined : agent
   }
 
-  /** Also one that was removed. SQLite ignores the case of ASCII letters only. */
+  /** Also one that was removed. An older store can hold names that look alike, so the exact one wins. */
   everNamed(name: string): StoredAgent | undefined {
-    const wanted = checkName(name).toLowerCase()
+    const wanted = checkName(name)
     const names = this.journal.sql<Pick<Row, "id" | "handle">>("select id, handle from agents")
-    const found = names.all().find(({ handle }) => handle.toLowerCase() === wanted)
+    const alike = names.all().filter(({ handle }) => nameKey(handle) === nameKey(wanted))
+    const found = alike.find(({ handle }) => handle === wanted) ?? alike[0]
     return found && this.byId(found.id)
   }
 
@@ -108,10 +133,23 @@ export class Roster {
     this.journal
       .sql(
         `update agents set kind = :kind, folder = :folder, home = :home, state = :state,
-         run_id = :runId, started_at = :startedAt, activity = :activity where id = :id`,
+         run_id = :runId, started_at = :startedAt, activity = :activity, result = :result,
+         attention = :attention where id = :id`,
       )
-      .run(agent)
-    this.journal.record(id, { type: "agent", agent })
+      .run({
+        ...agent,
+        result: agent.result ?? null,
+        attention: agent.attention ? JSON.stringify(agent.attention) : null,
+      })
+    const confined = agent.kind !== "script" && definition?.driver !== "acp"
+    const mcpServers = definition?.driver === "household" && definition.mcpServers
+    const report: AgentReport = {
+      ...agent,
+      ...(confined && { sandbox: this.sandbox }),
+      ...(Object.keys(mcpServers || {}).length > 0 && { usesMcp: true }),
+      schedules: schedulesOf(this.journal, id),
+    }
+    this.journal.record(id, { type: "agent", agent: report })
   }
 
   saveDenials(id: string, denials: number): void {
@@ -131,7 +169,9 @@ export class Roster {
 
   retire(id: string): void {
     this.journal.sql("update agents set definition = null where id = ?").run(id)
-    this.update(id, { state: "stopped", activity: "Removed on the computer" })
+    eraseSchedules(this.journal, id)
+    closeQuestions(this.journal, id)
+    this.update(id, { state: "stopped", activity: "Removed on the computer", attention: undefined })
     this.journal.sql("update agents set retired = 1 where id = ?").run(id)
     this.eraseMemory(id)
     for (const unread of unreadInstructions(this.journal, id)) {
@@ -157,7 +197,7 @@ export class Roster {
     }
   }
 
-  private eraseMemory(id: string): void {
+  eraseMemory(id: string): void {
     this.journal.sql("delete from memories where agent_id = ?").run(id)
     try {
       rmSync(join(agentsFolder(this.stateFolder), id), { recursive: true, force: true })
@@ -176,6 +216,8 @@ function fromRow(row: Row): StoredAgent {
   return {
     ...row,
     definition,
+    result: row.result ?? undefined,
+    attention: row.attention ? (JSON.parse(row.attention) as AgentReport["attention"]) : undefined,
     retired: row.retired === 1,
     demo: definition?.driver === "demo" && row.kind !== "script",
     canStart: definition !== null,

@@ -88,7 +88,7 @@ export async function runScript(
   await output
 
   const { status, activity } = exit
-  await daemon.call("script.exited", { credential, activity, failed: status !== 0 }).catch(() => {})
+  await daemon.call("script.exited", { credential, activity, status }).catch(() => {})
   const ending = await farewell
   if (ending && ending !== activity) console.error(`reins: ${ending}`)
   return status
