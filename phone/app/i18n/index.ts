@@ -1,10 +1,12 @@
 import { createInstance } from "i18next"
 import { agents } from "./strings/agents"
+import { changes } from "./strings/changes"
 import { common } from "./strings/common"
 import { displays } from "./strings/displays"
 import { inbox } from "./strings/inbox"
 import { notifications } from "./strings/notifications"
 import { pair } from "./strings/pair"
+import { questions } from "./strings/questions"
 import { requests } from "./strings/requests"
 import { review } from "./strings/review"
 import { rules } from "./strings/rules"
@@ -15,11 +17,13 @@ import { voice } from "./strings/voice"
 
 const translation = {
   agents,
+  changes,
   common,
   displays,
   inbox,
   notifications,
   pair,
+  questions,
   requests,
   review,
   rules,

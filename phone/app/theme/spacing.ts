@@ -10,6 +10,7 @@ export const size = {
   tabBar: 64,
   column: 680,
   qr: 200,
+  thumbnail: 36,
   picture: 260,
   longText: 176,
   talk: 112,

@@ -1,4 +1,5 @@
 import type { Preview } from "@reins/protocol"
+import { t } from "@/i18n"
 import { visibleText } from "./visibleText"
 
 export interface PreviewRow {
@@ -8,6 +9,7 @@ export interface PreviewRow {
 
 /** A longer line is drawn in pieces, so that no single view holds a megabyte. */
 const PIECE = /[^]{1,1000}/gu
+const HUNK = /^@@ -\d+(?:,\d+)? \+(\d+)(?:,\d+)? @@(.*)$/
 const GLANCE = { lines: 12, chars: 600 }
 
 function lookOf(line: string, kind: Preview["kind"], inHunk: boolean): PreviewRow["look"] {
@@ -19,12 +21,25 @@ function lookOf(line: string, kind: Preview["kind"], inHunk: boolean): PreviewRo
 
 export const linesOf = (body: string) => body.replace(/\n$/, "").split("\n")
 
+/** For a diff that is shown under its file's name. */
+export const withoutFileLines = (diff: string) =>
+  diff.replace(/^(?:(?!@@).*\n){0,4}?--- .*\n\+\+\+ .*\n/, "")
+
+/** Where a hunk begins, in words. One that opens the file needs none. */
+function hunkInWords(line: string): string[] {
+  const [, start, rest] = HUNK.exec(line) ?? []
+  if (start === undefined) return [line]
+  return Number(start) <= 1 && !rest ? [] : [t("common.fromLine", { line: Number(start) }) + rest]
+}
+
 export function previewRows({ kind, body }: Preview): PreviewRow[] {
   let inHunk = false
   return linesOf(visibleText(body)).flatMap((line) => {
     inHunk ||= line.startsWith("@@")
     const look = lookOf(line, kind, inHunk)
-    return (line.match(PIECE) ?? [" "]).map((text) => ({ text, look }))
+    return (kind === "diff" ? hunkInWords(line) : [line])
+      .flatMap((shown) => shown.match(PIECE) ?? [" "])
+      .map((text) => ({ text, look }))
   })
 }
 

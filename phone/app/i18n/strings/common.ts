@@ -28,6 +28,7 @@ export const common = {
   hoursAgo: "{{count}} h ago",
   daysAgo: "{{count}} d ago",
   preview: "Preview",
+  fromLine: "⋯ line {{line, number}}",
   previewClipped: "… more in the review",
   chooseAgent: "Choose an agent",
   chosen: "{{title}}: {{choice}}",

@@ -14,7 +14,7 @@ import {
   Screen,
   Text,
 } from "@/components"
-import { FactLine } from "@/components/rules/FactLine"
+import { FactLine } from "@/components/FactLine"
 import { deleteWithUndo, undoDelete } from "@/components/rules/ruleCommands"
 import { RuleFacts } from "@/components/rules/RuleFacts"
 import { HostBehind, RulesMissing } from "@/components/rules/RuleNotices"

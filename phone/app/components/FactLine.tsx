@@ -1,8 +1,8 @@
 import type { ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import { space, typeScale, type Tone } from "@/theme"
-import { Glyph, type LucideIcon } from "../Glyph"
-import { Text } from "../Text"
+import { Glyph, type LucideIcon } from "./Glyph"
+import { Text } from "./Text"
 
 interface Props {
   icon: LucideIcon

@@ -1,0 +1,11 @@
+export const questions = {
+  title: "Question",
+  named: "{{name}} asks",
+  answer: "Your answer",
+  otherAnswer: "Another answer",
+  send: "Send answer",
+  sending: "Sending “{{text}}”",
+  delivered: "Delivered “{{text}}”",
+  failed: "Didn't reach {{name}}: “{{text}}”",
+  reached: "{{name}} has your answer",
+} as const
