@@ -1,8 +1,8 @@
 import type { ActionType, Effect } from "@reins/protocol"
 import { expect, test } from "vitest"
-import { RuleIndex, review, type JudgedAction, type RuleLike, type Setting } from "./index"
+import { RuleIndex, review, type JudgedAction, type RuleLike, type SceneNow } from "./index"
 
-export const SETTING: Setting = { home: "/home/ada", folder: "/home/ada/house", now: 0 }
+export const SCENE: SceneNow = { home: "/home/ada", folder: "/home/ada/house", now: 0 }
 
 const TYPES: Record<string, ActionType> = {
   write: "file_write",
@@ -43,7 +43,7 @@ export function actionOf(text: string | JudgedAction): JudgedAction {
 export function reviewOf(
   rules: (string | RuleLike)[],
   action: string | JudgedAction,
-  setting = SETTING,
+  setting = SCENE,
 ) {
   return review(new RuleIndex(rules.map(ruleOf)), actionOf(action), setting)
 }
@@ -65,7 +65,7 @@ type Outcome = Effect | "delete"
 export function under(
   rules: (string | RuleLike)[],
   cases: Partial<Record<Outcome, string>>,
-  setting = () => SETTING,
+  setting = () => SCENE,
 ): void {
   for (const [outcome, lines] of Object.entries(cases)) {
     test.each(linesOf(lines))(`${outcome}: %j`, (request) => {

@@ -88,7 +88,7 @@ export interface HostProbe {
 }
 
 /** With no probe, `facts` are replayed if present; otherwise paths are judged as text. */
-export type Setting = Scene & { now: number; probe?: HostProbe }
+export type SceneNow = Scene & { now: number; probe?: HostProbe }
 
 /** A request from an agent's history. */
 export type PastRequest = JudgedAction &

@@ -1,6 +1,6 @@
 import type { RuleDraft } from "@reins/protocol"
 import { markWildcards } from "../patterns/glob"
-import { brief } from "../verdict/reasons"
+import { brief } from "../needs/reasons"
 
 type Described = Pick<
   RuleDraft,

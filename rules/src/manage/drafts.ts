@@ -6,9 +6,9 @@ import { HostView } from "../places/host-view"
 import { opensAnyProgram } from "../programs/opens-any-program"
 import { pinsOf } from "../review/proposals"
 import type { JudgedAction, RuleLike } from "../types"
-import type { Script } from "../verdict/needs"
-import { readAction } from "../verdict/read-action"
-import { EACH_TIME } from "../verdict/reasons"
+import type { Script } from "../needs/needs"
+import { readAction } from "../reading/read-action"
+import { EACH_TIME } from "../needs/reasons"
 
 type Draft = Pick<RuleDraft, "actionType" | "pattern" | "effect">
 

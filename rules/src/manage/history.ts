@@ -5,9 +5,9 @@ import { proposeFor } from "../review/proposals"
 import { review } from "../review/review"
 import type { DryRun, PastRequest, RuleLike, Suggestion } from "../types"
 import { ruleKey } from "../verdict/compile-rule"
-import { decide } from "../verdict/judge"
+import { judgeReading } from "../verdict/judge"
 import { Lookup } from "../verdict/lookup"
-import { readAction } from "../verdict/read-action"
+import { readAction } from "../reading/read-action"
 import { RuleIndex } from "../verdict/rule-index"
 import { runsAnything } from "./drafts"
 
@@ -20,13 +20,13 @@ const ownerDenied = ({ status, decidedBy, closeCause }: PastRequest) =>
 /** Reads a past request once, to judge it under several sets of rules. */
 function replay(request: PastRequest, now: number) {
   const host = new HostView(request.scene)
-  const { place } = host
+  const { scene } = host
   const reading = readAction(request, host)
   const under = (...indexes: RuleIndex[]) => {
-    const tables = indexes.map((index) => index.tablesFor(place))
-    return decide(request, reading, new Lookup(tables, request.agentId, now, host), place)
+    const tables = indexes.map((index) => index.tablesFor(scene))
+    return judgeReading(request, reading, new Lookup(tables, request.agentId, now, host), scene)
   }
-  return { place, under }
+  return { scene, under }
 }
 
 /** What the drafts would have answered in an agent's history. Leave the edited rule out of `rules`. */
@@ -40,7 +40,7 @@ export function dryRun<Request extends PastRequest>(
   const added = new RuleIndex(drafts)
   const run: DryRun<Request> = { covered: [], denied: [] }
   for (const request of history) {
-    const { place, under } = replay(request, now)
+    const { scene, under } = replay(request, now)
     const before = under(existing)
     const after = under(existing, added).verdict.verdict
     if (after === before.verdict.verdict) continue
@@ -48,7 +48,7 @@ export function dryRun<Request extends PastRequest>(
     if (after !== "allow" || !ownerDenied(request)) continue
 
     // The widest exception that leaves something of the drafts: `git push *` inside `git *`.
-    const proposals = before.uncovered.flatMap((need) => proposeFor(need, place) ?? [])
+    const proposals = before.uncovered.flatMap((need) => proposeFor(need, scene) ?? [])
     const isDraft = ({ pattern }: RuleDraft) => drafts.some((draft) => draft.pattern === pattern)
     const candidates = [
       ...proposals.map(({ draft }) => draft),

@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest"
-import { SETTING, actionOf, reviewOf, ruleOf } from "../cases.test-support"
+import { SCENE, actionOf, reviewOf, ruleOf } from "../cases.test-support"
 import {
   describeRule,
   dryRun,
@@ -11,7 +11,7 @@ import {
   suggestRules,
 } from "../index"
 
-const scene = { home: SETTING.home, folder: SETTING.folder }
+const scene = { home: SCENE.home, folder: SCENE.folder }
 const past = (request, status = "allowed", more = {}) => ({
   ...actionOf(request),
   id: request,

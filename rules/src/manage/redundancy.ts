@@ -4,12 +4,12 @@ import { guardedSpans } from "../places/guarded"
 import { HostView } from "../places/host-view"
 import { endpointOf, isPrivateHost } from "../places/hosts"
 import { liesIn } from "../places/paths"
-import { quoteWord } from "../patterns/shell-pattern"
+import { quoteInPattern } from "../patterns/shell-pattern"
 import type { RuleLike } from "../types"
 import { ruleKey, type CompiledRule } from "../verdict/compile-rule"
-import { decide } from "../verdict/judge"
+import { judgeReading } from "../verdict/judge"
 import { Lookup, bestOf } from "../verdict/lookup"
-import { readAction } from "../verdict/read-action"
+import { readAction } from "../reading/read-action"
 import { RuleIndex, RuleTables } from "../verdict/rule-index"
 
 /** For each active rule that adds nothing, the rule that makes it redundant. */
@@ -36,7 +36,7 @@ export function supersedingRuleId(
   now: number,
 ): string | undefined {
   const host = new HostView({ home, folder })
-  const tables = index.tablesFor(host.place)
+  const tables = index.tablesFor(host.scene)
   const rule = tables.byId.get(ruleId)
   if (!rule || !(now < rule.endsAt)) return undefined
   const { actionType, agentId } = rule.rule
@@ -93,10 +93,12 @@ function coversWhatItNames(wide: CompiledRule, narrow: CompiledRule, host: HostV
     .replace(/[\uFDD1-\uFDD3]/g, "x")
   const action = {
     actionType,
-    target: narrow.wholes[0] ?? words.split(GAP).map(quoteWord).join(" "),
+    target: narrow.wholes[0] ?? words.split(GAP).map(quoteInPattern).join(" "),
   }
-  const tables = new RuleTables(host.place)
+  const tables = new RuleTables(host.scene)
   tables.add(wide.id, { actionType, pattern: wide.rule.pattern })
   const lookup = new Lookup([tables], undefined, 0)
-  return decide(action, readAction(action, host), lookup, host.place).verdict.verdict === "allow"
+  return (
+    judgeReading(action, readAction(action, host), lookup, host.scene).verdict.verdict === "allow"
+  )
 }

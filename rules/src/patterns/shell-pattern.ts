@@ -1,3 +1,4 @@
+import { quote } from "shlex"
 import { escapePattern, markWildcards } from "./glob"
 
 const PIECE = /\\[^]|'(?:[^'\\]|\\[^])*'|"(?:[^"\\]|\\[^])*"|[ \t\r\n]+|[^\\'" \t\r\n]+|[^]/g
@@ -23,10 +24,13 @@ export function patternWords(pattern: string, home: string): string[] {
   return word === null ? words : [...words, word]
 }
 
-export function quoteWord(word: string): string {
+/** Quotes a word for a shell, which then takes it as it is. */
+export const quoteWord = (word: string) => quote(word)
+
+/** In a pattern quotes only group, so letters of any script and wildcards need none. */
+export function quoteInPattern(word: string): string {
   if (NEEDS_NO_QUOTES.test(word)) return word
-  if (word.includes("'") && !/["$`\\]/.test(word)) return `"${word}"`
-  return `'${word.replaceAll("'", `'"'"'`)}'`
+  return word.includes("'") && !/["$`\\]/.test(word) ? `"${word}"` : quoteWord(word)
 }
 
 /** The pattern that matches exactly these words. */
@@ -34,7 +38,7 @@ export function patternOfWords(words: readonly string[], home: string): string {
   const spell = (word: string) =>
     word.startsWith(`${home}/`) && NEEDS_NO_QUOTES.test(word)
       ? `~${word.slice(home.length)}`
-      : quoteWord(word)
+      : quoteInPattern(word)
   return escapePattern(words.map(spell).join(" "))
 }
 

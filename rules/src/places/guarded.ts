@@ -1,6 +1,7 @@
+import type { Scene } from "@reins/protocol"
 import { Glob } from "../patterns/glob"
 import { BELOW, UNKNOWN, hasMark, type Span } from "../patterns/marks"
-import { liesIn, resolvePath, tidyPlace, type Place } from "./paths"
+import { liesIn, resolvePath, tidyScene } from "./paths"
 
 // Letter case is ignored throughout, since on macOS `.SSH` is `.ssh`.
 
@@ -81,7 +82,7 @@ export function guardedSpans(path: string): Span[] {
   return [...secretSpans(path), ...startupSpans(path), ...codeSpans(path)]
 }
 
-export function isStatePath(path: string, { folder, stateFolder }: Place): boolean {
+export function isStatePath(path: string, { folder, stateFolder }: Scene): boolean {
   if (!stateFolder || !liesIn(path.toLowerCase(), stateFolder.toLowerCase())) {
     return USUAL_STATE_FOLDER.test(path) && !liesIn(path, folder)
   }
@@ -92,17 +93,17 @@ export function isStatePath(path: string, { folder, stateFolder }: Place): boole
 export type Reach = "names" | "contents" | "tree"
 
 /** Whether a glob, an unknown word or a walk through folders can get from this path to the keys. */
-export function reachesKeys(path: string, reach: Reach, place: Place): boolean {
+export function reachesKeys(path: string, reach: Reach, scene: Scene): boolean {
   if (path[0] !== "/" || (reach !== "tree" && !hasMark(path))) return false
   const open = path.includes(UNKNOWN) || path.includes(BELOW)
   if (open && reach === "names") return false
   const text = path.replaceAll(UNKNOWN, BELOW).toLowerCase()
-  const home = place.home === "/" ? "" : place.home
+  const home = scene.home === "/" ? "" : scene.home
   // A glob's `*` skips hidden names, unless the shell was told otherwise.
   const dotted = open || /\/\.[^/]*[\uFDD1-\uFDD3]/.test(text) || reach === "tree"
   const keys = dotted ? [...KEYS, ...KEY_FILES] : reach === "names" ? [] : KEY_FILES
   const targets = keys.map((key) => `${home}/${key}`)
-  if (place.stateFolder && (dotted || reach !== "names")) targets.push(place.stateFolder)
+  if (scene.stateFolder && (dotted || reach !== "names")) targets.push(scene.stateFolder)
 
   const itself = new Glob(text, "path")
   const inside = new Glob(`${text === "/" ? "" : text}/${BELOW}`, "path")
@@ -110,9 +111,9 @@ export function reachesKeys(path: string, reach: Reach, place: Place): boolean {
     const key = target.toLowerCase()
     if (!key.startsWith(itself.prefix) && !itself.prefix.startsWith(key)) return false
     if (
-      target === place.stateFolder &&
-      liesIn(place.folder, target) &&
-      liesIn(path, place.folder)
+      target === scene.stateFolder &&
+      liesIn(scene.folder, target) &&
+      liesIn(path, scene.folder)
     ) {
       return false
     }
@@ -124,7 +125,13 @@ export function reachesKeys(path: string, reach: Reach, place: Place): boolean {
 }
 
 /** Whether reading this path asks, even inside the agent's folder. Resolve links first. */
-export function isGuardedForReading(path: string, scene: Place): boolean {
+export function isGuardedForReading(path: string, scene: Scene): boolean {
   const resolved = resolvePath(path, scene)
-  return secretSpans(resolved).length > 0 || isStatePath(resolved, tidyPlace(scene))
+  return secretSpans(resolved).length > 0 || isStatePath(resolved, tidyScene(scene))
+}
+
+/** Whether writing this path takes a rule that names it, or no rule could cover it. */
+export function isGuardedForWriting(path: string, scene: Scene): boolean {
+  const resolved = resolvePath(path, scene)
+  return guardedSpans(resolved).length > 0 || isStatePath(resolved, tidyScene(scene))
 }

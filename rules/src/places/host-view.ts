@@ -1,8 +1,8 @@
-import type { HostFacts } from "@reins/protocol"
+import type { HostFacts, Scene } from "@reins/protocol"
 import { UNKNOWN, hasMark } from "../patterns/marks"
-import type { HostProbe, Setting } from "../types"
+import type { HostProbe, SceneNow } from "../types"
 import { expandOnDisk, type Budget } from "./expand"
-import { knownFolderOf, liesIn, parentOf, tidyPath, tidyPlace, type Place } from "./paths"
+import { knownFolderOf, liesIn, parentOf, tidyPath, tidyScene } from "./paths"
 
 type Fact = HostFacts[string]
 
@@ -31,7 +31,7 @@ export function recordFacts(source: HostProbe): { probe: HostProbe; facts: HostF
 
 /** The disk and DNS during one decision: asked live, replayed from facts, or absent. */
 export class HostView {
-  readonly place: Place
+  readonly scene: Scene
   /** False when paths are only text. */
   readonly isPresent: boolean
   private readonly probe: HostProbe | undefined
@@ -39,8 +39,8 @@ export class HostView {
   private readonly budget: Budget = { entries: MOST_ENTRIES }
   private answers: Map<string, Fact> | undefined
 
-  constructor(setting: Omit<Setting, "now">) {
-    this.place = tidyPlace(setting)
+  constructor(setting: Omit<SceneNow, "now">) {
+    this.scene = tidyScene(setting)
     this.probe = setting.probe
     this.facts = setting.probe ? recordings.get(setting.probe) : setting.facts
     this.isPresent = Boolean(this.probe ?? this.facts)
@@ -100,7 +100,7 @@ export class HostView {
 
   /** The agent's folder or the home may itself be a link, and patterns use the scene's names. */
   private inSceneTerms(real: string): string {
-    const { stateFolder, folder, home } = this.place
+    const { stateFolder, folder, home } = this.scene
     for (const root of [stateFolder, folder, home]) {
       const realRoot = root && parentOf(root) !== root ? this.realPath(root) : undefined
       if (realRoot && liesIn(real, realRoot)) return `${root}/${real.slice(realRoot.length)}`

@@ -1,3 +1,5 @@
+import ipaddr from "ipaddr.js"
+
 const SCHEME = /^[a-z][a-z\d+.-]*:\/\//i
 /** The URL parser reads these as having a host even without the slashes. */
 const WEB_SCHEME = /^(?:https?|wss?|ftp):(?!\d+(?:\/|$))/i
@@ -44,27 +46,19 @@ export function tidyHostPattern(pattern: string): string {
     .join(".")
 }
 
-function isPrivateV4(first: number, second: number): boolean {
-  return (
-    [0, 10, 127].includes(first) ||
-    first >= 224 ||
-    (first === 100 && second >= 64 && second < 128) ||
-    (first === 169 && second === 254) ||
-    (first === 172 && second >= 16 && second < 32) ||
-    (first === 192 && second === 168) ||
-    (first === 198 && (second === 18 || second === 19))
-  )
-}
+/** The IPv4 address that an IPv6 one stands for, by the kind of address and its first byte there. */
+const EMBEDDED_AT: Record<string, number> = { ipv4Mapped: 12, rfc6052: 12, "6to4": 2 }
 
 /** Whether an IPv4 or IPv6 address is loopback, private, link-local or otherwise not public. */
-export function isPrivateAddress(address: string): boolean {
-  const v4 = /^(\d+)\.(\d+)\.\d+\.\d+$/.exec(address)
-  if (v4) return isPrivateV4(Number(v4[1]), Number(v4[2]))
-  if (!address.includes(":")) return false
-  const v6 = endpointOf(address[0] === "[" ? address : `[${address}]`)?.name ?? ""
-  const embedded = /^\[(?:::ffff:|64:ff9b::|2002:)([\da-f]+):/.exec(v6)?.[1]
-  if (embedded) return isPrivateV4(parseInt(embedded, 16) >> 8, parseInt(embedded, 16) & 255)
-  return !/^\[[23][\da-f]{3}:/.test(v6)
+export function isPrivateAddress(text: string): boolean {
+  const bare = text.replace(/^\[|\]$/g, "")
+  if (!ipaddr.isValid(bare)) return bare.includes(":")
+  const address = ipaddr.parse(bare)
+  const bytes = address.toByteArray()
+  const at = EMBEDDED_AT[address.range()]
+  if (at !== undefined) return ipaddr.fromByteArray(bytes.slice(at, at + 4)).range() !== "unicast"
+  const isUnassigned = address.kind() === "ipv6" && !address.match(ipaddr.parse("2000::"), 3)
+  return isUnassigned || address.range() !== "unicast"
 }
 
 export const isAddress = (name: string) => /^\[|^[\d.]+$/.test(name)

@@ -1,8 +1,6 @@
 import type { Scene } from "@reins/protocol"
 import { UNKNOWN, firstMark } from "../patterns/marks"
 
-export type Place = Pick<Scene, "home" | "folder" | "stateFolder">
-
 const UNTIDY = /\/\/|\/\.\.?(?:\/|$)|.\/$|[^ -~]/
 const SYSTEM_FOLDER =
   /^\/(?:private\/)?(?:bin|boot|dev|etc|lib\w*|opt|proc|root|run|sbin|sys|usr|var(?!\/(?:tmp|folders)\/)|Applications|Library|System)(?:\/|$)/
@@ -30,15 +28,15 @@ export function expandHome(path: string, home: string): string {
 }
 
 /** The absolute path that a rule or a request means: a relative one starts at the agent's folder. */
-export function resolvePath(path: string, place: Place): string {
-  const { home, folder } = tidyPlace(place)
+export function resolvePath(path: string, scene: Scene): string {
+  const { home, folder } = tidyScene(scene)
   return tidyPath(joinPath(folder, expandHome(path, home)))
 }
 
-let latest: { given: Place; tidied: Place } | undefined
+let latest: { given: Scene; tidied: Scene } | undefined
 
 /** The latest answer is kept, since one agent's requests all come from one place. */
-export function tidyPlace({ home, folder, stateFolder }: Place): Place {
+export function tidyScene({ home, folder, stateFolder }: Scene): Scene {
   const given = latest?.given
   if (
     latest &&
@@ -81,14 +79,14 @@ export function shortenHome(path: string, home: string): string {
   return home !== "/" && liesIn(path, home) ? `~${path.slice(home.length)}` : path
 }
 
-export function holdsHomes(folder: string, { home }: Place): boolean {
+export function holdsHomes(folder: string, { home }: Scene): boolean {
   return liesIn(home, folder) || FOLDER_OF_HOMES_OR_DISKS.test(folder)
 }
 
 /** The home folder, what lies above it, and the system's own: no proposal opens these. */
-export function isTooBroad(folder: string, place: Place): boolean {
-  const { home, folder: own } = place
-  if (holdsHomes(folder, place)) return true
+export function isTooBroad(folder: string, scene: Scene): boolean {
+  const { home, folder: own } = scene
+  if (holdsHomes(folder, scene)) return true
   if (liesIn(folder, home) || (liesIn(folder, own) && parentOf(own) !== "/")) return false
   return SYSTEM_FOLDER.test(folder)
 }

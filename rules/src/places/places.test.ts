@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest"
-import { SETTING, reviewOf, under } from "../cases.test-support"
+import { SCENE, reviewOf, under } from "../cases.test-support"
 import { hostNamesOf, isGuardedForReading, isPrivateAddress, resolvePath } from "../index"
 
 const { raw } = String
@@ -45,7 +45,7 @@ describe("files", () => {
     expect(change("logs/a", "b").verdict).toBe("ask")
   })
   test("a path resolves from the agent's folder", () => {
-    expect(["a/../b", "~", "/x//y/"].map((path) => resolvePath(path, SETTING))).toEqual([
+    expect(["a/../b", "~", "/x//y/"].map((path) => resolvePath(path, SCENE))).toEqual([
       "/home/ada/house/b",
       "/home/ada",
       "/x/y",
@@ -165,7 +165,7 @@ describe("guarded places need a pattern that names them", () => {
       echo x | tee -a ~/.profile`,
   })
   test("reading a guarded place is not free", () => {
-    const scene = { ...SETTING, stateFolder: "/srv/state" }
+    const scene = { ...SCENE, stateFolder: "/srv/state" }
     const paths = [".env", "../.ssh/id", "/srv/state/host.db", "tidy.py", "~/.bashrc"]
     expect(paths.map((path) => isGuardedForReading(path, scene))).toEqual([
       true,
@@ -203,7 +203,7 @@ describe("no rule covers Reins' own state", () => {
         /usr/local/bin/reins run x
         reins §verb`,
     },
-    () => ({ ...SETTING, stateFolder: "/srv/state", folder: "/srv/state/demo" }),
+    () => ({ ...SCENE, stateFolder: "/srv/state", folder: "/srv/state/demo" }),
   )
 })
 

@@ -1,5 +1,5 @@
 import { nameOf } from "../places/paths"
-import type { Program } from "./program"
+import type { Found, Program } from "./program"
 import { BUILTINS } from "./table/builtins"
 import { DEVELOPMENT } from "./table/development"
 import { FILE_CHANGERS } from "./table/file-changers"
@@ -25,14 +25,6 @@ const PROGRAMS = new Map(
 )
 const SYSTEM_PROGRAM =
   /^(?:\/usr(?:\/local)?|\/opt\/homebrew|\/run\/current-system\/sw)?\/s?bin\/[^/]+$/
-
-export interface Found {
-  program: Program | undefined
-  /** Whether the name is surely that program: `./env` or `ENV` may be anything. */
-  genuine: boolean
-  /** A file that is named by its path, and is not one of the system's programs. */
-  isScript: boolean
-}
 
 /** Looks a program up through a path, letter case, a version (`python3.12`) and GNU's `g` (`gsed`). */
 export function findProgram(word: string, viaRunner = false): Found {

@@ -1,5 +1,5 @@
 import type { Call } from "../shell/call"
-import type { Parsed } from "./options"
+import type { Parsed } from "./parsed"
 
 /**
  * What is known of one program. Options are listed in one string, and a trailing `=` marks one that
@@ -67,6 +67,14 @@ export interface Program {
 }
 
 export type Programs = Record<string, Program>
+
+export interface Found {
+  program: Program | undefined
+  /** Whether the name is surely that program: `./env` or `ENV` may be anything. */
+  genuine: boolean
+  /** A file that is named by its path, and is not one of the system's programs. */
+  isScript: boolean
+}
 
 /** The same knowledge for several names. */
 export function each(names: string, program: Program): Programs {

@@ -1,4 +1,4 @@
-import type { RuleDraft } from "@reins/protocol"
+import type { RuleDraft, Scene } from "@reins/protocol"
 import { LIMITS, fitsBytes } from "@reins/protocol/limits"
 import { escapePattern } from "../patterns/glob"
 import { BELOW, NAME, UNKNOWN, hasMark } from "../patterns/marks"
@@ -12,11 +12,10 @@ import {
   liesIn,
   parentOf,
   shortenHome,
-  type Place,
 } from "../places/paths"
 import type { Proposal } from "../types"
 import { ruleKey } from "../verdict/compile-rule"
-import type { CommandNeed, FileNeed, Need, NetworkNeed, Reading, Script } from "../verdict/needs"
+import type { CommandNeed, FileNeed, Need, NetworkNeed, Reading, Script } from "../needs/needs"
 
 const MOST_FOLDERS = 64
 const MOST_PROPOSALS = 100
@@ -44,10 +43,10 @@ export function pinsOf(scripts: (Script | undefined)[]): Pick<RuleDraft, "script
 const fitsLimits = ({ draft }: Proposal) => fitsBytes(draft.pattern, LIMITS.patternBytes)
 
 /** A rule for each part; null when some part has none. */
-export function proposeParts(needs: Need[], place: Place): Proposal[] | null {
+export function proposeParts(needs: Need[], scene: Scene): Proposal[] | null {
   const proposals = new Map<string, Proposal>()
   for (const need of needs) {
-    const next = proposeFor(need, place)
+    const next = proposeFor(need, scene)
     if (!next || !fitsLimits(next)) return null
     const earlier = proposals.get(ruleKey(next.draft))
     // An exact choice must cover every part that its proposal stands for.
@@ -70,12 +69,12 @@ export function proposeWhole({ wholes: [whole], needs }: Reading): Proposal[] | 
   return fitsLimits(only) ? [only] : null
 }
 
-export function proposeFor(need: Need, place: Place): Proposal | null {
+export function proposeFor(need: Need, scene: Scene): Proposal | null {
   switch (need.kind) {
     case "command":
-      return proposeCommand(need, place)
+      return proposeCommand(need, scene)
     case "write":
-      return proposeWrite(need, place)
+      return proposeWrite(need, scene)
     case "network":
       return proposeCall(need)
     case "message_send": {
@@ -97,19 +96,19 @@ export function proposeFor(need: Need, place: Place): Proposal | null {
   }
 }
 
-function proposeCommand(need: CommandNeed, place: Place): Proposal | null {
+function proposeCommand(need: CommandNeed, scene: Scene): Proposal | null {
   const { words, stem } = need
   const draftOf = (kept: string[], tail: string): RuleDraft | null =>
     kept.some(hasMark)
       ? null
       : {
           actionType: "shell_command",
-          pattern: patternOfWords(kept, place.home) + tail,
+          pattern: patternOfWords(kept, scene.home) + tail,
           ...pinsOf([need.script]),
         }
   const exact = draftOf(words, "")
   const open = stem === null ? null : draftOf(words.slice(0, stem), " *")
-  const within = need.confined ? foldersFor(need, place) : undefined
+  const within = need.confined ? foldersFor(need, scene) : undefined
   const program = need.caution || need.script ? null : draftOf(words.slice(0, 1), " *")
   if (!open || within === null) return exact && proposal(exact, null, program ? [program] : [])
   const narrowed = (draft: RuleDraft) => (within ? { ...draft, within } : draft)
@@ -117,28 +116,28 @@ function proposeCommand(need: CommandNeed, place: Place): Proposal | null {
 }
 
 /** The folders that a command which changes files is kept to; null when none would be narrow. */
-function foldersFor({ paths, folders }: CommandNeed, place: Place): string[] | null {
-  const within = isTooBroad(place.folder, place) ? [] : [place.folder]
+function foldersFor({ paths, folders }: CommandNeed, scene: Scene): string[] | null {
+  const within = isTooBroad(scene.folder, scene) ? [] : [scene.folder]
   for (const path of paths) {
     if (within.some((folder) => liesIn(path, folder))) continue
     if (path.includes(UNKNOWN) || within.length === MOST_FOLDERS) return null
     const known = knownFolderOf(path)
     const options = known !== path || folders.includes(path) ? [known] : [parentOf(path), path]
     // In a system folder the rule reaches no further than what the command named.
-    const isNarrow = parentOf(known) !== "/" && !holdsHomes(known, place)
+    const isNarrow = parentOf(known) !== "/" && !holdsHomes(known, scene)
     const folder =
-      options.find((option) => !isTooBroad(option, place)) ?? (isNarrow ? known : undefined)
+      options.find((option) => !isTooBroad(option, scene)) ?? (isNarrow ? known : undefined)
     if (folder === undefined) return null
     within.push(folder)
   }
-  return within.length > 0 ? within.map((folder) => shortenHome(folder, place.home)) : null
+  return within.length > 0 ? within.map((folder) => shortenHome(folder, scene.home)) : null
 }
 
-function proposeWrite({ path }: FileNeed, place: Place): Proposal | null {
+function proposeWrite({ path }: FileNeed, scene: Scene): Proposal | null {
   if (path.includes(UNKNOWN)) return null
   const draftOf = (text: string): RuleDraft => ({
     actionType: "file_write",
-    pattern: escapePattern(shortenHome(text, place.home))
+    pattern: escapePattern(shortenHome(text, scene.home))
       .replaceAll(NAME, "*")
       .replaceAll(BELOW, "**")
       .replace(/\s$/, "?"),
@@ -147,12 +146,12 @@ function proposeWrite({ path }: FileNeed, place: Place): Proposal | null {
   const folder = parentOf(path)
   const ending = path.slice(codeSpans(path)[0]?.[0] ?? path.length)
   const guarded = secretSpans(path).length + startupSpans(path).length > 0
-  if (isTooBroad(knownFolderOf(folder), place) || guarded) {
+  if (isTooBroad(knownFolderOf(folder), scene) || guarded) {
     return hasMark(path) ? null : proposal(exact, null)
   }
   if (hasMark(path)) return proposal(exact, null)
   const tree =
-    liesIn(path, place.folder) && !isTooBroad(place.folder, place) ? place.folder : folder
+    liesIn(path, scene.folder) && !isTooBroad(scene.folder, scene) ? scene.folder : folder
   if (guardedSpans(path).length === 0) {
     const wider = [draftOf(`${folder}/${BELOW}`), draftOf(`${tree}/${BELOW}`)]
     return proposal(draftOf(`${folder}/${NAME}`), exact, wider)

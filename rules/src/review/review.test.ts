@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest"
-import { SETTING, actionOf, reviewOf, ruleOf } from "../cases.test-support"
+import { SCENE, actionOf, reviewOf, ruleOf } from "../cases.test-support"
 import { RuleIndex, judge } from "../index"
 
 const show = ({ pattern, within, methods }) => [pattern, ...(within ?? methods ?? [])].join(" | ")
@@ -56,8 +56,8 @@ describe("Always Allow proposes the narrowest useful rule", () => {
 
   test("never within the home folder, even when that is the agent's folder", () => {
     const { proposals } = reviewOf([], "mv Camera/a.jpg Sorted/", {
-      ...SETTING,
-      folder: SETTING.home,
+      ...SCENE,
+      folder: SCENE.home,
     })
     expect(proposals[0].draft.within).toEqual(["~/Camera", "~/Sorted"])
   })
@@ -108,7 +108,7 @@ test.each([
 describe("a verdict", () => {
   test("carries its reasons, part by part", () => {
     const index = new RuleIndex([ruleOf("git *")])
-    expect(judge(index, actionOf("cd lists && timeout 5 git log | head"), SETTING)).toEqual({
+    expect(judge(index, actionOf("cd lists && timeout 5 git log | head"), SCENE)).toEqual({
       verdict: "ask",
       actionType: "shell_command",
       ruleIds: [],
@@ -148,7 +148,7 @@ describe("a verdict", () => {
 
   test("follows rules as they are put and removed", () => {
     const index = new RuleIndex()
-    const verdict = () => judge(index, actionOf("git log"), SETTING).verdict
+    const verdict = () => judge(index, actionOf("git log"), SCENE).verdict
     const seen = [verdict()]
     for (const change of [
       () => index.put({ id: "a", actionType: "shell_command", pattern: "git log" }),
@@ -166,7 +166,7 @@ describe("a verdict", () => {
       reviewOf(
         [{ ...ruleOf("ls"), ...fields }],
         { ...actionOf("ls"), agentId: "a" },
-        { ...SETTING, now },
+        { ...SCENE, now },
       ).verdict
     const grant = { kind: "temporary", expiresAt: new Date(1000).toISOString() }
     expect([verdict({ agentId: "a" }), verdict({ agentId: "b" })]).toEqual(["allow", "ask"])

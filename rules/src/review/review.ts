@@ -1,23 +1,23 @@
 import { HostView } from "../places/host-view"
-import type { JudgedAction, Proposal, Review, Setting } from "../types"
+import type { JudgedAction, Proposal, Review, SceneNow } from "../types"
 import { isCoverable } from "../verdict/cover"
-import { decide } from "../verdict/judge"
+import { judgeReading } from "../verdict/judge"
 import { Lookup } from "../verdict/lookup"
-import { readAction } from "../verdict/read-action"
-import { EACH_TIME } from "../verdict/reasons"
+import { readAction } from "../reading/read-action"
+import { EACH_TIME } from "../needs/reasons"
 import { RuleIndex } from "../verdict/rule-index"
 import { proposeParts, proposeWhole } from "./proposals"
 import { risksOf } from "./risks"
 
 /** The verdict, with the risks and the rules that Always Allow would save. */
-export function review(index: RuleIndex, action: JudgedAction, setting: Setting): Review {
+export function review(index: RuleIndex, action: JudgedAction, setting: SceneNow): Review {
   const host = new HostView(setting)
-  const { place } = host
-  const tables = index.tablesFor(place)
+  const { scene } = host
+  const tables = index.tablesFor(scene)
   const reading = readAction(action, host)
   const lookup = new Lookup([tables], action.agentId, setting.now, host)
-  const { verdict, uncovered } = decide(action, reading, lookup, place)
-  const risks = risksOf(reading, place)
+  const { verdict, uncovered } = judgeReading(action, reading, lookup, scene)
+  const risks = risksOf(reading, scene)
   const without = (noProposalReason: string | null) => ({
     ...verdict,
     risks,
@@ -33,11 +33,11 @@ export function review(index: RuleIndex, action: JudgedAction, setting: Setting)
   if (barrier?.kind === "doubt") return without(barrier.reason)
 
   const covers = (proposals: Proposal[]) => {
-    const added = new RuleIndex(proposals.map(({ draft }) => draft)).tablesFor(place)
+    const added = new RuleIndex(proposals.map(({ draft }) => draft)).tablesFor(scene)
     const both = new Lookup([tables, added], action.agentId, setting.now, host)
-    return decide(action, reading, both, place).verdict.verdict === "allow"
+    return judgeReading(action, reading, both, scene).verdict.verdict === "allow"
   }
-  for (const propose of [() => proposeParts(uncovered, place), () => proposeWhole(reading)]) {
+  for (const propose of [() => proposeParts(uncovered, scene), () => proposeWhole(reading)]) {
     const proposals = propose()
     if (proposals && covers(proposals))
       return { ...verdict, risks, proposals, noProposalReason: null }

@@ -1,13 +1,12 @@
 import { UNKNOWN, showMarks } from "../patterns/marks"
 import { secretSpans, type Reach } from "../places/guarded"
-import type { Found } from "../programs/find-program"
 import type { RiskKind } from "../types"
-import type { CommandNeed, FileNeed, Need, Script } from "../verdict/needs"
-import { MAY_DELETE, STATE_FOLDER_REASON, brief, guardedReason } from "../verdict/reasons"
-import { guessesOf, literal, type Arg } from "./arg"
-import { commandNeed, showCommand } from "./command-need"
+import type { FileNeed, Need, Script } from "../needs/needs"
+import { MAY_DELETE, STATE_FOLDER_REASON, brief, guardedReason } from "../needs/reasons"
+import { literal, type Arg } from "./arg"
 import { Files, type Change } from "./files"
 import type { Flow, Reader, Scope } from "./reader"
+import { showCommand } from "./show-command"
 
 /** A word or an option's value, and its position in the command. */
 export interface Placed {
@@ -15,19 +14,14 @@ export interface Placed {
   at: number
 }
 
-/** Handed in, because the table of programs itself depends on this file. */
-export interface Engine {
-  runCommand(
-    reader: Reader,
-    scope: Scope,
-    folder: string,
-    args: readonly Arg[],
-    settings?: readonly Arg[],
-  ): Flow
-  findProgram(name: string): Found
-}
-
-const URL_START = /(?:^|=)((?:https?|ftps?|wss?|ssh|sftp|git|rsync):\/\/[^\s"']+)/i
+/** Reads a command that another one runs. Handed in, because programs are known a floor above. */
+type RunCommand = (
+  reader: Reader,
+  scope: Scope,
+  folder: string,
+  args: readonly Arg[],
+  settings?: readonly Arg[],
+) => Flow
 
 /** One simple command while it is read. What is known of its program is noted here. */
 export class Call {
@@ -58,14 +52,15 @@ export class Call {
   namesItsHosts = false
   /** With no path among its words it works on its input, not on its folder. */
   filters = false
-  private readonly position: number
+  /** Where its own need goes among those of the request. */
+  readonly position: number
 
   constructor(
     readonly reader: Reader,
     readonly scope: Scope,
     readonly folder: string,
     readonly args: readonly Arg[],
-    readonly engine: Engine,
+    private readonly runCommand: RunCommand,
   ) {
     this.files = new Files(reader, folder)
     this.position = reader.needs.length
@@ -92,11 +87,11 @@ export class Call {
   }
 
   doubt(reason: string): void {
-    this.reader.doubt(showCommand(this.args, this.reader.place), reason)
+    this.reader.doubt(showCommand(this.args, this.reader.scene), reason)
   }
 
   refuse(reason: string): void {
-    this.reader.refuse(showCommand(this.args, this.reader.place), reason)
+    this.reader.refuse(showCommand(this.args, this.reader.scene), reason)
   }
 
   /** A word that may turn out to make it a delete. A whole rule covers one that the agent cannot set. */
@@ -168,7 +163,7 @@ export class Call {
     folder = this.files.folder,
   ): Flow {
     this.reader.enter()
-    const flow = this.engine.runCommand(this.reader, scope, folder, args, settings)
+    const flow = this.runCommand(this.reader, scope, folder, args, settings)
     this.reader.leave()
     return flow
   }
@@ -193,44 +188,5 @@ export class Call {
       else if (need.kind === "command") needs.push({ ...need, required: false, forms: [] })
       else if ("required" in need) needs.push({ ...need, required: false })
     }
-  }
-
-  /** Adds its own need, ahead of those that reading it gave. */
-  finish(): void {
-    if (this.role === "free" && this.scope.lead.length > 0) this.role = "ruled"
-    if (this.role === "ruled") this.checkWords()
-    const need: CommandNeed = commandNeed(this)
-    for (const { need: change, at } of this.changes) {
-      if (change.required && at > 0) change.namedBy = commandNeed(this, at)
-    }
-    const { needs } = this.reader
-    if (this.position === needs.length) needs.push(need)
-    else needs.splice(this.position, 0, need)
-  }
-
-  /** What holds for any program: its input, the guarded names and the addresses among its words. */
-  private checkWords(): void {
-    const { input } = this.scope
-    if (this.paths.length === 0 && !this.filters)
-      this.paths.push(this.reader.host.follow(this.files.folder))
-    if (input.kind === "file") this.paths.push(...this.files.reach(input.file, "names").paths)
-    this.args.forEach((arg, at) => {
-      if (!this.plainText?.has(at)) {
-        const named = secretSpans(arg.text).length > 0
-        const hidden =
-          !named &&
-          arg.values[0] !== arg.text &&
-          guessesOf(arg).some((value) => secretSpans(value).length > 0)
-        if (named || hidden) {
-          this.spell(guardedReason(arg.text), ...(hidden ? [at] : []))
-          this.risk("touches_guarded", "Touches keys or credentials")
-        }
-      }
-      if (this.namesItsHosts) return
-      for (const value of guessesOf(arg)) {
-        const url = value.includes("://") && URL_START.exec(value)?.[1]
-        if (url) this.files.contact(url, null)
-      }
-    })
   }
 }

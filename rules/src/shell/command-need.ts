@@ -1,23 +1,11 @@
 import { GAP, showMarks, type Span, type Subject } from "../patterns/marks"
-import { quoteWord } from "../patterns/shell-pattern"
 import { secretSpans } from "../places/guarded"
-import { liesIn, shortenHome, type Place } from "../places/paths"
-import type { CommandNeed } from "../verdict/needs"
-import type { Arg } from "./arg"
+import { liesIn } from "../places/paths"
+import type { CommandNeed } from "../needs/needs"
 import type { Call } from "./call"
 import type { LeadWord, Scope } from "./reader"
+import { showCommand } from "./show-command"
 import { viewsOf } from "./views"
-
-export function showCommand(words: readonly Pick<Arg, "text">[], { home }: Place): string {
-  const show = ({ text }: Pick<Arg, "text">) => {
-    if (/^[\w./=:-]+$/.test(text) && text[0] !== "/") return text
-    const shown = showMarks(text === home ? text : shortenHome(text, home))
-    return /^[^\s'"$`;&|<>()]+$/.test(shown) ? shown : quoteWord(shown)
-  }
-  let shown = ""
-  for (const word of words) shown += shown === "" ? show(word) : ` ${show(word)}`
-  return shown
-}
 
 /** The need of a statement that a rule must spell out in full, such as `PATH=/opt/bin`. */
 export function leadNeed(scope: Scope, own: string[], caution: string): CommandNeed {
@@ -56,7 +44,7 @@ export function commandNeed(call: Call, alsoSpelled?: number): CommandNeed {
   const exactOnly = call.stem === null || scope.raised || (call.spelled && !onlyScript)
   return {
     kind: "command",
-    text: showCommand(scope.lead.length > 0 ? [...scope.lead, ...args] : args, call.reader.place),
+    text: showCommand(scope.lead.length > 0 ? [...scope.lead, ...args] : args, call.reader.scene),
     required: role === "ruled",
     forms,
     views: (isWatched) => viewsOf(call, spellings, isWatched),
@@ -102,7 +90,7 @@ function subjectOf(
 function spellingsOf({ args, anchored, folder, files, reader }: Call): string[][] {
   const typed = args.map(({ text }) => text)
   if (!anchored) return [typed]
-  const own = reader.place.folder
+  const own = reader.scene.folder
   const respell = (style: (relative: string, at: number) => string) =>
     typed.map((text, at) => {
       const path = anchored.get(at)

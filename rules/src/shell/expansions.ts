@@ -7,7 +7,7 @@ import type {
   WordPart,
 } from "unbash"
 import { NAME, UNKNOWN } from "../patterns/marks"
-import { STATE_FOLDER_REASON } from "../verdict/reasons"
+import { STATE_FOLDER_REASON } from "../needs/reasons"
 import { guessesOf, literal, unknown, type Arg } from "./arg"
 import { afterDroppingFolders, afterRemoving, afterReplacing } from "./path-edits"
 import type { Reader, Scope } from "./reader"
@@ -78,7 +78,7 @@ function readVariable(name: string, site: Site): Arg {
       : { ...bound, text: UNKNOWN }
   }
   if (assigned) return unknown(assigned.hints)
-  if (name === "HOME") return literal(reader.place.home)
+  if (name === "HOME") return literal(reader.scene.home)
   if (name === "PWD") return workingFolder(site)
   return NUMERIC_PARAMETER.test(name) ? NUMBER : inheritedValue(reader, name)
 }

@@ -10,8 +10,8 @@ import {
 } from "../places/guarded"
 import { endpointOf } from "../places/hosts"
 import { joinPath, liesIn, nameOf, tidyPath } from "../places/paths"
-import type { FileNeed } from "../verdict/needs"
-import { STATE_FOLDER_REASON } from "../verdict/reasons"
+import type { FileNeed } from "../needs/needs"
+import { STATE_FOLDER_REASON } from "../needs/reasons"
 import { guessesOf, type Arg } from "./arg"
 import type { Reader } from "./reader"
 
@@ -56,11 +56,11 @@ export class Files {
     const joined = value === "." ? this.folder : joinPath(this.folder, value)
     this.reader.spend(1 + (joined.length >> 7))
     const written = tidyPath(joined)
-    const { host, place } = this.reader
+    const { host, scene } = this.reader
     const path = host.isPresent ? host.follow(joined) : written
     if (path === UNKNOWN && !hasMark(joined))
       this.reader.doubt(value, "The path is too deep to check")
-    if (isStatePath(path, place) || (path !== written && isStatePath(written, place))) {
+    if (isStatePath(path, scene) || (path !== written && isStatePath(written, scene))) {
       this.reader.refuse(showMarks(value), STATE_FOLDER_REASON)
     }
     return { path, written }
@@ -84,11 +84,11 @@ export class Files {
   reach(arg: Arg, depth: Reach): { paths: string[]; guarded: boolean } {
     const located = this.locateAll(arg)
     const hinted = arg.hints?.map((hint) => this.locate(hint))
-    const { place } = this.reader
+    const { scene } = this.reader
     const isGuarded = ({ path, written }: Located) =>
       secretSpans(path).length > 0 ||
       (written !== path && secretSpans(written).length > 0) ||
-      reachesKeys(path, depth, place) ||
+      reachesKeys(path, depth, scene) ||
       (depth !== "names" && mayBeEnvFile(path))
     return {
       paths: located.map(({ path }) => path).filter((path) => !isStream(path)),
@@ -137,7 +137,7 @@ export class Files {
   changeAt({ path, written }: Located, change: Change): FileNeed | undefined {
     if (isStream(path) || isStream(written)) return undefined
     const { tree, movedTo, content } = change
-    const { folder } = this.reader.place
+    const { folder } = this.reader.scene
     const amongHidden =
       content === true &&
       hasMark(path) &&

@@ -1,9 +1,9 @@
+import type { Scene } from "@reins/protocol"
 import { LIMITS } from "@reins/protocol/limits"
 import { UNKNOWN } from "../patterns/marks"
 import type { HostView } from "../places/host-view"
-import type { Place } from "../places/paths"
 import type { Risk } from "../types"
-import type { Need } from "../verdict/needs"
+import type { Need } from "../needs/needs"
 import type { Arg } from "./arg"
 
 /** Where a command's standard input comes from. */
@@ -75,7 +75,7 @@ export class TooComplex extends Error {}
 
 /** What is gathered while one request's commands are read. */
 export class Reader {
-  readonly place: Place
+  readonly scene: Scene
   readonly needs: Need[] = []
   readonly risks: Risk[] = []
   /** Words that commands so far may have printed. */
@@ -111,7 +111,7 @@ export class Reader {
     /** Reads shell code that a program is given. */
     readonly readCode: (code: string, scope: Scope, folders: readonly string[]) => Flow,
   ) {
-    this.place = host.place
+    this.scene = host.scene
   }
 
   /** A question that only a rule for the whole request answers. */

@@ -4,7 +4,7 @@ import { tmpdir } from "node:os"
 import { join } from "node:path"
 import fc from "fast-check"
 import { expect, test } from "vitest"
-import { SETTING, reviewOf } from "../cases.test-support"
+import { SCENE, reviewOf } from "../cases.test-support"
 import { patternOfWords } from "../patterns/shell-pattern"
 
 const SEED = Number(process.env.RULES_SEED ?? 2027)
@@ -139,7 +139,7 @@ test("the engine sees the words that bash passes", () => {
     .sample(fc.array(words, { maxLength: 3 }), { seed: SEED, numRuns: SAMPLES })
     .map((args) => `: ; one ${args.join(" ")}`)
   const misread = runInBash(commands).filter(({ command, calls }) => {
-    const rules = calls.map((call) => patternOfWords(call, SETTING.home))
+    const rules = calls.map((call) => patternOfWords(call, SCENE.home))
     const { verdict, reason } = reviewOf(rules, command)
     return verdict !== "allow" && !/not understood|not parse/.test(reason)
   })

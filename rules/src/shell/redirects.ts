@@ -1,8 +1,8 @@
 import type { Redirection } from "unbash"
 import { UNKNOWN, showMarks } from "../patterns/marks"
-import { guardedReason } from "../verdict/reasons"
+import { guardedReason } from "../needs/reasons"
 import { isKnown, literal, type Arg } from "./arg"
-import type { Coverage } from "./coverage"
+import type { ParsedRanges } from "./parsed-ranges"
 import { PROCESS_PIPE, type Site } from "./expansions"
 import { Files } from "./files"
 import type { Input } from "./reader"
@@ -16,17 +16,17 @@ const SOCKET = /^\/dev\/(?:tcp|udp)\/([^/]+)\/([^/]+)$/
 export function readRedirects(
   redirects: readonly Redirection[],
   site: Site,
-  coverage: Coverage,
+  ranges: ParsedRanges,
 ): Input {
   const { reader, scope } = site
   let input = scope.input
   for (const redirect of redirects) {
-    coverage.add(redirect)
+    ranges.add(redirect)
     const { descriptor } = redirect
     if (descriptor?.type === "FileDescriptorVariable")
       setQuietly(reader, scope, descriptor.name, literal("10"))
     const mark = reader.printed.length
-    const given = readRedirect(redirect, site, coverage)
+    const given = readRedirect(redirect, site, ranges)
     const isStandard =
       !descriptor || (descriptor.type === "FileDescriptor" && descriptor.value === 0)
     if (given && isStandard)
@@ -35,20 +35,20 @@ export function readRedirects(
   return input
 }
 
-function readRedirect(redirect: Redirection, site: Site, coverage: Coverage): Input | undefined {
+function readRedirect(redirect: Redirection, site: Site, ranges: ParsedRanges): Input | undefined {
   if (redirect.type === "HereDoc") {
     const { body, closing, delimiter } = redirect
-    if (!closing || !delimiter) coverage.reject()
-    coverage.add({ pos: body.pos, end: closing?.end ?? body.end })
+    if (!closing || !delimiter) ranges.reject()
+    ranges.add({ pos: body.pos, end: closing?.end ?? body.end })
     if (delimiter?.quoted) return { kind: "text", text: body.text }
     // Bash joins continued lines before it looks for the end, or for a substitution.
-    if (/[$(]\\\n/.test(body.text)) coverage.reject()
+    if (/[$(]\\\n/.test(body.text)) ranges.reject()
     const text = body.parts
       ? readQuotedParts(body.parts, site).text
       : body.text.replace(/\\([$`\\])/g, "$1")
     return { kind: "text", text }
   }
-  if (!redirect.target) return void coverage.reject()
+  if (!redirect.target) return void ranges.reject()
   if (redirect.type === "HereString")
     return { kind: "text", text: readWord(redirect.target, site).text }
 

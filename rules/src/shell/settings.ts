@@ -1,5 +1,5 @@
 import { showMarks } from "../patterns/marks"
-import { isHarmlessVariable, movesPaths } from "../programs/table/variables"
+import { isHarmlessVariable, movesPaths } from "./variable-names"
 import { sliceArg, type Arg } from "./arg"
 import { leadNeed } from "./command-need"
 import type { Reader, Scope } from "./reader"

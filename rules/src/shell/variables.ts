@@ -4,7 +4,7 @@ import {
   isScratchVariable,
   isZshVariable,
   movesPaths,
-} from "../programs/table/variables"
+} from "./variable-names"
 import { guessesOf, unknown, type Arg } from "./arg"
 import type { Reader, Scope } from "./reader"
 

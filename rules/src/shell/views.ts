@@ -65,7 +65,7 @@ function versionsOf(
   const firstPath = subcommands.at(-1)?.at ?? 0
   const last = versions.at(-1) ?? []
   if (folder[0] !== "/" || last.length <= firstPath) return versions
-  const own = `${reader.place.folder}/`
+  const own = `${reader.scene.folder}/`
   const absolute = last.map((word, at) =>
     at < firstPath || word[0] === "-" || word[0] === UNKNOWN
       ? word

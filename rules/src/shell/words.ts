@@ -76,7 +76,7 @@ function unquoted(text: string, { reader }: Site): string {
 
 function expandTilde(template: string, site: Site, slots: Slot[]): string {
   return template.replace(TILDE, (_found, name: string, user: string) => {
-    const { home } = site.reader.place
+    const { home } = site.reader.scene
     if (user === "") return name + protect(home)
     const value = user === "+" ? { text: UNKNOWN, values: site.folders } : unknown([home])
     return `${name}${SLOT}${slots.push({ value, quoted: true }) - 1}${SLOT}`

@@ -1,9 +1,9 @@
-import type { ActionType, Effect, RuleDraft } from "@reins/protocol"
+import type { ActionType, Effect, RuleDraft, Scene } from "@reins/protocol"
 import { Glob, markWildcards } from "../patterns/glob"
 import { BELOW, GAP } from "../patterns/marks"
 import { patternWords, trimBlanks } from "../patterns/shell-pattern"
 import { tidyHostPattern } from "../places/hosts"
-import { resolvePath, type Place } from "../places/paths"
+import { resolvePath } from "../places/paths"
 import type { RuleLike } from "../types"
 
 export interface CompiledRule {
@@ -18,13 +18,13 @@ export interface CompiledRule {
   endsAt: number
 }
 
-export function compilePattern(actionType: ActionType, pattern: string, place: Place): Glob {
+export function compilePattern(actionType: ActionType, pattern: string, scene: Scene): Glob {
   switch (actionType) {
     case "shell_command":
-      return new Glob(patternWords(pattern, place.home).join(GAP))
+      return new Glob(patternWords(pattern, scene.home).join(GAP))
     case "file_write":
     case "file_delete": {
-      const path = resolvePath(markWildcards(pattern.trim(), "path"), place)
+      const path = resolvePath(markWildcards(pattern.trim(), "path"), scene)
       return new Glob(path.replace(/(?:\/\uFDD3)+(?=\/|$)/g, `/${BELOW}`), "path")
     }
     default:
@@ -38,8 +38,8 @@ function tidyPattern(actionType: ActionType, pattern: string): string {
   return actionType === "other" ? pattern : trimBlanks(pattern)
 }
 
-export function compileRule(id: string, rule: RuleLike, place: Place): CompiledRule {
-  const glob = compilePattern(rule.actionType, rule.pattern, place)
+export function compileRule(id: string, rule: RuleLike, scene: Scene): CompiledRule {
+  const glob = compilePattern(rule.actionType, rule.pattern, scene)
   const isShell = rule.actionType === "shell_command"
   const typed = trimBlanks(rule.pattern)
   return {
@@ -50,7 +50,7 @@ export function compileRule(id: string, rule: RuleLike, place: Place): CompiledR
     wholes: isShell && glob.isLiteral ? [...new Set([markWildcards(typed, "text"), typed])] : [],
     within: isShell
       ? (rule.within ?? []).map((folder) =>
-          resolvePath(folder.trim().replace(/\/\*\*?$/, "/"), place),
+          resolvePath(folder.trim().replace(/\/\*\*?$/, "/"), scene),
         )
       : [],
     methods: rule.actionType === "network_call" ? tidyMethods(rule.methods) : [],

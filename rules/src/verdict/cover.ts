@@ -1,12 +1,13 @@
+import type { Scene } from "@reins/protocol"
 import { hasMark, showMarks } from "../patterns/marks"
 import { codeSpans, guardedSpans } from "../places/guarded"
-import { liesIn, shortenHome, type Place } from "../places/paths"
+import { liesIn, shortenHome } from "../places/paths"
 import type { CompiledRule } from "./compile-rule"
 import { bestOf, type Lookup } from "./lookup"
-import type { CommandNeed, Need, Reading } from "./needs"
-import { EACH_TIME, brief, guardedReason } from "./reasons"
+import type { CommandNeed, Need, Reading } from "../needs/needs"
+import { EACH_TIME, brief, guardedReason } from "../needs/reasons"
 
-export const showPath = (path: string, place: Place) => showMarks(shortenHome(path, place.home))
+export const showPath = (path: string, scene: Scene) => showMarks(shortenHome(path, scene.home))
 
 const staysWithin = ({ within }: CompiledRule, { paths }: CommandNeed) =>
   within.length === 0 || paths.every((path) => within.some((folder) => liesIn(path, folder)))
@@ -74,7 +75,7 @@ export function isCoverable(need: Need): boolean {
   return need.kind !== "purchase" && !(need.kind === "delete" && need.required)
 }
 
-export function whyUncovered(need: Need, reading: Reading, lookup: Lookup, place: Place): string {
+export function whyUncovered(need: Need, reading: Reading, lookup: Lookup, scene: Scene): string {
   switch (need.kind) {
     case "doubt":
       return need.reason
@@ -82,9 +83,9 @@ export function whyUncovered(need: Need, reading: Reading, lookup: Lookup, place
     case "purchase":
       return EACH_TIME
     case "command":
-      return whyCommandAsks(need, reading, lookup, place)
+      return whyCommandAsks(need, reading, lookup, scene)
     case "write": {
-      const path = showPath(need.path, place)
+      const path = showPath(need.path, scene)
       if (hasMark(need.path)) return `No rule covers writing ${path}, whose name is not known yet`
       if (guardedSpans(need.path).length === 0) return `No rule covers writing ${path}`
       return codeSpans(need.path).length > 0
@@ -100,11 +101,11 @@ export function whyUncovered(need: Need, reading: Reading, lookup: Lookup, place
   }
 }
 
-function whyCommandAsks(need: CommandNeed, reading: Reading, lookup: Lookup, place: Place): string {
+function whyCommandAsks(need: CommandNeed, reading: Reading, lookup: Lookup, scene: Scene): string {
   const wholes = lookup.equalling(reading.wholes)
   const near = matchingCommand(need, lookup)
   if (need.script && [...near, ...wholes].some((rule) => !scriptIsUnchanged(rule, need))) {
-    return `${showPath(need.script.path, place)} has changed since its rule was saved`
+    return `${showPath(need.script.path, scene)} has changed since its rule was saved`
   }
   const straysOf = ({ within }: CompiledRule) =>
     need.paths.filter((path) => !within.some((folder) => liesIn(path, folder)))
@@ -112,7 +113,7 @@ function whyCommandAsks(need: CommandNeed, reading: Reading, lookup: Lookup, pla
   const narrowed = bestOf(near.filter((rule) => straysOf(rule).length === fewest))
   const stray = narrowed && straysOf(narrowed)[0]
   if (narrowed && stray) {
-    const where = stray[0] === "/" ? showPath(stray, place) : "A path that is not known yet"
+    const where = stray[0] === "/" ? showPath(stray, scene) : "A path that is not known yet"
     return `${where} is outside the folders of the rule ${brief(narrowed.rule.pattern)}`
   }
   return need.caution ?? `No rule covers ${brief(need.text)}`

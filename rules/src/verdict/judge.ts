@@ -1,17 +1,16 @@
-import type { ActionType, Effect } from "@reins/protocol"
+import type { ActionType, Effect, Scene } from "@reins/protocol"
 import { showMarks } from "../patterns/marks"
 import { HostView } from "../places/host-view"
-import type { Place } from "../places/paths"
-import type { JudgedAction, Setting, Verdict, VerdictPart } from "../types"
+import type { JudgedAction, SceneNow, Verdict, VerdictPart } from "../types"
 import { coveringRule, isCoverable, showPath, wholeRule, whyUncovered } from "./cover"
 import { Lookup, bestOf } from "./lookup"
-import type { Need, Reading } from "./needs"
-import { readAction } from "./read-action"
-import { EACH_TIME, brief } from "./reasons"
+import type { Need, Reading } from "../needs/needs"
+import { readAction } from "../reading/read-action"
+import { EACH_TIME, brief } from "../needs/reasons"
 import { hitsOf, type Hit } from "./restrict"
 import type { RuleIndex } from "./rule-index"
 
-export interface Decision {
+export interface Judgement {
   verdict: Verdict
   /** The parts that ask for want of an allow rule. */
   uncovered: Need[]
@@ -28,18 +27,18 @@ const TYPE_OF_NEED = {
 } as const satisfies Record<string, ActionType>
 
 /** Allows a request only when everything it will do is covered by the agent's active rules. */
-export function judge(index: RuleIndex, action: JudgedAction, setting: Setting): Verdict {
+export function judge(index: RuleIndex, action: JudgedAction, setting: SceneNow): Verdict {
   const host = new HostView(setting)
-  const lookup = new Lookup([index.tablesFor(host.place)], action.agentId, setting.now, host)
-  return decide(action, readAction(action, host), lookup, host.place).verdict
+  const lookup = new Lookup([index.tablesFor(host.scene)], action.agentId, setting.now, host)
+  return judgeReading(action, readAction(action, host), lookup, host.scene).verdict
 }
 
-export function decide(
+export function judgeReading(
   action: JudgedAction,
   reading: Reading,
   lookup: Lookup,
-  place: Place,
-): Decision {
+  scene: Scene,
+): Judgement {
   const parts: VerdictPart[] = []
   const uncovered: Need[] = []
   const equal = lookup.equalling(reading.wholes)
@@ -50,7 +49,7 @@ export function decide(
     // A free command is listed; a wrapper or a change that its command's rule covers is not.
     if (hits.length === 0 && !required && !(need.kind === "command" && need.forms.length > 0))
       continue
-    const text = textOf(need, place)
+    const text = textOf(need, scene)
     const actionType = need.kind === "doubt" ? action.actionType : TYPE_OF_NEED[need.kind]
     if (hits.length > 0) {
       parts.push(restrictedPart(text, actionType, hits))
@@ -66,7 +65,7 @@ export function decide(
         ruleIds: rule ? [rule.id] : [],
         reason: rule
           ? `Covered by ${brief(rule.rule.pattern)}`
-          : whyUncovered(need, reading, lookup, place),
+          : whyUncovered(need, reading, lookup, scene),
       })
     }
   }
@@ -80,8 +79,8 @@ export function decide(
   return { verdict: sumUp(parts, deletes ? "file_delete" : action.actionType), uncovered }
 }
 
-function textOf(need: Need, place: Place): string {
-  if ("path" in need) return showPath(need.path, place)
+function textOf(need: Need, scene: Scene): string {
+  if ("path" in need) return showPath(need.path, scene)
   return need.kind === "network" ? showMarks(need.target) : need.text
 }
 

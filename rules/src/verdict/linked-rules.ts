@@ -11,11 +11,11 @@ import type { CompiledRule } from "./compile-rule"
  * place or a whole home.
  */
 function linkTarget(path: string, { effect }: CompiledRule, host: HostView): string | undefined {
-  const { place } = host
-  if (effect === "allow" && liesIn(path, place.folder)) return undefined
+  const { scene } = host
+  if (effect === "allow" && liesIn(path, scene.folder)) return undefined
   const real = host.follow(path)
   if (real === path || hasMark(real)) return undefined
-  const opensMore = holdsHomes(real, place) || guardedSpans(real).length > guardedSpans(path).length
+  const opensMore = holdsHomes(real, scene) || guardedSpans(real).length > guardedSpans(path).length
   return effect === "allow" && opensMore ? undefined : real
 }
 

@@ -4,7 +4,7 @@ import { BELOW, UNKNOWN } from "../patterns/marks"
 import { liesIn, parentOf } from "../places/paths"
 import type { CompiledRule } from "./compile-rule"
 import type { Lookup } from "./lookup"
-import type { CommandNeed, FileNeed, Need, NetworkNeed } from "./needs"
+import type { CommandNeed, FileNeed, Need, NetworkNeed } from "../needs/needs"
 
 /** An ask or deny rule that a part runs into. A hit that is not certain only asks. */
 export interface Hit {

@@ -1,6 +1,5 @@
-import type { ActionType } from "@reins/protocol"
+import type { ActionType, Scene } from "@reins/protocol"
 import { PatternTrie } from "../patterns/pattern-trie"
-import type { Place } from "../places/paths"
 import type { RuleLike } from "../types"
 import { compileRule, ruleKey, type CompiledRule } from "./compile-rule"
 
@@ -14,10 +13,10 @@ export class RuleTables {
   readonly wholes = new Map<string, Set<CompiledRule>>()
   readonly byId = new Map<string, CompiledRule>()
 
-  constructor(readonly place: Place) {}
+  constructor(readonly scene: Scene) {}
 
   add(id: string, rule: RuleLike): void {
-    const compiled = compileRule(id, rule, this.place)
+    const compiled = compileRule(id, rule, this.scene)
     this.byId.set(id, compiled)
     this.shelfOf(compiled).add(compiled.glob.anchors, compiled)
     for (const whole of compiled.wholes) {
@@ -65,9 +64,9 @@ export class RuleIndex {
   }
 
   /** For the engine's own use. */
-  tablesFor(place: Place): RuleTables {
-    if (this.tables?.place.home !== place.home || this.tables.place.folder !== place.folder) {
-      this.tables = new RuleTables(place)
+  tablesFor(scene: Scene): RuleTables {
+    if (this.tables?.scene.home !== scene.home || this.tables.scene.folder !== scene.folder) {
+      this.tables = new RuleTables(scene)
       for (const [id, rule] of this.rules) this.tables.add(id, rule)
     }
     return this.tables

@@ -2,7 +2,7 @@ import { UNKNOWN } from "../../patterns/marks"
 import { isKnown, literal, sliceArg, unknown, type Arg } from "../../shell/arg"
 import type { Call, Placed } from "../../shell/call"
 import { Files } from "../../shell/files"
-import type { Parsed } from "../options"
+import type { Parsed } from "../parsed"
 import type { Program } from "../program"
 import { fill, inspectWords, readOperands } from "./inspect"
 

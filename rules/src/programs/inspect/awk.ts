@@ -1,6 +1,6 @@
 import { UNKNOWN } from "../../patterns/marks"
 import type { Call } from "../../shell/call"
-import type { Parsed } from "../options"
+import type { Parsed } from "../parsed"
 import type { Program } from "../program"
 import { readOperands } from "./inspect"
 import { readTextProgram, skipDelimited, type TextProgram } from "./sed"

@@ -5,8 +5,8 @@ import type { Call } from "../../shell/call"
 import { setVariable } from "../../shell/settings"
 import { stay } from "../../shell/reader"
 import { hidesSubscriptCode, noteValue, setQuietly } from "../../shell/variables"
-import { STATE_FOLDER_REASON, UNKNOWN_CODE } from "../../verdict/reasons"
-import type { Parsed } from "../options"
+import { STATE_FOLDER_REASON, UNKNOWN_CODE } from "../../needs/reasons"
+import type { Parsed } from "../parsed"
 import type { Program } from "../program"
 import { readOperands } from "./inspect"
 import { runShellCode } from "./interpreters"
@@ -22,7 +22,7 @@ export function inspectCd(call: Call, { operands, options }: Parsed): void {
     operands.length > 1 ||
     given?.arg.values.some((value) => /^[-+]/.test(value)) ||
     options.some(({ roles }) => roles.length === 0)
-  const fallback = call.name === "cd" ? literal(reader.place.home) : unknown()
+  const fallback = call.name === "cd" ? literal(reader.scene.home) : unknown()
   const arg = strange ? unknown() : (given?.arg ?? fallback)
   const paths = call.read({ arg, at: given?.at ?? 0 }, "names")
   // The shell takes `..` off the path as written, where other programs follow links first.
@@ -32,7 +32,7 @@ export function inspectCd(call: Call, { operands, options }: Parsed): void {
     return !plain ? UNKNOWN : options.length > 0 ? path : written
   })
   if (targets.includes(UNKNOWN)) call.paths.push(UNKNOWN)
-  const inside = call.paths.every((path) => liesIn(path, reader.place.folder))
+  const inside = call.paths.every((path) => liesIn(path, reader.scene.folder))
   if (inside && call.name === "cd" && paths.length > 0) call.role = "free"
   call.folders.push(...paths)
   // A folder that is not known yet is covered only by a bare `*`.

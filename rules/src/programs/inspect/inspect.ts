@@ -2,10 +2,9 @@ import { BELOW, UNKNOWN, hasMark, showMarks } from "../../patterns/marks"
 import { nameOf } from "../../places/paths"
 import { guessesOf, isKnown, sliceArg, type Arg } from "../../shell/arg"
 import type { Call, Placed } from "../../shell/call"
-
-import type { Found } from "../find-program"
-import { Parsed, parseOptions, type Option } from "../options"
-import type { Program } from "../program"
+import { parseOptions } from "../options"
+import { Parsed, type Option } from "../parsed"
+import type { Found, Program } from "../program"
 import { noteScript } from "./scripts"
 
 const UNLISTED: Program = {}

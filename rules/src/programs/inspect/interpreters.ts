@@ -3,10 +3,10 @@ import { isKnown, literal, type Arg } from "../../shell/arg"
 import type { Call, Placed } from "../../shell/call"
 import { anyOf } from "../../shell/loops"
 import type { Scope } from "../../shell/reader"
-import { UNKNOWN_CODE } from "../../verdict/reasons"
-
-import { Parsed, mayBeOption } from "../options"
-import type { Program } from "../program"
+import { UNKNOWN_CODE } from "../../needs/reasons"
+import { mayBeOption } from "../options"
+import { Parsed } from "../parsed"
+import type { Program, Programs } from "../program"
 import { inspectWords, readOperands } from "./inspect"
 import { noteInlineCode, readCodeFile, readCodeFromInput } from "./scripts"
 
@@ -97,16 +97,17 @@ export function runShellCode(call: Call, code: Arg, scope: Scope) {
   return flow
 }
 
-/** Python, Node and the like. `inline` lists the options whose value is code. */
-export function interpreter(inline: string, module?: string) {
+/** Python, Node and the like. `inline` lists the options whose value is code, and `-m` runs `modules`. */
+export function interpreter(inline: string, modules?: Programs) {
   const inlineNames = inline.split(" ")
   return (call: Call, parsed: Parsed, program: Program): void => {
     const codes = parsed.valuesOf(...inlineNames)
-    const [moduleName] = module ? parsed.valuesOf(module) : []
+    const [moduleName] = parsed.valuesOf("-m")
     const [first, ...rest] = parsed.operands
     const firstCode = codes[0]?.at ?? Infinity
     if (parsed.has("-i", "--interactive") && !program.inPlace) readCodeFromInput(call)
-    if (moduleName && moduleName.at < firstCode) return runModule(call, moduleName)
+    if (modules && moduleName && moduleName.at < firstCode)
+      return runModule(call, moduleName, modules)
     for (const { arg } of codes) {
       if (hasMark(arg.text) && !arg.tame) call.doubt(UNKNOWN_CODE)
       for (const code of hasMark(arg.text) ? arg.values : [arg.text]) noteInlineCode(call, code)
@@ -145,14 +146,14 @@ function readArguments(call: Call, parsed: Parsed, program: Program, words: Plac
 /** These modules run whatever they are given. */
 const OPEN_MODULES = /^(?:pdb|timeit|cProfile|profile|runpy|trace|code|asyncio|coverage|IPython)$/
 
-function runModule(call: Call, { arg, at }: Placed): void {
+function runModule(call: Call, { arg, at }: Placed, modules: Programs): void {
   call.stem = isKnown(arg) ? at + 1 : null
   if (OPEN_MODULES.test(arg.text)) {
     call.stem = null
     if (at + 1 === call.args.length) readCodeFromInput(call)
   }
-  const { program } = call.engine.findProgram(arg.text)
-  inspectWords(call, program && !program.inspect && !program.free ? program : {}, call.from(at + 1))
+  const program = Object.hasOwn(modules, arg.text) ? modules[arg.text] : undefined
+  inspectWords(call, program && !program.inspect ? program : {}, call.from(at + 1))
 }
 
 /** A program that takes commands on its input unless one of these options gives them. */

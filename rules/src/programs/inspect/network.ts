@@ -2,7 +2,7 @@ import { NAME, UNKNOWN, showMarks } from "../../patterns/marks"
 import { nameOf } from "../../places/paths"
 import { guessesOf, isKnown, literal, sliceArg } from "../../shell/arg"
 import type { Call, Placed } from "../../shell/call"
-import type { Parsed } from "../options"
+import type { Parsed } from "../parsed"
 
 const POSTS = /^(?:-d|-F|--data.*|--form.*|--json|--post-(?:data|file)|--body-(?:data|file))$/
 

@@ -1,7 +1,7 @@
 import { nameOf } from "../../places/paths"
 import { guessesOf, literal } from "../../shell/arg"
 import type { Call } from "../../shell/call"
-import type { Parsed } from "../options"
+import type { Parsed } from "../parsed"
 import type { Program } from "../program"
 import { readOperands } from "./inspect"
 

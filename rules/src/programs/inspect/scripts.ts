@@ -2,7 +2,7 @@ import { UNKNOWN, hasMark } from "../../patterns/marks"
 import { secretSpans } from "../../places/guarded"
 import { isKnown, unknown } from "../../shell/arg"
 import type { Call, Placed } from "../../shell/call"
-import { UNKNOWN_CODE } from "../../verdict/reasons"
+import { UNKNOWN_CODE } from "../../needs/reasons"
 
 const STANDARD_INPUT = /^(?:-|\/dev\/stdin|\/(?:dev|proc\/self)\/fd\/0)$/
 const OTHER_STREAM = /^\/(?:dev|proc)\//

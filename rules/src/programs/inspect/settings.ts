@@ -1,6 +1,6 @@
 import { guessesOf, isKnown, type Arg } from "../../shell/arg"
 import type { Call } from "../../shell/call"
-import type { Parsed } from "../options"
+import type { Parsed } from "../parsed"
 import type { Program } from "../program"
 import { readOperands } from "./inspect"
 import { readCodeFile } from "./scripts"

@@ -4,7 +4,7 @@ import { liesIn, nameOf, parentOf, tidyPath } from "../../places/paths"
 import { guessesOf, literal, type Arg } from "../../shell/arg"
 import type { Call, Placed } from "../../shell/call"
 import { isStream, type Located } from "../../shell/files"
-import type { Parsed } from "../options"
+import type { Parsed } from "../parsed"
 import type { Program } from "../program"
 import { isHarmless } from "./inspect"
 
@@ -131,7 +131,7 @@ function landingsOf(
         isGlob ||
         there === "folder" ||
         /(?:\/|(?:^|\/)\.\.?)$/.test(target) ||
-        liesIn(reader.place.folder, place.path))
+        liesIn(reader.scene.folder, place.path))
     const madeHere = reader.madeFolders.some((made) => liesIn(made, place.path))
     const isFile =
       asFile || there === "file" || (reader.host.isPresent && !hasMark(place.path) && !madeHere)

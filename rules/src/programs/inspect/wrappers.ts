@@ -1,12 +1,13 @@
 import { UNKNOWN } from "../../patterns/marks"
+import { quoteWord } from "../../patterns/shell-pattern"
 import { nameOf } from "../../places/paths"
 import { fillPlaceholder, isKnown, literal, sliceArg, unknown, type Arg } from "../../shell/arg"
 import type { Call, Placed } from "../../shell/call"
 import { Files } from "../../shell/files"
 import type { Input, LeadWord, Scope } from "../../shell/reader"
 import { noteValue } from "../../shell/variables"
-import { UNKNOWN_CODE } from "../../verdict/reasons"
-import type { Parsed } from "../options"
+import { UNKNOWN_CODE } from "../../needs/reasons"
+import type { Parsed } from "../parsed"
 import { runShellCode } from "./interpreters"
 import { readCodeFromInput } from "./scripts"
 
@@ -129,11 +130,11 @@ function lookThrough(
 }
 
 /** Looks for deletes and denied commands in the words from `start` on. */
-export function peekAt(call: Call, start: number): void {
+function peekAt(call: Call, start: number): void {
   call.peek(
     call.args
       .slice(start)
-      .map(({ text }) => `'${text.replaceAll("'", `'\\''`)}'`)
+      .map(({ text }) => quoteWord(text))
       .join(" "),
   )
 }

@@ -1,9 +1,11 @@
 import { inspectShell, interpreter, takesCommands } from "../inspect/interpreters"
 import { runsItsWords } from "../inspect/settings"
 import { each, type Program, type Programs } from "../program"
+import { DEVELOPMENT } from "./development"
+import { READERS } from "./readers"
 
-function language(inline: string, more: Program = {}, module?: string): Program {
-  const code = [...inline.split(" "), ...(module ? [module] : [])]
+function language(inline: string, more: Program = {}, modules?: Programs): Program {
+  const code = [...inline.split(" "), ...(modules ? ["-m"] : [])]
     .map((name) => `${name}=`)
     .join(" ")
   const options = `${code} ${more.options ?? ""}`
@@ -12,7 +14,7 @@ function language(inline: string, more: Program = {}, module?: string): Program 
     opensAnything: true,
     ...more,
     options,
-    inspect: interpreter(inline, module),
+    inspect: interpreter(inline, modules),
   }
 }
 
@@ -35,7 +37,11 @@ export const INTERPRETERS: Programs = {
   ),
   ...each(
     "python pypy ipython",
-    language("-c", { options: "-W= -X= -u -B -O -I -E -s -S -q -i", ends: "-c -m" }, "-m"),
+    language(
+      "-c",
+      { options: "-W= -X= -u -B -O -I -E -s -S -q -i", ends: "-c -m" },
+      { ...READERS, ...DEVELOPMENT },
+    ),
   ),
   ...each("node nodejs tsx ts-node zx", NODE),
   ...each("deno bun", {

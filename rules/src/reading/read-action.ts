@@ -4,10 +4,10 @@ import { isStatePath } from "../places/guarded"
 import type { HostView } from "../places/host-view"
 import { endpointOf, isAddress, isPrivateHost, type Endpoint } from "../places/hosts"
 import { expandHome, joinPath, tidyPath } from "../places/paths"
-import { readShell } from "../shell/read-shell"
+import { readShell } from "./read-shell"
 import type { JudgedAction } from "../types"
-import type { Doubt, Need, Reading } from "./needs"
-import { STATE_FOLDER_REASON } from "./reasons"
+import type { Doubt, Need, Reading } from "../needs/needs"
+import { STATE_FOLDER_REASON } from "../needs/reasons"
 
 const MOST_RECIPIENTS = 1000
 
@@ -25,7 +25,7 @@ export function readAction(action: JudgedAction, host: HostView): Reading {
     const reason = `A target is at most ${LIMITS.targetBytes / 1024} KB`
     return { needs: [refusal(action.target.slice(0, 80), reason)], wholes: [], risks: [] }
   }
-  const { home, folder } = host.place
+  const { home, folder } = host.scene
   const start = action.cwd ? tidyPath(joinPath(folder, expandHome(action.cwd, home))) : folder
   const reading: Reading =
     action.actionType === "shell_command"
@@ -75,12 +75,12 @@ function fileNeeds(
     return [refusal(target, "The path starts at another user's home folder")]
   }
   if (target.includes("\0")) return [refusal(target, "The path holds a null character")]
-  const joined = joinPath(start, expandHome(target, host.place.home))
+  const joined = joinPath(start, expandHome(target, host.scene.home))
   const written = tidyPath(joined)
   // A tool may resolve `..` before or after it follows links.
   return [...new Set([host.follow(written), host.follow(joined)])].flatMap((path): Need[] => {
     const need: Need = { kind, path, written, required: true, tree: kind === "delete" }
-    return isStatePath(path, host.place) ? [refusal(target, STATE_FOLDER_REASON), need] : [need]
+    return isStatePath(path, host.scene) ? [refusal(target, STATE_FOLDER_REASON), need] : [need]
   })
 }
 

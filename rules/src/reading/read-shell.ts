@@ -1,13 +1,13 @@
 import { Glob } from "../patterns/glob"
 import { BELOW, UNKNOWN, hasMark } from "../patterns/marks"
-import { quoteWord, trimBlanks } from "../patterns/shell-pattern"
+import { quoteInPattern, trimBlanks } from "../patterns/shell-pattern"
 import type { HostView } from "../places/host-view"
 import { liesIn, shortenHome } from "../places/paths"
-import type { Need, Reading, Script } from "../verdict/needs"
-import { literal } from "./arg"
+import type { Need, Reading, Script } from "../needs/needs"
+import { literal } from "../shell/arg"
 import { runCommand } from "./command"
-import { Reader, TOO_DEEP, TOO_LONG, TooComplex, type Scope } from "./reader"
-import { checkEvaluatedVariables } from "./variables"
+import { Reader, TOO_DEEP, TOO_LONG, TooComplex, type Scope } from "../shell/reader"
+import { checkEvaluatedVariables } from "../shell/variables"
 import { walkCode } from "./walk"
 
 const TOP: Scope = { input: { kind: "none" }, bound: new Map(), lead: [] }
@@ -29,10 +29,10 @@ export function readShell(source: string, start: string, host: HostView): Readin
 
   const inner =
     reader.shellCode !== undefined && ONLY_A_SHELL.test(whole) ? [trimBlanks(reader.shellCode)] : []
-  const { folder, home } = host.place
+  const { folder, home } = host.scene
   // The same words do something else in another folder.
   const moved =
-    start === folder ? "" : `cd ${quoteWord(start).replace(home, shortenHome(home, home))} && `
+    start === folder ? "" : `cd ${quoteInPattern(start).replace(home, shortenHome(home, home))} && `
   const wholes = hasMark(whole) ? [] : [whole, ...inner].map((text) => moved + text)
   return { needs: reader.needs, wholes, risks: reader.risks }
 }
@@ -51,8 +51,8 @@ function readOnce(
     return reader
   }
   try {
-    if (start !== host.place.folder)
-      runCommand(reader, TOP, host.place.folder, ["cd", start].map(literal))
+    if (start !== host.scene.folder)
+      runCommand(reader, TOP, host.scene.folder, ["cd", start].map(literal))
     walkCode(reader, source, TOP, [start])
   } catch (error) {
     // The parser's own recursion can overflow the stack before the depth limit is seen.
@@ -76,7 +76,7 @@ function checkFreshFiles(reader: Reader): void {
   for (const { path } of scripts) {
     const real = reader.host.follow(path)
     if (writes.some((write) => overlaps(write.path, real, write.tree === true))) {
-      reader.doubt(shortenHome(path, reader.place.home), "It runs a script that it also writes")
+      reader.doubt(shortenHome(path, reader.scene.home), "It runs a script that it also writes")
     }
   }
   for (const link of reader.links) {
@@ -87,7 +87,7 @@ function checkFreshFiles(reader: Reader): void {
         (path) => overlaps(link.path, path, true) || overlaps(path, link.path, false),
       )
     if (reader.needs.some((need) => through(need))) {
-      reader.doubt(shortenHome(link.path, reader.place.home), "It uses a link that it also makes")
+      reader.doubt(shortenHome(link.path, reader.scene.home), "It uses a link that it also makes")
     }
   }
 }

@@ -7,16 +7,24 @@ import {
   type Statement,
   type TestExpression,
 } from "unbash"
-import { unknown, type Arg } from "./arg"
-import { readAssignment, scopeAfter } from "./assignments"
+import { unknown, type Arg } from "../shell/arg"
+import { readAssignment, scopeAfter } from "../shell/assignments"
 import { runCommand } from "./command"
-import { Coverage, checkBrackets } from "./coverage"
-import { readArithmetic, readArithmeticWord, type Site } from "./expansions"
-import { bindLoop, repeat } from "./loops"
-import { either, stay, union, type Flow, type Input, type Reader, type Scope } from "./reader"
-import { readRedirects } from "./redirects"
-import { setVariable } from "./settings"
-import { readWord, readWords } from "./words"
+import { ParsedRanges, checkBrackets } from "../shell/parsed-ranges"
+import { readArithmetic, readArithmeticWord, type Site } from "../shell/expansions"
+import { bindLoop, repeat } from "../shell/loops"
+import {
+  either,
+  stay,
+  union,
+  type Flow,
+  type Input,
+  type Reader,
+  type Scope,
+} from "../shell/reader"
+import { readRedirects } from "../shell/redirects"
+import { setVariable } from "../shell/settings"
+import { readWord, readWords } from "../shell/words"
 
 type Folders = readonly string[]
 type Node = Statement["command"] | Extract<CommandNode, { type: "Function" }>["body"]
@@ -31,14 +39,14 @@ export function walkCode(reader: Reader, code: string, scope: Scope, folders: Fo
 
 /** Goes through one script, following the folders that the shell may be in. */
 class Walker {
-  private readonly coverage: Coverage
+  private readonly ranges: ParsedRanges
   private isBroken = false
 
   constructor(
     private readonly reader: Reader,
     private readonly source: string,
   ) {
-    this.coverage = new Coverage(source)
+    this.ranges = new ParsedRanges(source)
   }
 
   script(script: ParsedScript, scope: Scope, folders: Folders, start: number, end: number): Flow {
@@ -46,7 +54,7 @@ class Walker {
     this.isBroken = error !== undefined
     this.reader.spend((end - start) >> 6)
     const flow = this.list(script.commands, scope, folders)
-    if (error !== undefined || !this.coverage.isComplete(start, end)) {
+    if (error !== undefined || !this.ranges.isComplete(start, end)) {
       const reason = `The command does not parse${error ? `: ${error}` : ""}`
       this.reader.refuse(this.source.slice(start, end), reason)
     }
@@ -134,10 +142,10 @@ class Walker {
   }
 
   private compound(node: Node, scope: Scope, folders: Folders): Flow {
-    const { reader, coverage } = this
+    const { reader, ranges } = this
     const site = this.site(scope, folders)
     const words = (list: readonly Command["name"][]) =>
-      list.flatMap((word) => (word ? (coverage.add(word), readWords(word, site)) : []))
+      list.flatMap((word) => (word ? (ranges.add(word), readWords(word, site)) : []))
     switch (node.type) {
       case "CompoundList":
         return this.list(node.commands, scope, folders)
@@ -147,7 +155,7 @@ class Walker {
         this.list(node.body.commands, scope, folders)
         return stay(folders)
       case "Redirected": {
-        const input = readRedirects(node.redirects, site, coverage)
+        const input = readRedirects(node.redirects, site, ranges)
         const flow = this.node(node.command, { ...scope, input }, folders)
         return { ok: flow.ok, failed: union(flow.failed, folders) }
       }
@@ -170,7 +178,7 @@ class Walker {
         )
       case "For":
       case "Select": {
-        coverage.add(node.name)
+        ranges.add(node.name)
         const items = node.wordlist ? words(node.wordlist) : [scope.bound.get("@") ?? unknown()]
         const inner = bindLoop(
           reader,
@@ -181,7 +189,7 @@ class Walker {
         return repeat(folders, (start) => this.list(node.body.commands, inner, start))
       }
       case "ArithmeticFor":
-        coverage.add({ pos: node.pos, end: this.source.lastIndexOf("))", node.body.pos) })
+        ranges.add({ pos: node.pos, end: this.source.lastIndexOf("))", node.body.pos) })
         for (const part of [node.initialize, node.test, node.update]) readArithmetic(part, site)
         return repeat(folders, (start) => this.list(node.body.commands, scope, start))
       case "Case": {
@@ -194,22 +202,22 @@ class Walker {
         return stay(reached)
       }
       case "TestCommand":
-        coverage.add(node)
+        ranges.add(node)
         this.test(node.expression, site)
         return stay(folders)
       case "ArithmeticCommand":
-        coverage.add(node)
-        if (!node.expression) coverage.reject()
+        ranges.add(node)
+        if (!node.expression) ranges.reject()
         readArithmetic(node.expression, site)
         return stay(folders)
       case "Function":
       case "Coproc":
-        if (node.name) coverage.add(node.name)
+        if (node.name) ranges.add(node.name)
         reader.doubt(this.source.slice(node.pos, node.end), "It defines commands of its own")
         this.node(node.body, { ...scope, bound: new Map(), input: PIPE }, folders)
         return stay(folders)
       default:
-        coverage.reject()
+        ranges.reject()
         return stay(folders)
     }
   }
@@ -236,22 +244,22 @@ class Walker {
   }
 
   private command(node: Command, scope: Scope, folders: Folders): Flow {
-    const { reader, coverage } = this
+    const { reader, ranges } = this
     const site = this.site(scope, folders)
     const settings: Arg[] = []
     const args: Arg[] = []
     let redirected = false
     for (const item of node.name ? [...node.prefix, node.name, ...node.suffix] : node.prefix) {
       if (item.type === "Word") {
-        coverage.add(item)
+        ranges.add(item)
         for (const arg of readWords(item, site)) args.push(arg)
       } else if (item.type === "Assignment") {
-        coverage.add(item)
+        ranges.add(item)
         ;(args.length === 0 ? settings : args).push(readAssignment(item, site))
       } else redirected = true
     }
-    coverage.endCommand(node.end)
-    const input = redirected ? readRedirects(node.redirects, site, coverage) : scope.input
+    ranges.endCommand(node.end)
+    const input = redirected ? readRedirects(node.redirects, site, ranges) : scope.input
     if (args.length === 0) {
       for (const setting of settings) setVariable(reader, scope, setting, false)
       // `$(<file)` only reads, but zsh hands a lone redirect to a pager.

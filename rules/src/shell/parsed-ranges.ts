@@ -7,7 +7,7 @@ const SYNTAX =
 const AFTER_COMMAND = /(?:[ \t]|\\\n)*\(/y
 
 /** The parser skips some broken input without an error, so its tree must account for all the text. */
-export class Coverage {
+export class ParsedRanges {
   private readonly ranges: { pos: number; end: number }[] = []
   private inOrder = true
   private broken = false

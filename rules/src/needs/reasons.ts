@@ -1,3 +1,4 @@
+import { shortenText } from "@reins/protocol/text"
 import { showMarks } from "../patterns/marks"
 
 export const EACH_TIME = "Must be approved each time"
@@ -10,8 +11,8 @@ const MOST_CHARS = 80
 
 /** Keeps a long command or pattern from swamping a sentence. */
 export function brief(text: string): string {
-  if (text.length <= MOST_CHARS && !text.includes("\n")) return text
-  return `${text.slice(0, MOST_CHARS).split("\n", 1)[0]}…`
+  const [line = ""] = text.split("\n", 1)
+  return shortenText(line === text ? line : `${line}…`, MOST_CHARS)
 }
 
 export const guardedReason = (place: string) =>
