@@ -1,13 +1,17 @@
 import { isIPv6 } from "node:net"
+import { ensurePrivateFolder } from "@reins/disk"
 import { systemClock, type Clock } from "@reins/protocol"
+import { Alarm } from "./core/alarm"
+import { Hub } from "./core/hub"
+import { createRelay, type Relay } from "./core/relay"
+import { Tasks } from "./core/tasks"
 import { createApp } from "./http/app"
 import { listen, type Listener } from "./http/listen"
-import { Hub } from "./live/hub"
-import { Relay } from "./relay"
+import { noticeFor } from "./push/notices"
 import { readSettings } from "./settings"
-import { ensurePrivateFolder } from "./storage/files"
 import { openSqlite } from "./storage/sqlite"
 import { certificatesFor, type Certificates } from "./tls/certificates"
+import { Upkeep } from "./upkeep"
 
 const CERTIFICATE_CHECK_MS = 15_000
 
@@ -46,6 +50,13 @@ async function keepCertificateFresh(relay: Relay, listener: Listener, certificat
   }, CERTIFICATE_CHECK_MS)
 }
 
+async function closeRelay({ tasks, hub, db }: Relay): Promise<void> {
+  tasks.closing = true
+  hub.dropAll()
+  await tasks.finish()
+  await db.close()
+}
+
 export async function startRelay(options: RelayOptions): Promise<RunningRelay> {
   const { dataFolder, port = 0, lan = false, webFolder } = options
   const { clock = systemClock, env = process.env, print = console.log } = options
@@ -55,16 +66,29 @@ export async function startRelay(options: RelayOptions): Promise<RunningRelay> {
   const hub = new Hub()
   const db = settings.DATABASE_URL
     ? await (await import("./storage/postgres")).openPostgres(settings.DATABASE_URL, hub)
-    : await openSqlite(dataFolder, hub)
+    : openSqlite(dataFolder, hub)
 
   try {
     const certificates = lan ? await certificatesFor(dataFolder, settings) : undefined
     const authority = certificates?.authority ?? null
-    const relay = new Relay(db, hub, { settings, clock, print, webFolder, secured: lan, authority })
+    const relay: Relay = createRelay({
+      db,
+      hub,
+      tasks: new Tasks(),
+      alarm: new Alarm(clock),
+      clock,
+      settings,
+      print,
+      webFolder,
+      secured: lan,
+      authority,
+      onMilestone: (tx, milestone) => noticeFor(relay, tx, milestone),
+    })
+    const upkeep = new Upkeep(relay)
     const app = await createApp(relay)
     const host = settings.REINS_BIND ?? (lan ? "0.0.0.0" : "127.0.0.1")
     const listener = await listen(app.server, { host, port }, await certificates?.current())
-    await relay.upkeep.start()
+    await upkeep.start()
     const renewal = certificates && (await keepCertificateFresh(relay, listener, certificates))
 
     const local =
@@ -79,7 +103,8 @@ export async function startRelay(options: RelayOptions): Promise<RunningRelay> {
       authority,
       close() {
         clearInterval(renewal)
-        return (closing ??= Promise.all([listener.close(), relay.close()]).then(() => {}))
+        upkeep.stop()
+        return (closing ??= Promise.all([listener.close(), closeRelay(relay)]).then(() => {}))
       },
     }
   } catch (error) {

@@ -1,27 +1,20 @@
 import { setImmediate as nextTurn } from "node:timers/promises"
-import { proDeadline } from "./accounts/pro"
+import { ACCOUNT_DEADLINES } from "./accounts/deadlines"
 import { eraseHistories } from "./agents/erasure"
-import type { Change } from "./change"
+import type { Deadline } from "./core/deadline"
+import type { Relay } from "./core/relay"
 import { releaseDeadLinks } from "./live/presence"
 import { logFailure } from "./log"
 import { messageDeadline } from "./messages/receipts"
-import type { Relay } from "./relay"
 import { requestDeadline } from "./requests/closing"
 import { ruleDeadline } from "./rules/expiry"
-import type { Query } from "./storage/query"
 
-/** A kind of record that falls due. Deadlines live in the database, so a restart loses none. */
-export interface Deadline {
-  earliest: Query<void, { userId: string; at: number | null }>
-  /** Settles all of the account's records that are due. */
-  settle(change: Change): Promise<void>
-}
+const DEADLINES = [requestDeadline, messageDeadline, ruleDeadline, ...ACCOUNT_DEADLINES]
 
 /** This also catches what another relay left behind, and what fell due while the computer slept. */
 const ROUND_MS = 2000
 
 export class Upkeep {
-  private alarm: { at: number; cancel: () => void } | null = null
   private rounds: NodeJS.Timeout | undefined
   private busy = false
   private again = false
@@ -30,6 +23,7 @@ export class Upkeep {
   constructor(private readonly relay: Relay) {}
 
   async start(): Promise<void> {
+    this.relay.alarm.start(() => this.sweepSoon())
     await this.sweep()
     this.rounds = setInterval(() => {
       this.relay.hub.checkPulses(ROUND_MS)
@@ -41,18 +35,7 @@ export class Upkeep {
 
   stop(): void {
     clearInterval(this.rounds)
-    this.alarm?.cancel()
-  }
-
-  wakeAt(at: number): void {
-    if (this.relay.tasks.closing || (this.alarm && this.alarm.at <= at)) return
-    this.alarm?.cancel()
-    const { clock } = this.relay
-    const cancel = clock.after(at - clock.now(), () => {
-      this.alarm = null
-      this.sweepSoon()
-    })
-    this.alarm = { at, cancel }
+    this.relay.alarm.stop()
   }
 
   private sweepSoon(): void {
@@ -66,7 +49,7 @@ export class Upkeep {
       do {
         this.again = false
         await releaseDeadLinks(this.relay)
-        for (const deadline of [requestDeadline, messageDeadline, proDeadline, ruleDeadline]) {
+        for (const deadline of DEADLINES) {
           await this.settleDue(deadline)
         }
       } while (this.again && !this.relay.tasks.closing)
@@ -83,7 +66,7 @@ export class Upkeep {
     while (!relay.tasks.closing) {
       const next = await relay.db.reader.first(earliest, undefined)
       if (!next || next.at === null) return
-      if (next.at > relay.clock.now()) return this.wakeAt(next.at)
+      if (next.at > relay.clock.now()) return relay.alarm.wakeAt(next.at)
       await relay.write(next.userId, settle)
       await nextTurn()
     }

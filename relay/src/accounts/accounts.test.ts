@@ -103,7 +103,9 @@ describe.each(STORES)("accounts on %s", (store) => {
       4401, 4401, 4401,
     ])
     expect(host.link.all("stop")).toMatchObject([{ agentId: "photos" }])
-    await expect.poll(() => site.dump(), { timeout: 30_000 }).toEqual(before)
+    // Only a hash stays, so that a computer which was offline learns to erase too.
+    const endedTokens = [{ hash: expect.any(String), reason: "account_deleted", userId: null }]
+    await expect.poll(() => site.dump(), { timeout: 30_000 }).toEqual({ ...before, endedTokens })
     await site.relay.close()
     const { dataFolder } = site.options
     for (const name of readdirSync(dataFolder)) {

@@ -1,30 +1,23 @@
-import { Refusal, type User } from "@reins/protocol"
-import type { Change } from "../change"
+import type { User } from "@reins/protocol"
+import type { Deadline } from "../core/deadline"
+import type { Transaction } from "../core/transaction"
+import { readUser, updateUser } from "../identity/users"
 import { endGrants } from "../rules/expiry"
 import { query } from "../storage/query"
-import type { Deadline } from "../upkeep"
-import { readUser, updateUser } from "./users"
 
 const TERM_MS = 30 * 24 * 60 * 60_000
 
 /** The local billing switch: on for 30 days from now, or off at once. */
-export async function switchPro(change: Change, active: boolean): Promise<User> {
-  if (!active) return lapse(change, { proExpiresAt: null })
-  const proExpiresAt = change.now + TERM_MS
-  change.wakeAt(proExpiresAt)
-  return updateUser(change, () => ({ isPro: 1, proExpiresAt }))
+export async function switchPro(tx: Transaction, active: boolean): Promise<User> {
+  if (!active) return lapse(tx, { proExpiresAt: null })
+  const proExpiresAt = tx.now + TERM_MS
+  tx.wakeAt(proExpiresAt)
+  return updateUser(tx, () => ({ isPro: 1, proExpiresAt }))
 }
 
-async function lapse(change: Change, fields?: { proExpiresAt: null }): Promise<User> {
-  await endGrants(change)
-  return updateUser(change, () => ({ isPro: 0, ...fields }))
-}
-
-/** When Pro ends. A grant never outlasts that, so an offline host ends it on time too. */
-export async function requirePro({ sql, userId, now }: Change): Promise<number> {
-  const { isPro, proExpiresAt } = await readUser(sql, userId, now)
-  if (!isPro || !proExpiresAt) throw new Refusal("pro_required", "Temporary rules need Pro")
-  return Date.parse(proExpiresAt)
+async function lapse(tx: Transaction, fields?: { proExpiresAt: null }): Promise<User> {
+  await endGrants(tx)
+  return updateUser(tx, () => ({ isPro: 0, ...fields }))
 }
 
 export const proDeadline: Deadline = {
@@ -36,7 +29,7 @@ export const proDeadline: Deadline = {
       .orderBy("proExpiresAt")
       .limit(1),
   ),
-  async settle(change) {
-    if (!(await readUser(change.sql, change.userId, change.now)).isPro) await lapse(change)
+  async settle(tx) {
+    if (!(await readUser(tx.sql, tx.userId, tx.now)).isPro) await lapse(tx)
   },
 }

@@ -1,22 +1,26 @@
-import { codeRequestSchema, proSwitchSchema, userPatchSchema, verifySchema } from "@reins/protocol"
-import { eraseHistories, queueErasure } from "../agents/erasure"
-import { stopAgent } from "../agents/stop"
-import type { Change } from "../change"
-import { DONE, type Handlers } from "../http/handlers"
-import { flag } from "../storage/tables"
-import { redeemCode, sendCode } from "./one-time-codes"
+import {
+  codeRequestSchema,
+  proSwitchSchema,
+  REVOKED,
+  userPatchSchema,
+  verifySchema,
+} from "@reins/protocol"
+import { eraseAgentsOfAccount, eraseHistories } from "../agents/erasure"
+import { DONE, type Handlers } from "../core/handlers"
+import type { Transaction } from "../core/transaction"
+import { noteAccountDeleted } from "../identity/ended-tokens"
+import { redeemCode, sendCode } from "../identity/one-time-codes"
+import { revokeTokens } from "../identity/tokens"
+import { readUser, signIn, updateUser } from "../identity/users"
+import { flag } from "../storage/columns"
 import { switchPro } from "./pro"
-import { revokeTokens } from "./tokens"
-import { readUser, signIn, updateUser } from "./users"
 
-async function deleteAccount(change: Change): Promise<void> {
-  const { sql, userId, now } = change
+async function deleteAccount(tx: Transaction): Promise<void> {
+  const { sql, userId, now } = tx
   const { email } = await readUser(sql, userId, now)
-  for (const agent of await change.agents.ofAccount()) {
-    if (!agent.deleted) await stopAgent(change, agent)
-    await queueErasure(change, agent)
-  }
-  await revokeTokens(change, "userId", userId)
+  await eraseAgentsOfAccount(tx)
+  await revokeTokens(tx, "userId", userId, REVOKED.accountDeleted)
+  await noteAccountDeleted(tx)
   await sql.once((db) => db.deleteFrom("oneTimeCodes").where("email", "=", email))
   await sql.once((db) => db.deleteFrom("users").where("id", "=", userId))
 }
@@ -26,20 +30,20 @@ export const signInRoutes = {
     sendCode(relay, { ...input(codeRequestSchema), purpose: "sign-in" }),
   "POST /auth/verify": ({ relay, input }) => {
     const { email, code } = input(verifySchema)
-    return redeemCode(relay, { email, purpose: "sign-in" }, code, (change) => signIn(change, email))
+    return redeemCode(relay, { email, purpose: "sign-in" }, code, (tx) => signIn(tx, email))
   },
 } satisfies Handlers
 
 export const accountRoutes = {
   "POST /auth/signout": async ({ write, caller }) => {
-    await write((change) => revokeTokens(change, "hash", caller.hash))
+    await write((tx) => revokeTokens(tx, "hash", caller.hash))
     return DONE
   },
   "GET /me": ({ relay, sql, caller }) => readUser(sql, caller.userId, relay.clock.now()),
   "PATCH /me": ({ write, input }) => {
     const { requests, timeSensitive } = input(userPatchSchema).notify
-    return write((change) =>
-      updateUser(change, (user) => ({
+    return write((tx) =>
+      updateUser(tx, (user) => ({
         notifyRequests: flag(requests ?? user.notifyRequests === 1),
         timeSensitive: flag(timeSensitive ?? user.timeSensitive === 1),
       })),
@@ -52,6 +56,6 @@ export const accountRoutes = {
   },
   "PUT /me/pro": ({ write, input }) => {
     const { active } = input(proSwitchSchema)
-    return write((change) => switchPro(change, active))
+    return write((tx) => switchPro(tx, active))
   },
 } satisfies Handlers

@@ -1,11 +1,11 @@
 import { isoTime, Refusal, stopApplies, type AgentReport } from "@reins/protocol"
-import type { Change } from "../change"
-import { columns, query } from "../storage/query"
-import { reportOf, type AgentRow } from "./records"
+import { reportOf, type AgentRow } from "../core/agents"
+import type { Transaction } from "../core/transaction"
+import { columns, query, type Params } from "../storage/query"
 
-const insert = query((db, $: Pick<AgentRow, "userId" | "hostId" | "id" | "report">) =>
+const insert = query((db, param: Params<Pick<AgentRow, "userId" | "hostId" | "id" | "report">>) =>
   db.insertInto("agents").values({
-    ...columns($, ["userId", "hostId", "id", "report"]),
+    ...columns(param, ["userId", "hostId", "id", "report"]),
     archived: 0,
     retired: 0,
     deleted: 0,
@@ -16,14 +16,17 @@ const insert = query((db, $: Pick<AgentRow, "userId" | "hostId" | "id" | "report
     sendCount: 0,
     rulesVersion: 0,
     hostRulesVersion: 0,
+    sentRulesVersion: 0,
+    awaitsKeptRules: 0,
+    questionCount: 0,
   }),
 )
 
-export async function recordReport(change: Change, hostId: string, report: AgentReport) {
-  const agent = await change.agents.find(report.id)
-  if (!agent) return addAgent(change, hostId, report)
+export async function recordReport(tx: Transaction, hostId: string, report: AgentReport) {
+  const agent = await tx.agents.find(report.id)
+  if (!agent) return addAgent(tx, hostId, report)
   if (agent.hostId !== hostId) throw new Refusal("forbidden", "That agent is on another computer")
-  if (agent.deleted) return change.toHost(hostId, { type: "forget", agentId: agent.id })
+  if (agent.deleted) return tx.toHost(hostId, { type: "forget", agentId: agent.id })
 
   const before = reportOf(agent)
   const started = report.state !== "stopped" && report.runId !== before.runId
@@ -38,14 +41,14 @@ export async function recordReport(change: Change, hostId: string, report: Agent
   agent.report = JSON.stringify(report)
 }
 
-async function addAgent(change: Change, hostId: string, report: AgentReport): Promise<void> {
+async function addAgent(tx: Transaction, hostId: string, report: AgentReport): Promise<void> {
   // A computer that lost its records has made a new id for an old name.
-  for (const earlier of await change.agents.ofHost(hostId)) {
+  for (const earlier of await tx.agents.ofHost(hostId)) {
     if (!earlier.deleted && reportOf(earlier).handle === report.handle) retireAgent(earlier)
   }
-  const { userId } = change
-  await change.sql.run(insert, { userId, hostId, id: report.id, report: JSON.stringify(report) })
-  change.agents.announce(await change.agents.require(report.id))
+  const { userId } = tx
+  await tx.sql.run(insert, { userId, hostId, id: report.id, report: JSON.stringify(report) })
+  tx.agents.announce(await tx.agents.require(report.id))
 }
 
 export function retireAgent(agent: AgentRow): void {

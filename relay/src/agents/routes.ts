@@ -1,26 +1,27 @@
 import { agentPatchSchema, agentStartSchema, isoTime, Refusal } from "@reins/protocol"
-import type { Change } from "../change"
-import { DONE, wholeList, type Handlers } from "../http/handlers"
-import { flag } from "../storage/tables"
+import { agentOf, listAgents, requireOnline, type AgentRow } from "../core/agents"
+import { DONE, wholeList, type Handlers } from "../core/handlers"
+import type { Transaction } from "../core/transaction"
+import { flag } from "../storage/columns"
 import { eraseHistories, queueErasure } from "./erasure"
-import { agentOf, listAgents, requireOnline, type AgentRow } from "./records"
 import { stopAgent } from "./stop"
 
-function startAgent(change: Change, agent: AgentRow, task: string): void {
+function startAgent(tx: Transaction, agent: AgentRow, task: string): void {
   const { name, canStart, status } = agentOf(agent)
   if (!canStart) throw new Refusal("cannot_start", `${name} can only be started on its computer`)
   requireOnline(agent)
   if (status !== "stopped") throw new Refusal("already_running", `${name} is already running`)
-  change.toHost(agent.hostId, { type: "start", agentId: agent.id, task, at: isoTime(change.now) })
+  tx.toHost(agent.hostId, { type: "start", agentId: agent.id, task, at: isoTime(tx.now) })
 }
 
-async function deleteAgent(change: Change, agent: AgentRow): Promise<void> {
-  await stopAgent(change, agent)
-  change.toHost(agent.hostId, { type: "forget", agentId: agent.id })
+async function deleteAgent(tx: Transaction, agent: AgentRow): Promise<void> {
+  await stopAgent(tx, agent)
+  tx.toHost(agent.hostId, { type: "forget", agentId: agent.id })
   for (const table of ["rules", "messages"] as const) {
-    await change.sql.once((db) => db.deleteFrom(table).where("agentKey", "=", agent.key))
+    await tx.sql.once((db) => db.deleteFrom(table).where("agentKey", "=", agent.key))
   }
-  await queueErasure(change, agent)
+  await queueErasure(tx, agent)
+  await tx.reach({ type: "agent.deleted", agent })
   Object.assign(agent, { deleted: 1, report: "{}", name: null })
 }
 
@@ -41,7 +42,7 @@ export const agentRoutes = {
   },
   "POST /agents/:id/start": async ({ withAgent, input }) => {
     const { task } = input(agentStartSchema)
-    await withAgent(async (change, agent) => startAgent(change, agent, task))
+    await withAgent(async (tx, agent) => startAgent(tx, agent, task))
     return DONE
   },
 } satisfies Handlers

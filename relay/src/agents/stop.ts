@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto"
 import { isoTime, stopApplies, type HostOrder, type StopAim } from "@reins/protocol"
-import type { Change } from "../change"
-import type { Relay } from "../relay"
+import { readAgent, reportOf, type AgentRow } from "../core/agents"
+import type { Relay } from "../core/relay"
+import type { Transaction } from "../core/transaction"
 import { closePending } from "../requests/closing"
-import { readAgent, reportOf, type AgentRow } from "./records"
 
 /** The Stop that the host has yet to confirm. */
 export function stopOrder({ id, stopId, stopAt, stoppedRunId }: AgentRow): HostOrder | undefined {
@@ -22,13 +22,17 @@ function aimStop(agent: AgentRow, aim: StopAim, now: number): boolean {
   return true
 }
 
-export async function stopAgent(change: Change, agent: AgentRow, aim: StopAim = {}): Promise<void> {
+export async function stopAgent(
+  tx: Transaction,
+  agent: AgentRow,
+  aim: StopAim = {},
+): Promise<void> {
   // Also when the Stop was for an earlier run, the phone is answered with the true status.
-  change.agents.announce(agent)
-  if (!aimStop(agent, aim, change.now)) return
+  tx.agents.announce(agent)
+  if (!aimStop(agent, aim, tx.now)) return
   // The order goes first, so that the agent does not take a denial and carry on.
-  change.toHost(agent.hostId, stopOrder(agent)!)
-  await closePending(change, agent, "stopped")
+  tx.toHost(agent.hostId, stopOrder(agent)!)
+  await closePending(tx, agent, "stopped")
 }
 
 /** A Stop that cannot be stored, as on a full disk, still goes to a connected host. */
@@ -45,9 +49,4 @@ export async function passOnUnstored(
 
 export function confirmStop(agent: AgentRow, stopId: string): void {
   if (agent.stopId === stopId) agent.stopId = agent.stopAt = null
-}
-
-/** Whether the owner has stopped the run that a request came from. */
-export function isStopped(agent: AgentRow, request: { runId: string | null }): boolean {
-  return request.runId === agent.stoppedRunId
 }

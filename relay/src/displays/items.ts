@@ -1,25 +1,25 @@
 import { randomUUID } from "node:crypto"
 import { isoTime, Refusal, type DisplayContent, type DisplayItem } from "@reins/protocol"
-import type { Change } from "../change"
+import type { Transaction } from "../core/transaction"
 import { notFound } from "../refusals"
-import { columns, query, type Sql } from "../storage/query"
+import { columns, query, type Params, type Sql } from "../storage/query"
 import type { Tables } from "../storage/tables"
 import { checkPhoto } from "./photos"
 import { requireDisplay, saveDisplay, type DisplayRow } from "./records"
 
 type Shown = { displayId: string }
 
-const bodyOn = query((db, $: Shown) =>
-  db.selectFrom("displayItems").select("body").where("displayId", "=", $.displayId),
+const bodyOn = query((db, param: Params<Shown>) =>
+  db.selectFrom("displayItems").select("body").where("displayId", "=", param("displayId")),
 )
-const photoOn = query((db, $: Shown) =>
-  db.selectFrom("displayItems").selectAll().where("displayId", "=", $.displayId),
+const photoOn = query((db, param: Params<Shown>) =>
+  db.selectFrom("displayItems").selectAll().where("displayId", "=", param("displayId")),
 )
-const remove = query((db, $: Shown) =>
-  db.deleteFrom("displayItems").where("displayId", "=", $.displayId),
+const remove = query((db, param: Params<Shown>) =>
+  db.deleteFrom("displayItems").where("displayId", "=", param("displayId")),
 )
-const insert = query((db, $: Tables["displayItems"]) =>
-  db.insertInto("displayItems").values(columns($, ["displayId", "body", "photo"])),
+const insert = query((db, param: Params<Tables["displayItems"]>) =>
+  db.insertInto("displayItems").values(columns(param, ["displayId", "body", "photo"])),
 )
 
 const itemOf = ({ body }: { body: string }) => JSON.parse(body) as DisplayItem
@@ -39,18 +39,18 @@ export async function readPhoto(sql: Sql, displayId: string) {
 }
 
 async function setItem(
-  change: Change,
+  tx: Transaction,
   display: DisplayRow,
   item: DisplayItem | null,
   photo: string | null = null,
 ) {
   const displayId = display.id
-  await change.sql.run(remove, { displayId })
-  if (item) await change.sql.run(insert, { displayId, body: JSON.stringify(item), photo })
-  await saveDisplay(change, { ...display, currentItemId: item?.id ?? null })
+  await tx.sql.run(remove, { displayId })
+  if (item) await tx.sql.run(insert, { displayId, body: JSON.stringify(item), photo })
+  await saveDisplay(tx, { ...display, currentItemId: item?.id ?? null })
   const frame = JSON.stringify({ type: "display.item", displayId, item })
-  change.emit({ type: "owners", frame })
-  change.emit({ type: "display", displayId, frame, showsAgents: showsAgents(item) })
+  tx.emit({ type: "owners", frame })
+  tx.emit({ type: "display", displayId, frame, showsAgents: showsAgents(item) })
 }
 
 function splitPhoto(content: DisplayContent) {
@@ -60,12 +60,12 @@ function splitPhoto(content: DisplayContent) {
 }
 
 export async function showItem(
-  change: Change,
+  tx: Transaction,
   displayId: string,
   content: DisplayContent,
   { replace, agentId = null }: { replace: boolean; agentId?: string | null },
 ): Promise<DisplayItem> {
-  const display = await requireDisplay(change.sql, change.userId, displayId)
+  const display = await requireDisplay(tx.sql, tx.userId, displayId)
   if (display.currentItemId && !replace) {
     throw new Refusal("display_occupied", `${display.name} is already showing something`)
   }
@@ -77,12 +77,12 @@ export async function showItem(
     ...shown,
     sentBy,
     agentId,
-    createdAt: isoTime(change.now),
+    createdAt: isoTime(tx.now),
   }
-  await setItem(change, display, item, photo)
+  await setItem(tx, display, item, photo)
   return item
 }
 
-export async function clearItem(change: Change, displayId: string): Promise<void> {
-  await setItem(change, await requireDisplay(change.sql, change.userId, displayId), null)
+export async function clearItem(tx: Transaction, displayId: string): Promise<void> {
+  await setItem(tx, await requireDisplay(tx.sql, tx.userId, displayId), null)
 }

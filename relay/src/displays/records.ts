@@ -1,28 +1,34 @@
 import { randomUUID } from "node:crypto"
 import type { Display } from "@reins/protocol"
-import { issueToken, revokeTokens } from "../accounts/tokens"
-import type { Change } from "../change"
+import type { Transaction } from "../core/transaction"
+import { issueToken, revokeTokens } from "../identity/tokens"
 import { notFound } from "../refusals"
-import { columns, query, type Sql } from "../storage/query"
+import { columns, query, type Params, type Sql } from "../storage/query"
 import type { Tables } from "../storage/tables"
 
 export type DisplayRow = Tables["displays"]
 type DisplayKey = Pick<DisplayRow, "userId" | "id">
 const MUTABLE = ["currentItemId", "link", "relayId"] as const
 
-const store = query((db, $: DisplayRow) =>
+const store = query((db, param: Params<DisplayRow>) =>
   db
     .insertInto("displays")
-    .values(columns($, ["id", "userId", "name", "pairedAt", ...MUTABLE]))
-    .onConflict((conflict) => conflict.column("id").doUpdateSet(columns($, MUTABLE))),
+    .values(columns(param, ["id", "userId", "name", "pairedAt", ...MUTABLE]))
+    .onConflict((conflict) => conflict.column("id").doUpdateSet(columns(param, MUTABLE))),
 )
-const ofAccount = query((db, $: { userId: string }) =>
-  db.selectFrom("displays").selectAll().where("userId", "=", $.userId).orderBy("pairedAt"),
+const ofAccount = query((db, param: Params<{ userId: string }>) =>
+  db.selectFrom("displays").selectAll().where("userId", "=", param("userId")).orderBy("pairedAt"),
 )
-const byId = query((db, $: DisplayKey) =>
-  db.selectFrom("displays").selectAll().where("userId", "=", $.userId).where("id", "=", $.id),
+const byId = query((db, param: Params<DisplayKey>) =>
+  db
+    .selectFrom("displays")
+    .selectAll()
+    .where("userId", "=", param("userId"))
+    .where("id", "=", param("id")),
 )
-const remove = query((db, $: DisplayKey) => db.deleteFrom("displays").where("id", "=", $.id))
+const remove = query((db, param: Params<DisplayKey>) =>
+  db.deleteFrom("displays").where("id", "=", param("id")),
+)
 
 const displayOf = ({ id, userId, name, link, currentItemId }: DisplayRow): Display => ({
   id,
@@ -42,17 +48,17 @@ export async function requireDisplay(sql: Sql, userId: string, id: string): Prom
   return row
 }
 
-export async function saveDisplay(change: Change, row: DisplayRow): Promise<Display> {
-  await change.sql.run(store, row)
+export async function saveDisplay(tx: Transaction, row: DisplayRow): Promise<Display> {
+  await tx.sql.run(store, row)
   const display = displayOf(row)
-  change.toOwners({ type: "display.updated", display })
+  tx.toOwners({ type: "display.updated", display })
   return display
 }
 
-export async function pairDisplay(change: Change, name: string) {
-  const { sql, userId, now } = change
+export async function pairDisplay(tx: Transaction, name: string) {
+  const { sql, userId, now } = tx
   const blank = { currentItemId: null, link: null, relayId: null }
-  const display = await saveDisplay(change, {
+  const display = await saveDisplay(tx, {
     id: randomUUID(),
     userId,
     name,
@@ -65,20 +71,20 @@ export async function pairDisplay(change: Change, name: string) {
   }
 }
 
-export async function unpairDisplay(change: Change, id: string): Promise<void> {
-  await change.sql.run(remove, await requireDisplay(change.sql, change.userId, id))
-  await revokeTokens(change, "subjectId", id)
-  change.toOwners({ type: "display.removed", displayId: id })
+export async function unpairDisplay(tx: Transaction, id: string): Promise<void> {
+  await tx.sql.run(remove, await requireDisplay(tx.sql, tx.userId, id))
+  await revokeTokens(tx, "subjectId", id)
+  tx.toOwners({ type: "display.removed", displayId: id })
 }
 
-export async function linkDisplay(change: Change, id: string, link: string): Promise<void> {
-  const row = await requireDisplay(change.sql, change.userId, id)
-  await saveDisplay(change, { ...row, link, relayId: change.relay.db.relayId })
+export async function linkDisplay(tx: Transaction, id: string, link: string): Promise<void> {
+  const row = await requireDisplay(tx.sql, tx.userId, id)
+  await saveDisplay(tx, { ...row, link, relayId: tx.relay.db.relayId })
 }
 
-export async function unlinkDisplay(change: Change, id: string, link: string): Promise<void> {
-  const row = await change.sql.first(byId, { userId: change.userId, id })
+export async function unlinkDisplay(tx: Transaction, id: string, link: string): Promise<void> {
+  const row = await tx.sql.first(byId, { userId: tx.userId, id })
   if (row?.link !== link) return
-  await saveDisplay(change, { ...row, link: null, relayId: null })
-  change.emit({ type: "linked", subjectId: id, link: null })
+  await saveDisplay(tx, { ...row, link: null, relayId: null })
+  tx.emit({ type: "linked", subjectId: id, link: null })
 }

@@ -1,7 +1,7 @@
 import { agentItemSchema, displayContentSchema, displayExitSchema } from "@reins/protocol"
-import { redeemCode, sendCode, type CodeKey } from "../accounts/one-time-codes"
-import { readUser, signIn } from "../accounts/users"
-import { DONE, wholeList, type Call, type Handlers } from "../http/handlers"
+import { DONE, wholeList, type Call, type Handlers } from "../core/handlers"
+import { redeemCode, sendCode, type CodeKey } from "../identity/one-time-codes"
+import { readUser, signIn } from "../identity/users"
 import { clearItem, readItem, readPhoto, showItem } from "./items"
 import { listDisplays, requireDisplay, unpairDisplay } from "./records"
 
@@ -11,7 +11,7 @@ const getDisplays = async ({ sql, caller }: Call) =>
 const show =
   (replace: boolean) =>
   ({ write, id, input }: Call) =>
-    write((change) => showItem(change, id, input(displayContentSchema), { replace }))
+    write((tx) => showItem(tx, id, input(displayContentSchema), { replace }))
 
 async function exitKey({ relay, sql, caller }: Call): Promise<CodeKey> {
   const { email } = await readUser(sql, caller.userId, relay.clock.now())
@@ -21,7 +21,7 @@ async function exitKey({ relay, sql, caller }: Call): Promise<CodeKey> {
 export const ownerDisplayRoutes = {
   "GET /displays": getDisplays,
   "DELETE /displays/:id": async ({ write, id }) => {
-    await write((change) => unpairDisplay(change, id))
+    await write((tx) => unpairDisplay(tx, id))
     return DONE
   },
   "GET /displays/:id/item": async ({ sql, caller, id }) => {
@@ -31,7 +31,7 @@ export const ownerDisplayRoutes = {
   "POST /displays/:id/item": show(false),
   "PUT /displays/:id/item": show(true),
   "DELETE /displays/:id/item": async ({ write, id }) => {
-    await write((change) => clearItem(change, id))
+    await write((tx) => clearItem(tx, id))
     return DONE
   },
 } satisfies Handlers
@@ -43,9 +43,9 @@ export const displayModeRoutes = {
     const { code } = call.input(displayExitSchema)
     const key = await exitKey(call)
     await redeemCode(call.relay, key, code, async () => {})
-    return call.write(async (change) => {
-      await unpairDisplay(change, call.caller.subjectId)
-      return signIn(change, key.email)
+    return call.write(async (tx) => {
+      await unpairDisplay(tx, call.caller.subjectId)
+      return signIn(tx, key.email)
     })
   },
 } satisfies Handlers
@@ -54,9 +54,9 @@ export const hostDisplayRoutes = {
   "GET /host/displays": getDisplays,
   "PUT /host/displays/:id/item": ({ write, caller, id, input }) => {
     const { agentId, content } = input(agentItemSchema)
-    return write(async (change) => {
-      await change.agents.reportedBy(caller.subjectId, agentId)
-      return showItem(change, id, content, { replace: true, agentId })
+    return write(async (tx) => {
+      await tx.agents.reportedBy(caller.subjectId, agentId)
+      return showItem(tx, id, content, { replace: true, agentId })
     })
   },
 } satisfies Handlers

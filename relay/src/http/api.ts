@@ -8,19 +8,19 @@ import {
   type OwnerRoutes,
 } from "@reins/protocol"
 import type { FastifyInstance, FastifyRequest } from "fastify"
-import { accountRoutes, signInRoutes } from "../accounts/routes"
-import { authenticate, bearerOf, isValid, type Caller, type Role } from "../accounts/tokens"
-import { readAgent } from "../agents/records"
 import { agentRoutes } from "../agents/routes"
-import { displayModeRoutes, hostDisplayRoutes, ownerDisplayRoutes } from "../displays/routes"
+import { readAgent } from "../core/agents"
+import type { Caller, Role } from "../core/caller"
+import { DONE, type AllHandlers, type Call, type OpenCall } from "../core/handlers"
+import type { Relay } from "../core/relay"
+import { hostRoutes } from "../hosts/routes"
+import { authenticate, bearerOf, isValid } from "../identity/tokens"
 import { messageRoutes } from "../messages/records"
-import { claimRoutes, pairingRoutes } from "../pairing/routes"
 import { notFound, parse, signedOut } from "../refusals"
-import type { Relay } from "../relay"
 import { getRequests, requestRoutes } from "../requests/routes"
 import { ruleRoutes } from "../rules/routes"
 import { getSteps } from "../steps/history"
-import { DONE, type AllHandlers, type Call, type OpenCall } from "./handlers"
+import { ACCOUNT_ROUTES, RATE_LIMITED } from "./account-routes"
 import { isNavigation, sendApp } from "./web-app"
 
 const OPEN: AllHandlers<keyof OpenRoutes> = {
@@ -28,8 +28,7 @@ const OPEN: AllHandlers<keyof OpenRoutes> = {
     if (!relay.db.reachable) throw new Refusal("unavailable", "The relay cannot reach its database")
     return DONE
   },
-  ...signInRoutes,
-  ...claimRoutes,
+  ...ACCOUNT_ROUTES.open,
 }
 
 export const ROUTES_BY_ROLE: {
@@ -38,31 +37,29 @@ export const ROUTES_BY_ROLE: {
   host: AllHandlers<keyof HostRoutes>
 } = {
   owner: {
-    ...accountRoutes,
-    ...pairingRoutes,
+    ...ACCOUNT_ROUTES.owner,
+    ...hostRoutes,
     ...agentRoutes,
     ...requestRoutes,
     ...messageRoutes,
     ...ruleRoutes,
-    ...ownerDisplayRoutes,
     "GET /agents/:id/steps": getSteps,
   },
-  display: displayModeRoutes,
+  display: ACCOUNT_ROUTES.display,
   host: {
     "GET /host/agents/:id/steps": getSteps,
     "GET /host/agents/:id/requests": getRequests,
-    ...hostDisplayRoutes,
+    ...ACCOUNT_ROUTES.host,
   },
 }
 
-/** Routes that make or take a short code. */
-const RATE_LIMITED = /^POST \/(auth\/(code|verify)|pairing|display\/exit)/
 /** Routes that take a photo or rules. Every other body is small. */
 const LARGE_BODY = /\/(item|rules|decision)\b/
 const [LARGE_BYTES, SMALL_BYTES] = [LIMITS.photoBytes + 3 * 2 ** 20, 64 * 1024]
 
 const openCall = (relay: Relay, request: FastifyRequest): OpenCall => ({
   relay,
+  ip: request.ip,
   sql: relay.db.reader,
   input: (schema) =>
     parse(
@@ -76,17 +73,21 @@ function callBy(caller: Caller, relay: Relay, request: FastifyRequest): Call {
   if (!idSchema.safeParse(id).success) throw notFound("record")
   const hostId = caller.role === "host" ? caller.subjectId : undefined
   const write: Call["write"] = (work) =>
-    relay.write(caller.userId, async (change) => {
-      // It may have been revoked while its body was on the way.
-      if (!(await isValid(change.sql, caller))) throw signedOut()
-      return work(change)
-    })
+    relay.write(
+      caller.userId,
+      async (tx) => {
+        // It may have been revoked while its body was on the way.
+        if (!(await isValid(tx.sql, caller))) throw signedOut()
+        return work(tx)
+      },
+      caller.device,
+    )
   return {
     ...openCall(relay, request),
     caller,
     id,
     write,
-    withAgent: (work) => write(async (change) => work(change, await change.agents.require(id))),
+    withAgent: (work) => write(async (tx) => work(tx, await tx.agents.require(id))),
     readAgent: () => readAgent(relay.db.reader, caller.userId, id, hostId),
   }
 }
@@ -111,7 +112,7 @@ export function addApi(app: FastifyInstance, relay: Relay): void {
         // Before the body is read, so that a stranger cannot make the relay hold one.
         async onRequest(request, reply) {
           // The app's pages and the API share some paths.
-          if (relay.surroundings.webFolder && isNavigation(request)) return sendApp(reply)
+          if (relay.webFolder && isNavigation(request)) return sendApp(reply)
           callers.set(
             request,
             await authenticate(relay.db.reader, bearerOf(request.raw), [role as Role]),

@@ -1,11 +1,11 @@
 import rateLimit from "@fastify/rate-limit"
 import { ERROR_STATUS, Refusal } from "@reins/protocol"
 import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply } from "fastify"
-import { acceptSockets } from "../live/upgrade"
+import type { Relay } from "../core/relay"
 import { asRefusal, notFound } from "../refusals"
-import type { Relay } from "../relay"
 import { addApi } from "./api"
 import { isExposed } from "./exposure"
+import { acceptSockets } from "./upgrade"
 import { addWebApp, CONTENT_SECURITY_POLICY, isNavigation, sendApp } from "./web-app"
 
 const AUTHORITY_PATH = "/reins-ca.pem"
@@ -24,7 +24,7 @@ const refuse = (reply: FastifyReply, { code, message }: Refusal) =>
   reply.status(ERROR_STATUS[code]).send({ code, message })
 
 export async function createApp(relay: Relay): Promise<FastifyInstance> {
-  const { settings, authority, webFolder } = relay.surroundings
+  const { settings, authority, webFolder } = relay
   const proxies = settings.REINS_TRUST_PROXY
   const app = Fastify({
     trustProxy: typeof proxies === "number" ? (_, hop) => hop < proxies : proxies,

@@ -1,22 +1,22 @@
 import { Refusal } from "@reins/protocol"
-import { listAgents } from "../agents/records"
+import { listAgents } from "../core/agents"
 import { readItem, showsAgents } from "../displays/items"
 import { linkDisplay, unlinkDisplay } from "../displays/records"
-import type { LiveEvent } from "./events"
+import type { LiveEvent } from "../storage/events"
 import { Session } from "./session"
 
 /** A tablet in display mode. It is told what to show, and can ask for nothing. */
 export class DisplaySession extends Session {
   private showingAgents = false
-  private glances = ""
+  private sentAgents = ""
   private stale = false
   private refreshing = false
 
   protected async begin(): Promise<void> {
     const displayId = this.caller.subjectId
-    await this.goLive(async (change) => {
-      await linkDisplay(change, displayId, this.link)
-      const item = await readItem(change.sql, displayId)
+    await this.goLive(async (tx) => {
+      await linkDisplay(tx, displayId, this.link)
+      const item = await readItem(tx.sql, displayId)
       this.showingAgents = showsAgents(item)
       return { type: "display.item", displayId, item }
     })
@@ -35,14 +35,14 @@ export class DisplaySession extends Session {
     if (event.type === "linked" && event.subjectId === displayId && !event.link) this.wire.drop()
     if (event.type !== "display" || event.displayId !== displayId) return undefined
     this.showingAgents = event.showsAgents
-    this.glances = ""
+    this.sentAgents = ""
     this.refreshAgents()
     return event.frame
   }
 
   protected end(): Promise<void> {
     const { userId, subjectId } = this.caller
-    return this.relay.write(userId, (change) => unlinkDisplay(change, subjectId, this.link))
+    return this.relay.write(userId, (tx) => unlinkDisplay(tx, subjectId, this.link))
   }
 
   private refreshAgents(): void {
@@ -62,9 +62,9 @@ export class DisplaySession extends Session {
       const agents = (await listAgents(this.relay.db.reader, this.caller.userId))
         .filter(({ archived }) => !archived)
         .map(({ id, name, status }) => ({ id, name, status }))
-      const glances = JSON.stringify(agents)
-      if (glances !== this.glances) this.send({ type: "display.agents", agents })
-      this.glances = glances
+      const listed = JSON.stringify(agents)
+      if (listed !== this.sentAgents) this.send({ type: "display.agents", agents })
+      this.sentAgents = listed
     }
     this.refreshing = false
   }

@@ -1,7 +1,7 @@
 import { countSchema, fromHostSchema, Refusal, type FromHost } from "@reins/protocol"
 import { recordReport, retireAgent } from "../agents/reports"
 import { confirmStop } from "../agents/stop"
-import type { Change } from "../change"
+import type { Transaction } from "../core/transaction"
 import { recordReceipt } from "../messages/receipts"
 import { parse } from "../refusals"
 import { closeForHost, coverByRules } from "../requests/closing"
@@ -14,43 +14,43 @@ import { errorFrame, fieldOf, idIn } from "./session"
  * Applies what a host sent, in one transaction. A refused event is acknowledged like the rest, so
  * each handler refuses before it writes.
  */
-export async function applyBurst(change: Change, hostId: string, burst: unknown[]): Promise<void> {
-  const steps = new StepBatch(change)
+export async function applyBurst(tx: Transaction, hostId: string, burst: unknown[]): Promise<void> {
+  const steps = new StepBatch(tx)
   let through: number | undefined
   for (const frame of burst) {
     try {
       const event = parse(fromHostSchema, frame)
       if ("n" in event) through = event.n
-      await apply(change, hostId, event, steps)
+      await apply(tx, hostId, event, steps)
     } catch (error) {
       if (!(error instanceof Refusal)) throw error
       through = countSchema.safeParse(fieldOf(frame, "n")).data ?? through
-      refuse(change, hostId, frame, error)
+      refuse(tx, hostId, frame, error)
     }
   }
   await steps.store()
-  if (through !== undefined) change.toHost(hostId, { type: "ack", through })
+  if (through !== undefined) tx.toHost(hostId, { type: "ack", through })
 }
 
-async function apply(change: Change, hostId: string, event: FromHost, steps: StepBatch) {
-  const own = (agentId: string) => change.agents.reportedBy(hostId, agentId)
+async function apply(tx: Transaction, hostId: string, event: FromHost, steps: StepBatch) {
+  const own = (agentId: string) => tx.agents.reportedBy(hostId, agentId)
   switch (event.type) {
     case "step":
       return steps.add(await own(event.step.agentId), event.step)
     case "step.draft":
       return steps.draft(await own(event.agentId), event)
     case "agent":
-      return recordReport(change, hostId, event.agent)
+      return recordReport(tx, hostId, event.agent)
     case "agent.retired":
       return retireAgent(await own(event.agentId))
     case "request":
-      return recordRequest(change, await own(event.request.agentId), event.request)
+      return recordRequest(tx, await own(event.request.agentId), event.request)
     case "request.closed":
-      return closeForHost(change, hostId, event.requestId, event.cause)
+      return closeForHost(tx, hostId, event.requestId, event.cause)
     case "request.covered":
-      return coverByRules(change, hostId, event)
+      return coverByRules(tx, hostId, event)
     case "message.receipt":
-      return recordReceipt(change, hostId, event)
+      return recordReceipt(tx, hostId, event)
     case "rules.applied":
       return confirmRules(await own(event.agentId), event.version)
     case "stop.done":
@@ -60,12 +60,12 @@ async function apply(change: Change, hostId: string, event: FromHost, steps: Ste
   }
 }
 
-function refuse(change: Change, hostId: string, frame: unknown, refusal: Refusal): void {
+function refuse(tx: Transaction, hostId: string, frame: unknown, refusal: Refusal): void {
   const requestId = idIn(fieldOf(frame, "request"), "id")
-  change.toHost(hostId, errorFrame(refusal, { requestId: requestId ?? idIn(frame, "requestId") }))
+  tx.toHost(hostId, errorFrame(refusal, { requestId: requestId ?? idIn(frame, "requestId") }))
   if (!requestId) return
   // Nobody will see this request, so its agent should not wait ten minutes for an answer.
-  change.toHost(hostId, {
+  tx.toHost(hostId, {
     type: "decision",
     requestId,
     status: "denied",

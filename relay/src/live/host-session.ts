@@ -1,7 +1,7 @@
 import { fromHostSchema, Refusal } from "@reins/protocol"
-import { isLinked, linkHost, noteSeen, unlinkHost } from "../pairing/hosts"
+import { isLinked, linkHost, noteSeen, unlinkHost } from "../hosts/records"
 import { parse } from "../refusals"
-import type { LiveEvent } from "./events"
+import type { LiveEvent } from "../storage/events"
 import { applyBurst } from "./host-burst"
 import { Session } from "./session"
 import { welcome } from "./welcome"
@@ -18,11 +18,10 @@ export class HostSession extends Session {
     const { userId, subjectId: hostId } = this.caller
     while (!this.live && !this.wire.cutOff && burst.length > 0) await this.greet(burst.shift())
     if (!this.live || burst.length === 0) return
-    await this.relay.write(userId, async (change) => {
+    await this.relay.write(userId, async (tx) => {
       // A newer socket resends the same events, which these must not follow and undo.
-      if (!(await isLinked(change, hostId, this.link)))
-        return change.onDelivered(() => this.wire.drop())
-      await applyBurst(change, hostId, burst)
+      if (!(await isLinked(tx, hostId, this.link))) return tx.onDelivered(() => this.wire.drop())
+      await applyBurst(tx, hostId, burst)
     })
   }
 
@@ -37,13 +36,13 @@ export class HostSession extends Session {
     this.seenAt = performance.now()
     const { userId, subjectId } = this.caller
     this.relay.tasks.run("Noting that a host was seen", () =>
-      this.relay.write(userId, (change) => noteSeen(change, subjectId)),
+      this.relay.write(userId, (tx) => noteSeen(tx, subjectId)),
     )
   }
 
   protected end(): Promise<void> {
     const { userId, subjectId } = this.caller
-    return this.relay.write(userId, (change) => unlinkHost(change, subjectId, this.link))
+    return this.relay.write(userId, (tx) => unlinkHost(tx, subjectId, this.link))
   }
 
   private async greet(frame: unknown): Promise<void> {
@@ -55,9 +54,9 @@ export class HostSession extends Session {
       return this.refuse(error)
     }
     const hostId = this.caller.subjectId
-    await this.goLive(async (change) => {
-      await linkHost(change, hostId, this.link)
-      return welcome(change, hostId, hello)
+    await this.goLive(async (tx) => {
+      await linkHost(tx, hostId, this.link)
+      return welcome(tx, hostId, hello)
     })
   }
 }

@@ -1,17 +1,17 @@
 import { fromPhoneSchema, isoTime, Refusal, type FromPhone } from "@reins/protocol"
-import { readUser } from "../accounts/users"
-import { listAgents } from "../agents/records"
 import { passOnUnstored, stopAgent } from "../agents/stop"
-import type { Change } from "../change"
+import { listAgents } from "../core/agents"
+import type { Transaction } from "../core/transaction"
 import { listDisplays } from "../displays/records"
+import { listHosts } from "../hosts/records"
+import { readUser } from "../identity/users"
 import { interruptFor, sendMessage, takeBack } from "../messages/sending"
-import { listHosts } from "../pairing/hosts"
 import { parse, signedOut } from "../refusals"
 import { decide } from "../requests/decisions"
 import { findRequest, listPending, requestFrame, requestOf } from "../requests/records"
-import { TranscriptFeed } from "../steps/feed"
-import type { LiveEvent } from "./events"
+import type { LiveEvent } from "../storage/events"
 import { idIn, Session, type Ping } from "./session"
+import { TranscriptFeed } from "./transcript-feed"
 
 /** An owner's device. */
 export class PhoneSession extends Session {
@@ -32,6 +32,7 @@ export class PhoneSession extends Session {
         agents: await listAgents(sql, userId),
         displays: await listDisplays(sql, userId),
         pendingIds: [...this.owed],
+        deviceId: this.caller.device?.id,
       }
     })
     this.relay.tasks.run(
@@ -75,7 +76,7 @@ export class PhoneSession extends Session {
     if (!looking && !this.looking) return
     this.looking = looking
     await this.relay.db.broadcast(this.caller.userId, [
-      { type: "looking", link: this.link, looking },
+      { type: "looking", link: this.link, deviceId: this.caller.device?.id ?? this.link, looking },
     ])
   }
 
@@ -93,16 +94,16 @@ export class PhoneSession extends Session {
   private obey(frame: FromPhone): Promise<unknown> | void {
     switch (frame.type) {
       case "decision":
-        return this.write((change) => decide(change, frame.requestId, frame))
+        return this.write((tx) => decide(tx, frame.requestId, frame))
       case "message":
-        return this.write((change) => sendMessage(change, frame))
+        return this.write((tx) => sendMessage(tx, frame))
       case "message.interrupt":
-        return this.write((change) => interruptFor(change, frame.id))
+        return this.write((tx) => interruptFor(tx, frame.id))
       case "message.takeBack":
-        return this.write((change) => takeBack(change, frame.id))
+        return this.write((tx) => takeBack(tx, frame.id))
       case "stop":
-        return this.write(async (change) => {
-          await stopAgent(change, await change.agents.require(frame.agentId), frame)
+        return this.write(async (tx) => {
+          await stopAgent(tx, await tx.agents.require(frame.agentId), frame)
         }).catch(async (error: unknown) => {
           if (!(error instanceof Refusal))
             await passOnUnstored(this.relay, this.caller.userId, frame)
@@ -115,11 +116,11 @@ export class PhoneSession extends Session {
     }
   }
 
-  private write(work: (change: Change) => Promise<unknown>): Promise<unknown> {
-    return this.relay.write(this.caller.userId, (change) => {
+  private write(work: (tx: Transaction) => Promise<unknown>): Promise<unknown> {
+    return this.relay.write(this.caller.userId, (tx) => {
       // It may have been revoked while it waited for its turn.
       if (this.wire.cutOff) throw signedOut()
-      return work(change)
+      return work(tx)
     })
   }
 }

@@ -1,15 +1,15 @@
+import type { Relay } from "../core/relay"
 import { unlinkDisplay } from "../displays/records"
-import { unlinkHost } from "../pairing/hosts"
-import type { Relay } from "../relay"
-import { query } from "../storage/query"
+import { unlinkHost } from "../hosts/records"
+import { query, type Params } from "../storage/query"
 
 const linksIn = (table: "hosts" | "displays", unlink: typeof unlinkHost) => ({
   unlink,
   relays: query((db) =>
     db.selectFrom(table).select("relayId").distinct().where("relayId", "is not", null),
   ),
-  heldBy: query((db, $: { relayId: string | null }) =>
-    db.selectFrom(table).select(["id", "userId", "link"]).where("relayId", "=", $.relayId),
+  heldBy: query((db, param: Params<{ relayId: string | null }>) =>
+    db.selectFrom(table).select(["id", "userId", "link"]).where("relayId", "=", param("relayId")),
   ),
 })
 const LINKED = [linksIn("hosts", unlinkHost), linksIn("displays", unlinkDisplay)]
@@ -23,7 +23,7 @@ export async function releaseDeadLinks(relay: Relay): Promise<void> {
     const alive = new Set<string | null>(await relay.db.liveRelayIds())
     for (const holder of holders.filter(({ relayId }) => !alive.has(relayId))) {
       for (const { id, userId, link } of await reader.all(heldBy, holder)) {
-        if (link) await relay.write(userId, (change) => unlink(change, id, link))
+        if (link) await relay.write(userId, (tx) => unlink(tx, id, link))
       }
     }
   }

@@ -11,11 +11,13 @@ import {
   type ToPhone,
 } from "@reins/protocol"
 import type { z } from "zod"
-import { isValid, type Caller } from "../accounts/tokens"
-import type { Change } from "../change"
+import type { Caller } from "../core/caller"
+import type { Subscriber } from "../core/hub"
+import type { Relay } from "../core/relay"
+import type { Transaction } from "../core/transaction"
+import { isValid } from "../identity/tokens"
 import { asRefusal } from "../refusals"
-import type { Relay } from "../relay"
-import type { LiveEvent } from "./events"
+import type { LiveEvent } from "../storage/events"
 import type { Wire } from "./wire"
 
 /** The most that is handled before other sockets get their turn. */
@@ -40,9 +42,9 @@ export const errorFrame = ({ code, message }: Refusal, about?: About): ErrorFram
 })
 
 /** A connected phone, display or host. Its frames are handled in order, a burst at a time. */
-export abstract class Session {
+export abstract class Session implements Subscriber {
   readonly link = randomUUID()
-  /** Its first frame has been sent, and every later event is news to it. */
+  /** Its first frame has been sent, and it hears every later event. */
   protected live = false
   private backlog: unknown[] = []
   private backlogBytes = 0
@@ -53,6 +55,18 @@ export abstract class Session {
     readonly caller: Caller,
     readonly wire: Wire,
   ) {}
+
+  get userId(): string {
+    return this.caller.userId
+  }
+
+  drop(): void {
+    this.wire.drop()
+  }
+
+  checkPulse(elapsed: number): void {
+    this.wire.checkPulse(elapsed)
+  }
 
   /** Resolves once the socket has closed and what it sent has been handled. */
   async serve(): Promise<void> {
@@ -68,14 +82,14 @@ export abstract class Session {
 
   deliver(events: LiveEvent[]): void {
     const frames: string[] = []
-    let revoked = false
+    let revoked
     for (const event of events) {
-      if (event.type === "revoked") revoked ||= event.tokenHash === this.caller.hash
+      if (event.type === "revoked" && event.tokenHash === this.caller.hash) revoked = event
       const frame = this.live && this.frameFor(event)
       if (frame) frames.push(frame)
     }
     if (frames.length > 0) this.wire.send(`[${frames.join(",")}]`)
-    if (revoked) this.wire.revoke()
+    if (revoked) this.wire.revoke(revoked.reason)
   }
 
   protected abstract begin(): Promise<void>
@@ -93,11 +107,11 @@ export abstract class Session {
   }
 
   /** Sends the state that `read` finds, with no event missed or repeated after it. */
-  protected async goLive(read: (change: Change) => Promise<ToPhone | ToHost>): Promise<void> {
-    await this.relay.write(this.caller.userId, async (change) => {
-      if (!(await isValid(change.sql, this.caller))) return this.wire.revoke()
-      const first = await read(change)
-      change.onDelivered(() => {
+  protected async goLive(read: (tx: Transaction) => Promise<ToPhone | ToHost>): Promise<void> {
+    await this.relay.write(this.caller.userId, async (tx) => {
+      if (!(await isValid(tx.sql, this.caller))) return this.wire.revoke()
+      const first = await read(tx)
+      tx.onDelivered(() => {
         this.send(first)
         this.live = true
       })

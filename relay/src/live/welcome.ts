@@ -1,6 +1,6 @@
 import { isoTime, type FromHost, type HostOrder, type ToHost } from "@reins/protocol"
 import { stopOrder } from "../agents/stop"
-import type { Change } from "../change"
+import type { Transaction } from "../core/transaction"
 import { missedInstructions } from "../messages/sending"
 import { missedDecisions } from "../requests/closing"
 import { missedRules } from "../rules/syncing"
@@ -8,8 +8,8 @@ import { missedRules } from "../rules/syncing"
 type Hello = Extract<FromHost, { type: "hello" }>
 
 /** Stops and instructions come before rules and decisions, so nothing is approved past them. */
-export async function welcome(change: Change, hostId: string, hello: Hello): Promise<ToHost> {
-  const known = await change.agents.ofHost(hostId)
+export async function welcome(tx: Transaction, hostId: string, hello: Hello): Promise<ToHost> {
+  const known = await tx.agents.ofHost(hostId)
   const agents = known.filter((agent) => !agent.deleted)
   const held = new Map(Object.entries(hello.rulesVersions))
   const orders: HostOrder[] = []
@@ -18,10 +18,10 @@ export async function welcome(change: Change, hostId: string, hello: Hello): Pro
     if (agent.deleted && held.has(agent.id)) orders.push({ type: "forget", agentId: agent.id })
   }
   orders.push(...agents.flatMap((agent) => stopOrder(agent) ?? []))
-  orders.push(...(await missedInstructions(change, agents)))
+  orders.push(...(await missedInstructions(tx, agents)))
 
   for (const agent of agents) {
-    const update = await missedRules(change, agent, held.get(agent.id) ?? 0)
+    const update = await missedRules(tx, agent, held.get(agent.id) ?? 0)
     if (update) orders.push({ type: "rules", ...update })
   }
   // Rules held for an agent that this account has never seen were not made by its owner.
@@ -31,7 +31,7 @@ export async function welcome(change: Change, hostId: string, hello: Hello): Pro
     orders.push({ type: "rules", agentId, version: 0, replace: true, put: [], removed: [] })
   }
 
-  orders.push(...(await missedDecisions(change, agents, new Set(hello.pendingIds))))
+  orders.push(...(await missedDecisions(tx, agents, new Set(hello.pendingIds))))
   const lastSeqs = Object.fromEntries(agents.map(({ id, lastSeq }) => [id, lastSeq]))
-  return { type: "welcome", now: isoTime(change.now), lastSeqs, orders }
+  return { type: "welcome", now: isoTime(tx.now), lastSeqs, orders }
 }

@@ -54,9 +54,13 @@ export class Wire {
     }
   }
 
-  revoke(): void {
+  revoke(reason = "unauthorized"): void {
+    this.close(CLOSE_UNAUTHORIZED, reason)
+  }
+
+  close(code: number, reason: string): void {
     this.cutOff = true
-    this.socket.close(CLOSE_UNAUTHORIZED, "unauthorized")
+    this.socket.close(code, reason)
   }
 
   drop(): void {

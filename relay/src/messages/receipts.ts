@@ -1,17 +1,17 @@
 import type { HostEvent, OutboundMessage } from "@reins/protocol"
-import type { Change } from "../change"
+import type { Deadline } from "../core/deadline"
+import type { Transaction } from "../core/transaction"
 import { query } from "../storage/query"
-import type { Deadline } from "../upkeep"
 import { findMessage, listSending, messageOf, saveMessage } from "./records"
 
 /** Receipts only move a message forward. A late one shows that it did arrive in time. */
 export async function recordReceipt(
-  change: Change,
+  tx: Transaction,
   hostId: string,
   receipt: Extract<HostEvent, { type: "message.receipt" }>,
 ) {
-  const row = await findMessage(change, receipt.messageId)
-  await change.agents.owning(row, "message", hostId)
+  const row = await findMessage(tx, receipt.messageId)
+  await tx.agents.owning(row, "message", hostId)
   if (!row) return
   const before = messageOf(row)
   const readAt = before.readAt ?? receipt.readAt
@@ -25,7 +25,7 @@ export async function recordReceipt(
   }
   if (JSON.stringify(message) === row.body) return
   const takingBack = readAt || message.unreadCause ? 0 : row.takingBack
-  await saveMessage(change, { ...row, takingBack }, message)
+  await saveMessage(tx, { ...row, takingBack }, message)
 }
 
 export const messageDeadline: Deadline = {
@@ -37,10 +37,10 @@ export const messageDeadline: Deadline = {
       .orderBy("deliverBy")
       .limit(1),
   ),
-  async settle(change) {
-    for (const row of await listSending(change)) {
-      if (change.now >= row.deliverBy)
-        await saveMessage(change, row, { ...messageOf(row), state: "failed" })
+  async settle(tx) {
+    for (const row of await listSending(tx)) {
+      if (tx.now >= row.deliverBy)
+        await saveMessage(tx, row, { ...messageOf(row), state: "failed" })
     }
   },
 }

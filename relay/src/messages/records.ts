@@ -1,21 +1,27 @@
 import { pageQuerySchema, type OutboundMessage } from "@reins/protocol"
-import type { Change } from "../change"
-import type { Handlers } from "../http/handlers"
+import type { Handlers } from "../core/handlers"
+import type { Transaction } from "../core/transaction"
 import { bytesOf, inSpan, readPage, spanOf, type Span } from "../storage/paging"
-import { columns, query, type Builder } from "../storage/query"
+import { columns, query, type Builder, type Params } from "../storage/query"
 import type { Tables } from "../storage/tables"
 
 export type MessageRow = Tables["messages"]
 const MUTABLE = ["position", "deliverBy", "takingBack", "body"] as const
 
-const byId = query((db, $: { userId: string; id: string }) =>
-  db.selectFrom("messages").selectAll().where("userId", "=", $.userId).where("id", "=", $.id),
+const byId = query((db, param: Params<{ userId: string; id: string }>) =>
+  db
+    .selectFrom("messages")
+    .selectAll()
+    .where("userId", "=", param("userId"))
+    .where("id", "=", param("id")),
 )
-const store = query((db, $: MessageRow) =>
+const store = query((db, param: Params<MessageRow>) =>
   db
     .insertInto("messages")
-    .values(columns($, ["userId", "id", "agentKey", ...MUTABLE]))
-    .onConflict((conflict) => conflict.columns(["userId", "id"]).doUpdateSet(columns($, MUTABLE))),
+    .values(columns(param, ["userId", "id", "agentKey", ...MUTABLE]))
+    .onConflict((conflict) =>
+      conflict.columns(["userId", "id"]).doUpdateSet(columns(param, MUTABLE)),
+    ),
 )
 
 // Few are on their way at any moment, so these are found by deadline and not by account.
@@ -27,29 +33,30 @@ const sending = query((db) =>
     .$narrowType<{ deliverBy: number }>(),
 )
 
-export async function listSending({ sql, userId }: Change) {
+export async function listSending({ sql, userId }: Transaction) {
   return (await sql.all(sending, undefined)).filter((row) => row.userId === userId)
 }
 
 export const messageOf = ({ body }: Pick<MessageRow, "body">) => JSON.parse(body) as OutboundMessage
 
-export const findMessage = ({ sql, userId }: Change, id: string) => sql.first(byId, { userId, id })
+export const findMessage = ({ sql, userId }: Transaction, id: string) =>
+  sql.first(byId, { userId, id })
 
-export function announceMessage(change: Change, message: OutboundMessage): void {
-  change.toOwners({
+export function announceMessage(tx: Transaction, message: OutboundMessage): void {
+  tx.toOwners({
     type: message.state === "sending" ? "message.sending" : "message.ack",
     message,
   })
 }
 
 export async function saveMessage(
-  change: Change,
+  tx: Transaction,
   row: Omit<MessageRow, "body">,
   message: OutboundMessage,
 ) {
   const deliverBy = message.state === "sending" ? row.deliverBy : null
-  await change.sql.run(store, { ...row, deliverBy, body: JSON.stringify(message) })
-  announceMessage(change, message)
+  await tx.sql.run(store, { ...row, deliverBy, body: JSON.stringify(message) })
+  announceMessage(tx, message)
 }
 
 export const messageRoutes = {

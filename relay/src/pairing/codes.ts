@@ -7,34 +7,37 @@ import {
   type PairingCode,
   type PairingTarget,
 } from "@reins/protocol"
-import { sha256 } from "../accounts/tokens"
-import type { Change } from "../change"
-import { columns, query, type Sql } from "../storage/query"
+import type { Transaction } from "../core/transaction"
+import { sha256 } from "../sha256"
+import { columns, query, type Params, type Sql } from "../storage/query"
 import type { Tables } from "../storage/tables"
 
 /** An expired code is kept this long, so that it is called expired and not wrong. */
 const REMEMBERED_MS = 24 * 60 * 60_000
 
-const insert = query((db, $: Tables["pairingCodes"]) =>
-  db.insertInto("pairingCodes").values(columns($, ["hash", "userId", "target", "expiresAt"])),
+const insert = query((db, param: Params<Tables["pairingCodes"]>) =>
+  db.insertInto("pairingCodes").values(columns(param, ["hash", "userId", "target", "expiresAt"])),
 )
-const byHash = query((db, $: { hash: string }) =>
-  db.selectFrom("pairingCodes").selectAll().where("hash", "=", $.hash),
+const byHash = query((db, param: Params<{ hash: string }>) =>
+  db.selectFrom("pairingCodes").selectAll().where("hash", "=", param("hash")),
 )
-const remove = query((db, $: { hash: string }) =>
-  db.deleteFrom("pairingCodes").where("hash", "=", $.hash),
+const remove = query((db, param: Params<{ hash: string }>) =>
+  db.deleteFrom("pairingCodes").where("hash", "=", param("hash")),
 )
-const removeOld = query((db, $: { userId: string; before: number }) =>
-  db.deleteFrom("pairingCodes").where("userId", "=", $.userId).where("expiresAt", "<", $.before),
+const removeOld = query((db, param: Params<{ userId: string; before: number }>) =>
+  db
+    .deleteFrom("pairingCodes")
+    .where("userId", "=", param("userId"))
+    .where("expiresAt", "<", param("before")),
 )
 
 const unknownCode = () => new Refusal("wrong_code", "That pairing code is wrong, or has been used")
 
 export async function createPairingCode(
-  change: Change,
+  tx: Transaction,
   target: PairingTarget,
 ): Promise<PairingCode> {
-  const { sql, userId, now } = change
+  const { sql, userId, now } = tx
   const code = Array.from(
     { length: 8 },
     () => PAIRING_ALPHABET[randomInt(PAIRING_ALPHABET.length)],
@@ -42,7 +45,7 @@ export async function createPairingCode(
   const expiresAt = now + DURATIONS.pairingCode
   await sql.run(removeOld, { userId, before: now - REMEMBERED_MS })
   await sql.run(insert, { hash: sha256(code), userId, target, expiresAt })
-  const caFingerprint = change.relay.surroundings.authority?.fingerprint ?? null
+  const caFingerprint = tx.relay.authority?.fingerprint ?? null
   return { code, target, expiresAt: isoTime(expiresAt), caFingerprint }
 }
 
@@ -53,10 +56,10 @@ export async function findPairingCode(sql: Sql, code: string, now: number) {
   return row
 }
 
-export async function claimPairingCode(change: Change, code: string, target: PairingTarget) {
-  const row = await findPairingCode(change.sql, code, change.now)
-  if (row.userId !== change.userId) throw unknownCode()
+export async function claimPairingCode(tx: Transaction, code: string, target: PairingTarget) {
+  const row = await findPairingCode(tx.sql, code, tx.now)
+  if (row.userId !== tx.userId) throw unknownCode()
   if (row.target !== target)
     throw new Refusal("wrong_code", `That code is for pairing a ${row.target}`)
-  await change.sql.run(remove, row)
+  await tx.sql.run(remove, row)
 }

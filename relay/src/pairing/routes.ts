@@ -4,12 +4,12 @@ import {
   newPairingSchema,
   pairingPeekSchema,
 } from "@reins/protocol"
-import { revokeTokens } from "../accounts/tokens"
-import { readUser } from "../accounts/users"
+import type { Handlers } from "../core/handlers"
 import { pairDisplay } from "../displays/records"
-import { DONE, wholeList, type Handlers } from "../http/handlers"
+import { pairHost } from "../hosts/records"
+import { revokeTokens } from "../identity/tokens"
+import { readUser } from "../identity/users"
 import { claimPairingCode, createPairingCode, findPairingCode } from "./codes"
-import { listHosts, pairHost, unpairHost } from "./hosts"
 
 export const claimRoutes = {
   "POST /pairing/peek": async ({ relay, sql, input }) => {
@@ -20,10 +20,10 @@ export const claimRoutes = {
   "POST /pairing/host": async ({ relay, sql, input }) => {
     const claim = input(hostClaimSchema)
     const { userId } = await findPairingCode(sql, claim.code, relay.clock.now())
-    return relay.write(userId, async (change) => {
-      await claimPairingCode(change, claim.code, "host")
-      const { email } = await readUser(change.sql, userId, change.now)
-      return { ...(await pairHost(change, claim)), email }
+    return relay.write(userId, async (tx) => {
+      await claimPairingCode(tx, claim.code, "host")
+      const { email } = await readUser(tx.sql, userId, tx.now)
+      return { ...(await pairHost(tx, claim)), email }
     })
   },
 } satisfies Handlers
@@ -31,20 +31,14 @@ export const claimRoutes = {
 export const pairingRoutes = {
   "POST /pairing": ({ write, input }) => {
     const { target } = input(newPairingSchema)
-    return write((change) => createPairingCode(change, target))
+    return write((tx) => createPairingCode(tx, target))
   },
   "POST /pairing/display": ({ write, input, caller }) => {
     const { code, name } = input(displayClaimSchema)
-    return write(async (change) => {
-      await claimPairingCode(change, code, "display")
-      await revokeTokens(change, "hash", caller.hash)
-      return pairDisplay(change, name)
+    return write(async (tx) => {
+      await claimPairingCode(tx, code, "display")
+      await revokeTokens(tx, "hash", caller.hash)
+      return pairDisplay(tx, name)
     })
-  },
-  "GET /hosts": async ({ relay, sql, caller }) =>
-    wholeList(await listHosts(sql, caller.userId, relay.clock.now())),
-  "DELETE /hosts/:id": async ({ write, id }) => {
-    await write((change) => unpairHost(change, id))
-    return DONE
   },
 } satisfies Handlers

@@ -5,12 +5,11 @@ import {
   type HostOrder,
   type RequestOutcome,
 } from "@reins/protocol"
-import type { AgentRow } from "../agents/records"
-import { isStopped } from "../agents/stop"
-import type { Change } from "../change"
+import { isStopped, type AgentRow } from "../core/agents"
+import type { Deadline } from "../core/deadline"
+import type { Transaction } from "../core/transaction"
 import { countHits, rulesStillAnswer, uncountHits } from "../rules/hits"
-import { query } from "../storage/query"
-import type { Deadline } from "../upkeep"
+import { query, type Params } from "../storage/query"
 import {
   findRequestState,
   listPending,
@@ -34,100 +33,96 @@ export const closedBy = (closeCause: CloseCause): RequestOutcome => ({
   closeCause,
 })
 
-const overwrite = query((db, $: Pick<RequestRow, "key" | "status" | "outcome">) =>
+const overwrite = query((db, param: Params<Pick<RequestRow, "key" | "status" | "outcome">>) =>
   db
     .updateTable("requests")
-    .set({ status: $.status, outcome: $.outcome })
-    .where("key", "=", $.key)
+    .set({ status: param("status"), outcome: param("outcome") })
+    .where("key", "=", param("key"))
     .returningAll(),
 )
 
 /** Tells everyone of a request's new state, and gives it back. */
-export function announceOutcome(change: Change, agent: AgentRow, row: RequestRow) {
+export function announceOutcome(tx: Transaction, agent: AgentRow, row: RequestRow) {
   const request = requestOf(row)
-  change.toOwners({ type: "request.updated", request })
-  change.toHost(agent.hostId, { type: "decision", requestId: row.id, ...outcomeOf(row) })
+  tx.toOwners({ type: "request.updated", request })
+  tx.toHost(agent.hostId, { type: "decision", requestId: row.id, ...outcomeOf(row) })
   return request
 }
 
 async function settle(
-  change: Change,
+  tx: Transaction,
   agent: AgentRow,
   before: Pick<RequestRow, "key" | "status">,
   outcome: RequestOutcome,
-  at = change.now,
+  at = tx.now,
 ) {
   const { key, status } = before
-  const row = await change.sql.first(overwrite, {
+  const row = await tx.sql.first(overwrite, {
     key,
     status: outcome.status,
     outcome: storedOutcome(outcome, at),
   })
   if (status === "pending") agent.pendingCount--
-  if (row) announceOutcome(change, agent, row)
+  if (row) announceOutcome(tx, agent, row)
 }
 
 export async function closePending(
-  change: Change,
+  tx: Transaction,
   agent: AgentRow,
   cause: CloseCause,
   spared?: Set<string>,
 ) {
   if (agent.pendingCount === 0) return
-  for (const request of await listPending(change.sql, change.userId)) {
+  for (const request of await listPending(tx.sql, tx.userId)) {
     if (request.agentKey !== agent.key || spared?.has(request.id)) continue
-    await settle(change, agent, request, closedBy(cause))
+    await settle(tx, agent, request, closedBy(cause))
   }
 }
 
 /** The host no longer waits, so an allow that it has not acted on never took effect. */
-export async function closeForHost(change: Change, hostId: string, id: string, cause: CloseCause) {
-  const request = await findRequestState(change.sql, change.userId, id)
-  const agent = await change.agents.owning(request, "request", hostId)
+export async function closeForHost(tx: Transaction, hostId: string, id: string, cause: CloseCause) {
+  const request = await findRequestState(tx.sql, tx.userId, id)
+  const agent = await tx.agents.owning(request, "request", hostId)
   if (!request) return
   const { status, closeCause, ruleIds } = outcomeOf(request)
   // `run_ended` may be this relay's guess from a `hello`, which the host now corrects.
   const guessed = closeCause === "run_ended" && cause !== closeCause
   if ((status === "denied" || status === "expired") && !guessed) return
-  if (status === "auto_allowed") await uncountHits(change, agent, request.key, ruleIds)
-  await settle(change, agent, request, closedBy(cause))
+  if (status === "auto_allowed") await uncountHits(tx, agent, request.key, ruleIds)
+  await settle(tx, agent, request, closedBy(cause))
 }
 
 /** The owner may have answered first, or deleted the rule since; then this changes nothing. */
 export async function coverByRules(
-  change: Change,
+  tx: Transaction,
   hostId: string,
   event: Extract<HostEvent, { type: "request.covered" }>,
 ) {
-  const request = await findRequestState(change.sql, change.userId, event.requestId)
-  const agent = await change.agents.owning(request, "request", hostId)
-  if (request?.status !== "pending" || change.now >= request.expiresAt) return
+  const request = await findRequestState(tx.sql, tx.userId, event.requestId)
+  const agent = await tx.agents.owning(request, "request", hostId)
+  if (request?.status !== "pending" || tx.now >= request.expiresAt) return
   const ruleIds = [...new Set(event.ruleIds)]
-  if (
-    !(await rulesStillAnswer(change, agent, ruleIds, { ...event, actionType: request.actionType }))
-  )
+  if (!(await rulesStillAnswer(tx, agent, ruleIds, { ...event, actionType: request.actionType })))
     return
   const status = event.allow ? "auto_allowed" : "denied"
-  await settle(change, agent, request, { ...NO_ANSWER, status, decidedBy: "rule", ruleIds })
-  await countHits(change, agent, request.key, ruleIds, change.now)
+  await settle(tx, agent, request, { ...NO_ANSWER, status, decidedBy: "rule", ruleIds })
+  await countHits(tx, agent, request.key, ruleIds, tx.now)
 }
 
 /** Answers what a returning host still waits on, and closes what it does not. */
-export async function missedDecisions(change: Change, agents: AgentRow[], awaited: Set<string>) {
-  for (const agent of agents) await closePending(change, agent, "run_ended", awaited)
+export async function missedDecisions(tx: Transaction, agents: AgentRow[], awaited: Set<string>) {
+  for (const agent of agents) await closePending(tx, agent, "run_ended", awaited)
   const orders: HostOrder[] = []
   for (const requestId of awaited) {
-    const request = await findRequestState(change.sql, change.userId, requestId)
+    const request = await findRequestState(tx.sql, tx.userId, requestId)
     const agent = agents.find(({ key }) => key === request?.agentKey)
     if (!request || !agent) continue
     let outcome = outcomeOf(request)
     const allowed = outcome.status === "allowed" || outcome.status === "auto_allowed"
     // An allow that was overtaken by a Stop, or by the request's own deadline, comes too late.
-    const cause = isStopped(agent, request)
-      ? "stopped"
-      : change.now >= request.expiresAt && "timed_out"
+    const cause = isStopped(agent, request) ? "stopped" : tx.now >= request.expiresAt && "timed_out"
     if (allowed && cause) {
-      await closeForHost(change, agent.hostId, requestId, cause)
+      await closeForHost(tx, agent.hostId, requestId, cause)
       outcome = closedBy(cause)
     }
     if (outcome.status !== "pending") orders.push({ type: "decision", requestId, ...outcome })
@@ -144,10 +139,10 @@ export const requestDeadline: Deadline = {
       .orderBy("expiresAt")
       .limit(1),
   ),
-  async settle(change) {
-    for (const request of await listPending(change.sql, change.userId)) {
-      const agent = change.now >= request.expiresAt && (await change.agents.byKey(request.agentKey))
-      if (agent) await settle(change, agent, request, closedBy("timed_out"), request.expiresAt)
+  async settle(tx) {
+    for (const request of await listPending(tx.sql, tx.userId)) {
+      const agent = tx.now >= request.expiresAt && (await tx.agents.byKey(request.agentKey))
+      if (agent) await settle(tx, agent, request, closedBy("timed_out"), request.expiresAt)
     }
   },
 }

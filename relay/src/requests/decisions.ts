@@ -7,9 +7,9 @@ import {
 } from "@reins/protocol"
 import { withScriptPins } from "@reins/rules"
 import type { z } from "zod"
-import type { Change } from "../change"
+import type { Transaction } from "../core/transaction"
 import { saveDrafts } from "../rules/saving"
-import { query } from "../storage/query"
+import { query, type Params } from "../storage/query"
 import { announceOutcome, NO_ANSWER } from "./closing"
 import { findRequestState, requestOf, storedOutcome, type RequestRow } from "./records"
 
@@ -17,24 +17,26 @@ import { findRequestState, requestOf, storedOutcome, type RequestRow } from "./r
 const claim = query(
   (
     db,
-    $: Pick<RequestRow, "userId" | "id" | "status" | "outcome"> & { now: number; from: "pending" },
+    param: Params<
+      Pick<RequestRow, "userId" | "id" | "status" | "outcome"> & { now: number; from: "pending" }
+    >,
   ) =>
     db
       .updateTable("requests")
-      .set({ status: $.status, outcome: $.outcome })
-      .where("userId", "=", $.userId)
-      .where("id", "=", $.id)
-      .where("status", "=", $.from)
-      .where("expiresAt", ">", $.now)
+      .set({ status: param("status"), outcome: param("outcome") })
+      .where("userId", "=", param("userId"))
+      .where("id", "=", param("id"))
+      .where("status", "=", param("from"))
+      .where("expiresAt", ">", param("now"))
       .returningAll(),
 )
 
 export async function decide(
-  change: Change,
+  tx: Transaction,
   id: string,
   decision: z.output<typeof decisionSchema>,
 ): Promise<ApprovalRequest> {
-  const { sql, userId, now } = change
+  const { sql, userId, now } = tx
   const { allow, ruleDraft, note = null } = decision
   if (allow && note) throw new Refusal("bad_input", "note: Only a denial takes a note")
   const status = allow ? "allowed" : "denied"
@@ -48,20 +50,17 @@ export async function decide(
     status,
     outcome: storedOutcome(outcome, now),
   })
-  const agent = await change.agents.owning(
-    row ?? (await findRequestState(sql, userId, id)),
-    "request",
-  )
+  const agent = await tx.agents.owning(row ?? (await findRequestState(sql, userId, id)), "request")
   if (!row) throw new Refusal("already_decided", ALREADY_DECIDED)
   agent.pendingCount--
 
   if (ruleDraft) {
     const request = requestOf(row)
     await saveDrafts(
-      change,
+      tx,
       agent,
       ruleDraft.map((draft) => withScriptPins(draft, request, request.scene)),
     )
   }
-  return announceOutcome(change, agent, row)
+  return announceOutcome(tx, agent, row)
 }

@@ -8,9 +8,9 @@ import {
 } from "@reins/protocol"
 import { sql } from "kysely"
 import type { z } from "zod"
-import type { AgentRow } from "../agents/records"
+import type { AgentRow } from "../core/agents"
 import { bytesOf, inSpan, readPage, spanOf, type Span } from "../storage/paging"
-import { query, type Builder, type Sql } from "../storage/query"
+import { query, type Builder, type Params, type Sql } from "../storage/query"
 import { requestOf } from "./records"
 
 const DAY = 24 * 60 * 60_000
@@ -51,16 +51,16 @@ export async function listRequests(
   return { items: rows.map(requestOf), next }
 }
 
-const countsByDay = query((db, $: { agentKey: number; start: number }) =>
+const countsByDay = query((db, param: Params<{ agentKey: number; start: number }>) =>
   db
     .selectFrom("requests")
     .select([
-      sql<number>`("createdAt" - cast(${$.start} as bigint)) / ${sql.lit(DAY)}`.as("index"),
+      sql<number>`("createdAt" - cast(${param("start")} as bigint)) / ${sql.lit(DAY)}`.as("index"),
       sql<number>`count(*)`.as("all"),
       sql<number>`sum(automatic)`.as("automatic"),
     ])
-    .where("agentKey", "=", $.agentKey)
-    .where("createdAt", ">=", $.start)
+    .where("agentKey", "=", param("agentKey"))
+    .where("createdAt", ">=", param("start"))
     .groupBy(sql`1`),
 )
 

@@ -6,13 +6,11 @@ import {
   type ApprovalRequest,
   type RequestOutcome,
 } from "@reins/protocol"
-import { pushNotice } from "../accounts/push"
-import type { AgentRow } from "../agents/records"
-import { isStopped } from "../agents/stop"
-import type { Change } from "../change"
+import { isStopped, type AgentRow } from "../core/agents"
+import type { Transaction } from "../core/transaction"
 import { countHits } from "../rules/hits"
-import { columns, query } from "../storage/query"
-import { flag } from "../storage/tables"
+import { flag } from "../storage/columns"
+import { columns, query, type Params } from "../storage/query"
 import { closedBy, NO_ANSWER } from "./closing"
 import {
   findRequestState,
@@ -35,12 +33,13 @@ const FIELDS = [
   "outcome",
   "body",
   "preview",
+  "missed",
 ] as const
 
-const insert = query((db, $: Omit<RequestRow, "key">) =>
+const insert = query((db, param: Params<Omit<RequestRow, "key">>) =>
   db
     .insertInto("requests")
-    .values(columns($, FIELDS))
+    .values(columns(param, FIELDS))
     .onConflict((conflict) => conflict.columns(["userId", "id"]).doNothing())
     .returning("key"),
 )
@@ -61,21 +60,21 @@ function reportedOutcome({
 }
 
 /** Why a pending request cannot wait for the owner, if it cannot. */
-function dismissal(change: Change, agent: AgentRow, request: ApprovalRequest, expiresAt: number) {
+function dismissal(tx: Transaction, agent: AgentRow, request: ApprovalRequest, expiresAt: number) {
   if (isStopped(agent, request)) return closedBy("stopped")
-  if (change.now >= expiresAt) return closedBy("timed_out")
+  if (tx.now >= expiresAt) return closedBy("timed_out")
   if (agent.pendingCount < LIMITS.pendingPerAgent) return undefined
   const note = `An agent has at most ${LIMITS.pendingPerAgent} pending requests`
   return { ...NO_ANSWER, status: "denied", note } satisfies RequestOutcome
 }
 
-export async function recordRequest(change: Change, agent: AgentRow, sent: ApprovalRequest) {
-  const { sql, userId, now } = change
+export async function recordRequest(tx: Transaction, agent: AgentRow, sent: ApprovalRequest) {
+  const { sql, userId, now } = tx
   const reported = reportedOutcome(sent)
   // A host whose clock is ahead cannot keep a request open longer.
   const createdAt = Math.min(Date.parse(sent.createdAt), now)
   const expiresAt = Math.min(Date.parse(sent.expiresAt), createdAt + DURATIONS.request)
-  const dismissed = reported.status === "pending" && dismissal(change, agent, sent, expiresAt)
+  const dismissed = reported.status === "pending" && dismissal(tx, agent, sent, expiresAt)
   const outcome = dismissed || reported
   const decidedAt =
     outcome.status === "pending"
@@ -96,6 +95,7 @@ export async function recordRequest(change: Change, agent: AgentRow, sent: Appro
     expiresAt,
     outcome: storedOutcome(outcome, decidedAt),
     body: JSON.stringify({ ...asked, ...times, preview: { kind: sent.preview.kind, body: "" } }),
+    missed: flag(false),
     preview: JSON.stringify(sent.preview.body),
   }
   const inserted = await sql.first(insert, row)
@@ -105,15 +105,15 @@ export async function recordRequest(change: Change, agent: AgentRow, sent: Appro
   }
 
   const request = requestOf(row)
-  change.toOwners(requestFrame(request))
+  tx.toOwners(requestFrame(request))
   if (row.automatic) {
     agent.automaticCount++
-    return countHits(change, agent, inserted.key, outcome.ruleIds, decidedAt ?? now)
+    return countHits(tx, agent, inserted.key, outcome.ruleIds, decidedAt ?? now)
   }
   agent.askedCount++
-  if (dismissed) change.toHost(agent.hostId, { type: "decision", requestId: sent.id, ...dismissed })
+  if (dismissed) tx.toHost(agent.hostId, { type: "decision", requestId: sent.id, ...dismissed })
   if (outcome.status !== "pending") return
   agent.pendingCount++
-  change.wakeAt(expiresAt)
-  change.onDelivered(() => pushNotice(change.relay, userId, agent, request))
+  tx.wakeAt(expiresAt)
+  await tx.reach({ type: "request.opened", agent, request })
 }

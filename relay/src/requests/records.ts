@@ -6,7 +6,7 @@ import {
   type ToPhone,
 } from "@reins/protocol"
 import { sql, type Selectable } from "kysely"
-import { query, type Builder, type Sql } from "../storage/query"
+import { query, type Builder, type Params, type Sql } from "../storage/query"
 import type { Tables } from "../storage/tables"
 
 export type RequestRow = Selectable<Tables["requests"]>
@@ -46,11 +46,13 @@ export const requestFrame = (request: ApprovalRequest): ToPhone => ({
 /** Written out, not bound, so that the database can use its index of pending requests. */
 export const PENDING = sql.lit("pending" as const)
 
-const byId = (db: Builder, $: { userId: string; id: string }) =>
-  db.selectFrom("requests").where("userId", "=", $.userId).where("id", "=", $.id)
-const whole = query((db, $: { userId: string; id: string }) => byId(db, $).selectAll())
-const state = query((db, $: { userId: string; id: string }) =>
-  byId(db, $).select([
+const byId = (db: Builder, param: Params<{ userId: string; id: string }>) =>
+  db.selectFrom("requests").where("userId", "=", param("userId")).where("id", "=", param("id"))
+const whole = query((db, param: Params<{ userId: string; id: string }>) =>
+  byId(db, param).selectAll(),
+)
+const state = query((db, param: Params<{ userId: string; id: string }>) =>
+  byId(db, param).select([
     "key",
     "id",
     "agentKey",
@@ -61,12 +63,12 @@ const state = query((db, $: { userId: string; id: string }) =>
     "outcome",
   ]),
 )
-const pending = query((db, $: { userId: string }) =>
+const pending = query((db, param: Params<{ userId: string }>) =>
   db
     .selectFrom("requests")
     .select(["key", "id", "agentKey", "status", "createdAt", "expiresAt"])
     .where("status", "=", PENDING)
-    .where("userId", "=", $.userId),
+    .where("userId", "=", param("userId")),
 )
 
 export const findRequest = (on: Sql, userId: string, id: string) => on.first(whole, { userId, id })

@@ -1,6 +1,6 @@
 import { dayCountQuerySchema, decisionSchema, requestQuerySchema } from "@reins/protocol"
-import { agentByKey, isVisible } from "../agents/records"
-import { wholeList, type Call, type Handlers } from "../http/handlers"
+import { agentByKey, isVisible } from "../core/agents"
+import { wholeList, type Call, type Handlers } from "../core/handlers"
 import { notFound } from "../refusals"
 import { decide } from "./decisions"
 import { countDays, listRequests } from "./history"
@@ -23,6 +23,6 @@ export const requestRoutes = {
   },
   "POST /requests/:id/decision": ({ write, id, input }) => {
     const decision = input(decisionSchema)
-    return write((change) => decide(change, id, decision))
+    return write((tx) => decide(tx, id, decision))
   },
 } satisfies Handlers

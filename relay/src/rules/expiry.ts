@@ -1,56 +1,61 @@
-import type { Change } from "../change"
-import { query } from "../storage/query"
-import type { Deadline } from "../upkeep"
+import type { Deadline } from "../core/deadline"
+import type { Transaction } from "../core/transaction"
+import { query, type Params } from "../storage/query"
+import { RulesEdit } from "./edit"
 import { termsOf, type RuleRow } from "./records"
-import { Revision } from "./revision"
 
 type Moment = { userId: string; now: number }
 
-const runningGrants = query((db, $: Moment) =>
+const runningGrants = query((db, param: Params<Moment>) =>
   db
     .selectFrom("rules")
     .selectAll()
-    .where("purgeAt", ">", $.now)
-    .where("expiresAt", ">", $.now)
-    .where("userId", "=", $.userId),
+    .where("purgeAt", ">", param("now"))
+    .where("expiresAt", ">", param("now"))
+    .where("userId", "=", param("userId")),
 )
-const endDeletedGrant = query((db, $: { id: string; now: number }) =>
-  db.updateTable("rules").set({ expiresAt: $.now }).where("id", "=", $.id),
+const endDeletedGrant = query((db, param: Params<{ id: string; now: number }>) =>
+  db
+    .updateTable("rules")
+    .set({ expiresAt: param("now") })
+    .where("id", "=", param("id")),
 )
-const due = query((db, $: Moment) =>
-  db.selectFrom("rules").selectAll().where("purgeAt", "<=", $.now).where("userId", "=", $.userId),
+const due = query((db, param: Params<Moment>) =>
+  db
+    .selectFrom("rules")
+    .selectAll()
+    .where("purgeAt", "<=", param("now"))
+    .where("userId", "=", param("userId")),
 )
-const purge = query((db, $: Moment) =>
-  db.deleteFrom("rules").where("purgeAt", "<=", $.now).where("userId", "=", $.userId),
+const purge = query((db, param: Params<Moment>) =>
+  db.deleteFrom("rules").where("purgeAt", "<=", param("now")).where("userId", "=", param("userId")),
 )
 
 /** One new version for each agent that has any of these rules. */
-async function reviseEach(
-  change: Change,
+async function editEach(
+  tx: Transaction,
   rows: RuleRow[],
-  edit: (revision: Revision, row: RuleRow) => Promise<unknown>,
+  apply: (edit: RulesEdit, row: RuleRow) => Promise<unknown>,
 ) {
-  const revisions = new Map<number, Revision>()
+  const edits = new Map<number, RulesEdit>()
   for (const row of rows) {
-    const agent = await change.agents.byKey(row.agentKey)
+    const agent = await tx.agents.byKey(row.agentKey)
     if (!agent) continue
-    const revision = revisions.get(agent.key) ?? new Revision(change, agent)
-    revisions.set(agent.key, revision)
-    await edit(revision, row)
+    const edit = edits.get(agent.key) ?? new RulesEdit(tx, agent)
+    edits.set(agent.key, edit)
+    await apply(edit, row)
   }
-  for (const revision of revisions.values()) revision.announce()
+  for (const edit of edits.values()) edit.announce()
 }
 
 /** Pro has lapsed. A temporary ask or deny rule runs on, since ending it would approve more. */
-export async function endGrants(change: Change): Promise<void> {
-  const { sql, now } = change
-  const grants = (await sql.all(runningGrants, change)).filter(
-    (row) => termsOf(row).effect === "allow",
-  )
-  await reviseEach(change, grants, (revision, row) =>
+export async function endGrants(tx: Transaction): Promise<void> {
+  const { sql, now } = tx
+  const grants = (await sql.all(runningGrants, tx)).filter((row) => termsOf(row).effect === "allow")
+  await editEach(tx, grants, (edit, row) =>
     row.deleted
       ? sql.run(endDeletedGrant, { id: row.id, now })
-      : revision.put({ ...row, expiresAt: now }),
+      : edit.put({ ...row, expiresAt: now }),
   )
 }
 
@@ -63,9 +68,9 @@ export const ruleDeadline: Deadline = {
       .orderBy("purgeAt")
       .limit(1),
   ),
-  async settle(change) {
-    const listed = (await change.sql.all(due, change)).filter((row) => !row.deleted)
-    await reviseEach(change, listed, (revision, row) => revision.remove(row, change.now))
-    await change.sql.run(purge, change)
+  async settle(tx) {
+    const listed = (await tx.sql.all(due, tx)).filter((row) => !row.deleted)
+    await editEach(tx, listed, (edit, row) => edit.remove(row, tx.now))
+    await tx.sql.run(purge, tx)
   },
 }

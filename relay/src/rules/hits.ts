@@ -1,73 +1,72 @@
 import type { ActionType } from "@reins/protocol"
 import { refusalOf } from "@reins/rules"
-import type { AgentRow } from "../agents/records"
-import type { Change } from "../change"
-import { columns, query } from "../storage/query"
+import type { AgentRow } from "../core/agents"
+import type { Transaction } from "../core/transaction"
+import { columns, query, type Params } from "../storage/query"
 import type { Tables } from "../storage/tables"
 import { findRule, isActive, ruleOf, termsOf, type RuleRow } from "./records"
 
 type Hit = Tables["ruleHits"]
 
-const addHit = query((db, $: Hit) =>
+const addHit = query((db, param: Params<Hit>) =>
   db
     .insertInto("ruleHits")
-    .values(columns($, ["agentKey", "ruleId", "requestKey"]))
+    .values(columns(param, ["agentKey", "ruleId", "requestKey"]))
     .onConflict((conflict) => conflict.doNothing()),
 )
-const removeHit = query((db, $: Hit) =>
+const removeHit = query((db, param: Params<Hit>) =>
   db
     .deleteFrom("ruleHits")
-    .where("agentKey", "=", $.agentKey)
-    .where("ruleId", "=", $.ruleId)
-    .where("requestKey", "=", $.requestKey),
+    .where("agentKey", "=", param("agentKey"))
+    .where("ruleId", "=", param("ruleId"))
+    .where("requestKey", "=", param("requestKey")),
 )
-const setCount = query((db, $: RuleRow) =>
+const setCount = query((db, param: Params<RuleRow>) =>
   db
     .updateTable("rules")
-    .set(columns($, ["hitCount", "lastHitAt"]))
-    .where("id", "=", $.id),
+    .set(columns(param, ["hitCount", "lastHitAt"]))
+    .where("id", "=", param("id")),
 )
 
 /** A deleted rule counts too, so that undoing the delete brings back the true number. */
 async function recount(
-  change: Change,
+  tx: Transaction,
   agent: AgentRow,
   ruleIds: string[],
   edit: (row: RuleRow) => Promise<RuleRow>,
 ) {
   const put = []
   for (const id of ruleIds) {
-    const row = await findRule(change, id)
+    const row = await findRule(tx, id)
     if (row?.agentKey !== agent.key) continue
     const counted = await edit(row)
-    await change.sql.run(setCount, counted)
+    await tx.sql.run(setCount, counted)
     if (!row.deleted) put.push(ruleOf(agent, counted))
   }
-  if (put.length > 0)
-    change.toOwners({ type: "rules.changed", agentId: agent.id, put, removed: [] })
+  if (put.length > 0) tx.toOwners({ type: "rules.changed", agentId: agent.id, put, removed: [] })
 }
 
 export function countHits(
-  change: Change,
+  tx: Transaction,
   agent: AgentRow,
   requestKey: number,
   ruleIds: string[],
   at: number,
 ) {
-  return recount(change, agent, ruleIds, async (row) => {
-    await change.sql.run(addHit, { agentKey: agent.key, ruleId: row.id, requestKey })
+  return recount(tx, agent, ruleIds, async (row) => {
+    await tx.sql.run(addHit, { agentKey: agent.key, ruleId: row.id, requestKey })
     return { ...row, hitCount: row.hitCount + 1, lastHitAt: Math.max(at, row.lastHitAt ?? 0) }
   })
 }
 
 export function uncountHits(
-  change: Change,
+  tx: Transaction,
   agent: AgentRow,
   requestKey: number,
   ruleIds: string[],
 ) {
-  return recount(change, agent, ruleIds, async (row) => {
-    await change.sql.run(removeHit, { agentKey: agent.key, ruleId: row.id, requestKey })
+  return recount(tx, agent, ruleIds, async (row) => {
+    await tx.sql.run(removeHit, { agentKey: agent.key, ruleId: row.id, requestKey })
     return {
       ...row,
       hitCount: row.hitCount - 1,
@@ -78,15 +77,15 @@ export function uncountHits(
 
 /** Whether each is this agent's, is active, and has the effect that the host says it has. */
 export async function rulesStillAnswer(
-  change: Change,
+  tx: Transaction,
   agent: AgentRow,
   ruleIds: string[],
   { allow, actionType }: { allow: boolean; actionType: ActionType },
 ) {
   if (allow && refusalOf({ actionType, pattern: "*" })) return false
   for (const id of ruleIds) {
-    const row = await findRule(change, id)
-    if (row?.agentKey !== agent.key || !isActive(row, change.now)) return false
+    const row = await findRule(tx, id)
+    if (row?.agentKey !== agent.key || !isActive(row, tx.now)) return false
     if (termsOf(row).effect !== (allow ? "allow" : "deny")) return false
   }
   return true

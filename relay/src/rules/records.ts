@@ -1,13 +1,13 @@
 import { DURATIONS, isoTime, type Page, type Rule, type RuleDraft } from "@reins/protocol"
 import type { Selectable } from "kysely"
-import { isoOrNull } from "../accounts/users"
-import type { AgentRow } from "../agents/records"
-import type { Change } from "../change"
+import type { AgentRow } from "../core/agents"
+import type { Transaction } from "../core/transaction"
+import { isoOrNull } from "../storage/columns"
 import { bytesOf, inSpan, readPage, spanOf, type PageQuery, type Span } from "../storage/paging"
-import { query, type Builder, type Sql } from "../storage/query"
+import { query, type Builder, type Operand, type Params, type Sql } from "../storage/query"
 import type { Tables } from "../storage/tables"
 
-export type RuleRow = Omit<Selectable<Tables["rules"]>, "key">
+export type RuleRow = Omit<Selectable<Tables["rules"]>, "key" | "formerBody">
 /** What a rule says, apart from how long it lasts. */
 export type Terms = Omit<RuleDraft, "minutes"> & Pick<Rule, "effect">
 
@@ -31,15 +31,20 @@ export const isActive = ({ deleted, expiresAt }: RuleRow, now: number) =>
 /** Both an expired grant and a deleted rule are kept for a day. */
 export const keptUntil = (endedAt: number) => endedAt + DURATIONS.expiredGrantListed
 
-export const listedRules = (db: Builder, agentKey: number) =>
+export const listedRules = (db: Builder, agentKey: Operand<number>) =>
   db.selectFrom("rules").where("agentKey", "=", agentKey).where("deleted", "=", 0)
 
-const byId = query((db, $: { userId: string; id: string }) =>
-  db.selectFrom("rules").selectAll().where("id", "=", $.id).where("userId", "=", $.userId),
+const byId = query((db, param: Params<{ userId: string; id: string }>) =>
+  db
+    .selectFrom("rules")
+    .selectAll()
+    .where("id", "=", param("id"))
+    .where("userId", "=", param("userId")),
 )
 
 /** A deleted one too. */
-export const findRule = ({ sql, userId }: Change, id: string) => sql.first(byId, { userId, id })
+export const findRule = ({ sql, userId }: Transaction, id: string) =>
+  sql.first(byId, { userId, id })
 
 export async function listRules(
   sql: Sql,

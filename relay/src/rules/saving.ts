@@ -2,12 +2,13 @@ import { randomUUID } from "node:crypto"
 import { isDeepStrictEqual } from "node:util"
 import { Refusal, type Rule, type RuleDraft, type RulePatch } from "@reins/protocol"
 import { refusalOf, ruleKey } from "@reins/rules"
-import { requirePro } from "../accounts/pro"
-import { sha256 } from "../accounts/tokens"
-import type { AgentRow } from "../agents/records"
-import type { Change } from "../change"
+import type { AgentRow } from "../core/agents"
+import type { Transaction } from "../core/transaction"
+import { requirePro } from "../identity/users"
 import { notFound } from "../refusals"
-import { query } from "../storage/query"
+import { sha256 } from "../sha256"
+import { query, type Params } from "../storage/query"
+import { editRules, type RulesEdit } from "./edit"
 import {
   findRule,
   isActive,
@@ -17,10 +18,9 @@ import {
   type RuleRow,
   type Terms,
 } from "./records"
-import { revise, type Revision } from "./revision"
 
-const withIdentity = query((db, $: { agentKey: number; identity: string }) =>
-  listedRules(db, $.agentKey).selectAll().where("identity", "=", $.identity),
+const withIdentity = query((db, param: Params<{ agentKey: number; identity: string }>) =>
+  listedRules(db, param("agentKey")).selectAll().where("identity", "=", param("identity")),
 )
 
 /** Empty narrowings are left out, so that each rule has one stored form. */
@@ -40,16 +40,16 @@ function checkedTerms(draft: Omit<RuleDraft, "minutes">): Terms {
 
 const stored = (terms: Terms) => ({ identity: sha256(ruleKey(terms)), body: JSON.stringify(terms) })
 
-async function expiryAfter(change: Change, minutes: number | null | undefined) {
-  return minutes ? Math.min(change.now + minutes * 60_000, await requirePro(change)) : null
+async function expiryAfter(tx: Transaction, minutes: number | null | undefined) {
+  return minutes ? Math.min(tx.now + minutes * 60_000, await requirePro(tx)) : null
 }
 
 /** Adds the rule, or renews its equal. Renewing never shortens a rule. */
-async function save(revision: Revision, terms: Terms, expiresAt: number | null): Promise<Rule> {
+async function save(edit: RulesEdit, terms: Terms, expiresAt: number | null): Promise<Rule> {
   const {
-    change: { sql, userId, now },
+    tx: { sql, userId, now },
     agent,
-  } = revision
+  } = edit
   const fresh = { ...stored(terms), agentKey: agent.key, expiresAt }
   const equals = await sql.all(withIdentity, fresh)
   const renewed = (row: RuleRow): Terms => {
@@ -66,77 +66,73 @@ async function save(revision: Revision, terms: Terms, expiresAt: number | null):
   const equal = (expiresAt === null && lasting) || equals.find((row) => row.expiresAt !== null)
   if (!equal) {
     const unused = { hitCount: 0, lastHitAt: null, version: 0, deleted: 0, purgeAt: null } as const
-    return revision.put({ ...fresh, ...unused, id: randomUUID(), userId, createdAt: now })
+    return edit.put({ ...fresh, ...unused, id: randomUUID(), userId, createdAt: now })
   }
   const until =
     expiresAt !== null && samePins(equal) ? Math.max(expiresAt, equal.expiresAt ?? 0) : expiresAt
-  return revision.put({ ...equal, ...stored(renewed(equal)), expiresAt: until })
+  return edit.put({ ...equal, ...stored(renewed(equal)), expiresAt: until })
 }
 
-export function saveDrafts(change: Change, agent: AgentRow, drafts: RuleDraft[]): Promise<Rule[]> {
-  return revise(change, agent, async (revision) => {
+export function saveDrafts(tx: Transaction, agent: AgentRow, drafts: RuleDraft[]): Promise<Rule[]> {
+  return editRules(tx, agent, async (edit) => {
     const saved = new Map<string, Rule>()
     for (const draft of drafts) {
-      const rule = await save(
-        revision,
-        checkedTerms(draft),
-        await expiryAfter(change, draft.minutes),
-      )
+      const rule = await save(edit, checkedTerms(draft), await expiryAfter(tx, draft.minutes))
       saved.set(rule.id, rule)
     }
     return [...saved.values()]
   })
 }
 
-async function requireRule(change: Change, id: string, { evenDeleted = false } = {}) {
-  const row = await findRule(change, id)
-  const gone = !row || (row.deleted && !evenDeleted) || change.now >= (row.purgeAt ?? Infinity)
+async function requireRule(tx: Transaction, id: string, { evenDeleted = false } = {}) {
+  const row = await findRule(tx, id)
+  const gone = !row || (row.deleted && !evenDeleted) || tx.now >= (row.purgeAt ?? Infinity)
   if (gone) throw notFound("rule")
-  return { row, agent: await change.agents.owning(row, "rule") }
+  return { row, agent: await tx.agents.owning(row, "rule") }
 }
 
 /** Each copy starts with no hits. A grant's copy ends when the grant does. */
-export function copyRules(change: Change, agent: AgentRow, ruleIds: string[]): Promise<Rule[]> {
-  return revise(change, agent, async (revision) => {
+export function copyRules(tx: Transaction, agent: AgentRow, ruleIds: string[]): Promise<Rule[]> {
+  return editRules(tx, agent, async (edit) => {
     const copies = new Map<string, Rule>()
     for (const id of ruleIds) {
-      const { row } = await requireRule(change, id)
-      const copy = await save(revision, termsOf(row), row.expiresAt)
+      const { row } = await requireRule(tx, id)
+      const copy = await save(edit, termsOf(row), row.expiresAt)
       copies.set(copy.id, copy)
     }
     return [...copies.values()]
   })
 }
 
-async function activeEqual(change: Change, rule: RuleRow): Promise<RuleRow | undefined> {
-  const equals = await change.sql.all(withIdentity, rule)
-  return equals.find((row) => row.id !== rule.id && isActive(row, change.now))
+async function activeEqual(tx: Transaction, rule: RuleRow): Promise<RuleRow | undefined> {
+  const equals = await tx.sql.all(withIdentity, rule)
+  return equals.find((row) => row.id !== rule.id && isActive(row, tx.now))
 }
 
-export async function editRule(change: Change, id: string, patch: RulePatch): Promise<Rule> {
-  const { row, agent } = await requireRule(change, id)
+export async function editRule(tx: Transaction, id: string, patch: RulePatch): Promise<Rule> {
+  const { row, agent } = await requireRule(tx, id)
   const { minutes, ...fields } = patch
   const terms = checkedTerms({ ...termsOf(row), ...fields })
-  const expiresAt = minutes === undefined ? row.expiresAt : await expiryAfter(change, minutes)
+  const expiresAt = minutes === undefined ? row.expiresAt : await expiryAfter(tx, minutes)
   const edited = { ...row, ...stored(terms), expiresAt }
-  if (edited.identity !== row.identity && (await activeEqual(change, edited))) {
+  if (edited.identity !== row.identity && (await activeEqual(tx, edited))) {
     throw new Refusal("bad_input", "This agent already has that rule")
   }
-  return revise(change, agent, (revision) => revision.put(edited))
+  return editRules(tx, agent, (edit) => edit.put(edited))
 }
 
-export async function deleteRule(change: Change, id: string): Promise<void> {
-  const { row, agent } = await requireRule(change, id)
-  await revise(change, agent, (revision) => revision.remove(row))
+export async function deleteRule(tx: Transaction, id: string): Promise<void> {
+  const { row, agent } = await requireRule(tx, id)
+  await editRules(tx, agent, (edit) => edit.remove(row))
 }
 
-export async function restoreRule(change: Change, id: string): Promise<Rule> {
-  const { row, agent } = await requireRule(change, id, { evenDeleted: true })
+export async function restoreRule(tx: Transaction, id: string): Promise<Rule> {
+  const { row, agent } = await requireRule(tx, id, { evenDeleted: true })
   if (!row.deleted) return ruleOf(agent, row)
-  const madeAgain = await activeEqual(change, row)
-  return revise(change, agent, (revision) =>
+  const madeAgain = await activeEqual(tx, row)
+  return editRules(tx, agent, (edit) =>
     madeAgain
-      ? save(revision, { ...termsOf(row), scriptPins: undefined }, row.expiresAt)
-      : revision.put(row),
+      ? save(edit, { ...termsOf(row), scriptPins: undefined }, row.expiresAt)
+      : edit.put(row),
   )
 }

@@ -1,11 +1,11 @@
 import type { RulesUpdate } from "@reins/protocol"
-import type { AgentRow } from "../agents/records"
-import type { Change } from "../change"
-import { query } from "../storage/query"
+import type { AgentRow } from "../core/agents"
+import type { Transaction } from "../core/transaction"
+import { query, type Params } from "../storage/query"
 import { listedRules, ruleOf } from "./records"
 
-const wholeSet = query((db, $: { agentKey: number }) =>
-  listedRules(db, $.agentKey).selectAll().orderBy("key"),
+const wholeSet = query((db, param: Params<{ agentKey: number }>) =>
+  listedRules(db, param("agentKey")).selectAll().orderBy("key"),
 )
 
 /**
@@ -13,16 +13,14 @@ const wholeSet = query((db, $: { agentKey: number }) =>
  * restored from a backup, equal numbers alone would not mean equal rules.
  */
 export async function missedRules(
-  change: Change,
+  tx: Transaction,
   agent: AgentRow,
   held: number,
 ): Promise<RulesUpdate | undefined> {
   if (held === agent.rulesVersion && held === agent.hostRulesVersion) return undefined
   if (held > agent.rulesVersion) agent.rulesVersion = held + 1
   agent.hostRulesVersion = Math.min(held, agent.hostRulesVersion)
-  const put = (await change.sql.all(wholeSet, { agentKey: agent.key })).map((row) =>
-    ruleOf(agent, row),
-  )
+  const put = (await tx.sql.all(wholeSet, { agentKey: agent.key })).map((row) => ruleOf(agent, row))
   return { agentId: agent.id, version: agent.rulesVersion, replace: true, put, removed: [] }
 }
 

@@ -1,7 +1,7 @@
 import type { StepDraftFrame, TranscriptStep } from "@reins/protocol"
-import type { AgentRow } from "../agents/records"
-import type { Change } from "../change"
-import { columns, query } from "../storage/query"
+import type { AgentRow } from "../core/agents"
+import type { Transaction } from "../core/transaction"
+import { query, type Params } from "../storage/query"
 import type { Tables } from "../storage/tables"
 
 type StepRow = Tables["steps"]
@@ -9,14 +9,15 @@ type StepRow = Tables["steps"]
 /** A few fixed sizes, so that each statement is prepared once. */
 const INSERTS = [64, 8, 1].map((size) => ({
   size,
-  insert: query((db, $: Record<number, StepRow>) =>
-    db
-      .insertInto("steps")
-      .values(
-        Array.from({ length: size }, (_, index) =>
-          columns($[index]!, ["agentKey", "seq", "kind", "body"]),
-        ),
-      ),
+  insert: query((db, param: Params<StepRow[]>) =>
+    db.insertInto("steps").values(
+      Array.from({ length: size }, (_, index) => ({
+        agentKey: param((rows) => rows[index]!.agentKey),
+        seq: param((rows) => rows[index]!.seq),
+        kind: param((rows) => rows[index]!.kind),
+        body: param((rows) => rows[index]!.body),
+      })),
+    ),
   ),
 }))
 
@@ -29,7 +30,7 @@ export class StepBatch {
   private readonly added = new Map<AgentRow, { after: number; rows: StepRow[] }>()
   private readonly drafts = new Map<AgentRow, StepDraftFrame>()
 
-  constructor(private readonly change: Change) {}
+  constructor(private readonly tx: Transaction) {}
 
   add(agent: AgentRow, step: TranscriptStep): void {
     if (step.seq <= agent.lastSeq) return
@@ -50,16 +51,16 @@ export class StepBatch {
   }
 
   async store(): Promise<void> {
-    const { change } = this
+    const { tx } = this
     const rows = [...this.added.values()].flatMap((added) => added.rows)
     for (const { size, insert } of INSERTS) {
-      while (rows.length >= size) await change.sql.run(insert, rows.splice(0, size))
+      while (rows.length >= size) await tx.sql.run(insert, rows.splice(0, size))
     }
     for (const [{ id, lastSeq }, { after, rows }] of this.added) {
-      change.emit({ type: "steps", agentId: id, after, through: lastSeq, frames: stepFrames(rows) })
+      tx.emit({ type: "steps", agentId: id, after, through: lastSeq, frames: stepFrames(rows) })
     }
     for (const [{ id }, draft] of this.drafts) {
-      change.emit({ type: "draft", agentId: id, frame: JSON.stringify(draft) })
+      tx.emit({ type: "draft", agentId: id, frame: JSON.stringify(draft) })
     }
   }
 }

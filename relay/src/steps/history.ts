@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from "node:timers/promises"
 import { stepQuerySchema, type Page, type TranscriptStep } from "@reins/protocol"
 import type { Compilable } from "kysely"
-import type { Call } from "../http/handlers"
+import type { Call } from "../core/handlers"
 import { beyond, bytesOf, inSpan, PAGE_BYTES, readPage, spanOf, type Span } from "../storage/paging"
 import type { Builder, Sql } from "../storage/query"
 

@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto"
 import { DURATIONS, Refusal } from "@reins/protocol"
 import pg from "pg"
-import type { LiveEvent } from "../live/events"
 import { logFailure } from "../log"
-import type { Audience, News } from "./database"
+import type { Subscribers, Announcement } from "./database"
+import type { LiveEvent } from "./events"
 
 const CHANNEL = "reins"
 /** A notification holds under 8,000 bytes; in base64 this leaves room for its prefix. */
@@ -33,7 +33,7 @@ export class PostgresChannel {
 
   constructor(
     private readonly config: pg.ClientConfig,
-    private readonly audience: Audience,
+    private readonly subscribers: Subscribers,
   ) {}
 
   get listening(): boolean {
@@ -76,19 +76,19 @@ export class PostgresChannel {
     }
   }
 
-  prepare(userId: string, news: News) {
+  prepare(userId: string, announcement: Announcement) {
     if (!this.client) throw interrupted()
     const id = randomUUID()
     const delivered = new Promise<void>((resolve, fail) => {
       const arrive = () => {
-        news.onDelivered()
+        announcement.onDelivered()
         resolve()
       }
       this.awaited.set(id, { arrive, fail })
     })
     // It can fail before the commit returns and anyone waits for it.
     delivered.catch(() => {})
-    const bytes = Buffer.from(JSON.stringify({ id, userId, events: news.events }))
+    const bytes = Buffer.from(JSON.stringify({ id, userId, events: announcement.events }))
     const count = Math.ceil(bytes.length / PIECE_BYTES)
     // Each piece says how many follow, which also stops PostgreSQL from merging equal ones.
     const pieces = Array.from({ length: count }, (_, index) => {
@@ -120,7 +120,7 @@ export class PostgresChannel {
     if (following !== "0") return
     const text = Buffer.concat(this.pieces.splice(0)).toString()
     const { id, userId, events } = JSON.parse(text) as Envelope
-    this.audience.deliver(userId, events)
+    this.subscribers.deliver(userId, events)
     this.awaited.get(id)?.arrive()
     this.awaited.delete(id)
   }
@@ -132,7 +132,7 @@ export class PostgresChannel {
     void client.end()
     for (const { fail } of this.awaited.values()) fail(interrupted())
     this.awaited.clear()
-    this.audience.dropAll()
+    this.subscribers.dropAll()
     this.reconnectSoon()
   }
 

@@ -1,7 +1,8 @@
+import { migrationsAfter } from "@reins/disk"
 import pg from "pg"
 import { logFailure } from "../log"
-import type { Audience, Database } from "./database"
-import { migrate } from "./migrate"
+import type { Database, Subscribers, Work } from "./database"
+import { CREATE_FORMAT_TABLE, migrationsFor, READ_FORMAT, writeFormat } from "./migrations"
 import { PostgresChannel } from "./postgres-channel"
 import { Sql } from "./query"
 
@@ -17,7 +18,26 @@ function sqlOn(client: pg.Pool | pg.PoolClient): Sql {
   })
 }
 
-export async function openPostgres(url: string, audience: Audience): Promise<Database> {
+const beginLocked = (name: string) =>
+  `begin; select pg_advisory_xact_lock(hashtextextended(${pg.escapeLiteral(name)}, 0))`
+
+async function migrate(pool: pg.Pool): Promise<void> {
+  const client = await pool.connect()
+  try {
+    await client.query(`${beginLocked("")}; ${CREATE_FORMAT_TABLE}`)
+    const { rows } = await client.query<{ version: number }>(READ_FORMAT)
+    const migrations = migrationsFor("postgres")
+    const due = migrationsAfter(rows[0]?.version ?? 0, migrations)
+    for (const migration of due) await client.query(migration())
+    if (due.length > 0) await client.query(writeFormat(migrations.length))
+    await client.query("commit")
+  } finally {
+    // Closing the connection also undoes a migration that failed.
+    client.release(true)
+  }
+}
+
+export async function openPostgres(url: string, subscribers: Subscribers): Promise<Database> {
   const config = { connectionString: url, types, connectionTimeoutMillis: 10_000 }
   // A relay that freezes inside a transaction must not hold an account's lock for good.
   const poolOf = () =>
@@ -26,17 +46,41 @@ export async function openPostgres(url: string, audience: Audience): Promise<Dat
       // The query in progress reports the failure; unheard, the event would end the process.
       .on("connect", (client) => client.on("error", () => {}))
   const [readers, writers] = [poolOf(), poolOf()]
-  const channel = new PostgresChannel(config, audience)
+  const channel = new PostgresChannel(config, subscribers)
 
   // Waiting here, not on the database's lock, keeps a busy account from taking every connection.
   const turns = new Map<string, Promise<unknown>>()
-  function inTurn<Result>(userId: string, work: () => Promise<Result>): Promise<Result> {
-    const turn = (turns.get(userId) ?? Promise.resolve()).then(work)
+  function inTurn<Result>(line: string, work: () => Promise<Result>): Promise<Result> {
+    const turn = (turns.get(line) ?? Promise.resolve()).then(work)
     const settled: Promise<unknown> = turn
       .catch(() => {})
-      .then(() => turns.get(userId) === settled && turns.delete(userId))
-    turns.set(userId, settled)
+      .then(() => turns.get(line) === settled && turns.delete(line))
+    turns.set(line, settled)
     return turn
+  }
+
+  async function transact(line: string, userId: string, work: Work): Promise<void> {
+    const posted = await inTurn(line, async () => {
+      const client = await writers.connect()
+      let posted
+      try {
+        await client.query(beginLocked(line))
+        const announcement = await work(sqlOn(client))
+        if (announcement) posted = channel.prepare(userId, announcement)
+        await posted?.send(client)
+        await client.query("commit")
+        client.release()
+        return posted
+      } catch (error) {
+        posted?.cancel()
+        await client.query("rollback").then(
+          () => client.release(),
+          () => client.release(true),
+        )
+        throw error
+      }
+    })
+    await posted?.delivered
   }
 
   const database: Database = {
@@ -47,42 +91,20 @@ export async function openPostgres(url: string, audience: Audience): Promise<Dat
     get reachable() {
       return channel.listening
     },
-    async transact(userId, work) {
-      const posted = await inTurn(userId, async () => {
-        const client = await writers.connect()
-        let posted
-        try {
-          const lock = `pg_advisory_xact_lock(hashtextextended(${pg.escapeLiteral(userId)}, 0))`
-          await client.query(`begin; select ${lock}`)
-          const news = await work(sqlOn(client))
-          if (news) posted = channel.prepare(userId, news)
-          await posted?.send(client)
-          await client.query("commit")
-          client.release()
-          return posted
-        } catch (error) {
-          posted?.cancel()
-          await client.query("rollback").then(
-            () => client.release(),
-            () => client.release(true),
-          )
-          throw error
-        }
-      })
-      await posted?.delivered
-    },
+    transact: (userId, work) => transact(userId, userId, work),
+    // In a line of their own, so that no write of the account waits behind pieces of a file.
     broadcast: (userId, events) =>
-      database.transact(userId, async () => ({ events, onDelivered() {} })),
+      transact(`broadcast ${userId}`, userId, async () => ({ events, onDelivered() {} })),
     liveRelayIds: () => channel.liveRelayIds(),
     // PostgreSQL recycles its log and vacuums on its own schedule.
-    scrub: async () => {},
+    scrub: async () => true,
     async close() {
       await Promise.all([channel.close(), readers.end(), writers.end()])
     },
   }
 
   try {
-    await database.transact("", (sql) => migrate(sql, "postgres"))
+    await migrate(writers)
     await channel.listen()
   } catch (error) {
     await database.close()

@@ -4,11 +4,13 @@ import {
   PostgresAdapter,
   PostgresIntrospector,
   PostgresQueryCompiler,
+  sql,
   SqliteAdapter,
   SqliteIntrospector,
   SqliteQueryCompiler,
   type Compilable,
   type CompiledQuery,
+  type Expression,
 } from "kysely"
 import type { Tables } from "./tables"
 
@@ -35,48 +37,53 @@ export const builders: Record<Dialect, Builder> = {
   }),
 }
 
-type Values = Record<string | symbol, unknown>
+/** A value, or what stands for one in a query that is compiled before its values are known. */
+export type Operand<Value> = Value | Expression<Value>
 
-class Slot {
-  constructor(readonly read: (params: Values) => unknown) {}
+/** Gives the SQL placeholder for one of the values that a query is run with, never the value. */
+export interface Params<Values> {
+  <Name extends keyof Values>(name: Name): Expression<Values[Name]>
+  <Value>(read: (values: Values) => Value): Expression<Value>
 }
 
-/** A numeric name picks a row of a list, whose fields are slots in their turn. */
-function slotsOf(pick: (params: Values) => Values): object {
-  const get = (_: object, name: string | symbol) =>
-    /^\d+$/.test(String(name))
-      ? slotsOf((params) => pick(params)[name] as Values)
-      : new Slot((params) => pick(params)[name])
-  return new Proxy({}, { get })
+class Placeholder<Values> {
+  constructor(readonly read: (values: Values) => unknown) {}
 }
-const slots = slotsOf((params) => params)
 
-type Build<Params, Row> = (db: Builder, $: Params, dialect: Dialect) => Compilable<Row>
+function placeholder<Values>(source: keyof Values | ((values: Values) => unknown)) {
+  const read = typeof source === "function" ? source : (values: Values) => values[source]
+  return sql.val(new Placeholder(read))
+}
 
-/** Compiled once. While building, each field of `$` stands for the value given when it runs. */
-export class Query<Params, Row> {
+type Build<Values, Row> = (db: Builder, param: Params<Values>, dialect: Dialect) => Compilable<Row>
+
+/** Compiled once, and run with any values. */
+export class Query<Values, Row> {
   private readonly compiled: Partial<Record<Dialect, CompiledQuery<Row>>> = {}
 
-  constructor(private readonly build: Build<Params, Row>) {}
+  constructor(private readonly build: Build<Values, Row>) {}
 
-  bind(dialect: Dialect, params: Params): { text: string; values: unknown[] } {
-    const { sql, parameters } = (this.compiled[dialect] ??= this.build(
+  bind(dialect: Dialect, given: Values): { text: string; values: unknown[] } {
+    const compiled = (this.compiled[dialect] ??= this.build(
       builders[dialect],
-      slots as Params,
+      placeholder<Values> as Params<Values>,
       dialect,
     ).compile())
-    const given = params as Values
-    const values = parameters.map((value) => (value instanceof Slot ? value.read(given) : value))
-    return { text: sql, values }
+    const values = compiled.parameters.map((value) =>
+      value instanceof Placeholder ? value.read(given) : value,
+    )
+    return { text: compiled.sql, values }
   }
 }
 
-export const query = <Params = void, Row = unknown>(build: Build<Params, Row>) =>
-  new Query<Params, Row>(build)
+export const query = <Values = void, Row = unknown>(build: Build<Values, Row>) =>
+  new Query<Values, Row>(build)
 
-/** Slots for several columns at once, as `values` and `set` take them. */
-export function columns<Row, Name extends keyof Row>($: Row, names: readonly Name[]) {
-  return Object.fromEntries(names.map((name) => [name, $[name]])) as Pick<Row, Name>
+/** Placeholders for several columns at once, as `values` and `set` take them. */
+export function columns<Row, Name extends keyof Row>(param: Params<Row>, names: readonly Name[]) {
+  return Object.fromEntries(names.map((name) => [name, param(name)])) as {
+    [Column in Name]: Expression<Row[Column]>
+  }
 }
 
 /** Runs queries on one connection or pool. */
@@ -86,17 +93,17 @@ export class Sql {
     private readonly execute: (text: string, values: unknown[]) => unknown[] | Promise<unknown[]>,
   ) {}
 
-  async all<Params, Row>(statement: Query<Params, Row>, params: NoInfer<Params>): Promise<Row[]> {
-    const { text, values } = statement.bind(this.dialect, params)
+  async all<Values, Row>(statement: Query<Values, Row>, given: NoInfer<Values>): Promise<Row[]> {
+    const { text, values } = statement.bind(this.dialect, given)
     return (await this.execute(text, values)) as Row[]
   }
 
-  async first<Params, Row>(statement: Query<Params, Row>, params: NoInfer<Params>) {
-    return (await this.all(statement, params)).at(0)
+  async first<Values, Row>(statement: Query<Values, Row>, given: NoInfer<Values>) {
+    return (await this.all(statement, given)).at(0)
   }
 
-  async run<Params>(statement: Query<Params, unknown>, params: NoInfer<Params>): Promise<void> {
-    await this.all(statement, params)
+  async run<Values>(statement: Query<Values, unknown>, given: NoInfer<Values>): Promise<void> {
+    await this.all(statement, given)
   }
 
   /** For a query whose shape depends on its input. */

@@ -1,13 +1,13 @@
 import { randomUUID } from "node:crypto"
-import { existsSync } from "node:fs"
 import { join } from "node:path"
+import { openDatabase, scrub, tryLock, type FormatMark } from "@reins/disk"
 import Sqlite from "better-sqlite3"
-import type { Audience, Database } from "./database"
-import { DATABASE_FILE, ensurePrivateFile } from "./files"
-import { migrate, refuseNewerFormat } from "./migrate"
+import type { Subscribers, Database } from "./database"
+import { DATABASE_FILE } from "./files"
+import { migrationsFor, READ_FORMAT, writeFormat } from "./migrations"
 import { Sql } from "./query"
 
-const BUSY_MS = 5000
+const LOCK_WAIT_MS = 1000
 const CACHE = "cache_size = -4000"
 
 function preparing(connection: Sqlite.Database) {
@@ -21,48 +21,35 @@ function preparing(connection: Sqlite.Database) {
   }
 }
 
-/** Read-only, since even closing a writable connection can change the file. */
-function checkFormat(path: string): void {
-  const probe = new Sqlite(path, { readonly: true })
+const FORMAT_TABLE: FormatMark = {
+  read(database) {
+    const exists = database.prepare("select 1 from sqlite_master where name = 'format'").get()
+    return exists ? Number(database.prepare(READ_FORMAT).pluck().get()) : 0
+  },
+  write: (database, format) => void database.exec(writeFormat(format)),
+}
+
+export function openSqlite(folder: string, subscribers: Subscribers): Database {
+  // Two relays on one file would miss each other's events.
+  const unlock = tryLock(join(folder, "relay.lock"), LOCK_WAIT_MS)
+  if (!unlock) throw new Error(`Another relay is already running on ${folder}`)
   try {
-    if (!probe.prepare("select 1 from sqlite_master where name = 'format'").get()) return
-    refuseNewerFormat(Number(probe.prepare("select version from format").pluck().get()))
+    return openLocked(join(folder, DATABASE_FILE), subscribers, unlock)
   } catch (error) {
-    if (!(error instanceof Sqlite.SqliteError)) throw error
-    throw new Error(`Cannot read ${path} (${error.message}). Restore it from a backup.`)
-  } finally {
-    probe.close()
+    unlock()
+    throw error
   }
 }
 
-/** Two relays on one file would miss each other's events. The system frees this lock on a crash. */
-function lockFolder(folder: string): Sqlite.Database {
-  const lock = new Sqlite(ensurePrivateFile(join(folder, "relay.lock")), { timeout: 1000 })
-  try {
-    lock.pragma("journal_mode = MEMORY")
-    return lock.exec("begin exclusive")
-  } catch (error) {
-    lock.close()
-    if (!(error instanceof Sqlite.SqliteError && error.code === "SQLITE_BUSY")) throw error
-    throw new Error(`Another relay is already running on ${folder}`)
-  }
-}
-
-export async function openSqlite(folder: string, audience: Audience): Promise<Database> {
-  const path = join(folder, DATABASE_FILE)
-  if (existsSync(path)) checkFormat(path)
-  const lock = lockFolder(folder)
-  const writer = new Sqlite(ensurePrivateFile(path), { timeout: BUSY_MS })
-  for (const setting of ["journal_mode = WAL", "synchronous = FULL", "secure_delete = ON", CACHE]) {
-    writer.pragma(setting)
-  }
+function openLocked(path: string, subscribers: Subscribers, unlock: () => void): Database {
+  const writer = openDatabase(path, { migrations: migrationsFor("sqlite"), mark: FORMAT_TABLE })
   const reader = new Sqlite(path, { readonly: true })
-  reader.pragma(CACHE)
+  for (const connection of [writer, reader]) connection.pragma(CACHE)
   const write = preparing(writer)
   const sql = new Sql("sqlite", write)
 
   let queue: Promise<unknown> = Promise.resolve()
-  function inTurn(work: () => Promise<void> | void): Promise<void> {
+  function inTurn<Result>(work: () => Promise<Result> | Result): Promise<Result> {
     const turn = queue.then(work)
     queue = turn.catch(() => {})
     return turn
@@ -76,31 +63,24 @@ export async function openSqlite(folder: string, audience: Audience): Promise<Da
       inTurn(async () => {
         write("begin immediate")
         try {
-          const news = await work(sql)
+          const announcement = await work(sql)
           write("commit")
-          if (!news) return
-          audience.deliver(userId, news.events)
-          news.onDelivered()
+          if (!announcement) return
+          subscribers.deliver(userId, announcement.events)
+          announcement.onDelivered()
         } finally {
           if (writer.inTransaction) write("rollback")
         }
       }),
-    broadcast: async (userId, events) => audience.deliver(userId, events),
+    broadcast: async (userId, events) => subscribers.deliver(userId, events),
     liveRelayIds: async () => [database.relayId],
-    scrub: () =>
+    scrub: () => inTurn(() => scrub(writer)),
+    close: () =>
       inTurn(() => {
-        // Waiting for a backup to finish reading would hold up every request.
-        writer.pragma("busy_timeout = 0")
-        writer.pragma("wal_checkpoint(TRUNCATE)")
-        writer.pragma(`busy_timeout = ${BUSY_MS}`)
+        reader.close()
+        writer.close()
+        unlock()
       }),
-    close: () => inTurn(() => [reader, writer, lock].forEach((connection) => connection.close())),
-  }
-  try {
-    await database.transact("", (sql) => migrate(sql, "sqlite"))
-  } catch (error) {
-    await database.close()
-    throw error
   }
   return database
 }

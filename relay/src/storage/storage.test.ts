@@ -59,7 +59,9 @@ describe("the data folder", () => {
     const dataFolder = scratchFolder()
     const damaged = "This is not a database. ".repeat(100)
     writeFileSync(join(dataFolder, "relay.db"), damaged)
-    await expect(Site.open("sqlite", { dataFolder })).rejects.toThrow(/Cannot read .*relay\.db/)
+    await expect(Site.open("sqlite", { dataFolder })).rejects.toThrow(
+      /relay\.db.*Restore it from a backup/,
+    )
     expect(readFileSync(join(dataFolder, "relay.db"), "utf8")).toBe(damaged)
   })
 

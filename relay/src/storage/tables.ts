@@ -1,46 +1,10 @@
-import type { ActionType, PairingTarget, RequestStatus, StepKind } from "@reins/protocol"
+import type { ActionType, RequestStatus, StepKind } from "@reins/protocol"
 import type { Generated } from "kysely"
+import type { AccountTables } from "./account-tables"
+import type { Flag, Presence } from "./columns"
+import type { RevokeReason } from "./events"
 
-// Times are milliseconds. Free text is stored as JSON, whose escapes let both databases hold NUL
-// and lone surrogates. Ids made by a host or phone are unique only within their account.
-
-export type Flag = 0 | 1
-export const flag = (on: boolean): Flag => (on ? 1 : 0)
-
-/** The socket that makes a host or display online, and the relay that holds it. */
-interface Presence {
-  link: string | null
-  relayId: string | null
-}
-
-export interface Tables {
-  format: { version: number }
-  users: {
-    id: string
-    email: string
-    createdAt: number
-    isPro: Flag
-    proExpiresAt: number | null
-    notifyRequests: Flag
-    timeSensitive: Flag
-  }
-  tokens: {
-    hash: string
-    userId: string
-    role: "owner" | "host" | "display"
-    /** The user, host or display that it stands for. */
-    subjectId: string
-  }
-  oneTimeCodes: {
-    email: string
-    purpose: string
-    hash: string
-    expiresAt: number
-    tries: number
-    hourEndsAt: number
-    sentThisHour: number
-  }
-  pairingCodes: { hash: string; userId: string; target: PairingTarget; expiresAt: number }
+export interface Tables extends AccountTables {
   hosts: Presence & {
     id: string
     userId: string
@@ -50,6 +14,10 @@ export interface Tables {
     paired: Flag
     pairedAt: number
     lastSeenAt: number
+    /** These three are from its latest `hello`. */
+    protocol: number | null
+    instanceId: string | null
+    sandbox: string | null
   }
   agents: {
     key: Generated<number>
@@ -75,6 +43,13 @@ export interface Tables {
     stopAt: number | null
     /** Outlasts the Stop, so that this run's late requests are denied too. */
     stoppedRunId: string | null
+    questionCount: number
+    /** The time of the `attention` that the owner took out of Inbox. */
+    dismissedAttention: string | null
+    /** The highest version that can have reached the host. A host that holds more shows a restore. */
+    sentRulesVersion: number
+    /** Set from a restore until the host has sent back its Never and ask rules. */
+    awaitsKeptRules: Flag
   }
   steps: { agentKey: number; seq: number; kind: StepKind; body: string }
   requests: {
@@ -91,6 +66,7 @@ export interface Tables {
     outcome: string
     body: string
     preview: string
+    missed: Flag
   }
   rules: {
     key: Generated<number>
@@ -108,6 +84,8 @@ export interface Tables {
     /** When a deleted or expired rule goes for good. */
     purgeAt: number | null
     body: string
+    /** As it stood in format 1, whose requests name their rules by id alone. */
+    formerBody: Generated<string | null>
   }
   ruleHits: { agentKey: number; ruleId: string; requestKey: number }
   messages: {
@@ -120,16 +98,24 @@ export interface Tables {
     deliverBy: number | null
     /** Set while the host has not answered a take-back. */
     takingBack: Flag
+    /** The id of the missed request that it tries again. */
+    retries: string | null
     body: string
   }
-  displays: Presence & {
-    id: string
+  /** The open ones. */
+  questions: {
     userId: string
-    name: string
-    pairedAt: number
-    currentItemId: string | null
+    id: string
+    agentKey: number
+    createdAt: number
+    /** The message that last set out to answer it. */
+    answerId: string | null
+    body: string
   }
-  displayItems: { displayId: string; body: string; photo: string | null }
+  /** Why a computer's token ended, for one that was offline then. It outlasts the account. */
+  endedTokens: { hash: string; userId: string | null; reason: RevokeReason }
+  /** A row here says that this database is a backup, not yet started on. */
+  backups: { madeAt: number }
   /** Agents whose history is still to be erased. */
   erasures: { agentKey: number }
 }

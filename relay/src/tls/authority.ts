@@ -1,3 +1,4 @@
+import { writePrivateFile } from "@reins/disk"
 import "reflect-metadata"
 import { KeyObject, randomBytes, webcrypto, X509Certificate } from "node:crypto"
 import { existsSync, readFileSync } from "node:fs"
@@ -13,7 +14,7 @@ import {
 import * as x509 from "@peculiar/x509"
 import { describeIssue } from "@reins/protocol"
 import { z } from "zod"
-import { AUTHORITY_FILE, writePrivateFile } from "../storage/files"
+import { AUTHORITY_FILE } from "../storage/files"
 import { localNames, PRIVATE_RANGES } from "./names"
 
 const ALGORITHM = { name: "ECDSA", namedCurve: "P-256", hash: "SHA-256" }

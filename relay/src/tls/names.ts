@@ -1,5 +1,5 @@
-import { BlockList } from "node:net"
 import { hostname, networkInterfaces } from "node:os"
+import ipaddr from "ipaddr.js"
 
 /** Home networks, VPNs and loopback. An address within these can change under one authority. */
 export const PRIVATE_RANGES = [
@@ -11,11 +11,10 @@ export const PRIVATE_RANGES = [
 ] as const
 
 function rankOf(address: string): number {
-  return PRIVATE_RANGES.findIndex(([network, prefix]) => {
-    const range = new BlockList()
-    range.addSubnet(network, prefix)
-    return range.check(address)
-  })
+  const parsed = ipaddr.IPv4.parse(address)
+  return PRIVATE_RANGES.findIndex(([network, prefix]) =>
+    parsed.match(ipaddr.IPv4.parse(network), prefix),
+  )
 }
 
 const VIRTUAL = /^(docker|br-|veth|virbr|vmnet|vboxnet|bridge|lxc|lxd|podman|cni)/

@@ -54,8 +54,8 @@ describe("--lan", () => {
   })
 
   it("gives another computer nothing over plain HTTP but the authority and a redirect", async () => {
-    const surroundings = { settings: readSettings({}), secured: true, authority: { pem: "PEM" } }
-    const app = await createApp({ surroundings, settings: surroundings.settings })
+    const relay = { settings: readSettings({}), secured: true, authority: { pem: "PEM" } }
+    const app = await createApp(relay)
     const get = (url, headers) => app.inject({ url, headers, remoteAddress: "192.168.1.20" })
     expect((await get("/reins-ca.pem")).body).toBe("PEM")
     expect((await get("/me")).json()).toMatchObject({ code: "forbidden" })

@@ -1,9 +1,11 @@
 import { request as postPlain } from "node:http"
 import { request as postSecure } from "node:https"
 import { DURATIONS, type ApprovalRequest } from "@reins/protocol"
-import { agentOf, type AgentRow } from "../agents/records"
-import type { Relay } from "../relay"
-import { readUser } from "./users"
+import { agentOf, type AgentRow } from "../core/agents"
+import type { Milestone } from "../core/milestones"
+import type { Relay } from "../core/relay"
+import type { Transaction } from "../core/transaction"
+import { readUser } from "../identity/users"
 
 function post(url: string, notice: object): Promise<void> {
   return new Promise((resolve, reject) => {
@@ -24,14 +26,9 @@ function post(url: string, notice: object): Promise<void> {
 }
 
 /** Says who is asking. What for stays on the relay: the summary too can quote the target. */
-export function pushNotice(
-  relay: Relay,
-  userId: string,
-  agent: AgentRow,
-  request: ApprovalRequest,
-) {
+function pushNotice(relay: Relay, userId: string, agent: AgentRow, request: ApprovalRequest) {
   const url = relay.settings.REINS_PUSH_URL
-  if (!url || relay.hub.isLooking(userId)) return
+  if (!url || relay.hub.looking.isLooking(userId)) return
   relay.tasks.run("Posting to REINS_PUSH_URL", async () => {
     const { isPro, notify } = await readUser(relay.db.reader, userId, relay.clock.now())
     if (!isPro || !notify.requests) return
@@ -45,4 +42,9 @@ export function pushNotice(
       expiresAt: request.expiresAt,
     })
   })
+}
+
+export async function noticeFor(relay: Relay, tx: Transaction, milestone: Milestone) {
+  if (milestone.type !== "request.opened") return
+  tx.onDelivered(() => pushNotice(relay, tx.userId, milestone.agent, milestone.request))
 }

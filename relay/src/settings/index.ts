@@ -1,8 +1,7 @@
 import { describeIssue } from "@reins/protocol"
 import { z } from "zod"
-
-const url = (protocol: RegExp, example: string) =>
-  z.url({ protocol, error: `Expected an address such as ${example}` }).optional()
+import { ACCOUNT_SETTINGS } from "./accounts"
+import { url } from "./url"
 
 const ipSchema = z.union([z.ipv4(), z.ipv6()], "Expected an IP address")
 const PROXIES = "Expected a number of proxies, or their addresses"
@@ -13,9 +12,6 @@ const settingsSchema = z
       .string()
       .regex(/^postgres(ql)?:\/\//i, "Expected an address such as postgres://user@host/reins")
       .optional(),
-    SMTP_URL: url(/^smtps?$/, "smtps://user:password@mail.example.com"),
-    SMTP_FROM: z.string().optional(),
-    REINS_PUSH_URL: url(/^https?$/, "https://push.example.com/reins"),
     REINS_PUBLIC_URL: url(/^https?$/, "https://reins.example.com"),
     REINS_BIND: ipSchema.optional(),
     REINS_TLS_CERT: z.string().optional(),
@@ -34,11 +30,7 @@ const settingsSchema = z
         PROXIES,
       )
       .default(0),
-    REINS_SIGN_IN_RATE: z.coerce
-      .number("Expected a number of requests a minute")
-      .int()
-      .min(1)
-      .default(60),
+    ...ACCOUNT_SETTINGS,
   })
   .refine((set) => !set.REINS_TLS_CERT === !set.REINS_TLS_KEY, {
     error: "Set both REINS_TLS_CERT and REINS_TLS_KEY, or neither",

@@ -1,13 +1,15 @@
 import type { OpenRoutes, Page, Routes } from "@reins/protocol"
 import type { z } from "zod"
-import type { Caller } from "../accounts/tokens"
-import type { AgentRow } from "../agents/records"
-import type { Change } from "../change"
-import type { Relay } from "../relay"
 import type { Sql } from "../storage/query"
+import type { AgentRow } from "./agents"
+import type { Caller } from "./caller"
+import type { Relay } from "./relay"
+import type { Transaction } from "./transaction"
 
 export interface OpenCall {
   relay: Relay
+  /** The caller's address. */
+  ip: string
   /** For reading. */
   sql: Sql
   /** The query of a GET, else the body. Refuses what the schema does not accept. */
@@ -18,10 +20,10 @@ export interface Call extends OpenCall {
   caller: Caller
   /** The `:id` in the path. */
   id: string
-  /** A change to the caller's account. */
-  write<Result>(work: (change: Change) => Promise<Result>): Promise<Result>
-  /** A change to the agent that `id` names. */
-  withAgent<Result>(work: (change: Change, agent: AgentRow) => Promise<Result>): Promise<Result>
+  /** A transaction on the caller's account. */
+  write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>
+  /** A transaction on the agent that `id` names. */
+  withAgent<Result>(work: (tx: Transaction, agent: AgentRow) => Promise<Result>): Promise<Result>
   /** The agent that `id` names, if the caller may read it. */
   readAgent(): Promise<AgentRow>
 }

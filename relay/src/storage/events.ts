@@ -1,3 +1,7 @@
+import type { REVOKED } from "@reins/protocol"
+
+export type RevokeReason = (typeof REVOKED)[keyof typeof REVOKED]
+
 /** What one account's sockets are told, on every relay. Frames travel as finished JSON. */
 export type LiveEvent =
   | { type: "owners"; frame: string; requestId?: string }
@@ -9,5 +13,5 @@ export type LiveEvent =
   | { type: "agents.changed" }
   /** The socket that now stands for a host or display, if any. */
   | { type: "linked"; subjectId: string; link: string | null }
-  | { type: "revoked"; tokenHash: string }
-  | { type: "looking"; link: string; looking: boolean }
+  | { type: "revoked"; tokenHash: string; reason?: RevokeReason }
+  | { type: "looking"; link: string; deviceId: string; looking: boolean }

@@ -1,30 +1,30 @@
-import { readAgent } from "../agents/records"
-import type { LiveEvent } from "../live/events"
-import type { Wire } from "../live/wire"
-import type { Relay } from "../relay"
+import { readAgent } from "../core/agents"
+import type { Relay } from "../core/relay"
+import { stepFrames } from "../steps/batch"
+import type { LiveEvent } from "../storage/events"
 import { bytesOf, fitting } from "../storage/paging"
-import { query } from "../storage/query"
-import { stepFrames } from "./batch"
+import { query, type Params } from "../storage/query"
+import type { Wire } from "./wire"
 
 const STEPS_AT_ONCE = 1000
 const BYTES_AT_ONCE = 512 * 1024
 
-const sizesAfter = query((db, $: Follow) =>
+const sizesAfter = query((db, param: Params<Follow>) =>
   db
     .selectFrom("steps")
     .select(["seq as place", bytesOf("body").as("size")])
-    .where("agentKey", "=", $.agentKey)
-    .where("seq", ">", $.sentSeq)
+    .where("agentKey", "=", param("agentKey"))
+    .where("seq", ">", param("sentSeq"))
     .orderBy("seq")
     .limit(STEPS_AT_ONCE),
 )
-const bodies = query((db, $: Follow & { through: number }) =>
+const bodies = query((db, param: Params<Follow & { through: number }>) =>
   db
     .selectFrom("steps")
     .select("body")
-    .where("agentKey", "=", $.agentKey)
-    .where("seq", ">", $.sentSeq)
-    .where("seq", "<=", $.through)
+    .where("agentKey", "=", param("agentKey"))
+    .where("seq", ">", param("sentSeq"))
+    .where("seq", "<=", param("through"))
     .orderBy("seq"),
 )
 

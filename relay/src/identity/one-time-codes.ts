@@ -1,11 +1,11 @@
 import { randomInt } from "node:crypto"
 import { DURATIONS, LIMITS, Refusal } from "@reins/protocol"
-import type { Change } from "../change"
+import type { Relay } from "../core/relay"
+import type { Transaction } from "../core/transaction"
 import { logFailure } from "../log"
-import type { Relay } from "../relay"
-import { columns, query } from "../storage/query"
+import { sha256 } from "../sha256"
+import { columns, query, type Params } from "../storage/query"
 import type { Tables } from "../storage/tables"
-import { sha256 } from "./tokens"
 
 type CodeRow = Tables["oneTimeCodes"]
 /** A code works only for the purpose it was sent for. */
@@ -17,26 +17,32 @@ export interface CodeKey {
 const HOUR = 60 * 60_000
 const STATE = ["hash", "expiresAt", "tries", "hourEndsAt", "sentThisHour"] as const
 
-const find = query((db, $: CodeKey) =>
+const find = query((db, param: Params<CodeKey>) =>
   db
     .selectFrom("oneTimeCodes")
     .selectAll()
-    .where("email", "=", $.email)
-    .where("purpose", "=", $.purpose),
+    .where("email", "=", param("email"))
+    .where("purpose", "=", param("purpose")),
 )
-const store = query((db, $: CodeRow) =>
+const store = query((db, param: Params<CodeRow>) =>
   db
     .insertInto("oneTimeCodes")
-    .values(columns($, ["email", "purpose", ...STATE]))
+    .values(columns(param, ["email", "purpose", ...STATE]))
     .onConflict((conflict) =>
-      conflict.columns(["email", "purpose"]).doUpdateSet(columns($, STATE)),
+      conflict.columns(["email", "purpose"]).doUpdateSet(columns(param, STATE)),
     ),
 )
-const remove = query((db, $: CodeKey) =>
-  db.deleteFrom("oneTimeCodes").where("email", "=", $.email).where("purpose", "=", $.purpose),
+const remove = query((db, param: Params<CodeKey>) =>
+  db
+    .deleteFrom("oneTimeCodes")
+    .where("email", "=", param("email"))
+    .where("purpose", "=", param("purpose")),
 )
-const removeStale = query((db, $: { now: number }) =>
-  db.deleteFrom("oneTimeCodes").where("hourEndsAt", "<=", $.now).where("expiresAt", "<=", $.now),
+const removeStale = query((db, param: Params<{ now: number }>) =>
+  db
+    .deleteFrom("oneTimeCodes")
+    .where("hourEndsAt", "<=", param("now"))
+    .where("expiresAt", "<=", param("now")),
 )
 
 const hashOf = ({ email, purpose }: CodeKey, code: string) => sha256(`${purpose} ${email} ${code}`)
@@ -64,7 +70,7 @@ export async function sendCode(relay: Relay, key: CodeKey) {
 
   const { SMTP_URL, SMTP_FROM } = relay.settings
   if (!SMTP_URL) {
-    relay.surroundings.print(`Sign-in code for ${key.email}: ${code}`)
+    relay.print(`Sign-in code for ${key.email}: ${code}`)
     return { sentBy: "terminal" } as const
   }
   try {
@@ -82,11 +88,11 @@ export async function redeemCode<Result>(
   relay: Relay,
   key: CodeKey,
   code: string,
-  grant: (change: Change) => Promise<Result>,
+  grant: (tx: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  const result = await relay.write(key.email, async (change) => {
-    const row = await change.sql.first(find, key)
-    if (!row || change.now >= row.expiresAt) {
+  const result = await relay.write(key.email, async (tx) => {
+    const row = await tx.sql.first(find, key)
+    if (!row || tx.now >= row.expiresAt) {
       throw new Refusal("code_expired", "That code has expired. Ask for a new one.")
     }
     if (row.tries >= LIMITS.signInTries) {
@@ -96,12 +102,12 @@ export async function redeemCode<Result>(
       )
     }
     if (row.hash !== hashOf(key, code)) {
-      await change.sql.run(store, { ...row, tries: row.tries + 1 })
+      await tx.sql.run(store, { ...row, tries: row.tries + 1 })
       // Returned, because throwing would undo the count.
       return new Refusal("wrong_code", "That code is not right")
     }
-    await change.sql.run(remove, key)
-    return grant(change)
+    await tx.sql.run(remove, key)
+    return grant(tx)
   })
   if (result instanceof Refusal) throw result
   return result

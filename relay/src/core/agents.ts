@@ -1,14 +1,14 @@
 import { Refusal, type Agent, type AgentReport, type AgentStatus } from "@reins/protocol"
 import type { Selectable } from "kysely"
-import { isoOrNull } from "../accounts/users"
 import { notFound } from "../refusals"
-import { query, type Builder, type Sql } from "../storage/query"
-import type { Flag, Tables } from "../storage/tables"
+import { isoOrNull, type Flag } from "../storage/columns"
+import { query, type Builder, type Operand, type Params, type Sql } from "../storage/query"
+import type { Tables } from "../storage/tables"
 
 /** With its host's state. */
 export type AgentRow = Selectable<Tables["agents"]> & { paired: Flag; link: string | null }
 
-const agentsOf = (db: Builder, userId: string) =>
+const agentsOf = (db: Builder, userId: Operand<string>) =>
   db
     .selectFrom("agents")
     .innerJoin("hosts", "hosts.id", "agents.hostId")
@@ -16,17 +16,17 @@ const agentsOf = (db: Builder, userId: string) =>
     .select(["hosts.paired", "hosts.link"])
     .where("agents.userId", "=", userId)
 
-export const agentById = query((db, $: { userId: string; id: string }) =>
-  agentsOf(db, $.userId).where("agents.id", "=", $.id),
+export const agentById = query((db, param: Params<{ userId: string; id: string }>) =>
+  agentsOf(db, param("userId")).where("agents.id", "=", param("id")),
 )
-export const agentByKey = query((db, $: { userId: string; key: number }) =>
-  agentsOf(db, $.userId).where("agents.key", "=", $.key),
+export const agentByKey = query((db, param: Params<{ userId: string; key: number }>) =>
+  agentsOf(db, param("userId")).where("agents.key", "=", param("key")),
 )
-export const agentsOfHost = query((db, $: { userId: string; hostId: string }) =>
-  agentsOf(db, $.userId).where("agents.hostId", "=", $.hostId).orderBy("agents.key"),
+export const agentsOfHost = query((db, param: Params<{ userId: string; hostId: string }>) =>
+  agentsOf(db, param("userId")).where("agents.hostId", "=", param("hostId")).orderBy("agents.key"),
 )
-export const agentsOfAccount = query((db, $: { userId: string }) =>
-  agentsOf(db, $.userId).orderBy("agents.key"),
+export const agentsOfAccount = query((db, param: Params<{ userId: string }>) =>
+  agentsOf(db, param("userId")).orderBy("agents.key"),
 )
 
 export const reportOf = (agent: AgentRow) => JSON.parse(agent.report) as AgentReport
@@ -73,4 +73,9 @@ export async function readAgent(sql: Sql, userId: string, id: string, hostId?: s
 export function requireOnline(agent: AgentRow): void {
   if (agent.link !== null) return
   throw new Refusal("host_offline", `${agentOf(agent).name}'s computer is offline`)
+}
+
+/** Whether the owner has stopped the run that a request came from. */
+export function isStopped(agent: AgentRow, request: { runId: string | null }): boolean {
+  return request.runId === agent.stoppedRunId
 }

@@ -1,9 +1,9 @@
 import { LIMITS, Refusal, type Rule } from "@reins/protocol"
 import { sql } from "kysely"
-import type { AgentRow } from "../agents/records"
-import type { Change } from "../change"
+import type { AgentRow } from "../core/agents"
+import type { Transaction } from "../core/transaction"
 import { bytesOf } from "../storage/paging"
-import { columns, query } from "../storage/query"
+import { columns, query, type Params } from "../storage/query"
 import { keptUntil, listedRules, ruleOf, type RuleRow } from "./records"
 
 /** A host takes an agent's whole set in one socket message, which has to fit. */
@@ -12,27 +12,27 @@ const BYTES_PER_AGENT = 8 * 2 ** 20
 const MUTABLE = ["identity", "expiresAt", "version", "deleted", "purgeAt", "body"] as const
 const FIXED = ["id", "userId", "agentKey", "createdAt", "hitCount", "lastHitAt"] as const
 
-const store = query((db, $: RuleRow) =>
+const store = query((db, param: Params<RuleRow>) =>
   db
     .insertInto("rules")
-    .values(columns($, [...FIXED, ...MUTABLE]))
-    .onConflict((conflict) => conflict.column("id").doUpdateSet(columns($, MUTABLE))),
+    .values(columns(param, [...FIXED, ...MUTABLE]))
+    .onConflict((conflict) => conflict.column("id").doUpdateSet(columns(param, MUTABLE))),
 )
-const totals = query((db, $: { agentKey: number }) =>
-  listedRules(db, $.agentKey).select([
+const totals = query((db, param: Params<{ agentKey: number }>) =>
+  listedRules(db, param("agentKey")).select([
     sql<number>`count(*)`.as("count"),
     sql<number>`sum(${bytesOf("body")})`.as("bytes"),
   ]),
 )
 
 /** Changes to one agent's rules that make one new version. */
-export class Revision {
+export class RulesEdit {
   private readonly version: number
   private readonly changed = new Map<string, Rule>()
   private readonly removed: string[] = []
 
   constructor(
-    readonly change: Change,
+    readonly tx: Transaction,
     readonly agent: AgentRow,
   ) {
     this.version = agent.rulesVersion + 1
@@ -45,7 +45,7 @@ export class Revision {
     return rule
   }
 
-  async remove(row: RuleRow, purgeAt = keptUntil(this.change.now)): Promise<void> {
+  async remove(row: RuleRow, purgeAt = keptUntil(this.tx.now)): Promise<void> {
     await this.store({ ...row, deleted: 1, purgeAt })
     this.removed.push(row.id)
   }
@@ -53,7 +53,7 @@ export class Revision {
   /** Refuses, and so undoes the change, if the agent now has too many rules. */
   async checkLimits(): Promise<void> {
     if (this.changed.size === 0) return
-    const { count, bytes } = (await this.change.sql.first(totals, { agentKey: this.agent.key }))!
+    const { count, bytes } = (await this.tx.sql.first(totals, { agentKey: this.agent.key }))!
     if (count > LIMITS.rulesPerAgent)
       throw new Refusal("over_limit", "An agent has at most 10,000 rules")
     if (bytes > BYTES_PER_AGENT)
@@ -61,30 +61,30 @@ export class Revision {
   }
 
   announce(): void {
-    const { change, agent, version, removed } = this
+    const { tx, agent, version, removed } = this
     if (this.changed.size === 0 && removed.length === 0) return
     agent.rulesVersion = version
     const update = { agentId: agent.id, put: [...this.changed.values()], removed }
-    change.toHost(agent.hostId, { type: "rules", version, replace: false, ...update })
-    if (agent.paired) change.toOwners({ type: "rules.changed", ...update })
+    tx.toHost(agent.hostId, { type: "rules", version, replace: false, ...update })
+    if (agent.paired) tx.toOwners({ type: "rules.changed", ...update })
   }
 
   private async store(edited: RuleRow): Promise<RuleRow> {
     const row = { ...edited, version: this.version }
-    await this.change.sql.run(store, row)
-    if (row.purgeAt !== null) this.change.wakeAt(row.purgeAt)
+    await this.tx.sql.run(store, row)
+    if (row.purgeAt !== null) this.tx.wakeAt(row.purgeAt)
     return row
   }
 }
 
-export async function revise<Result>(
-  change: Change,
+export async function editRules<Result>(
+  tx: Transaction,
   agent: AgentRow,
-  work: (revision: Revision) => Promise<Result>,
+  work: (edit: RulesEdit) => Promise<Result>,
 ) {
-  const revision = new Revision(change, agent)
-  const result = await work(revision)
-  await revision.checkLimits()
-  revision.announce()
+  const edit = new RulesEdit(tx, agent)
+  const result = await work(edit)
+  await edit.checkLimits()
+  edit.announce()
   return result
 }

@@ -1,6 +1,7 @@
-import type { Change } from "../change"
+import type { ToPhone } from "@reins/protocol"
 import { notFound } from "../refusals"
-import { columns, query } from "../storage/query"
+import type { LiveEvent } from "../storage/events"
+import { columns, query, type Params, type Sql } from "../storage/query"
 import {
   agentById,
   agentByKey,
@@ -9,7 +10,7 @@ import {
   agentsOfHost,
   isVisible,
   type AgentRow,
-} from "./records"
+} from "./agents"
 
 const SHOWN = [
   "report",
@@ -27,8 +28,8 @@ const SHOWN = [
 ] as const
 const MUTABLE = [...SHOWN, "deleted", "lastSeq", "sendCount"] as const
 
-const update = query((db, $: AgentRow) =>
-  db.updateTable("agents").set(columns($, MUTABLE)).where("key", "=", $.key),
+const update = query((db, param: Params<AgentRow>) =>
+  db.updateTable("agents").set(columns(param, MUTABLE)).where("key", "=", param("key")),
 )
 
 interface Entry {
@@ -37,26 +38,33 @@ interface Entry {
   announce: boolean
 }
 
+interface AccountWriter {
+  readonly sql: Sql
+  readonly userId: string
+  toOwners(frame: ToPhone): void
+  emit(event: LiveEvent): void
+}
+
 /**
- * The agents that one change has read. Code edits their fields in place; at the end each is
+ * The agents that one transaction has read. Code edits their fields in place; at the end each is
  * written and announced once, however many events touched it.
  */
 export class LoadedAgents {
   private readonly entries = new Map<string, Entry>()
 
-  constructor(private readonly change: Change) {}
+  constructor(private readonly tx: AccountWriter) {}
 
   async find(id: string): Promise<AgentRow | undefined> {
     const loaded = this.entries.get(id)
     if (loaded) return loaded.agent
-    const row = await this.change.sql.first(agentById, { userId: this.change.userId, id })
+    const row = await this.tx.sql.first(agentById, { userId: this.tx.userId, id })
     return row && this.keep(row)
   }
 
   /** For the key in one of this account's records. The agent may have been deleted. */
   async byKey(key: number): Promise<AgentRow | undefined> {
     for (const { agent } of this.entries.values()) if (agent.key === key) return agent
-    const row = await this.change.sql.first(agentByKey, { userId: this.change.userId, key })
+    const row = await this.tx.sql.first(agentByKey, { userId: this.tx.userId, key })
     return row && this.keep(row)
   }
 
@@ -81,12 +89,12 @@ export class LoadedAgents {
   }
 
   async ofHost(hostId: string): Promise<AgentRow[]> {
-    const rows = await this.change.sql.all(agentsOfHost, { userId: this.change.userId, hostId })
+    const rows = await this.tx.sql.all(agentsOfHost, { userId: this.tx.userId, hostId })
     return rows.map((row) => this.keep(row))
   }
 
   async ofAccount(): Promise<AgentRow[]> {
-    const rows = await this.change.sql.all(agentsOfAccount, { userId: this.change.userId })
+    const rows = await this.tx.sql.all(agentsOfAccount, { userId: this.tx.userId })
     return rows.map((row) => this.keep(row))
   }
 
@@ -100,16 +108,16 @@ export class LoadedAgents {
     let announced = false
     for (const { agent, stored, announce } of this.entries.values()) {
       const differs = (field: keyof AgentRow) => agent[field] !== stored[field]
-      if (MUTABLE.some(differs)) await this.change.sql.run(update, agent)
+      if (MUTABLE.some(differs)) await this.tx.sql.run(update, agent)
       if (isVisible(agent)) {
         if (!announce && !SHOWN.some(differs)) continue
-        this.change.toOwners({ type: "agent.status", agent: agentOf(agent) })
+        this.tx.toOwners({ type: "agent.status", agent: agentOf(agent) })
       } else if (isVisible(stored)) {
-        this.change.toOwners({ type: "agent.removed", agentId: stored.id })
+        this.tx.toOwners({ type: "agent.removed", agentId: stored.id })
       } else continue
       announced = true
     }
-    if (announced) this.change.emit({ type: "agents.changed" })
+    if (announced) this.tx.emit({ type: "agents.changed" })
   }
 
   private keep(stored: AgentRow): AgentRow {

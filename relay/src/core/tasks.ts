@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from "node:timers/promises"
-import { logFailure } from "./log"
+import { logFailure } from "../log"
 
 const RETRY_MS = 1000
 

@@ -1,0 +1,9 @@
+import type { DeviceRef } from "@reins/protocol"
+import type { Tables } from "../storage/tables"
+
+/** Whoever holds a valid token. */
+export interface Caller extends Pick<Tables["tokens"], "hash" | "userId" | "role" | "subjectId"> {
+  /** For an owner's token. */
+  device?: DeviceRef
+}
+export type Role = Caller["role"]

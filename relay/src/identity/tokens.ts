@@ -1,0 +1,76 @@
+import { randomBytes } from "node:crypto"
+import type { IncomingMessage } from "node:http"
+import { Refusal } from "@reins/protocol"
+import type { Caller, Role } from "../core/caller"
+import type { Transaction } from "../core/transaction"
+import { signedOut } from "../refusals"
+import { sha256 } from "../sha256"
+import type { RevokeReason } from "../storage/events"
+import { columns, query, type Params, type Sql } from "../storage/query"
+import type { Tables } from "../storage/tables"
+import { noteEndedToken } from "./ended-tokens"
+
+const insert = query((db, param: Params<Tables["tokens"]>) =>
+  db.insertInto("tokens").values(columns(param, ["hash", "userId", "role", "subjectId"])),
+)
+const byHash = query((db, param: Params<{ hash: string }>) =>
+  db.selectFrom("tokens").selectAll().where("hash", "=", param("hash")),
+)
+const revoking = (column: "hash" | "subjectId" | "userId") =>
+  query((db, param: Params<{ userId: string; value: string }>) =>
+    db
+      .deleteFrom("tokens")
+      .where("userId", "=", param("userId"))
+      .where(column, "=", param("value"))
+      .returning(["hash", "role"]),
+  )
+const REVOKE = {
+  hash: revoking("hash"),
+  subjectId: revoking("subjectId"),
+  userId: revoking("userId"),
+}
+
+export async function issueToken(
+  sql: Sql,
+  holder: Omit<Tables["tokens"], "hash">,
+): Promise<string> {
+  const token = randomBytes(32).toString("base64url")
+  await sql.run(insert, { ...holder, hash: sha256(token) })
+  return token
+}
+
+/** Also closes their sockets, on every relay. A computer is told the `reason`, now or on its return. */
+export async function revokeTokens(
+  tx: Transaction,
+  by: keyof typeof REVOKE,
+  value: string,
+  reason?: RevokeReason,
+) {
+  for (const { hash, role } of await tx.sql.all(REVOKE[by], { userId: tx.userId, value })) {
+    tx.emit({ type: "revoked", tokenHash: hash, reason })
+    if (reason && role === "host") await noteEndedToken(tx, hash, reason)
+  }
+}
+
+/** After a restore, when any of them may be one that was signed out since the backup. */
+export function signOutEveryDevice(tx: Transaction): Promise<void> {
+  return revokeTokens(tx, "subjectId", tx.userId)
+}
+
+export const bearerOf = (request: IncomingMessage) =>
+  /^Bearer +(\S+) *$/i.exec(request.headers.authorization ?? "")?.[1]
+
+export async function authenticate(
+  sql: Sql,
+  token: string | undefined,
+  roles: Role[],
+): Promise<Caller> {
+  const caller = token && (await sql.first(byHash, { hash: sha256(token) }))
+  if (!caller) throw signedOut()
+  if (!roles.includes(caller.role)) {
+    throw new Refusal("forbidden", `The ${caller.role}'s token cannot do this`)
+  }
+  return caller
+}
+
+export const isValid = async (sql: Sql, caller: Caller) => !!(await sql.first(byHash, caller))

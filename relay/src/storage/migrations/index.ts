@@ -1,0 +1,21 @@
+import { builders, type Dialect } from "../query"
+import { firstFormat } from "./001-first-format"
+import { secondProtocol } from "./002-second-protocol"
+import { devices } from "./003-devices"
+
+/** Migration N makes format N. Add to the end; never change one that has been released. */
+const MIGRATIONS = [firstFormat, secondProtocol, devices]
+
+/** Each gives one migration as SQL text, so its statements can have no bound values. */
+export const migrationsFor = (dialect: Dialect) =>
+  MIGRATIONS.map(
+    (migration) => () =>
+      migration(builders[dialect], dialect)
+        .map((statement) => statement.compile().sql)
+        .join(";\n"),
+  )
+
+export const CREATE_FORMAT_TABLE = "create table if not exists format (version integer)"
+export const READ_FORMAT = "select version from format"
+export const writeFormat = (version: number) =>
+  `${CREATE_FORMAT_TABLE}; delete from format; insert into format values (${version})`
