@@ -23,7 +23,7 @@ export default defineConfig(
   { files: ["phone/**"], rules: { "import/no-unresolved": "off" } },
   { ignores: ["phone/**"], extends: [typescript.configs.recommended] },
   {
-    files: ["{protocol,rules,relay,host}/src/**/*.ts"],
+    files: ["{protocol,rules,disk,relay,host}/src/**/*.ts"],
     ignores: ["**/*.test.ts"],
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
@@ -41,7 +41,7 @@ export default defineConfig(
       ],
     },
   },
-  forbid(["phone/**"], [...part("relay"), ...part("host")], APART),
+  forbid(["phone/**"], [...part("relay"), ...part("host"), ...part("disk")], APART),
   forbid(["relay/**"], [...part("phone"), ...part("host")], APART),
   forbid(["host/**"], [...part("phone"), ...part("relay")], APART),
   forbid(
@@ -51,7 +51,7 @@ export default defineConfig(
   ),
   forbid(
     ["{protocol,rules}/**"],
-    ["node:*", "react", "react-*", ...["phone", "relay", "host"].flatMap(part)],
+    ["node:*", "react", "react-*", ...["phone", "disk", "relay", "host"].flatMap(part)],
     "protocol and rules run everywhere, so they use nothing of Node or React.",
   ),
 )

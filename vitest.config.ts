@@ -2,7 +2,7 @@ import { defineConfig } from "vitest/config"
 
 export default defineConfig({
   test: {
-    include: ["{protocol,rules,relay,host,e2e}/**/*.test.ts"],
+    include: ["{protocol,rules,disk,relay,host,e2e}/**/*.test.ts"],
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

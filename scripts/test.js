@@ -17,7 +17,7 @@ const playwrightCounts = ({ stats }) => [stats.expected, stats.unexpected]
 const stages = [
   { name: "lint", command: ["eslint", ".", "--max-warnings=0"] },
   { name: "format", command: ["prettier", "--check", "."] },
-  ...["protocol", "rules", "relay", "host", "phone", "bench"].map((part) => ({
+  ...["protocol", "rules", "disk", "relay", "host", "phone", "bench"].map((part) => ({
     name: "types",
     command: ["tsc", "-p", part],
   })),

@@ -3,7 +3,14 @@ import { join } from "node:path"
 import { bundle } from "../../scripts/lib/bundle.js"
 import { fingerprint, root } from "../../scripts/lib/steps.js"
 
-const SOURCES = ["protocol/src", "rules/src", "relay/src", "host/src", "e2e/support/programs"]
+const SOURCES = [
+  "protocol/src",
+  "rules/src",
+  "disk/src",
+  "relay/src",
+  "host/src",
+  "e2e/support/programs",
+]
 
 export const webFolder = join(root, "dist/web")
 

@@ -29,6 +29,7 @@ export async function prepare() {
 export function buildCli() {
   const inputs = [
     ...SHARED_SOURCE,
+    "disk/src",
     "relay/src",
     "host/src",
     "package.json",
