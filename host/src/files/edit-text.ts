@@ -7,8 +7,7 @@ export const withPlainLineEnds = (text: string) => text.replace(LINE_END, "\n")
 
 /** The bytes of `text` in the encoding, BOM and line ends of the file that it replaces. */
 export function encodeLike(original: DecodedText, text: string): Buffer {
-  // Windows-1252 is Latin-1 with the euro sign and quotes, and is what such a file usually is.
-  const encoding = original.encoding === "ISO-8859-1" ? "windows-1252" : original.encoding
+  const { encoding } = original
   const bytes = encode(withLineEndsOf(original.text, text), encoding, { addBOM: original.hasBom })
   const kept = new Set(decode(bytes, encoding))
   const lost = [...new Set(text)].find((letter) => !kept.has(letter) && !/[\r\n]/.test(letter))

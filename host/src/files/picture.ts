@@ -1,3 +1,4 @@
+import type { FileHandle } from "node:fs/promises"
 import { realLocation } from "../paths/real-location"
 import { withFile } from "./open-file"
 
@@ -14,8 +15,11 @@ const RASTER =
 export const isPicture = (start: Buffer) => RASTER.test(start.toString("latin1", 0, 16))
 
 /** An upright JPEG, as a data URI, at most `edge` pixels a side, of a file or of its bytes. */
-export async function pictureOf(source: string | Buffer, edge: number): Promise<string> {
-  const bytes = typeof source === "string" ? await readPicture(source) : source
+export async function pictureOf(
+  source: string | FileHandle | Buffer,
+  edge: number,
+): Promise<string> {
+  const bytes = Buffer.isBuffer(source) ? source : await readPicture(source)
   if (!isPicture(bytes)) throw new Error("This is not a picture")
   const { default: sharp } = await import("sharp")
   const jpeg = await sharp(bytes, { autoOrient: true, failOn: "error" })
@@ -29,9 +33,8 @@ export async function pictureOf(source: string | Buffer, edge: number): Promise<
   return JPEG_URI + jpeg.toString("base64")
 }
 
-function readPicture(path: string): Promise<Buffer> {
-  return withFile(realLocation(path), async (file, { size }) => {
-    if (size > LARGEST_BYTES) throw new Error("The picture is over 64 MB")
-    return file.readFile()
-  })
+async function readPicture(file: string | FileHandle): Promise<Buffer> {
+  if (typeof file === "string") return withFile(realLocation(file), readPicture)
+  if ((await file.stat()).size > LARGEST_BYTES) throw new Error("The picture is over 64 MB")
+  return file.readFile()
 }

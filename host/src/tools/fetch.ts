@@ -43,10 +43,10 @@ export function fetchTool(context: RunContext): GatedTool {
   })
 }
 
-/** Follows redirects under one approval only while they are plain reads of the same origin. */
+/** Each redirect is a request of its own, since a rule may cover only one path of a site. */
 async function exchange(
   call: ToolCall,
-  first: HttpCall,
+  request: HttpCall,
   summary: string,
   redirects: number,
 ): Promise<ToolResult> {
@@ -54,42 +54,42 @@ async function exchange(
   const result = await call.gated(
     {
       actionType: "network_call",
-      target: first.url.href,
-      method: first.method,
+      target: request.url.href,
+      method: request.method,
       summary,
-      preview: { kind: "http", body: previewOf(first) },
+      preview: { kind: "http", body: previewOf(request) },
     },
     async ({ addresses = [] }) => {
-      for (let request = first; ;) {
-        const response = await send(request, addresses, call.signal)
-        const { statusCode = 0, statusMessage, headers } = response
-        const status = `HTTP ${statusCode} ${statusMessage}`
-        if (!REDIRECTS.has(statusCode) || !headers.location) {
-          // The request has had its effect, so the status is reported whatever the body does.
-          const body = await readBody(response).catch(
-            (error) => `[Unreadable body: ${causeOf(error)}]`,
-          )
-          response.destroy()
-          const text = `${status}\n\n${body}`.trimEnd()
-          return statusCode < 400 ? done(text) : failed(text)
-        }
+      const response = await send(request, addresses, call.signal)
+      const { statusCode = 0, statusMessage, headers } = response
+      const status = `HTTP ${statusCode} ${statusMessage}`
+      if (!REDIRECTS.has(statusCode) || !headers.location) {
+        // The request has had its effect, so the status is reported whatever the body does.
+        const body = await readBody(response).catch(
+          (error) => `[Unreadable body: ${causeOf(error)}]`,
+        )
         response.destroy()
-        if (++redirects > MOST_REDIRECTS) return failed(`More than ${MOST_REDIRECTS} redirects`)
-        request = redirected(request, statusCode, webAddress(headers.location, request.url))
-        if (request.url.origin !== first.url.origin || !isPlainRead(request)) {
-          onward = request
-          return done(`${status}: redirected to ${request.url.href}`)
-        }
+        const text = `${status}\n\n${body}`.trimEnd()
+        return statusCode < 400 ? done(text) : failed(text)
       }
+      response.destroy()
+      onward = redirected(request, statusCode, webAddress(headers.location, request.url))
+      if (onward.method === request.method && onward.url.href === request.url.href) {
+        onward = undefined
+        return failed(`${status}: it redirects to itself`)
+      }
+      return done(`${status}: redirected to ${onward.url.href}`)
     },
   )
   if (!onward) return result
-  const next = await exchange(call, onward, `Follow a redirect from ${first.url.host}`, redirects)
+  const why = `Follow a redirect from ${request.url.host}`
+  const next =
+    redirects < MOST_REDIRECTS
+      ? await exchange(call, onward, why, redirects + 1)
+      : failed(`More than ${MOST_REDIRECTS} redirects`)
   // The first request was sent whatever becomes of the next, and the model must not repeat it.
   return { ...next, text: `${result.text}\nThat request: ${next.text}` }
 }
-
-const isPlainRead = ({ method, body }: HttpCall) => ["GET", "HEAD"].includes(method) && !body
 
 function redirected(request: HttpCall, status: number, url: URL): HttpCall {
   const becomesGet =

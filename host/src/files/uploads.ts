@@ -1,0 +1,140 @@
+import * as fs from "node:fs"
+import { join } from "node:path"
+import { LIMITS, Refusal, type Attachment, type ComputerInput, type Done } from "@reins/protocol"
+import { isGuardedForWriting } from "@reins/rules"
+import sanitize from "sanitize-filename"
+import type { RunContext } from "../driver/driver"
+import { entryAt } from "../paths/agent-paths"
+import { orNull, realLocation } from "../paths/real-location"
+import { requireFolder } from "./missing"
+
+// An upload is a folder of pieces, each named by its offset. `uploads` is private to one agent.
+const LANDED_AS = "landed-as"
+const ABANDONED_MS = 24 * 60 * 60_000
+/** Leaves room in a name's 255 bytes for a number and an ending. */
+const STEM_BYTES = 200
+/** These run or are obeyed when opened, though no rule guards them. */
+const ACTS_WHEN_OPENED = /\.(desktop|app|terminal|lnk|exe)$|^(AGENTS|CLAUDE|GEMINI)\.md$/i
+
+const uploadFolder = (uploads: string, id: string) => join(uploads, Buffer.from(id).toString("hex"))
+
+/** `PUT /agents/:id/upload` */
+export function storePiece(
+  uploads: string,
+  { uploadId, offset, base64 }: ComputerInput<"PUT /agents/:id/upload">,
+): Done {
+  const bytes = Buffer.from(base64, "base64")
+  if (offset + bytes.length > LIMITS.attachmentBytes) {
+    throw new Refusal("over_limit", "An attachment is at most 25 MB")
+  }
+  if (offset === 0) clearAbandonedUploads(uploads)
+  const folder = uploadFolder(uploads, uploadId)
+  fs.mkdirSync(folder, { recursive: true, mode: 0o700 })
+  if (!entryAt(join(folder, LANDED_AS))) writeWhole(folder, String(offset), bytes)
+  return { ok: true }
+}
+
+/**
+ * Puts attachments in the agent's folder, and gives their paths. Called again, after a crash too, it
+ * finishes what is left and gives the same paths. Nothing lands unless every upload is whole.
+ */
+export function landAttachments(
+  uploads: string,
+  scene: RunContext["scene"],
+  attachments: Attachment[],
+): string[] {
+  if (attachments.length > 0) requireFolder(scene.folder)
+  const plans = attachments.map((attachment) => {
+    const folder = uploadFolder(uploads, attachment.uploadId)
+    const begunAt = orNull(() => fs.readFileSync(join(folder, LANDED_AS), "utf8"))
+    const pieces = wholePieces(folder, attachment.bytes)
+    if (!pieces && !begunAt) {
+      throw new Refusal("bad_input", `${attachment.name} did not arrive whole. Attach it again.`)
+    }
+    return { folder, begunAt, pieces, name: attachment.name }
+  })
+  return plans.map(({ folder, begunAt, pieces, name }) => {
+    // The pieces go only once the file is whole.
+    if (!pieces) return begunAt!
+    const bytes = Buffer.concat(pieces.map((piece) => fs.readFileSync(piece)))
+    const path = begunAt && finishFile(begunAt, bytes) ? begunAt : freePath(scene, name)
+    if (path !== begunAt) {
+      writeWhole(folder, LANDED_AS, path)
+      fs.writeFileSync(path, bytes, { flag: "wx", flush: true })
+    }
+    for (const piece of pieces) fs.rmSync(piece)
+    return path
+  })
+}
+
+export function clearAbandonedUploads(uploads: string): void {
+  for (const name of orNull(() => fs.readdirSync(uploads)) ?? []) {
+    const folder = join(uploads, name)
+    if (Date.now() - fs.statSync(folder).mtimeMs > ABANDONED_MS)
+      fs.rmSync(folder, { recursive: true })
+  }
+}
+
+function writeWhole(folder: string, name: string, content: Buffer | string): void {
+  const draft = join(folder, "draft")
+  fs.writeFileSync(draft, content, { flush: true })
+  fs.renameSync(draft, join(folder, name))
+}
+
+/** In order, if they leave no gap and make exactly `bytes`. */
+function wholePieces(folder: string, bytes: number): string[] | undefined {
+  const pieces: string[] = []
+  let offset = 0
+  while (offset < bytes) {
+    const piece = join(folder, String(offset))
+    const size = entryAt(piece)?.size
+    if (!size) return undefined
+    pieces.push(piece)
+    offset += size
+  }
+  return offset === bytes ? pieces : undefined
+}
+
+/** Only ever adds the missing end to a file that holds the start, so nothing is overwritten. */
+function finishFile(path: string, bytes: Buffer): boolean {
+  const entry = entryAt(path)
+  if (entry && (!entry.isFile() || entry.size > bytes.length)) return false
+  const { O_RDWR, O_CREAT, O_APPEND, O_NOFOLLOW } = fs.constants
+  const file = fs.openSync(path, O_RDWR | O_CREAT | O_APPEND | O_NOFOLLOW)
+  try {
+    const start = fs.readFileSync(file)
+    if (!start.equals(bytes.subarray(0, start.length))) return false
+    fs.writeFileSync(file, bytes.subarray(start.length), { flush: true })
+    return true
+  } finally {
+    fs.closeSync(file)
+  }
+}
+
+function freePath(scene: RunContext["scene"], given: string): string {
+  const folder = realLocation(scene.folder)
+  const place = { ...scene, folder, stateFolder: realLocation(scene.stateFolder) }
+  const [stem, ending] = plainName(given)
+  const name = stem + ending
+  const isUnsafe = ACTS_WHEN_OPENED.test(name) || isGuardedForWriting(join(folder, name), place)
+  for (let copy = 1; ; copy++) {
+    const number = copy > 1 ? ` (${copy})` : ""
+    const path = join(folder, isUnsafe ? `${name}${number}.txt` : stem + number + ending)
+    if (isGuardedForWriting(path, place)) {
+      throw new Refusal("forbidden", "The agent's folder is a guarded place, so it takes no files")
+    }
+    if (!entryAt(path)) return path
+  }
+}
+
+/** Neither hidden, nor taken for an option by a command, nor spelled with what cannot be seen. */
+function plainName(given: string): [stem: string, ending: string] {
+  const name = given
+    .replace(/^.*[/\\]|\p{Cf}/gsu, "")
+    .replace(/\s/g, " ")
+    .replace(/^[. -]+/, "")
+  const ending = /\.\w{1,12}$/.exec(name)?.[0] ?? ""
+  const stem = sanitize(name.slice(0, name.length - ending.length), { replacement: "_" })
+  const { read } = new TextEncoder().encodeInto(stem, new Uint8Array(STEM_BYTES))
+  return [stem.slice(0, read) || "attachment", ending]
+}
