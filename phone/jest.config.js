@@ -15,7 +15,7 @@ const project = (platform) => {
       "^@/(.*)$": "<rootDir>/app/$1",
     },
     transformIgnorePatterns: [
-      "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@ronradtke|@shopify|unbash))",
+      "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@ronradtke|@shopify|unbash|shlex|pretty-bytes))",
       "/node_modules/react-native-reanimated/plugin/",
       "/node_modules/@react-native/babel-preset/",
     ],
