@@ -62,6 +62,7 @@ class ScriptedTurn {
 export async function scriptedAgent({
   preset = false,
   steers = false,
+  takesPictures = false,
   signedIn = true,
   version = "1.19.6",
   options = [] as string[],
@@ -71,6 +72,8 @@ export async function scriptedAgent({
     /** The latest session that was opened, and how. */
     session: undefined as acp.NewSessionRequest & { how: string },
     steered: [] as string[],
+    /** For each prompt, how many pictures it held. */
+    pictures: [] as number[],
     heedsCancel: true,
     remembers: true,
     socket: undefined as Socket,
@@ -83,7 +86,11 @@ export async function scriptedAgent({
     .onRequest("initialize", () => ({
       protocolVersion: 1,
       agentInfo: { name: "scripted", version },
-      agentCapabilities: { loadSession: true, mcpCapabilities: { http: true } },
+      agentCapabilities: {
+        loadSession: true,
+        mcpCapabilities: { http: true },
+        promptCapabilities: { image: takesPictures },
+      },
       _meta: { steering: { supported: steers } },
     }))
     .onRequest("session/new", ({ params }) => {
@@ -98,6 +105,7 @@ export async function scriptedAgent({
       return {}
     })
     .onRequest("session/prompt", ({ params, client }) => {
+      script.pictures.push(params.prompt.filter(({ type }) => type === "image").length)
       return new Promise((resolve, reject) => {
         const end = (stopReason: acp.StopReason = "end_turn") => resolve({ stopReason })
         turns.push(new ScriptedTurn(textOf(params), client, params.sessionId, end, reject))

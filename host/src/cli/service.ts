@@ -4,11 +4,11 @@ import { SERVICE_MANAGERS } from "../service/service-files"
 import { ensurePrivateFolder, reinsHome } from "../state/home"
 import { OS } from "../platform"
 import { readAgents } from "../store"
+import { serviceEnvironment } from "./service-environment"
 import type { RelayOptions } from "./serve-relay"
 
 export type ServiceOptions = RelayOptions & { only?: "host" | "relay" }
 
-const SETTING = /^(PATH|DATABASE_URL|SMTP_\w+|REINS_\w+)$/
 const manager = SERVICE_MANAGERS[OS]
 
 export function installService({ only, port, lan }: ServiceOptions): void {
@@ -19,7 +19,12 @@ export function installService({ only, port, lan }: ServiceOptions): void {
   const command = [process.execPath, realpathSync(process.argv[1]!), only ?? "start"]
   if (port !== undefined) command.push("--port", String(port))
   if (lan) command.push("--lan")
-  const service = { command, home, env: { ...settingsInUse(home), REINS_HOME: home } }
+  const definitions = readAgents(home).flatMap(({ definition }) => definition ?? [])
+  const service = {
+    command,
+    home,
+    env: { ...serviceEnvironment(process.env, definitions), REINS_HOME: home },
+  }
 
   const path = manager.path()
   mkdirSync(dirname(path), { recursive: true })
@@ -29,16 +34,4 @@ export function installService({ only, port, lan }: ServiceOptions): void {
   console.log(`Wrote ${path}, with ${Object.keys(service.env).join(", ")} as they are set now.`)
   console.log(["Turn it on with:", ...manager.turnOn(service)].join("\n  "))
   console.log(`Turn it off with:\n  ${manager.turnOff}`)
-}
-
-/** A service starts with a bare environment, so it needs these and the agents' model keys. */
-function settingsInUse(home: string): Record<string, string> {
-  const keys = readAgents(home).map(({ definition }) =>
-    definition?.driver === "household" ? definition.keyVariable : undefined,
-  )
-  const used = Object.entries(process.env).filter(
-    (entry): entry is [string, string] =>
-      Boolean(entry[1]) && (SETTING.test(entry[0]) || keys.includes(entry[0])),
-  )
-  return Object.fromEntries(used)
 }

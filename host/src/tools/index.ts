@@ -1,4 +1,5 @@
 import type { RunContext } from "../driver/driver"
+import { askOwnerTool } from "./ask-owner"
 import { deleteFileTool } from "./delete-file"
 import { fetchTool } from "./fetch"
 import { acceptingNulls } from "./null-arguments"
@@ -17,5 +18,6 @@ export function builtInTools(context: RunContext, pageBytes?: () => number): Gat
     deleteFileTool(context),
     fetchTool(context),
     displayTool(context),
+    askOwnerTool(context),
   ].map(acceptingNulls)
 }

@@ -4,7 +4,7 @@ import { tmpdir } from "node:os"
 import { dirname, join } from "node:path"
 import { actionSchema, type Action, type DisplayContent } from "@reins/protocol"
 import { onTestFinished } from "vitest"
-import type { GateAnswer, NewStep, RunContext, UnreadInstruction } from "../driver/driver"
+import type { GateAnswer, NewStep, RunContext, TaskEnd, UnreadInstruction } from "../driver/driver"
 import { RunProcesses } from "../processes/run-processes"
 import { builtInTools } from "."
 
@@ -34,6 +34,11 @@ export class StandInRun implements RunContext {
   readonly drafts: string[] = []
   readonly shown: DisplayContent[] = []
   readonly read: string[] = []
+  readonly activities: string[] = []
+  readonly endings: { end: TaskEnd; text: string }[] = []
+  readonly questions: { question: string; choices?: string[] }[] = []
+  readonly silences: string[] = []
+  displayOnline = true
   unread: UnreadInstruction[] = []
   private memory = "null"
   private readonly processes = new RunProcesses(randomInt(1, 2 ** 20))
@@ -68,8 +73,8 @@ export class StandInRun implements RunContext {
     this.answer = () => (meddle(), { allow: true })
   }
 
-  tell(text: string): void {
-    this.unread.push({ id: randomUUID(), text })
+  tell(text: string, more: Partial<UnreadInstruction> = {}): void {
+    this.unread.push({ id: randomUUID(), text, ...more })
   }
 
   /** Does `begin`, and gives the activity with which the agent next goes idle. */
@@ -86,7 +91,8 @@ export class StandInRun implements RunContext {
     this.asked.push(actionSchema.parse(action))
     const { allow, note, pause = false } = await this.answer(action)
     if (allow) return { outcome: "allowed", callId, addresses: this.addresses }
-    return { outcome: "denied", callId, reason: "The owner denied this.", note, pause }
+    if (note) this.tell(note, { kind: "note" })
+    return { outcome: "denied", callId, reason: "The owner denied this.", pause }
   }
 
   claimInstructions() {
@@ -113,11 +119,19 @@ export class StandInRun implements RunContext {
   hasUnread = () => this.unread.length > 0
   loadMemory = (): unknown => JSON.parse(this.memory)
   saveMemory = (memory: unknown) => void (this.memory = JSON.stringify(memory))
-  working = () => {}
+  variable = (name: string) => this.env[name]
+  working = (activity: string) => void this.activities.push(activity)
+  askOwner = (question: string, choices?: string[]) =>
+    String(this.questions.push({ question, choices }))
+  markSilent = (cause: string) => (this.silences.push(cause), () => {})
+  endTask = (end: TaskEnd, text: string, activity = text) => {
+    this.endings.push({ end, text })
+    this.turnEnd.resolve(activity)
+  }
   idle = (activity: string) => this.turnEnd.resolve(activity)
   crashed = (cause: string) => this.turnEnd.reject(new Error(cause))
   displays = async () => [
-    { id: "hall", userId: "owner", name: "Hall", online: true, currentItemId: null },
+    { id: "hall", userId: "owner", name: "Hall", online: this.displayOnline, currentItemId: null },
   ]
   sendToDisplay = async (_id: string, content: DisplayContent) => void this.shown.push(content)
 }

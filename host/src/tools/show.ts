@@ -1,13 +1,15 @@
-import { createHash } from "node:crypto"
 import {
   describeIssue,
   displayContentSchema,
+  nameKey,
   type DashboardWidget,
   type Display,
   type DisplayContent,
 } from "@reins/protocol"
+import { checkPhoto } from "@reins/protocol/photos"
 import type { RunContext } from "../driver/driver"
-import { RETURNED } from "./define-tool"
+import { pictureOf, THUMBNAIL_EDGE } from "../files/picture"
+import { causeOf, done, failed, RETURNED } from "./define-tool"
 import type { ToolResult } from "./tool"
 
 /**
@@ -23,6 +25,7 @@ export async function showOnDisplay(
   const checked = displayContentSchema.safeParse(given)
   if (!checked.success) throw new Error(describeIssue(checked.error))
   const content = checked.data
+  const { description, picture } = await previewOf(content)
   const display = choose(await context.displays(), displayName)
 
   const answer = await context.gate(
@@ -30,28 +33,44 @@ export async function showOnDisplay(
       actionType: "message_send",
       target: `display:${display.name}`,
       summary: `Show a ${content.kind} on ${display.name}`,
-      preview: { kind: "text", body: `To display:${display.name}\n\n${describe(content)}` },
+      preview: { kind: "text", body: `To display:${display.name}\n\n${description}` },
+      ...(picture && { picture }),
     },
     signal,
   )
   if (answer.outcome === "returned") return RETURNED
   if (answer.outcome === "denied") {
-    return { outcome: "denied", text: answer.reason, pause: answer.pause, note: answer.note }
+    return { outcome: "denied", text: answer.reason, pause: answer.pause }
   }
 
-  const result = await context.sendToDisplay(display.id, content).then(
-    (): ToolResult => ({ outcome: "done", text: `Shown on ${display.name}` }),
-    (error: Error): ToolResult => ({ outcome: "failed", text: `Not shown: ${error.message}` }),
-  )
-  const failed = result.outcome === "failed" || undefined
-  context.step({ kind: "output", callId: answer.callId, text: result.text, failed })
+  const result = await send(context, display, content)
+  const mark = result.outcome === "failed" ? { failed: true } : { irreversible: true }
+  context.step({ kind: "output", callId: answer.callId, text: result.text, ...mark })
   return result
+}
+
+async function send(
+  context: RunContext,
+  { id, name }: Display,
+  content: DisplayContent,
+): Promise<ToolResult> {
+  try {
+    await context.sendToDisplay(id, content)
+  } catch (error) {
+    return failed(`Not shown: ${causeOf(error)}`)
+  }
+  // Looked up again, since the request may have waited for minutes.
+  const now = (await context.displays().catch(() => [])).find((display) => display.id === id)
+  if (now?.online) return done(`Shown on ${name}`)
+  return done(
+    now ? `Not shown yet: ${name} is offline, and will show it when it is back` : `Sent to ${name}`,
+  )
 }
 
 function choose(displays: Display[], name: string | undefined): Display {
   if (displays.length === 0) throw new Error("No display is paired. Pair one in the app.")
-  const wanted = name?.trim().toLowerCase()
-  const [match, another] = displays.filter((each) => !wanted || each.name.toLowerCase() === wanted)
+  const wanted = name && nameKey(name)
+  const [match, another] = displays.filter((each) => !wanted || nameKey(each.name) === wanted)
   if (match && !another) return match
   const problem = !name
     ? "Name a display"
@@ -59,18 +78,24 @@ function choose(displays: Display[], name: string | undefined): Display {
   throw new Error(`${problem}. Paired: ${displays.map((each) => each.name).join(", ")}.`)
 }
 
-function describe({ kind, payload }: DisplayContent): string {
+async function previewOf({
+  kind,
+  payload,
+}: DisplayContent): Promise<{ description: string; picture?: string }> {
   switch (kind) {
     case "note":
-      return payload.text
+      return { description: payload.text }
     case "list":
-      return titled(payload.title, payload.items)
+      return { description: titled(payload.title, payload.items) }
     case "dashboard":
-      return titled(payload.title, payload.widgets.map(describeWidget))
+      return { description: titled(payload.title, payload.widgets.map(describeWidget)) }
     case "photo": {
       const bytes = Buffer.from(payload.base64, "base64")
-      const digest = createHash("sha256").update(bytes).digest("hex")
-      return `A photo of ${Math.ceil(bytes.length / 1024)} KB\nSHA-256 ${digest}`
+      const { width, height } = checkPhoto(bytes)
+      return {
+        description: `A photo, ${width} × ${height} pixels, ${Math.ceil(bytes.length / 1024)} KB`,
+        picture: await pictureOf(bytes, THUMBNAIL_EDGE),
+      }
     }
   }
 }

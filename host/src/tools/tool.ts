@@ -8,8 +8,8 @@ export interface ToolResult {
   isPage?: boolean
   /** The turn ends here and waits for an instruction. */
   pause?: boolean
-  /** The owner's note on a denial. `text` holds it too. */
-  note?: string
+  /** The agent has asked the owner this, so its turn ends here. */
+  question?: string
 }
 
 /** A tool that passes the gate by itself and writes its own steps. */

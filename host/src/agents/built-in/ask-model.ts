@@ -1,16 +1,22 @@
 import { jsonSchema, streamText, tool, type LanguageModel } from "ai"
+import { z } from "zod"
 import { causeOf, failed } from "../../tools/define-tool"
 import type { GatedTool } from "../../tools/tool"
 import { toMessages, type Entry, type ModelEntry } from "./conversation"
+import { splitThinking } from "./answer-text"
 
 /** Room for the largest file that can be written. A model stuck on repeat would never end. */
 const LONGEST_ANSWER = 2_000_000
 
-export interface Question {
+const reasoningChunkSchema = z.object({
+  choices: z.tuple([z.object({ delta: z.object({ reasoning_content: z.string() }) })]),
+})
+
+interface Prompt {
   model: LanguageModel
   system: string
   conversation: Entry[]
-  tools: GatedTool[]
+  tools: Omit<GatedTool, "run">[]
   signal: AbortSignal
   /** Called once, when the model begins to answer. Status 200 alone can still bring an error. */
   onAccepted(): void
@@ -21,20 +27,21 @@ export interface Answer {
   /** What had arrived by the end. It holds no calls after a failure or an interruption. */
   entry: ModelEntry
   reasoning: string
+  /** The model began to answer, so it has read the prompt. */
+  accepted: boolean
   /** The model ran out of room to write in. */
   cutShort: boolean
   failure?: unknown
 }
 
 /** One model call. Its tools are only declared, so nothing runs until the whole answer is in. */
-export async function askModel(question: Question): Promise<Answer> {
+export async function askModel(prompt: Prompt): Promise<Answer> {
   const entry: ModelEntry = { from: "model", text: "", calls: [] }
-  const answer: Answer = { entry, reasoning: "", cutShort: false }
-  let accepted = false
+  const answer: Answer = { entry, reasoning: "", accepted: false, cutShort: false }
   let length = 0
   const accept = (text = "") => {
-    if (!accepted) question.onAccepted()
-    accepted = true
+    if (!answer.accepted) prompt.onAccepted()
+    answer.accepted = true
     length += text.length
     if (length > LONGEST_ANSWER) throw new Error("its answer went on past two million characters")
   }
@@ -42,32 +49,40 @@ export async function askModel(question: Question): Promise<Answer> {
 
   try {
     const { fullStream } = streamText({
-      model: question.model,
-      system: question.system,
-      messages: toMessages(question.conversation),
+      model: prompt.model,
+      system: prompt.system,
+      messages: toMessages(prompt.conversation),
       tools: Object.fromEntries(
-        question.tools.map(({ name, description, inputSchema }) => [
+        prompt.tools.map(({ name, description, inputSchema }) => [
           name,
           tool({ description, inputSchema: jsonSchema(inputSchema) }),
         ]),
       ),
-      abortSignal: AbortSignal.any([question.signal, hangUp.signal]),
-      maxRetries: 1,
+      abortSignal: AbortSignal.any([prompt.signal, hangUp.signal]),
+      maxRetries: 0,
+      includeRawChunks: true,
       // The default prints the request, conversation included. Errors arrive in the stream too.
       onError: () => {},
     })
     for await (const part of fullStream) {
-      question.signal.throwIfAborted()
+      prompt.signal.throwIfAborted()
       switch (part.type) {
         case "error":
           throw part.error
+        case "raw": {
+          const delta = reasoningChunkSchema.safeParse(part.rawValue).data?.choices[0].delta
+          if (delta)
+            entry.reasoningContent = (entry.reasoningContent ?? "") + delta.reasoning_content
+          break
+        }
         case "reasoning-delta":
           accept(part.text)
-          question.onDraft((answer.reasoning += part.text))
+          prompt.onDraft((answer.reasoning += part.text))
           break
         case "text-delta":
           accept(part.text)
-          question.onDraft((entry.text += part.text))
+          entry.text += part.text
+          prompt.onDraft(draftOf(entry.text))
           break
         case "tool-input-delta":
           accept(part.delta)
@@ -88,11 +103,18 @@ export async function askModel(question: Question): Promise<Answer> {
           answer.cutShort = part.finishReason === "length"
       }
     }
-    question.signal.throwIfAborted()
+    prompt.signal.throwIfAborted()
   } catch (error) {
     hangUp.abort()
     entry.calls = []
-    if (!question.signal.aborted) answer.failure = error
+    if (!prompt.signal.aborted) answer.failure = error
   }
-  return answer
+  const { thinking, words } = splitThinking(entry.text)
+  entry.text = words
+  return { ...answer, reasoning: answer.reasoning + thinking }
+}
+
+function draftOf(text: string): string {
+  const { thinking, words } = splitThinking(text)
+  return words || thinking
 }

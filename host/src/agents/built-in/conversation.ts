@@ -1,7 +1,9 @@
-import type { ModelMessage, TextPart, ToolCallPart, ToolResultPart } from "ai"
+import type { FilePart, ModelMessage, TextPart, ToolCallPart, ToolResultPart } from "ai"
 import { z } from "zod"
+import { jpegPart } from "../../files/picture"
 import { CUT_OFF, failed, notRun } from "../../tools/define-tool"
 import type { ToolResult } from "../../tools/tool"
+import { PICTURE_NOT_SHOWN } from "../guidance"
 
 /** What the owner said, or one answer of the model with the results of its calls. */
 export type Entry = OwnerEntry | ModelEntry
@@ -9,12 +11,17 @@ export type Entry = OwnerEntry | ModelEntry
 export interface OwnerEntry {
   from: "owner"
   text: string
+  pictures?: string[]
 }
 
 export interface ModelEntry {
   from: "model"
   text: string
   calls: RecordedCall[]
+  /** From an endpoint that sent it as `reasoning_content`. DeepSeek refuses to go on without it. */
+  reasoningContent?: string
+  /** What Reins has to say to the model about this answer. */
+  remark?: string
 }
 
 export interface RecordedCall {
@@ -24,10 +31,10 @@ export interface RecordedCall {
   /** What a provider wants sent back with the call, such as a signature. */
   providerOptions?: ToolCallPart["providerOptions"]
   started?: boolean
-  result?: Pick<ToolResult, "outcome" | "text">
+  result?: Pick<ToolResult, "outcome" | "text" | "picture" | "isPage">
 }
 
-export interface Memory {
+interface StoredMemory {
   conversation: Entry[]
 }
 
@@ -35,31 +42,81 @@ const memorySchema = z.object({ conversation: z.array(z.looseObject({ from: z.st
 
 /** An agent redefined from another kind has that kind's memory, and begins afresh. */
 export function recall(memory: unknown): Entry[] {
-  return memorySchema.safeParse(memory).success ? (memory as Memory).conversation : []
+  return memorySchema.safeParse(memory).success ? (memory as StoredMemory).conversation : []
 }
+
+/** Pictures are too large to store after every call. Their paths stay, to be read again. */
+export const memoryOf = (conversation: Entry[]): StoredMemory => ({
+  conversation: withLatestPictures(conversation, 0),
+})
 
 export const fromOwner = (text: string): OwnerEntry => ({ from: "owner", text })
 
+export const picturesIn = (entry: Entry): string[] =>
+  entry.from === "owner"
+    ? (entry.pictures ?? [])
+    : entry.calls.flatMap(({ result }) => result?.picture ?? [])
+
+export function withLatestPictures(conversation: Entry[], most: number): Entry[] {
+  let excess = conversation.flatMap(picturesIn).length - most
+  return conversation.map((entry): Entry => {
+    if (excess <= 0 || picturesIn(entry).length === 0) return entry
+    if (entry.from === "owner") {
+      return { ...entry, pictures: picturesIn(entry).filter(() => excess-- <= 0) }
+    }
+    const calls = entry.calls.map((call) => {
+      if (!call.result?.picture || excess-- <= 0) return call
+      const { outcome, text } = call.result
+      return { ...call, result: { outcome, text: `${text}\n${PICTURE_NOT_SHOWN}` } }
+    })
+    return { ...entry, calls }
+  })
+}
+
 export function toMessages(conversation: Entry[]): ModelMessage[] {
   const messages: ModelMessage[] = []
-  for (const entry of conversation) {
+  const say = (text: string | undefined, pictures: string[]) => {
+    const parts = [...textParts(text), ...pictures.map(picturePart)]
     const last = messages.at(-1)
-    const text: TextPart[] = entry.text ? [{ type: "text", text: entry.text }] : []
+    // Some chat templates refuse two user messages in a row.
+    if (last?.role === "user" && Array.isArray(last.content)) last.content.push(...parts)
+    else if (parts.length > 0) messages.push({ role: "user", content: parts })
+  }
+  // Other endpoints refuse the field, and one that sends it wants it on every answer.
+  const wantsReasoning = conversation.some((entry) => "reasoningContent" in entry)
+  for (const entry of conversation) {
     if (entry.from === "owner") {
-      // Some chat templates refuse two user messages in a row.
-      if (last?.role === "user" && Array.isArray(last.content)) last.content.push(...text)
-      else messages.push({ role: "user", content: text })
+      say(entry.text, picturesIn(entry))
       continue
     }
-    messages.push({ role: "assistant", content: [...text, ...entry.calls.map(callPart)] })
+    const reasoning = { reasoning_content: entry.reasoningContent ?? "" }
+    messages.push({
+      role: "assistant",
+      content: [...textParts(entry.text), ...entry.calls.map(callPart)],
+      ...(wantsReasoning && { providerOptions: { openaiCompatible: reasoning } }),
+    })
     if (entry.calls.length > 0)
       messages.push({ role: "tool", content: entry.calls.map(resultPart) })
+    // A tool's result can hold only text.
+    const pictures = picturesIn(entry)
+    if (pictures.length > 0) say("[Reins: the pictures that you read, in order.]", pictures)
+    if (entry.remark) say(`[Reins: ${entry.remark}]`, [])
   }
   return messages
 }
 
-function callPart({ id, name, input, providerOptions }: RecordedCall): ToolCallPart {
-  return { type: "tool-call", toolCallId: id, toolName: name, input, providerOptions }
+const textParts = (text: string | undefined): TextPart[] => (text ? [{ type: "text", text }] : [])
+
+function picturePart(dataUri: string): FilePart {
+  const { mimeType, data } = jpegPart(dataUri)
+  return { type: "file", mediaType: mimeType, data }
+}
+
+function callPart({ id, name, input, providerOptions = {} }: RecordedCall): ToolCallPart {
+  // The SDK files Gemini's signature under the provider's name, and sends it only from `google`.
+  const [google] = Object.values(providerOptions)
+  const signature = google && { providerOptions: { google } }
+  return { type: "tool-call", toolCallId: id, toolName: name, input, ...signature }
 }
 
 function resultPart(call: RecordedCall): ToolResultPart {

@@ -4,14 +4,26 @@ import { createServer, type IncomingHttpHeaders, type ServerResponse } from "nod
 import type { AddressInfo } from "node:net"
 import { json } from "node:stream/consumers"
 
+/** The built-in agent tries again after a 429 or a 5xx: at once, unless `headers` are given. */
+interface MockError {
+  status: number
+  message?: string
+  /** In place of the usual JSON around `message`. */
+  body?: string
+  headers?: Record<string, string>
+}
+
 export interface MockReply {
   text?: string
   /** An `input` that is a string is sent as it is, to stand for broken JSON. */
-  calls?: { name: string; input: unknown }[]
+  calls?: { name: string; input: unknown; signature?: string }[]
+  /** Sent first in the stream, such as `{ reasoning_content }`. */
+  delta?: object
+  /** Nothing is sent, not even the status, until this settles. */
+  silence?: Promise<unknown>
   /** The answer stays open after `text` until this settles. */
   hold?: Promise<unknown>
-  /** Refuses the request. The built-in agent tries once more after a 429 or 5xx. */
-  error?: { status: number; message: string }
+  error?: MockError
   /** Drops the connection after `text`. */
   cut?: boolean
   /** Answers with one JSON body even when asked for a stream. */
@@ -23,6 +35,7 @@ export interface MockMessage {
   content: string | { type: string; text?: string }[] | null
   tool_calls?: { id: string; function: { name: string; arguments: string } }[]
   tool_call_id?: string
+  reasoning_content?: string
 }
 
 export interface MockRequest {
@@ -96,17 +109,20 @@ function pairingFault(messages: MockMessage[]): string | undefined {
   return open.size > 0 ? "A tool call has no result" : undefined
 }
 
-function refuse(response: ServerResponse, error: { status: number; message: string }): void {
-  response.writeHead(error.status, { "content-type": "application/json", "retry-after-ms": "1" })
-  response.end(JSON.stringify({ error: { message: error.message } }))
+function refuse(response: ServerResponse, error: MockError): void {
+  const { status, message, body, headers = { "retry-after-ms": "1" } } = error
+  response.writeHead(status, { "content-type": "application/json", ...headers })
+  response.end(body ?? JSON.stringify({ error: { message } }))
 }
 
 async function answer(request: MockRequest, reply: MockReply, response: ServerResponse) {
+  await reply.silence
   if (reply.error) return refuse(response, reply.error)
-  const calls = (reply.calls ?? []).map(({ name, input }, index) => ({
+  const calls = (reply.calls ?? []).map(({ name, input, signature }, index) => ({
     index,
     id: `call_${randomUUID().slice(0, 8)}`,
     type: "function",
+    ...(signature && { extra_content: { google: { thought_signature: signature } } }),
     function: { name, arguments: typeof input === "string" ? input : JSON.stringify(input) },
   }))
   const finish_reason = calls.length > 0 ? "tool_calls" : "stop"
@@ -127,7 +143,7 @@ async function answer(request: MockRequest, reply: MockReply, response: ServerRe
     response.write(`data: ${data}\n\n`)
   }
   response.writeHead(200, { "content-type": "text/event-stream" })
-  send({ delta: { role: "assistant" } })
+  send({ delta: { role: "assistant", ...reply.delta } })
   for (const content of reply.text?.match(/\s*\S+\s*/g) ?? []) send({ delta: { content } })
   await reply.hold
   if (reply.cut) return void response.socket?.end()

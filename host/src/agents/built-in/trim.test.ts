@@ -1,7 +1,8 @@
 import fc from "fast-check"
 import { expect, test } from "vitest"
 import { fromOwner, type Entry } from "./conversation"
-import { estimateTokens, trimConversation } from "./trim"
+import { estimateTokens } from "./tokens"
+import { trimConversation } from "./trim"
 
 const work = (size): Entry => ({
   from: "model",
@@ -29,6 +30,36 @@ test("fits, and every instruction is kept in order or reported as forgotten", ()
       if (estimateTokens(ownersWords(whole)) < ROOM / 4) expect(forgotten).toEqual([])
     }),
     { seed: 4 },
+  )
+})
+
+test("any conversation can be made to fit, and a page is never cut", () => {
+  const text = fc
+    .tuple(fc.constantFrom("x", "€", '"', "\u0001"), fc.nat(5000))
+    .map(([unit, count]) => unit.repeat(count))
+  const call = fc.record({
+    id: fc.constant("call_1"),
+    name: fc.constant("read_file"),
+    input: fc.oneof(text, fc.array(fc.nat(), { maxLength: 900, size: "max" })),
+    result: fc.record({ outcome: fc.constant("done" as const), text, isPage: fc.boolean() }),
+  })
+  const calls = fc.array(call, { maxLength: 60, size: "max" })
+  const answer = fc.record({
+    from: fc.constant("model" as const),
+    text,
+    reasoningContent: text,
+    calls,
+  })
+  const entries = fc.array(fc.oneof(text.map(fromOwner), answer), { maxLength: 6 })
+  fc.assert(
+    fc.property(entries, fc.integer({ min: 500, max: 9000 }), (whole, room) => {
+      const { conversation } = trimConversation([fromOwner("Task"), ...whole], room)
+      expect(estimateTokens(conversation)).toBeLessThan(room * 1.02)
+      const results = conversation.flatMap((entry) => (entry.from === "model" ? entry.calls : []))
+      const pages = results.filter(({ result }) => result?.isPage)
+      expect(pages.filter(({ result }) => result?.text.includes("characters left out"))).toEqual([])
+    }),
+    { seed: 5, numRuns: 60 },
   )
 })
 

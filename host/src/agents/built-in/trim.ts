@@ -1,37 +1,39 @@
 import { bounded } from "../../text/bounded-text"
-import type { Entry, ModelEntry } from "./conversation"
+import { fromOwner, type Entry, type ModelEntry } from "./conversation"
+import { shortenAnswer } from "./shorten-answer"
+import { estimateTokens } from "./tokens"
 
 const LEFT_OUT = "[My earlier work is left out here to save room.]"
 const OPENING_LEFT_OUT = "[The start of this conversation is left out to save room.]"
 
 /** The owner's words may fill this much of the room, so that some is left to work in. */
 const OWNER_SHARE = 0.75
-const SHORTEST_TEXT = 200
-
-/** No tokenizer suits every model. Three bytes a token errs on the safe side for prose. */
-export const estimateTokens = (value: unknown) =>
-  Math.ceil(Buffer.byteLength(JSON.stringify(value)) / 3)
+/** What is left of the model's latest answer when all of it has to go, and the marks of a gap. */
+const LEAST_ANSWER_TOKENS = 150
 
 const sizeOf = (entries: Entry[]) => entries.reduce((sum, entry) => sum + estimateTokens(entry), 0)
 const gap = (): ModelEntry => ({ from: "model", text: LEFT_OUT, calls: [] })
 const isGap = (entry: Entry | undefined) => entry?.from === "model" && entry.text === LEFT_OUT
 
-export interface Trimmed {
+interface Trimmed {
   conversation: Entry[]
-  /** Instructions that had to go, oldest first. */
+  /** Instructions that had to go or be cut, oldest first. */
   forgotten: string[]
 }
 
 /**
  * Fits a conversation into `room` tokens. The model's oldest work goes first, then the middle of
- * its latest results. The owner's words go last, and never those the model has yet to answer.
+ * its latest results. The owner's words go last, and the unanswered ones last of all.
  */
 export function trimConversation(conversation: Entry[], room: number): Trimmed {
   if (sizeOf(conversation) <= room) return { conversation, forgotten: [] }
   const latestAt = conversation.findLastIndex((entry) => entry.from === "model")
   const latest = conversation[latestAt]
-  if (latest?.from !== "model") return { conversation, forgotten: [] }
-  const unanswered = conversation.slice(latestAt + 1)
+  const { conversation: unanswered, forgotten: unfit } = fitUnanswered(
+    conversation.slice(latestAt + 1),
+    room - LEAST_ANSWER_TOKENS,
+  )
+  if (latest?.from !== "model") return { conversation: unanswered, forgotten: unfit }
 
   const earlier = dropOldestWork(
     conversation.slice(0, latestAt),
@@ -48,13 +50,25 @@ export function trimConversation(conversation: Entry[], room: number): Trimmed {
     if (oldest.from === "owner") forgotten.push(oldest.text)
   }
 
-  const shortened = shorten(latest, room - sizeOf([...earlier, ...unanswered]))
-  const opening: Entry[] =
-    earlier.length > 0 ? earlier : [{ from: "owner", text: OPENING_LEFT_OUT }]
+  const opening = earlier.length > 0 ? earlier : [fromOwner(OPENING_LEFT_OUT)]
+  const shortened = shortenAnswer(latest, room - sizeOf([...opening, ...unanswered]))
   return {
     conversation: [...opening, shortened, ...unanswered],
-    forgotten: forgotten.filter((text) => text !== OPENING_LEFT_OUT),
+    forgotten: [...forgotten.filter((text) => text !== OPENING_LEFT_OUT), ...unfit],
   }
+}
+
+function fitUnanswered(entries: Entry[], room: number): Trimmed {
+  const kept = [...entries]
+  const forgotten: string[] = []
+  while (kept.length > 1 && sizeOf(kept) > room) forgotten.push(kept.shift()!.text)
+  const [last] = kept
+  if (!last || sizeOf(kept) <= room) return { conversation: kept, forgotten }
+  let cut = last
+  for (let chars = room * 3; estimateTokens(cut) > room && chars > 1; chars *= 0.8) {
+    cut = { ...last, text: bounded(last.text, chars) }
+  }
+  return { conversation: [cut], forgotten: [...forgotten, last.text] }
 }
 
 function dropOldestWork(entries: Entry[], room: number): Entry[] {
@@ -73,25 +87,4 @@ function dropOldestWork(entries: Entry[], room: number): Entry[] {
     }
   }
   return kept
-}
-
-function shorten(entry: ModelEntry, room: number): ModelEntry {
-  let shortened = entry
-  for (let chars = room * 3; estimateTokens(shortened) > room; chars = Math.floor(chars * 0.8)) {
-    const limit = Math.max(chars, SHORTEST_TEXT)
-    const cut = <Value>(value: Value): Value =>
-      JSON.parse(JSON.stringify(value), (_key, inner: unknown) =>
-        typeof inner === "string" ? bounded(inner, limit) : inner,
-      )
-    shortened = {
-      from: "model",
-      text: cut(entry.text),
-      calls: entry.calls.map((call) => ({
-        ...call,
-        ...cut({ input: call.input, result: call.result }),
-      })),
-    }
-    if (limit === SHORTEST_TEXT) break
-  }
-  return shortened
 }

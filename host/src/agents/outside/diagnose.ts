@@ -6,7 +6,7 @@ import { withoutSecrets } from "../../processes/environment"
 import { RunProcesses } from "../../processes/run-processes"
 import { runTag } from "../../processes/tags"
 import { causeOf } from "../../tools/define-tool"
-import { Program, type OutsideDefinition, type Surroundings } from "./program"
+import { Program, type OutsideDefinition, type ProgramContext } from "./program"
 import { startToolServer } from "./tool-server"
 
 /** Starts the agent as a run would, with no tools and no prompt, and ends it again. */
@@ -16,14 +16,14 @@ export async function diagnoseOutsideAgent(
   const privateFolder = await mkdtemp(join(tmpdir(), "reins-doctor-"))
   const processes = new RunProcesses(runTag(privateFolder, "doctor"))
   const inherited = withoutSecrets(process.env, [], true)
-  const surroundings: Surroundings = {
+  const context: ProgramContext = {
     privateFolder,
     scene: { home: homedir(), folder: definition.folder },
     spawn: (command, args, { cwd = definition.folder, env } = {}) =>
       processes.spawn(command, args, cwd, { ...inherited, ...env }),
   }
   const tools = await startToolServer([], "")
-  const program = new Program(definition, surroundings, tools)
+  const program = new Program(definition, context, tools)
   try {
     await program.open(client({ name: "reins" }))
     const name = [program.title, program.version].filter(Boolean).join(" ")

@@ -5,7 +5,8 @@ import { z } from "zod"
 import { builtInTools } from "../../tools"
 import { causeOf, notRun } from "../../tools/define-tool"
 import type { GatedTool } from "../../tools/tool"
-import type { AgentDriver, RunContext } from "../../driver/driver"
+import type { AgentDriver, RunContext, UnreadInstruction } from "../../driver/driver"
+import { DONE, PAUSED_BY_DENIALS, waitingOn, type Ending } from "../endings"
 import { CANCELLED } from "./permission"
 import { isSignInError, Program, type OutsideDefinition } from "./program"
 import { startToolServer, type ToolServer } from "./tool-server"
@@ -71,18 +72,21 @@ export class OutsideDriver implements AgentDriver {
 
   private async converse(): Promise<void> {
     const { context } = this
-    let outcome = { activity: "Waiting for an instruction", goOn: true }
-    while (!this.stopped && (outcome.goOn || this.instructed)) {
+    let ending: Ending | undefined
+    while (!this.stopped && (!ending || ending === DONE || this.instructed)) {
       const program = this.program?.alive ? this.program : await this.open()
       this.instructed = false
       if (this.unsaid.length === 0 && !context.hasUnread()) break
-      outcome = await this.takeTurn(program)
+      if (ending?.end === "failed")
+        context.step({ kind: "output", text: ending.text, failed: true })
+      ending = await this.takeTurn(program)
     }
     this.busy = false
-    context.idle(outcome.activity)
+    if (ending) context.endTask(ending.end, ending.text, ending.activity)
+    else context.idle("Waiting for an instruction")
   }
 
-  private async takeTurn(program: Program): Promise<{ activity: string; goOn: boolean }> {
+  private async takeTurn(program: Program): Promise<Ending> {
     const { context } = this
     const { sessionId } = program
     const claim = context.claimInstructions()
@@ -100,30 +104,37 @@ export class OutsideDriver implements AgentDriver {
     turn.receipts.sent(claim, text, true)
     context.working("Thinking")
 
-    const problem = await this.prompt(program, turn, text)
+    const problem = await this.prompt(program, turn, text, claim.instructions)
     turn.finish()
     this.turn = undefined
     const undelivered = turn.receipts.releaseRest()
     this.repeating = undelivered || !turn.heard
-    if (turn.forgotten && turn.heard) this.unsaid.push(wording.recapText(text, turn.deeds))
-    this.unsaid.push(...turn.notes)
+    if (turn.forgotten && turn.heard) this.unsaid.push(wording.recapText(text, turn.callsMade))
 
-    if (problem) {
-      context.step({ kind: "output", text: problem, failed: true })
-      return { activity: problem, goOn: false }
+    // A program says that it takes pictures whatever its model does.
+    if (problem && !turn.heard && turn.pictures.anySent && program.alive) {
+      program.takesPictures = false
+      return this.takeTurn(program)
     }
-    if (turn.paused && !context.hasUnread()) {
-      return { activity: "Paused after three denials: waiting for an instruction", goOn: false }
-    }
+    if (problem) return { end: "failed", text: problem }
+    if (turn.question && !context.hasUnread()) return waitingOn(turn.question)
+    if (turn.paused && !context.hasUnread()) return PAUSED_BY_DENIALS
     if (turn.cutShort && turn.heard) this.unsaid.push(wording.GO_ON)
-    return { activity: "Finished", goOn: true }
+    return DONE
   }
 
   /** Resolves with what went wrong, if the run can still go on. */
-  private async prompt(program: Program, turn: Turn, text: string): Promise<string | undefined> {
+  private async prompt(
+    program: Program,
+    turn: Turn,
+    text: string,
+    instructions: UnreadInstruction[],
+  ): Promise<string | undefined> {
     const deaf = once(turn.signal, "abort").then(() => sleep(CANCEL_LIMIT_MS, null, { ref: false }))
     try {
-      const answer = await Promise.race([program.prompt(text), deaf])
+      const pictures = await turn.pictures.of(instructions)
+      if (turn.signal.aborted) return undefined
+      const answer = await Promise.race([program.prompt(text, pictures), deaf])
       // The last updates are handled a little after the answer that follows them.
       await setImmediate()
       if (!answer) return void (await program.close())
@@ -177,7 +188,7 @@ export class OutsideDriver implements AgentDriver {
           ...(update.severity === "error" && { failed: true }),
         })
       })
-      .onNotification("*", (notice) => this.turn?.notice(notice))
+      .onNotification("*", (notification) => this.turn?.observe(notification))
   }
 
   private lent(tool: GatedTool): GatedTool {

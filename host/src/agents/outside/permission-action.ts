@@ -1,10 +1,12 @@
 import { readFileSync, statSync } from "node:fs"
 import { LIMITS, methodSchema, type Action } from "@reins/protocol"
+import { quoteWord } from "@reins/rules"
 import { z } from "zod"
 import { toolAction } from "../../tools/mcp/tool-action"
 import { absolutePath, entryAt, realLocation } from "../../paths/agent-paths"
 import { isFreeToRead } from "../../tools/read-file"
-import { commandAction, quoteWord } from "../../tools/shell"
+import { commandAction } from "../../tools/shell"
+import { decodeText } from "../../files/decode-text"
 import { unifiedDiff } from "../../files/unified-diff"
 import type { RunContext } from "../../driver/driver"
 import { tableOf, type Table } from "./presets/files"
@@ -145,5 +147,5 @@ function presentText(path: string): string | null {
   const entry = statSync(path, { throwIfNoEntry: false })
   if (!entry?.isFile()) return null
   if (entry.size > LIMITS.previewBytes) return `[The present ${entry.size} bytes]\n`
-  return readFileSync(path, "utf8")
+  return decodeText(readFileSync(path)).text
 }

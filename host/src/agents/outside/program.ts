@@ -1,5 +1,4 @@
 import { once } from "node:events"
-import { existsSync } from "node:fs"
 import { mkdir } from "node:fs/promises"
 import { join } from "node:path"
 import { Readable, Writable } from "node:stream"
@@ -21,6 +20,8 @@ import {
 import { causeOf } from "../../tools/define-tool"
 import type { DefinitionOf } from "../../driver/definition"
 import type { RunContext, SpawnedProcess } from "../../driver/driver"
+import { requireFolder } from "../../files/missing"
+import { jpegPart } from "../../files/picture"
 import { checkVersion, installAdvice, PRESETS } from "./presets"
 import { tableOf } from "./presets/files"
 import type { Launch, Preset } from "./presets/preset"
@@ -28,7 +29,7 @@ import { SERVER_NAME, type ToolAddress } from "./tool-server"
 
 export type OutsideDefinition = DefinitionOf<"preset" | "acp">
 
-export interface Surroundings extends Pick<RunContext, "spawn" | "privateFolder"> {
+export interface ProgramContext extends Pick<RunContext, "spawn" | "privateFolder"> {
   scene: Pick<RunContext["scene"], "home" | "folder">
 }
 
@@ -55,12 +56,13 @@ export class Program {
   private ending: Promise<string> = new Promise(() => {})
   /** Its model has been told where it works. */
   briefed = false
+  takesPictures = false
   /** Ended on purpose. */
   closed = false
 
   constructor(
     private readonly definition: OutsideDefinition,
-    private readonly surroundings: Surroundings,
+    private readonly context: ProgramContext,
     readonly tools: ToolAddress,
   ) {
     this.preset = presetOf(definition)
@@ -104,14 +106,14 @@ export class Program {
     }
   }
 
-  prompt(text: string): Promise<PromptResponse> {
-    return this.agent.request("session/prompt", this.saying(text))
+  prompt(text: string, pictures: string[]): Promise<PromptResponse> {
+    return this.agent.request("session/prompt", this.saying(text, pictures))
   }
 
   /** Whether it accepted the text for the running turn. */
-  steer(text: string): Promise<boolean> {
+  steer(text: string, pictures: string[]): Promise<boolean> {
     const _meta = { steering: { idleBehavior: "promptRequired" } }
-    return this.agent.request("_session/steering", { ...this.saying(text), _meta }).then(
+    return this.agent.request("_session/steering", { ...this.saying(text, pictures), _meta }).then(
       (answer) => tableOf(answer).outcome !== "promptRequired",
       () => false,
     )
@@ -137,8 +139,9 @@ export class Program {
     await this.spawned?.killTree()
   }
 
-  private saying(text: string): PromptRequest {
-    return { sessionId: this.sessionId, prompt: [{ type: "text", text }] }
+  private saying(text: string, pictures: string[]): PromptRequest {
+    const images = pictures.map((picture) => ({ type: "image" as const, ...jpegPart(picture) }))
+    return { sessionId: this.sessionId, prompt: [{ type: "text", text }, ...images] }
   }
 
   private get startAdvice() {
@@ -147,8 +150,7 @@ export class Program {
   }
 
   private async start(client: ClientApp, earlier: string | undefined): Promise<void> {
-    const { folder } = this.surroundings.scene
-    if (!existsSync(folder)) throw new Error(`The agent's folder ${folder} does not exist.`)
+    requireFolder(this.context.scene.folder)
     const { program, cwd, launch } = await this.prepare()
     this.connect(client, this.spawn(program, launch, cwd))
 
@@ -165,7 +167,9 @@ export class Program {
     }
 
     const session = { cwd, mcpServers: this.offeredServers(), _meta: launch.sessionMeta }
-    const { loadSession, sessionCapabilities, auth } = info.agentCapabilities ?? {}
+    const { loadSession, sessionCapabilities, promptCapabilities, auth } =
+      info.agentCapabilities ?? {}
+    this.takesPictures = promptCapabilities?.image === true
     if (earlier && (sessionCapabilities?.resume || loadSession)) {
       const method = sessionCapabilities?.resume ? "session/resume" : "session/load"
       this.sessionId = await this.agent.request(method, { ...session, sessionId: earlier }).then(
@@ -184,13 +188,13 @@ export class Program {
   }
 
   private async prepare(): Promise<{ program: string; cwd: string; launch: Launch }> {
-    const { definition, surroundings, tools } = this
+    const { definition, context, tools } = this
     if (definition.driver === "acp") {
       const launch = { args: ["-c", definition.command], env: {} }
-      return { program: "/bin/sh", cwd: surroundings.scene.folder, launch }
+      return { program: "/bin/sh", cwd: context.scene.folder, launch }
     }
     const { program, prepare } = PRESETS[definition.preset]
-    const home = join(surroundings.privateFolder, definition.preset)
+    const home = join(context.privateFolder, definition.preset)
     const workspace = join(home, "workspace")
     await mkdir(workspace, { recursive: true, mode: 0o700 })
     const query = async (args: string[], env: Launch["env"]) => {
@@ -200,19 +204,19 @@ export class Program {
       if (child.exitCode !== 0) throw new Error(`${ending}\n${this.startAdvice}`)
       return output
     }
-    const ownerHome = surroundings.scene.home
-    const setting = { ownerHome, env: process.env, home, workspace, tools, query }
+    const ownerHome = context.scene.home
+    const input = { ownerHome, env: process.env, home, workspace, tools, query }
     return {
       program,
       cwd: workspace,
-      launch: await prepare({ ...setting, model: definition.model }),
+      launch: await prepare({ ...input, model: definition.model }),
     }
   }
 
   private spawn(program: string, { args, env }: Launch, cwd: string): SpawnedProcess {
     if (this.closed) throw new Error(`${this.title} was stopped`)
     const options = { cwd, env: { ...env, PWD: cwd }, keepModelKeys: true }
-    const { child } = (this.spawned = this.surroundings.spawn(program, args, options))
+    const { child } = (this.spawned = this.context.spawn(program, args, options))
     let lastWords = ""
     child.stderr.setEncoding("utf8").on("data", (text: string) => {
       lastWords = (lastWords + text).slice(-LAST_WORDS_CHARS)

@@ -5,7 +5,9 @@ import type { AddressInfo } from "node:net"
 import { Server } from "@modelcontextprotocol/sdk/server/index.js"
 import { StreamableHTTPServerTransport } from "@modelcontextprotocol/sdk/server/streamableHttp.js"
 import { CallToolRequestSchema, ListToolsRequestSchema } from "@modelcontextprotocol/sdk/types.js"
-import type { GatedTool } from "../../tools/tool"
+import { jpegPart } from "../../files/picture"
+import { failed } from "../../tools/define-tool"
+import type { GatedTool, ToolResult } from "../../tools/tool"
 
 export const SERVER_NAME = "reins"
 
@@ -89,7 +91,7 @@ function mcpServer(tools: GatedTool[], instructions: string): Server {
   }))
   server.setRequestHandler(CallToolRequestSchema, async ({ params }, call) => {
     const tool = tools.find(({ name }) => name === params.name)
-    if (!tool) return reply(`There is no tool named ${params.name}`, true)
+    if (!tool) return reply(failed(`There is no tool named ${params.name}`))
 
     const progressToken = params._meta?.progressToken
     let progress = 0
@@ -101,12 +103,15 @@ function mcpServer(tools: GatedTool[], instructions: string): Server {
     const signal = AbortSignal.any([call.signal, call.authInfo?.extra?.hungUp as AbortSignal])
     const result = await tool.run(params.arguments ?? {}, signal)
     clearInterval(stillHere)
-    return reply(result.text, result.outcome !== "done")
+    return reply(result)
   })
   return server
 }
 
-const reply = (text: string, isError: boolean) => ({
-  content: [{ type: "text" as const, text }],
-  isError,
+const reply = ({ text, picture, outcome }: ToolResult) => ({
+  content: [
+    { type: "text" as const, text },
+    ...(picture ? [{ type: "image" as const, ...jpegPart(picture) }] : []),
+  ],
+  isError: outcome !== "done",
 })

@@ -10,11 +10,12 @@ import type { GatedTool, ToolResult } from "../../tools/tool"
 import type { RunContext } from "../../driver/driver"
 import { Narration } from "./narration"
 import { answerOnce, CANCELLED, gateCall } from "./permission"
-import type { Notice } from "./presets/preset"
+import { Pictures } from "./pictures"
+import type { AgentNotification } from "./presets/preset"
 import type { Program } from "./program"
 import { Receipts } from "./receipts"
 import { ReportedCalls, showFinished } from "./reported-calls"
-import { deedText, END_YOUR_TURN, noteText, paragraphs, steeringText } from "./wording"
+import { callText, END_YOUR_TURN, paragraphs, steeringText } from "./wording"
 
 /** An agent that tries this many actions while it ought to be listening is cancelled. */
 const MOST_REFUSED = 10
@@ -23,6 +24,7 @@ const REPORT_WAIT_MS = 5000
 /** One prompt, from sending it to its end. */
 export class Turn {
   readonly receipts = new Receipts()
+  readonly pictures: Pictures
   /** The model has answered this prompt. */
   heard = false
   /** It was ended, or told to end, before the model was done. */
@@ -30,10 +32,10 @@ export class Turn {
   paused = false
   /** What the program itself said last, unless the model has spoken since. */
   complaint: string | undefined
-  /** Denial notes that a permission answer could not carry. */
-  readonly notes: string[] = []
+  /** What it has asked the owner, who has said nothing since. */
+  question: string | undefined
   /** The lent calls made, for an agent that has to be reminded. */
-  readonly deeds: string[] = []
+  readonly callsMade: string[] = []
 
   private readonly ending = new AbortController()
   private readonly events = new EventEmitter().setMaxListeners(0)
@@ -56,6 +58,7 @@ export class Turn {
     private readonly onHeard: () => void,
   ) {
     this.narration = new Narration(context)
+    this.pictures = new Pictures(context, program)
     this.calls = new ReportedCalls(program.tools.names)
   }
 
@@ -66,6 +69,7 @@ export class Turn {
 
   instruct(): void {
     this.instructed = true
+    this.question = undefined
     if (this.calls.ownRunning) void this.steer()
   }
 
@@ -97,15 +101,16 @@ export class Turn {
     this.receipts.modelAnswered()
   }
 
-  notice(notice: Notice): void {
+  observe(notification: AgentNotification): void {
     const { showsSteeringTaken, ownTextIn } = this.program.preset ?? {}
-    if (showsSteeringTaken) this.receipts.markTaken((text) => showsSteeringTaken(notice, text))
-    const own = ownTextIn?.(notice)
+    if (showsSteeringTaken)
+      this.receipts.markTaken((text) => showsSteeringTaken(notification, text))
+    const own = ownTextIn?.(notification)
     if (typeof own === "string") this.complaint = own
   }
 
   update(update: SessionUpdate): void {
-    this.notice({ method: "session/update", params: { update } })
+    this.observe({ method: "session/update", params: { update } })
     switch (update.sessionUpdate) {
       case "agent_message_chunk":
       case "agent_thought_chunk": {
@@ -144,8 +149,10 @@ export class Turn {
     this.lentRunning++
     await this.awaitReport(signal)
     this.narration.flush()
-    const result =
-      this.notes.length > 0 ? notRun("the owner has spoken.") : await tool.run(input, signal)
+    const result = this.question
+      ? notRun("you asked the owner a question first.")
+      : this.pictures.inResult(await tool.run(input, signal))
+    if (result.question && !this.context.hasUnread()) this.question = result.question
     const refused = result.outcome === "returned" || this.paused
     this.paused ||= result.pause === true
     // The model is waiting for this result, so what is steered now goes into its next call.
@@ -153,7 +160,7 @@ export class Turn {
     this.lentRunning--
     if (refused) this.countRefusal()
     if (this.forgets) await this.cancelWhileHeld(refused, given)
-    if (!refused) this.deeds.push(deedText(tool.name, input, result.outcome))
+    if (!refused) this.callsMade.push(callText(tool.name, input, result.outcome))
     this.resultsUnseen ||= !refused
     if (!this.mustEnd()) return result
     this.cutShort = true
@@ -171,8 +178,7 @@ export class Turn {
 
     this.asking++
     const signal = AbortSignal.any([given, this.signal])
-    const answer =
-      this.notes.length > 0 ? undefined : await gateCall(this.context, call, options, signal)
+    const answer = this.question ? undefined : await gateCall(this.context, call, options, signal)
     this.asking--
     if (answer?.outcome === "allowed" && !signal.aborted) {
       call.allowedAs = answer.callId
@@ -183,7 +189,6 @@ export class Turn {
     call.finished = true
     if (answer?.outcome === "denied") {
       this.paused ||= answer.pause
-      if (answer.note) this.notes.push(noteText(call.title ?? "your request", answer.note))
     } else {
       this.cutShort = true
       this.countRefusal()
@@ -209,7 +214,7 @@ export class Turn {
     const isLent = this.calls.isLent(call)
     if (!isLent) showFinished(this.context, call, this.program.preset)
     // An agent that steers hears of an instruction with the result of its next lent call.
-    if (!isLent || !this.program.canSteer || this.paused) this.cancelBetweenActions()
+    if (!isLent || !this.program.canSteer || this.waitsForOwner) this.cancelBetweenActions()
   }
 
   /**
@@ -228,8 +233,12 @@ export class Turn {
     clearTimeout(timer)
   }
 
+  private get waitsForOwner(): boolean {
+    return this.paused || this.question !== undefined
+  }
+
   private mustEnd(): boolean {
-    return this.paused || this.notes.length > 0 || (this.instructed && this.context.hasUnread())
+    return this.waitsForOwner || (this.instructed && this.context.hasUnread())
   }
 
   private cancelBetweenActions(): void {
@@ -265,7 +274,10 @@ export class Turn {
       if (claim.instructions.length === 0) return claim.release()
       const text = steeringText(claim.instructions)
       const ended = once(this.signal, "abort").then(() => false)
-      const accepted = await Promise.race([this.program.steer(text), ended])
+      const accepted = await Promise.race([
+        this.pictures.of(claim.instructions).then((pictures) => this.program.steer(text, pictures)),
+        ended,
+      ])
       if (accepted && !this.signal.aborted) {
         this.refused = 0
         return this.receipts.sent(claim, text, false)

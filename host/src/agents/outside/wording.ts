@@ -1,9 +1,10 @@
 // All that Reins says to an outside agent's model.
 import { bounded } from "../../text/bounded-text"
 import type { UnreadInstruction } from "../../driver/driver"
+import { instructionText, ON_QUESTIONS } from "../guidance"
 import type { OutsideDefinition } from "./program"
 
-const DEED_CHARS = 300
+const CALL_CHARS = 300
 
 export function briefingFor({ driver, folder, standingInstructions }: OutsideDefinition): string {
   const whereabouts =
@@ -12,6 +13,7 @@ export function briefingFor({ driver, folder, standingInstructions }: OutsideDef
     "Act only through the reins tools. If the folder has an AGENTS.md, CLAUDE.md or GEMINI.md, read it first."
   return paragraphs(
     driver === "preset" && whereabouts,
+    driver === "preset" && ON_QUESTIONS,
     standingInstructions && `Standing instructions from the owner:\n${standingInstructions}`,
   )
 }
@@ -19,11 +21,18 @@ export function briefingFor({ driver, folder, standingInstructions }: OutsideDef
 // The owner's text never opens a prompt, where an agent would take a leading slash for a command.
 export const taskText = (task: string) => `Task from the owner:\n${task}`
 
-export const instructionsText = (instructions: UnreadInstruction[]) =>
-  paragraphs(...instructions.map(({ text }) => `Instruction from the owner:\n${text}`))
+const HEADINGS = {
+  instruction: "Instruction from the owner",
+  note: "The owner denied your action, and said",
+  notice: "Notice from Reins",
+}
 
-export const noteText = (target: string, note: string) =>
-  `The owner denied "${target}", and said:\n${note}`
+export const instructionsText = (instructions: UnreadInstruction[]) =>
+  paragraphs(
+    ...instructions.map(
+      (each) => `${HEADINGS[each.kind ?? "instruction"]}:\n${instructionText(each)}`,
+    ),
+  )
 
 export const steeringText = (instructions: UnreadInstruction[]) =>
   paragraphs(instructionsText(instructions), "Acknowledge this in one line before you act again.")
@@ -32,11 +41,14 @@ export const GO_ON =
   "Your last turn was cut short. Go on with the task, changed as the owner has said. " +
   "Check what an unfinished action did before you repeat it."
 
-export const deedText = (tool: string, input: unknown, outcome: string) =>
-  `- ${tool} ${bounded(JSON.stringify(input), DEED_CHARS)}: ${outcome}`
+export const callText = (tool: string, input: unknown, outcome: string) =>
+  `- ${tool} ${bounded(JSON.stringify(input), CALL_CHARS)}: ${outcome}`
 
-export const recapText = (prompt: string, deeds: string[]) =>
-  paragraphs(prompt, deeds.length > 0 && `You have since made these calls:\n${deeds.join("\n")}`)
+export const recapText = (prompt: string, callsMade: string[]) =>
+  paragraphs(
+    prompt,
+    callsMade.length > 0 && `You have since made these calls:\n${callsMade.join("\n")}`,
+  )
 
 export const MAY_BE_REPEATED = "Some of this may have reached you before. Act on it only once."
 

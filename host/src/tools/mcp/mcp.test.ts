@@ -1,33 +1,16 @@
 import { once } from "node:events"
-import { existsSync } from "node:fs"
+import { existsSync, readFileSync } from "node:fs"
 import { createServer } from "node:http"
 import type { AddressInfo } from "node:net"
-import { fileURLToPath } from "node:url"
 import { McpServer } from "@modelcontextprotocol/sdk/server/mcp.js"
 import { StreamableHTTPServerTransport } from "@modelcontextprotocol/sdk/server/streamableHttp.js"
 import { judge, review, RuleIndex } from "@reins/rules"
 import { expect, onTestFinished, test } from "vitest"
-import { StandInRun } from "../run-context.test-support"
-import { McpServers } from "./servers"
+import { connect, shop } from "./mcp.test-support"
 import { toolAction } from "./tool-action"
 
-const shop = {
-  command: process.execPath,
-  args: [fileURLToPath(new URL("shop-server.test-support.mjs", import.meta.url))],
-}
-
-function connect(definitions) {
-  const run = new StandInRun()
-  const servers = new McpServers(run, definitions)
-  onTestFinished(() => servers.close())
-  const { signal } = new AbortController()
-  const use = async (prefix, input = {}) =>
-    (await servers.tools(signal)).find(({ name }) => name.startsWith(prefix))!.run(input, signal)
-  return { run, use, tools: () => servers.tools(signal) }
-}
-
 test("a mapped tool asks as its type, and runs only when allowed", async () => {
-  const tools = { checkout: { actionType: "purchase", target: "shop" } }
+  const tools = { checkout: { actionType: "purchase", target: "shop" } } as const
   const { run, use } = connect({ shop: { ...shop, tools } })
   run.answer = () => ({ allow: run.asked.length > 1 })
   await use("shop__checkout", { shop: "corner" })
@@ -60,6 +43,20 @@ test("a server that will not start, and a mapping for no tool, are each reported
     expect.stringMatching(/missing did not start[^]*no-such-mcp-server/),
     expect.stringMatching(/shop has no tool check_out/),
   ])
+})
+
+test("`disabled`, `cwd` and variables are obeyed, and an unset variable is named", async () => {
+  const { run, use, tools } = connect({
+    off: { ...shop, disabled: true },
+    shop: { ...shop, command: "${NODE}", cwd: "${PLACE:-till}" },
+    mail: { url: "http://127.0.0.1/${MAIL_TOKEN}" },
+  })
+  run.env.NODE = process.execPath
+  run.put("till/orders", "")
+  expect((await tools()).filter(({ name }) => !name.startsWith("shop__"))).toEqual([])
+  await use("shop__checkout", { shop: "corner" })
+  expect(readFileSync(run.path("till/orders"), "utf8")).toBe("corner\n")
+  expect(run.steps[0]?.text).toMatch(/mail did not start: MAIL_TOKEN is not set/)
 })
 
 test("a server at a URL gets its headers", async () => {

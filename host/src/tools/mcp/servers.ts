@@ -1,80 +1,48 @@
 import { createHash } from "node:crypto"
-import { once } from "node:events"
-import { Client } from "@modelcontextprotocol/sdk/client/index.js"
-import { StreamableHTTPClientTransport } from "@modelcontextprotocol/sdk/client/streamableHttp.js"
+import { addAbortListener } from "node:events"
 import type { CallToolResult, Tool } from "@modelcontextprotocol/sdk/types.js"
 import { z } from "zod"
-import { version } from "../../../package.json"
 import type { McpServerDefinition } from "../../driver/definition"
 import type { RunContext } from "../../driver/driver"
 import { bounded } from "../../text/bounded-text"
-import { causeOf, defineTool, done, failed } from "../define-tool"
+import { defineTool, done, failed } from "../define-tool"
+import { acceptingNulls } from "../null-arguments"
 import type { GatedTool } from "../tool"
-import { ProcessTransport } from "./process-transport"
+import { McpConnection } from "./connection"
 import { toolAction } from "./tool-action"
 
-const SILENT_CALL_MS = 10 * 60_000
-const MOST_TOOLS = 500
 const TOOL_NAME_CHARS = 64
 
-/** The owner's MCP servers for one run. Each starts when first needed, and again if it dies. */
+/** The owner's MCP servers for one run. */
 export class McpServers {
-  private readonly connections = new Map<string, Promise<GatedTool[]>>()
-  private readonly clients = new Set<Client>()
+  private readonly connections: McpConnection[]
 
   constructor(
     private readonly context: RunContext,
-    private readonly servers: Record<string, McpServerDefinition>,
-  ) {}
+    servers: Record<string, McpServerDefinition>,
+  ) {
+    this.connections = Object.entries(servers)
+      .filter(([, server]) => !server.disabled)
+      .map(([name, server]) => new McpConnection(context, name, server))
+  }
 
   /** A server that will not start leaves a failed step and no tools. Aborting only stops the wait. */
-  async tools(signal: AbortSignal): Promise<GatedTool[]> {
-    const lists = Object.entries(this.servers).map(([name, server]) => {
-      const connection = this.connections.get(name) ?? this.connect(name, server)
-      this.connections.set(name, connection)
-      return connection
+  tools(signal: AbortSignal): Promise<GatedTool[]> {
+    const lists = this.connections.map(async (connection) =>
+      (await connection.tools()).map((tool) => acceptingNulls(this.gated(connection, tool))),
+    )
+    return new Promise((resolve, reject) => {
+      addAbortListener(signal, () => resolve([]))
+      Promise.all(lists).then((tools) => resolve(tools.flat()), reject)
     })
-    return (await Promise.race([Promise.all(lists), once(signal, "abort").then(() => [])])).flat()
   }
 
   async close(): Promise<void> {
-    await Promise.allSettled([...this.clients].map((client) => client.close()))
+    await Promise.all(this.connections.map((connection) => connection.close()))
   }
 
-  private async connect(name: string, server: McpServerDefinition): Promise<GatedTool[]> {
-    const client = new Client({ name: "reins", version })
-    const transport = this.transportTo(server)
-    this.clients.add(client)
-    try {
-      await client.connect(transport)
-      const tools = await listTools(client)
-      client.onclose = () => {
-        this.clients.delete(client)
-        this.connections.delete(name)
-      }
-      for (const mapped of Object.keys(server.tools ?? {})) {
-        if (tools.some((tool) => tool.name === mapped)) continue
-        const known = tools.map((tool) => tool.name).join(", ")
-        this.report(`The MCP server ${name} has no tool ${mapped} to map. It has: ${known}`)
-      }
-      return tools.map((tool) => this.gated(name, server, client, tool))
-    } catch (error) {
-      const output = transport instanceof ProcessTransport ? `\n${transport.errorOutput}` : ""
-      this.report(`The MCP server ${name} did not start: ${causeOf(error)}${output}`.trimEnd())
-      await Promise.allSettled([client.close()])
-      return []
-    }
-  }
-
-  private transportTo({ command, args = [], env, url = "", headers }: McpServerDefinition) {
-    const { context } = this
-    const cwd = context.scene.folder
-    return command
-      ? new ProcessTransport(() => context.spawn(command, args, { cwd, env }))
-      : new StreamableHTTPClientTransport(new URL(url), { requestInit: { headers } })
-  }
-
-  private gated(name: string, server: McpServerDefinition, client: Client, tool: Tool): GatedTool {
+  private gated(connection: McpConnection, tool: Tool): GatedTool {
+    const { name, server } = connection
     return defineTool(this.context, {
       name: nameForModel(name, tool.name),
       description: tool.description ?? tool.name,
@@ -84,37 +52,12 @@ export class McpServers {
         call.gated(
           toolAction(`${name}.${tool.name}`, input, server.tools?.[tool.name]),
           async () => {
-            const result = (await client.callTool(
-              { name: tool.name, arguments: input },
-              undefined,
-              {
-                signal: call.signal,
-                timeout: SILENT_CALL_MS,
-                resetTimeoutOnProgress: true,
-                onprogress: () => {},
-              },
-            )) as CallToolResult
+            const result = await connection.call(tool.name, input, call.signal)
             return (result.isError ? failed : done)(bounded(textOf(result)))
           },
         ),
     })
   }
-
-  private report(text: string): void {
-    this.context.step({ kind: "output", text, failed: true })
-  }
-}
-
-async function listTools(client: Client): Promise<Tool[]> {
-  const tools: Tool[] = []
-  let cursor: string | undefined
-  do {
-    const page = await client.listTools({ cursor })
-    tools.push(...page.tools)
-    if (tools.length > MOST_TOOLS) throw new Error(`it lists more than ${MOST_TOOLS} tools`)
-    cursor = page.tools.length > 0 ? page.nextCursor : undefined
-  } while (cursor)
-  return tools
 }
 
 /** Endpoints accept few characters in a name. The hash keeps two altered names apart. */

@@ -1,7 +1,7 @@
 import { join } from "node:path"
 import { SERVER_NAME } from "../tool-server"
 import { pick, readTable, tableOf } from "./files"
-import { TOOL_CALL_LIMIT_MS, type Notice, type Preset } from "./preset"
+import { TOOL_CALL_LIMIT_MS, type AgentNotification, type Preset } from "./preset"
 
 const MODEL_VARIABLES =
   /^(ANTHROPIC_|CLAUDE_CODE_(USE_|OAUTH_TOKEN$|DISABLE_)|AWS_(REGION|PROFILE|BEARER_TOKEN_BEDROCK)$|CLOUD_ML_REGION$|DISABLE_)/
@@ -13,15 +13,18 @@ export const claude: Preset = {
   install: { name: "@agentclientprotocol/claude-agent-acp", needs: "Node 22" },
   signIn:
     "Run `claude-agent-acp --cli auth login` on the computer, or set ANTHROPIC_API_KEY for `reins host`.",
+  variables: new RegExp(
+    `${MODEL_VARIABLES.source}|^AWS_|^CLAUDE_CONFIG_DIR$|^GOOGLE_APPLICATION_CREDENTIALS$`,
+  ),
 
   // It echoes a steered message as it takes it in.
-  showsSteeringTaken(notice, text) {
-    const { role, texts } = rawMessage(notice)
+  showsSteeringTaken(notification, text) {
+    const { role, texts } = rawMessage(notification)
     return role === "user" && texts.includes(text)
   },
 
-  ownTextIn(notice) {
-    const { model, texts } = rawMessage(notice)
+  ownTextIn(notification) {
+    const { model, texts } = rawMessage(notification)
     return model === "<synthetic>" ? texts[0] : undefined
   },
 
@@ -63,7 +66,7 @@ export const claude: Preset = {
   },
 }
 
-function rawMessage({ params }: Notice) {
+function rawMessage({ params }: AgentNotification) {
   const { role, model, content } = tableOf(tableOf(tableOf(params).message).message)
   const texts = Array.isArray(content) ? content.map((block) => tableOf(block).text) : []
   return { role, model, texts }

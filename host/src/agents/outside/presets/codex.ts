@@ -29,6 +29,7 @@ export const codex: Preset = {
   versions: { from: "2.14.1", before: "2.15.0" },
   install: { name: "@agentclientprotocol/codex-acp", needs: "Node 22" },
   signIn: "Run `codex-acp cli login` on the computer.",
+  variables: /^(CODEX|OPENAI|AZURE_OPENAI)_|_API_KEY$/,
 
   // Usage is reported once a batch of tool calls is over, just before the next model call.
   showsSteeringTaken: ({ params }) =>

@@ -3,6 +3,7 @@ import { mkdir, readFile, rm, symlink, writeFile } from "node:fs/promises"
 import { dirname } from "node:path"
 import JSON5 from "json5"
 import { z } from "zod"
+import { decodeText } from "../../../files/decode-text"
 import { causeOf } from "../../../tools/define-tool"
 
 export type Table = Record<string, unknown>
@@ -23,7 +24,7 @@ export async function readTable(
 ): Promise<Table> {
   if (!existsSync(path)) return {}
   try {
-    const text = new TextDecoder().decode(await readFile(path))
+    const text = decodeText(await readFile(path)).text
     return text.trim() ? tableOf(parse(text)) : {}
   } catch (error) {
     // Later lines quote the file, which may hold a key.

@@ -13,6 +13,7 @@ export const gemini: Preset = {
   versions: { from: "0.72.0", before: "1.0.0" },
   install: { name: "@google/gemini-cli" },
   signIn: "Run `gemini` on the computer and sign in, or set GEMINI_API_KEY for `reins host`.",
+  variables: /^(GEMINI|GOOGLE)_/,
   forgetsOnCancel: true,
 
   async prepare({ env, home, ownerHome, workspace, model, tools }) {

@@ -1,7 +1,7 @@
 import { join, resolve } from "node:path"
 import { SERVER_NAME } from "../tool-server"
 import { pick, readTable, shareSignIn, tableOf, writePrivate, type Table } from "./files"
-import { TOOL_CALL_LIMIT_MS, type Preset, type Setting } from "./preset"
+import { TOOL_CALL_LIMIT_MS, type Preset, type LaunchInput } from "./preset"
 
 const MODEL_SETTINGS = /^(model|small_model|provider|(en|dis)abled_providers)$/
 const SWITCHED_OFF = [
@@ -18,11 +18,12 @@ export const opencode: Preset = {
   versions: { from: "1.19.6", before: "2.0.0" },
   install: { name: "opencode-ai" },
   signIn: "Run `opencode auth login` on the computer.",
+  variables: /^(OPENCODE|AWS|AZURE|GOOGLE)_|_API_KEY$|^HF_TOKEN$/,
 
-  async prepare(setting) {
-    const { env, home, ownerHome, tools } = setting
-    const owners = await ownersModelSettings(setting)
-    const model = setting.model ?? owners.model
+  async prepare(input) {
+    const { env, home, ownerHome, tools } = input
+    const owners = await ownersModelSettings(input)
+    const model = input.model ?? owners.model
     // Left to choose, opencode may fall back on a hosted model that the owner never named.
     if (!model) {
       throw new Error(
@@ -76,7 +77,7 @@ export const opencode: Preset = {
   },
 }
 
-async function ownersModelSettings({ env, ownerHome }: Setting): Promise<Table> {
+async function ownersModelSettings({ env, ownerHome }: LaunchInput): Promise<Table> {
   const folder = join(env.XDG_CONFIG_HOME || join(ownerHome, ".config"), "opencode")
   const files = ["config.json", "opencode.json", "opencode.jsonc"].map((name) => join(folder, name))
   let merged: Table = {}

@@ -2,7 +2,7 @@ import type { ClientContext } from "@agentclientprotocol/sdk"
 import type { ToolAddress } from "../tool-server"
 
 /** What a preset has to work with before its program starts. */
-export interface Setting {
+export interface LaunchInput {
   /** The owner's home folder. Read, never changed. */
   ownerHome: string
   /** The daemon's environment. */
@@ -25,7 +25,7 @@ export interface Launch {
   onSession?(agent: ClientContext, sessionId: string): Promise<unknown>
 }
 
-export interface Notice {
+export interface AgentNotification {
   method: string
   params: unknown
 }
@@ -39,11 +39,13 @@ export interface Preset {
   /** The npm package, and anything else it needs. */
   install: { name: string; needs?: string }
   signIn: string
-  prepare(setting: Setting): Promise<Launch>
+  /** The environment variables that give it its model, key and config, which a service must keep. */
+  variables: RegExp
+  prepare(input: LaunchInput): Promise<Launch>
   /** Whether this notification shows that the next model call will hold the steered `text`. */
-  showsSteeringTaken?(notice: Notice, text: string): boolean
+  showsSteeringTaken?(notification: AgentNotification, text: string): boolean
   /** Text that the program passes off as its model's, such as an error. It proves no reading. */
-  ownTextIn?(notice: Notice): unknown
+  ownTextIn?(notification: AgentNotification): unknown
   /**
    * Cancelled in a tool call, it drops the results of that batch. Cancelled in a model call, it
    * drops the whole turn, prompt included.

@@ -1,3 +1,4 @@
+import { Agent, fetch as undiciFetch } from "undici"
 import { z } from "zod"
 
 const callSchema = z.looseObject({})
@@ -10,9 +11,18 @@ const completionSchema = z.looseObject({
   ),
 })
 
+/**
+ * A local model can read a prompt for many minutes, where the default gives up after five. TCP
+ * keep-alive notices a server that has gone.
+ */
+const dispatcher = new Agent({ headersTimeout: 0, bodyTimeout: 0, connect: { keepAlive: true } })
+
+const send = ((url: string, init: object) =>
+  undiciFetch(url, { ...init, dispatcher })) as unknown as typeof fetch
+
 /** Some endpoints ignore `stream` and answer all at once. That becomes a stream of one chunk. */
-export const fetchAsStream: typeof fetch = async (input, init) => {
-  const response = await fetch(input, init)
+export const fetchFromModel: typeof fetch = async (input, init) => {
+  const response = await send(input, init)
   if (!response.ok || !response.headers.get("content-type")?.startsWith("application/json")) {
     return response
   }

@@ -1,0 +1,16 @@
+import type { RunContext } from "../../driver/driver"
+import { memoryOf, recall, type Entry } from "./conversation"
+
+/** One task's hold on the agent's conversation, which is stored after every change. */
+export class Memory {
+  conversation: Entry[]
+
+  constructor(private readonly context: Pick<RunContext, "loadMemory" | "saveMemory">) {
+    this.conversation = recall(context.loadMemory())
+  }
+
+  save(...added: Entry[]): void {
+    this.conversation.push(...added)
+    this.context.saveMemory(memoryOf(this.conversation))
+  }
+}
