@@ -9,6 +9,7 @@ export default ({ config }: ConfigContext): Partial<ExpoConfig> => ({
     "expo-font",
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-splash-screen", { image: "./assets/mark.png", backgroundColor: "#000000" }],
+    "./plugins/local-notifications-only",
     ["expo-notifications", { icon: "./assets/mark.png" }],
     ["expo-camera", { cameraPermission: camera, microphonePermission: microphone }],
     [

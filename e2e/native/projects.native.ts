@@ -39,8 +39,8 @@ describe("the generated iOS project", () => {
     })
   })
 
-  test("may raise time-sensitive notifications", () => {
-    expect(plist.parse(read("ios/Reins/Reins.entitlements"))).toMatchObject({
+  test("may raise time-sensitive notifications, and does not ask for Apple's push service", () => {
+    expect(plist.parse(read("ios/Reins/Reins.entitlements"))).toEqual({
       "com.apple.developer.usernotifications.time-sensitive": true,
     })
   })

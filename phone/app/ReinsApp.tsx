@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { KeyboardProvider } from "react-native-keyboard-controller"
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context"
-import { watchRequests } from "@/alerts/watchRequests"
+import { watchNotices } from "@/alerts/watchNotices"
 import { ConfirmationHost, showToast } from "@/components"
 import { t } from "@/i18n"
 import { restoreSession, useSession } from "@/models"
@@ -15,6 +15,7 @@ import { announceFailedInstructions } from "@/screens/TranscriptScreen/failureNo
 import { watchForNewBuild } from "@/services/appUpdates"
 import { startCrashReports } from "@/services/crashReports"
 import { followDevice } from "@/services/socket/followDevice"
+import { fitAboveKeyboard } from "@/services/viewport"
 import { color, fontFiles } from "@/theme"
 
 startCrashReports()
@@ -31,7 +32,8 @@ export function ReinsApp() {
   }, [])
   useEffect(() => watchForNewBuild(offerReload), [])
   useEffect(() => announceFailedInstructions(), [])
-  useEffect(() => watchRequests(), [])
+  useEffect(() => watchNotices(), [])
+  useEffect(() => fitAboveKeyboard(), [])
 
   return (
     <GestureHandlerRootView style={styles.root}>

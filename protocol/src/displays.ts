@@ -66,4 +66,3 @@ export interface Display {
 }
 
 export const agentItemSchema = z.object({ agentId: idSchema, content: displayContentSchema })
-export { oneTimeCodeSchema as displayExitSchema } from "./accounts"

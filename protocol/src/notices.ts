@@ -1,5 +1,5 @@
 import { z } from "zod"
-import type { AgentReport } from "./agents"
+import type { DeviceRef } from "./fields"
 import type { Question } from "./questions"
 import type { ApprovalRequest } from "./requests"
 import { shortenText } from "./text"
@@ -18,7 +18,7 @@ export type NoticeSwitches = z.infer<typeof noticeSwitchesSchema>
 /** What a notification says. The relay writes it for Web Push, and the native app for itself. */
 export interface Notice {
   /** `closed` and `missed` take the place, without a sound, of the notice with the same tag. */
-  kind: NoticeKind | "test" | "closed" | "missed"
+  kind: NoticeKind | "test" | "joined" | "closed" | "missed"
   /** A newer notice with the same tag replaces this one. */
   tag: string
   title: string
@@ -35,6 +35,8 @@ export interface PushedNotice extends Notice {
   userId: string
   timeSensitive: boolean
 }
+
+export const needsAnswer = ({ kind }: Notice) => kind === "requests" || kind === "questions"
 
 export const requestTag = (id: string) => `request:${id}`
 export const questionTag = (id: string) => `question:${id}`
@@ -69,10 +71,12 @@ function actionInFull(request: ApprovalRequest): string | null {
 export function requestNotice(
   request: ApprovalRequest,
   agentName: string,
-  reading: { headline: string; risks: string[] },
+  reading: { headline: string; risks: { text: string }[] },
 ): Notice {
   const { id, agentId, revision = 0 } = request
-  const lead = [reading.headline, ...reading.risks].map((line) => oneLine(line, ROOM.bodyChars))
+  const lead = [reading.headline, ...reading.risks.map(({ text }) => text)].map((line) =>
+    oneLine(line, ROOM.bodyChars),
+  )
   const action = actionInFull(request)
   const inFull = [...lead, action].join("\n")
   const whole = action !== null && inFull.length <= ROOM.bodyChars
@@ -100,34 +104,36 @@ export function questionNotice({ id, agentId, question }: Question, agentName: s
   }
 }
 
-type Progress = Pick<AgentReport, "id" | "runId" | "activity" | "result" | "attention">
-
-const TROUBLES = { paused: "has paused", failed: "has failed", silent: "may be stuck" }
-
-/** The notice, if any, for a task that has ended or run into trouble between these two reports. */
-export function outcomeNotice(
-  before: Progress | undefined,
-  after: Progress,
-  agentName: string,
-): Notice | null {
-  const { id, runId, result, attention, activity } = after
-  const notice = (kind: NoticeKind, what: string, text: string): Notice => ({
-    kind,
-    tag: `agent:${id}`,
-    title: `${agentName} ${what}`,
-    body: oneLine(text, ROOM.bodyChars),
-    path: `agents/${id}/transcript`,
-    agentId: id,
-  })
-  if (attention) {
-    const known = attention.at === before?.attention?.at
-    return known ? null : notice("failures", TROUBLES[attention.kind], attention.cause)
-  }
-  if (!result || (result === before?.result && runId === before.runId)) return null
-  if (result === "failed") return notice("failures", TROUBLES.failed, activity)
-  // One that needs the owner has asked a question, which has its own notice.
-  return result === "done" ? notice("finished", "has finished", activity) : null
+const OUTCOMES = {
+  done: "has finished",
+  paused: "has paused",
+  failed: "has failed",
+  silent: "may be stuck",
 }
+
+/** For a task that has ended or run into trouble. One that needs the owner has asked a question. */
+export function outcomeNotice(
+  agent: { id: string; name: string },
+  outcome: keyof typeof OUTCOMES,
+  detail: string,
+): Notice {
+  return {
+    kind: outcome === "done" ? "finished" : "failures",
+    tag: `agent:${agent.id}`,
+    title: `${agent.name} ${OUTCOMES[outcome]}`,
+    body: oneLine(detail, ROOM.bodyChars),
+    path: `agents/${agent.id}/transcript`,
+    agentId: agent.id,
+  }
+}
+
+export const joinedNotice = ({ id, name }: DeviceRef): Notice => ({
+  kind: "joined",
+  tag: `device:${id}`,
+  title: `${name} has signed in`,
+  body: "If you do not know it, sign it out under Devices.",
+  path: "devices",
+})
 
 export const TEST_NOTICE: Notice = {
   kind: "test",

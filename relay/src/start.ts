@@ -82,7 +82,7 @@ export async function startRelay(options: RelayOptions): Promise<RunningRelay> {
       webFolder,
       secured: lan,
       authority,
-      onMilestone: (tx, milestone) => noticeFor(relay, tx, milestone),
+      onMilestone: noticeFor,
     })
     const upkeep = new Upkeep(relay)
     const app = await createApp(relay)

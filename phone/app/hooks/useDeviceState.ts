@@ -4,9 +4,9 @@ import { AppState } from "react-native"
 import { reportFault } from "@/services/crashReports"
 
 /** Reads what the owner can change elsewhere, again each time they come back to this screen. */
-export function useDeviceState<Value>(read: (() => Promise<Value>) | null) {
+export function useDeviceState<Value>(read: () => Promise<Value>) {
   const [value, setValue] = useState<Value>()
-  const refresh = useCallback(() => void read?.().then(setValue, reportFault), [read])
+  const refresh = useCallback(() => void read().then(setValue, reportFault), [read])
   useFocusEffect(
     useCallback(() => {
       refresh()

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native"
 import { systemClock } from "@reins/protocol"
 import { useEffect, useState } from "react"
-import { AppState, Platform } from "react-native"
+import { AppState } from "react-native"
 import { useIsPro } from "@/models"
 import { recogniser } from "@/services/speech"
 import { VoiceSession, type VoiceState } from "@/services/speech/VoiceSession"
@@ -12,13 +12,11 @@ export type VoiceAccess = "checking" | "unsupported" | "needsPro" | "denied" | "
 /** What stands between this account, on this device, and voice. */
 export function useVoiceAccess() {
   const isPro = useIsPro()
-  // A browser's speech engine is left alone until the account could use it.
-  const probing = isPro || Platform.OS !== "web"
-  const [supported] = useDeviceState(probing ? recogniser.isSupported : null)
+  const [supported] = useDeviceState(recogniser.isSupported)
   const [permission, readPermission] = useDeviceState(recogniser.permission)
 
   function access(): VoiceAccess {
-    if (probing && !supported) return supported === undefined ? "checking" : "unsupported"
+    if (!supported) return supported === undefined ? "checking" : "unsupported"
     if (!isPro) return "needsPro"
     if (permission === "granted") return "ready"
     return permission === "denied" ? "denied" : "unasked"

@@ -17,8 +17,10 @@ export const endPro = () => adopt(billing.endPro())
 export const saveNotifySettings = (notify: Partial<NotifySettings>) =>
   adopt(callRelay("PATCH /me", { input: { notify } }))
 
-export async function deleteAccount(): Promise<Outcome<unknown>> {
-  const outcome = await revokingCall(() => callRelay("DELETE /me"))
+export const confirmRestore = () => adopt(callRelay("DELETE /me/restored"))
+
+export async function deleteAccount(input: { code: string }): Promise<Outcome<unknown>> {
+  const outcome = await revokingCall(() => callRelay("DELETE /me", { input }))
   if (outcome.ok) await forgetSession()
   return outcome
 }

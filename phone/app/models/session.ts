@@ -1,4 +1,4 @@
-import type { Session, User } from "@reins/protocol"
+import { DURATIONS, type CodeSent, type Session, type User } from "@reins/protocol"
 import { create } from "zustand"
 import { buildSettings } from "@/config"
 import { callRelay, setCaller, type Outcome } from "@/services/api"
@@ -9,10 +9,17 @@ import { secrets } from "@/services/storage/secrets"
 
 const SECRET = "reins.session"
 
+export interface AwaitedCode extends CodeSent {
+  email: string
+  /** When it expires, by this device's clock. */
+  until: number
+}
+
 interface SavedSession {
   address: string
   role: "owner" | "display" | "signedOut"
   token?: string
+  awaited?: AwaitedCode
 }
 
 interface SessionState {
@@ -21,6 +28,8 @@ interface SessionState {
   address: string
   /** From a sign-in until the first screen has been chosen. */
   fresh: boolean
+  /** The sign-in code that has been sent. Reading one's mail may well restart the app. */
+  awaited?: AwaitedCode
 }
 
 export const useSession = create<SessionState>(() => ({
@@ -39,10 +48,15 @@ relayLink.onBatch((frames) => {
   for (const frame of frames) if ("user" in frame) useAccount.setState({ user: frame.user })
 })
 
-function enter({ address, role, token }: SavedSession, fresh = false): void {
+function enter({ address, role, token, awaited }: SavedSession, fresh = false): void {
   const onUnauthorized = () => void forgetSession()
   setCaller(token ? { address, token, onUnauthorized } : { address })
-  useSession.setState({ address, role, fresh })
+  useSession.setState({
+    address,
+    role,
+    fresh,
+    awaited: awaited && Date.now() < awaited.until ? awaited : undefined,
+  })
   if (!token) return
   const onRefusedHandshake = () =>
     void callRelay(role === "owner" ? "GET /me" : "GET /display/photo")
@@ -63,8 +77,11 @@ async function changeSession(role: SavedSession["role"], token?: string, user?: 
   enter(saved, role === "owner")
 }
 
-async function readSession(): Promise<SavedSession | null> {
-  return JSON.parse((await secrets.read(SECRET)) ?? "null")
+export function readSession(): Promise<SavedSession | null> {
+  return secrets
+    .read(SECRET)
+    .then((text) => JSON.parse(text ?? "null"))
+    .catch(() => null)
 }
 
 let restoring: Promise<void> | undefined
@@ -73,7 +90,7 @@ let restoring: Promise<void> | undefined
 export function restoreSession(): Promise<void> {
   if (useSession.getState().role !== "starting") return Promise.resolve()
   return (restoring ??= (async () => {
-    const saved = await readSession().catch(() => null)
+    const saved = await readSession()
     if (saved?.token) await openCache()
     enter(saved ?? { address: buildSettings.relayAddress, role: "signedOut" })
     restoring = undefined
@@ -82,6 +99,14 @@ export function restoreSession(): Promise<void> {
 
 export function chooseRelay(address: string): void {
   enter({ address, role: "signedOut" })
+}
+
+/** With null, goes back to asking for the address. */
+export async function awaitCode(sent: Omit<AwaitedCode, "until"> | null): Promise<void> {
+  const awaited = sent ? { ...sent, until: Date.now() + DURATIONS.signInCode } : undefined
+  const saved = { address: useSession.getState().address, role: "signedOut", awaited } as const
+  enter(saved)
+  await secrets.write(SECRET, JSON.stringify(saved)).catch(reportFault)
 }
 
 export const beginOwnerSession = ({ token, user }: Session) => changeSession("owner", token, user)
@@ -100,14 +125,7 @@ export async function revokingCall<Data>(call: () => Promise<Outcome<Data>>) {
   relayLink.close()
   const outcome = await call()
   if (outcome.ok || outcome.problem.code === "unauthorized") return outcome
-  const saved = await readSession().catch(() => null)
+  const saved = await readSession()
   enter(saved ?? { address: useSession.getState().address, role: "signedOut" })
   return outcome
-}
-
-/** Signs out here even when the relay cannot be told. */
-export async function signOut(): Promise<void> {
-  const told = callRelay("POST /auth/signout")
-  await forgetSession()
-  await told
 }

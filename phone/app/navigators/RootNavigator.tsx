@@ -7,6 +7,7 @@ import { rootNavigation, type StackParams } from "@/routes"
 import { AgentOptionsScreen } from "@/screens/AgentOptionsScreen/AgentOptionsScreen"
 import { BecomeDisplayScreen } from "@/screens/BecomeDisplayScreen/BecomeDisplayScreen"
 import { CopyRulesScreen } from "@/screens/CopyRulesScreen/CopyRulesScreen"
+import { DevicesScreen } from "@/screens/DevicesScreen/DevicesScreen"
 import { DisplayModeScreen } from "@/screens/DisplayModeScreen/DisplayModeScreen"
 import { PairScreen } from "@/screens/PairScreen/PairScreen"
 import { RequestReviewScreen } from "@/screens/RequestReviewScreen/RequestReviewScreen"
@@ -51,6 +52,7 @@ export function RootNavigator() {
             <Stack.Screen name="RuleDetail" component={RuleDetailScreen} />
             <Stack.Screen name="CopyRules" component={CopyRulesScreen} />
             <Stack.Screen name="SendToDisplay" component={SendToDisplayScreen} />
+            <Stack.Screen name="Devices" component={DevicesScreen} />
             <Stack.Screen name="BecomeDisplay" component={BecomeDisplayScreen} />
             <Stack.Group screenOptions={{ animation: "slide_from_bottom" }}>
               <Stack.Screen

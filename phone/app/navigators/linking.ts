@@ -22,7 +22,7 @@ export const linking: LinkingOptions<StackParams> = {
       },
       Pair: {
         path: "pair/:target",
-        parse: { target: (text) => (text === "display" ? text : "host") },
+        parse: { target: (text) => (text === "display" || text === "device" ? text : "host") },
       },
       Agent: { path: "agents/:agentId", ...{ screens: agentTabs } },
       AgentOptions: "agents/:agentId/options",
@@ -32,6 +32,7 @@ export const linking: LinkingOptions<StackParams> = {
       RuleDetail: "agents/:agentId/rules/:ruleId",
       CopyRules: "agents/:agentId/copy-rules",
       SendToDisplay: "displays/:displayId",
+      Devices: "devices",
       BecomeDisplay: "become-display",
       DisplayMode: "display",
       Voice: "voice",

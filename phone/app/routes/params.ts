@@ -20,7 +20,8 @@ export type AgentTabParams = {
 
 /** Parameters are strings, because on the web they live in the address. */
 export type StackParams = {
-  SignIn: undefined
+  /** `join` is a code from Add a device. */
+  SignIn: { join?: string } | undefined
   Main: NavigatorScreenParams<MainTabParams> | undefined
   Pair: { target: PairingTarget }
   Agent: { agentId: string; screen?: keyof AgentTabParams; params?: AgentTabParams["Transcript"] }
@@ -49,6 +50,7 @@ export type StackParams = {
   RuleDetail: { agentId: string; ruleId: string }
   CopyRules: { agentId: string }
   SendToDisplay: { displayId: string }
+  Devices: undefined
   BecomeDisplay: undefined
   DisplayMode: undefined
   Voice: { agentId?: string } | undefined

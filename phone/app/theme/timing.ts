@@ -4,6 +4,8 @@ export const duration = {
   steady: 600,
   /** The press that asks to leave display mode. */
   longHold: 1200,
+  /** How long an untouched sheet may cover a display. */
+  abandoned: 30_000,
   toast: 6000,
   tick: 1000,
   slowTick: 30_000,

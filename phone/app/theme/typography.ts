@@ -30,7 +30,13 @@ export const typeScale = {
 export const mostEnlarged = { text: 2, control: 1.5 } as const
 
 /** Display mode sizes its type to the screen. `advance` and `leading` are shares of that size. */
-export const roomType = { smallest: 12, largest: 128, advance: 0.6, leading: 1.35 } as const
+export const roomType = {
+  smallest: 12,
+  legible: 24,
+  largest: 128,
+  advance: 0.6,
+  leading: 1.35,
+} as const
 
 export const roomFace = (fontSize: number, weight: keyof typeof font = "regular") =>
   face(fontSize, fontSize * roomType.leading, font[weight])

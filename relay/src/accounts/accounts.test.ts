@@ -98,7 +98,7 @@ describe.each(STORES)("accounts on %s", (store) => {
     await owner.call("POST /pairing", "", { target: "host" })
     await display.call("POST /display/exit-code")
 
-    await owner.call("DELETE /me")
+    await site.deleteAccount(owner)
     expect(await Promise.all([phone.closed, host.link.closed, screen.closed])).toEqual([
       4401, 4401, 4401,
     ])

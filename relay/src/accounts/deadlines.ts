@@ -1,4 +1,6 @@
 import type { Deadline } from "../core/deadline"
+import { signOutDeadline } from "../devices/routes"
+import { noticeDeadline } from "../push/outbox"
 import { proDeadline } from "./pro"
 
-export const ACCOUNT_DEADLINES: Deadline[] = [proDeadline]
+export const ACCOUNT_DEADLINES: Deadline[] = [signOutDeadline, proDeadline, noticeDeadline]

@@ -1,19 +1,33 @@
 import {
   codeRequestSchema,
+  oneTimeCodeSchema,
   proSwitchSchema,
+  Refusal,
   REVOKED,
+  signOutSchema,
   userPatchSchema,
   verifySchema,
 } from "@reins/protocol"
+import { z } from "zod"
 import { eraseAgentsOfAccount, eraseHistories } from "../agents/erasure"
-import { DONE, type Handlers } from "../core/handlers"
+import { stopAgent } from "../agents/stop"
+import { isVisible } from "../core/agents"
+import { DONE, type Call, type Handlers } from "../core/handlers"
 import type { Transaction } from "../core/transaction"
+import { signOutDevice } from "../devices/records"
+import { enter, mayEnter, signInKey } from "../identity/door"
 import { noteAccountDeleted } from "../identity/ended-tokens"
-import { redeemCode, sendCode } from "../identity/one-time-codes"
+import { redeemCode, sendCode, type CodeKey } from "../identity/one-time-codes"
 import { revokeTokens } from "../identity/tokens"
-import { readUser, signIn, updateUser } from "../identity/users"
-import { flag } from "../storage/columns"
+import { admitUser, readUser, updateSwitches } from "../identity/users"
+import { openSession } from "../sessions/open-session"
 import { switchPro } from "./pro"
+
+const NEEDS_CODE = "Deleting the account takes the code that POST /me/delete-code sends"
+const deletionSchema = z
+  .looseObject({}, NEEDS_CODE)
+  .refine((body) => "code" in body, NEEDS_CODE)
+  .pipe(oneTimeCodeSchema)
 
 async function deleteAccount(tx: Transaction): Promise<void> {
   const { sql, userId, now } = tx
@@ -25,33 +39,51 @@ async function deleteAccount(tx: Transaction): Promise<void> {
   await sql.once((db) => db.deleteFrom("users").where("id", "=", userId))
 }
 
+async function deleteKey({ relay, sql, caller }: Call): Promise<CodeKey> {
+  const { email } = await readUser(sql, caller.userId, relay.clock.now())
+  return { email, purpose: "delete" }
+}
+
 export const signInRoutes = {
-  "POST /auth/code": ({ relay, input }) =>
-    sendCode(relay, { ...input(codeRequestSchema), purpose: "sign-in" }),
-  "POST /auth/verify": ({ relay, input }) => {
-    const { email, code } = input(verifySchema)
-    return redeemCode(relay, { email, purpose: "sign-in" }, code, (tx) => signIn(tx, email))
+  "POST /auth/code": async ({ relay, sql, ip, input }) => {
+    const { email } = input(codeRequestSchema)
+    const welcome = await mayEnter(sql, relay.settings, email)
+    return sendCode(relay, await signInKey(sql, email, ip), welcome)
+  },
+  "POST /auth/verify": async ({ relay, sql, ip, input }) => {
+    const { email, code, name } = input(verifySchema)
+    const userId = await redeemCode(relay, await signInKey(sql, email, ip), code, async (tx) => {
+      if (await enter(tx.sql, relay.settings, email)) return admitUser(tx, email, ip)
+      // Only the holder of a code that was mailed before the door closed gets this far.
+      throw new Refusal("forbidden", "This relay takes no new accounts. Ask whoever runs it.")
+    })
+    return relay.write(userId, (tx) => openSession(tx, name))
   },
 } satisfies Handlers
 
 export const accountRoutes = {
-  "POST /auth/signout": async ({ write, caller }) => {
-    await write((tx) => revokeTokens(tx, "hash", caller.hash))
-    return DONE
+  "POST /auth/signout": ({ write, caller, input }) => {
+    const stops = input(signOutSchema)?.stops ?? []
+    return write(async (tx) => {
+      for (const stop of stops) {
+        const agent = await tx.agents.find(stop.agentId)
+        if (isVisible(agent)) await stopAgent(tx, agent, stop)
+      }
+      await signOutDevice(tx, caller.subjectId)
+      return DONE
+    })
   },
   "GET /me": ({ relay, sql, caller }) => readUser(sql, caller.userId, relay.clock.now()),
   "PATCH /me": ({ write, input }) => {
-    const { requests, timeSensitive } = input(userPatchSchema).notify
-    return write((tx) =>
-      updateUser(tx, (user) => ({
-        notifyRequests: flag(requests ?? user.notifyRequests === 1),
-        timeSensitive: flag(timeSensitive ?? user.timeSensitive === 1),
-      })),
-    )
+    const { notify } = input(userPatchSchema)
+    return write((tx) => updateSwitches(tx, notify))
   },
-  "DELETE /me": async ({ relay, write }) => {
-    await write(deleteAccount)
-    await eraseHistories(relay)
+  "POST /me/delete-code": async (call) => sendCode(call.relay, await deleteKey(call)),
+  "DELETE /me": async (call) => {
+    const { code } = call.input(deletionSchema)
+    await redeemCode(call.relay, await deleteKey(call), code, async () => {})
+    await call.write(deleteAccount)
+    await eraseHistories(call.relay)
     return DONE
   },
   "PUT /me/pro": ({ write, input }) => {

@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto"
 import { isoTime, Refusal, type DisplayContent, type DisplayItem } from "@reins/protocol"
+import { checkPhoto } from "@reins/protocol/photos"
 import type { Transaction } from "../core/transaction"
 import { notFound } from "../refusals"
 import { columns, query, type Params, type Sql } from "../storage/query"
 import type { Tables } from "../storage/tables"
-import { checkPhoto } from "./photos"
 import { requireDisplay, saveDisplay, type DisplayRow } from "./records"
 
 type Shown = { displayId: string }
@@ -55,7 +55,9 @@ async function setItem(
 
 function splitPhoto(content: DisplayContent) {
   if (content.kind !== "photo") return { shown: content, photo: null }
-  const { dataUri, ...payload } = checkPhoto(content.payload.base64)
+  const bytes = Buffer.from(content.payload.base64, "base64")
+  const { mime, ...payload } = checkPhoto(bytes)
+  const dataUri = `data:${mime};base64,${bytes.toString("base64")}`
   return { shown: { kind: content.kind, payload }, photo: dataUri }
 }
 

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto"
-import type { Display } from "@reins/protocol"
+import { nameKey, Refusal, type Display } from "@reins/protocol"
 import type { Transaction } from "../core/transaction"
 import { issueToken, revokeTokens } from "../identity/tokens"
 import { notFound } from "../refusals"
@@ -8,12 +8,12 @@ import type { Tables } from "../storage/tables"
 
 export type DisplayRow = Tables["displays"]
 type DisplayKey = Pick<DisplayRow, "userId" | "id">
-const MUTABLE = ["currentItemId", "link", "relayId"] as const
+const MUTABLE = ["name", "currentItemId", "link", "relayId"] as const
 
 const store = query((db, param: Params<DisplayRow>) =>
   db
     .insertInto("displays")
-    .values(columns(param, ["id", "userId", "name", "pairedAt", ...MUTABLE]))
+    .values(columns(param, ["id", "userId", "pairedAt", ...MUTABLE]))
     .onConflict((conflict) => conflict.column("id").doUpdateSet(columns(param, MUTABLE))),
 )
 const ofAccount = query((db, param: Params<{ userId: string }>) =>
@@ -55,8 +55,22 @@ export async function saveDisplay(tx: Transaction, row: DisplayRow): Promise<Dis
   return display
 }
 
+/** An agent names the display that it means, so no two may look alike. */
+async function refuseTakenName({ sql, userId }: Transaction, name: string, ownId?: string) {
+  const others = (await listDisplays(sql, userId)).filter(({ id }) => id !== ownId)
+  const alike = others.find((other) => nameKey(other.name) === nameKey(name))
+  if (alike) throw new Refusal("name_taken", `Another display is called ${alike.name}`)
+}
+
+export async function renameDisplay(tx: Transaction, id: string, name: string): Promise<Display> {
+  const row = await requireDisplay(tx.sql, tx.userId, id)
+  await refuseTakenName(tx, name, id)
+  return saveDisplay(tx, { ...row, name })
+}
+
 export async function pairDisplay(tx: Transaction, name: string) {
   const { sql, userId, now } = tx
+  await refuseTakenName(tx, name)
   const blank = { currentItemId: null, link: null, relayId: null }
   const display = await saveDisplay(tx, {
     id: randomUUID(),

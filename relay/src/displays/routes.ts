@@ -1,9 +1,15 @@
-import { agentItemSchema, displayContentSchema, displayExitSchema } from "@reins/protocol"
+import {
+  agentItemSchema,
+  displayContentSchema,
+  oneTimeCodeSchema,
+  renameSchema,
+} from "@reins/protocol"
 import { DONE, wholeList, type Call, type Handlers } from "../core/handlers"
 import { redeemCode, sendCode, type CodeKey } from "../identity/one-time-codes"
-import { readUser, signIn } from "../identity/users"
+import { readUser } from "../identity/users"
+import { openSession } from "../sessions/open-session"
 import { clearItem, readItem, readPhoto, showItem } from "./items"
-import { listDisplays, requireDisplay, unpairDisplay } from "./records"
+import { listDisplays, renameDisplay, requireDisplay, unpairDisplay } from "./records"
 
 const getDisplays = async ({ sql, caller }: Call) =>
   wholeList(await listDisplays(sql, caller.userId))
@@ -20,6 +26,14 @@ async function exitKey({ relay, sql, caller }: Call): Promise<CodeKey> {
 
 export const ownerDisplayRoutes = {
   "GET /displays": getDisplays,
+  "PATCH /displays/:id": ({ write, id, input }) => {
+    const { name } = input(renameSchema)
+    return write((tx) => renameDisplay(tx, id, name))
+  },
+  "GET /displays/:id/photo": async ({ sql, caller, id }) => {
+    await requireDisplay(sql, caller.userId, id)
+    return readPhoto(sql, id)
+  },
   "DELETE /displays/:id": async ({ write, id }) => {
     await write((tx) => unpairDisplay(tx, id))
     return DONE
@@ -40,12 +54,13 @@ export const displayModeRoutes = {
   "GET /display/photo": ({ sql, caller }) => readPhoto(sql, caller.subjectId),
   "POST /display/exit-code": async (call) => sendCode(call.relay, await exitKey(call)),
   "POST /display/exit": async (call) => {
-    const { code } = call.input(displayExitSchema)
+    const { code } = call.input(oneTimeCodeSchema)
     const key = await exitKey(call)
     await redeemCode(call.relay, key, code, async () => {})
     return call.write(async (tx) => {
-      await unpairDisplay(tx, call.caller.subjectId)
-      return signIn(tx, key.email)
+      const { id, name } = await requireDisplay(tx.sql, tx.userId, call.caller.subjectId)
+      await unpairDisplay(tx, id)
+      return openSession(tx, name)
     })
   },
 } satisfies Handlers

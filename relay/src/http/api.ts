@@ -13,6 +13,7 @@ import { readAgent } from "../core/agents"
 import type { Caller, Role } from "../core/caller"
 import { DONE, type AllHandlers, type Call, type OpenCall } from "../core/handlers"
 import type { Relay } from "../core/relay"
+import { noteUse } from "../devices/last-use"
 import { hostRoutes } from "../hosts/routes"
 import { authenticate, bearerOf, isValid } from "../identity/tokens"
 import { messageRoutes } from "../messages/records"
@@ -71,6 +72,7 @@ const openCall = (relay: Relay, request: FastifyRequest): OpenCall => ({
 function callBy(caller: Caller, relay: Relay, request: FastifyRequest): Call {
   const { id = "-" } = request.params as { id?: string }
   if (!idSchema.safeParse(id).success) throw notFound("record")
+  noteUse(relay, caller)
   const hostId = caller.role === "host" ? caller.subjectId : undefined
   const write: Call["write"] = (work) =>
     relay.write(

@@ -1,5 +1,5 @@
-import { randomInt } from "node:crypto"
-import { DURATIONS, LIMITS, Refusal } from "@reins/protocol"
+import { randomInt, randomUUID } from "node:crypto"
+import { DURATIONS, LIMITS, Refusal, type CodeSent } from "@reins/protocol"
 import type { Relay } from "../core/relay"
 import type { Transaction } from "../core/transaction"
 import { logFailure } from "../log"
@@ -11,7 +11,12 @@ type CodeRow = Tables["oneTimeCodes"]
 /** A code works only for the purpose it was sent for. */
 export interface CodeKey {
   email: string
-  purpose: "sign-in" | `exit:${string}`
+  purpose: "sign-in" | "sign-in from afar" | "delete" | `exit:${string}`
+}
+
+function whatItDoes({ purpose }: CodeKey): string {
+  if (purpose === "delete") return "deletes your account for good"
+  return purpose.startsWith("exit:") ? "ends display mode, and signs you in there" : "signs you in"
 }
 
 const HOUR = 60 * 60_000
@@ -47,9 +52,12 @@ const removeStale = query((db, param: Params<{ now: number }>) =>
 
 const hashOf = ({ email, purpose }: CodeKey, code: string) => sha256(`${purpose} ${email} ${code}`)
 
-/** Replaces any earlier code. */
-export async function sendCode(relay: Relay, key: CodeKey) {
-  const code = String(randomInt(1_000_000)).padStart(6, "0")
+/**
+ * Replaces any earlier code. An address that is not `welcome` is answered and limited alike, but is
+ * sent nothing, and no code of six digits is right for it.
+ */
+export async function sendCode(relay: Relay, key: CodeKey, welcome = true): Promise<CodeSent> {
+  const code = welcome ? String(randomInt(1_000_000)).padStart(6, "0") : randomUUID()
   // Each new code brings new tries, so guessing from many addresses is limited here.
   const hourlyLimit = Math.ceil(relay.settings.REINS_SIGN_IN_RATE / 4)
   await relay.write(key.email, async ({ sql, now }) => {
@@ -71,16 +79,17 @@ export async function sendCode(relay: Relay, key: CodeKey) {
   const { SMTP_URL, SMTP_FROM } = relay.settings
   if (!SMTP_URL) {
     relay.print(`Sign-in code for ${key.email}: ${code}`)
-    return { sentBy: "terminal" } as const
+    return { sentBy: "terminal" }
   }
   try {
-    const { mailCode } = await import("./mail")
-    await mailCode({ url: SMTP_URL, from: SMTP_FROM, to: key.email, code })
+    const { mailCode, mailNothing } = await import("./mail")
+    const mail = { url: SMTP_URL, from: SMTP_FROM, to: key.email, code, does: whatItDoes(key) }
+    await (welcome ? mailCode(mail) : mailNothing(mail))
   } catch (error) {
     logFailure("Sending mail through SMTP_URL", error)
     throw new Refusal("unavailable", "The relay could not send the email. Its terminal says why.")
   }
-  return { sentBy: "email" } as const
+  return { sentBy: "email" }
 }
 
 /** Uses the code up and runs `grant`, in one transaction. */

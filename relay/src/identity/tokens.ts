@@ -14,7 +14,13 @@ const insert = query((db, param: Params<Tables["tokens"]>) =>
   db.insertInto("tokens").values(columns(param, ["hash", "userId", "role", "subjectId"])),
 )
 const byHash = query((db, param: Params<{ hash: string }>) =>
-  db.selectFrom("tokens").selectAll().where("hash", "=", param("hash")),
+  db
+    .selectFrom("tokens")
+    .leftJoin("devices", "devices.id", "tokens.subjectId")
+    .selectAll("tokens")
+    .select(["devices.name", "devices.lastUsedAt"])
+    .where("hash", "=", param("hash"))
+    .where("devices.signedOutAt", "is", null),
 )
 const revoking = (column: "hash" | "subjectId" | "userId") =>
   query((db, param: Params<{ userId: string; value: string }>) =>
@@ -53,8 +59,11 @@ export async function revokeTokens(
 }
 
 /** After a restore, when any of them may be one that was signed out since the backup. */
-export function signOutEveryDevice(tx: Transaction): Promise<void> {
-  return revokeTokens(tx, "subjectId", tx.userId)
+export async function signOutEveryDevice(tx: Transaction): Promise<void> {
+  const devices = await tx.sql.once((db) =>
+    db.deleteFrom("devices").where("userId", "=", tx.userId).returning("id"),
+  )
+  for (const { id } of devices) await revokeTokens(tx, "subjectId", id)
 }
 
 export const bearerOf = (request: IncomingMessage) =>
@@ -65,12 +74,13 @@ export async function authenticate(
   token: string | undefined,
   roles: Role[],
 ): Promise<Caller> {
-  const caller = token && (await sql.first(byHash, { hash: sha256(token) }))
-  if (!caller) throw signedOut()
+  const row = token && (await sql.first(byHash, { hash: sha256(token) }))
+  if (!row) throw signedOut()
+  const { name, ...caller } = row
   if (!roles.includes(caller.role)) {
     throw new Refusal("forbidden", `The ${caller.role}'s token cannot do this`)
   }
-  return caller
+  return name === null ? caller : { ...caller, device: { id: caller.subjectId, name } }
 }
 
 export const isValid = async (sql: Sql, caller: Caller) => !!(await sql.first(byHash, caller))

@@ -1,29 +1,44 @@
 import { randomUUID } from "node:crypto"
-import { isoTime, Refusal, type Session, type User } from "@reins/protocol"
+import { isoTime, Refusal, type NotifySettings, type User } from "@reins/protocol"
 import type { Transaction } from "../core/transaction"
 import { signedOut } from "../refusals"
-import { isoOrNull } from "../storage/columns"
+import { sha256 } from "../sha256"
+import { flag, isoOrNull } from "../storage/columns"
 import { columns, query, type Params, type Sql } from "../storage/query"
 import type { Tables } from "../storage/tables"
-import { issueToken } from "./tokens"
 
 type UserRow = Tables["users"]
-const SETTINGS = ["isPro", "proExpiresAt", "notifyRequests", "timeSensitive", "restoredAt"] as const
+const SETTINGS = [
+  "isPro",
+  "proExpiresAt",
+  "notifyRequests",
+  "notifyQuestions",
+  "notifyFailures",
+  "notifyFinished",
+  "timeSensitive",
+  "restoredAt",
+] as const
 
 const byId = query((db, param: Params<{ id: string }>) =>
   db.selectFrom("users").selectAll().where("id", "=", param("id")),
 )
-const findOrCreate = query((db, param: Params<Pick<UserRow, "id" | "email" | "createdAt">>) =>
-  db
-    .insertInto("users")
-    .values({
-      ...columns(param, ["id", "email", "createdAt"]),
-      isPro: 0,
-      notifyRequests: 1,
-      timeSensitive: 0,
-    })
-    .onConflict((conflict) => conflict.column("email").doUpdateSet({ email: param("email") }))
-    .returningAll(),
+const findOrCreate = query(
+  (db, param: Params<Pick<UserRow, "id" | "email" | "createdAt" | "signedInFrom">>) =>
+    db
+      .insertInto("users")
+      .values({
+        ...columns(param, ["id", "email", "createdAt", "signedInFrom"]),
+        isPro: 0,
+        notifyRequests: 1,
+        notifyQuestions: 1,
+        notifyFailures: 1,
+        notifyFinished: 1,
+        timeSensitive: 0,
+      })
+      .onConflict((conflict) =>
+        conflict.column("email").doUpdateSet(columns(param, ["signedInFrom"])),
+      )
+      .returning("id"),
 )
 const update = query((db, param: Params<UserRow>) =>
   db.updateTable("users").set(columns(param, SETTINGS)).where("id", "=", param("id")),
@@ -36,7 +51,13 @@ function userOf(row: UserRow, now: number): User {
     createdAt: isoTime(row.createdAt),
     isPro: row.isPro === 1 && now < (row.proExpiresAt ?? 0),
     proExpiresAt: isoOrNull(row.proExpiresAt),
-    notify: { requests: row.notifyRequests === 1, timeSensitive: row.timeSensitive === 1 },
+    notify: {
+      requests: row.notifyRequests === 1,
+      questions: row.notifyQuestions === 1,
+      failures: row.notifyFailures === 1,
+      finished: row.notifyFinished === 1,
+      timeSensitive: row.timeSensitive === 1,
+    },
     restoredAt: isoOrNull(row.restoredAt) ?? undefined,
   }
 }
@@ -59,12 +80,30 @@ export async function updateUser(tx: Transaction, edit: (row: UserRow) => Partia
   return user
 }
 
-/** The first sign-in makes the account. */
-export async function signIn({ sql, now }: Transaction, email: string): Promise<Session> {
-  const row = (await sql.first(findOrCreate, { id: randomUUID(), email, createdAt: now }))!
-  const token = await issueToken(sql, { userId: row.id, role: "owner", subjectId: row.id })
-  return { token, user: userOf(row, now) }
+/** The first sign-in makes the account. Returns its id. */
+export async function admitUser({ sql, now }: Transaction, email: string, ip: string) {
+  const row = { id: randomUUID(), email, createdAt: now, signedInFrom: sha256(ip) }
+  return (await sql.first(findOrCreate, row))!.id
 }
+
+export async function findUser(sql: Sql, email: string): Promise<UserRow | undefined> {
+  const [row] = await sql.once((db) =>
+    db.selectFrom("users").selectAll().where("email", "=", email),
+  )
+  return row
+}
+
+export const updateSwitches = (tx: Transaction, patch: Partial<NotifySettings>) =>
+  updateUser(tx, (row) => {
+    const notify = { ...userOf(row, tx.now).notify, ...patch }
+    return {
+      notifyRequests: flag(notify.requests),
+      notifyQuestions: flag(notify.questions),
+      notifyFailures: flag(notify.failures),
+      notifyFinished: flag(notify.finished),
+      timeSensitive: flag(notify.timeSensitive),
+    }
+  })
 
 /** When Pro ends. A grant never outlasts that, so an offline host ends it on time too. */
 export async function requirePro({ sql, userId, now }: Transaction): Promise<number> {

@@ -60,7 +60,10 @@ export class DisplaySession extends Session {
     while (this.stale && this.wire.open) {
       this.stale = false
       const agents = (await listAgents(this.relay.db.reader, this.caller.userId))
-        .filter(({ archived }) => !archived)
+        // A script that has ended is over, where another agent can be started again.
+        .filter(
+          ({ archived, kind, status }) => !archived && (kind !== "script" || status !== "stopped"),
+        )
         .map(({ id, name, status }) => ({ id, name, status }))
       const listed = JSON.stringify(agents)
       if (listed !== this.sentAgents) this.send({ type: "display.agents", agents })

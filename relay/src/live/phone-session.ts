@@ -2,6 +2,7 @@ import { fromPhoneSchema, isoTime, Refusal, type FromPhone } from "@reins/protoc
 import { passOnUnstored, stopAgent } from "../agents/stop"
 import { listAgents } from "../core/agents"
 import type { Transaction } from "../core/transaction"
+import { noteUse } from "../devices/last-use"
 import { listDisplays } from "../displays/records"
 import { listHosts } from "../hosts/records"
 import { readUser } from "../identity/users"
@@ -22,6 +23,7 @@ export class PhoneSession extends Session {
 
   protected async begin(): Promise<void> {
     const { userId } = this.caller
+    noteUse(this.relay, this.caller)
     await this.goLive(async ({ sql, now }) => {
       for (const { id } of await listPending(sql, userId)) this.owed.add(id)
       return {
@@ -43,6 +45,7 @@ export class PhoneSession extends Session {
   }
 
   protected async handle(burst: unknown[]): Promise<void> {
+    noteUse(this.relay, this.caller)
     for (const frame of burst) {
       if (this.wire.cutOff) return
       try {
@@ -65,6 +68,7 @@ export class PhoneSession extends Session {
   }
 
   protected override pinged({ looking = false }: Ping): void {
+    if (looking) noteUse(this.relay, this.caller)
     this.relay.tasks.run("Noting who is looking", () => this.setLooking(looking))
   }
 

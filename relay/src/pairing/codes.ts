@@ -16,7 +16,9 @@ import type { Tables } from "../storage/tables"
 const REMEMBERED_MS = 24 * 60 * 60_000
 
 const insert = query((db, param: Params<Tables["pairingCodes"]>) =>
-  db.insertInto("pairingCodes").values(columns(param, ["hash", "userId", "target", "expiresAt"])),
+  db
+    .insertInto("pairingCodes")
+    .values(columns(param, ["hash", "userId", "deviceId", "target", "expiresAt"])),
 )
 const byHash = query((db, param: Params<{ hash: string }>) =>
   db.selectFrom("pairingCodes").selectAll().where("hash", "=", param("hash")),
@@ -34,19 +36,23 @@ const removeOld = query((db, param: Params<{ userId: string; before: number }>) 
 const unknownCode = () => new Refusal("wrong_code", "That pairing code is wrong, or has been used")
 
 export async function createPairingCode(
-  tx: Transaction,
+  { sql, userId, now, device }: Pick<Transaction, "sql" | "userId" | "now" | "device">,
   target: PairingTarget,
-): Promise<PairingCode> {
-  const { sql, userId, now } = tx
+): Promise<Omit<PairingCode, "caFingerprint">> {
   const code = Array.from(
     { length: 8 },
     () => PAIRING_ALPHABET[randomInt(PAIRING_ALPHABET.length)],
   ).join("")
   const expiresAt = now + DURATIONS.pairingCode
   await sql.run(removeOld, { userId, before: now - REMEMBERED_MS })
-  await sql.run(insert, { hash: sha256(code), userId, target, expiresAt })
-  const caFingerprint = tx.relay.authority?.fingerprint ?? null
-  return { code, target, expiresAt: isoTime(expiresAt), caFingerprint }
+  await sql.run(insert, {
+    hash: sha256(code),
+    userId,
+    deviceId: device?.id ?? null,
+    target,
+    expiresAt,
+  })
+  return { code, target, expiresAt: isoTime(expiresAt) }
 }
 
 export async function findPairingCode(sql: Sql, code: string, now: number) {

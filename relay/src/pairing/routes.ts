@@ -1,14 +1,16 @@
 import {
+  deviceClaimSchema,
   displayClaimSchema,
   hostClaimSchema,
   newPairingSchema,
   pairingPeekSchema,
 } from "@reins/protocol"
 import type { Handlers } from "../core/handlers"
+import { signOutDevice } from "../devices/records"
 import { pairDisplay } from "../displays/records"
 import { pairHost } from "../hosts/records"
-import { revokeTokens } from "../identity/tokens"
 import { readUser } from "../identity/users"
+import { openSession } from "../sessions/open-session"
 import { claimPairingCode, createPairingCode, findPairingCode } from "./codes"
 
 export const claimRoutes = {
@@ -26,18 +28,27 @@ export const claimRoutes = {
       return { ...(await pairHost(tx, claim)), email }
     })
   },
+  "POST /pairing/device": async ({ relay, sql, input }) => {
+    const { code, name } = input(deviceClaimSchema)
+    const { userId } = await findPairingCode(sql, code, relay.clock.now())
+    return relay.write(userId, async (tx) => {
+      await claimPairingCode(tx, code, "device")
+      return openSession(tx, name)
+    })
+  },
 } satisfies Handlers
 
 export const pairingRoutes = {
-  "POST /pairing": ({ write, input }) => {
+  "POST /pairing": ({ relay, write, input }) => {
     const { target } = input(newPairingSchema)
-    return write((tx) => createPairingCode(tx, target))
+    const caFingerprint = relay.authority?.fingerprint ?? null
+    return write(async (tx) => ({ ...(await createPairingCode(tx, target)), caFingerprint }))
   },
   "POST /pairing/display": ({ write, input, caller }) => {
     const { code, name } = input(displayClaimSchema)
     return write(async (tx) => {
       await claimPairingCode(tx, code, "display")
-      await revokeTokens(tx, "hash", caller.hash)
+      await signOutDevice(tx, caller.subjectId)
       return pairDisplay(tx, name)
     })
   },

@@ -1,50 +1,94 @@
-import { request as postPlain } from "node:http"
-import { request as postSecure } from "node:https"
-import { DURATIONS, type ApprovalRequest } from "@reins/protocol"
-import { agentOf, type AgentRow } from "../core/agents"
+import {
+  joinedNotice,
+  outcomeNotice,
+  questionNotice,
+  questionTag,
+  requestNotice,
+  requestTag,
+  type DeviceRef,
+  type Notice,
+} from "@reins/protocol"
+import { review, RuleIndex } from "@reins/rules"
+import { agentOf } from "../core/agents"
 import type { Milestone } from "../core/milestones"
-import type { Relay } from "../core/relay"
 import type { Transaction } from "../core/transaction"
-import { readUser } from "../identity/users"
+import { notify, withdraw } from "./outbox"
 
-function post(url: string, notice: object): Promise<void> {
-  return new Promise((resolve, reject) => {
-    const options = {
-      method: "POST",
-      headers: { "content-type": "application/json" },
-      signal: AbortSignal.timeout(DURATIONS.restTimeout),
+const DAY = 24 * 60 * 60_000
+/** A question does not expire, but no push service keeps a message for longer. */
+const QUESTION_MS = 28 * DAY
+
+const closedNotice = (tag: string): Notice => ({
+  kind: "closed",
+  tag,
+  title: "No longer waiting",
+  body: "It needs no answer from you now.",
+  path: "inbox",
+})
+
+const missedNotice = (tag: string, agent: { id: string; name: string }): Notice => ({
+  kind: "missed",
+  tag,
+  title: `You missed a request from ${agent.name}`,
+  body: "It counts as denied. You can try it again from Inbox.",
+  path: "inbox",
+  agentId: agent.id,
+})
+
+async function withdrawAllOf(tx: Transaction, agentId: string): Promise<void> {
+  const rows = await tx.sql.once((db) =>
+    db
+      .selectFrom("notices")
+      .select("tag")
+      .distinct()
+      .where("userId", "=", tx.userId)
+      .where("agentId", "=", agentId),
+  )
+  for (const { tag } of rows) await withdraw(tx, closedNotice(tag), tx.now + DAY)
+}
+
+/** Runs in the transaction that reached the milestone, so no crash can lose its notice. */
+export async function noticeFor(tx: Transaction, milestone: Milestone): Promise<void> {
+  const agent = () => agentOf(milestone.agent)
+  const tomorrow = tx.now + DAY
+  switch (milestone.type) {
+    case "request.opened": {
+      const { request } = milestone
+      const write = () => {
+        const { risks } = review(new RuleIndex(), request, { ...request.scene, now: tx.now })
+        return requestNotice(request, agent().name, { headline: "Needs your answer", risks })
+      }
+      return notify(tx, write, Date.parse(request.expiresAt))
     }
-    const send = new URL(url).protocol === "https:" ? postSecure : postPlain
-    send(url, options, (response) => {
-      const status = response.resume().statusCode ?? 0
-      if (status < 300) resolve()
-      else reject(new Error(`it answered ${status}`))
-    })
-      .on("error", reject)
-      .end(JSON.stringify(notice))
-  })
+    case "request.closed": {
+      const { id, missed } = milestone.request
+      const tag = requestTag(id)
+      return withdraw(tx, missed ? missedNotice(tag, agent()) : closedNotice(tag), tomorrow)
+    }
+    case "question.opened":
+      return notify(
+        tx,
+        () => questionNotice(milestone.question, agent().name),
+        tx.now + QUESTION_MS,
+      )
+    case "question.closed":
+      return withdraw(tx, closedNotice(questionTag(milestone.questionId)), tomorrow)
+    case "attention": {
+      const { kind, cause } = milestone.attention
+      return notify(tx, () => outcomeNotice(agent(), kind, cause), tomorrow)
+    }
+    case "task.ended":
+      // A failure comes as `attention` too, with its cause.
+      if (milestone.result !== "done") return
+      return notify(
+        tx,
+        () => outcomeNotice(agent(), "done", "Open Reins to see what it did."),
+        tomorrow,
+      )
+    case "agent.deleted":
+      return withdrawAllOf(tx, milestone.agent.id)
+  }
 }
 
-/** Says who is asking. What for stays on the relay: the summary too can quote the target. */
-function pushNotice(relay: Relay, userId: string, agent: AgentRow, request: ApprovalRequest) {
-  const url = relay.settings.REINS_PUSH_URL
-  if (!url || relay.hub.looking.isLooking(userId)) return
-  relay.tasks.run("Posting to REINS_PUSH_URL", async () => {
-    const { isPro, notify } = await readUser(relay.db.reader, userId, relay.clock.now())
-    if (!isPro || !notify.requests) return
-    await post(url, {
-      title: `${agentOf(agent).name} is asking`,
-      message: "Open Reins to review the request.",
-      timeSensitive: notify.timeSensitive,
-      userId,
-      agentId: request.agentId,
-      requestId: request.id,
-      expiresAt: request.expiresAt,
-    })
-  })
-}
-
-export async function noticeFor(relay: Relay, tx: Transaction, milestone: Milestone) {
-  if (milestone.type !== "request.opened") return
-  tx.onDelivered(() => pushNotice(relay, tx.userId, milestone.agent, milestone.request))
-}
+export const noticeJoined = (tx: Transaction, device: DeviceRef) =>
+  notify(tx, () => joinedNotice(device), tx.now + DAY)

@@ -41,6 +41,10 @@ export function openSqlite(folder: string, subscribers: Subscribers): Database {
   }
 }
 
+/** For the command line, while a relay may run. What it announces reaches none of that relay's sockets. */
+export const openSqliteBeside = (folder: string, subscribers: Subscribers): Database =>
+  openLocked(join(folder, DATABASE_FILE), subscribers, () => {})
+
 function openLocked(path: string, subscribers: Subscribers, unlock: () => void): Database {
   const writer = openDatabase(path, { migrations: migrationsFor("sqlite"), mark: FORMAT_TABLE })
   const reader = new Sqlite(path, { readonly: true })

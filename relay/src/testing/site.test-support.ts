@@ -42,6 +42,7 @@ async function scratchDatabase(): Promise<string> {
 export class Site {
   readonly printed: string[] = []
   relay!: RunningRelay
+  private displays = 0
 
   private constructor(readonly options: RelayOptions & { clock: SkippingClock }) {}
 
@@ -93,14 +94,19 @@ export class Site {
     return new Owner(this.url, token)
   }
 
-  async pairDisplay(email?: string) {
+  async pairDisplay(email?: string, name = `Hall ${++this.displays}`) {
     const tablet = await this.signIn(email)
     const { code } = await tablet.call("POST /pairing", "", { target: "display" })
     const { token, display } = await tablet.call("POST /pairing/display", "", {
       code,
-      name: "Hall",
+      name,
     })
     return Object.assign(new Bearer(this.url, token), { id: display.id, formerToken: tablet.token })
+  }
+
+  async deleteAccount(owner: Bearer): Promise<void> {
+    await owner.call("POST /me/delete-code")
+    await owner.call("DELETE /me", "", { code: this.lastCode() })
   }
 
   /** An owner with a connected phone, and a host on which the agent `photos` is running. */

@@ -9,6 +9,11 @@ export const pair = {
     help: "On the tablet, sign in to Reins, open Displays and make it a display. Then scan or type this code.",
     waiting: "Waiting for the display",
   },
+  device: {
+    title: "Add a device",
+    help: "Scan this with the other phone's camera, or choose Join from another device at its Sign in. It can then approve, instruct and stop your agents, as you can. The code works once.",
+    waiting: "Waiting for the device",
+  },
   command: "Or run this on the computer",
   copyCommand: "Copy command",
   qr: "Pairing QR code",

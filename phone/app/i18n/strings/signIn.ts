@@ -17,4 +17,21 @@ export const signIn = {
   resend: "Send a new code",
   resent: "A new code is on its way.",
   changeEmail: "Use another email",
+  sentToAccount: {
+    email: "We sent a 6-digit code to your account's email address.",
+    terminal: "The 6-digit code is printed in the terminal where the relay runs.",
+  },
+  noMail: "No mail? A relay sends codes only to addresses that may use it.",
+  owed: "The relay has not heard of your sign-out yet. Keep Reins open until it has.",
+  owedStop:
+    "The relay has not heard of your Stop or your sign-out yet. Keep Reins open until it has.",
+  join: {
+    entry: "Join from another device",
+    help: "On a device that is signed in, open Settings and tap Add a device. Scan or type its code here.",
+    joins: "This joins the account of {{email}}.",
+    name: "Name for this device",
+    nameHint: "Shown beside what you allow and send, such as Sam's phone.",
+    submit: "Join",
+    byEmail: "Sign in by email",
+  },
 } as const

@@ -23,6 +23,8 @@ export const voice = {
   unasked:
     "Reins needs the microphone. Speech becomes text on this device, and only the text is sent.",
   sent: { sending: "Sending", delivered: "Delivered", failed: "Didn't reach {{name}}" },
+  notSent: "Not sent. {{cause}}",
+  retryAll: "Retry all {{count}}",
   done: "Done",
   hold: "Hold to talk",
   continuous: "Continuous",

@@ -2,21 +2,24 @@ import { zodResolver } from "@hookform/resolvers/zod"
 import { displayClaimSchema } from "@reins/protocol"
 import Lock from "lucide-react-native/icons/lock"
 import { useForm } from "react-hook-form"
-import { Banner, Button, FormField, Screen, Text } from "@/components"
+import { Banner, Button, CodeScanner, FormField, Screen, Text } from "@/components"
+import { useFieldProblem } from "@/hooks/useRelayReturn"
 import { t } from "@/i18n"
 import { becomeDisplay, useOnline } from "@/models"
-import { CodeScanner } from "./CodeScanner"
 
 export function BecomeDisplayScreen() {
   const online = useOnline()
-  const { control, handleSubmit, setError, setValue, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(displayClaimSchema),
     defaultValues: { code: "", name: "" },
   })
+  const { control, handleSubmit, setValue, formState } = form
+  const showBeside = useFieldProblem(form)
 
   const submit = handleSubmit(async (claim) => {
     const outcome = await becomeDisplay(claim)
-    if (!outcome.ok) setError("code", { message: outcome.problem.message })
+    if (outcome.ok) return
+    showBeside(outcome.problem.code === "name_taken" ? "name" : "code", outcome.problem)
   })
 
   return (
@@ -33,7 +36,8 @@ export function BecomeDisplayScreen() {
       }
     >
       <Text tone="dim">{t("displays.become.help")}</Text>
-      <CodeScanner onCode={(code) => setValue("code", code, { shouldValidate: true })} />
+      {/* Only the code: a scanned link never chooses which relay gets this device's token. */}
+      <CodeScanner onLink={({ code }) => setValue("code", code, { shouldValidate: true })} />
       <FormField
         control={control}
         name="code"

@@ -1,9 +1,10 @@
-import type { DashboardWidget } from "@reins/protocol"
+import type { AgentStatus, DashboardWidget } from "@reins/protocol"
 import { StyleSheet, View } from "react-native"
 import { useRelayNow } from "@/hooks/useRelayTime"
 import { t } from "@/i18n"
 import { useShown } from "@/models"
 import { color, layout, radius, roomType, size, space } from "@/theme"
+import { byName } from "@/utils/records"
 import { clockTime } from "@/utils/time"
 import type { Box } from "./fitting"
 import { FittedText, RoomText } from "./RoomText"
@@ -15,19 +16,35 @@ const PADDING = space.lg
 const NAME_CELLS = 12
 const STATUS_CELLS = 10
 const LEAST_ROWS = 3
+const NEEDIEST_FIRST: AgentStatus[] = [
+  "waiting",
+  "running",
+  "stopping",
+  "idle",
+  "offline",
+  "stopped",
+]
 
 function Clock({ box }: { box: Box }) {
   return <FittedText bold centred text={clockTime(useRelayNow())} box={box} />
 }
 
 function AgentStates({ box }: { box: Box }) {
-  const agents = useShown((state) => state.agents)
-  if (!agents) return null
+  const all = useShown((state) => state.agents)
+  if (!all) return null
+  const rows = Math.max(2, Math.floor(box.height / (roomType.legible * roomType.leading)))
+  const agents = [...all]
+    .sort(
+      (a, b) => NEEDIEST_FIRST.indexOf(a.status) - NEEDIEST_FIRST.indexOf(b.status) || byName(a, b),
+    )
+    .slice(0, all.length > rows ? rows - 1 : rows)
+  const left = all.length - agents.length
   // One width for every status, so that the type does not jump as agents change.
   const longestName = Math.min(NAME_CELLS, Math.max(0, ...agents.map(({ name }) => name.length)))
   const cells = longestName + STATUS_CELLS
   const byWidth = box.width / (cells * roomType.advance)
-  const byHeight = box.height / (Math.max(LEAST_ROWS, agents.length) * roomType.leading)
+  const byHeight =
+    box.height / (Math.max(LEAST_ROWS, Math.min(rows, all.length)) * roomType.leading)
   const type = Math.max(roomType.smallest, Math.floor(Math.min(byWidth, byHeight)))
   if (agents.length === 0) {
     return (
@@ -36,7 +53,7 @@ function AgentStates({ box }: { box: Box }) {
       </RoomText>
     )
   }
-  return agents.map(({ id, name, status }) => (
+  const lines = agents.map(({ id, name, status }) => (
     <View key={id} style={layout.spread}>
       <RoomText type={type} numberOfLines={1} style={layout.fill}>
         {name}
@@ -50,6 +67,16 @@ function AgentStates({ box }: { box: Box }) {
       </RoomText>
     </View>
   ))
+  return (
+    <>
+      {lines}
+      {left > 0 && (
+        <RoomText type={type} tone="dim">
+          {t("displays.mode.moreAgents", { count: left })}
+        </RoomText>
+      )}
+    </>
+  )
 }
 
 function Widget({ widget, box }: { widget: DashboardWidget; box: Box }) {

@@ -3,7 +3,7 @@ import Monitor from "lucide-react-native/icons/monitor"
 import { useState } from "react"
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
-import { EmptyState, LoadingState, OfflineBanner } from "@/components"
+import { EmptyState, LoadingState, OfflineBanner, Text } from "@/components"
 import { useStayAwake } from "@/hooks/useStayAwake"
 import { t } from "@/i18n"
 import { useShown } from "@/models"
@@ -14,7 +14,7 @@ import { ShownItem } from "./ShownItem"
 const MARGIN_SHARE = 0.06
 
 export function DisplayModeScreen() {
-  useStayAwake()
+  const { needsTouch, touched } = useStayAwake()
   const item = useShown((state) => state.item)
   const [leaving, setLeaving] = useState(false)
   const { width, height } = useWindowDimensions()
@@ -36,6 +36,9 @@ export function DisplayModeScreen() {
           onAccessibilityAction={askToLeave}
           delayLongPress={duration.longHold}
           onLongPress={askToLeave}
+          onPress={needsTouch ? touched : undefined}
+          // A browser follows a lifted finger with a click, which would land on the new sheet.
+          onTouchEnd={(event) => leaving && event.preventDefault()}
           style={[styles.stage, { paddingHorizontal, paddingVertical }]}
         >
           {item === undefined && <LoadingState />}
@@ -51,6 +54,11 @@ export function DisplayModeScreen() {
       </ScrollView>
       <View style={[styles.offline, { bottom }]}>
         <OfflineBanner />
+        {needsTouch && (
+          <Text preset="caption" centred>
+            {t("displays.mode.touchOnce")}
+          </Text>
+        )}
       </View>
       {leaving && <ExitSheet onClose={() => setLeaving(false)} />}
     </View>

@@ -1,7 +1,7 @@
 import type { DisplayItem } from "@reins/protocol"
 import { useEffect } from "react"
-import { Image, StyleSheet, View } from "react-native"
-import { LoadingState, Text } from "@/components"
+import { StyleSheet, View } from "react-native"
+import { FittedPhoto, LoadingState, Text } from "@/components"
 import { useRelayQuery } from "@/hooks/useRelayQuery"
 import { t } from "@/i18n"
 import { duration, layout, roomType, space } from "@/theme"
@@ -43,8 +43,12 @@ function ShownList({ title, items, box }: { title?: string; items: string[]; box
   )
 }
 
-function ShownPhoto() {
-  const { data, problem, reload } = useRelayQuery("GET /display/photo")
+function ShownPhoto({ id, shape }: { id: string; shape: Box }) {
+  const { data, problem, reload } = useRelayQuery(
+    "GET /display/photo",
+    {},
+    { version: id, gcTime: 0 },
+  )
   // Nobody stands at a display to press Retry.
   useEffect(() => {
     if (!problem) return
@@ -52,15 +56,7 @@ function ShownPhoto() {
     return () => clearTimeout(timer)
   }, [problem, reload])
   if (!data) return problem ? <Text centred>{t("displays.mode.photoLate")}</Text> : <LoadingState />
-  return (
-    <Image
-      accessible
-      aria-label={t("displays.mode.photo")}
-      source={{ uri: data.dataUri }}
-      resizeMode="contain"
-      style={StyleSheet.absoluteFill}
-    />
-  )
+  return <FittedPhoto uri={data.dataUri} {...shape} label={t("displays.mode.photo")} />
 }
 
 export function ShownItem({ item, box }: { item: DisplayItem; box: Box }) {
@@ -75,7 +71,7 @@ export function ShownItem({ item, box }: { item: DisplayItem; box: Box }) {
     case "dashboard":
       return <Dashboard {...item.payload} box={box} />
     case "photo":
-      return <ShownPhoto key={item.id} />
+      return <ShownPhoto id={item.id} shape={item.payload} />
   }
 }
 

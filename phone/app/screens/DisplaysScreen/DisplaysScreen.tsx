@@ -39,7 +39,9 @@ function DisplayRow({ display }: { display: Display }) {
           label={t(online ? "displays.online" : "displays.offline")}
         />
       </View>
-      <Text preset="caption">{t(currentItemId ? "displays.showing" : "displays.blank")}</Text>
+      <Text preset="caption">
+        {t(`displays.${currentItemId ? (online ? "showing" : "holding") : "blank"}`)}
+      </Text>
     </Card>
   )
 }

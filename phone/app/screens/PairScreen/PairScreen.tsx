@@ -1,31 +1,33 @@
-import { formatPairingLink, type PairingCode } from "@reins/protocol"
-import Copy from "lucide-react-native/icons/copy"
+import { formatJoinLink, formatPairingLink, type PairingCode } from "@reins/protocol"
 import Hourglass from "lucide-react-native/icons/hourglass"
 import { StyleSheet, View } from "react-native"
 import QRCode from "react-native-qrcode-svg"
 import {
   Card,
+  CommandLine,
   Countdown,
   EmptyState,
-  IconButton,
   LoadingState,
   ProblemState,
   Screen,
   showToast,
   Text,
 } from "@/components"
+import { useRelayReturn } from "@/hooks/useRelayReturn"
 import { useHasPassed } from "@/hooks/useRelayTime"
 import { t } from "@/i18n"
 import { useSession } from "@/models"
 import type { ScreenPropsOf } from "@/routes"
 import { color, layout, radius, size, space } from "@/theme"
-import { copyText } from "@/components/copyText"
 import { usePairing } from "./usePairing"
 
 function Invitation({ pairing, onRegenerate }: { pairing: PairingCode; onRegenerate: () => void }) {
   const { code, target, expiresAt, caFingerprint } = pairing
   const relay = useSession((state) => state.address)
-  const link = formatPairingLink({ code, relay, caFingerprint })
+  const link =
+    target === "device"
+      ? formatJoinLink(relay, code)
+      : formatPairingLink({ code, relay, caFingerprint })
   // Only the link carries the fingerprint that lets a computer trust the relay's own authority.
   const command = caFingerprint ? `reins pair '${link}'` : `reins pair ${code} --relay ${relay}`
   if (useHasPassed(expiresAt)) {
@@ -46,10 +48,16 @@ function Invitation({ pairing, onRegenerate }: { pairing: PairingCode; onRegener
         <View accessible role="img" aria-label={t("pair.qr")} style={styles.qr}>
           <QRCode value={link} size={size.qr} color={color.ground} backgroundColor={color.text} />
         </View>
-        <Text preset="hero" selectable testID="pairing-code" style={styles.code}>
+        <Text
+          preset="hero"
+          maxFontSizeMultiplier={1}
+          selectable
+          testID="pairing-code"
+          style={styles.code}
+        >
           {code}
         </Text>
-        <View style={layout.row}>
+        <View style={[layout.wrap, styles.waiting]}>
           <Text preset="caption">{t(`pair.${target}.waiting`)} ·</Text>
           <Countdown until={expiresAt} />
         </View>
@@ -57,16 +65,7 @@ function Invitation({ pairing, onRegenerate }: { pairing: PairingCode; onRegener
       {target === "host" && (
         <Card>
           <Text preset="caption">{t("pair.command")}</Text>
-          <View style={layout.row}>
-            <Text selectable style={layout.fill}>
-              {command}
-            </Text>
-            <IconButton
-              icon={Copy}
-              label={t("pair.copyCommand")}
-              onPress={() => copyText(command)}
-            />
-          </View>
+          <CommandLine command={command} />
         </Card>
       )}
     </>
@@ -77,8 +76,10 @@ export function PairScreen({ route, navigation }: ScreenPropsOf<"Pair">) {
   const { target } = route.params
   const { outcome, regenerate } = usePairing(target, (name) => {
     showToast({ text: t("pair.paired", { name }) })
-    navigation.popTo("Main", { screen: target === "host" ? "Agents" : "Displays" })
+    if (target === "device") navigation.popTo("Devices")
+    else navigation.popTo("Main", { screen: target === "host" ? "Agents" : "Displays" })
   })
+  useRelayReturn(outcome?.ok === false ? outcome.problem.kind : undefined, regenerate)
   return (
     <Screen header={{ title: t(`pair.${target}.title`), leave: "close" }}>
       {!outcome ? (
@@ -100,5 +101,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: color.text,
   },
+  waiting: { justifyContent: "center" },
   code: { letterSpacing: space.xxs },
 })

@@ -26,7 +26,8 @@ export function usePairing(target: PairingTarget, onPaired: (name: string) => vo
       }
       if (displays?.ok)
         stop = watchDisplays(new Set(displays.data.items.map(({ id }) => id)), finish)
-      else if (!displays) stop = watchHosts(finish)
+      else if (target === "host") stop = watchHosts(finish)
+      else if (target === "device") stop = watchDevices(finish)
     }
     void begin()
     return () => {
@@ -43,6 +44,9 @@ export function usePairing(target: PairingTarget, onPaired: (name: string) => vo
 }
 
 type Finish = (name: string | undefined) => void
+
+const watchDevices = (finish: Finish) =>
+  relayLink.onFrame("devices.changed", ({ joined }) => finish(joined?.name))
 
 function watchDisplays(known: Set<string>, finish: Finish) {
   return relayLink.onBatch((frames) => {

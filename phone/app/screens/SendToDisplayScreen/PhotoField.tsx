@@ -3,8 +3,8 @@ import Picture from "lucide-react-native/icons/image"
 import Images from "lucide-react-native/icons/images"
 import { useState } from "react"
 import { useController, type Control } from "react-hook-form"
-import { Image, StyleSheet, View } from "react-native"
-import { Button, Glyph, Text } from "@/components"
+import { StyleSheet, View } from "react-native"
+import { Button, FittedPhoto, Glyph, Text } from "@/components"
 import { t } from "@/i18n"
 import { pickPhoto, type PhotoSource } from "@/services/photos"
 import { color, layout, radius, size } from "@/theme"
@@ -33,13 +33,7 @@ export function PhotoField({ control }: { control: Control<ItemDraft> }) {
     <View style={layout.tight}>
       <View style={styles.frame}>
         {field.value ? (
-          <Image
-            accessible
-            aria-label={t("displays.send.chosenPhoto")}
-            source={{ uri: field.value.uri }}
-            resizeMode="contain"
-            style={StyleSheet.absoluteFill}
-          />
+          <FittedPhoto {...field.value} label={t("displays.send.chosenPhoto")} />
         ) : (
           <Glyph icon={Picture} size="hero" tone="dim" />
         )}

@@ -3,6 +3,7 @@ import type { Display } from "@reins/protocol"
 import CloudOff from "lucide-react-native/icons/cloud-off"
 import Monitor from "lucide-react-native/icons/monitor"
 import Unlink from "lucide-react-native/icons/unlink"
+import { useEffect } from "react"
 import { useForm, useWatch } from "react-hook-form"
 import { View } from "react-native"
 import {
@@ -13,6 +14,7 @@ import {
   EmptyState,
   IconButton,
   LoadingState,
+  RenameButton,
   Screen,
   showProblem,
 } from "@/components"
@@ -21,13 +23,22 @@ import { useConnection, useDisplays, useOnline } from "@/models"
 import type { ScreenPropsOf } from "@/routes"
 import { callRelay } from "@/services/api"
 import { layout } from "@/theme"
+import { clearDisplay } from "./clearDisplay"
 import { CurrentItem } from "./CurrentItem"
-import { BLANK_DRAFT, BLANK_FIELDS, holdsWork, readDraft } from "./draft"
+import { afterSending, BLANK_DRAFT, checkDraft, holdsWork, type ItemDraft } from "./draft"
 import { DashboardFields, ListFields, NoteFields } from "./ItemFields"
 import { PhotoField } from "./PhotoField"
 
 const FIELDS = { note: NoteFields, list: ListFields, photo: PhotoField, dashboard: DashboardFields }
 const KINDS = ["note", "list", "photo", "dashboard"] as const
+
+const askToDiscard = () =>
+  askToConfirm({
+    title: t("displays.send.discardTitle"),
+    message: t("displays.send.discardHelp"),
+    action: t("displays.send.discard"),
+    danger: true,
+  })
 
 function ItemForm({ display }: { display: Display }) {
   const { id, name, currentItemId } = display
@@ -40,27 +51,25 @@ function ItemForm({ display }: { display: Display }) {
   const Fields = FIELDS[kind]
 
   usePreventRemove(unsent, async ({ data }) => {
-    const discard = await askToConfirm({
-      title: t("displays.send.discardTitle"),
-      message: t("displays.send.discardHelp"),
-      action: t("displays.send.discard"),
-      danger: true,
-    })
-    if (discard) navigation.dispatch(data.action)
+    if (await askToDiscard()) navigation.dispatch(data.action)
   })
+  // An error can stand beside one field and be mended in another, as with "Choose a widget".
+  useEffect(() => {
+    const callback = ({ type }: { type?: string }) => type === "change" && form.clearErrors()
+    return form.subscribe({ formState: { values: true }, callback })
+  }, [form])
 
   const send = form.handleSubmit(async (draft) => {
-    const reading = readDraft(draft)
-    if ("field" in reading) return form.setError(reading.field, { message: reading.message })
+    const checked = checkDraft(draft)
+    if ("field" in checked) return form.setError(checked.field, { message: checked.message })
     const route = currentItemId ? "PUT /displays/:id/item" : "POST /displays/:id/item"
-    const outcome = await callRelay(route, { id, input: reading.content })
+    const outcome = await callRelay(route, { id, input: checked.content })
     if (!outcome.ok) return showProblem(outcome.problem)
-    form.reset({ ...form.getValues(), ...BLANK_FIELDS[draft.kind] })
+    form.reset(afterSending(draft, form.getValues()))
   })
 
-  const clear = async () => {
-    const outcome = await callRelay("DELETE /displays/:id/item", { id })
-    if (!outcome.ok) showProblem(outcome.problem, clear)
+  const edit = async (fields: Partial<ItemDraft>) => {
+    if (!unsent || (await askToDiscard())) form.reset({ ...BLANK_DRAFT, ...fields })
   }
 
   const unpair = async () => {
@@ -83,13 +92,19 @@ function ItemForm({ display }: { display: Display }) {
         subtitle: t(display.online ? "displays.online" : "displays.offline"),
         leave: "back",
         actions: (
-          <IconButton
-            icon={Unlink}
-            tone="dim"
-            label={t("displays.unpair")}
-            disabled={!online}
-            onPress={unpair}
-          />
+          <>
+            <RenameButton
+              name={name}
+              onRename={(input) => callRelay("PATCH /displays/:id", { id, input })}
+            />
+            <IconButton
+              icon={Unlink}
+              tone="dim"
+              label={t("displays.unpair")}
+              disabled={!online}
+              onPress={unpair}
+            />
+          </>
         ),
       }}
       footer={
@@ -97,7 +112,7 @@ function ItemForm({ display }: { display: Display }) {
           <Button
             label={t("displays.send.clear")}
             disabled={!online || !currentItemId}
-            onPress={clear}
+            onPress={() => clearDisplay(display)}
           />
           <Button
             grow
@@ -116,7 +131,7 @@ function ItemForm({ display }: { display: Display }) {
       {online && !display.online && (
         <Banner icon={CloudOff} text={t("displays.send.later", { name })} />
       )}
-      {currentItemId && <CurrentItem key={currentItemId} displayId={id} />}
+      {currentItemId && <CurrentItem display={display} onEdit={edit} />}
       <View style={layout.wrap}>
         {KINDS.map((choice) => (
           <Chip

@@ -1,4 +1,9 @@
-import { displayContentSchema, type DashboardWidget, type DisplayContent } from "@reins/protocol"
+import {
+  displayContentSchema,
+  type DashboardWidget,
+  type DisplayContent,
+  type DisplayItem,
+} from "@reins/protocol"
 import { t } from "@/i18n"
 import type { Photo } from "@/services/photos"
 
@@ -15,7 +20,7 @@ export interface ItemDraft {
   weather: string
 }
 
-export const BLANK_FIELDS = {
+const BLANK_FIELDS = {
   note: { note: "" },
   list: { listTitle: "", items: "" },
   photo: { photo: null },
@@ -32,6 +37,27 @@ export const BLANK_DRAFT: ItemDraft = {
 
 export const holdsWork = ({ note, listTitle, items, title, weather, photo }: ItemDraft) =>
   photo !== null || (note + listTitle + items + title + weather).trim() !== ""
+
+/** The form once `sent` has arrived. What the owner has typed meanwhile is kept. */
+export function afterSending(sent: ItemDraft, now: ItemDraft): ItemDraft {
+  const blank = BLANK_FIELDS[sent.kind]
+  const untouched = (Object.keys(blank) as (keyof ItemDraft)[]).every((key) => {
+    return key === "photo" ? now.photo?.uri === sent.photo?.uri : now[key] === sent[key]
+  })
+  return untouched ? { ...now, ...blank } : now
+}
+
+/** The fields that would send this item again. */
+export function fieldsOf(item: Exclude<DisplayItem, { kind: "photo" }>): Partial<ItemDraft> {
+  const { kind, payload } = item
+  if (kind === "note") return { kind, note: payload.text }
+  if (kind === "list")
+    return { kind, listTitle: payload.title ?? "", items: payload.items.join("\n") }
+  const { title, widgets } = payload
+  const has = (type: DashboardWidget["type"]) => widgets.some((widget) => widget.type === type)
+  const weather = widgets.find((widget) => widget.type === "weather")?.text ?? ""
+  return { kind, title, weather, clock: has("clock"), agents: has("agents") }
+}
 
 export const itemsOf = (text: string) => text.split(/[\r\n]/).filter((line) => line.trim())
 
@@ -62,10 +88,10 @@ function fieldOf(kind: ItemDraft["kind"], key: PropertyKey | undefined): keyof I
   return kind
 }
 
-type Reading = { content: DisplayContent } | { field: keyof ItemDraft; message: string }
+type Checked = { content: DisplayContent } | { field: keyof ItemDraft; message: string }
 
 /** Checks the draft with the schema that the relay uses, and says which field is at fault. */
-export function readDraft(draft: ItemDraft): Reading {
+export function checkDraft(draft: ItemDraft): Checked {
   const { kind } = draft
   if (kind === "photo" && !draft.photo) {
     return { field: "photo", message: t("displays.send.photoMissing") }

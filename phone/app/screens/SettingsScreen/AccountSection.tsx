@@ -1,49 +1,46 @@
 import UserRound from "lucide-react-native/icons/user-round"
 import { useState } from "react"
-import { askToConfirm, Button, Card, showProblem, Text } from "@/components"
+import { askToConfirm, Button, Card, CodeSheet, Text } from "@/components"
 import { t } from "@/i18n"
 import { deleteAccount, signOut, useOnline, useSession } from "@/models"
-
-async function leave(): Promise<void> {
-  const sure = await askToConfirm({
-    title: t("settings.account.signOutTitle"),
-    message: t("settings.account.signOutHelp"),
-    action: t("settings.account.signOut"),
-  })
-  if (sure) await signOut()
-}
 
 export function AccountSection({ email }: { email?: string }) {
   const online = useOnline()
   const address = useSession((state) => state.address)
-  const [erasing, setErasing] = useState(false)
+  const [leaving, setLeaving] = useState(false)
+  const [deleting, setDeleting] = useState(false)
 
-  const erase = async () => {
+  const leave = async () => {
     const sure = await askToConfirm({
-      title: t("settings.account.deleteTitle"),
-      message: t("settings.account.deleteHelp"),
-      action: t("settings.account.deleteForGood"),
-      danger: true,
+      title: t("settings.account.signOutTitle"),
+      message: t(online ? "settings.account.signOutHelp" : "settings.account.signOutOfflineHelp"),
+      action: t("settings.account.signOut"),
     })
-    if (!sure) return
-    setErasing(true)
-    const outcome = await deleteAccount()
-    setErasing(false)
-    if (!outcome.ok) showProblem(outcome.problem)
+    setLeaving(sure)
+    if (sure) await signOut()
   }
 
   return (
     <Card icon={UserRound} title={t("settings.account.title")}>
       {!!email && <Text>{email}</Text>}
       <Text preset="caption">{address}</Text>
-      <Button label={t("settings.account.signOut")} onPress={leave} />
+      <Button label={t("settings.account.signOut")} busy={leaving} onPress={leave} />
       <Button
         preset="caution"
         label={t("settings.account.delete")}
-        disabled={!online && !erasing}
-        busy={erasing}
-        onPress={erase}
+        disabled={!online}
+        onPress={() => setDeleting(true)}
       />
+      {deleting && (
+        <CodeSheet
+          title={t("settings.account.deleteTitle")}
+          help={t("settings.account.deleteHelp")}
+          sendRoute="POST /me/delete-code"
+          action={t("settings.account.deleteForGood")}
+          onCode={deleteAccount}
+          onClose={() => setDeleting(false)}
+        />
+      )}
     </Card>
   )
 }

@@ -1,8 +1,21 @@
 import { useNavigation } from "@react-navigation/native"
-import type { Host } from "@reins/protocol"
+import { PROTOCOL_VERSION, type Host } from "@reins/protocol"
+import CircleArrowUp from "lucide-react-native/icons/circle-arrow-up"
 import Computer from "lucide-react-native/icons/computer"
+import ShieldOff from "lucide-react-native/icons/shield-off"
+import Unlink from "lucide-react-native/icons/unlink"
 import { View } from "react-native"
-import { askToConfirm, Button, Card, showProblem, Text } from "@/components"
+import {
+  askToConfirm,
+  Banner,
+  Button,
+  Card,
+  CommandLine,
+  IconButton,
+  RenameButton,
+  showProblem,
+  Text,
+} from "@/components"
 import { useRelayNow } from "@/hooks/useRelayTime"
 import { t } from "@/i18n"
 import { useHosts, useOnline } from "@/models"
@@ -11,10 +24,10 @@ import { layout } from "@/theme"
 import { byName } from "@/utils/records"
 import { agoText } from "@/utils/time"
 
-async function unpair({ id, name }: Host): Promise<void> {
+async function unpair({ id, name, online }: Host): Promise<void> {
   const sure = await askToConfirm({
     title: t("settings.hosts.unpairTitle", { name }),
-    message: t("settings.hosts.unpairHelp"),
+    message: t(online ? "settings.hosts.unpairHelp" : "settings.hosts.unpairOfflineHelp"),
     action: t("settings.hosts.unpair"),
     danger: true,
   })
@@ -23,24 +36,49 @@ async function unpair({ id, name }: Host): Promise<void> {
   if (!outcome.ok) showProblem(outcome.problem)
 }
 
+function NoSandbox({ cause, fix }: { cause?: string; fix?: string }) {
+  return (
+    <>
+      <Banner icon={ShieldOff} text={[t("settings.hosts.noSandbox"), cause].join(" ").trim()} />
+      {!!fix && (
+        <View>
+          <Text preset="caption">{t("settings.hosts.fix")}</Text>
+          <CommandLine command={fix} />
+        </View>
+      )}
+    </>
+  )
+}
+
 function HostRow({ host, disabled }: { host: Host; disabled: boolean }) {
+  const { id, name, sandbox, protocol = PROTOCOL_VERSION } = host
   const when = agoText(host.lastSeenAt, useRelayNow())
   const os = t(`settings.hosts.os.${host.os}`)
   return (
-    <View testID="host-row" style={layout.row}>
-      <View style={layout.fill}>
-        <Text numberOfLines={2}>{host.name}</Text>
-        <Text preset="caption">
-          {t(host.online ? "settings.hosts.online" : "settings.hosts.offline", { os, when })}
-        </Text>
+    <View testID="host-row" style={layout.tight}>
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <Text>{name}</Text>
+          <Text preset="caption">
+            {t(host.online ? "settings.hosts.online" : "settings.hosts.offline", { os, when })}
+          </Text>
+        </View>
+        <RenameButton
+          name={name}
+          onRename={(input) => callRelay("PATCH /hosts/:id", { id, input })}
+        />
+        <IconButton
+          icon={Unlink}
+          tone="danger"
+          label={t("settings.hosts.unpairNamed", { name })}
+          disabled={disabled}
+          onPress={() => unpair(host)}
+        />
       </View>
-      <Button
-        preset="caution"
-        label={t("settings.hosts.unpair")}
-        aria-label={t("settings.hosts.unpairNamed", { name: host.name })}
-        disabled={disabled}
-        onPress={() => unpair(host)}
-      />
+      {protocol < PROTOCOL_VERSION && (
+        <Banner icon={CircleArrowUp} text={t("settings.hosts.outdated")} />
+      )}
+      {sandbox?.mode === "none" && <NoSandbox {...sandbox} />}
     </View>
   )
 }

@@ -4,6 +4,7 @@ import Sparkles from "lucide-react-native/icons/sparkles"
 import { useState } from "react"
 import { View } from "react-native"
 import { askToConfirm, Button, Card, Chip, showProblem, showToast, Text } from "@/components"
+import { useSteady } from "@/hooks/useSteady"
 import { t } from "@/i18n"
 import { endPro, purchasePro, restorePro, useOnline } from "@/models"
 import { layout } from "@/theme"
@@ -21,6 +22,8 @@ const confirmEnd = () =>
 export function ProSection({ user }: { user: User }) {
   const online = useOnline()
   const [busy, setBusy] = useState<keyof typeof CALLS>()
+  // End Pro takes the place of Purchase, and must not take the second tap of a double tap.
+  const steady = useSteady(String(user.isPro))
   const until = user.isPro && user.proExpiresAt
 
   const button = (name: keyof typeof CALLS) => ({
@@ -54,7 +57,7 @@ export function ProSection({ user }: { user: User }) {
       <View style={layout.row}>
         <Button {...button("restore")} />
         {user.isPro ? (
-          <Button {...button("end")} />
+          <Button held={!steady} {...button("end")} />
         ) : (
           <Button preset="primary" {...button("purchase")} />
         )}

@@ -3,8 +3,10 @@ import { Screen } from "@/components"
 import { t } from "@/i18n"
 import { refreshPro, useAccount } from "@/models"
 import { AccountSection } from "./AccountSection"
+import { DeviceSection } from "./DeviceSection"
 import { HostSection } from "./HostSection"
 import { NotificationSection } from "./NotificationSection"
+import { PushAddressSection } from "./PushAddressSection"
 import { ProSection } from "./ProSection"
 import { VoiceSection } from "./VoiceSection"
 
@@ -17,8 +19,10 @@ export function SettingsScreen() {
     <Screen header={{ title: t("settings.title") }}>
       {user && <ProSection user={user} />}
       {user && <NotificationSection user={user} />}
+      {user && <PushAddressSection user={user} />}
       <VoiceSection />
       <HostSection />
+      <DeviceSection />
       <AccountSection email={user?.email} />
     </Screen>
   )

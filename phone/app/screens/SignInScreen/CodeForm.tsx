@@ -1,46 +1,44 @@
 import { zodResolver } from "@hookform/resolvers/zod"
-import { verifySchema } from "@reins/protocol"
+import { oneTimeCodeSchema } from "@reins/protocol"
 import { useForm } from "react-hook-form"
 import { View } from "react-native"
 import { Button, OneTimeCode, showProblem, showToast, Text } from "@/components"
+import { useFieldProblem } from "@/hooks/useRelayReturn"
 import { t } from "@/i18n"
-import { beginOwnerSession } from "@/models"
+import { awaitCode, beginOwnerSession, type AwaitedCode } from "@/models"
 import { callRelay } from "@/services/api"
+import { ownDeviceName } from "@/services/deviceName"
 import { layout } from "@/theme"
 
-export interface SentCode {
-  email: string
-  sentBy: "email" | "terminal"
-}
+export function CodeForm(props: { awaited: AwaitedCode; onChangeEmail: () => void }) {
+  const { email, sentBy } = props.awaited
+  const form = useForm({ resolver: zodResolver(oneTimeCodeSchema), defaultValues: { code: "" } })
+  const showBeside = useFieldProblem(form)
 
-export function CodeForm({ sent, onChangeEmail }: { sent: SentCode; onChangeEmail: () => void }) {
-  const { email, sentBy } = sent
-  const { control, handleSubmit, setError, reset } = useForm({
-    resolver: zodResolver(verifySchema),
-    defaultValues: { email, code: "" },
-  })
-
-  const submit = handleSubmit(async (input) => {
+  const submit = form.handleSubmit(async ({ code }) => {
+    const input = { email, code, name: ownDeviceName() }
     const outcome = await callRelay("POST /auth/verify", { input })
     if (outcome.ok) await beginOwnerSession(outcome.data)
-    else setError("code", { message: outcome.problem.message })
+    else showBeside("code", outcome.problem)
   })
 
   const resend = async () => {
     const outcome = await callRelay("POST /auth/code", { input: { email } })
     if (!outcome.ok) return showProblem(outcome.problem, resend)
-    reset()
+    form.reset()
     showToast({ text: t("signIn.resent") })
+    await awaitCode({ email, sentBy: outcome.data.sentBy })
   }
 
   return (
     <View style={layout.stack}>
       <Text>{t(`signIn.sentBy.${sentBy}`, { email })}</Text>
-      <OneTimeCode control={control} action={t("signIn.submit")} onSubmit={submit} />
+      <OneTimeCode control={form.control} action={t("signIn.submit")} onSubmit={submit} />
       <View style={layout.row}>
         <Button grow preset="quiet" label={t("signIn.resend")} onPress={resend} />
-        <Button grow preset="quiet" label={t("signIn.changeEmail")} onPress={onChangeEmail} />
+        <Button grow preset="quiet" label={t("signIn.changeEmail")} onPress={props.onChangeEmail} />
       </View>
+      {sentBy === "email" && <Text preset="caption">{t("signIn.noMail")}</Text>}
     </View>
   )
 }

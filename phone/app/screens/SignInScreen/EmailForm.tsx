@@ -2,48 +2,38 @@ import { zodResolver } from "@hookform/resolvers/zod"
 import { codeRequestSchema } from "@reins/protocol"
 import { useForm } from "react-hook-form"
 import { View } from "react-native"
-import { z } from "zod"
 import { Button, FormField } from "@/components"
 import { buildSettings } from "@/config"
+import { useFieldProblem } from "@/hooks/useRelayReturn"
 import { t } from "@/i18n"
-import { chooseRelay, useSession } from "@/models"
+import { awaitCode, chooseRelay, useSession } from "@/models"
 import { callRelay } from "@/services/api"
 import { layout } from "@/theme"
-import type { SentCode } from "./CodeForm"
 import { relayAddressSchema } from "./relayAddress"
+import { RelayField } from "./RelayField"
 
-const { asksForRelay } = buildSettings
-const schema = codeRequestSchema.extend({ address: asksForRelay ? relayAddressSchema : z.string() })
+const schema = codeRequestSchema.extend({ address: relayAddressSchema })
 
-export function EmailForm(props: { email: string; onSent: (sent: SentCode) => void }) {
-  const { control, handleSubmit, setError, formState } = useForm({
+export function EmailForm(props: { email: string; onJoin: () => void }) {
+  const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: { email: props.email, address: useSession.getState().address },
   })
+  const showBeside = useFieldProblem(form)
 
-  const submit = handleSubmit(async ({ address, email }) => {
+  const submit = form.handleSubmit(async ({ address, email }) => {
     chooseRelay(address)
     const outcome = await callRelay("POST /auth/code", { input: { email } })
-    if (outcome.ok) return props.onSent({ email, sentBy: outcome.data.sentBy })
-    const { code, message } = outcome.problem
-    setError(asksForRelay && !code ? "address" : "email", { message })
+    if (outcome.ok) return awaitCode({ email, sentBy: outcome.data.sentBy })
+    const { problem } = outcome
+    showBeside(buildSettings.asksForRelay && !problem.code ? "address" : "email", problem)
   })
 
   return (
     <View style={layout.stack}>
-      {asksForRelay && (
-        <FormField
-          control={control}
-          name="address"
-          label={t("signIn.relay")}
-          hint={t("signIn.relayHint")}
-          placeholder={t("signIn.relayExample")}
-          inputMode="url"
-          verbatim
-        />
-      )}
+      <RelayField control={form.control} />
       <FormField
-        control={control}
+        control={form.control}
         name="email"
         label={t("signIn.email")}
         placeholder={t("signIn.emailExample")}
@@ -56,9 +46,10 @@ export function EmailForm(props: { email: string; onSent: (sent: SentCode) => vo
       <Button
         preset="primary"
         label={t("signIn.sendCode")}
-        busy={formState.isSubmitting}
+        busy={form.formState.isSubmitting}
         onPress={() => submit()}
       />
+      <Button preset="quiet" label={t("signIn.join.entry")} onPress={props.onJoin} />
     </View>
   )
 }

@@ -1,17 +1,30 @@
+import WifiOff from "lucide-react-native/icons/wifi-off"
 import { useState } from "react"
 import { StyleSheet, View } from "react-native"
-import { Screen, Text } from "@/components"
+import { Banner, Screen, Text } from "@/components"
 import { t } from "@/i18n"
+import { awaitCode, useOwedSignOuts, useSession } from "@/models"
+import type { ScreenPropsOf } from "@/routes"
 import { layout, space } from "@/theme"
-import { CodeForm, type SentCode } from "./CodeForm"
+import { CodeForm } from "./CodeForm"
 import { EmailForm } from "./EmailForm"
+import { JoinForm } from "./JoinForm"
 
-export function SignInScreen() {
-  const [sent, setSent] = useState<SentCode>()
+function OwedBanner() {
+  const owed = useOwedSignOuts((state) => state.owed)
+  if (owed.length === 0) return null
+  const hasStop = owed.some(({ stops }) => stops.length > 0)
+  return <Banner icon={WifiOff} text={t(hasStop ? "signIn.owedStop" : "signIn.owed")} />
+}
+
+export function SignInScreen({ route }: Partial<ScreenPropsOf<"SignIn">>) {
+  const linkedCode = route?.params?.join
+  const awaited = useSession((state) => state.awaited)
+  const [joining, setJoining] = useState(!!linkedCode)
   const [email, setEmail] = useState("")
-  const askForCode = (code: SentCode) => {
-    setEmail(code.email)
-    setSent(code)
+  const changeEmail = () => {
+    setEmail(awaited?.email ?? "")
+    void awaitCode(null)
   }
   return (
     <Screen>
@@ -21,11 +34,14 @@ export function SignInScreen() {
             {t("common.appName")}
           </Text>
           <Text tone="dim">{t("signIn.pitch")}</Text>
+          <OwedBanner />
         </View>
-        {sent ? (
-          <CodeForm sent={sent} onChangeEmail={() => setSent(undefined)} />
+        {joining ? (
+          <JoinForm linkedCode={linkedCode} onLeave={() => setJoining(false)} />
+        ) : awaited ? (
+          <CodeForm awaited={awaited} onChangeEmail={changeEmail} />
         ) : (
-          <EmailForm email={email} onSent={askForCode} />
+          <EmailForm email={email} onJoin={() => setJoining(true)} />
         )}
       </View>
     </Screen>

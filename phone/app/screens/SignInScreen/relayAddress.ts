@@ -1,11 +1,12 @@
 import { z } from "zod"
+import { buildSettings } from "@/config"
 import { t } from "@/i18n"
 
 const ADDRESS = /^(https?:\/\/)?([\w.-]+|\[[\da-f:]+\])(:\d{1,5})?(\/.*)?$/
 const LOOPBACK = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:|$)/
 
 /** Takes an address as people type or paste it, and gives its origin. */
-export const relayAddressSchema = z
+const typedAddressSchema = z
   .string()
   .trim()
   .toLowerCase()
@@ -18,3 +19,5 @@ export const relayAddressSchema = z
     (origin) => origin.startsWith("https:") || LOOPBACK.test(origin),
     t("signIn.relayInsecure"),
   )
+
+export const relayAddressSchema = buildSettings.asksForRelay ? typedAddressSchema : z.string()

@@ -2,15 +2,16 @@ import { AGENT_IS_STOPPED } from "@reins/protocol"
 import Bot from "lucide-react-native/icons/bot"
 import { useState } from "react"
 import { StyleSheet, View } from "react-native"
-import { Chip, Menu, EmptyState, Screen, showProblem, Text } from "@/components"
+import { Chip, Menu, EmptyState, Screen, Text } from "@/components"
 import { useStayAwake } from "@/hooks/useStayAwake"
 import { useVoiceSession } from "@/hooks/useVoice"
 import { t } from "@/i18n"
-import { sendInstruction, useAgents, useAgentStatus, useOnline } from "@/models"
+import { useAgents, useAgentStatus, useOnline } from "@/models"
 import { layout, space } from "@/theme"
 import { byName } from "@/utils/records"
-import { LastSent } from "./LastSent"
+import { SentSentences } from "./SentSentences"
 import { TalkButton } from "./TalkButton"
+import { useSentences } from "./useSentences"
 
 export function Conversation({ firstAgentId }: { firstAgentId?: string }) {
   const online = useOnline()
@@ -26,14 +27,12 @@ export function Conversation({ firstAgentId }: { firstAgentId?: string }) {
   const stopped = status === "stopped" || status === "stopping"
   const obstacle = !online ? t("voice.offline") : stopped ? AGENT_IS_STOPPED : undefined
   const [continuous, setContinuous] = useState(false)
-  const [sentId, setSentId] = useState<string>()
+  const { sentences, say, retry } = useSentences()
 
   const allowed = agent !== undefined && obstacle === undefined
-  const { phase, heard, fault, session } = useVoiceSession(allowed, (text) => {
-    const outcome = sendInstruction(chosenId ?? "", text, { source: "voice" })
-    if (outcome.ok) setSentId(outcome.data.id)
-    else showProblem(outcome.problem)
-  })
+  const { phase, heard, fault, session } = useVoiceSession(allowed, (text) =>
+    say(chosenId ?? "", text),
+  )
   const listening = phase !== "off"
   useStayAwake(listening)
 
@@ -77,7 +76,7 @@ export function Conversation({ firstAgentId }: { firstAgentId?: string }) {
           onChange={setChosenId}
         />
       </View>
-      {sentId && <LastSent id={sentId} />}
+      <SentSentences sentences={sentences} onRetry={retry} />
       <View style={styles.stage}>
         <Text preset="lead" centred aria-live="polite">
           {heard || obstacle || t(`voice.phase.${phase}`)}

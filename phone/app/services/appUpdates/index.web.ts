@@ -9,7 +9,8 @@ export function watchForNewBuild(offer: (reload: () => void) => void): () => voi
   if (__DEV__ || !("serviceWorker" in navigator)) return () => {}
   const { serviceWorker } = navigator
 
-  const compare = ({ data }: MessageEvent<{ files: string[] }>) => {
+  const compare = ({ data }: MessageEvent<{ type: string; files: string[] }>) => {
+    if (data.type !== "build") return
     const running = [...document.scripts].filter(({ src }) => src)
     if (running.some(({ src }) => !data.files.includes(new URL(src).pathname))) offer(reload)
   }

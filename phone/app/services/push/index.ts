@@ -1,7 +1,8 @@
+import type { Notice } from "@reins/protocol"
 import * as Notifications from "expo-notifications"
 import { Platform } from "react-native"
 import { t } from "@/i18n"
-import type { LocalPushGateway, NoticeChoice, NoticeTap, RequestNotice } from "./gateway"
+import type { NoticeChoice, NoticeTap, PushGateway } from "./gateway"
 
 export type * from "./gateway"
 
@@ -38,30 +39,33 @@ async function declareKinds(): Promise<void> {
   }
 }
 
-function present({ requestId, title, body, whole, timeSensitive }: RequestNotice, token: string) {
+function present(notice: Notice, timeSensitive: boolean, token: string) {
+  const { tag, title, body, request } = notice
   const channelId = timeSensitive ? "urgent" : "usual"
   return Notifications.scheduleNotificationAsync({
-    identifier: requestId,
+    identifier: tag,
     content: {
       title,
       body,
       sound: true,
-      data: { token },
-      categoryIdentifier: whole ? "whole" : "partial",
+      data: { token, notice },
+      ...(request && { categoryIdentifier: request.whole ? "whole" : "partial" }),
       interruptionLevel: timeSensitive ? "timeSensitive" : "active",
     },
     trigger: Platform.OS === "android" ? { channelId } : null,
   })
 }
 
-function tapOf({ actionIdentifier, notification }: Notifications.NotificationResponse): NoticeTap {
-  const { identifier, content } = notification.request
-  const answers = actionIdentifier === "allow" || actionIdentifier === "deny"
-  return {
-    requestId: identifier,
-    choice: answers ? actionIdentifier : "open",
-    token: String(content.data?.token),
-  }
+/** Empty for a notification that an earlier version of the app raised. */
+const dataOf = ({ request }: Notifications.Notification) =>
+  (request.content.data ?? {}) as Partial<Omit<NoticeTap, "choice">>
+
+function tapOf(response: Notifications.NotificationResponse): NoticeTap | undefined {
+  const { notice, token = "" } = dataOf(response.notification)
+  const action = response.actionIdentifier
+  return (
+    notice && { notice, token, choice: action === "allow" || action === "deny" ? action : "open" }
+  )
 }
 
 let registered: string | undefined
@@ -74,7 +78,7 @@ function inTurn(task: () => Promise<unknown>): Promise<void> {
   return done
 }
 
-export const pushGateway: LocalPushGateway = {
+export const pushGateway: PushGateway = {
   register: (token) =>
     inTurn(async () => {
       registered = token
@@ -106,8 +110,9 @@ export const pushGateway: LocalPushGateway = {
       if (!response) return
       Notifications.clearLastNotificationResponse()
       const tap = tapOf(response)
+      if (!tap) return
       // The tap that starts the app can arrive both ways.
-      const key = `${tap.requestId} ${tap.choice} ${response.notification.date}`
+      const key = `${tap.notice.tag} ${tap.choice} ${response.notification.date}`
       if (key !== last) handler(tap)
       last = key
     }
@@ -116,13 +121,15 @@ export const pushGateway: LocalPushGateway = {
     return () => subscription.remove()
   },
 
-  raise: (notice) => inTurn(async () => registered && present(notice, registered)),
+  raise: (notice, timeSensitive) =>
+    inTurn(async () => registered && present(notice, timeSensitive, registered)),
 
-  withdrawAllBut: (requestIds) =>
+  withdraw: (isStale) =>
     inTurn(async () => {
-      for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
-        if (requestIds.includes(request.identifier)) continue
-        await Notifications.dismissNotificationAsync(request.identifier)
+      for (const shown of await Notifications.getPresentedNotificationsAsync()) {
+        const { notice } = dataOf(shown)
+        if (notice && !isStale(notice)) continue
+        await Notifications.dismissNotificationAsync(shown.request.identifier)
       }
     }),
 

@@ -135,7 +135,10 @@ export class RelayLink {
   setLooking(looking: boolean): void {
     this.looking = looking
     if (looking) this.wake()
-    else this.ping()
+    else {
+      this.deliver()
+      this.ping()
+    }
   }
 
   /** Skips the back-off, or tests a link that looks alive. */
@@ -181,7 +184,8 @@ export class RelayLink {
       if (frame.type === "snapshot") this.clock.sync(frame.now)
       this.queue.push(frame)
     }
-    if (this.timers.batch === undefined) this.deliver()
+    // Android freezes timers in the background, where a notification must not wait for one.
+    if (this.timers.batch === undefined || !this.looking) this.deliver()
   }
 
   private deliver(): void {

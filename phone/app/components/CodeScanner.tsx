@@ -1,14 +1,15 @@
-import { parsePairingLink } from "@reins/protocol"
+import { parsePairingLink, type PairingLink } from "@reins/protocol"
 import { CameraView, type BarcodeScanningResult } from "expo-camera"
 import ScanLine from "lucide-react-native/icons/scan-line"
 import { useState } from "react"
 import { StyleSheet, View } from "react-native"
-import { Button, Text } from "@/components"
 import { t } from "@/i18n"
 import { prepareScanner } from "@/services/scanner"
 import { color, layout, radius, size } from "@/theme"
+import { Button } from "./Button"
+import { Text } from "./Text"
 
-export function CodeScanner({ onCode }: { onCode: (code: string) => void }) {
+export function CodeScanner({ onLink }: { onLink: (link: PairingLink) => void }) {
   const [state, setState] = useState<"off" | "preparing" | "scanning">("off")
   const [trouble, setTrouble] = useState<"noCamera" | "notPairing">()
   const scanning = state === "scanning"
@@ -25,13 +26,12 @@ export function CodeScanner({ onCode }: { onCode: (code: string) => void }) {
     else giveUp()
   }
 
-  // Only the code is taken: a scanned link never chooses which relay gets this device's token.
   const read = ({ data }: BarcodeScanningResult) => {
     const link = parsePairingLink(data)
     setTrouble(link ? undefined : "notPairing")
     if (!link) return
     setState("off")
-    onCode(link.code)
+    onLink(link)
   }
 
   return (

@@ -1,0 +1,2 @@
+/** The native app has KeyboardAvoidingView for this. */
+export const fitAboveKeyboard = (): (() => void) => () => {}

@@ -1,0 +1,75 @@
+import { lookup } from "node:dns"
+import { request as postPlain, type OutgoingHttpHeaders } from "node:http"
+import { request as postSecure } from "node:https"
+import { isIP, type LookupFunction } from "node:net"
+import { DURATIONS } from "@reins/protocol"
+import { isPublicAddress } from "../identity/door"
+
+/** Under the phone's own timeout, so that a test can tell the owner the cause. */
+export const POST_TIMEOUT_MS = DURATIONS.restTimeout - 2000
+
+export const NOT_PUBLIC = "is not a public HTTPS address"
+
+/** Why a notice was not taken. Its message follows "The push service" or "The push address". */
+export class PostFailure extends Error {
+  constructor(
+    message: string,
+    readonly status?: number,
+    readonly retryAfterMs = 0,
+  ) {
+    super(message)
+  }
+}
+
+/** As far as its text tells. A name is judged by what it resolves to, on each connection. */
+export function looksPublic(address: string): boolean {
+  const { protocol, hostname } = new URL(address)
+  const host = hostname.replace(/^\[|\]$|\.$/g, "")
+  if (protocol !== "https:") return false
+  return isIP(host) ? isPublicAddress(host) : host.includes(".") && !host.endsWith(".localhost")
+}
+
+const lookUpPublic: LookupFunction = (name, options, done) =>
+  lookup(name, options, (error, found, family) => {
+    if (error) return done(error, found, family)
+    const addresses = typeof found === "string" ? [found] : found.map(({ address }) => address)
+    done(addresses.every(isPublicAddress) ? null : new PostFailure(NOT_PUBLIC), found, family)
+  })
+
+/** The error's own text can hold the address, which for REINS_PUSH_URL is a secret. */
+function failureOf(error: NodeJS.ErrnoException): PostFailure {
+  if (error instanceof PostFailure) return error
+  if (error.name === "AbortError") return new PostFailure("did not answer in time")
+  return new PostFailure(`could not be reached (${error.code ?? error.name})`)
+}
+
+interface Post {
+  headers: OutgoingHttpHeaders
+  body: string | Buffer
+  publicOnly: boolean
+}
+
+/** Follows no redirect. Rejects with a PostFailure. */
+export function post(address: string, { headers, body, publicOnly }: Post): Promise<void> {
+  return new Promise((resolve, reject) => {
+    if (publicOnly && !looksPublic(address)) throw new PostFailure(NOT_PUBLIC)
+    const options = {
+      method: "POST",
+      headers,
+      // A pooled connection may have been opened without the check.
+      agent: false,
+      lookup: publicOnly ? lookUpPublic : undefined,
+      signal: AbortSignal.timeout(POST_TIMEOUT_MS),
+    }
+    const send = new URL(address).protocol === "https:" ? postSecure : postPlain
+    send(address, options, (response) => {
+      const status = response.statusCode ?? 0
+      const retryAfterMs = Number(response.headers["retry-after"]) * 1000 || 0
+      response.destroy()
+      if (status < 300) resolve()
+      else reject(new PostFailure(`answered ${status}`, status, retryAfterMs))
+    })
+      .on("error", (error) => reject(failureOf(error)))
+      .end(body)
+  })
+}
