@@ -22,6 +22,7 @@ export function bundle(entryPoints, outdir) {
     banner: {
       js: `import { createRequire as __createRequire } from "node:module"; const require = __createRequire(import.meta.url);`,
     },
+    define: { __filename: "import.meta.url" },
     logLevel: "warning",
   })
 }

@@ -8,9 +8,17 @@ type Listing = { json?: boolean }
 const EXIT_STATUSES = `
 Exit status:
   0  allowed
-  1  denied or expired; the owner's note, if any, is printed as inbox prints
+  1  denied or expired; a note is printed as by inbox, after any earlier instruction
   2  error
   3  not now: an unread instruction is printed, as by inbox`
+
+const WAIT_STATUSES = `
+Exit status with --wait (a script gives its own):
+  0  done
+  1  failed
+  2  error
+  3  needs you: it asked a question, or is paused
+  4  stopped`
 
 export function addAgentCommands(program: Command): void {
   program
@@ -23,12 +31,14 @@ export function addAgentCommands(program: Command): void {
   program
     .command("run")
     .description("start a defined agent, or run a script as an agent")
-    .usage("NAME [TASK]\n       reins run NAME -- COMMAND...")
+    .usage("NAME [TASK] [--wait]\n       reins run NAME -- COMMAND...")
     .argument("<name>")
     .argument("[words...]", "a task, or -- and a command to run in this folder")
+    .option("--wait", "stay until the task ends, and exit with its result")
     .passThroughOptions()
-    .action(async (name: string, words: string[]) =>
-      (await import("./run-agents")).runAgent(name, words),
+    .addHelpText("after", WAIT_STATUSES)
+    .action(async (name: string, words: string[], { wait = false }: { wait?: boolean }) =>
+      (await import("./run-agents")).runAgent(name, words, wait),
     )
 
   program
@@ -75,14 +85,19 @@ function addDefinitionCommands(agent: Command): void {
 }
 
 function withDefinitionOptions(command: Command): Command {
-  return command
+  command
     .argument("<name>")
     .option("--folder <dir>", "the folder it works in")
+    .option("--instructions <text>", "standing instructions")
+  return withModelOptions(command)
+}
+
+export function withModelOptions(command: Command): Command {
+  return command
     .option("--model <name>", "the model")
     .option("--endpoint <url>", "an OpenAI-compatible endpoint, such as http://localhost:11434/v1")
     .option("--key-env <variable>", "the daemon's environment variable that holds the model key")
     .option("--context-tokens <count>", "the size of the model's window")
-    .option("--instructions <text>", "standing instructions")
     .option("--mcp <file>", 'a JSON file with "mcpServers"')
     .option("--with <agent>", "use opencode, gemini, codex or claude")
     .option("--acp <command>", "use any Agent Client Protocol agent")

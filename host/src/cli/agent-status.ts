@@ -1,6 +1,9 @@
 import type { AgentDefinition } from "../driver/definition"
 import { daemonStatus, type AgentSummary, type DaemonStatus } from "../local/client"
 import { reinsHome } from "../state/home"
+import { printJson, printTable } from "./print"
+
+const NO_AGENTS = "No agents yet. Run reins setup and add one in the app, or use reins agent add."
 
 export async function listAgents(json: boolean): Promise<void> {
   const agents = (await daemonStatus(reinsHome()))?.agents ?? (await storedAgents())
@@ -13,6 +16,7 @@ export async function listAgents(json: boolean): Promise<void> {
       runsOn(definition),
       folder,
     ]),
+    NO_AGENTS,
   )
 }
 
@@ -37,6 +41,7 @@ export async function printStatus(json: boolean): Promise<void> {
       `${pendingCount}`,
       activity,
     ]),
+    NO_AGENTS,
   )
 }
 
@@ -59,6 +64,8 @@ function describeLink({
   return {
     unpaired: "Running, but not paired. Pair this computer with reins pair CODE.",
     revoked: "Running, but unpaired from the phone. Pair again with reins pair CODE.",
+    duplicate: `Nothing is approved. ${linkProblem}`,
+    unreadable: `Nothing is approved. ${linkProblem}`,
     connecting: `Connecting to ${relayUrl}.`,
     online: `Connected to ${relayUrl} as "${hostName}", for ${email}.`,
     offline: `Cannot reach ${relayUrl} (${linkProblem}). Rules still apply. Unsent events: ${unsentEvents}.`,
@@ -83,20 +90,4 @@ function forPrinting(agent: AgentSummary) {
   const { definition } = agent
   if (definition?.driver !== "household" || !definition.mcpServers) return agent
   return { ...agent, definition: { ...definition, mcpServers: Object.keys(definition.mcpServers) } }
-}
-
-const printJson = (value: unknown) => console.log(JSON.stringify(value, null, 2))
-
-function printTable(heading: string[], rows: string[][]): void {
-  if (rows.length === 0) return console.log("No agents yet. Add one with reins agent add.")
-  const table = [heading, ...rows]
-  const widths = heading.map((_, column) => Math.max(...table.map((row) => row[column]!.length)))
-  for (const row of table) {
-    console.log(
-      row
-        .map((cell, column) => cell.padEnd(widths[column]!))
-        .join("  ")
-        .trimEnd(),
-    )
-  }
 }

@@ -1,8 +1,9 @@
 import { cpSync, existsSync, readdirSync } from "node:fs"
 import { join, relative } from "node:path"
+import { ensurePrivateFolder } from "@reins/disk"
 import { machineIdPath } from "../pairing/join"
 import { relayFolder } from "../pairing/local-relay"
-import { ensurePrivateFolder, reinsHome, typedPath } from "../state/home"
+import { reinsHome, typedPath } from "../state/home"
 import { backupHost } from "../store"
 import { databasePath } from "../store/database"
 import { backupRelay } from "./serve-relay"
@@ -18,7 +19,7 @@ export async function backUp(given: string): Promise<void> {
 
   ensurePrivateFolder(copy)
   // The host goes first: whatever has left its outbox by then is in the relay's later copy.
-  if (hasHost) await backupHost(home, copy)
+  if (hasHost) backupHost(home, copy)
   if (hasRelay) await backupRelay(relayFolder(home), relayFolder(copy))
   const identity = machineIdPath(home)
   if (existsSync(identity)) cpSync(identity, join(copy, relative(home, identity)))

@@ -1,22 +1,22 @@
 import { realpathSync } from "node:fs"
 import { setTimeout as sleep } from "node:timers/promises"
 import type { AgentDefinition } from "../driver/definition"
-import { refuseTagged } from "../daemon/inside-run"
 import { thisCaller } from "../local/caller"
 import { connectToDaemon, type DaemonClient } from "../local/client"
-import { runTag } from "../processes/tags"
 import { reinsHome } from "../state/home"
-import { openStore, readAgents } from "../store"
-import { tryLock } from "../store/lock"
+import { openStore, readStore } from "../store"
+import { lockStore } from "../store/database"
 import type { Roster } from "../store/roster"
 import { definitionFrom, type DefinitionOptions } from "./definition-options"
+import { requireOutsideRun } from "./outside-run"
 
 /** A daemon that holds the lock is starting or stopping for at most this long. */
 const PATIENCE_MS = 15_000
 
 export async function addAgent(name: string, options: DefinitionOptions): Promise<void> {
-  if (lookUp(name)?.definition) {
-    throw new Error(`"${name}" already exists. Change it with reins agent edit.`)
+  const namesake = lookUp(name)
+  if (namesake?.definition) {
+    throw new Error(`"${namesake.handle}" already exists. Change it with reins agent edit.`)
   }
   const definition = definitionFrom(options, null)
   await save(name, definition)
@@ -32,7 +32,7 @@ export async function editAgent(name: string, options: DefinitionOptions): Promi
   const definition = definitionFrom(options, before.definition)
   await save(name, definition)
   const when =
-    before.state === "running" ? " It is working, so this applies from its next start." : ""
+    before.state === "running" ? " It is working, so this applies once this task ends." : ""
   console.log(`Changed "${before.handle}".${when}`)
   if (options.with ?? options.acp) await advise(definition)
 }
@@ -50,10 +50,7 @@ export async function removeAgent(name: string): Promise<void> {
   console.log(`Removed "${name.trim()}". Its history stays in the app, archived.`)
 }
 
-function lookUp(name: string) {
-  const wanted = name.trim().normalize().toLowerCase()
-  return readAgents(reinsHome()).find(({ handle }) => handle.toLowerCase() === wanted)
-}
+const lookUp = (name: string) => readStore(reinsHome(), ({ roster }) => roster.byName(name))
 
 function save(name: string, definition: AgentDefinition): Promise<void> {
   return change(
@@ -71,7 +68,7 @@ async function change(
   for (const began = performance.now(); performance.now() - began < PATIENCE_MS; await sleep(50)) {
     const daemon = await connectToDaemon(home)
     if (daemon) return void (await throughDaemon(daemon).finally(() => daemon.close()))
-    const unlock = tryLock(home)
+    const unlock = lockStore(home)
     if (!unlock) continue
     try {
       return writeDirectly(realpathSync(home), directly)
@@ -83,10 +80,9 @@ async function change(
 }
 
 function writeDirectly(stateFolder: string, write: (roster: Roster) => void): void {
+  requireOutsideRun(stateFolder)
   const { journal, roster } = openStore(stateFolder)
   try {
-    const runTags = roster.list().flatMap(({ runId }) => (runId ? runTag(stateFolder, runId) : []))
-    refuseTagged(thisCaller(), runTags)
     journal.commit(() => write(roster))
   } finally {
     journal.close()

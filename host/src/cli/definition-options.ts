@@ -1,4 +1,4 @@
-import { readFileSync, realpathSync } from "node:fs"
+import { readFileSync, realpathSync, statSync } from "node:fs"
 import { describeIssue } from "@reins/protocol"
 import { z } from "zod"
 import {
@@ -7,7 +7,6 @@ import {
   PRESET_NAMES,
   type AgentDefinition,
 } from "../driver/definition"
-import { checkFolder } from "../runs/load-driver"
 import { typedPath } from "../state/home"
 
 export interface DefinitionOptions {
@@ -95,22 +94,24 @@ function read<Value>(text: string | undefined, parse: (text: string) => Value) {
   return text.trim() === "" ? null : parse(text.trim())
 }
 
-function folderAt(path: string): string {
+export function folderAt(path: string): string {
   const folder = typedPath(path)
-  checkFolder(folder)
-  return realpathSync(folder)
+  if (!statSync(folder, { throwIfNoEntry: false })?.isDirectory()) {
+    throw new Error(`There is no folder at ${folder}.`)
+  }
+  return realpathSync.native(folder)
 }
 
-function endpointAt(url: string): string {
+export function endpointAt(url: string): string {
   if (/^https?:\/\//i.test(url) && URL.canParse(url)) {
     return url.replace(/(\/chat\/completions)?\/*$/, "")
   }
-  throw new Error("--endpoint takes a web address, such as http://localhost:11434/v1.")
+  throw new Error("The endpoint is a web address, such as http://localhost:11434/v1.")
 }
 
-function variableNamed(name: string): string {
+export function variableNamed(name: string): string {
   if (/^[A-Za-z_]\w*$/.test(name)) return name
-  throw new Error("--key-env takes the name of an environment variable, not the key itself.")
+  throw new Error("Give the name of an environment variable, not the key itself.")
 }
 
 function tokenCount(text: string): number {

@@ -1,7 +1,7 @@
 import { pagesOfHistory, writeHistory, type HistoryFormat } from "../history/export"
 import { readPairing } from "../state/pairing-file"
 import { reinsHome } from "../state/home"
-import { openStore } from "../store"
+import { readStore } from "../store"
 
 export interface HistoryOptions {
   format: HistoryFormat
@@ -12,9 +12,8 @@ export async function printHistory(name: string, options: HistoryOptions): Promi
   const home = reinsHome()
   const pairing = readPairing(home)
   if (!pairing) throw new Error("The relay keeps the history, and this computer is not paired.")
-  const { journal, roster } = openStore(home)
-  const { id } = roster.everNamed(name) ?? roster.named(name)
-  journal.close()
+  const id = readStore(home, ({ roster }) => (roster.everNamed(name) ?? roster.named(name)).id)
+  if (!id) throw new Error("This computer has no agents yet.")
 
   const list = options.requests ? "requests" : "steps"
   const pages = pagesOfHistory(pairing, id, list)

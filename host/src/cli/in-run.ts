@@ -5,6 +5,7 @@ import { isatty } from "node:tty"
 import type { Action, ActionType, DisplayContent, Preview } from "@reins/protocol"
 import { LIMITS } from "@reins/protocol/limits"
 import type { UnreadInstruction } from "../driver/driver"
+import { needsPairing, NOT_PAIRED } from "../link/link-state"
 import type { ScriptAnswer } from "../local/calls"
 import { CREDENTIAL_VARIABLE, withDaemon, type DaemonClient } from "../local/client"
 
@@ -17,12 +18,17 @@ export interface AskOptions {
 }
 
 const PREVIEW_TOO_LONG = "A preview is at most 1 MB"
+const EXPLAIN_AFTER_MS = 300
 const EXIT_STATUS = { allowed: 0, denied: 1, returned: 3 }
 
 export async function ask(options: AskOptions): Promise<void> {
   const action = await actionOf(options)
   return inRun(async (daemon, credential) => {
-    await report(await daemon.call("script.ask", { credential, action }), daemon, credential)
+    const explain = setTimeout(() => void sayIfUnpaired(daemon), EXPLAIN_AFTER_MS)
+    const answer = await daemon
+      .call("script.ask", { credential, action })
+      .finally(() => clearTimeout(explain))
+    await report(answer, daemon, credential)
   })
 }
 
@@ -60,6 +66,12 @@ function inRun(use: (daemon: DaemonClient, credential: string) => Promise<void>)
     openSync("/dev/null", "r")
   }
   return withDaemon(home, (daemon) => use(daemon, credential))
+}
+
+async function sayIfUnpaired(daemon: DaemonClient): Promise<void> {
+  const link = await daemon.call("link", {}).catch(() => null)
+  if (link && needsPairing(link))
+    console.error(`reins: Waiting for up to 10 minutes. ${NOT_PAIRED}`)
 }
 
 async function report(answer: ScriptAnswer, daemon: DaemonClient, credential: string) {

@@ -3,6 +3,7 @@ import { Command, CommanderError } from "commander"
 import { version } from "../../../package.json"
 import { addAgentCommands } from "./agent-commands"
 import { addRuleCommands } from "./rule-commands"
+import { addScheduleCommands } from "./schedule-commands"
 import { addSetupCommands, addUpkeepCommands } from "./setup-commands"
 
 // `reins ask` answers 1 for a denial, so no error may.
@@ -17,6 +18,7 @@ const program = new Command("reins")
 // Each action imports its code when it runs, which keeps `reins ask` quick to start.
 addSetupCommands(program)
 addAgentCommands(program)
+addScheduleCommands(program)
 addRuleCommands(program)
 addUpkeepCommands(program)
 

@@ -3,9 +3,9 @@ import { createInterface } from "node:readline"
 import { parsePairingLink, type PairingLink } from "@reins/protocol"
 import { callRelay, type RelayAddress } from "../link/call-relay"
 import { daemonStatus } from "../local/client"
-import { defaultHostName, joinAccount } from "../pairing/join"
+import { defaultHostName, earlierPairing, joinAccount } from "../pairing/join"
 import { DEFAULT_PORT, localRelayUrl } from "../pairing/local-relay"
-import { readPairing, type Pairing } from "../state/pairing-file"
+import type { Pairing } from "../state/pairing-file"
 import { fetchAuthority, parseRelayUrl } from "../pairing/relay-address"
 import { reinsHome } from "../state/home"
 
@@ -28,7 +28,9 @@ export async function pair(given: string, options: PairOptions): Promise<void> {
   console.log(`This code joins the account of ${email} at ${relay.relayUrl}.`)
   console.log("That account will approve, instruct and stop the agents on this computer.")
   if (before && before.email !== email) {
-    console.log(`It replaces ${before.email}: running agents stop, and their rules stay behind.`)
+    console.log(
+      `It replaces ${before.email}: running agents stop, and lose their rules, memory and schedules.`,
+    )
   }
   if (!options.yes && !(await confirm("Pair this computer? [y/N] "))) {
     console.log("Not paired.")
@@ -52,15 +54,6 @@ async function readLink(given: string): Promise<PairingLink> {
   const pictured = (await readQrCodes(given)).map(parsePairingLink).find(Boolean)
   if (!pictured) throw new Error(`${given} shows no pairing QR code. Use a PNG or JPEG picture.`)
   return pictured
-}
-
-/** Pairing again is the cure for a damaged file, so that must not stop it. */
-function earlierPairing(home: string): Pairing | null {
-  try {
-    return readPairing(home)
-  } catch {
-    return null
-  }
 }
 
 async function findRelay(
@@ -89,7 +82,7 @@ async function accountOf(relay: RelayAddress, code: string): Promise<string> {
       )
     },
   )
-  if (target !== "host") throw new Error("That code pairs a display. Choose Pair a computer.")
+  if (target !== "host") throw new Error(`That code is for a ${target}. Choose Pair a computer.`)
   return email
 }
 

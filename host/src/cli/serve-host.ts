@@ -1,6 +1,6 @@
 import { startDaemon } from "../daemon/daemon"
 import { reinsHome } from "../state/home"
-import { shutdownAsked } from "./shutdown"
+import { shutdownAsked } from "../processes/shutdown"
 
 export async function serveHost(): Promise<void> {
   const stopAsked = shutdownAsked()

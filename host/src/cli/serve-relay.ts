@@ -1,8 +1,9 @@
 import { fileURLToPath } from "node:url"
+import { ensurePrivateFolder } from "@reins/disk"
 import { startRelay } from "@reins/relay"
 import { DEFAULT_PORT, relayFolder, rememberLocalRelay } from "../pairing/local-relay"
-import { ensurePrivateFolder, reinsHome } from "../state/home"
-import { shutdownAsked } from "./shutdown"
+import { reinsHome } from "../state/home"
+import { shutdownAsked } from "../processes/shutdown"
 
 export { backupRelay } from "@reins/relay"
 

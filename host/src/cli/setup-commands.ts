@@ -1,9 +1,11 @@
 import { InvalidArgumentError, Option, type Command } from "commander"
 import { DEFAULT_PORT } from "../pairing/local-relay"
+import { withModelOptions } from "./agent-commands"
 import type { HistoryOptions } from "./history"
 import type { PairOptions } from "./pair"
 import type { RelayOptions } from "./serve-relay"
 import type { ServiceOptions } from "./service"
+import type { SetupOptions } from "./setup"
 import type { StartOptions } from "./start"
 
 function parsePort(text: string): number {
@@ -37,6 +39,15 @@ export function addSetupCommands(program: Command): void {
     .action(async (words: string[], options: PairOptions) =>
       (await import("./pair")).pair(words.join(" "), options),
     )
+
+  withModelOptions(program.command("setup"))
+    .description("offer models and folders to agents made on the phone; with no flags, it asks")
+    .option("--folder <dirs...>", "offer these folders, and the folders inside them")
+    .option("--skip-check", "save the model without trying it")
+    .option("--remove-model <name>", "stop offering a model")
+    .option("--remove-folder <dir>", "stop offering a folder")
+    .option("--list", "show what is offered")
+    .action(async (options: SetupOptions) => (await import("./setup")).setUp(options))
 }
 
 export function addUpkeepCommands(program: Command): void {

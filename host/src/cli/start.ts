@@ -7,7 +7,7 @@ import { defaultHostName, joinAccount } from "../pairing/join"
 import { readPairing, writePairing } from "../state/pairing-file"
 import { reinsHome } from "../state/home"
 import { announce, openRelay, type RelayOptions } from "./serve-relay"
-import { shutdownAsked } from "./shutdown"
+import { shutdownAsked } from "../processes/shutdown"
 import { startDemoWhenPaired } from "./start-demo"
 
 export type StartOptions = RelayOptions & { demo?: boolean }

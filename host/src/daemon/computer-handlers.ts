@@ -1,6 +1,60 @@
+import { storePiece } from "../files/uploads"
+import type { Services } from "../runs/services"
+import type { Supervisor } from "../runs/supervisor"
+import type { Scheduler } from "../schedules/scheduler"
+import { subfolders } from "../setup/offered-folders"
+import {
+  addAgent,
+  describeSetup,
+  saveStandingInstructions,
+  settingsOf,
+} from "../setup/phone-agents"
+import { uploadsFolder } from "../state/agent-folders"
+import type { StoredAgent } from "../store/roster"
 import type { ComputerHandlers } from "./computer-calls"
 
+const DONE = { ok: true } as const
+
 /** What the computer does for each of the owner's routes that it answers. */
-export function computerHandlers(): ComputerHandlers {
-  return {}
+export function computerHandlers(
+  services: Services,
+  supervisor: Supervisor,
+  scheduler: Scheduler,
+): ComputerHandlers {
+  const { home, stateFolder } = services
+  // Loaded on first use, with the libraries that read pictures and old encodings.
+  const browsing = () => import("../files/browse")
+  const placesOf = ({ folder }: StoredAgent) => ({
+    scene: { home, folder, stateFolder },
+    folders: [folder],
+    extraPaths: [],
+  })
+
+  return {
+    "GET /agents/:id/folder": async ({ agent, input }) =>
+      (await browsing()).listFolder(placesOf(agent), input),
+    "GET /agents/:id/file": async ({ agent, input }) =>
+      (await browsing()).fileContent(placesOf(agent), input),
+    "PUT /agents/:id/upload": ({ agent, input }) =>
+      storePiece(uploadsFolder(stateFolder, agent.id), input),
+
+    "POST /agents/:id/schedules": ({ agent, input }) => scheduler.save(agent, input),
+    "PUT /agents/:id/schedules/:scheduleId": ({ agent, input }) =>
+      scheduler.save(agent, input, input.scheduleId),
+    "DELETE /agents/:id/schedules/:scheduleId"({ agent, input }) {
+      scheduler.remove(agent, input.scheduleId)
+      return DONE
+    },
+
+    "GET /agents/:id/settings": ({ agent }) => settingsOf(agent),
+    "PATCH /agents/:id/settings": ({ agent, input }) =>
+      saveStandingInstructions(supervisor, agent, input.standingInstructions),
+    async "DELETE /agents/:id/memory"({ agent }) {
+      await supervisor.clearMemory(agent.id)
+      return DONE
+    },
+    "GET /hosts/:id/setup": () => describeSetup(services),
+    "GET /hosts/:id/folders": ({ input }) => subfolders(input.path, services),
+    "POST /hosts/:id/agents": ({ input }) => addAgent(services, input),
+  }
 }

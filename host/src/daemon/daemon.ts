@@ -1,21 +1,26 @@
 import { realpathSync } from "node:fs"
 import { homedir } from "node:os"
 import { setTimeout as sleep } from "node:timers/promises"
+import { ensurePrivateFolder } from "@reins/disk"
 import { systemClock, type Clock } from "@reins/protocol"
 import type { AgentDefinition } from "../driver/definition"
+import { clearAbandonedUploads } from "../files/uploads"
 import { RuleBook } from "../gate/rule-book"
 import { HostClock, type SavedClock } from "../link/host-clock"
 import { Outbox } from "../link/outbox"
 import { RelayLink } from "../link/relay-link"
 import type { AgentSummary, DaemonStatus } from "../local/calls"
 import { listenLocally } from "../local/server"
+import { sleepInhibitors } from "../platform"
+import { KeepAwake } from "../processes/keep-awake"
 import type { Services } from "../runs/services"
 import { Supervisor } from "../runs/supervisor"
-import { ensurePrivateFolder } from "../state/home"
+import { Scheduler } from "../schedules/scheduler"
+import { eraseDiscarded, uploadsFolder } from "../state/agent-folders"
 import { openStore } from "../store"
-import { openQuestions } from "../store/questions"
-import { tryLock } from "../store/lock"
+import { lockStore } from "../store/database"
 import { computerHandlers } from "./computer-handlers"
+import { linkHandlers, type DaemonParts } from "./link-handlers"
 import { Orders } from "./orders"
 import { ownerCalls } from "./owner-calls"
 import { PairingFollower } from "./pairing-follower"
@@ -43,77 +48,66 @@ export interface Daemon {
 }
 
 /** A command that changes the store without a daemon holds the lock for a moment. */
-const LOCK_TRIES = 10
+const LOCK_WAIT_MS = 500
 const SAVE_CLOCK_EVERY_MS = 60_000
 const FAREWELL_MS = 1000
 
 export async function startDaemon(options: DaemonOptions): Promise<Daemon> {
   const stateFolder = realpathSync(ensurePrivateFolder(options.home))
-  const undo: (() => unknown)[] = [await takeLock(stateFolder)]
+  const unlock = lockStore(stateFolder, LOCK_WAIT_MS)
+  if (!unlock) throw new Error(`Reins is already running for ${stateFolder}.`)
+  const closers: (() => unknown)[] = [unlock]
   let closing: Promise<void> | undefined
   const close = () =>
     (closing ??= (async () => {
-      for (const step of undo.reverse()) await step()
+      for (const step of closers.reverse()) await step()
     })())
   try {
-    return { ...(await assemble(stateFolder, options, undo)), close }
+    return { ...(await assemble(stateFolder, options, closers)), close }
   } catch (error) {
     await close()
     throw error
   }
 }
 
-async function takeLock(stateFolder: string): Promise<() => void> {
-  for (let tries = 0; tries < LOCK_TRIES; tries++) {
-    const unlock = tryLock(stateFolder)
-    if (unlock) return unlock
-    await sleep(50)
-  }
-  throw new Error(`Reins is already running for ${stateFolder}.`)
-}
-
 async function assemble(
   stateFolder: string,
   { clock: wall = systemClock, env = process.env, log = console.error }: DaemonOptions,
-  undo: (() => unknown)[],
+  closers: (() => unknown)[],
 ): Promise<Omit<Daemon, "close">> {
   const home = env.HOME || homedir()
   const { journal, roster } = openStore(stateFolder, home)
-  undo.push(() => journal.close())
+  closers.push(() => journal.close())
   journal.on("fault", ({ message }) => log(`Cannot write (${message}). Nothing is approved.`))
+  journal.scrubSoon()
+  eraseDiscarded(stateFolder)
+  for (const { id } of roster.list()) clearAbandonedUploads(uploadsFolder(stateFolder, id))
 
   const clock = new HostClock(wall, journal.setting<SavedClock>("clock"))
   const saveClock = () => journal.later(() => journal.saveSetting("clock", clock.save()))
   const clockSaver = setInterval(saveClock, SAVE_CLOCK_EVERY_MS)
-  undo.push(saveClock, () => clearInterval(clockSaver))
+  closers.push(saveClock, () => clearInterval(clockSaver))
 
   const outbox = new Outbox(journal)
   const rules = new RuleBook({ journal, roster, clock })
-  const link: RelayLink = new RelayLink(clock, outbox, {
-    log,
-    hello: () => ({
-      rulesVersions: rules.versions(),
-      pendingIds: supervisor.all().flatMap((run) => run.gate.pendingIds),
-      unreadIds: supervisor.all().flatMap((run) => run.inbox.messageIds),
-      questionIds: openQuestions(journal).map(({ id }) => id),
-    }),
-    obey: (batch) => orders.obey(batch),
-    welcomed() {
-      // After either side is restored from a backup, the relay's picture of them is stale.
-      journal.later(() => roster.list().forEach(({ id }) => roster.update(id)))
-      saveClock()
-      supervisor.wakeAll()
-    },
-    revoked() {
-      log("This computer was unpaired. Its agents are stopped; run reins pair to pair it again.")
-      void follower.disown("This computer was unpaired")
-    },
-  })
+  const link = new RelayLink(
+    clock,
+    outbox,
+    linkHandlers(() => parts, log),
+  )
   const services: Services = { stateFolder, home, env, clock, journal, roster, rules, outbox, link }
   const supervisor = new Supervisor(services)
-  const orders = new Orders(services, supervisor, computerHandlers(), log)
-  const scripts = new Scripts(services, supervisor)
+  const scheduler = new Scheduler(services, supervisor, log)
+  const handlers = computerHandlers(services, supervisor, scheduler)
+  const orders = new Orders(services, supervisor, handlers, log)
   const follower = new PairingFollower(services, supervisor, log)
+  const scripts = new Scripts(services, supervisor)
+  const parts: DaemonParts = { services, supervisor, scheduler, orders, follower }
+
+  const awake = new KeepAwake(sleepInhibitors())
+  supervisor.on("changed", () =>
+    awake.set(supervisor.all().some(({ state }) => state === "running")),
+  )
 
   const summaryOf = (id: string) => summarise(roster.byId(id)!, supervisor.runOf(id))
   const daemon: Omit<Daemon, "close"> = {
@@ -139,9 +133,9 @@ async function assemble(
   }
 
   let stopListening = () => {}
-  undo.push(async () => {
+  closers.push(async () => {
     await follower.close()
-    await supervisor.close()
+    await Promise.all([scheduler.close(), supervisor.close()])
     const deadline = performance.now() + FAREWELL_MS
     do await sleep(10)
     while (!outbox.drained && performance.now() < deadline)
@@ -150,8 +144,9 @@ async function assemble(
   })
   await supervisor.recover()
   await follower.start()
+  scheduler.look()
   stopListening = await listenLocally(stateFolder, (session) => ({
-    ...ownerCalls(services, supervisor, daemon),
+    ...ownerCalls(parts, daemon.status),
     ...scripts.callsOf(session),
   }))
   return daemon

@@ -20,4 +20,7 @@ export async function refuseInsideRun(caller: Caller, runs: Run[]): Promise<void
 }
 
 const refusal = () =>
-  new Refusal("forbidden", "Agents cannot be defined, started or stopped from inside a run.")
+  new Refusal(
+    "forbidden",
+    "Agents cannot be defined, started or stopped from inside a run, nor Reins set up.",
+  )

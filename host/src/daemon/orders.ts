@@ -3,6 +3,7 @@ import { stoppedBy } from "../runs/ending"
 import { declineInstruction, isNewInstruction } from "../runs/receive-instruction"
 import type { Services } from "../runs/services"
 import type { Supervisor } from "../runs/supervisor"
+import { eraseSchedules } from "../store/schedules"
 import { answerCall, type ComputerHandlers } from "./computer-calls"
 
 type Order<Type> = Extract<HostOrder, { type: Type }>
@@ -71,23 +72,27 @@ export class Orders {
 
   private async stop(order: Order<"stop">): Promise<void> {
     const { agentId, stopId } = order
-    const { journal } = this.services
+    const { journal, roster } = this.services
     this.stoppedAt.set(agentId, Date.parse(order.at))
-    const run = this.supervisor.runOf(agentId)
-    if (run && stopApplies(order, { runId: run.id, startedAt: run.startedAt })) {
-      await run.end(stoppedBy("Stopped from the phone"))
+    const latest = roster.byId(agentId)
+    // Had this Stop come at once, no schedule would have started anything since.
+    if (latest && (latest.bySchedule || stopApplies(order, latest))) {
+      await this.supervisor.stop(agentId, "Stopped from the phone")
     }
     journal.later(() => journal.record(agentId, { type: "stop.done", agentId, stopId }))
   }
 
   private async start({ agentId, task, at, messageId, device }: Order<"start">): Promise<void> {
     const deliverBy = isoTime(Date.parse(at) + DURATIONS.messageAck)
-    const id = messageId ?? `start:${at}`
-    const instruction = { id, agentId, text: task, interrupt: false, deliverBy, device }
-    if (!isNewInstruction(this.services, instruction)) return
-    if (Date.parse(at) <= (this.stoppedAt.get(agentId) ?? 0)) {
-      return declineInstruction(this.services, instruction)
+    const tappedBeforeStop = Date.parse(at) <= (this.stoppedAt.get(agentId) ?? 0)
+    if (!messageId) {
+      // An older relay, which takes no receipts for a start.
+      if (tappedBeforeStop || this.services.clock.now() > Date.parse(deliverBy)) return
+      return void (await this.supervisor.start(agentId, task, { startedAt: at }))
     }
+    const instruction = { id: messageId, agentId, text: task, interrupt: false, deliverBy, device }
+    if (!isNewInstruction(this.services, instruction)) return
+    if (tappedBeforeStop) return declineInstruction(this.services, instruction)
     try {
       await this.supervisor.startFromPhone(instruction, at)
     } catch (error) {
@@ -99,8 +104,15 @@ export class Orders {
 
   private async forget({ agentId }: Order<"forget">): Promise<void> {
     const { journal, roster, rules } = this.services
-    rules.forget(agentId)
-    await this.supervisor.runOf(agentId)?.end(stoppedBy("Deleted from the phone"))
+    const agent = roster.byId(agentId)
+    if (!agent) return
+    journal.mute(agentId)
+    journal.later(() => eraseSchedules(journal, agentId))
+    do await this.supervisor.runOf(agentId)?.end(stoppedBy("Deleted from the phone"))
+    while (this.supervisor.runOf(agentId))
     journal.later(() => roster.erase(agentId))
+    journal.flush()
+    rules.forget(agentId)
+    this.log(`Deleted from the phone: "${agent.handle}", with its rules, memory and kept files.`)
   }
 }

@@ -1,33 +1,58 @@
-import type { Caller, Handlers, OwnerCalls } from "../local/calls"
-import type { Services } from "../runs/services"
-import { stoppedBy } from "../runs/ending"
-import type { Supervisor } from "../runs/supervisor"
-import type { Daemon } from "./daemon"
+import { once } from "node:events"
+import { describeIssue, Refusal, scheduleDraftSchema } from "@reins/protocol"
+import type { Caller, DaemonStatus, Handlers, OwnerCalls } from "../local/calls"
+import type { Run } from "../runs/run"
 import { refuseInsideRun } from "./inside-run"
+import type { DaemonParts } from "./link-handlers"
+import { summarise } from "./summary"
 
-/** The daemon's side of the commands that the owner types. */
+const STOPPED = "Stopped on the computer"
+
+/** The daemon's side of one connection from a command that the owner typed. */
 export function ownerCalls(
-  { roster }: Services,
-  supervisor: Supervisor,
-  daemon: Omit<Daemon, "close">,
+  { services, supervisor, scheduler }: DaemonParts,
+  status: () => DaemonStatus,
 ): Handlers<OwnerCalls> {
+  const { roster, link } = services
+  let started: Run | undefined
+  const summaryOf = (id: string) => summarise(roster.known(id), supervisor.runOf(id))
   const fromOwner =
-    <Input extends { caller: Caller }, Output>(handle: (input: Input) => Promise<Output>) =>
+    <Input extends { caller: Caller }, Output>(
+      handle: (input: Input) => Output | Promise<Output>,
+    ) =>
     async (input: Input) => {
       await refuseInsideRun(input.caller, supervisor.all())
       return handle(input)
     }
 
   return {
-    status: () => daemon.status(),
-    define: fromOwner(({ name, definition }) => daemon.defineAgent(name, definition)),
+    status,
+    link: () => link.state,
+    define: fromOwner(async ({ name, definition }) =>
+      summaryOf(await supervisor.define(name, definition)),
+    ),
     remove: fromOwner(({ name }) => supervisor.remove(roster.named(name).id)),
-    start: fromOwner(({ name, task }) => daemon.startAgent(name, task)),
-    stop: fromOwner(async ({ name }) => {
-      const runs = name === null ? supervisor.all() : [supervisor.runOf(roster.named(name).id)]
-      const found = runs.filter((run) => run !== undefined)
-      await Promise.all(found.map((run) => run.end(stoppedBy("Stopped on the computer"))))
-      return found.map((run) => run.name)
+    start: fromOwner(async ({ name, task }) => {
+      started = await supervisor.start(roster.named(name).id, task)
+      return summaryOf(started.agentId)
     }),
+    async result() {
+      if (!started) throw new Refusal("bad_input", "Nothing was started.")
+      while (started.state === "running") await once(started.status, "changed")
+      const { result, activity } = started.status.current
+      return { result: result ?? (started.live ? "done" : "stopped"), activity }
+    },
+    stop: fromOwner(async ({ name }) => {
+      const agentId = name === null ? null : roster.named(name).id
+      const runs = supervisor.all().filter((run) => agentId === null || run.agentId === agentId)
+      await (agentId === null ? supervisor.stopAll(STOPPED) : supervisor.stop(agentId, STOPPED))
+      return runs.map((run) => run.name)
+    }),
+    "schedule.add": fromOwner(({ name, draft }) => {
+      const checked = scheduleDraftSchema.safeParse(draft)
+      if (!checked.success) throw new Refusal("bad_input", describeIssue(checked.error))
+      return scheduler.save(roster.named(name), checked.data)
+    }),
+    "schedule.remove": fromOwner(({ name, id }) => scheduler.remove(roster.named(name), id)),
   }
 }

@@ -1,10 +1,13 @@
-import { unwatchFile, watchFile } from "node:fs"
+import { rmSync, unwatchFile, watchFile } from "node:fs"
 import { isDeepStrictEqual } from "node:util"
+import { REVOKED } from "@reins/protocol"
+import { earlierPairing } from "../pairing/join"
 import { pairingPath, readPairing, type Pairing } from "../state/pairing-file"
 import type { Services } from "../runs/services"
 import type { Supervisor } from "../runs/supervisor"
 
 const LOOK_EVERY_MS = 200
+const PAIRED_ELSEWHERE = "A copy of this computer's state folder was paired in its place"
 
 type Owner = Pick<Pairing, "userId" | "hostId">
 
@@ -27,10 +30,31 @@ export class PairingFollower {
     this.retry = setTimeout(this.follow, LOOK_EVERY_MS)
   }
 
-  /** Nobody can stop these agents or change their rules any more, so both end here. */
-  disown(why: string): Promise<void> {
+  /** The relay refuses the token that the link used. */
+  revoked(reason: string): void {
+    const { stateFolder, journal, roster, link, clock } = this.services
+    const refused = link.pairing
+    // Whatever comes next, its rules come from the relay again.
     this.services.rules.dropAll()
-    return this.supervisor.stopAll(why)
+    this.enqueue(async () => {
+      // `reins pair` may have stored the next token before the old one was refused.
+      const stored = earlierPairing(stateFolder)
+      if (stored && !isDeepStrictEqual(stored, refused)) return this.follow()
+      if (reason !== REVOKED.accountDeleted) {
+        const why = reason === REVOKED.replaced ? PAIRED_ELSEWHERE : "This computer was unpaired"
+        this.log(`${why}. Its agents are stopped; run reins pair to pair it again.`)
+        return this.disown(why)
+      }
+      await this.disown("Deleted from the phone")
+      journal.commit(() => {
+        roster.startAfresh(clock.now())
+        journal.saveSetting("owner", null)
+      })
+      rmSync(pairingPath(stateFolder), { force: true })
+      this.log(
+        "Deleted from the phone: the account, with its agents' rules, memory and kept files.",
+      )
+    })
   }
 
   async close(): Promise<void> {
@@ -40,27 +64,31 @@ export class PairingFollower {
     clearTimeout(this.retry)
   }
 
-  private readonly follow = (): void => {
+  private readonly follow = (): void =>
+    this.enqueue(async () => {
+      const pairing = readPairing(this.services.stateFolder)
+      if (!isDeepStrictEqual(pairing, this.services.link.pairing)) await this.adopt(pairing)
+    })
+
+  private enqueue(job: () => Promise<void>): void {
     this.work = this.work
-      .then(async () => {
-        const pairing = readPairing(this.services.stateFolder)
-        if (this.closed || isDeepStrictEqual(pairing, this.services.link.pairing)) return
-        await this.adopt(pairing)
-      })
+      .then(() => (this.closed ? undefined : job()))
       .catch((error: Error) => {
         this.log(error.message)
-        if (this.services.journal.fault) this.retry = setTimeout(this.follow, 10 * LOOK_EVERY_MS)
+        if (!this.services.journal.fault) return
+        this.retry = setTimeout(() => this.enqueue(job), 10 * LOOK_EVERY_MS)
       })
   }
 
+  /** The same computer in the same account goes on as it was, with its new token. */
   private async adopt(pairing: Pairing | null): Promise<void> {
     const { journal, roster, link, clock } = this.services
     const before = journal.setting<Owner>("owner")
     const owner = pairing && { userId: pairing.userId, hostId: pairing.hostId }
     if (!isDeepStrictEqual(before, owner)) {
       link.use(null)
-      if (before) await this.disown("This computer was unpaired")
-      while (before && this.supervisor.all().length > 0) await this.disown("Paired again")
+      const why = owner ? "was paired with another account" : "was unpaired"
+      if (before) await this.disown(`This computer ${why}`)
       if (owner) {
         journal.commit(() => {
           if (before) roster.startAfresh(clock.now())
@@ -69,5 +97,12 @@ export class PairingFollower {
       }
     }
     link.use(pairing)
+  }
+
+  /** Nobody can stop these agents or change their rules any more, so both end here. */
+  private async disown(why: string): Promise<void> {
+    this.services.rules.dropAll()
+    do await this.supervisor.stopAll(why)
+    while (this.supervisor.all().length > 0)
   }
 }

@@ -3,6 +3,7 @@ import { setImmediate as nextTurn, setTimeout as sleep } from "node:timers/promi
 import { Refusal } from "@reins/protocol"
 import { ScriptDriver, type ScriptCommand } from "../agents/script/script-driver"
 import type { Handlers, ScriptCalls } from "../local/calls"
+import type { ProcessGroup } from "../processes/process-group"
 import type { Run } from "../runs/run"
 import { keyVariables } from "../runs/run-context"
 import type { Services } from "../runs/services"
@@ -28,7 +29,7 @@ export class Scripts {
   callsOf(closed: AbortSignal): Handlers<ScriptCalls> {
     const { roster, outbox } = this.services
     const command: ScriptCommand = { closed }
-    let exited = () => {}
+    let group: ProcessGroup | undefined
     const driverOf = (credential: string) => {
       const { driver } = this.scriptOf(credential)
       closed.addEventListener("abort", () => driver.release(command))
@@ -47,7 +48,7 @@ export class Scripts {
       },
 
       "script.spawned": ({ credential, pid }) => {
-        exited = this.scriptOf(credential).run.processes.adopt(pid)
+        group = this.scriptOf(credential).run.processes.adopt(pid)
       },
 
       "script.output": async ({ credential, texts }) => {
@@ -60,7 +61,7 @@ export class Scripts {
       },
 
       "script.exited": async ({ credential, activity, status }) => {
-        exited()
+        group?.leaderExited()
         const { run } = this.scriptOf(credential)
         const result = status === 0 ? "done" : "failed"
         await endScript(run, activity, result, ENDED_BY_OWNER.includes(status))

@@ -1,16 +1,12 @@
 import { existsSync, statSync } from "node:fs"
 import type { AgentDefinition, DefinitionOf } from "../driver/definition"
 import { callRelay } from "../link/call-relay"
-import { fetchText } from "../link/fetch-text"
+import { fetchText } from "../link/http"
 import { daemonStatus } from "../local/client"
 import { readPairing } from "../state/pairing-file"
 import { readAgents } from "../store"
-
-export interface Finding {
-  check: string
-  ok: boolean
-  message: string
-}
+import type { Finding } from "./finding"
+import { noticeFinding } from "./notices"
 
 /** A check answers with what is well, and throws what is not. */
 async function run(check: string, look: () => string | Promise<string>): Promise<Finding> {
@@ -32,17 +28,21 @@ export async function diagnose(home: string): Promise<Finding[]> {
   const rest = await Promise.all([
     run("daemon", () => checkDaemon(home)),
     run("relay", () => checkRelay(home)),
+    noticeFinding(home),
     ...agents.flatMap(({ handle, definition }) =>
       definition ? [run(`agent ${handle}`, () => checkAgent(definition))] : [],
     ),
   ])
-  return [state, ...rest]
+  return [state, ...rest.flat()]
 }
 
 async function checkDaemon(home: string): Promise<string> {
   const status = await daemonStatus(home)
   if (!status) throw new Error("Not running. Start it with reins start, or reins host.")
   if (status.storeProblem) throw new Error(`Nothing is approved: ${status.storeProblem}`)
+  if (status.link === "duplicate" || status.link === "unreadable") {
+    throw new Error(`Nothing is approved. ${status.linkProblem}`)
+  }
   return `Running as process ${status.pid}; its link is ${status.link}.`
 }
 
@@ -69,7 +69,7 @@ async function checkAgent(definition: AgentDefinition): Promise<string> {
 async function checkEndpoint({ endpoint, model, keyVariable }: DefinitionOf<"household">) {
   const key = keyVariable && process.env[keyVariable]
   if (keyVariable && !key) throw new Error(`${keyVariable} is not set. The daemon needs it too.`)
-  const headers = key ? { authorization: `Bearer ${key}` } : {}
+  const headers = key ? { authorization: `Bearer ${key}` } : undefined
   const response = await fetchText("the model", endpoint, "/models", { headers })
   if ([401, 403].includes(response.status)) {
     throw new Error(`${endpoint} refused the key. Name its variable with --key-env.`)

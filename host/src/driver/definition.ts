@@ -35,23 +35,32 @@ const common = z.object({
   standingInstructions: z.string().optional(),
 })
 
+/** `household` is the built-in agent's name in the store and on the wire. */
+const builtInModel = z.object({
+  driver: z.literal("household"),
+  model: z.string(),
+  endpoint: z.url(),
+  /** The name of the daemon's environment variable that holds the model key. */
+  keyVariable: z.string().optional(),
+  contextTokens: z.number().int().positive().optional(),
+  mcpServers: z.record(z.string(), mcpServerSchema).optional(),
+})
+const presetModel = z.object({
+  driver: z.literal("preset"),
+  preset: z.enum(PRESET_NAMES),
+  model: z.string().optional(),
+})
+const acpModel = z.object({ driver: z.literal("acp"), command: z.string() })
+
+/** What an agent runs on. */
+export const modelSchema = z.discriminatedUnion("driver", [builtInModel, presetModel, acpModel])
+export type Model = z.infer<typeof modelSchema>
+
 export const agentDefinitionSchema = z.discriminatedUnion("driver", [
-  common.extend({
-    driver: z.literal("household"),
-    model: z.string(),
-    endpoint: z.url(),
-    /** The name of the daemon's environment variable that holds the model key. */
-    keyVariable: z.string().optional(),
-    contextTokens: z.number().int().positive().optional(),
-    mcpServers: z.record(z.string(), mcpServerSchema).optional(),
-  }),
+  common.extend(builtInModel.shape),
   common.extend({ driver: z.literal("demo"), script: z.enum(DEMO_NAMES) }),
-  common.extend({
-    driver: z.literal("preset"),
-    preset: z.enum(PRESET_NAMES),
-    model: z.string().optional(),
-  }),
-  common.extend({ driver: z.literal("acp"), command: z.string() }),
+  common.extend(presetModel.shape),
+  common.extend(acpModel.shape),
 ])
 export type AgentDefinition = z.infer<typeof agentDefinitionSchema>
 export type DefinitionOf<Driver extends AgentDefinition["driver"]> = Extract<

@@ -1,5 +1,5 @@
 import { Refusal, type ErrorBody, type Routes } from "@reins/protocol"
-import { fetchText } from "./fetch-text"
+import { fetchText } from "./http"
 
 export interface RelayAddress {
   relayUrl: string
@@ -24,7 +24,7 @@ export async function callRelay<Name extends keyof Routes>(
   }
   const response = await fetchText("the relay", relayUrl, path + query, {
     method,
-    ca,
+    connect: { ca },
     headers,
     body,
   })

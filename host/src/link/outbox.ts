@@ -5,6 +5,7 @@ const WINDOW_CHARS = 64 * 1024
 const MESSAGE_CHARS = 512 * 1024
 /** Acknowledged rows go in batches; sending one again after a crash is harmless. */
 const SWEEP_MS = 250
+const UNSENT = "agent_id = :agentId and position > :after and body ->> 'type' = 'step'"
 
 /** One agent's events on the present connection. */
 interface Lane {
@@ -62,7 +63,9 @@ export class Outbox {
       this.journal.saveSetting("unsentAfter", null)
     })
     this.send = send
-    const agents = this.journal.sql<{ id: string }>("select id from agents").all()
+    const agents = this.journal
+      .sql<{ id: string }>("select distinct agent_id as id from outbox")
+      .all()
     this.wake(agents.map(({ id }) => id))
   }
 
@@ -152,26 +155,33 @@ export class Outbox {
     })
   }
 
-  /** After a backup is restored the relay has steps this store never saw. New ones follow them. */
-  private continueFrom(agentId: string, relaySeq: number): void {
-    const unsent = "agent_id = :agentId and position > :after and body ->> 'type' = 'step'"
-    const after = this.journal.setting<number>("unsentAfter") ?? Number.MAX_SAFE_INTEGER
+  /** How many of the agent's steps the relay has and this store never saw, as after a restore. */
+  stepsMissed(agentId: string, relaySeq: number): number {
     const row = this.journal
       .sql<{ next: number }>(
         `select coalesce(
-           (select body ->> '$.step.seq' from outbox where ${unsent} order by position limit 1),
+           (select body ->> '$.step.seq' from outbox where ${UNSENT} order by position limit 1),
            last_seq + 1
          ) as next from agents where id = :agentId`,
       )
-      .get({ agentId, after })
-    if (!row || row.next > relaySeq) return
-    const shift = BigInt(relaySeq + 1 - row.next)
+      .get({ agentId, after: this.unsentAfter() })
+    return row ? Math.max(0, relaySeq + 1 - row.next) : 0
+  }
+
+  private unsentAfter(): number {
+    return this.journal.setting<number>("unsentAfter") ?? Number.MAX_SAFE_INTEGER
+  }
+
+  /** New steps follow those that were missed. */
+  private continueFrom(agentId: string, relaySeq: number): void {
+    const shift = BigInt(this.stepsMissed(agentId, relaySeq))
+    if (shift === 0n) return
     this.journal
       .sql(
         `update outbox set body = json_set(body, '$.step.seq', (body ->> '$.step.seq') + :shift)
-         where ${unsent}`,
+         where ${UNSENT}`,
       )
-      .run({ agentId, after, shift })
+      .run({ agentId, after: this.unsentAfter(), shift })
     this.journal.sql("update agents set last_seq = last_seq + ? where id = ?").run(shift, agentId)
   }
 }

@@ -1,7 +1,11 @@
+import { randomUUID } from "node:crypto"
 import {
+  CLOSE_DUPLICATE_HOST,
   CLOSE_UNAUTHORIZED,
   DURATIONS,
-  framesOf,
+  PROTOCOL_VERSION,
+  reconnectDelay,
+  REVOKED,
   type FromHost,
   type HostOrder,
   type StepDraftFrame,
@@ -10,16 +14,21 @@ import {
 import WebSocket from "ws"
 import type { Pairing } from "../state/pairing-file"
 import type { HostClock } from "./host-clock"
+import type { LinkState } from "./link-state"
 import type { Outbox } from "./outbox"
+import { readFrames } from "./read-frames"
 
-export type LinkState = "unpaired" | "connecting" | "online" | "offline" | "revoked"
+export type Welcome = Extract<ToHost, { type: "welcome" }>
 
 export interface LinkHandlers {
-  hello(): Omit<Extract<FromHost, { type: "hello" }>, "type">
+  hello(): Omit<Extract<FromHost, { type: "hello" }>, "type" | "protocol" | "instanceId">
   /** Throwing drops the link, so that the next welcome brings the orders again. */
   obey(orders: HostOrder[]): void
-  welcomed(): void
-  revoked(): void
+  /** In place of `obey` for a welcome's orders. The outbox starts to send once it returns. */
+  welcomed(welcome: Welcome): void
+  /** `reason` is one of `REVOKED`, or anything from an older relay. */
+  revoked(reason: string): void
+  duplicated(): void
   log(line: string): void
 }
 
@@ -30,15 +39,22 @@ const FIRST_RETRY_MS = 100
 const LONGEST_RETRY_MS = 2000
 const DRAFT_BUFFER_BYTES = 256 * 1024
 
-/** The host's socket to the relay. It keeps reconnecting until the token is refused. */
+const DUPLICATE =
+  "Another Reins is connected as this computer, from a copy of its state folder. Stop one of them, and start the other again."
+
+/** The host's socket to the relay. It keeps reconnecting until the relay turns it away. */
 export class RelayLink {
   state: LinkState = "unpaired"
   pairing: Pairing | null = null
   /** Why the last connection ended. */
   problem: string | null = null
+  /** Why nothing may be approved: the owner's latest word may exist, and cannot be had. */
+  blocked: string | null = null
+  private readonly instanceId = randomUUID()
   private socket: WebSocket | null = null
   private timer?: NodeJS.Timeout
   private attempts = 0
+  private unreadableMessages = 0
   private helloAt = 0
   /** Wall time, which unlike a timer goes on while the computer sleeps. */
   private heardAt = 0
@@ -54,7 +70,7 @@ export class RelayLink {
   use(pairing: Pairing | null): void {
     this.hangUp()
     this.pairing = pairing
-    this.attempts = 0
+    this.attempts = this.unreadableMessages = 0
     this.problem = null
     if (!pairing) return this.settle("unpaired")
     this.state = "connecting"
@@ -69,9 +85,10 @@ export class RelayLink {
 
   /**
    * Set while orders that this host missed, such as a Stop or a deleted rule, may be about to
-   * arrive. Nothing is approved until it resolves.
+   * arrive. Nothing is approved until it resolves. Throws while the link is `blocked`.
    */
   catchingUp(): Promise<void> | null {
+    if (this.blocked && !this.hold) throw new Error(this.blocked)
     return this.hold?.over ?? null
   }
 
@@ -81,7 +98,7 @@ export class RelayLink {
     if (this.socket!.bufferedAmount < DRAFT_BUFFER_BYTES) this.send(draft)
   }
 
-  /** An answer to a call is of use only on the connection that brought the call. */
+  /** Never queued: by the next connection the owner has been told that the call failed. */
   reply(frame: Extract<FromHost, { type: "reply" }>): void {
     if (this.state === "online") this.send(frame)
   }
@@ -102,16 +119,28 @@ export class RelayLink {
     socket.on("open", () => this.greet())
     socket.on("message", (data) => this.receive(String(data)))
     socket.on("unexpected-response", (_request, { statusCode }) => {
-      if (statusCode === 401) this.revoke()
+      if (statusCode === 401) this.revoke(REVOKED.unpaired)
       else this.drop(`The relay answered HTTP ${statusCode}`)
     })
     socket.on("error", (error: NodeJS.ErrnoException) =>
       this.drop(error.message || `${error.code}`),
     )
-    socket.on("close", (code) => {
-      if (code === CLOSE_UNAUTHORIZED) this.revoke()
-      else this.drop("The connection closed")
-    })
+    socket.on("close", (code, reason) => this.closed(code, String(reason)))
+  }
+
+  private closed(code: number, reason: string): void {
+    if (code === CLOSE_DUPLICATE_HOST) {
+      // No second try, which could take the link whenever the other's drops for a moment.
+      this.block("duplicate", DUPLICATE)
+      return this.handlers.duplicated()
+    }
+    if (code !== CLOSE_UNAUTHORIZED) return this.drop("The connection closed")
+    if (reason !== REVOKED.replaced) return this.revoke(reason)
+    // `reins pair` is about to store the new token, unless it ran on a copy of this state folder.
+    this.hangUp()
+    this.state = "connecting"
+    this.holdGate()
+    this.timer = setTimeout(() => this.revoke(reason), DURATIONS.restTimeout)
   }
 
   private greet(): void {
@@ -120,7 +149,8 @@ export class RelayLink {
     this.holdGate()
     this.heardAt = Date.now()
     this.helloAt = this.clock.local.now()
-    this.send({ type: "hello", ...this.handlers.hello() })
+    const { instanceId } = this
+    this.send({ type: "hello", protocol: PROTOCOL_VERSION, instanceId, ...this.handlers.hello() })
     this.timer = setInterval(() => {
       if (this.silent()) this.drop("The relay went silent")
       else this.ping()
@@ -137,9 +167,11 @@ export class RelayLink {
 
   private receive(message: string): void {
     this.heardAt = Date.now()
+    const read = readFrames(message)
+    if ("problem" in read) return this.distrust(read.problem, read.stops)
     try {
       const orders: HostOrder[] = []
-      for (const frame of framesOf<ToHost>(message)) {
+      for (const frame of read.frames) {
         if (frame.type === "welcome") this.welcome(frame)
         else if (frame.type === "ack") this.outbox.acknowledge(frame.through)
         else if (frame.type === "pong") this.clock.sync(frame.now, frame.askedAt ?? this.helloAt)
@@ -152,14 +184,13 @@ export class RelayLink {
     }
   }
 
-  private welcome({ now, orders, lastSeqs }: Extract<ToHost, { type: "welcome" }>): void {
-    this.clock.sync(now, this.helloAt)
-    this.handlers.obey(orders)
-    this.handlers.welcomed()
-    this.outbox.connect((message) => this.socket?.send(message), lastSeqs)
+  private welcome(welcome: Welcome): void {
+    this.clock.sync(welcome.now, this.helloAt)
+    this.handlers.welcomed(welcome)
+    this.outbox.connect((message) => this.socket?.send(message), welcome.lastSeqs)
     if (this.problem) this.handlers.log("Connected to the relay again.")
     this.attempts = 0
-    this.problem = null
+    this.problem = this.blocked = null
     this.settle("online")
     // A welcome takes the relay a while to gather, so a pong tells the time better.
     this.ping()
@@ -178,10 +209,25 @@ export class RelayLink {
     this.timer = setTimeout(() => this.connect(this.pairing!), delay * (0.5 + Math.random() / 2))
   }
 
-  private revoke(): void {
+  private distrust(problem: string, stops: HostOrder[]): void {
+    const cause = `This Reins cannot read what the relay sent (${problem}). Update Reins on this computer.`
+    this.block("unreadable", cause)
+    const delay = reconnectDelay(this.unreadableMessages++)
+    this.timer = setTimeout(() => this.connect(this.pairing!), delay)
+    this.handlers.obey(stops)
+  }
+
+  private block(state: LinkState, cause: string): void {
     this.hangUp()
-    this.handlers.revoked()
+    if (this.blocked !== cause) this.handlers.log(`Nothing is approved. ${cause}`)
+    this.problem = this.blocked = cause
+    this.settle(state)
+  }
+
+  private revoke(reason: string): void {
+    this.hangUp()
     this.settle("revoked")
+    this.handlers.revoked(reason)
   }
 
   private hangUp(): void {

@@ -1,10 +1,21 @@
 // What the CLI and the daemon say to each other, one JSON value a line. Types only.
-import type { Action, AgentReport, AgentStatus, DisplayContent } from "@reins/protocol"
+import type {
+  Action,
+  AgentReport,
+  AgentStatus,
+  DisplayContent,
+  Schedule,
+  ScheduleDraft,
+  TaskResult,
+} from "@reins/protocol"
 import type { AgentDefinition } from "../driver/definition"
 import type { UnreadInstruction } from "../driver/driver"
-import type { LinkState } from "../link/relay-link"
+import type { LinkState } from "../link/link-state"
 
-export interface AgentSummary extends Pick<AgentReport, "id" | "kind" | "folder" | "activity"> {
+export interface AgentSummary extends Pick<
+  AgentReport,
+  "id" | "kind" | "folder" | "activity" | "result"
+> {
   name: string
   status: AgentStatus
   pendingCount: number
@@ -38,9 +49,14 @@ type InRun = { credential: string }
 
 export interface OwnerCalls {
   status(input: object): DaemonStatus
+  link(input: object): LinkState
   define(input: Named & { definition: AgentDefinition }): AgentSummary
   remove(input: Named): void
   start(input: Named & { task?: string }): AgentSummary
+  /** Answers when the task that this connection started has ended. */
+  result(input: object): { result: TaskResult | "stopped"; activity: string }
+  "schedule.add"(input: Named & { draft: ScheduleDraft }): Schedule
+  "schedule.remove"(input: Named & { id: string }): void
   /** A null name stops all. Answers with the names of those it stopped. */
   stop(input: { caller: Caller; name: string | null }): string[]
 }

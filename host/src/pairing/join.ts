@@ -1,30 +1,40 @@
 import { randomUUID } from "node:crypto"
-import { existsSync, readFileSync, writeFileSync } from "node:fs"
+import { existsSync, readFileSync } from "node:fs"
 import { hostname } from "node:os"
 import { join } from "node:path"
+import { ensurePrivateFolder, writePrivateFile } from "@reins/disk"
 import { LIMITS } from "@reins/protocol"
 import { callRelay, type RelayAddress } from "../link/call-relay"
-import { ensurePrivateFolder } from "../state/home"
 import { OS } from "../platform"
-import { writePairing, type Pairing } from "../state/pairing-file"
+import { readPairing, writePairing, type Pairing } from "../state/pairing-file"
 
 export const machineIdPath = (home: string) => join(home, "machine-id")
 
 function machineId(home: string): string {
   const path = machineIdPath(ensurePrivateFolder(home))
-  if (!existsSync(path)) writeFileSync(path, randomUUID(), { mode: 0o600, flush: true })
+  if (!existsSync(path)) writePrivateFile(path, randomUUID())
   return readFileSync(path, "utf8").trim()
 }
 
 export const defaultHostName = () => hostname().split(".")[0]!.slice(0, LIMITS.nameChars)
 
-/** Uses the code up, and stores the pairing. */
+/** Pairing again is the cure for a damaged file, so that must not stop it. */
+export function earlierPairing(home: string): Pairing | null {
+  try {
+    return readPairing(home)
+  } catch {
+    return null
+  }
+}
+
+/** Uses the code up, stores the pairing, and leaves the account that this computer was in. */
 export async function joinAccount(
   home: string,
   relay: RelayAddress,
   code: string,
   name: string,
 ): Promise<Pairing> {
+  const before = earlierPairing(home)
   const input = { code, name, os: OS, machineId: machineId(home) } as const
   const { token, host, email } = await callRelay(relay, "POST /pairing/host", { input })
   const pairing = {
@@ -36,5 +46,9 @@ export async function joinAccount(
     userId: host.userId,
   }
   writePairing(home, pairing)
+  if (before && before.hostId !== pairing.hostId) {
+    // Its relay may be gone for good, which is no reason to stay.
+    await callRelay(before, "DELETE /host").catch(() => {})
+  }
   return pairing
 }

@@ -1,5 +1,5 @@
 import { X509Certificate } from "node:crypto"
-import { fetchText } from "../link/fetch-text"
+import { fetchText } from "../link/http"
 
 /** An address as typed. Without a scheme it is HTTPS, except on this computer. */
 export function parseRelayUrl(typed: string): string {
@@ -15,7 +15,7 @@ export function parseRelayUrl(typed: string): string {
 /** Nothing secret is sent, and only the fingerprint decides whether the answer is believed. */
 export async function fetchAuthority(relayUrl: string, fingerprint: string): Promise<string> {
   const { status, body } = await fetchText("the relay", relayUrl, "/reins-ca.pem", {
-    rejectUnauthorized: false,
+    connect: { rejectUnauthorized: false },
   })
   if (status !== 200)
     throw new Error(`The relay at ${relayUrl} has no certificate authority of its own.`)

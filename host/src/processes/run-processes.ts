@@ -1,20 +1,26 @@
 import { spawn, type ChildProcessWithoutNullStreams } from "node:child_process"
 import type { SpawnedProcess } from "../driver/driver"
-import { tagged, type ProcessInfo } from "../platform"
+import { tagged } from "../platform"
 import { spawnOnPipes } from "./pipes"
+import { ProcessGroup } from "./process-group"
 import { commandTag, runTagOf } from "./tags"
-import { killTree } from "./tree"
+import { killTree, type Seed } from "./tree"
 
 /** Every process of one run. */
 export class RunProcesses {
-  /** Started for the run and not yet seen to exit, so their numbers cannot have been reused. */
-  private readonly roots = new Set<number>()
+  private readonly groups = new Set<ProcessGroup>()
   private commands = 0
 
-  constructor(readonly tag: number) {}
+  /** `alsoIncludes` finds processes that neither a tag nor a group gives away. */
+  constructor(
+    readonly tag: number,
+    private readonly alsoIncludes?: Seed,
+  ) {}
 
-  readonly includes = ({ pid, tags }: ProcessInfo): boolean =>
-    this.roots.has(pid) || tags.some((tag) => runTagOf(tag) === this.tag)
+  readonly includes: Seed = (info) =>
+    info.tags.some((tag) => runTagOf(tag) === this.tag) ||
+    [...this.groups].some((group) => group.includes(info)) ||
+    this.alsoIncludes?.(info) === true
 
   spawn(
     command: string,
@@ -38,19 +44,17 @@ export class RunProcesses {
     // Writing to a program that has just been ended is no reason for the daemon to fall.
     child.stdin.on("error", () => {})
     child.on("error", () => {})
-    if (child.pid) child.once("exit", this.adopt(child.pid))
-    const isRoot = (pid: number) => pid === child.pid && this.roots.has(pid)
-    return {
-      child,
-      killTree: async () =>
-        void (await killTree(({ pid, tags }) => isRoot(pid) || tags.includes(tag))),
-    }
+    const group = child.pid ? this.adopt(child.pid) : undefined
+    child.once("exit", () => group?.leaderExited())
+    const isMember: Seed = (info) => info.tags.includes(tag) || group?.includes(info) === true
+    return { child, killTree: async () => void (await killTree(isMember)) }
   }
 
-  /** Counts a process as the run's. Call the result when it exits. */
-  adopt(pid: number): () => void {
-    this.roots.add(pid)
-    return () => void this.roots.delete(pid)
+  /** Counts a process as the run's. Tell the result when it exits. */
+  adopt(pid: number): ProcessGroup {
+    const group = new ProcessGroup(pid, () => this.groups.delete(group))
+    this.groups.add(group)
+    return group
   }
 
   /** Returns the pids that would not end. */

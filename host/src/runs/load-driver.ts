@@ -1,19 +1,13 @@
-import { statSync } from "node:fs"
 import type { AgentDefinition } from "../driver/definition"
 import type { AgentDriver, RunContext } from "../driver/driver"
-
-export function checkFolder(folder: string): void {
-  if (!statSync(folder, { throwIfNoEntry: false })?.isDirectory()) {
-    throw new Error(`There is no folder at ${folder}.`)
-  }
-}
+import { requireFolder } from "../files/missing"
 
 /** Imported on first use: a daemon that only runs scripts loads no model or protocol library. */
 export async function loadDriver(
   definition: AgentDefinition,
   context: RunContext,
 ): Promise<AgentDriver> {
-  checkFolder(definition.folder)
+  requireFolder(definition.folder)
   switch (definition.driver) {
     case "household":
       return (await import("../agents/built-in")).createBuiltInDriver(definition, context)

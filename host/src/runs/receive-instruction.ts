@@ -21,11 +21,15 @@ export function isNewInstruction(
 }
 
 /** Stores a new instruction with its receipt, and closes the question that it answers. */
-export function acceptInstruction(services: Services, instruction: Instruction): StoredInstruction {
+export function acceptInstruction(
+  services: Services,
+  instruction: Instruction,
+  files?: string[],
+): StoredInstruction {
   const { journal, clock } = services
   const { id, agentId, text, device, questionId } = instruction
   const asked = openQuestions(journal, agentId).find((question) => question.id === questionId)
-  const stored = { id, text, device, questionId, question: asked?.question }
+  const stored = { id, text, device, files, questionId, question: asked?.question }
   journal.commit(() => {
     saveInstruction(journal, agentId, stored, isoTime(clock.now()))
     recordReceipt(journal, agentId, id)

@@ -1,11 +1,11 @@
-import { join } from "node:path"
+import { ensurePrivateFolder } from "@reins/disk"
 import { AGENT_IS_STOPPED, Refusal } from "@reins/protocol"
 import type { AgentDefinition } from "../driver/definition"
 import type { RunContext } from "../driver/driver"
 import { callRelay } from "../link/call-relay"
 import { withoutSecrets } from "../processes/environment"
-import { ensurePrivateFolder } from "../state/home"
-import { agentsFolder, type Roster } from "../store/roster"
+import { memoryFolder } from "../state/agent-folders"
+import type { Roster } from "../store/roster"
 import { askQuestion } from "./ask-question"
 import type { Run } from "./run"
 import type { Services } from "./services"
@@ -34,7 +34,7 @@ export function contextOf(services: Services, run: Run): RunContext {
     agentName: run.name,
     scene: run.scene,
     get privateFolder() {
-      return ensurePrivateFolder(join(agentsFolder(stateFolder), run.agentId))
+      return ensurePrivateFolder(memoryFolder(stateFolder, run.agentId))
     },
     modelKey: keyVariable && env[keyVariable],
     variable: (name) => env[name],

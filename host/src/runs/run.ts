@@ -1,9 +1,11 @@
 import { isoTime, type AgentReport, type Instruction, type RequestOutcome } from "@reins/protocol"
 import type { AgentDefinition } from "../driver/definition"
 import type { AgentDriver, RunContext, TaskEnd } from "../driver/driver"
+import { landAttachments } from "../files/uploads"
 import { Gate } from "../gate/gate"
 import { RunProcesses } from "../processes/run-processes"
 import { runTag } from "../processes/tags"
+import { uploadsFolder } from "../state/agent-folders"
 import { saveInstruction, type StoredInstruction } from "../store/instructions"
 import { closeQuestions, openQuestions } from "../store/questions"
 import type { StoredAgent } from "../store/roster"
@@ -25,6 +27,7 @@ export class Run {
   readonly agentId: string
   readonly name: string
   readonly startedAt: string
+  readonly bySchedule: boolean
   readonly scene: RunContext["scene"]
   /** Null for a script, whose driver comes from `reins run`. */
   readonly definition: AgentDefinition | null
@@ -48,6 +51,7 @@ export class Run {
     this.agentId = agent.id
     this.name = agent.handle
     this.startedAt = agent.startedAt
+    this.bySchedule = agent.bySchedule
     this.definition = agent.kind === "script" ? null : agent.definition
     this.scene = { home: services.home, folder: agent.folder, stateFolder: services.stateFolder }
     this.transcript = new Transcript(services, agent.id, this.id)
@@ -86,8 +90,7 @@ export class Run {
   }
 
   deliver(instruction: Instruction): void {
-    const isNew = isNewInstruction(this.services, instruction)
-    if (isNew) this.inbox.add(acceptInstruction(this.services, instruction))
+    const isNew = isNewInstruction(this.services, instruction) && this.accept(instruction)
     if (instruction.interrupt) this.interrupt(instruction.id)
     else if (isNew) this.instruct(false)
   }
@@ -146,6 +149,22 @@ export class Run {
     }
     if (first) void this.windDown()
     return this.ended
+  }
+
+  /** With no receipt if its attachments cannot land, so that the owner sees it fail. */
+  private accept(instruction: Instruction): boolean {
+    const uploads = uploadsFolder(this.services.stateFolder, this.agentId)
+    let files: string[] | undefined
+    try {
+      const { attachments } = instruction
+      if (attachments?.length) files = landAttachments(uploads, this.scene, attachments)
+    } catch (error) {
+      const text = `Your message was not delivered. ${(error as Error).message}`
+      this.transcript.add({ kind: "output", text, failed: true })
+      return false
+    }
+    this.inbox.add(acceptInstruction(this.services, instruction, files))
+    return true
   }
 
   private async windDown(): Promise<void> {

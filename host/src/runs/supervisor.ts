@@ -10,22 +10,31 @@ import {
   type Instruction,
 } from "@reins/protocol"
 import type { AgentDefinition } from "../driver/definition"
+import { requireFolder } from "../files/missing"
 import { closeLeftoverRequests } from "../gate/ledger"
 import { saveInstruction } from "../store/instructions"
 import { kindOf, type StoredAgent } from "../store/roster"
+import { schedulesOf, setSchedulesPaused } from "../store/schedules"
 import { oneLine } from "../text/plain"
 import { failedWith, stoppedBy, type Ending } from "./ending"
-import { checkFolder } from "./load-driver"
 import { Run } from "./run"
 import type { Services } from "./services"
 
-type Opening = Pick<StoredAgent, "kind" | "folder" | "activity"> & { startedAt?: string }
+type Opening = Pick<StoredAgent, "kind" | "folder" | "activity"> & StartedBy
+
+/** With neither field, the owner started it at the terminal. */
+interface StartedBy {
+  /** When the owner tapped Start. */
+  startedAt?: string
+  /** `line` opens the transcript, and `advance` is part of the write that begins the run. */
+  schedule?: { line: string; advance(): void }
+}
 
 /**
- * Starts and ends runs. An agent has at most one. `opening` is emitted inside the write that begins
- * a run, and `changed` whenever a run may have begun or ceased to work.
+ * Starts and ends runs. An agent has at most one. `changed` is emitted whenever one may have begun
+ * or ceased to work.
  */
-export class Supervisor extends EventEmitter<{ opening: [agentId: string]; changed: [] }> {
+export class Supervisor extends EventEmitter<{ changed: [] }> {
   closed = false
   private readonly runs = new Map<string, Run>()
   private mayWake = false
@@ -64,11 +73,12 @@ export class Supervisor extends EventEmitter<{ opening: [agentId: string]; chang
     for (const run of this.runs.values()) run.wake()
   }
 
-  /** A start replaces an idle run. `alongside` is part of the write that begins the new one. */
-  async start(agentId: string, task: string | undefined, alongside?: () => void): Promise<Run> {
+  /** A start replaces an idle run. */
+  async start(agentId: string, task: string | undefined, by: StartedBy = {}): Promise<Run> {
     const checked = messageTextSchema.optional().safeParse(task)
     if (!checked.success) throw new Refusal("bad_input", describeIssue(checked.error))
-    const run = await this.openDefined(agentId, undefined, alongside)
+    const run = await this.openDefined(agentId, by)
+    if (by.schedule) run.transcript.add({ kind: "output", text: by.schedule.line })
     if (checked.data) run.transcript.add({ kind: "user_message", text: checked.data })
     run.begin(checked.data)
     return run
@@ -76,7 +86,7 @@ export class Supervisor extends EventEmitter<{ opening: [agentId: string]; chang
 
   /** The task is the run's first instruction, and has its receipts. */
   async startFromPhone(task: Instruction, startedAt: string): Promise<void> {
-    const run = await this.openDefined(task.agentId, startedAt)
+    const run = await this.openDefined(task.agentId, { startedAt })
     try {
       run.deliver(task)
     } finally {
@@ -105,7 +115,7 @@ export class Supervisor extends EventEmitter<{ opening: [agentId: string]; chang
     if (run.live && run.state === "running") run.interrupt(notice.id)
   }
 
-  /** An idle agent takes the new definition at once, a working one from its next start. */
+  /** An idle agent takes the new definition at once, a working one once its task ends. */
   async define(name: string, definition: AgentDefinition): Promise<string> {
     const { roster, clock } = this.services
     const before = roster.byName(name)
@@ -134,8 +144,20 @@ export class Supervisor extends EventEmitter<{ opening: [agentId: string]; chang
     this.services.journal.commit(() => this.services.roster.retire(agentId))
   }
 
-  async stopAll(activity: string): Promise<void> {
-    await Promise.all(this.all().map((run) => run.end(stoppedBy(activity))))
+  /** The owner's Stop, which also pauses the agent's schedules until it is started again. */
+  async stop(agentId: string, why: string): Promise<void> {
+    const { journal, roster } = this.services
+    journal.later(() => {
+      if (schedulesOf(journal, agentId).length === 0) return
+      setSchedulesPaused(journal, agentId, true)
+      roster.update(agentId)
+    })
+    await this.runs.get(agentId)?.end(stoppedBy(why))
+  }
+
+  async stopAll(why: string): Promise<void> {
+    const ids = new Set([...this.runs.keys(), ...this.services.roster.list().map(({ id }) => id)])
+    await Promise.all([...ids].map((id) => this.stop(id, why)))
   }
 
   async close(): Promise<void> {
@@ -156,24 +178,32 @@ export class Supervisor extends EventEmitter<{ opening: [agentId: string]; chang
     }
   }
 
-  private openDefined(agentId: string, startedAt?: string, alongside?: () => void): Promise<Run> {
+  private reloadIfEdited(run: Run): void {
+    if (!run.live || !run.definition) return
+    if (isDeepStrictEqual(run.definition, this.services.roster.byId(run.agentId)?.definition))
+      return
+    // A full disk is reported by the journal.
+    this.reload(run, () => {}).catch(() => {})
+  }
+
+  private openDefined(agentId: string, by: StartedBy): Promise<Run> {
     const { definition, handle } = this.services.roster.known(agentId)
     if (!definition) {
       const hint = `reins run "${handle}" -- COMMAND`
       throw new Refusal("cannot_start", `"${handle}" is a script agent. Start it with: ${hint}`)
     }
     // An owner who is not at the terminal learns of a missing folder from the failed step instead.
-    if (!startedAt && !alongside) checkFolder(definition.folder)
-    const enrol = () => (alongside?.(), agentId)
-    return this.open(enrol, agentId, {
+    if (!by.startedAt && !by.schedule) requireFolder(definition.folder)
+    return this.open(() => agentId, agentId, {
       kind: kindOf(definition),
       folder: definition.folder,
       activity: "Starting",
-      ...(startedAt && { startedAt }),
+      ...by,
     })
   }
 
-  private async open(enrol: () => string, knownId: string | undefined, fields: Opening) {
+  private async open(enrol: () => string, knownId: string | undefined, opening: Opening) {
+    const { schedule, startedAt, ...fields } = opening
     const { journal, roster, clock } = this.services
     for (let old; knownId && (old = this.runs.get(knownId));) {
       if (this.isBusy(knownId)) {
@@ -186,12 +216,17 @@ export class Supervisor extends EventEmitter<{ opening: [agentId: string]; chang
     let id = ""
     journal.commit(() => {
       id = roster.known(enrol()).id
-      this.emit("opening", id)
+      if (!schedule) setSchedulesPaused(journal, id, false)
+      else if (!schedulesOf(journal, id).some(({ paused }) => !paused)) {
+        throw new Refusal("agent_stopped", "It was stopped just as it was due.")
+      }
+      schedule?.advance()
       roster.saveDenials(id, 0)
       roster.update(id, {
         state: "running",
         runId: randomUUID(),
-        startedAt: isoTime(clock.now()),
+        startedAt: startedAt ?? isoTime(clock.now()),
+        bySchedule: schedule !== undefined,
         result: undefined,
         attention: undefined,
         ...fields,
@@ -203,7 +238,10 @@ export class Supervisor extends EventEmitter<{ opening: [agentId: string]; chang
   private track(agent: StoredAgent): Run {
     const run = new Run(this.services, agent)
     this.runs.set(agent.id, run)
-    run.status.on("changed", () => this.emit("changed"))
+    run.status.on("changed", () => {
+      this.emit("changed")
+      if (run.live && run.state === "idle") setImmediate(() => this.reloadIfEdited(run))
+    })
     void run.ended.then(() => this.runs.delete(agent.id))
     this.emit("changed")
     return run

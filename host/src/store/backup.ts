@@ -1,29 +1,18 @@
 import { cpSync, existsSync } from "node:fs"
 import { join, relative } from "node:path"
-import Sqlite from "better-sqlite3"
+import { copyDatabase, ensurePrivateFolder } from "@reins/disk"
+import { memoriesFolder } from "../state/agent-folders"
 import { pairingPath } from "../state/pairing-file"
-import { ensurePrivateFolder } from "../state/home"
-import { createPrivateFile, databasePath, openDatabase } from "./database"
-import { agentsFolder } from "./roster"
+import { setupPath } from "../state/setup-file"
+import { databasePath } from "./database"
 
 /** A consistent copy, safe to make while the daemon runs. The copy works as a `REINS_HOME`. */
-export async function backupHost(home: string, destinationFolder: string): Promise<void> {
-  const copyPath = databasePath(destinationFolder)
-  if (existsSync(copyPath)) throw new Error(`${destinationFolder} already holds a backup.`)
-  const database = openDatabase(home)
-  try {
-    ensurePrivateFolder(destinationFolder)
-    database.prepare("vacuum into ?").run(createPrivateFile(copyPath))
-  } finally {
-    database.close()
-  }
-
+export function backupHost(home: string, folder: string): void {
   // What is unsent now may have been sent by the time this copy is restored.
-  const copy = new Sqlite(copyPath)
-  copy.exec("delete from settings where key = 'unsentAfter'").close()
-
-  for (const path of [pairingPath(home), agentsFolder(home)].filter(existsSync)) {
-    const destination = join(destinationFolder, relative(home, path))
-    cpSync(path, destination, { recursive: true, verbatimSymlinks: true })
+  const edit = "delete from settings where key = 'unsentAfter'"
+  copyDatabase(databasePath(home), databasePath(ensurePrivateFolder(folder)), edit)
+  for (const path of [pairingPath(home), setupPath(home), memoriesFolder(home)]) {
+    if (!existsSync(path)) continue
+    cpSync(path, join(folder, relative(home, path)), { recursive: true, verbatimSymlinks: true })
   }
 }

@@ -1,6 +1,6 @@
 import { existsSync } from "node:fs"
 import { homedir } from "node:os"
-import { databasePath, openDatabase } from "./database"
+import { databasePath, openHostDatabase } from "./database"
 import { Journal } from "./journal"
 import { Roster, type StoredAgent } from "./roster"
 
@@ -8,17 +8,23 @@ export { backupHost } from "./backup"
 export type { StoredAgent }
 
 export function openStore(stateFolder: string, home = homedir()) {
-  const journal = new Journal(openDatabase(stateFolder))
+  const journal = new Journal(openHostDatabase(stateFolder))
   return { journal, roster: new Roster(journal, stateFolder, home) }
 }
 
-/** The agents as last stored, with their ids and definitions. Works with or without a daemon. */
-export function readAgents(stateFolder: string): StoredAgent[] {
-  if (!existsSync(databasePath(stateFolder))) return []
-  const { journal, roster } = openStore(stateFolder)
+/** Works with or without a daemon. Undefined before there is a store. */
+export function readStore<Result>(
+  stateFolder: string,
+  read: (store: ReturnType<typeof openStore>) => Result,
+): Result | undefined {
+  if (!existsSync(databasePath(stateFolder))) return undefined
+  const store = openStore(stateFolder)
   try {
-    return roster.list()
+    return read(store)
   } finally {
-    journal.close()
+    store.journal.close()
   }
 }
+
+export const readAgents = (stateFolder: string): StoredAgent[] =>
+  readStore(stateFolder, ({ roster }) => roster.list()) ?? []

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto"
 import { EventEmitter } from "node:events"
+import { scrub } from "@reins/disk"
 import type { HostEvent, TranscriptStep } from "@reins/protocol"
 import Sqlite, { type Database, type Statement } from "better-sqlite3"
 
@@ -10,6 +11,7 @@ export type UnsavedStep = Omit<TranscriptStep, "id" | "seq">
 type Write = () => void
 
 const RETRY_MS = 1000
+const SCRUB_EVERY_MS = 50
 
 /**
  * All writes to the store, in the order they were asked for. An event is recorded inside the
@@ -20,8 +22,10 @@ export class Journal extends EventEmitter<{ recorded: [agentIds: string[]]; faul
   fault: Error | null = null
   private readonly statements = new Map<string, Statement>()
   private readonly touched = new Set<string>()
+  private readonly muted = new Set<string>()
   private queue: Write[] = []
   private retry?: NodeJS.Timeout
+  private scrubber?: NodeJS.Timeout
   private readonly transact: (writes: Write[]) => void
 
   constructor(private readonly database: Database) {
@@ -67,6 +71,7 @@ export class Journal extends EventEmitter<{ recorded: [agentIds: string[]]; faul
 
   /** Only inside a write. */
   record(agentId: string, event: OutboxEvent): void {
+    if (this.muted.has(agentId)) return
     this.sql("insert into outbox (agent_id, body) values (?, ?)").run(
       agentId,
       JSON.stringify(event),
@@ -83,6 +88,26 @@ export class Journal extends EventEmitter<{ recorded: [agentIds: string[]]; faul
     this.record(step.agentId, { type: "step", step: { id: randomUUID(), ...counted, ...step } })
   }
 
+  /** The relay has deleted this agent, so nothing more is said of it. */
+  mute(agentId: string): void {
+    this.muted.add(agentId)
+    this.later(() => this.sql("delete from outbox where agent_id = ?").run(agentId))
+  }
+
+  /** Only inside a write, which deletes something that must not be left in the file or its log. */
+  markErased(): void {
+    this.saveSetting("scrubDue", true)
+    this.scrubSoon()
+  }
+
+  /** Also for what an earlier process marked and did not finish. */
+  scrubSoon(afterMs = SCRUB_EVERY_MS): void {
+    clearTimeout(this.scrubber)
+    this.scrubber = setTimeout(() => {
+      if (!this.scrubIfDue()) this.scrubSoon(Math.min(afterMs * 1.2, RETRY_MS))
+    }, afterMs).unref()
+  }
+
   setting<Value>(key: SettingKey): Value | null {
     const row = this.sql<{ value: string }>("select value from settings where key = ?").get(key)
     return row ? (JSON.parse(row.value) as Value) : null
@@ -95,9 +120,24 @@ export class Journal extends EventEmitter<{ recorded: [agentIds: string[]]; faul
 
   close(): void {
     this.flush()
+    if (this.scrubber) this.scrubIfDue()
+    clearTimeout(this.scrubber)
     clearTimeout(this.retry)
     this.removeAllListeners()
     this.database.close()
+  }
+
+  /** False while there is more to do. */
+  private scrubIfDue(): boolean {
+    try {
+      if (!this.setting("scrubDue")) return true
+      if (!scrub(this.database)) return false
+      this.saveSetting("scrubDue", false)
+      return true
+    } catch {
+      // A full or failing disk, which the next write reports.
+      return false
+    }
   }
 
   private announce(): void {
@@ -117,5 +157,6 @@ export class Journal extends EventEmitter<{ recorded: [agentIds: string[]]; faul
 /**
  * `owner`: the account and host that the agent ids belong to. `clock`: see `HostClock`.
  * `unsentAfter`: no outbox row past this position has ever left this computer.
+ * `scrubDue`: see `markErased`.
  */
-type SettingKey = "owner" | "clock" | "unsentAfter"
+type SettingKey = "owner" | "clock" | "unsentAfter" | "scrubDue"

@@ -60,6 +60,7 @@ export const MIGRATIONS = [
   `
   alter table agents add column result text;
   alter table agents add column attention text;
+  alter table agents add column by_schedule integer not null default 0;
   alter table agents add column schedules_paused integer not null default 0;
 
   alter table instructions add column kind text;

@@ -1,6 +1,4 @@
 import { randomUUID } from "node:crypto"
-import { rmSync } from "node:fs"
-import { join } from "node:path"
 import {
   describeIssue,
   isoTime,
@@ -11,6 +9,7 @@ import {
   type SandboxMode,
 } from "@reins/protocol"
 import { agentDefinitionSchema, type AgentDefinition } from "../driver/definition"
+import { discardFolder, memoryFolder, workFolder } from "../state/agent-folders"
 import { closeInstruction, unreadInstructions } from "./instructions"
 import type { Journal } from "./journal"
 import { closeQuestions } from "./questions"
@@ -22,22 +21,25 @@ export interface StoredAgent extends AgentReport {
   /** Removed on the computer. Its id is kept, so the same name finds its history again. */
   retired: boolean
   denials: number
+  /** A schedule began its latest run, and not the owner. */
+  bySchedule: boolean
 }
 
 export type RunStatus = Pick<StoredAgent, "state" | "activity" | "result" | "attention">
-type RunFields = RunStatus & Pick<StoredAgent, "kind" | "folder" | "runId" | "startedAt">
-type Row = Omit<RunFields, "result" | "attention"> &
+type RunFields = RunStatus &
+  Pick<StoredAgent, "kind" | "folder" | "runId" | "startedAt" | "bySchedule">
+type Row = Omit<RunFields, "result" | "attention" | "bySchedule"> &
   Pick<StoredAgent, "id" | "handle" | "home" | "denials"> & {
     definition: string | null
     retired: number
+    bySchedule: number
     result: StoredAgent["result"] | null
     attention: string | null
   }
 
 const SELECT = `select id, handle, definition, retired, kind, folder, home, state, run_id as runId,
-  started_at as startedAt, activity, denials, result, attention from agents`
-
-export const agentsFolder = (stateFolder: string) => join(stateFolder, "agents")
+  started_at as startedAt, activity, denials, result, attention,
+  by_schedule as bySchedule from agents`
 
 export function kindOf({ driver }: AgentDefinition): AgentReport["kind"] {
   return driver === "preset" || driver === "acp" ? "outside" : "household"
@@ -129,15 +131,20 @@ export class Roster {
   update(id: string, change: Partial<RunFields> = {}): void {
     const before = this.byId(id)
     if (!before || before.retired) return
-    const { definition, retired, denials, ...agent } = { ...before, ...change, home: this.home }
+    const { definition, retired, denials, bySchedule, ...agent } = {
+      ...before,
+      ...change,
+      home: this.home,
+    }
     this.journal
       .sql(
         `update agents set kind = :kind, folder = :folder, home = :home, state = :state,
          run_id = :runId, started_at = :startedAt, activity = :activity, result = :result,
-         attention = :attention where id = :id`,
+         attention = :attention, by_schedule = :bySchedule where id = :id`,
       )
       .run({
         ...agent,
+        bySchedule: Number(bySchedule),
         result: agent.result ?? null,
         attention: agent.attention ? JSON.stringify(agent.attention) : null,
       })
@@ -174,6 +181,7 @@ export class Roster {
     this.update(id, { state: "stopped", activity: "Removed on the computer", attention: undefined })
     this.journal.sql("update agents set retired = 1 where id = ?").run(id)
     this.eraseMemory(id)
+    this.discard(workFolder(this.stateFolder, id))
     for (const unread of unreadInstructions(this.journal, id)) {
       closeInstruction(this.journal, id, unread.id, { readAt: null, unreadCause: "run_ended" })
     }
@@ -182,12 +190,14 @@ export class Roster {
 
   /** Leaves nothing of it, its unsent events included. */
   erase(id: string): void {
+    this.journal.markErased()
     this.journal.sql("delete from agents where id = ?").run(id)
     this.journal.sql("delete from outbox where agent_id = ?").run(id)
     this.eraseMemory(id)
+    this.discard(workFolder(this.stateFolder, id))
   }
 
-  /** For another account: the definitions stay, as new agents with no past. */
+  /** For another account, or none: the definitions stay, as new agents with no past. */
   startAfresh(now: number): void {
     const defined = this.list()
     const all = this.journal.sql<{ id: string }>("select id from agents").all()
@@ -198,11 +208,16 @@ export class Roster {
   }
 
   eraseMemory(id: string): void {
-    this.journal.sql("delete from memories where agent_id = ?").run(id)
+    const erased = this.journal.sql("delete from memories where agent_id = ?").run(id)
+    if (erased.changes > 0) this.journal.markErased()
+    this.discard(memoryFolder(this.stateFolder, id))
+  }
+
+  private discard(folder: string): void {
     try {
-      rmSync(join(agentsFolder(this.stateFolder), id), { recursive: true, force: true })
+      discardFolder(this.stateFolder, folder)
     } catch {
-      // An agent's read-only files must not fail this write, and with it every later one.
+      // A folder that cannot be moved must not fail this write, and with it every later one.
     }
   }
 }
@@ -219,6 +234,7 @@ function fromRow(row: Row): StoredAgent {
     result: row.result ?? undefined,
     attention: row.attention ? (JSON.parse(row.attention) as AgentReport["attention"]) : undefined,
     retired: row.retired === 1,
+    bySchedule: row.bySchedule === 1,
     demo: definition?.driver === "demo" && row.kind !== "script",
     canStart: definition !== null,
   }

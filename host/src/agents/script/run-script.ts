@@ -2,14 +2,16 @@ import { renameSync, writeFileSync } from "node:fs"
 import { constants } from "node:os"
 import { delimiter, join } from "node:path"
 import { setTimeout as sleep } from "node:timers/promises"
-import { shutdownAsked } from "../../cli/shutdown"
+import { ensurePrivateFolder } from "@reins/disk"
+import { quoteWord } from "@reins/rules"
 import { CREDENTIAL_VARIABLE, type DaemonClient } from "../../local/client"
 import { thisCaller } from "../../local/caller"
-import { tagged } from "../../platform"
+import { listProcesses, OS, tagged } from "../../platform"
 import { withoutSecrets } from "../../processes/environment"
 import { spawnOnPipes } from "../../processes/pipes"
+import { newOrphansOfOwnGroup } from "../../processes/process-group"
 import { RunProcesses } from "../../processes/run-processes"
-import { ensurePrivateFolder } from "../../state/home"
+import { shutdownAsked } from "../../processes/shutdown"
 import { passOutput } from "./output"
 
 /** For a `tee` or the like to pass on the script's last words. */
@@ -48,16 +50,20 @@ export async function runScript(
     REINS_HOME: home,
     [CREDENTIAL_VARIABLE]: credential,
   }
+  // A group of its own would cost it the terminal, and with that any password prompt.
+  const detached = !process.stdin.isTTY
+  const orphans =
+    !detached && OS === "mac" ? newOrphansOfOwnGroup(await listProcesses()) : undefined
   const start = tagged(tag, program, args, env, folder)
   const child = spawnOnPipes(start.command, start.args, "inherit", home, {
     env: start.env,
-    // A group of its own would cost it the terminal, and with that any password prompt.
-    detached: !process.stdin.isTTY,
+    detached,
   })
 
-  const processes = new RunProcesses(tag)
+  const processes = new RunProcesses(tag, orphans)
   if (child.pid) {
-    child.once("exit", processes.adopt(child.pid))
+    const group = processes.adopt(child.pid)
+    child.once("exit", () => group.leaderExited())
     daemon.call("script.spawned", { credential, pid: child.pid }).catch(() => {})
   }
   void shutdownAsked().then(() => processes.killAll())
@@ -110,7 +116,7 @@ function failureToStart(program: string, { code }: NodeJS.ErrnoException): Exit 
 function installLauncher(home: string): string {
   const folder = ensurePrivateFolder(join(home, "bin"))
   const words = [process.execPath, ...process.execArgv, process.argv[1]!]
-  const quoted = words.map((word) => `'${word.replaceAll("'", `'\\''`)}'`).join(" ")
+  const quoted = words.map(quoteWord).join(" ")
   const draft = join(folder, `.reins-${process.pid}`)
   writeFileSync(draft, `#!/bin/sh\nexec ${quoted} "$@"\n`, { mode: 0o700 })
   renameSync(draft, join(folder, "reins"))

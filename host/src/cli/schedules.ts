@@ -1,0 +1,63 @@
+import type { Schedule } from "@reins/protocol"
+import { thisCaller } from "../local/caller"
+import { withDaemon } from "../local/client"
+import { localTime } from "../schedules/next-start"
+import { reinsHome } from "../state/home"
+import { readStore } from "../store"
+import { schedulesOf } from "../store/schedules"
+import { oneLine } from "../text/plain"
+import { printJson, printTable } from "./print"
+import { timingFrom, type TimingOptions } from "./schedule-timing"
+
+const SHOWN_ID_CHARS = 8
+const SHOWN_TASK_CHARS = 60
+
+export async function addSchedule(name: string, task: string, options: TimingOptions) {
+  const draft = { ...timingFrom(options), task }
+  const { nextAt, timeZone, paused } = await withDaemon(reinsHome(), (daemon) =>
+    daemon.call("schedule.add", { caller: thisCaller(), name, draft }),
+  )
+  console.log(`Added. It is next due on ${localTime(nextAt!, timeZone)} (${timeZone}).`)
+  if (paused) console.log("Stop has paused this agent's schedules, until you start it again.")
+}
+
+export function listSchedules(name: string | undefined, json: boolean): void {
+  const schedules = storedSchedules(name)
+  if (json) return printJson(schedules)
+  printTable(
+    ["ID", "AGENT", "WHEN", "NEXT", "LAST", "TASK"],
+    schedules.map((schedule) => [
+      schedule.id.slice(0, SHOWN_ID_CHARS),
+      schedule.agent,
+      `${schedule.cron} (${schedule.timeZone})`,
+      nextOf(schedule),
+      schedule.last?.outcome ?? "-",
+      oneLine(schedule.task, SHOWN_TASK_CHARS),
+    ]),
+    "No schedules yet. Add one in the app, or with reins schedule add.",
+  )
+}
+
+export async function removeSchedule(given: string): Promise<void> {
+  const [found, another] = storedSchedules().filter(({ id }) => given && id.startsWith(given))
+  if (!found || another)
+    throw new Error(`"${given}" is not one schedule's id. See reins schedule list.`)
+  await withDaemon(reinsHome(), (daemon) =>
+    daemon.call("schedule.remove", { caller: thisCaller(), name: found.agent, id: found.id }),
+  )
+  console.log(`Removed that schedule of "${found.agent}".`)
+}
+
+function storedSchedules(name?: string) {
+  const found = readStore(reinsHome(), ({ journal, roster }) =>
+    (name === undefined ? roster.list() : [roster.named(name)]).flatMap(({ id, handle }) =>
+      schedulesOf(journal, id).map((schedule) => ({ ...schedule, agent: handle })),
+    ),
+  )
+  return found ?? []
+}
+
+function nextOf({ paused, nextAt, timeZone }: Schedule): string {
+  if (!nextAt) return "-"
+  return paused ? "paused by Stop" : localTime(nextAt, timeZone)
+}

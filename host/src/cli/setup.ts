@@ -1,0 +1,70 @@
+import { realLocation } from "../paths/real-location"
+import { describeModels } from "../setup/offered-models"
+import { reinsHome, typedPath } from "../state/home"
+import { readSetup, writeSetup, type Setup } from "../state/setup-file"
+import { requireOutsideRun } from "./outside-run"
+import { folderToOffer, modelFrom, tryAloud, withModel, type ModelOptions } from "./setup-choices"
+
+export interface SetupOptions extends ModelOptions {
+  folder?: string[]
+  removeModel?: string
+  removeFolder?: string
+  skipCheck?: boolean
+  list?: boolean
+}
+
+export async function setUp({ list, ...options }: SetupOptions): Promise<void> {
+  const home = reinsHome()
+  const before = readSetup(home)
+  if (list) return printSetup(before)
+  requireOutsideRun(home)
+  const after = await (Object.keys(options).length > 0
+    ? byFlags(before, options)
+    : byAsking(before))
+  if (!after) {
+    console.log("Nothing was saved.")
+    process.exitCode = 1
+    return
+  }
+  writeSetup(home, after)
+  printSetup(after)
+}
+
+async function byAsking(before: Setup): Promise<Setup | null> {
+  if (!process.stdin.isTTY) {
+    throw new Error("There is no terminal to ask in. Give flags instead: see reins setup --help.")
+  }
+  return (await import("./setup-questions")).askSetup(before)
+}
+
+async function byFlags(before: Setup, options: SetupOptions): Promise<Setup | null> {
+  const { folder = [], removeModel, removeFolder, skipCheck, ...modelOptions } = options
+  let { models, folders } = before
+  if (removeModel !== undefined) {
+    const at = describeModels(models).findIndex(({ label }) => label === removeModel)
+    if (at < 0) throw new Error(`No model is named "${removeModel}". See reins setup --list.`)
+    models = models.toSpliced(at, 1)
+  }
+  if (removeFolder !== undefined) {
+    const names = [typedPath(removeFolder), realLocation(typedPath(removeFolder))]
+    folders = folders.filter((offered) => !names.includes(offered))
+    if (folders.length === before.folders.length) {
+      throw new Error(`${removeFolder} is not offered. See reins setup --list.`)
+    }
+  }
+  folders = [...new Set([...folders, ...folder.map(folderToOffer)])]
+  if (Object.keys(modelOptions).length === 0) return { models, folders }
+  const model = modelFrom(modelOptions)
+  return skipCheck || (await tryAloud(model)) ? { models: withModel(models, model), folders } : null
+}
+
+function printSetup({ models, folders }: Setup): void {
+  const listed = (items: string[]) => items.map((item) => `\n  ${item}`).join("") || " none"
+  console.log(`Models:${listed(describeModels(models).map(({ label }) => label))}`)
+  console.log(`Folders:${listed(folders)}`)
+  console.log(
+    models.length > 0 && folders.length > 0
+      ? "In the app, tap + and then New agent."
+      : "A new agent needs a model and a folder. Add them with reins setup.",
+  )
+}

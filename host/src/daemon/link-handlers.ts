@@ -1,0 +1,75 @@
+import { PROTOCOL_VERSION } from "@reins/protocol"
+import type { LinkHandlers, Welcome } from "../link/relay-link"
+import { failedWith } from "../runs/ending"
+import type { Services } from "../runs/services"
+import type { Supervisor } from "../runs/supervisor"
+import type { Scheduler } from "../schedules/scheduler"
+import { openQuestions } from "../store/questions"
+import type { Orders } from "./orders"
+import type { PairingFollower } from "./pairing-follower"
+
+export interface DaemonParts {
+  services: Services
+  supervisor: Supervisor
+  scheduler: Scheduler
+  orders: Orders
+  follower: PairingFollower
+}
+
+const OLDER_RELAY =
+  "The relay runs an older Reins. Update it for questions, files, undo and schedules in the app."
+
+/** What the daemon tells the relay, and does at its word. The link is made before the `parts`. */
+export function linkHandlers(parts: () => DaemonParts, log: (line: string) => void): LinkHandlers {
+  let warnedOfOlder = false
+  return {
+    log,
+    hello() {
+      const { services, supervisor } = parts()
+      return {
+        rulesVersions: services.rules.versions(),
+        pendingIds: supervisor.all().flatMap((run) => run.gate.pendingIds),
+        unreadIds: supervisor.all().flatMap((run) => run.inbox.messageIds),
+        questionIds: openQuestions(services.journal).map(({ id }) => id),
+      }
+    },
+    obey: (batch) => parts().orders.obey(batch),
+    welcomed(welcome) {
+      const { services, supervisor, scheduler, orders } = parts()
+      const { journal, roster, clock } = services
+      const older = (welcome.protocol ?? 1) < PROTOCOL_VERSION
+      if (older && !warnedOfOlder) log(OLDER_RELAY)
+      warnedOfOlder = older
+      dropWhatMayHaveBeenRead(parts(), welcome, older)
+      // After either side is restored from a backup, the relay's picture of them is stale.
+      journal.later(() => {
+        for (const { id } of roster.list()) roster.update(id)
+        for (const question of openQuestions(journal)) {
+          journal.record(question.agentId, { type: "question", question })
+        }
+        journal.saveSetting("clock", clock.save())
+      })
+      orders.obey(welcome.orders)
+      supervisor.wakeAll()
+      scheduler.look()
+    },
+    revoked: (reason) => parts().follower.revoked(reason),
+    duplicated() {
+      const cause = "Another Reins is connected as this computer, so the phone cannot stop this one"
+      for (const run of parts().supervisor.all()) void run.end(failedWith(cause))
+    },
+  }
+}
+
+/**
+ * An agent whose transcript went on without this store was restored from a backup. The relay says
+ * which of its messages are settled, but knows nothing of notes, and an older one says nothing.
+ */
+function dropWhatMayHaveBeenRead(parts: DaemonParts, { lastSeqs }: Welcome, older: boolean): void {
+  const { journal, outbox } = parts.services
+  journal.flush()
+  for (const { agentId, inbox } of parts.supervisor.all()) {
+    if (!inbox.hasUnread || outbox.stepsMissed(agentId, lastSeqs[agentId] ?? 0) === 0) continue
+    inbox.dropSettled(({ kind }) => older || kind !== undefined)
+  }
+}

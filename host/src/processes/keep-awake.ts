@@ -1,0 +1,35 @@
+import { spawn, type ChildProcess } from "node:child_process"
+
+/**
+ * Holds idle sleep off through a program that does so while its command runs. That command is
+ * `cat` on a pipe from this process, so the hold ends with the daemon, however that ends.
+ */
+export class KeepAwake {
+  private holder: ChildProcess | null = null
+
+  /** The first of `inhibitors` that works is used. */
+  constructor(private inhibitors: string[][]) {}
+
+  set(wanted: boolean): void {
+    if (wanted) return void (this.holder ?? this.hold())
+    this.holder?.stdin?.destroy()
+    this.holder = null
+  }
+
+  private hold(): void {
+    const [program, ...args] = this.inhibitors[0] ?? []
+    if (!program) return
+    const holder = spawn(program, [...args, "cat"], {
+      stdio: ["pipe", "ignore", "ignore"],
+      detached: true,
+    })
+    this.holder = holder
+    holder.on("error", () => {})
+    holder.on("close", () => {
+      if (this.holder !== holder) return
+      this.holder = null
+      this.inhibitors = this.inhibitors.slice(1)
+      this.hold()
+    })
+  }
+}
