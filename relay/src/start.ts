@@ -8,6 +8,7 @@ import { Tasks } from "./core/tasks"
 import { createApp } from "./http/app"
 import { listen, type Listener } from "./http/listen"
 import { noticeFor } from "./push/notices"
+import { noticeBackup } from "./restore/records"
 import { readSettings } from "./settings"
 import { openSqlite } from "./storage/sqlite"
 import { certificatesFor, type Certificates } from "./tls/certificates"
@@ -85,6 +86,7 @@ export async function startRelay(options: RelayOptions): Promise<RunningRelay> {
       onMilestone: noticeFor,
     })
     const upkeep = new Upkeep(relay)
+    await noticeBackup(relay)
     const app = await createApp(relay)
     const host = settings.REINS_BIND ?? (lan ? "0.0.0.0" : "127.0.0.1")
     const listener = await listen(app.server, { host, port }, await certificates?.current())

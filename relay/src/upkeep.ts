@@ -1,15 +1,16 @@
 import { setImmediate as nextTurn } from "node:timers/promises"
 import { ACCOUNT_DEADLINES } from "./accounts/deadlines"
-import { eraseHistories } from "./agents/erasure"
+import { resumeErasing } from "./agents/erasure"
 import type { Deadline } from "./core/deadline"
 import type { Relay } from "./core/relay"
 import { releaseDeadLinks } from "./live/presence"
 import { logFailure } from "./log"
 import { messageDeadline } from "./messages/receipts"
 import { requestDeadline } from "./requests/closing"
+import { missAgain } from "./requests/missed"
 import { ruleDeadline } from "./rules/expiry"
 
-const DEADLINES = [requestDeadline, messageDeadline, ruleDeadline, ...ACCOUNT_DEADLINES]
+const DEADLINES = [requestDeadline, messageDeadline(missAgain), ruleDeadline, ...ACCOUNT_DEADLINES]
 
 /** This also catches what another relay left behind, and what fell due while the computer slept. */
 const ROUND_MS = 2000
@@ -29,8 +30,7 @@ export class Upkeep {
       this.relay.hub.checkPulses(ROUND_MS)
       this.sweepSoon()
     }, ROUND_MS)
-    // An erasure that the last shutdown interrupted.
-    void eraseHistories(this.relay)
+    resumeErasing(this.relay)
   }
 
   stop(): void {

@@ -19,7 +19,7 @@ const enqueue = query((db, param: Params<Erasure>) =>
     .values({ agentKey: param("agentKey") })
     .onConflict((conflict) => conflict.doNothing()),
 )
-const next = query((db) => db.selectFrom("erasures").select("agentKey").limit(1))
+const queued = query((db) => db.selectFrom("erasures").select("agentKey"))
 const dequeue = query((db, param: Params<Erasure>) =>
   db.deleteFrom("erasures").where("agentKey", "=", param("agentKey")),
 )
@@ -38,40 +38,61 @@ const ERASE_SOME = (["ruleHits", "requests", "steps"] as const).map((table) =>
   }),
 )
 
-export function queueErasure(tx: Transaction, agent: AgentRow): Promise<void> {
+function queueErasure(tx: Transaction, agent: AgentRow): Promise<void> {
   return tx.sql.run(enqueue, { agentKey: agent.key })
+}
+
+export async function deleteAgent(tx: Transaction, agent: AgentRow): Promise<void> {
+  // Before the Stop, so that the computer says that it was deleted.
+  tx.toHost(agent.hostId, { type: "forget", agentId: agent.id })
+  await stopAgent(tx, agent)
+  for (const table of ["rules", "messages"] as const) {
+    await tx.sql.once((db) => db.deleteFrom(table).where("agentKey", "=", agent.key))
+  }
+  await queueErasure(tx, agent)
+  await tx.reach({ type: "agent.deleted", agent })
+  Object.assign(agent, { deleted: 1, report: "{}", name: null })
 }
 
 export async function eraseAgentsOfAccount(tx: Transaction): Promise<void> {
   for (const agent of await tx.agents.ofAccount()) {
-    if (!agent.deleted) await stopAgent(tx, agent)
-    await queueErasure(tx, agent)
+    if (!agent.deleted) await deleteAgent(tx, agent)
   }
 }
 
 /** A little at a time, so that erasing a million steps holds up nobody's request. */
-async function eraseQueued(relay: Relay): Promise<void> {
-  while (!relay.tasks.closing) {
-    const erasure = await relay.db.reader.first(next, undefined)
-    if (!erasure) {
-      if (await relay.db.scrub()) return
-      await sleep(SCRUB_PAUSE_MS)
-      continue
+async function eraseRows({ db, tasks }: Relay, erasure: Erasure): Promise<void> {
+  for (const eraseSome of ERASE_SOME) {
+    for (let more = true; more && !tasks.closing; await nextTurn()) {
+      await db.transact("", async (sql) => {
+        more = (await sql.all(eraseSome, erasure)).length > 0
+      })
     }
-    await relay.db.transact("", async (transaction) => {
-      for (const eraseSome of ERASE_SOME) {
-        if ((await transaction.all(eraseSome, erasure)).length > 0) return
-      }
-      await transaction.run(dequeue, erasure)
-    })
-    await nextTurn()
   }
+}
+
+/** An erasure stays queued until the files are clean, so that a restart finishes it. */
+async function eraseQueued(relay: Relay, evenIfNone: boolean): Promise<void> {
+  const { db, tasks } = relay
+  const erasures = await db.reader.all(queued, undefined)
+  if (erasures.length === 0 && !evenIfNone) return
+  for (const erasure of erasures) await eraseRows(relay, erasure)
+  while (!(await db.scrub()) && !tasks.closing) await sleep(SCRUB_PAUSE_MS)
+  if (tasks.closing) return
+  await db.transact("", async (sql) => {
+    for (const erasure of erasures) await sql.run(dequeue, erasure)
+  })
 }
 
 /** Resolves when all is erased, or after a few seconds while a long history is still going. */
 export function eraseHistories(relay: Relay): Promise<void> {
   return new Promise((resolve) => {
     setTimeout(resolve, PATIENCE_MS).unref()
-    relay.tasks.run("Erasing history", () => eraseQueued(relay).finally(resolve))
+    relay.tasks.run("Erasing history", () => eraseQueued(relay, true).finally(resolve))
   })
+}
+
+/** One that the last shutdown interrupted. */
+export function resumeErasing(relay: Relay): void {
+  relay.tasks.run("Erasing history", () => eraseQueued(relay, false))
 }

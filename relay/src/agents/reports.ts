@@ -1,7 +1,9 @@
 import { isoTime, Refusal, stopApplies, type AgentReport } from "@reins/protocol"
-import { reportOf, type AgentRow } from "../core/agents"
+import { isOutdated, reportOf, type AgentRow } from "../core/agents"
 import type { Transaction } from "../core/transaction"
+import { confirmStart } from "../messages/sending"
 import { columns, query, type Params } from "../storage/query"
+import { settleName } from "./names"
 
 const insert = query((db, param: Params<Pick<AgentRow, "userId" | "hostId" | "id" | "report">>) =>
   db.insertInto("agents").values({
@@ -39,6 +41,13 @@ export async function recordReport(tx: Transaction, hostId: string, report: Agen
     agent.stoppedRunId = report.runId
   }
   agent.report = JSON.stringify(report)
+  if (report.runId !== before.runId && isOutdated(agent))
+    await confirmStart(tx, agent, report.startedAt)
+  if (report.attention?.at !== before.attention?.at) await noteAttention(tx, agent, report)
+}
+
+async function noteAttention(tx: Transaction, agent: AgentRow, { attention }: AgentReport) {
+  if (attention) await tx.reach({ type: "attention", agent, attention })
 }
 
 async function addAgent(tx: Transaction, hostId: string, report: AgentReport): Promise<void> {
@@ -48,10 +57,19 @@ async function addAgent(tx: Transaction, hostId: string, report: AgentReport): P
   }
   const { userId } = tx
   await tx.sql.run(insert, { userId, hostId, id: report.id, report: JSON.stringify(report) })
-  tx.agents.announce(await tx.agents.require(report.id))
+  const agent = await tx.agents.require(report.id)
+  tx.agents.announce(agent)
+  await settleName(tx, agent)
+  await noteAttention(tx, agent, report)
 }
 
 export function retireAgent(agent: AgentRow): void {
   agent.archived = agent.retired = 1
-  agent.report = JSON.stringify({ ...reportOf(agent), state: "stopped", canStart: false })
+  markGone(agent)
+}
+
+/** Its computer no longer has it, so it does not run, and nothing can start it. */
+export function markGone(agent: AgentRow): void {
+  const { attention, schedules, ...report } = reportOf(agent)
+  agent.report = JSON.stringify({ ...report, state: "stopped", canStart: false })
 }

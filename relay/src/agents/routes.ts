@@ -1,36 +1,17 @@
-import { agentPatchSchema, agentStartSchema, isoTime, Refusal } from "@reins/protocol"
-import { agentOf, listAgents, requireOnline, type AgentRow } from "../core/agents"
+import { agentPatchSchema, agentStartSchema } from "@reins/protocol"
+import { agentOf, listAgents, reportOf } from "../core/agents"
 import { DONE, wholeList, type Handlers } from "../core/handlers"
-import type { Transaction } from "../core/transaction"
+import { sendMessage } from "../messages/sending"
 import { flag } from "../storage/columns"
-import { eraseHistories, queueErasure } from "./erasure"
-import { stopAgent } from "./stop"
-
-function startAgent(tx: Transaction, agent: AgentRow, task: string): void {
-  const { name, canStart, status } = agentOf(agent)
-  if (!canStart) throw new Refusal("cannot_start", `${name} can only be started on its computer`)
-  requireOnline(agent)
-  if (status !== "stopped") throw new Refusal("already_running", `${name} is already running`)
-  tx.toHost(agent.hostId, { type: "start", agentId: agent.id, task, at: isoTime(tx.now) })
-}
-
-async function deleteAgent(tx: Transaction, agent: AgentRow): Promise<void> {
-  await stopAgent(tx, agent)
-  tx.toHost(agent.hostId, { type: "forget", agentId: agent.id })
-  for (const table of ["rules", "messages"] as const) {
-    await tx.sql.once((db) => db.deleteFrom(table).where("agentKey", "=", agent.key))
-  }
-  await queueErasure(tx, agent)
-  await tx.reach({ type: "agent.deleted", agent })
-  Object.assign(agent, { deleted: 1, report: "{}", name: null })
-}
+import { deleteAgent, eraseHistories } from "./erasure"
+import { renameAgent } from "./names"
 
 export const agentRoutes = {
   "GET /agents": async ({ sql, caller }) => wholeList(await listAgents(sql, caller.userId)),
   "PATCH /agents/:id": ({ withAgent, input }) => {
     const { name, archived } = input(agentPatchSchema)
-    return withAgent(async (_, agent) => {
-      if (name !== undefined) agent.name = name
+    return withAgent(async (tx, agent) => {
+      if (name !== undefined) await renameAgent(tx, agent, name)
       if (archived !== undefined) Object.assign(agent, { archived: flag(archived), retired: 0 })
       return agentOf(agent)
     })
@@ -41,8 +22,17 @@ export const agentRoutes = {
     return DONE
   },
   "POST /agents/:id/start": async ({ withAgent, input }) => {
-    const { task } = input(agentStartSchema)
-    await withAgent(async (tx, agent) => startAgent(tx, agent, task))
-    return DONE
+    const { task, id } = input(agentStartSchema)
+    const message = await withAgent((tx, agent) =>
+      sendMessage(tx, agent, { id, text: task, starts: true }),
+    )
+    return { ...DONE, message }
   },
+  "DELETE /agents/:id/attention": ({ withAgent }) =>
+    withAgent(async (_, agent) => {
+      agent.dismissedAttention = reportOf(agent).attention?.at ?? null
+      return DONE
+    }),
+  "GET /agents/:id/schedules": async ({ readAgent }) =>
+    wholeList(reportOf(await readAgent()).schedules ?? []),
 } satisfies Handlers

@@ -3,6 +3,8 @@ import { isoTime, stopApplies, type HostOrder, type StopAim } from "@reins/proto
 import { readAgent, reportOf, type AgentRow } from "../core/agents"
 import type { Relay } from "../core/relay"
 import type { Transaction } from "../core/transaction"
+import { cancelStarts } from "../messages/sending"
+import { closeQuestions } from "../questions/records"
 import { closePending } from "../requests/closing"
 
 /** The Stop that the host has yet to confirm. */
@@ -33,6 +35,8 @@ export async function stopAgent(
   // The order goes first, so that the agent does not take a denial and carry on.
   tx.toHost(agent.hostId, stopOrder(agent)!)
   await closePending(tx, agent, "stopped")
+  await closeQuestions(tx, agent)
+  await cancelStarts(tx, agent)
 }
 
 /** A Stop that cannot be stored, as on a full disk, still goes to a connected host. */

@@ -1,19 +1,31 @@
-import { Refusal, type Agent, type AgentReport, type AgentStatus } from "@reins/protocol"
+import {
+  PROTOCOL_VERSION,
+  Refusal,
+  type Agent,
+  type AgentReport,
+  type AgentStatus,
+} from "@reins/protocol"
 import type { Selectable } from "kysely"
 import { notFound } from "../refusals"
 import { isoOrNull, type Flag } from "../storage/columns"
 import { query, type Builder, type Operand, type Params, type Sql } from "../storage/query"
 import type { Tables } from "../storage/tables"
 
-/** With its host's state. */
-export type AgentRow = Selectable<Tables["agents"]> & { paired: Flag; link: string | null }
+/** With its host's state, and its account's. */
+export type AgentRow = Selectable<Tables["agents"]> & {
+  paired: Flag
+  link: string | null
+  protocol: number | null
+  restoredAt: number | null
+}
 
 const agentsOf = (db: Builder, userId: Operand<string>) =>
   db
     .selectFrom("agents")
     .innerJoin("hosts", "hosts.id", "agents.hostId")
+    .innerJoin("users", "users.id", "agents.userId")
     .selectAll("agents")
-    .select(["hosts.paired", "hosts.link"])
+    .select(["hosts.paired", "hosts.link", "hosts.protocol", "users.restoredAt"])
     .where("agents.userId", "=", userId)
 
 export const agentById = query((db, param: Params<{ userId: string; id: string }>) =>
@@ -31,25 +43,30 @@ export const agentsOfAccount = query((db, param: Params<{ userId: string }>) =>
 
 export const reportOf = (agent: AgentRow) => JSON.parse(agent.report) as AgentReport
 
+export const nameOf = (agent: AgentRow, report = reportOf(agent)) => agent.name ?? report.handle
+
 export const isVisible = (agent: AgentRow | undefined): agent is AgentRow & { deleted: 0 } =>
   agent?.deleted === 0 && agent.paired === 1
 
 function statusOf(agent: AgentRow, { state, runId }: AgentReport): AgentStatus {
-  if (state === "stopped") return "stopped"
+  // A question outlasts a restart of the daemon, and the run with it.
+  if (state === "stopped" && agent.questionCount === 0) return "stopped"
   if (agent.link === null) return "offline"
   if (agent.stopId !== null && agent.stoppedRunId === runId) return "stopping"
-  return agent.pendingCount > 0 ? "waiting" : state
+  return agent.pendingCount + agent.questionCount > 0 ? "waiting" : state
 }
 
 export function agentOf(agent: AgentRow): Agent {
   const report = reportOf(agent)
-  const { state: _, ...reported } = report
+  const { state: _, attention, ...reported } = report
   return {
     ...reported,
     hostId: agent.hostId,
-    name: agent.name ?? report.handle,
+    name: nameOf(agent, report),
+    attention: attention?.at === agent.dismissedAttention ? undefined : attention,
     status: statusOf(agent, report),
     pendingCount: agent.pendingCount,
+    questionCount: agent.questionCount,
     archived: agent.archived === 1,
     stopRequestedAt: isoOrNull(agent.stopAt),
     rulesVersion: agent.rulesVersion,
@@ -72,7 +89,15 @@ export async function readAgent(sql: Sql, userId: string, id: string, hostId?: s
 
 export function requireOnline(agent: AgentRow): void {
   if (agent.link !== null) return
-  throw new Refusal("host_offline", `${agentOf(agent).name}'s computer is offline`)
+  throw new Refusal("host_offline", `${nameOf(agent)}'s computer is offline`)
+}
+
+export const isOutdated = ({ protocol }: { protocol: number | null }) =>
+  (protocol ?? 1) < PROTOCOL_VERSION
+
+export function requireUpToDate(host: { protocol: number | null }): void {
+  if (!isOutdated(host)) return
+  throw new Refusal("host_outdated", "Update Reins on that computer to do this")
 }
 
 /** Whether the owner has stopped the run that a request came from. */

@@ -18,6 +18,8 @@ const SHOWN = [
   "archived",
   "retired",
   "pendingCount",
+  "questionCount",
+  "dismissedAttention",
   "askedCount",
   "automaticCount",
   "rulesVersion",
@@ -26,7 +28,14 @@ const SHOWN = [
   "stopAt",
   "stoppedRunId",
 ] as const
-const MUTABLE = [...SHOWN, "deleted", "lastSeq", "sendCount"] as const
+const MUTABLE = [
+  ...SHOWN,
+  "deleted",
+  "lastSeq",
+  "sendCount",
+  "sentRulesVersion",
+  "awaitsKeptRules",
+] as const
 
 const update = query((db, param: Params<AgentRow>) =>
   db.updateTable("agents").set(columns(param, MUTABLE)).where("key", "=", param("key")),

@@ -15,7 +15,8 @@ async function furnish(store) {
   const display = await site.pairDisplay()
   const rule = await owner.call("POST /agents/:id/rules", "photos", DRAFT)
   const request = await host.ask("photos", "ls")
-  await host.emit(host.step("photos", "private"))
+  const question = host.question("photos", "private")
+  await host.emit(host.step("photos", "private"), { type: "question", question })
   phone.send({ type: "message", agentId: "photos", id: "m", text: "private" })
   await phone.next("message.sending")
   // Far enough from its deadline that it cannot fail in the middle of a test.
@@ -37,6 +38,8 @@ async function furnish(store) {
     hosts: host.id,
     requests: request.id,
     rules: rule.id,
+    questions: question.id,
+    devices: (await owner.call("GET /devices")).items[0].id,
     displays: display.id,
   }
   return { site, owner, host, phone, display, revoked, stranger, strangersHost, siblingHost, ids }
@@ -53,6 +56,7 @@ function inputFor(route, ids) {
     allow: true,
     name: "Name",
     task: "Task",
+    text: "Answer",
   }
 }
 
@@ -93,6 +97,7 @@ describe.each(STORES)("callers on %s", (store) => {
       }
     }
     expect(found).toEqual(expected)
+    expect(callers.host.link.all("call")).toEqual([])
     await expect(
       callers.stranger.call("POST /agents/:id/rules/copy", "theirs", { ruleIds: [ids.rules] }),
     ).rejects.toThrow("No such rule")
@@ -148,12 +153,17 @@ describe.each(STORES)("callers on %s", (store) => {
       { type: "request.covered", requestId, allow: true, ruleIds: [ids.rules] },
       { type: "message.receipt", messageId: "m", ackAt: at, readAt: at, unreadCause: null },
       { type: "rules.applied", agentId, version: 1 },
+      { type: "request.amended", requestId, amendment: host.amendment(1) },
+      { type: "question", question: host.question(agentId, "forged") },
+      { type: "rule.pinned", agentId, ruleId: ids.rules, version: 1, scriptPins: { "/a": "b" } },
+      { type: "rules.kept", agentId, rules: [] },
+      { type: "reply", callId: "c", output: {} },
       { type: "stop.done", agentId, stopId: "s" },
       { type: "hello", rulesVersions: { photos: 0 }, pendingIds: [requestId] },
     ].map((frame) => ({ ...frame, n: 1 }))
     const typesIn = (frames, ...others) => [...frames.map(({ type }) => type), ...others].sort()
     expect(typesIn(phoneFrames, "ping", "unfollow")).toEqual(typesOf(fromPhoneSchema))
-    expect(typesIn(hostFrames, "ping", "agent")).toEqual(typesOf(fromHostSchema))
+    expect(typesIn(hostFrames, "ping", "agent", "question.closed")).toEqual(typesOf(fromHostSchema))
 
     const [screen, strangersPhone] = [await display.connect(), await stranger.connect()]
     const before = await site.dump()
@@ -173,6 +183,9 @@ describe.each(STORES)("callers on %s", (store) => {
       }
     }
     await siblingHost.report("photos", { state: "stopped" })
+    for (const other of [siblingHost, strangersHost]) {
+      await other.emit({ type: "question.closed", questionId: ids.questions })
+    }
     await siblingHost.ask("sibling", "forged", { id: requestId })
     await host.ask("photos", "forged", { status: "allowed", decidedBy: "user" })
     expect(await site.dump()).toEqual(before)

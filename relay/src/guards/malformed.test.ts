@@ -86,6 +86,10 @@ describe.each(STORES)("malformed input on %s", (store) => {
       { type: "message.receipt", messageId: "m", ackAt: at, readAt: at, unreadCause: null },
       { type: "rules.applied", agentId, version: 1 },
       { type: "step.draft", agentId, text: "text" },
+      { type: "request.amended", requestId, amendment: host.amendment(1) },
+      { type: "question", question: host.question(agentId, "Which?") },
+      { type: "rule.pinned", agentId, ruleId: "r", version: 1, scriptPins: { "/a": "b" } },
+      { type: "reply", callId: "c", output: {} },
     ]
     const fromPhone = [
       { type: "decision", requestId, allow: true, ruleDraft: [DRAFT] },
@@ -115,6 +119,7 @@ describe.each(STORES)("malformed input on %s", (store) => {
     for (const list of ["steps", "requests", "messages", "days"])
       await owner.call(`GET /agents/:id/${list}`, agentId)
 
+    await host.link.close()
     const greeter = new Client(socketTo(site.url, "/host/ws", host.token))
     await once(greeter.socket, "open")
     const hello = {
@@ -129,7 +134,8 @@ describe.each(STORES)("malformed input on %s", (store) => {
 
   it("in bodies, queries and paths is refused, and breaks nothing", async () => {
     const log = captureLog()
-    const { site, owner } = await household(store)
+    const { site, owner, host } = await household(store)
+    host.replyToCalls(() => ({ output: {} }))
     const display = await site.pairDisplay()
     const body = {
       ...DRAFT,

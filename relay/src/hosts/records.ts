@@ -1,15 +1,37 @@
 import { randomUUID } from "node:crypto"
-import { isoTime, type Host, type hostClaimSchema } from "@reins/protocol"
+import {
+  isoTime,
+  PROTOCOL_VERSION,
+  REVOKED,
+  type FromHost,
+  type Host,
+  type hostClaimSchema,
+  type SandboxReport,
+} from "@reins/protocol"
 import type { z } from "zod"
 import { stopAgent } from "../agents/stop"
 import type { Transaction } from "../core/transaction"
 import { issueToken, revokeTokens } from "../identity/tokens"
+import { freeName, refuseTakenName } from "../names"
 import { notFound } from "../refusals"
 import { columns, query, type Params, type Sql } from "../storage/query"
 import type { Tables } from "../storage/tables"
 
-type HostRow = Tables["hosts"]
-const MUTABLE = ["name", "os", "paired", "pairedAt", "lastSeenAt", "link", "relayId"] as const
+export type HostRow = Tables["hosts"]
+export type Hello = Extract<FromHost, { type: "hello" }>
+
+const MUTABLE = [
+  "name",
+  "os",
+  "paired",
+  "pairedAt",
+  "lastSeenAt",
+  "link",
+  "relayId",
+  "protocol",
+  "instanceId",
+  "sandbox",
+] as const
 const OFFLINE = { link: null, relayId: null }
 
 const store = query((db, param: Params<HostRow>) =>
@@ -37,9 +59,24 @@ const byId = query((db, param: Params<{ userId: string; id: string }>) =>
     .where("id", "=", param("id"))
     .where("paired", "=", 1),
 )
+const byMachine = query((db, param: Params<{ userId: string; machineId: string }>) =>
+  db
+    .selectFrom("hosts")
+    .selectAll()
+    .where("userId", "=", param("userId"))
+    .where("machineId", "=", param("machineId")),
+)
+
+export async function readHost(sql: Sql, userId: string, id: string): Promise<HostRow> {
+  const host = await sql.first(byId, { userId, id })
+  if (!host) throw notFound("host")
+  return host
+}
+
 const findHost = ({ sql, userId }: Transaction, id: string) => sql.first(byId, { userId, id })
 
-function hostOf({ id, userId, name, os, pairedAt, lastSeenAt, link }: HostRow, now: number): Host {
+function hostOf(row: HostRow, now: number): Host {
+  const { id, userId, name, os, pairedAt, lastSeenAt, link, protocol, sandbox } = row
   const online = link !== null
   return {
     id,
@@ -49,6 +86,8 @@ function hostOf({ id, userId, name, os, pairedAt, lastSeenAt, link }: HostRow, n
     pairedAt: isoTime(pairedAt),
     lastSeenAt: isoTime(online ? now : lastSeenAt),
     online,
+    protocol: protocol ?? undefined,
+    sandbox: sandbox === null ? undefined : (JSON.parse(sandbox) as SandboxReport),
   }
 }
 
@@ -65,46 +104,69 @@ async function saveHost(tx: Transaction, row: HostRow): Promise<Host> {
   return host
 }
 
+async function otherNames({ sql, userId }: Transaction, id: string | undefined): Promise<string[]> {
+  return (await sql.all(ofAccount, { userId })).flatMap((host) => (host.id === id ? [] : host.name))
+}
+
 /** The same computer finds the same host, with its agents, rules and history. */
 export async function pairHost(tx: Transaction, claim: z.output<typeof hostClaimSchema>) {
   const { sql, userId, now } = tx
-  const times = { pairedAt: now, lastSeenAt: now }
+  const { machineId, os } = claim
+  const earlier = await sql.first(byMachine, { userId, machineId })
   const host = await saveHost(tx, {
-    ...claim,
-    ...times,
+    ...(earlier ?? {
+      id: randomUUID(),
+      userId,
+      machineId,
+      protocol: null,
+      instanceId: null,
+      sandbox: null,
+    }),
     ...OFFLINE,
-    id: randomUUID(),
-    userId,
+    name: freeName(claim.name, await otherNames(tx, earlier?.id)),
+    os,
     paired: 1,
-    protocol: null,
-    instanceId: null,
-    sandbox: null,
+    pairedAt: now,
+    lastSeenAt: now,
   })
-  await revokeTokens(tx, "subjectId", host.id)
+  await revokeTokens(tx, "subjectId", host.id, REVOKED.replaced)
   return { host, token: await issueToken(sql, { userId, role: "host", subjectId: host.id }) }
 }
 
+export async function renameHost(tx: Transaction, id: string, name: string): Promise<Host> {
+  const before = await readHost(tx.sql, tx.userId, id)
+  refuseTakenName("a computer", name, await otherNames(tx, id), before.name)
+  await tx.sql.run(store, { ...before, name })
+  const host = hostOf({ ...before, name }, tx.now)
+  tx.toOwners({ type: "host.updated", host })
+  return host
+}
+
 export async function unpairHost(tx: Transaction, id: string): Promise<void> {
-  const host = await findHost(tx, id)
-  if (!host) throw notFound("host")
+  const host = await readHost(tx.sql, tx.userId, id)
   for (const agent of await tx.agents.ofHost(id)) {
     if (!agent.deleted) await stopAgent(tx, agent)
     agent.paired = 0
   }
   await tx.sql.run(store, { ...host, ...OFFLINE, paired: 0 })
-  await revokeTokens(tx, "subjectId", id)
+  await revokeTokens(tx, "subjectId", id, REVOKED.unpaired)
+  tx.emit({ type: "linked", subjectId: id, link: null })
   tx.toOwners({ type: "host.removed", hostId: id })
 }
 
-export async function linkHost(tx: Transaction, id: string, link: string): Promise<void> {
-  const host = await findHost(tx, id)
-  if (!host) throw notFound("host")
+/** Gives back the host as it was before. */
+export async function linkHost(tx: Transaction, id: string, link: string, hello: Hello) {
+  const before = await readHost(tx.sql, tx.userId, id)
   await saveHost(tx, {
-    ...host,
+    ...before,
     link,
     relayId: tx.relay.db.relayId,
     lastSeenAt: tx.now,
+    protocol: Math.min(hello.protocol || 1, PROTOCOL_VERSION),
+    instanceId: hello.instanceId ?? null,
+    sandbox: hello.sandbox ? JSON.stringify(hello.sandbox) : null,
   })
+  return before
 }
 
 /** Does nothing when a newer socket has taken over. */

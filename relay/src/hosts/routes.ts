@@ -1,11 +1,21 @@
-import { DONE, wholeList, type Handlers } from "../core/handlers"
-import { listHosts, unpairHost } from "./records"
+import { renameSchema } from "@reins/protocol"
+import { DONE, wholeList, type Call, type Handlers } from "../core/handlers"
+import { listHosts, renameHost, unpairHost } from "./records"
 
 export const hostRoutes = {
   "GET /hosts": async ({ relay, sql, caller }) =>
     wholeList(await listHosts(sql, caller.userId, relay.clock.now())),
+  "PATCH /hosts/:id": ({ write, id, input }) => {
+    const { name } = input(renameSchema)
+    return write((tx) => renameHost(tx, id, name))
+  },
   "DELETE /hosts/:id": async ({ write, id }) => {
     await write((tx) => unpairHost(tx, id))
     return DONE
   },
 } satisfies Handlers
+
+export async function leaveAccount({ write, caller }: Call) {
+  await write((tx) => unpairHost(tx, caller.subjectId))
+  return DONE
+}

@@ -2,6 +2,7 @@ import {
   idSchema,
   LIMITS,
   Refusal,
+  type ComputerRoute,
   type DisplayRoutes,
   type HostRoutes,
   type OpenRoutes,
@@ -9,16 +10,19 @@ import {
 } from "@reins/protocol"
 import type { FastifyInstance, FastifyRequest } from "fastify"
 import { agentRoutes } from "../agents/routes"
+import { computerRoutes } from "../computer/routes"
 import { readAgent } from "../core/agents"
 import type { Caller, Role } from "../core/caller"
 import { DONE, type AllHandlers, type Call, type OpenCall } from "../core/handlers"
 import type { Relay } from "../core/relay"
 import { noteUse } from "../devices/last-use"
-import { hostRoutes } from "../hosts/routes"
+import { hostRoutes, leaveAccount } from "../hosts/routes"
 import { authenticate, bearerOf, isValid } from "../identity/tokens"
-import { messageRoutes } from "../messages/records"
+import { getMessages } from "../messages/history"
+import { questionRoutes } from "../questions/routes"
 import { notFound, parse, signedOut } from "../refusals"
 import { getRequests, requestRoutes } from "../requests/routes"
+import { acceptRestore } from "../restore/records"
 import { ruleRoutes } from "../rules/routes"
 import { getSteps } from "../steps/history"
 import { ACCOUNT_ROUTES, RATE_LIMITED } from "./account-routes"
@@ -33,7 +37,7 @@ const OPEN: AllHandlers<keyof OpenRoutes> = {
 }
 
 export const ROUTES_BY_ROLE: {
-  owner: AllHandlers<keyof OwnerRoutes>
+  owner: AllHandlers<keyof OwnerRoutes | ComputerRoute>
   display: AllHandlers<keyof DisplayRoutes>
   host: AllHandlers<keyof HostRoutes>
 } = {
@@ -42,31 +46,38 @@ export const ROUTES_BY_ROLE: {
     ...hostRoutes,
     ...agentRoutes,
     ...requestRoutes,
-    ...messageRoutes,
+    ...questionRoutes,
+    ...computerRoutes,
     ...ruleRoutes,
     "GET /agents/:id/steps": getSteps,
+    "GET /agents/:id/messages": getMessages,
+    "DELETE /me/restored": ({ write }) => write(acceptRestore),
   },
   display: ACCOUNT_ROUTES.display,
   host: {
     "GET /host/agents/:id/steps": getSteps,
     "GET /host/agents/:id/requests": getRequests,
+    "DELETE /host": leaveAccount,
     ...ACCOUNT_ROUTES.host,
   },
 }
 
-/** Routes that take a photo or rules. Every other body is small. */
-const LARGE_BODY = /\/(item|rules|decision)\b/
+/** Routes that take a photo, rules, a piece of a file or standing instructions. Every other body is small. */
+const LARGE_BODY = /\/(item|rules|decision|upload|settings|agents$)\b/
 const [LARGE_BYTES, SMALL_BYTES] = [LIMITS.photoBytes + 3 * 2 ** 20, 64 * 1024]
+
+/** The path's parameters other than `:id` count as fields of it. */
+function inputOf({ method, query, body, params }: FastifyRequest): unknown {
+  const given = method === "GET" || method === "HEAD" ? query : body
+  const { id, ...fields } = params as Record<string, string>
+  return Object.keys(fields).length > 0 ? { ...(given as object), ...fields } : given
+}
 
 const openCall = (relay: Relay, request: FastifyRequest): OpenCall => ({
   relay,
-  ip: request.ip,
   sql: relay.db.reader,
-  input: (schema) =>
-    parse(
-      schema,
-      request.method === "GET" || request.method === "HEAD" ? request.query : request.body,
-    ),
+  ip: request.ip,
+  input: (schema) => parse(schema, inputOf(request)),
 })
 
 function callBy(caller: Caller, relay: Relay, request: FastifyRequest): Call {

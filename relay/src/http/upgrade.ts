@@ -3,6 +3,7 @@ import type { Duplex } from "node:stream"
 import { BEARER_SUBPROTOCOL, ERROR_STATUS, LIMITS, Refusal, SUBPROTOCOL } from "@reins/protocol"
 import { WebSocketServer } from "ws"
 import type { Relay } from "../core/relay"
+import { whyTokenEnded } from "../identity/ended-tokens"
 import { authenticate, bearerOf } from "../identity/tokens"
 import { DisplaySession } from "../live/display-session"
 import { HostSession } from "../live/host-session"
@@ -48,11 +49,12 @@ export function acceptSockets(relay: Relay) {
 
   async function accept(request: IncomingMessage, socket: Duplex, head: Buffer): Promise<void> {
     const offered = offeredToken(request)
+    const token = bearerOf(request) ?? offered
     try {
       const roles = ROLES_BY_PATH.get(request.url?.split("?")[0] ?? "")
       if (!roles) throw notFound("socket")
       if (isExposed(relay, request.socket)) throw new Refusal("forbidden", "Use HTTPS")
-      const caller = await authenticate(relay.db.reader, bearerOf(request) ?? offered, roles)
+      const caller = await authenticate(relay.db.reader, token, roles)
       if (relay.tasks.closing) throw new Refusal("unavailable", "The relay is shutting down")
       const server = caller.role === "display" ? restricted : trusted
       server.handleUpgrade(request, socket, head, (opened) => {
@@ -61,14 +63,20 @@ export function acceptSockets(relay: Relay) {
       })
     } catch (error) {
       const refusal = asRefusal("Opening a socket", error)
-      if (refusal.code !== "unauthorized" || !offered) return turnAway(socket, refusal)
-      // A browser cannot see a handshake's status, only a close code.
-      restricted.handleUpgrade(request, socket, head, (opened) => new Wire(opened).revoke())
+      if (refusal.code !== "unauthorized" || !token) return turnAway(socket, refusal)
+      const reason = await whyTokenEnded(relay.db.reader, token)
+      if (!reason && !offered) return turnAway(socket, refusal)
+      // A browser cannot see a handshake's status, only a close code. A computer needs the reason.
+      restricted.handleUpgrade(request, socket, head, (opened) => new Wire(opened).revoke(reason))
     }
   }
 
   return (request: IncomingMessage, socket: Duplex, head: Buffer) => {
     socket.on("error", () => socket.destroy())
-    relay.tasks.run("Opening a socket", () => accept(request, socket, head))
+    relay.tasks.run(
+      "Opening a socket",
+      () => accept(request, socket, head),
+      () => socket.destroy(),
+    )
   }
 }

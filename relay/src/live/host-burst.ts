@@ -3,9 +3,12 @@ import { recordReport, retireAgent } from "../agents/reports"
 import { confirmStop } from "../agents/stop"
 import type { Transaction } from "../core/transaction"
 import { recordReceipt } from "../messages/receipts"
+import { closeQuestion, openQuestion } from "../questions/records"
 import { parse } from "../refusals"
+import { amendRequest } from "../requests/amending"
 import { closeForHost, coverByRules } from "../requests/closing"
 import { recordRequest } from "../requests/intake"
+import { recordKeptRules, recordPins } from "../rules/from-host"
 import { confirmRules } from "../rules/syncing"
 import { StepBatch } from "../steps/batch"
 import { errorFrame, fieldOf, idIn } from "./session"
@@ -25,7 +28,7 @@ export async function applyBurst(tx: Transaction, hostId: string, burst: unknown
     } catch (error) {
       if (!(error instanceof Refusal)) throw error
       through = countSchema.safeParse(fieldOf(frame, "n")).data ?? through
-      refuse(tx, hostId, frame, error)
+      if (!(await followsDelete(tx, hostId, frame, error))) refuse(tx, hostId, frame, error)
     }
   }
   await steps.store()
@@ -45,19 +48,39 @@ async function apply(tx: Transaction, hostId: string, event: FromHost, steps: St
       return retireAgent(await own(event.agentId))
     case "request":
       return recordRequest(tx, await own(event.request.agentId), event.request)
+    case "request.amended":
+      return amendRequest(tx, hostId, event)
     case "request.closed":
       return closeForHost(tx, hostId, event.requestId, event.cause)
     case "request.covered":
       return coverByRules(tx, hostId, event)
+    case "question":
+      return openQuestion(tx, await own(event.question.agentId), event.question)
+    case "question.closed":
+      return closeQuestion(tx, hostId, event.questionId)
     case "message.receipt":
       return recordReceipt(tx, hostId, event)
     case "rules.applied":
       return confirmRules(await own(event.agentId), event.version)
+    case "rule.pinned":
+      return recordPins(tx, await own(event.agentId), event)
+    case "rules.kept":
+      return recordKeptRules(tx, await own(event.agentId), event.rules)
     case "stop.done":
       return confirmStop(await own(event.agentId), event.stopId)
     default:
       throw new Refusal("bad_input", "A host says hello only once")
   }
+}
+
+/** A deleted agent's last events were on their way already, so they are no fault. */
+async function followsDelete(tx: Transaction, hostId: string, frame: unknown, { code }: Refusal) {
+  if (code !== "not_found") return false
+  const record = fieldOf(frame, "step") ?? fieldOf(frame, "request") ?? fieldOf(frame, "question")
+  const agentId = idIn(record ?? frame, "agentId")
+  return (await tx.agents.ofHost(hostId)).some(
+    ({ id, deleted }) => deleted && id === (agentId ?? id),
+  )
 }
 
 function refuse(tx: Transaction, hostId: string, frame: unknown, refusal: Refusal): void {

@@ -1,33 +1,44 @@
-import { fromHostSchema, Refusal } from "@reins/protocol"
+import { CLOSE_DUPLICATE_HOST, fromHostSchema, Refusal } from "@reins/protocol"
+import { isDuplicate } from "../hosts/duplicates"
 import { isLinked, linkHost, noteSeen, unlinkHost } from "../hosts/records"
 import { parse } from "../refusals"
 import type { LiveEvent } from "../storage/events"
 import { applyBurst } from "./host-burst"
-import { Session } from "./session"
+import { HostCalls, type Reply } from "./host-calls"
+import { fieldOf, Session } from "./session"
 import { welcome } from "./welcome"
 
 const SEEN_EVERY_MS = 60_000
+/** A close reason is at most 123 bytes. */
+const DUPLICATE = "Another copy of Reins is already connected as this computer"
 
 /** A computer's daemon. It is online from its `hello` until its socket closes. */
 export class HostSession extends Session {
+  private readonly calls = new HostCalls(this.relay, this.userId, this.wire)
   private seenAt = performance.now()
 
   protected async begin(): Promise<void> {}
 
+  override checkPulse(elapsed: number): void {
+    super.checkPulse(elapsed)
+    this.calls.advance()
+  }
+
   protected async handle(burst: unknown[]): Promise<void> {
-    const { userId, subjectId: hostId } = this.caller
     while (!this.live && !this.wire.cutOff && burst.length > 0) await this.greet(burst.shift())
-    if (!this.live || burst.length === 0) return
-    await this.relay.write(userId, async (tx) => {
-      // A newer socket resends the same events, which these must not follow and undo.
-      if (!(await isLinked(tx, hostId, this.link))) return tx.onDelivered(() => this.wire.drop())
-      await applyBurst(tx, hostId, burst)
-    })
+    if (!this.live) return
+    const isReply = (frame: unknown) => fieldOf(frame, "type") === "reply"
+    await this.store(burst.filter((frame) => !isReply(frame)))
+    // Last, so that a caller finds what the host reported before it replied.
+    for (const frame of burst.filter(isReply)) this.passOn(frame)
   }
 
   protected frameFor(event: LiveEvent): string | undefined {
     const hostId = this.caller.subjectId
     if (event.type === "linked" && event.subjectId === hostId && event.link) this.wire.drop()
+    if (event.type === "call" && event.link === this.link) this.calls.begin(event)
+    if (event.type === "probe" && event.link === this.link)
+      this.wire.probe(() => this.calls.answer(event))
     return event.type === "host" && event.hostId === hostId ? event.frame : undefined
   }
 
@@ -45,6 +56,24 @@ export class HostSession extends Session {
     return this.relay.write(userId, (tx) => unlinkHost(tx, subjectId, this.link))
   }
 
+  private async store(events: unknown[]): Promise<void> {
+    if (events.length === 0) return
+    const { userId, subjectId: hostId } = this.caller
+    await this.relay.write(userId, async (tx) => {
+      // A newer socket resends the same events, which these must not follow and undo.
+      if (await isLinked(tx, hostId, this.link)) await applyBurst(tx, hostId, events)
+      else tx.onDelivered(() => this.wire.drop())
+    })
+  }
+
+  private passOn(frame: unknown): void {
+    try {
+      this.calls.reply(parse(fromHostSchema, frame) as Reply)
+    } catch (error) {
+      this.refuse(error)
+    }
+  }
+
   private async greet(frame: unknown): Promise<void> {
     let hello
     try {
@@ -53,10 +82,10 @@ export class HostSession extends Session {
     } catch (error) {
       return this.refuse(error)
     }
-    const hostId = this.caller.subjectId
-    await this.goLive(async (tx) => {
-      await linkHost(tx, hostId, this.link)
-      return welcome(tx, hostId, hello)
-    })
+    if (await isDuplicate(this.relay, this.caller, hello))
+      return this.wire.close(CLOSE_DUPLICATE_HOST, DUPLICATE)
+    await this.goLive(async (tx) =>
+      welcome(tx, await linkHost(tx, this.caller.subjectId, this.link, hello), hello),
+    )
   }
 }

@@ -1,4 +1,10 @@
-import { fromPhoneSchema, isoTime, Refusal, type FromPhone } from "@reins/protocol"
+import {
+  fromPhoneSchema,
+  isoTime,
+  PROTOCOL_VERSION,
+  Refusal,
+  type FromPhone,
+} from "@reins/protocol"
 import { passOnUnstored, stopAgent } from "../agents/stop"
 import { listAgents } from "../core/agents"
 import type { Transaction } from "../core/transaction"
@@ -6,7 +12,9 @@ import { noteUse } from "../devices/last-use"
 import { listDisplays } from "../displays/records"
 import { listHosts } from "../hosts/records"
 import { readUser } from "../identity/users"
-import { interruptFor, sendMessage, takeBack } from "../messages/sending"
+import { sendMessage } from "../messages/sending"
+import { interruptFor, takeBack } from "../messages/unread"
+import { listQuestions } from "../questions/records"
 import { parse, signedOut } from "../refusals"
 import { decide } from "../requests/decisions"
 import { findRequest, listPending, requestFrame, requestOf } from "../requests/records"
@@ -34,6 +42,8 @@ export class PhoneSession extends Session {
         agents: await listAgents(sql, userId),
         displays: await listDisplays(sql, userId),
         pendingIds: [...this.owed],
+        questions: await listQuestions(sql, userId),
+        protocol: PROTOCOL_VERSION,
         deviceId: this.caller.device?.id,
       }
     })
@@ -62,6 +72,9 @@ export class PhoneSession extends Session {
 
   protected frameFor(event: LiveEvent): string | undefined {
     if (event.type === "steps" || event.type === "draft") return this.feed.framesFor(event)
+    if (event.type === "device.renamed" && event.device.id === this.caller.device?.id) {
+      this.caller.device = event.device
+    }
     if (event.type !== "owners") return undefined
     if (event.requestId) this.owed.delete(event.requestId)
     return event.frame
@@ -100,7 +113,9 @@ export class PhoneSession extends Session {
       case "decision":
         return this.write((tx) => decide(tx, frame.requestId, frame))
       case "message":
-        return this.write((tx) => sendMessage(tx, frame))
+        return this.write(async (tx) =>
+          sendMessage(tx, await tx.agents.require(frame.agentId), frame),
+        )
       case "message.interrupt":
         return this.write((tx) => interruptFor(tx, frame.id))
       case "message.takeBack":
@@ -121,10 +136,14 @@ export class PhoneSession extends Session {
   }
 
   private write(work: (tx: Transaction) => Promise<unknown>): Promise<unknown> {
-    return this.relay.write(this.caller.userId, (tx) => {
-      // It may have been revoked while it waited for its turn.
-      if (this.wire.cutOff) throw signedOut()
-      return work(tx)
-    })
+    return this.relay.write(
+      this.caller.userId,
+      (tx) => {
+        // It may have been revoked while it waited for its turn.
+        if (this.wire.cutOff) throw signedOut()
+        return work(tx)
+      },
+      this.caller.device,
+    )
   }
 }

@@ -44,6 +44,11 @@ export class Wire {
     return new Promise((resolve) => this.socket.send(message, () => setImmediate(resolve)))
   }
 
+  /** Calls back if the other end still answers. */
+  probe(onAnswer: () => void): void {
+    if (this.open) this.socket.once("pong", onAnswer).ping()
+  }
+
   /** Time is counted in ticks, so that a relay which was itself held up blames nobody. */
   checkPulse(elapsed: number): void {
     const before = this.silentFor

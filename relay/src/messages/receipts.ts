@@ -2,7 +2,7 @@ import type { HostEvent, OutboundMessage } from "@reins/protocol"
 import type { Deadline } from "../core/deadline"
 import type { Transaction } from "../core/transaction"
 import { query } from "../storage/query"
-import { findMessage, listSending, messageOf, saveMessage } from "./records"
+import { findMessage, listSending, messageOf, saveMessage, type MessageRow } from "./records"
 
 /** Receipts only move a message forward. A late one shows that it did arrive in time. */
 export async function recordReceipt(
@@ -28,7 +28,10 @@ export async function recordReceipt(
   await saveMessage(tx, { ...row, takingBack }, message)
 }
 
-export const messageDeadline: Deadline = {
+/** `onFailed` is called for each message that ran out of time. */
+export const messageDeadline = (
+  onFailed: (tx: Transaction, row: MessageRow) => Promise<void>,
+): Deadline => ({
   earliest: query((db) =>
     db
       .selectFrom("messages")
@@ -39,8 +42,9 @@ export const messageDeadline: Deadline = {
   ),
   async settle(tx) {
     for (const row of await listSending(tx)) {
-      if (tx.now >= row.deliverBy)
-        await saveMessage(tx, row, { ...messageOf(row), state: "failed" })
+      if (tx.now < row.deliverBy) continue
+      await saveMessage(tx, row, { ...messageOf(row), state: "failed" })
+      await onFailed(tx, row)
     }
   },
-}
+})

@@ -1,12 +1,10 @@
-import { pageQuerySchema, type OutboundMessage } from "@reins/protocol"
-import type { Handlers } from "../core/handlers"
+import type { OutboundMessage } from "@reins/protocol"
 import type { Transaction } from "../core/transaction"
-import { bytesOf, inSpan, readPage, spanOf, type Span } from "../storage/paging"
-import { columns, query, type Builder, type Params } from "../storage/query"
+import { columns, query, type Params } from "../storage/query"
 import type { Tables } from "../storage/tables"
 
 export type MessageRow = Tables["messages"]
-const MUTABLE = ["position", "deliverBy", "takingBack", "body"] as const
+const MUTABLE = ["position", "deliverBy", "takingBack", "retries", "body"] as const
 
 const byId = query((db, param: Params<{ userId: string; id: string }>) =>
   db
@@ -58,23 +56,3 @@ export async function saveMessage(
   await tx.sql.run(store, { ...row, deliverBy, body: JSON.stringify(message) })
   announceMessage(tx, message)
 }
-
-export const messageRoutes = {
-  "GET /agents/:id/messages": async ({ sql, readAgent, input }) => {
-    const agent = await readAgent()
-    const sent = (db: Builder, span: Span) =>
-      db
-        .selectFrom("messages")
-        .where("agentKey", "=", agent.key)
-        .where(inSpan("position", span))
-        .orderBy("position", span.order)
-        .limit(span.limit)
-    const { rows, next } = await readPage(
-      spanOf(input(pageQuerySchema), "desc"),
-      (span) =>
-        sql.once((db) => sent(db, span).select(["position as place", bytesOf("body").as("size")])),
-      (span) => sql.once((db) => sent(db, span).select("body")),
-    )
-    return { items: rows.map(messageOf), next }
-  },
-} satisfies Handlers

@@ -3,13 +3,18 @@ import {
   type CloseCause,
   type HostEvent,
   type HostOrder,
+  type NamedRules,
   type RequestOutcome,
+  type RequestStatus,
 } from "@reins/protocol"
 import { isStopped, type AgentRow } from "../core/agents"
 import type { Deadline } from "../core/deadline"
 import type { Transaction } from "../core/transaction"
+import type { PlacedOrder } from "../messages/orders"
 import { countHits, rulesStillAnswer, uncountHits } from "../rules/hits"
-import { query, type Params } from "../storage/query"
+import { nameRules } from "../rules/wording"
+import { flag } from "../storage/columns"
+import { columns, query, type Params } from "../storage/query"
 import {
   findRequestState,
   listPending,
@@ -33,37 +38,48 @@ export const closedBy = (closeCause: CloseCause): RequestOutcome => ({
   closeCause,
 })
 
-const overwrite = query((db, param: Params<Pick<RequestRow, "key" | "status" | "outcome">>) =>
-  db
-    .updateTable("requests")
-    .set({ status: param("status"), outcome: param("outcome") })
-    .where("key", "=", param("key"))
-    .returningAll(),
+const overwrite = query(
+  (db, param: Params<Pick<RequestRow, "key" | "status" | "outcome" | "missed">>) =>
+    db
+      .updateTable("requests")
+      .set(columns(param, ["status", "outcome", "missed"]))
+      .where("key", "=", param("key"))
+      .returningAll(),
 )
 
-/** Tells everyone of a request's new state, and gives it back. */
-export function announceOutcome(tx: Transaction, agent: AgentRow, row: RequestRow) {
+export const isMissed = ({ closeCause }: RequestOutcome) => flag(closeCause === "timed_out")
+
+/** Tells everyone of the outcome in `row`, and gives the request back. */
+export async function announceOutcome(
+  tx: Transaction,
+  agent: AgentRow,
+  row: RequestRow,
+  before: RequestStatus,
+) {
   const request = requestOf(row)
   tx.toOwners({ type: "request.updated", request })
   tx.toHost(agent.hostId, { type: "decision", requestId: row.id, ...outcomeOf(row) })
+  if (before === "pending") {
+    agent.pendingCount--
+    await tx.reach({ type: "request.closed", agent, request })
+  }
   return request
 }
 
 async function settle(
   tx: Transaction,
   agent: AgentRow,
-  before: Pick<RequestRow, "key" | "status">,
+  { key, status }: Pick<RequestRow, "key" | "status">,
   outcome: RequestOutcome,
-  at = tx.now,
+  { at = tx.now, rules }: { at?: number; rules?: NamedRules } = {},
 ) {
-  const { key, status } = before
   const row = await tx.sql.first(overwrite, {
     key,
     status: outcome.status,
-    outcome: storedOutcome(outcome, at),
+    outcome: storedOutcome({ ...outcome, device: tx.device }, at, rules),
+    missed: isMissed(outcome),
   })
-  if (status === "pending") agent.pendingCount--
-  if (row) announceOutcome(tx, agent, row)
+  if (row) await announceOutcome(tx, agent, row, status)
 }
 
 export async function closePending(
@@ -101,18 +117,20 @@ export async function coverByRules(
   const request = await findRequestState(tx.sql, tx.userId, event.requestId)
   const agent = await tx.agents.owning(request, "request", hostId)
   if (request?.status !== "pending" || tx.now >= request.expiresAt) return
+  if ((event.revision ?? request.revision) !== request.revision) return
   const ruleIds = [...new Set(event.ruleIds)]
   if (!(await rulesStillAnswer(tx, agent, ruleIds, { ...event, actionType: request.actionType })))
     return
+  const rules = await nameRules(tx, agent, ruleIds)
   const status = event.allow ? "auto_allowed" : "denied"
-  await settle(tx, agent, request, { ...NO_ANSWER, status, decidedBy: "rule", ruleIds })
+  await settle(tx, agent, request, { ...NO_ANSWER, status, decidedBy: "rule", ruleIds }, { rules })
   await countHits(tx, agent, request.key, ruleIds, tx.now)
 }
 
 /** Answers what a returning host still waits on, and closes what it does not. */
 export async function missedDecisions(tx: Transaction, agents: AgentRow[], awaited: Set<string>) {
   for (const agent of agents) await closePending(tx, agent, "run_ended", awaited)
-  const orders: HostOrder[] = []
+  const [plain, withNotes]: [HostOrder[], PlacedOrder[]] = [[], []]
   for (const requestId of awaited) {
     const request = await findRequestState(tx.sql, tx.userId, requestId)
     const agent = agents.find(({ key }) => key === request?.agentKey)
@@ -125,9 +143,12 @@ export async function missedDecisions(tx: Transaction, agents: AgentRow[], await
       await closeForHost(tx, agent.hostId, requestId, cause)
       outcome = closedBy(cause)
     }
-    if (outcome.status !== "pending") orders.push({ type: "decision", requestId, ...outcome })
+    if (outcome.status === "pending") continue
+    const order = { type: "decision", requestId, ...outcome } as const
+    if (request.notePosition === null) plain.push(order)
+    else withNotes.push({ position: request.notePosition, order })
   }
-  return orders
+  return { plain, withNotes }
 }
 
 export const requestDeadline: Deadline = {
@@ -142,7 +163,7 @@ export const requestDeadline: Deadline = {
   async settle(tx) {
     for (const request of await listPending(tx.sql, tx.userId)) {
       const agent = tx.now >= request.expiresAt && (await tx.agents.byKey(request.agentKey))
-      if (agent) await settle(tx, agent, request, closedBy("timed_out"), request.expiresAt)
+      if (agent) await settle(tx, agent, request, closedBy("timed_out"), { at: request.expiresAt })
     }
   },
 }

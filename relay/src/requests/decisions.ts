@@ -3,64 +3,60 @@ import {
   Refusal,
   type ApprovalRequest,
   type decisionSchema,
-  type RequestOutcome,
 } from "@reins/protocol"
 import { withScriptPins } from "@reins/rules"
 import type { z } from "zod"
 import type { Transaction } from "../core/transaction"
 import { saveDrafts } from "../rules/saving"
-import { query, type Params } from "../storage/query"
+import { columns, query, type Params } from "../storage/query"
 import { announceOutcome, NO_ANSWER } from "./closing"
 import { findRequestState, requestOf, storedOutcome, type RequestRow } from "./records"
 
+type Claim = Pick<RequestRow, "userId" | "id" | "status" | "outcome"> & { now: number }
+
 /** The one conditional write: whoever it finds a row for has won. */
-const claim = query(
-  (
-    db,
-    param: Params<
-      Pick<RequestRow, "userId" | "id" | "status" | "outcome"> & { now: number; from: "pending" }
-    >,
-  ) =>
-    db
-      .updateTable("requests")
-      .set({ status: param("status"), outcome: param("outcome") })
-      .where("userId", "=", param("userId"))
-      .where("id", "=", param("id"))
-      .where("status", "=", param("from"))
-      .where("expiresAt", ">", param("now"))
-      .returningAll(),
+const claim = query((db, param: Params<Claim>) =>
+  db
+    .updateTable("requests")
+    .set(columns(param, ["status", "outcome"]))
+    .where("userId", "=", param("userId"))
+    .where("id", "=", param("id"))
+    // Bound, so that the database does not take its index of pending requests for this.
+    .where("status", "=", "pending")
+    .where("expiresAt", ">", param("now"))
+    .returningAll(),
+)
+const placeNote = query((db, param: Params<Pick<RequestRow, "key" | "notePosition">>) =>
+  db
+    .updateTable("requests")
+    .set({ notePosition: param("notePosition") })
+    .where("key", "=", param("key")),
 )
 
+/** A refusal undoes all of it, so a rule is saved only with the answer that won. */
 export async function decide(
   tx: Transaction,
   id: string,
   decision: z.output<typeof decisionSchema>,
 ): Promise<ApprovalRequest> {
-  const { sql, userId, now } = tx
-  const { allow, ruleDraft, note = null } = decision
+  const { sql, userId, now, device } = tx
+  const { allow, ruleDraft, note = null, revision } = decision
   if (allow && note) throw new Refusal("bad_input", "note: Only a denial takes a note")
   const status = allow ? "allowed" : "denied"
-  const outcome: RequestOutcome = { ...NO_ANSWER, status, decidedBy: "user", note }
+  const outcome = storedOutcome({ ...NO_ANSWER, status, decidedBy: "user", note, device }, now)
 
-  const row = await sql.first(claim, {
-    userId,
-    id,
-    now,
-    from: "pending",
-    status,
-    outcome: storedOutcome(outcome, now),
-  })
+  const row = await sql.first(claim, { userId, id, now, status, outcome })
   const agent = await tx.agents.owning(row ?? (await findRequestState(sql, userId, id)), "request")
   if (!row) throw new Refusal("already_decided", ALREADY_DECIDED)
-  agent.pendingCount--
+  if (allow && (revision ?? row.revision) !== row.revision) {
+    throw new Refusal("changed", "This request now shows more than you saw. Look at it again.")
+  }
+  if (note) await sql.run(placeNote, { key: row.key, notePosition: ++agent.sendCount })
 
   if (ruleDraft) {
     const request = requestOf(row)
-    await saveDrafts(
-      tx,
-      agent,
-      ruleDraft.map((draft) => withScriptPins(draft, request, request.scene)),
-    )
+    const drafts = ruleDraft.map((draft) => withScriptPins(draft, request, request.scene))
+    await saveDrafts(tx, agent, drafts)
   }
-  return announceOutcome(tx, agent, row)
+  return announceOutcome(tx, agent, row, "pending")
 }

@@ -9,9 +9,10 @@ import {
 import { sql } from "kysely"
 import type { z } from "zod"
 import type { AgentRow } from "../core/agents"
+import { addFormerRules } from "../rules/wording"
 import { bytesOf, inSpan, readPage, spanOf, type Span } from "../storage/paging"
 import { query, type Builder, type Params, type Sql } from "../storage/query"
-import { requestOf } from "./records"
+import { NO_PREVIEW, requestOf } from "./records"
 
 const DAY = 24 * 60 * 60_000
 
@@ -38,17 +39,17 @@ export async function listRequests(
     }
     return requests.orderBy("key", span.order).limit(span.limit)
   }
-  const preview = brief ? sql<string>`'""'` : sql.ref<string>("preview")
+  const preview = brief ? NO_PREVIEW : sql.ref<string>("preview")
   const size = sql<number>`${bytesOf("body")} + octet_length(${preview})`
   const { rows, next } = await readPage(
     spanOf(filter, "desc"),
     (span) => on.once((db) => matching(db, span).select(["key as place", size.as("size")])),
     (span) =>
       on.once((db) =>
-        matching(db, span).select(["status", "outcome", "body", preview.as("preview")]),
+        matching(db, span).select(["status", "outcome", "body", "missed", preview.as("preview")]),
       ),
   )
-  return { items: rows.map(requestOf), next }
+  return { items: await addFormerRules(on, agent.userId, rows.map(requestOf)), next }
 }
 
 const countsByDay = query((db, param: Params<{ agentKey: number; start: number }>) =>

@@ -9,9 +9,10 @@ import {
 import { isStopped, type AgentRow } from "../core/agents"
 import type { Transaction } from "../core/transaction"
 import { countHits } from "../rules/hits"
+import { nameRules } from "../rules/wording"
 import { flag } from "../storage/columns"
 import { columns, query, type Params } from "../storage/query"
-import { closedBy, NO_ANSWER } from "./closing"
+import { closedBy, isMissed, NO_ANSWER } from "./closing"
 import {
   findRequestState,
   requestFrame,
@@ -34,9 +35,10 @@ const FIELDS = [
   "body",
   "preview",
   "missed",
+  "revision",
 ] as const
 
-const insert = query((db, param: Params<Omit<RequestRow, "key">>) =>
+const insert = query((db, param: Params<Omit<RequestRow, "key" | "notePosition">>) =>
   db
     .insertInto("requests")
     .values(columns(param, FIELDS))
@@ -81,7 +83,9 @@ export async function recordRequest(tx: Transaction, agent: AgentRow, sent: Appr
       ? null
       : Math.min(now, dismissed ? expiresAt : Date.parse(sent.decidedAt ?? sent.createdAt))
 
-  const { status: _, decidedBy, ruleId, ruleIds, decidedAt: __, closeCause, note, ...asked } = sent
+  const { status: _, decidedBy, ruleId, ruleIds, decidedAt: __, closeCause, note, ...rest } = sent
+  const { device, missed, ...asked } = rest
+  const rules = sent.rules ?? (await nameRules(tx, agent, outcome.ruleIds))
   const times = { createdAt: isoTime(createdAt), expiresAt: isoTime(expiresAt) }
   const row = {
     userId,
@@ -93,9 +97,10 @@ export async function recordRequest(tx: Transaction, agent: AgentRow, sent: Appr
     automatic: flag(outcome.decidedBy === "rule"),
     createdAt,
     expiresAt,
-    outcome: storedOutcome(outcome, decidedAt),
+    outcome: storedOutcome(outcome, decidedAt, rules),
     body: JSON.stringify({ ...asked, ...times, preview: { kind: sent.preview.kind, body: "" } }),
-    missed: flag(false),
+    missed: isMissed(outcome),
+    revision: sent.revision ?? 0,
     preview: JSON.stringify(sent.preview.body),
   }
   const inserted = await sql.first(insert, row)

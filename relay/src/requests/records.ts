@@ -1,40 +1,49 @@
-import {
-  isoTime,
-  type ApprovalRequest,
-  type Preview,
-  type RequestOutcome,
-  type ToPhone,
-} from "@reins/protocol"
+import type { ApprovalRequest, NamedRules, Preview, RequestOutcome, ToPhone } from "@reins/protocol"
 import { sql, type Selectable } from "kysely"
+import { agentByKey, isVisible } from "../core/agents"
+import { notFound } from "../refusals"
+import { isoOrNull } from "../storage/columns"
 import { query, type Builder, type Params, type Sql } from "../storage/query"
 import type { Tables } from "../storage/tables"
 
 export type RequestRow = Selectable<Tables["requests"]>
-export type StoredOutcome = Omit<RequestOutcome, "status"> &
-  Pick<ApprovalRequest, "ruleId" | "decidedAt">
+type StoredOutcome = Omit<RequestOutcome, "status" | "revision"> &
+  Pick<ApprovalRequest, "ruleId" | "decidedAt" | "rules">
 
-export function storedOutcome(outcome: RequestOutcome, decidedAt: number | null): string {
-  const { decidedBy, ruleIds, closeCause, note } = outcome
+export function storedOutcome(
+  outcome: RequestOutcome,
+  decidedAt: number | null,
+  rules?: NamedRules,
+): string {
+  const { decidedBy, ruleIds, closeCause, note, device } = outcome
   const stored: StoredOutcome = {
     decidedBy,
     ruleId: ruleIds[0] ?? null,
     ruleIds,
     closeCause,
     note,
-    decidedAt: decidedAt === null ? null : isoTime(decidedAt),
+    decidedAt: isoOrNull(decidedAt),
+    device,
+    rules,
   }
   return JSON.stringify(stored)
 }
 
-export function outcomeOf(row: Pick<RequestRow, "status" | "outcome">): RequestOutcome {
-  const { decidedBy, ruleIds, closeCause, note } = JSON.parse(row.outcome) as StoredOutcome
-  return { status: row.status, decidedBy, ruleIds, closeCause, note }
+export function outcomeOf(
+  row: Pick<RequestRow, "status" | "outcome" | "revision">,
+): RequestOutcome {
+  const { decidedBy, ruleIds, closeCause, note, device } = JSON.parse(row.outcome) as StoredOutcome
+  const revision = row.revision || undefined
+  return { status: row.status, decidedBy, ruleIds, closeCause, note, device, revision }
 }
 
-export function requestOf(row: Pick<RequestRow, "status" | "outcome" | "body" | "preview">) {
+export function requestOf(
+  row: Pick<RequestRow, "status" | "outcome" | "body" | "preview" | "missed">,
+): ApprovalRequest {
   const request = JSON.parse(row.body) as ApprovalRequest
   request.preview.body = JSON.parse(row.preview) as Preview["body"]
   request.status = row.status
+  if (row.missed) request.missed = true
   return Object.assign(request, JSON.parse(row.outcome) as StoredOutcome)
 }
 
@@ -45,6 +54,9 @@ export const requestFrame = (request: ApprovalRequest): ToPhone => ({
 
 /** Written out, not bound, so that the database can use its index of pending requests. */
 export const PENDING = sql.lit("pending" as const)
+
+/** In place of the column, for lists. */
+export const NO_PREVIEW = sql.lit(JSON.stringify(""))
 
 const byId = (db: Builder, param: Params<{ userId: string; id: string }>) =>
   db.selectFrom("requests").where("userId", "=", param("userId")).where("id", "=", param("id"))
@@ -61,6 +73,8 @@ const state = query((db, param: Params<{ userId: string; id: string }>) =>
     "status",
     "expiresAt",
     "outcome",
+    "revision",
+    "notePosition",
   ]),
 )
 const pending = query((db, param: Params<{ userId: string }>) =>
@@ -82,4 +96,15 @@ export async function listPending(on: Sql, userId: string) {
   return (await on.all(pending, { userId })).sort(
     (a, b) => a.createdAt - b.createdAt || a.key - b.key,
   )
+}
+
+/** The visible agent of a request that is being read outside a transaction. */
+export async function requireAgentOf(
+  on: Sql,
+  userId: string,
+  request: { agentKey: number } | undefined,
+) {
+  const agent = request && (await on.first(agentByKey, { userId, key: request.agentKey }))
+  if (!isVisible(agent)) throw notFound("request")
+  return agent
 }

@@ -1,10 +1,15 @@
-import { dayCountQuerySchema, decisionSchema, requestQuerySchema } from "@reins/protocol"
-import { agentByKey, isVisible } from "../core/agents"
+import {
+  dayCountQuerySchema,
+  decisionSchema,
+  pageQuerySchema,
+  requestQuerySchema,
+} from "@reins/protocol"
 import { wholeList, type Call, type Handlers } from "../core/handlers"
-import { notFound } from "../refusals"
+import { addFormerRules } from "../rules/wording"
 import { decide } from "./decisions"
 import { countDays, listRequests } from "./history"
-import { findRequest, requestOf } from "./records"
+import { dismissRequest, listMissed, retryRequest } from "./missed"
+import { findRequest, requestOf, requireAgentOf } from "./records"
 
 export const getRequests = async ({ sql, readAgent, input }: Call) =>
   listRequests(sql, await readAgent(), input(requestQuerySchema))
@@ -17,12 +22,14 @@ export const requestRoutes = {
     ),
   "GET /requests/:id": async ({ sql, caller: { userId }, id }) => {
     const row = await findRequest(sql, userId, id)
-    if (!row || !isVisible(await sql.first(agentByKey, { userId, key: row.agentKey })))
-      throw notFound("request")
-    return requestOf(row)
+    await requireAgentOf(sql, userId, row)
+    return (await addFormerRules(sql, userId, [requestOf(row!)]))[0]!
   },
   "POST /requests/:id/decision": ({ write, id, input }) => {
     const decision = input(decisionSchema)
     return write((tx) => decide(tx, id, decision))
   },
+  "GET /missed": ({ sql, caller, input }) => listMissed(sql, caller.userId, input(pageQuerySchema)),
+  "POST /requests/:id/dismiss": ({ write, id }) => write((tx) => dismissRequest(tx, id)),
+  "POST /requests/:id/retry": ({ write, id }) => write((tx) => retryRequest(tx, id)),
 } satisfies Handlers

@@ -4,7 +4,9 @@ import type { AgentRow } from "../core/agents"
 import type { Transaction } from "../core/transaction"
 import { bytesOf } from "../storage/paging"
 import { columns, query, type Params } from "../storage/query"
-import { keptUntil, listedRules, ruleOf, type RuleRow } from "./records"
+import { identityOf, keptUntil, listedRules, ruleOf, termsOf, type RuleRow } from "./records"
+import { resendRules } from "./syncing"
+import { mayBeGiven, withholdsAllows } from "./withholding"
 
 /** A host takes an agent's whole set in one socket message, which has to fit. */
 const BYTES_PER_AGENT = 8 * 2 ** 20
@@ -17,6 +19,13 @@ const store = query((db, param: Params<RuleRow>) =>
     .insertInto("rules")
     .values(columns(param, [...FIXED, ...MUTABLE]))
     .onConflict((conflict) => conflict.column("id").doUpdateSet(columns(param, MUTABLE))),
+)
+const withoutIdentity = query((db, param: Params<{ key: number }>) =>
+  db
+    .selectFrom("rules")
+    .selectAll()
+    .where("agentKey", "=", param("key"))
+    .where("identity", "=", ""),
 )
 const totals = query((db, param: Params<{ agentKey: number }>) =>
   listedRules(db, param("agentKey")).select([
@@ -31,11 +40,19 @@ export class RulesEdit {
   private readonly changed = new Map<string, Rule>()
   private readonly removed: string[] = []
 
-  constructor(
+  private constructor(
     readonly tx: Transaction,
     readonly agent: AgentRow,
+    private readonly withheldAllows: boolean,
   ) {
     this.version = agent.rulesVersion + 1
+  }
+
+  static async begin(tx: Transaction, agent: AgentRow): Promise<RulesEdit> {
+    for (const row of await tx.sql.all(withoutIdentity, agent)) {
+      await tx.sql.run(store, { ...row, identity: identityOf(termsOf(row)) })
+    }
+    return new RulesEdit(tx, agent, await withholdsAllows(tx, agent))
   }
 
   async put(row: RuleRow): Promise<Rule> {
@@ -50,7 +67,7 @@ export class RulesEdit {
     this.removed.push(row.id)
   }
 
-  /** Refuses, and so undoes the change, if the agent now has too many rules. */
+  /** Refuses, and so undoes the transaction, if the agent now has too many rules. */
   async checkLimits(): Promise<void> {
     if (this.changed.size === 0) return
     const { count, bytes } = (await this.tx.sql.first(totals, { agentKey: this.agent.key }))!
@@ -60,13 +77,33 @@ export class RulesEdit {
       throw new Refusal("over_limit", "An agent's rules are at most 8 MB together")
   }
 
-  announce(): void {
-    const { tx, agent, version, removed } = this
-    if (this.changed.size === 0 && removed.length === 0) return
+  async announce(): Promise<void> {
+    const { tx, agent, removed } = this
+    const put = [...this.changed.values()]
+    if (put.length === 0 && removed.length === 0) return
+    await this.tellHost(put)
+    if (agent.paired) tx.toOwners({ type: "rules.changed", agentId: agent.id, put, removed })
+  }
+
+  private async tellHost(changed: Rule[]): Promise<void> {
+    const { tx, agent, version } = this
+    const withholding = await withholdsAllows(tx, agent)
+    if (withholding !== this.withheldAllows) return resendRules(tx, agent)
     agent.rulesVersion = version
-    const update = { agentId: agent.id, put: [...this.changed.values()], removed }
-    tx.toHost(agent.hostId, { type: "rules", version, replace: false, ...update })
-    if (agent.paired) tx.toOwners({ type: "rules.changed", ...update })
+    if (!agent.link) return
+    agent.sentRulesVersion = version
+    const put = changed.filter((rule) => mayBeGiven(agent, rule, withholding))
+    // The host may hold an earlier wording of a rule that it cannot be given now.
+    const withheld = changed.filter((rule) => !mayBeGiven(agent, rule, withholding))
+    const removed = [...this.removed, ...withheld.map(({ id }) => id)]
+    tx.toHost(agent.hostId, {
+      type: "rules",
+      agentId: agent.id,
+      version,
+      replace: false,
+      put,
+      removed,
+    })
   }
 
   private async store(edited: RuleRow): Promise<RuleRow> {
@@ -82,9 +119,9 @@ export async function editRules<Result>(
   agent: AgentRow,
   work: (edit: RulesEdit) => Promise<Result>,
 ) {
-  const edit = new RulesEdit(tx, agent)
+  const edit = await RulesEdit.begin(tx, agent)
   const result = await work(edit)
   await edit.checkLimits()
-  edit.announce()
+  await edit.announce()
   return result
 }

@@ -41,11 +41,11 @@ async function editEach(
   for (const row of rows) {
     const agent = await tx.agents.byKey(row.agentKey)
     if (!agent) continue
-    const edit = edits.get(agent.key) ?? new RulesEdit(tx, agent)
+    const edit = edits.get(agent.key) ?? (await RulesEdit.begin(tx, agent))
     edits.set(agent.key, edit)
     await apply(edit, row)
   }
-  for (const edit of edits.values()) edit.announce()
+  for (const edit of edits.values()) await edit.announce()
 }
 
 /** Pro has lapsed. A temporary ask or deny rule runs on, since ending it would approve more. */

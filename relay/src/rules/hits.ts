@@ -1,10 +1,10 @@
 import type { ActionType } from "@reins/protocol"
-import { refusalOf } from "@reins/rules"
 import type { AgentRow } from "../core/agents"
 import type { Transaction } from "../core/transaction"
 import { columns, query, type Params } from "../storage/query"
 import type { Tables } from "../storage/tables"
 import { findRule, isActive, ruleOf, termsOf, type RuleRow } from "./records"
+import { withholdsAllows } from "./withholding"
 
 type Hit = Tables["ruleHits"]
 
@@ -82,7 +82,8 @@ export async function rulesStillAnswer(
   ruleIds: string[],
   { allow, actionType }: { allow: boolean; actionType: ActionType },
 ) {
-  if (allow && refusalOf({ actionType, pattern: "*" })) return false
+  const eachTime = actionType === "purchase" || actionType === "file_delete"
+  if (allow && (eachTime || (await withholdsAllows(tx, agent)))) return false
   for (const id of ruleIds) {
     const row = await findRule(tx, id)
     if (row?.agentKey !== agent.key || !isActive(row, tx.now)) return false

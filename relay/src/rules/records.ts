@@ -1,7 +1,16 @@
-import { DURATIONS, isoTime, type Page, type Rule, type RuleDraft } from "@reins/protocol"
+import {
+  DURATIONS,
+  isoTime,
+  type DeviceRef,
+  type Page,
+  type Rule,
+  type RuleDraft,
+} from "@reins/protocol"
+import { ruleKey } from "@reins/rules"
 import type { Selectable } from "kysely"
 import type { AgentRow } from "../core/agents"
 import type { Transaction } from "../core/transaction"
+import { sha256 } from "../sha256"
 import { isoOrNull } from "../storage/columns"
 import { bytesOf, inSpan, readPage, spanOf, type PageQuery, type Span } from "../storage/paging"
 import { query, type Builder, type Operand, type Params, type Sql } from "../storage/query"
@@ -11,12 +20,25 @@ export type RuleRow = Omit<Selectable<Tables["rules"]>, "key" | "formerBody">
 /** What a rule says, apart from how long it lasts. */
 export type Terms = Omit<RuleDraft, "minutes"> & Pick<Rule, "effect">
 
-export const termsOf = (row: RuleRow) => JSON.parse(row.body) as Terms
+const bodyOf = ({ body }: { body: string }) => JSON.parse(body) as Terms & Pick<Rule, "device">
+
+export function termsOf(row: { body: string }): Terms {
+  const { device: _, ...terms } = bodyOf(row)
+  return terms
+}
+
+export const identityOf = (terms: Terms) => sha256(ruleKey(terms))
+
+/** The columns that hold what a rule says, and who saved it. */
+export const storedTerms = (terms: Terms, device: DeviceRef | undefined) => ({
+  identity: identityOf(terms),
+  body: JSON.stringify({ ...terms, device }),
+})
 
 export const ruleOf = (agent: AgentRow, row: RuleRow): Rule => ({
   id: row.id,
   agentId: agent.id,
-  ...termsOf(row),
+  ...bodyOf(row),
   kind: row.expiresAt === null ? "always" : "temporary",
   expiresAt: isoOrNull(row.expiresAt),
   createdAt: isoTime(row.createdAt),
@@ -41,6 +63,14 @@ const byId = query((db, param: Params<{ userId: string; id: string }>) =>
     .where("id", "=", param("id"))
     .where("userId", "=", param("userId")),
 )
+
+const wholeSet = query((db, param: Params<{ key: number }>) =>
+  listedRules(db, param("key")).selectAll().orderBy("key"),
+)
+
+export async function allRulesOf({ sql }: Transaction, agent: AgentRow): Promise<Rule[]> {
+  return (await sql.all(wholeSet, agent)).map((row) => ruleOf(agent, row))
+}
 
 /** A deleted one too. */
 export const findRule = ({ sql, userId }: Transaction, id: string) =>

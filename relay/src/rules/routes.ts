@@ -22,9 +22,7 @@ export const ruleRoutes = {
       wholeList(await saveDrafts(tx, agent, input(batchSchema).drafts)),
     ),
   "POST /agents/:id/rules/copy": ({ withAgent, input }) =>
-    withAgent(async (tx, agent) =>
-      wholeList(await copyRules(tx, agent, input(ruleCopySchema).ruleIds)),
-    ),
+    withAgent(async (tx, agent) => wholeList(await copyRules(tx, agent, input(ruleCopySchema)))),
   "PATCH /rules/:id": ({ write, id, input }) =>
     write((tx) => editRule(tx, id, input(rulePatchSchema))),
   "DELETE /rules/:id": async ({ write, id }) => {

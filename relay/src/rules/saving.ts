@@ -1,19 +1,28 @@
 import { randomUUID } from "node:crypto"
 import { isDeepStrictEqual } from "node:util"
-import { Refusal, type Rule, type RuleDraft, type RulePatch } from "@reins/protocol"
-import { refusalOf, ruleKey } from "@reins/rules"
-import type { AgentRow } from "../core/agents"
+import {
+  Refusal,
+  type Rule,
+  type ruleCopySchema,
+  type RuleDraft,
+  type RulePatch,
+} from "@reins/protocol"
+import { refusalOf } from "@reins/rules"
+import type { z } from "zod"
+import { reportOf, type AgentRow } from "../core/agents"
 import type { Transaction } from "../core/transaction"
 import { requirePro } from "../identity/users"
 import { notFound } from "../refusals"
-import { sha256 } from "../sha256"
 import { query, type Params } from "../storage/query"
 import { editRules, type RulesEdit } from "./edit"
+import { retargetRule } from "./fields"
 import {
   findRule,
+  identityOf,
   isActive,
   listedRules,
   ruleOf,
+  storedTerms,
   termsOf,
   type RuleRow,
   type Terms,
@@ -24,33 +33,46 @@ const withIdentity = query((db, param: Params<{ agentKey: number; identity: stri
 )
 
 /** Empty narrowings are left out, so that each rule has one stored form. */
-function checkedTerms(draft: Omit<RuleDraft, "minutes">): Terms {
-  const refusal = refusalOf(draft)
-  if (refusal) throw new Refusal("approved_each_time", refusal)
-  const { actionType, pattern, effect = "allow", within, methods, scriptPins } = draft
+export function plainTerms(draft: Omit<RuleDraft, "minutes">): Terms {
+  const {
+    actionType,
+    pattern,
+    effect = "allow",
+    within,
+    methods,
+    trial,
+    unconfined,
+    scriptPins,
+  } = draft
   return {
     actionType,
     pattern,
     effect,
     ...(within?.length ? { within } : {}),
     ...(methods?.length ? { methods } : {}),
+    ...(trial ? { trial } : {}),
+    ...(unconfined ? { unconfined } : {}),
     ...(scriptPins && Object.keys(scriptPins).length > 0 ? { scriptPins } : {}),
   }
 }
 
-const stored = (terms: Terms) => ({ identity: sha256(ruleKey(terms)), body: JSON.stringify(terms) })
+function checkedTerms(draft: Omit<RuleDraft, "minutes">): Terms {
+  const refusal = refusalOf(draft)
+  if (refusal) throw new Refusal("approved_each_time", refusal)
+  return plainTerms(draft)
+}
 
 async function expiryAfter(tx: Transaction, minutes: number | null | undefined) {
   return minutes ? Math.min(tx.now + minutes * 60_000, await requirePro(tx)) : null
 }
 
 /** Adds the rule, or renews its equal. Renewing never shortens a rule. */
-async function save(edit: RulesEdit, terms: Terms, expiresAt: number | null): Promise<Rule> {
+export async function save(edit: RulesEdit, terms: Terms, expiresAt: number | null): Promise<Rule> {
   const {
-    tx: { sql, userId, now },
+    tx: { sql, userId, now, device },
     agent,
   } = edit
-  const fresh = { ...stored(terms), agentKey: agent.key, expiresAt }
+  const fresh = { ...storedTerms(terms, device), agentKey: agent.key, expiresAt }
   const equals = await sql.all(withIdentity, fresh)
   const renewed = (row: RuleRow): Terms => {
     const old = termsOf(row)
@@ -70,7 +92,7 @@ async function save(edit: RulesEdit, terms: Terms, expiresAt: number | null): Pr
   }
   const until =
     expiresAt !== null && samePins(equal) ? Math.max(expiresAt, equal.expiresAt ?? 0) : expiresAt
-  return edit.put({ ...equal, ...stored(renewed(equal)), expiresAt: until })
+  return edit.put({ ...equal, ...storedTerms(renewed(equal), device), expiresAt: until })
 }
 
 export function saveDrafts(tx: Transaction, agent: AgentRow, drafts: RuleDraft[]): Promise<Rule[]> {
@@ -92,33 +114,48 @@ async function requireRule(tx: Transaction, id: string, { evenDeleted = false } 
 }
 
 /** Each copy starts with no hits. A grant's copy ends when the grant does. */
-export function copyRules(tx: Transaction, agent: AgentRow, ruleIds: string[]): Promise<Rule[]> {
+export function copyRules(
+  tx: Transaction,
+  agent: AgentRow,
+  { ruleIds, retarget }: z.output<typeof ruleCopySchema>,
+): Promise<Rule[]> {
   return editRules(tx, agent, async (edit) => {
     const copies = new Map<string, Rule>()
     for (const id of ruleIds) {
-      const { row } = await requireRule(tx, id)
-      const copy = await save(edit, termsOf(row), row.expiresAt)
+      const { row, agent: source } = await requireRule(tx, id)
+      const terms = retarget
+        ? plainTerms(retargetRule(termsOf(row), reportOf(source), reportOf(agent)))
+        : termsOf(row)
+      const copy = await save(edit, terms, row.expiresAt)
       copies.set(copy.id, copy)
     }
     return [...copies.values()]
   })
 }
 
-async function activeEqual(tx: Transaction, rule: RuleRow): Promise<RuleRow | undefined> {
+async function hasActiveEqual(tx: Transaction, rule: RuleRow): Promise<boolean> {
   const equals = await tx.sql.all(withIdentity, rule)
-  return equals.find((row) => row.id !== rule.id && isActive(row, tx.now))
+  return equals.some((row) => row.id !== rule.id && isActive(row, tx.now))
 }
 
 export async function editRule(tx: Transaction, id: string, patch: RulePatch): Promise<Rule> {
   const { row, agent } = await requireRule(tx, id)
-  const { minutes, ...fields } = patch
+  const { minutes, ifVersion, ...fields } = patch
+  if (ifVersion !== undefined && ifVersion !== row.version) {
+    throw new Refusal("changed", "This rule was changed after you opened it. Look at it again.")
+  }
+  if (minutes === undefined && !isActive(row, tx.now)) {
+    throw new Refusal("bad_input", "This temporary rule has ended. Choose how long it should last.")
+  }
   const terms = checkedTerms({ ...termsOf(row), ...fields })
   const expiresAt = minutes === undefined ? row.expiresAt : await expiryAfter(tx, minutes)
-  const edited = { ...row, ...stored(terms), expiresAt }
-  if (edited.identity !== row.identity && (await activeEqual(tx, edited))) {
-    throw new Refusal("bad_input", "This agent already has that rule")
-  }
-  return editRules(tx, agent, (edit) => edit.put(edited))
+  const edited = { ...row, ...storedTerms(terms, tx.device), expiresAt }
+  return editRules(tx, agent, async (edit) => {
+    if (edited.identity !== identityOf(termsOf(row)) && (await hasActiveEqual(tx, edited))) {
+      throw new Refusal("bad_input", "This agent already has that rule")
+    }
+    return edit.put(edited)
+  })
 }
 
 export async function deleteRule(tx: Transaction, id: string): Promise<void> {
@@ -129,10 +166,10 @@ export async function deleteRule(tx: Transaction, id: string): Promise<void> {
 export async function restoreRule(tx: Transaction, id: string): Promise<Rule> {
   const { row, agent } = await requireRule(tx, id, { evenDeleted: true })
   if (!row.deleted) return ruleOf(agent, row)
-  const madeAgain = await activeEqual(tx, row)
-  return editRules(tx, agent, (edit) =>
-    madeAgain
+  const restored = { ...row, identity: identityOf(termsOf(row)) }
+  return editRules(tx, agent, async (edit) =>
+    (await hasActiveEqual(tx, restored))
       ? save(edit, { ...termsOf(row), scriptPins: undefined }, row.expiresAt)
-      : edit.put(row),
+      : edit.put(restored),
   )
 }

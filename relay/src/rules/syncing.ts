@@ -1,12 +1,29 @@
 import type { RulesUpdate } from "@reins/protocol"
-import type { AgentRow } from "../core/agents"
+import { isOutdated, type AgentRow } from "../core/agents"
 import type { Transaction } from "../core/transaction"
-import { query, type Params } from "../storage/query"
-import { listedRules, ruleOf } from "./records"
+import { allRulesOf } from "./records"
+import { mayBeGiven, withholdsAllows } from "./withholding"
 
-const wholeSet = query((db, param: Params<{ agentKey: number }>) =>
-  listedRules(db, param("agentKey")).selectAll().orderBy("key"),
-)
+async function wholeSet(tx: Transaction, agent: AgentRow): Promise<RulesUpdate> {
+  const withholding = await withholdsAllows(tx, agent)
+  const put = (await allRulesOf(tx, agent)).filter((rule) => mayBeGiven(agent, rule, withholding))
+  agent.sentRulesVersion = agent.rulesVersion
+  const restored = agent.awaitsKeptRules && !isOutdated(agent) ? true : undefined
+  return {
+    agentId: agent.id,
+    version: agent.rulesVersion,
+    replace: true,
+    put,
+    removed: [],
+    restored,
+  }
+}
+
+/** For when the rules that the host may be given have changed. It is a new version. */
+export async function resendRules(tx: Transaction, agent: AgentRow): Promise<void> {
+  agent.rulesVersion++
+  if (agent.link) tx.toHost(agent.hostId, { type: "rules", ...(await wholeSet(tx, agent)) })
+}
 
 /**
  * The whole set, unless the host holds the current version and is known to. After either side is
@@ -17,11 +34,13 @@ export async function missedRules(
   agent: AgentRow,
   held: number,
 ): Promise<RulesUpdate | undefined> {
-  if (held === agent.rulesVersion && held === agent.hostRulesVersion) return undefined
-  if (held > agent.rulesVersion) agent.rulesVersion = held + 1
+  const current = held === agent.rulesVersion && held === agent.hostRulesVersion
+  if (current && !agent.awaitsKeptRules) return undefined
+  const afterRestore = agent.restoredAt !== null || agent.awaitsKeptRules
+  if (afterRestore || held > agent.sentRulesVersion)
+    agent.rulesVersion = Math.max(agent.rulesVersion, held + 1)
   agent.hostRulesVersion = Math.min(held, agent.hostRulesVersion)
-  const put = (await tx.sql.all(wholeSet, { agentKey: agent.key })).map((row) => ruleOf(agent, row))
-  return { agentId: agent.id, version: agent.rulesVersion, replace: true, put, removed: [] }
+  return wholeSet(tx, agent)
 }
 
 export function confirmRules(agent: AgentRow, version: number): void {

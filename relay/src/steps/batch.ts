@@ -1,5 +1,6 @@
 import type { StepDraftFrame, TranscriptStep } from "@reins/protocol"
 import type { AgentRow } from "../core/agents"
+import type { Milestone } from "../core/milestones"
 import type { Transaction } from "../core/transaction"
 import { query, type Params } from "../storage/query"
 import type { Tables } from "../storage/tables"
@@ -25,10 +26,14 @@ const INSERTS = [64, 8, 1].map((size) => ({
 export const stepFrames = (rows: { body: string }[]) =>
   rows.map(({ body }) => `{"type":"step","step":${body}}`).join(",")
 
+/** An agent has one draft of its own words, and one for each call that is running. */
+const draftKey = ({ key }: AgentRow, callId = "") => `${key} ${callId}`
+
 /** The steps and drafts of one burst, stored and sent together. */
 export class StepBatch {
   private readonly added = new Map<AgentRow, { after: number; rows: StepRow[] }>()
-  private readonly drafts = new Map<AgentRow, StepDraftFrame>()
+  private readonly drafts = new Map<string, StepDraftFrame>()
+  private readonly milestones: Milestone[] = []
 
   constructor(private readonly tx: Transaction) {}
 
@@ -43,11 +48,15 @@ export class StepBatch {
       body: JSON.stringify(step),
     })
     agent.lastSeq = step.seq
-    if (step.kind === "thought") this.drafts.delete(agent)
+    if (step.result)
+      this.milestones.push({ type: "task.ended", agent, result: step.result, stepId: step.id })
+    if (this.drafts.size === 0) return
+    if (step.kind === "thought") this.drafts.delete(draftKey(agent))
+    if (step.kind === "output" && step.callId) this.drafts.delete(draftKey(agent, step.callId))
   }
 
   draft(agent: AgentRow, draft: StepDraftFrame): void {
-    this.drafts.set(agent, draft)
+    this.drafts.set(draftKey(agent, draft.callId), draft)
   }
 
   async store(): Promise<void> {
@@ -59,8 +68,9 @@ export class StepBatch {
     for (const [{ id, lastSeq }, { after, rows }] of this.added) {
       tx.emit({ type: "steps", agentId: id, after, through: lastSeq, frames: stepFrames(rows) })
     }
-    for (const [{ id }, draft] of this.drafts) {
-      tx.emit({ type: "draft", agentId: id, frame: JSON.stringify(draft) })
+    for (const draft of this.drafts.values()) {
+      tx.emit({ type: "draft", agentId: draft.agentId, frame: JSON.stringify(draft) })
     }
+    for (const milestone of this.milestones) await tx.reach(milestone)
   }
 }

@@ -2,6 +2,7 @@ import { setImmediate as nextTurn } from "node:timers/promises"
 import { stepQuerySchema, type Page, type TranscriptStep } from "@reins/protocol"
 import type { Compilable } from "kysely"
 import type { Call } from "../core/handlers"
+import { folded } from "../search-text"
 import { beyond, bytesOf, inSpan, PAGE_BYTES, readPage, spanOf, type Span } from "../storage/paging"
 import type { Builder, Sql } from "../storage/query"
 
@@ -25,7 +26,7 @@ function stepsIn(db: Builder, { agentKey, kind }: Source, span: Span) {
     .orderBy("seq", span.order)
 }
 
-/** With `like`, only the steps whose stored form matches it. */
+/** With `like`, only the steps whose stored form matches it, or is reworded on screen. */
 async function readSteps(
   source: Source,
   wanted: Span,
@@ -34,7 +35,15 @@ async function readSteps(
   const read = <Row>(span: Span, pick: (steps: ReturnType<typeof stepsIn>) => Compilable<Row>) =>
     source.sql.once((db, dialect) => {
       const steps = stepsIn(db, source, span).limit(span.limit)
-      return pick(like ? steps.where("body", dialect === "sqlite" ? "like" : "ilike", like) : steps)
+      if (!like) return pick(steps)
+      return pick(
+        steps.where((is) =>
+          is.or([
+            is("body", dialect === "sqlite" ? "like" : "ilike", like),
+            is("kind", "=", "decision").and("body", "like", "%the owner%"),
+          ]),
+        ),
+      )
     })
   const { rows, next } = await readPage(
     wanted,
@@ -44,7 +53,12 @@ async function readSteps(
   return { items: rows.map(({ body }) => JSON.parse(body) as TranscriptStep), next }
 }
 
-const folded = (text: string) => text.normalize().toLowerCase()
+/** A decision is worded for the agent, and the screen puts "you" or a device for "the owner". */
+function wordingsOf({ kind, text, device }: TranscriptStep): string[] {
+  if (kind !== "decision") return [text]
+  const toYou = text.replace(/\bthe owner sends\b/, "you send").replace(/\bthe owner\b/, "you")
+  return [text, toYou, text.replace(/\bthe owner\b/, () => device?.name ?? "you")]
+}
 
 /** The database narrows by the plain ASCII of the search; letter case beyond that is judged here. */
 async function search(source: Source, start: Span, text: string): Promise<Page<TranscriptStep>> {
@@ -60,7 +74,7 @@ async function search(source: Source, start: Span, text: string): Promise<Page<T
     const bound = edge && { [ascending ? "below" : "above"]: edge.seq }
     const page = await readSteps(source, { ...span, ...bound, limit: SEARCH_WINDOW }, like)
     for (const step of page.items) {
-      if (!folded(step.text).includes(needle)) continue
+      if (!wordingsOf(step).some((wording) => folded(wording).includes(needle))) continue
       if (items.length === span.limit || bytes > PAGE_BYTES)
         return { items, next: String(items.at(-1)?.seq) }
       items.push(step)

@@ -1,6 +1,13 @@
-import type { REVOKED } from "@reins/protocol"
+import type { DeviceRef, ErrorBody, REVOKED } from "@reins/protocol"
 
 export type RevokeReason = (typeof REVOKED)[keyof typeof REVOKED]
+
+/** Sent to the socket `link`, from a caller that waits on the relay `relayId`. */
+interface Inquiry {
+  id: string
+  link: string
+  relayId: string
+}
 
 /** What one account's sockets are told, on every relay. Frames travel as finished JSON. */
 export type LiveEvent =
@@ -11,6 +18,12 @@ export type LiveEvent =
   | { type: "steps"; agentId: string; after: number; through: number; frames: string }
   | { type: "draft"; agentId: string; frame: string }
   | { type: "agents.changed" }
+  | { type: "device.renamed"; device: DeviceRef }
+  /** `frame` is the host's order. A `large` one carries a piece of a file, there or back. */
+  | (Inquiry & { type: "call"; frame: string; large: boolean; deliverBy: number })
+  /** Whether the daemon on that socket still answers. */
+  | (Inquiry & { type: "probe" })
+  | { type: "answer"; id: string; output?: unknown; error?: ErrorBody }
   /** The socket that now stands for a host or display, if any. */
   | { type: "linked"; subjectId: string; link: string | null }
   | { type: "revoked"; tokenHash: string; reason?: RevokeReason }

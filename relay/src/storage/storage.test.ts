@@ -76,9 +76,9 @@ describe("the data folder", () => {
     expect(modesIn(dataFolder)).toEqual([0o600])
 
     const restored = await Site.open("sqlite", { ...secured, dataFolder })
-    owner.url = restored.url
+    const again = await restored.signIn()
     expect(restored.relay.authority).toEqual(site.relay.authority)
-    expect(await owner.call("GET /requests/:id", request.id)).toEqual(request)
-    expect(await owner.agent("photos")).toMatchObject({ status: "offline", pendingCount: 1 })
+    expect(await again.call("GET /requests/:id", request.id)).toEqual(request)
+    expect(await again.agent("photos")).toMatchObject({ status: "offline", pendingCount: 1 })
   })
 })

@@ -67,13 +67,16 @@ export interface Tables extends AccountTables {
     body: string
     preview: string
     missed: Flag
+    revision: number
+    /** The place of a denial's note among the agent's messages. */
+    notePosition: number | null
   }
   rules: {
     key: Generated<number>
     id: string
     userId: string
     agentKey: number
-    /** Equal for the same rule. */
+    /** Equal for the same rule. Empty until the first edit after an upgrade from format 1. */
     identity: string
     expiresAt: number | null
     createdAt: number

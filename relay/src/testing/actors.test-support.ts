@@ -2,15 +2,20 @@ import { randomUUID } from "node:crypto"
 import { once } from "node:events"
 import {
   DURATIONS,
+  framesOf,
   isoTime,
+  PROTOCOL_VERSION,
   type AgentReport,
+  type Amendment,
   type ApprovalRequest,
   type Clock,
+  type Question,
   type Routes,
   type ToHost,
   type ToPhone,
   type TranscriptStep,
 } from "@reins/protocol"
+import type { Hello } from "../hosts/records"
 import { call, Client, socketTo } from "./client.test-support"
 
 /** Whoever holds a token. */
@@ -56,6 +61,7 @@ export class Owner extends Bearer {
 export class ScriptedHost extends Bearer {
   link!: Client<ToHost>
   private sent = 0
+  private readonly agentIds = new Set<string>()
   private readonly seqs = new Map<string, number>()
 
   constructor(
@@ -67,11 +73,19 @@ export class ScriptedHost extends Bearer {
     super(url, token)
   }
 
-  async hello(held: { rulesVersions?: Record<string, number>; pendingIds?: string[] } = {}) {
+  /** As the same daemon, of this release, that has every agent it reported and none of their rules. */
+  async hello(held: Partial<Hello> = {}) {
+    await this.open(held)
+    return this.link.next("welcome")
+  }
+
+  async open(held: Partial<Hello> = {}): Promise<Client<ToHost>> {
     this.link = new Client<ToHost>(socketTo(this.url, "/host/ws", this.token))
     await once(this.link.socket, "open")
-    this.link.send({ type: "hello", rulesVersions: {}, pendingIds: [], ...held })
-    return this.link.next("welcome")
+    const rulesVersions = Object.fromEntries([...this.agentIds].map((id) => [id, 0]))
+    const daemon = { protocol: PROTOCOL_VERSION, instanceId: "daemon-1" }
+    this.link.send({ type: "hello", rulesVersions, pendingIds: [], ...daemon, ...held })
+    return this.link
   }
 
   /** Resolves once the relay has acknowledged them. */
@@ -96,6 +110,7 @@ export class ScriptedHost extends Bearer {
       activity: "",
       ...fields,
     }
+    this.agentIds.add(id)
     await this.emit({ type: "agent", agent })
   }
 
@@ -142,6 +157,35 @@ export class ScriptedHost extends Bearer {
       ruleIds,
     } as const
     return this.ask(agentId, target, { ...answer, decidedAt: isoTime(this.clock.now()), ...fields })
+  }
+
+  /** What a trial found: that the command deletes a file. */
+  amendment(revision: number): Amendment {
+    const counts = { created: 0, changed: 0, moved: 0, deleted: 1 }
+    const items = [{ kind: "deleted", path: "/home/owner/house/a", bytes: 1 } as const]
+    return {
+      actionType: "file_delete",
+      scene: { home: "/home/owner", folder: "/home/owner/house", sandbox: "overlay" },
+      changes: { counts, items, total: 1, intoFolders: 0, deletedBytes: 1 },
+      trial: "done",
+      revision,
+    }
+  }
+
+  question(agentId: string, question: string): Question {
+    const createdAt = isoTime(this.clock.now())
+    return { id: randomUUID(), agentId, runId: "run-1", question, choices: ["A", "B"], createdAt }
+  }
+
+  /** Replies to each call on the present socket with what `answer` gives. */
+  replyToCalls(answer: (call: Extract<ToHost, { type: "call" }>) => object): void {
+    const { link } = this
+    link.socket.on("message", (data: Buffer) => {
+      for (const frame of framesOf<ToHost>(data.toString())) {
+        if (frame.type === "call")
+          link.send({ type: "reply", callId: frame.callId, ...answer(frame) })
+      }
+    })
   }
 
   /** The event for the agent's next step. */

@@ -1,11 +1,11 @@
 import { sql, type ColumnDefinitionBuilder, type Compilable } from "kysely"
-import type { Builder, Dialect } from "../query"
+import type { Builder } from "../query"
 
 type Column = ColumnDefinitionBuilder
 const required = (column: Column) => column.notNull()
 const zeroAtFirst = (column: Column) => column.notNull().defaultTo(0)
 
-export function secondProtocol(db: Builder, _dialect: Dialect): Compilable[] {
+export function secondProtocol(db: Builder): Compilable[] {
   const alter = (table: string) => db.schema.alterTable(table)
   const index = (table: string, on: string[]) =>
     db.schema
@@ -27,6 +27,8 @@ export function secondProtocol(db: Builder, _dialect: Dialect): Compilable[] {
     alter("agents").addColumn("sentRulesVersion", "bigint", zeroAtFirst),
     db.updateTable("agents").set({ sentRulesVersion: sql.ref("rulesVersion") }),
 
+    alter("requests").addColumn("revision", "bigint", zeroAtFirst),
+    alter("requests").addColumn("notePosition", "bigint"),
     alter("requests").addColumn("missed", "integer", zeroAtFirst),
     index("requests", ["missed", "userId", "key"]).where(sql.ref("missed"), "=", 1),
     index("requests", ["agentKey", "createdAt", "automatic"]),
@@ -36,6 +38,8 @@ export function secondProtocol(db: Builder, _dialect: Dialect): Compilable[] {
       .updateTable("rules")
       .set({ formerBody: sql.ref("body") })
       .where("hitCount", ">", sql.lit(0)),
+    // What makes two rules equal has changed, so this is worked out again at the next edit.
+    db.updateTable("rules").set({ identity: sql.lit("") }),
 
     alter("messages").addColumn("retries", "text"),
 

@@ -1,0 +1,61 @@
+import { setImmediate as nextTurn } from "node:timers/promises"
+import { messageQuerySchema, type OutboundMessage, type Page } from "@reins/protocol"
+import { nameOf, type AgentRow } from "../core/agents"
+import type { Call } from "../core/handlers"
+import { folded } from "../search-text"
+import { beyond, bytesOf, inSpan, readPage, spanOf, type Span } from "../storage/paging"
+import type { Builder, Sql } from "../storage/query"
+import { messageOf } from "./records"
+
+/** A search reads this many messages, then lets other work have a turn. */
+const SEARCH_WINDOW = 500
+
+function readMessages(sql: Sql, agent: AgentRow, wanted: Span) {
+  const sent = (db: Builder, span: Span) =>
+    db
+      .selectFrom("messages")
+      .where("agentKey", "=", agent.key)
+      .where(inSpan("position", span))
+      .orderBy("position", span.order)
+      .limit(span.limit)
+  return readPage(
+    wanted,
+    (span) =>
+      sql.once((db) => sent(db, span).select(["position as place", bytesOf("body").as("size")])),
+    (span) => sql.once((db) => sent(db, span).select(["position", "body"])),
+  )
+}
+
+/** What the transcript says under a message that the agent never read. */
+function receiptOf({ state, unreadCause }: OutboundMessage, agentName: string): string {
+  if (unreadCause === "run_ended") return "Not read · the run ended first"
+  if (unreadCause === "taken_back") return "Taken back"
+  return state === "failed" ? `Didn't reach ${agentName}` : ""
+}
+
+async function search(sql: Sql, agent: AgentRow, start: Span, text: string) {
+  const [needle, agentName] = [folded(text), nameOf(agent)]
+  const items: OutboundMessage[] = []
+  let last = 0
+  for (let span = { ...start, limit: SEARCH_WINDOW }; ; await nextTurn()) {
+    const { rows, next } = await readMessages(sql, agent, span)
+    for (const row of rows) {
+      const message = messageOf(row)
+      if (!folded(`${message.text}\n${receiptOf(message, agentName)}`).includes(needle)) continue
+      if (items.length === start.limit) return { items, next: String(last) }
+      items.push(message)
+      last = row.position
+    }
+    if (!next) return { items, next }
+    span = beyond(span, Number(next))
+  }
+}
+
+export async function getMessages({ sql, readAgent, input }: Call): Promise<Page<OutboundMessage>> {
+  const agent = await readAgent()
+  const filter = input(messageQuerySchema)
+  const span = spanOf(filter, "desc")
+  if (filter.search) return search(sql, agent, span, filter.search)
+  const { rows, next } = await readMessages(sql, agent, span)
+  return { items: rows.map(messageOf), next }
+}

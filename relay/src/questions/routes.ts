@@ -1,0 +1,45 @@
+import { answerSchema, Refusal, type OutboundMessage } from "@reins/protocol"
+import type { z } from "zod"
+import { wholeList, type Handlers } from "../core/handlers"
+import type { Transaction } from "../core/transaction"
+import { findMessage, messageOf } from "../messages/records"
+import { sendMessage } from "../messages/sending"
+import { notFound } from "../refusals"
+import { findQuestion, listQuestions, saveQuestion } from "./records"
+
+async function messageWith(tx: Transaction, id: string | null | undefined) {
+  const row = id ? await findMessage(tx, id) : undefined
+  return row && messageOf(row)
+}
+
+/** The first answer wins, unless it fails to arrive. */
+async function answer(
+  tx: Transaction,
+  questionId: string,
+  given: z.output<typeof answerSchema>,
+): Promise<OutboundMessage> {
+  const [question, repeated] = [await findQuestion(tx, questionId), await messageWith(tx, given.id)]
+  if (repeated && repeated.questionId !== questionId) {
+    throw new Refusal("bad_input", "id: Another message has that id")
+  }
+  if (!question) {
+    if (repeated?.state === "delivered") return repeated
+    throw notFound("question: it has been answered, or its agent was stopped")
+  }
+  const agent = await tx.agents.owning(question, "question")
+  const rival = await messageWith(tx, question.answerId)
+  if (rival && rival.id !== given.id && rival.state !== "failed" && !rival.unreadCause) {
+    throw new Refusal("already_decided", "Already answered")
+  }
+  const message = await sendMessage(tx, agent, { ...given, questionId })
+  await saveQuestion(tx, { ...question, answerId: message.id })
+  return message
+}
+
+export const questionRoutes = {
+  "GET /questions": async ({ sql, caller }) => wholeList(await listQuestions(sql, caller.userId)),
+  "POST /questions/:id/answer": ({ write, id, input }) => {
+    const given = input(answerSchema)
+    return write((tx) => answer(tx, id, given))
+  },
+} satisfies Handlers

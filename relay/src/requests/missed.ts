@@ -1,0 +1,98 @@
+import { Refusal, shortenText, type ApprovalRequest, type Page } from "@reins/protocol"
+import { sql } from "kysely"
+import { reportOf, requireOnline } from "../core/agents"
+import type { Transaction } from "../core/transaction"
+import { findMessage, type MessageRow } from "../messages/records"
+import { sendMessage } from "../messages/sending"
+import { sha256 } from "../sha256"
+import type { Flag } from "../storage/columns"
+import { bytesOf, inSpan, readPage, spanOf, type PageQuery, type Span } from "../storage/paging"
+import { query, type Builder, type Params, type Sql } from "../storage/query"
+import { findRequest, NO_PREVIEW, requestOf, type RequestRow } from "./records"
+
+const QUOTED_CHARS = 300
+
+const update = query((db, param: Params<Pick<RequestRow, "key" | "missed">>) =>
+  db
+    .updateTable("requests")
+    .set({ missed: param("missed") })
+    .where("key", "=", param("key")),
+)
+
+export async function listMissed(
+  on: Sql,
+  userId: string,
+  page: PageQuery,
+): Promise<Page<ApprovalRequest>> {
+  const missed = (db: Builder, span: Span) =>
+    db
+      .selectFrom("requests")
+      // Written out, not bound, so that the database can use its index of missed requests.
+      .where("missed", "=", sql.lit(1 as const))
+      .where("userId", "=", userId)
+      .where(inSpan("key", span))
+      .where((is) =>
+        is.exists(
+          is
+            .selectFrom("agents")
+            .innerJoin("hosts", "hosts.id", "agents.hostId")
+            .select("agents.key")
+            .whereRef("agents.key", "=", "requests.agentKey")
+            .where("agents.deleted", "=", 0)
+            .where("hosts.paired", "=", 1),
+        ),
+      )
+      .orderBy("key", span.order)
+      .limit(span.limit)
+  const { rows, next } = await readPage(
+    spanOf(page, "desc"),
+    (span) =>
+      on.once((db) => missed(db, span).select(["key as place", bytesOf("body").as("size")])),
+    (span) =>
+      on.once((db) =>
+        missed(db, span).select(["status", "outcome", "body", "missed", NO_PREVIEW.as("preview")]),
+      ),
+  )
+  return { items: rows.map(requestOf), next }
+}
+
+async function setMissed(tx: Transaction, row: RequestRow, missed: Flag): Promise<ApprovalRequest> {
+  const request = requestOf({ ...row, missed })
+  if (row.missed === missed) return request
+  await tx.sql.run(update, { key: row.key, missed })
+  tx.toOwners({ type: "request.updated", request })
+  return request
+}
+
+async function requireRequest(tx: Transaction, id: string) {
+  const row = await findRequest(tx.sql, tx.userId, id)
+  return { agent: await tx.agents.owning(row, "request"), row: row! }
+}
+
+export async function dismissRequest(tx: Transaction, id: string): Promise<ApprovalRequest> {
+  return setMissed(tx, (await requireRequest(tx, id)).row, 0)
+}
+
+/** The agent's own words come back in quotes, on one line, so that they do not pass for the owner's. */
+const retryText = ({ target }: ApprovalRequest) =>
+  "I was away when you asked, and your request ran out of time. Go on with that task, and ask " +
+  `again for what it still needs. The request was: ${JSON.stringify(shortenText(target, QUOTED_CHARS))}`
+
+/** It approves nothing. One request has one message, so a second tap or device sends no other. */
+export async function retryRequest(tx: Transaction, id: string) {
+  const { row, agent } = await requireRequest(tx, id)
+  const messageId = `retry:${sha256(id)}`
+  if (!row.missed && !(await findMessage(tx, messageId))) {
+    throw new Refusal("already_decided", "That request is not among the missed ones")
+  }
+  requireOnline(agent)
+  const text = retryText(await setMissed(tx, row, 0))
+  const starts = reportOf(agent).state === "stopped"
+  return sendMessage(tx, agent, { id: messageId, text, starts, retries: id })
+}
+
+/** A Try again that did not reach the computer leaves the request waiting. */
+export async function missAgain(tx: Transaction, { retries }: MessageRow): Promise<void> {
+  const row = retries && (await findRequest(tx.sql, tx.userId, retries))
+  if (row) await setMissed(tx, row, 1)
+}
