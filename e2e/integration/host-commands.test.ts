@@ -293,7 +293,7 @@ describe("reins host", () => {
     computer.link.cut()
     await say("two")
     const backup = join(world.root, "backup")
-    await backupHost(computer.stateFolder, backup)
+    backupHost(computer.stateFolder, backup)
     computer.link.restore()
     await say("three")
     await allSent(computer)
@@ -309,12 +309,9 @@ describe("reins host", () => {
     await say("five")
     await allSent(computer)
     const steps = await owner.all("steps", (await owner.agent("diary")).id)
-    expect(steps.map(({ seq, text }) => `${seq} ${text}`)).toEqual([
-      "1 one",
-      "2 two",
-      "3 three",
-      "4 four",
-      "5 five",
-    ])
+    const said = ["one", "two", "three", "four", "five"].flatMap((word) => [word, "Finished"])
+    expect(steps.map(({ seq, text }) => [seq, text])).toEqual(
+      said.map((text, at) => [at + 1, text]),
+    )
   })
 })

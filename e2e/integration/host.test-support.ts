@@ -1,5 +1,6 @@
-import { existsSync, readFileSync } from "node:fs"
+import { existsSync, readFileSync, renameSync, rmSync } from "node:fs"
 import { join } from "node:path"
+import type { Agent } from "@reins/protocol"
 import { onTestFinished } from "vitest"
 import {
   startMockModel,
@@ -32,17 +33,10 @@ export async function modelAgent(
   script: MockScript,
   task = "Go",
 ) {
-  const model = await mockModel(script)
-  const folder = computer.folder(name)
-  const options = ["--model", "mock", "--endpoint", model.url, "--context-tokens", "1000000"]
-  for (const args of [
-    ["agent", "add", name, "--folder", folder, ...options],
-    ["run", name, task],
-  ]) {
-    const { code, stderr } = await computer.reins(...args)
-    if (code !== 0) throw new Error(stderr)
-  }
-  return { id: (await computer.owner.agent(name)).id, folder, model }
+  const agent = await definedAgent(computer, name, script)
+  const { code, stderr } = await computer.reins("run", name, task)
+  if (code !== 0) throw new Error(stderr)
+  return agent
 }
 
 /** Sends an instruction, and waits until the host has it. */
@@ -110,5 +104,44 @@ export function alive(pid: string) {
     return !/\) [ZX] /.test(readFileSync(`/proc/${pid}/stat`, "utf8"))
   } catch {
     return false
+  }
+}
+
+/** Defines a built-in agent on a mock model, and does not start it. */
+export async function definedAgent(computer: Computer, name: string, script: MockScript) {
+  const model = await mockModel(script)
+  const folder = computer.folder(name)
+  const options = ["--model", "mock", "--endpoint", model.url, "--context-tokens", "1000000"]
+  const { code, stderr } = await computer.reins(
+    "agent",
+    "add",
+    name,
+    "--folder",
+    folder,
+    ...options,
+  )
+  if (code !== 0) throw new Error(stderr)
+  return { id: (await computer.owner.agent(name)).id, folder, model }
+}
+
+/** The agent once the relay's picture of it passes `test`. */
+export function agentWhere(owner: Owner, id: string, test: (agent: Agent) => unknown) {
+  return until(
+    async () =>
+      (await owner.call("GET /agents")).items.find((each) => each.id === id && test(each)),
+    `an agent where ${test}`,
+  )
+}
+
+/** Copies the running computer's state, and returns the way to go back to that copy. */
+export async function backUp(computer: Computer) {
+  const copy = `${computer.stateFolder}-backup`
+  const { code, stderr } = await computer.reins("backup", copy)
+  if (code !== 0) throw new Error(stderr)
+  return async () => {
+    await computer.daemon.kill()
+    rmSync(computer.stateFolder, { recursive: true })
+    renameSync(copy, computer.stateFolder)
+    await computer.daemon.start()
   }
 }

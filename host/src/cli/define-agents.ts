@@ -71,6 +71,7 @@ async function change(
     const unlock = lockStore(home)
     if (!unlock) continue
     try {
+      await requireOutsideRun(home)
       return writeDirectly(realpathSync(home), directly)
     } finally {
       unlock()
@@ -80,7 +81,6 @@ async function change(
 }
 
 function writeDirectly(stateFolder: string, write: (roster: Roster) => void): void {
-  requireOutsideRun(stateFolder)
   const { journal, roster } = openStore(stateFolder)
   try {
     journal.commit(() => write(roster))

@@ -2,6 +2,7 @@
 import { Command, CommanderError } from "commander"
 import { version } from "../../../package.json"
 import { addAgentCommands } from "./agent-commands"
+import { addDeviceCommands } from "./device-commands"
 import { addRuleCommands } from "./rule-commands"
 import { addScheduleCommands } from "./schedule-commands"
 import { addSetupCommands, addUpkeepCommands } from "./setup-commands"
@@ -20,6 +21,7 @@ addSetupCommands(program)
 addAgentCommands(program)
 addScheduleCommands(program)
 addRuleCommands(program)
+addDeviceCommands(program)
 addUpkeepCommands(program)
 
 try {

@@ -1,3 +1,6 @@
+/** Enough of an id to tell it from the others in a list, and to type. */
+export const shortId = (id: string) => id.slice(0, 8)
+
 export const printJson = (value: unknown) => console.log(JSON.stringify(value, null, 2))
 
 export function printTable(heading: string[], rows: string[][], whenEmpty: string): void {

@@ -6,10 +6,9 @@ import { reinsHome } from "../state/home"
 import { readStore } from "../store"
 import { schedulesOf } from "../store/schedules"
 import { oneLine } from "../text/plain"
-import { printJson, printTable } from "./print"
+import { printJson, printTable, shortId } from "./print"
 import { timingFrom, type TimingOptions } from "./schedule-timing"
 
-const SHOWN_ID_CHARS = 8
 const SHOWN_TASK_CHARS = 60
 
 export async function addSchedule(name: string, task: string, options: TimingOptions) {
@@ -27,7 +26,7 @@ export function listSchedules(name: string | undefined, json: boolean): void {
   printTable(
     ["ID", "AGENT", "WHEN", "NEXT", "LAST", "TASK"],
     schedules.map((schedule) => [
-      schedule.id.slice(0, SHOWN_ID_CHARS),
+      shortId(schedule.id),
       schedule.agent,
       `${schedule.cron} (${schedule.timeZone})`,
       nextOf(schedule),
@@ -39,7 +38,7 @@ export function listSchedules(name: string | undefined, json: boolean): void {
 }
 
 export async function removeSchedule(given: string): Promise<void> {
-  const [found, another] = storedSchedules().filter(({ id }) => given && id.startsWith(given))
+  const [found, another] = storedSchedules().filter(({ id }) => [id, shortId(id)].includes(given))
   if (!found || another)
     throw new Error(`"${given}" is not one schedule's id. See reins schedule list.`)
   await withDaemon(reinsHome(), (daemon) =>

@@ -17,7 +17,7 @@ export async function setUp({ list, ...options }: SetupOptions): Promise<void> {
   const home = reinsHome()
   const before = readSetup(home)
   if (list) return printSetup(before)
-  requireOutsideRun(home)
+  await requireOutsideRun(home)
   const after = await (Object.keys(options).length > 0
     ? byFlags(before, options)
     : byAsking(before))

@@ -8,7 +8,7 @@ export function refuseTagged({ tags }: Caller, runTags: number[]): void {
   if (tags.some((tag) => runTags.includes(runTagOf(tag)))) throw refusal()
 }
 
-/** An agent must not define, start or stop agents, also after clearing its environment. */
+/** An agent must not manage agents, schedules or devices, also after clearing its environment. */
 export async function refuseInsideRun(caller: Caller, runs: Run[]): Promise<void> {
   if (runs.length === 0) return
   refuseTagged(
@@ -20,7 +20,4 @@ export async function refuseInsideRun(caller: Caller, runs: Run[]): Promise<void
 }
 
 const refusal = () =>
-  new Refusal(
-    "forbidden",
-    "Agents cannot be defined, started or stopped from inside a run, nor Reins set up.",
-  )
+  new Refusal("forbidden", "Only the owner may do this, and it cannot be done from inside a run.")

@@ -28,6 +28,7 @@ export function ownerCalls(
   return {
     status,
     link: () => link.state,
+    checkCaller: fromOwner(() => {}),
     define: fromOwner(async ({ name, definition }) =>
       summaryOf(await supervisor.define(name, definition)),
     ),

@@ -4,8 +4,6 @@ const REINS_SECRET = /^(REINS_(RUN_TOKEN|PUSH_URL|.*(KEY|SECRET|TOKEN))|SMTP_URL
 const MODEL_KEY =
   /(^|_)API_KEY$|^(ANTHROPIC_AUTH|CLAUDE_CODE_OAUTH|HF|HUGGING_FACE_HUB)_TOKEN$|^AWS_BEARER_TOKEN_BEDROCK$/i
 
-export const isModelKeyName = (name: string) => MODEL_KEY.test(name)
-
 /**
  * The environment for a process of an agent. `keyVariables` are those that definitions name as
  * holding a model key.
@@ -15,7 +13,7 @@ export function withoutSecrets(
   keyVariables: string[],
   keepModelKeys = false,
 ): NodeJS.ProcessEnv {
-  const isModelKey = (name: string) => isModelKeyName(name) || keyVariables.includes(name)
+  const isModelKey = (name: string) => MODEL_KEY.test(name) || keyVariables.includes(name)
   const isSecret = (name: string) => REINS_SECRET.test(name) || (!keepModelKeys && isModelKey(name))
   return Object.fromEntries(Object.entries(env).filter(([name]) => !isSecret(name)))
 }

@@ -1,0 +1,124 @@
+import { describe, expect, it } from "vitest"
+import type { MockScript } from "../../host/src/agents/built-in/mock-model.test-support"
+import { startHousehold, until } from "../support"
+import { calendarOf } from "./calendar.test-support"
+import { agentWhere, definedAgent, linkIs, stepSaying, textsOf } from "./host.test-support"
+
+/** Early on a Monday, with an agent that is to tidy up at 07:00 each day. */
+async function withDailyChore(script: MockScript = []) {
+  const household = await startHousehold()
+  const { world, owner, computer } = household
+  const calendar = calendarOf(world)
+  await calendar.goTo(0, "05:00")
+  const { id, model } = await definedAgent(computer, "tidy", script)
+  await linkIs(computer, "online")
+  const add = (cron: string, task: string) =>
+    owner.call("POST /agents/:id/schedules", id, { cron, timeZone: "UTC", task })
+  const schedule = await add("0 7 * * *", "Tidy up")
+  const tasks = () => model.requests.map((request) => textsOf(request, "user").at(-1))
+  /** The schedule once it has dealt with that day's start. */
+  const afterDay = async (day: number) => {
+    const next = calendar.at(day + 1, "07:00")
+    const agent = await agentWhere(owner, id, ({ schedules }) => schedules[0].nextAt === next)
+    return agent.schedules[0]
+  }
+  const idle = () => owner.agent("tidy", "idle")
+  return { ...household, ...calendar, id, add, schedule, tasks, afterDay, idle }
+}
+
+describe("a schedule", () => {
+  it("starts once, with the relay down and over a crash", async () => {
+    const { computer, at, goTo, schedule, tasks, afterDay, idle } = await withDailyChore()
+    expect(schedule).toMatchObject({ nextAt: at(0, "07:00"), paused: false, last: null })
+    computer.link.cut()
+    await goTo(0, "07:00")
+    await until(() => tasks().length > 0)
+    await computer.daemon.restart()
+    computer.link.restore()
+    expect((await afterDay(0)).last).toEqual({ dueAt: at(0, "07:00"), outcome: "started" })
+    await idle()
+    expect(tasks()).toEqual(["Tidy up"])
+  })
+
+  it("runs once and late after days away, and two that were missed take turns", async () => {
+    const { owner, computer, id, at, add, goTo, tasks, afterDay } = await withDailyChore()
+    await add(at(1, "09:00").slice(0, 16), "Pay the rent")
+    await computer.daemon.kill("SIGTERM")
+    await goTo(3, "12:00")
+    await computer.daemon.start()
+    expect((await afterDay(3)).last.outcome).toBe("late")
+    expect((await stepSaying(owner, id, "Started late")).text).toMatch(/Mon.*07:00/)
+    await agentWhere(
+      owner,
+      id,
+      ({ schedules, result }) => !schedules[1].nextAt && result === "done",
+    )
+    expect(tasks()).toEqual(["Tidy up", "Pay the rent"])
+  })
+
+  it("is skipped, and says so, while the agent is working", async () => {
+    const chore = await withDailyChore([{ text: "Busy", hold: new Promise(() => {}) }])
+    const { owner, computer, id, goTo, tasks, afterDay } = chore
+    await computer.reins("run", "tidy", "A long job")
+    await until(() => tasks().length > 0)
+    await goTo(0, "07:00")
+    expect((await afterDay(0)).last.outcome).toBe("skipped")
+    await stepSaying(owner, id, "Skipped the start")
+    expect(tasks()).toEqual(["A long job"])
+  })
+
+  it("is paused by Stop until the owner starts the agent, and then makes nothing up", async () => {
+    const { owner, computer, id, goTo, tasks, afterDay, idle } = await withDailyChore()
+    await computer.reins("run", "tidy", "First", "--wait")
+    await owner.send({ type: "stop", agentId: id })
+    await owner.agent("tidy", "stopped")
+    await goTo(0, "07:00")
+    expect(await afterDay(0)).toMatchObject({ paused: true, last: { outcome: "skipped" } })
+    expect((await computer.reins("schedule", "list")).stdout).toContain("paused by Stop")
+
+    await computer.reins("run", "tidy", "Second", "--wait")
+    await goTo(1, "07:00")
+    expect(await afterDay(1)).toMatchObject({ paused: false })
+    await idle()
+    expect(tasks()).toEqual(["First", "Second", "Tidy up"])
+  })
+
+  it("has its run ended by a Stop that was tapped before, while the computer was away", async () => {
+    const { owner, computer, id, goTo, tasks } = await withDailyChore()
+    await computer.reins("run", "tidy", "First", "--wait")
+    await owner.agent("tidy", "idle")
+    computer.link.cut()
+    await owner.send({ type: "stop", agentId: id })
+    await agentWhere(owner, id, ({ stopRequestedAt }) => stopRequestedAt)
+    await goTo(0, "07:00")
+    await until(() => tasks().length === 2)
+    computer.link.restore()
+    expect((await owner.agent("tidy", "stopped")).schedules).toMatchObject([{ paused: true }])
+  })
+
+  it("is made, changed and removed by the owner alone", async () => {
+    const { owner, computer, id, at, add, schedule } = await withDailyChore()
+    const weekly = ["--weekly", "fri 18:00", "--time-zone", "UTC"]
+    const added = await computer.reins("schedule", "add", "tidy", "The", "list", ...weekly)
+    expect(added.stdout).toMatch(/next due on Fri.*18:00/)
+    const change = { scheduleId: schedule.id, cron: "0 8 * * *", timeZone: "UTC", task: "Dust" }
+    await owner.call("PUT /agents/:id/schedules/:scheduleId", id, change)
+    const { items } = await owner.call("GET /agents/:id/schedules", id)
+    expect(items).toMatchObject([
+      { task: "Dust", nextAt: at(0, "08:00") },
+      { task: "The list", nextAt: at(4, "18:00") },
+    ])
+
+    const script = await computer.puppet("sly")
+    const fromRun = await script.reins("schedule", "add", "tidy", "Mine", "--daily", "03:00")
+    expect(fromRun).toMatchObject({ code: 2, stderr: expect.stringContaining("inside a run") })
+    await expect(add("soon", "Never")).rejects.toMatchObject({ code: "bad_input" })
+    await expect(owner.call("POST /agents/:id/schedules", script.id, change)).rejects.toThrow(
+      "script",
+    )
+
+    await computer.reins("schedule", "remove", items[1].id.slice(0, 8))
+    await owner.call("DELETE /agents/:id/schedules/:scheduleId", id, { scheduleId: schedule.id })
+    expect((await owner.call("GET /agents/:id/schedules", id)).items).toEqual([])
+  })
+})
