@@ -112,8 +112,9 @@ describe("a restored host", () => {
     const script = await computer.puppet("newcomer")
     await restore()
     await owner.send({ type: "stop", agentId: script.id })
-    const agent = await owner.agent("newcomer", "stopped")
-    expect(agent.stopRequestedAt).toBeNull()
+    await owner.frame("agent.status", ({ agent }) => agent.stopRequestedAt !== null)
+    const agent = await agentWhere(owner, script.id, ({ stopRequestedAt }) => !stopRequestedAt)
+    expect(agent.status).toBe("stopped")
   })
 })
 

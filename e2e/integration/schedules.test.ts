@@ -101,8 +101,10 @@ describe("a schedule", () => {
     const weekly = ["--weekly", "fri 18:00", "--time-zone", "UTC"]
     const added = await computer.reins("schedule", "add", "tidy", "The", "list", ...weekly)
     expect(added.stdout).toMatch(/next due on Fri.*18:00/)
-    const change = { scheduleId: schedule.id, cron: "0 8 * * *", timeZone: "UTC", task: "Dust" }
-    await owner.call("PUT /agents/:id/schedules/:scheduleId", id, change)
+    const change = { cron: "0 8 * * *", timeZone: "UTC", task: "Dust" }
+    const onSchedule = (method: string, input?: object) =>
+      owner.call(`${method} /agents/:id/schedules/${schedule.id}` as never, id, input as never)
+    await onSchedule("PUT", change)
     const { items } = await owner.call("GET /agents/:id/schedules", id)
     expect(items).toMatchObject([
       { task: "Dust", nextAt: at(0, "08:00") },
@@ -118,7 +120,7 @@ describe("a schedule", () => {
     )
 
     await computer.reins("schedule", "remove", items[1].id.slice(0, 8))
-    await owner.call("DELETE /agents/:id/schedules/:scheduleId", id, { scheduleId: schedule.id })
+    await onSchedule("DELETE")
     expect((await owner.call("GET /agents/:id/schedules", id)).items).toEqual([])
   })
 })

@@ -1,8 +1,10 @@
 import { realpathSync } from "node:fs"
 import { setTimeout as sleep } from "node:timers/promises"
 import type { AgentDefinition } from "../driver/definition"
+import { needsPairing } from "../link/link-state"
 import { thisCaller } from "../local/caller"
-import { connectToDaemon, type DaemonClient } from "../local/client"
+import { connectToDaemon, daemonStatus, type DaemonClient } from "../local/client"
+import { earlierPairing } from "../pairing/join"
 import { reinsHome } from "../state/home"
 import { openStore, readStore } from "../store"
 import { lockStore } from "../store/database"
@@ -20,7 +22,10 @@ export async function addAgent(name: string, options: DefinitionOptions): Promis
   }
   const definition = definitionFrom(options, null)
   await save(name, definition)
-  console.log(`Added "${name.trim()}". Start it from your phone, or with reins run.`)
+  const paired = await isPaired()
+  console.log(
+    `Added "${name.trim()}". Start it ${paired ? "from your phone, or " : ""}with reins run.`,
+  )
   await advise(definition)
 }
 
@@ -51,6 +56,11 @@ export async function removeAgent(name: string): Promise<void> {
 }
 
 const lookUp = (name: string) => readStore(reinsHome(), ({ roster }) => roster.byName(name))
+
+async function isPaired(): Promise<boolean> {
+  const status = await daemonStatus(reinsHome())
+  return status ? !needsPairing(status.link) : earlierPairing(reinsHome()) !== null
+}
 
 function save(name: string, definition: AgentDefinition): Promise<void> {
   return change(

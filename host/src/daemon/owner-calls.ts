@@ -10,7 +10,7 @@ const STOPPED = "Stopped on the computer"
 
 /** The daemon's side of one connection from a command that the owner typed. */
 export function ownerCalls(
-  { services, supervisor, scheduler }: DaemonParts,
+  { services, supervisor, scheduler, follower }: DaemonParts,
   status: () => DaemonStatus,
 ): Handlers<OwnerCalls> {
   const { roster, link } = services
@@ -28,6 +28,7 @@ export function ownerCalls(
   return {
     status,
     link: () => link.state,
+    paired: follower.follow,
     checkCaller: fromOwner(() => {}),
     define: fromOwner(async ({ name, definition }) =>
       summaryOf(await supervisor.define(name, definition)),

@@ -36,10 +36,10 @@ export class PairingFollower {
     const refused = link.pairing
     // Whatever comes next, its rules come from the relay again.
     this.services.rules.dropAll()
-    this.enqueue(async () => {
+    void this.enqueue(async () => {
       // `reins pair` may have stored the next token before the old one was refused.
       const stored = earlierPairing(stateFolder)
-      if (stored && !isDeepStrictEqual(stored, refused)) return this.follow()
+      if (stored && !isDeepStrictEqual(stored, refused)) return void this.follow()
       if (reason !== REVOKED.accountDeleted) {
         const why = reason === REVOKED.replaced ? PAIRED_ELSEWHERE : "This computer was unpaired"
         this.log(`${why}. Its agents are stopped; run reins pair to pair it again.`)
@@ -47,7 +47,7 @@ export class PairingFollower {
       }
       await this.disown("Deleted from the phone")
       journal.commit(() => {
-        roster.startAfresh(clock.now())
+        roster.startAfresh(clock.now(), { standingInstructions: undefined })
         journal.saveSetting("owner", null)
       })
       rmSync(pairingPath(stateFolder), { force: true })
@@ -64,13 +64,14 @@ export class PairingFollower {
     clearTimeout(this.retry)
   }
 
-  private readonly follow = (): void =>
+  /** Resolves once the stored pairing is the one in use. */
+  readonly follow = (): Promise<void> =>
     this.enqueue(async () => {
       const pairing = readPairing(this.services.stateFolder)
       if (!isDeepStrictEqual(pairing, this.services.link.pairing)) await this.adopt(pairing)
     })
 
-  private enqueue(job: () => Promise<void>): void {
+  private enqueue(job: () => Promise<void>): Promise<void> {
     this.work = this.work
       .then(() => (this.closed ? undefined : job()))
       .catch((error: Error) => {
@@ -78,6 +79,7 @@ export class PairingFollower {
         if (!this.services.journal.fault) return
         this.retry = setTimeout(() => this.enqueue(job), 10 * LOOK_EVERY_MS)
       })
+    return this.work
   }
 
   /** The same computer in the same account goes on as it was, with its new token. */

@@ -50,6 +50,8 @@ type InRun = { credential: string }
 export interface OwnerCalls {
   status(input: object): DaemonStatus
   link(input: object): LinkState
+  /** Answers once the daemon has taken up the stored pairing. */
+  paired(input: object): void
   /** Fails for a process of a run. */
   checkCaller(input: { caller: Caller }): void
   define(input: Named & { definition: AgentDefinition }): AgentSummary

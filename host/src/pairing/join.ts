@@ -5,6 +5,7 @@ import { join } from "node:path"
 import { ensurePrivateFolder, writePrivateFile } from "@reins/disk"
 import { LIMITS } from "@reins/protocol"
 import { callRelay, type RelayAddress } from "../link/call-relay"
+import { withDaemon } from "../local/client"
 import { OS } from "../platform"
 import { readPairing, writePairing, type Pairing } from "../state/pairing-file"
 
@@ -46,6 +47,8 @@ export async function joinAccount(
     userId: host.userId,
   }
   writePairing(home, pairing)
+  // First, so that the daemon says why its agents stop. It also watches the file, so this may fail.
+  await withDaemon(home, (daemon) => daemon.call("paired", {})).catch(() => {})
   if (before && before.hostId !== pairing.hostId) {
     // Its relay may be gone for good, which is no reason to stay.
     await callRelay(before, "DELETE /host").catch(() => {})

@@ -115,8 +115,9 @@ export class Inbox extends EventEmitter<{ unread: []; read: [] }> {
       journal.later(() => roster.saveMemory(this.agentId, json))
     }
     for (const { id, text, kind, device, files, questionId } of entries.filter(fromOwner)) {
-      const messageId = kind ? undefined : id
-      this.transcript.add({ kind: "user_message", text, messageId, device, files, questionId })
+      // A note has the id of the request that it denied.
+      const source = kind ? { callId: id } : { messageId: id }
+      this.transcript.add({ kind: "user_message", text, ...source, device, files, questionId })
     }
     this.close(entries, null)
     if (entries.some(fromOwner)) this.emit("read")

@@ -2,13 +2,32 @@ import { ensurePrivateFolder } from "@reins/disk"
 import { AGENT_IS_STOPPED, Refusal } from "@reins/protocol"
 import type { AgentDefinition } from "../driver/definition"
 import type { RunContext } from "../driver/driver"
+import type { Gate } from "../gate/gate"
 import { callRelay } from "../link/call-relay"
 import { withoutSecrets } from "../processes/environment"
+import type { RunProcesses } from "../processes/run-processes"
 import { memoryFolder } from "../state/agent-folders"
 import type { Roster } from "../store/roster"
 import { askQuestion } from "./ask-question"
-import type { Run } from "./run"
+import type { Inbox } from "./inbox"
 import type { Services } from "./services"
+import type { Status } from "./status"
+import type { Transcript } from "./transcript"
+
+/** The parts of a run that its context is made from. */
+interface RunParts extends Pick<RunContext, "scene" | "endTask"> {
+  id: string
+  agentId: string
+  name: string
+  live: boolean
+  definition: AgentDefinition | null
+  transcript: Transcript
+  status: Status
+  inbox: Inbox
+  gate: Gate
+  processes: RunProcesses
+  crash(cause: string): void
+}
 
 const keyVariableOf = (definition: AgentDefinition | null) =>
   definition?.driver === "household" ? definition.keyVariable : undefined
@@ -19,7 +38,7 @@ export function keyVariables(roster: Roster): string[] {
 }
 
 /** What a driver may do with a run. */
-export function contextOf(services: Services, run: Run): RunContext {
+export function contextOf(services: Services, run: RunParts): RunContext {
   const { journal, roster, link, env, stateFolder } = services
   const keyVariable = keyVariableOf(run.definition)
   const requireLive = () => {

@@ -197,13 +197,13 @@ export class Roster {
     this.discard(workFolder(this.stateFolder, id))
   }
 
-  /** For another account, or none: the definitions stay, as new agents with no past. */
-  startAfresh(now: number): void {
+  /** For another account, or none: the definitions stay, with `change`, as agents with no past. */
+  startAfresh(now: number, change: { standingInstructions?: undefined } = {}): void {
     const defined = this.list()
     const all = this.journal.sql<{ id: string }>("select id from agents").all()
     for (const { id } of all) this.erase(id)
     for (const { handle, definition } of defined) {
-      if (definition) this.define(handle, definition, now)
+      if (definition) this.define(handle, { ...definition, ...change }, now)
     }
   }
 
