@@ -1,17 +1,30 @@
 export { describeRule } from "./manage/describe"
-export { refusalOf, runsAnything, scriptsNamedBy, withScriptPins } from "./manage/drafts"
+export {
+  protocolNeededBy,
+  refusalOf,
+  runsAnything,
+  scriptsNamedBy,
+  withScriptPins,
+} from "./manage/drafts"
 export { dryRun, suggestRules } from "./manage/history"
 export { redundantRules, supersedingRuleId } from "./manage/redundancy"
+export { retargetRule } from "./manage/retarget"
 export { starterRules } from "./manage/starter"
 export { escapePattern } from "./patterns/glob"
 export { quoteWord } from "./patterns/shell-pattern"
-export { isGuardedForReading, isGuardedForWriting } from "./places/guarded"
+export { KEY_PLACES, isGuardedForReading, isGuardedForWriting, isKeyPath } from "./places/guarded"
 export { MISSING_SCRIPT, recordFacts } from "./places/host-view"
 export { isPrivateAddress } from "./places/hosts"
 export { resolvePath } from "./places/paths"
+export { hostNamesOf } from "./reading/read-action"
+export { describeChanges } from "./review/describe-changes"
+export { currentChoice, folderChoices, type FolderChoice } from "./review/folder-choices"
+export { headlineOf, irreversibleReason } from "./review/headline"
 export { review } from "./review/review"
+export { judgeChanges } from "./sandbox/judge-changes"
+export { judge } from "./sandbox/judge-request"
+export { planCommand } from "./sandbox/plan-command"
 export type * from "./types"
 export { isRuleActive, ruleKey } from "./verdict/compile-rule"
-export { judge } from "./verdict/judge"
-export { hostNamesOf } from "./reading/read-action"
+export { isScratch } from "./verdict/judging"
 export { RuleIndex } from "./verdict/rule-index"

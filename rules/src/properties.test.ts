@@ -1,6 +1,6 @@
 import fc from "fast-check"
 import { expect, test } from "vitest"
-import { reviewOf } from "./cases.test-support"
+import { SCENE, reviewOf } from "./cases.test-support"
 import { Glob, markWildcards } from "./patterns/glob"
 import { PatternTrie } from "./patterns/pattern-trie"
 import { quoteWord } from "./patterns/shell-pattern"
@@ -50,6 +50,7 @@ test("joining an uncovered command to covered ones never gives allow", () => {
           reviewOf(
             ["git *", "find *"],
             joins.reduce((inner, join) => join(inner), core),
+            { ...SCENE, facts: { "modern bash": true } },
           ).verdict
         expect([verdictWith("git status"), verdictWith(stranger)]).toEqual(["allow", "ask"])
       },

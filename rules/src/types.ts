@@ -11,10 +11,26 @@ import type {
 /** A saved rule or a draft: only the action type and pattern are needed. */
 export type RuleLike = Pick<Rule, "actionType" | "pattern"> & Partial<Rule>
 
-export type JudgedAction = Pick<
-  Action,
-  "actionType" | "target" | "moreTargets" | "method" | "cwd" | "unreadable"
-> & { agentId?: string }
+/** An action, or a stored request. */
+export type JudgedAction = Pick<Action, "actionType" | "target"> &
+  Partial<
+    Pick<
+      ApprovalRequest,
+      | "agentId"
+      | "moreTargets"
+      | "method"
+      | "cwd"
+      | "unreadable"
+      | "folders"
+      | "unconfined"
+      | "changes"
+      | "trial"
+      | "preview"
+    >
+  >
+
+/** A request with the scene that the host judged it in. */
+export type JudgedRequest = JudgedAction & { scene: Scene }
 
 /** One thing that a request will do, and what the rules say of it. */
 export interface VerdictPart {
@@ -36,6 +52,8 @@ export type RiskKind =
   | "sends_data"
   | "runs_unseen_code"
   | "unreadable"
+  | "unconfined"
+  | "stops_programs"
 
 export interface Risk {
   kind: RiskKind
@@ -66,6 +84,36 @@ export interface Review extends Verdict {
   proposals: Proposal[]
   /** Why nothing is proposed for a request that asks. */
   noProposalReason: string | null
+  /** Why it asks, in sentences that do not merely repeat the command. */
+  why: string[]
+  /** It is a one-off script, so the proposals are the least of `folderChoices` that covers it. */
+  offersChoice: boolean
+}
+
+/** What let a command run: a trial, rules on its words, or an Allow given before any trial. */
+export type Basis = "trial" | "words" | "allowed_unseen"
+
+export type PlainCommand =
+  { kind: "move"; pairs: { from: string; to: string }[] } | { kind: "delete"; paths: string[] }
+
+/** How a command is to run. Its paths are real ones, and no folder lies in another. */
+export interface CommandPlan {
+  /** What to do before any run. */
+  verdict: Verdict
+  way: "trial" | "words" | "ask"
+  /** Try it first can be offered. */
+  mayTry: boolean
+  unconfined: boolean
+  /** All that a trial sees. The folder that the command starts in may not be among them. */
+  trialFolders: string[]
+  /** The folders to hold back once it is allowed. */
+  folders: string[]
+  /** The keys that it names outright. */
+  namedKeys: string[]
+  /** Each `host` or `host:port` that it names. */
+  hosts: string[]
+  /** Its whole effect, where that is certain. A path may be a folder, and no target exists. */
+  plain?: PlainCommand
 }
 
 export type EntryKind = "file" | "folder" | "link"
@@ -85,14 +133,16 @@ export interface HostProbe {
   list(folder: string): { name: string; kind: EntryKind }[]
   /** Whether a name from `hostNamesOf` resolves to an address for which `isPrivateAddress` holds. */
   resolvesPrivately(name: string): boolean
+  /** Whether commands run in bash 4 or later. Otherwise they are also read as bash 3.2 would. */
+  bashIsModern?(): boolean
 }
 
 /** With no probe, `facts` are replayed if present; otherwise paths are judged as text. */
 export type SceneNow = Scene & { now: number; probe?: HostProbe }
 
 /** A request from an agent's history. */
-export type PastRequest = JudgedAction &
-  Pick<ApprovalRequest, "id" | "scene" | "status"> &
+export type PastRequest = JudgedRequest &
+  Pick<ApprovalRequest, "id" | "status"> &
   Partial<Pick<ApprovalRequest, "decidedBy" | "closeCause">>
 
 export interface DryRun<Request extends PastRequest = PastRequest> {

@@ -1,36 +1,67 @@
-import type { RuleDraft } from "@reins/protocol"
-import { markWildcards } from "../patterns/glob"
+import type { RuleDraft, SandboxMode } from "@reins/protocol"
 import { brief } from "../needs/reasons"
+import { markWildcards } from "../patterns/glob"
+import { hasSeveralLines } from "../patterns/shell-pattern"
+import { pathOfPattern } from "../places/hosts"
+import { listOf } from "../review/wording"
+import type { RuleLike } from "../types"
+import { isRuleActive } from "../verdict/compile-rule"
+import { needsSandbox, neverAllows, runsUnconfined } from "./drafts"
 
-type Described = Pick<
-  RuleDraft,
-  "actionType" | "pattern" | "effect" | "within" | "methods" | "minutes"
->
+type Described = RuleLike & Pick<RuleDraft, "minutes">
+
+/** With `sandbox` given as undefined, the agent is one that Reins does not confine. */
+interface Context {
+  sandbox?: SandboxMode
+  now?: number
+}
 
 const hasWildcard = (pattern: string) => /[*?]/.test(pattern.replace(/\\[^]/g, ""))
 const plain = (pattern: string) => brief(markWildcards(pattern, "text"))
+const foldersOf = ({ within = [] }: Described) =>
+  listOf(within.map((folder) => (folder === "." ? "its own folder" : folder)))
 
-function listOf(items: string[], joiner: string): string {
-  return items.length > 1
-    ? `${items.slice(0, -1).join(", ")} ${joiner} ${items.at(-1)}`
-    : items.join("")
-}
-
-/** The rule as one plain sentence. */
-export function describeRule(rule: Described, agentName: string): string {
-  const deed = deedOf(rule)
-  const { minutes } = rule
+/** The rule as one plain sentence, which promises only what it does in this context. */
+export function describeRule(rule: Described, agentName: string, context: Context = {}): string {
+  const { minutes, effect = "allow" } = rule
   const span =
     minutes &&
     (minutes < 60 ? `${minutes} minutes` : minutes === 60 ? "hour" : `${minutes / 60} hours`)
   const lasting = span ? `, for the next ${span}` : ""
-  if (rule.effect === "deny") return `${agentName} may never ${deed}${lasting}.`
-  if (rule.effect === "ask") return `${agentName} must always ask to ${deed}${lasting}.`
-  return `${agentName} may ${deed} without asking${lasting}.`
+  const action = rule.trial ? `try commands in ${foldersOf(rule)}` : actionOf(rule)
+  if (context.now !== undefined && !minutes && !isRuleActive(rule, context.now)) {
+    const was = { allow: "could", ask: "had to ask to", deny: "was not allowed to" }[effect]
+    return `Expired: ${agentName} ${was} ${action}.`
+  }
+  if (effect === "deny") return `${agentName} may never ${action}${lasting}.`
+  if (effect === "ask") return `${agentName} must always ask to ${action}${lasting}.`
+  const obstacle = obstacleTo(rule, context)
+  if (obstacle) return `${agentName} must still ask to ${action}, because ${obstacle}.`
+  if (rule.trial) {
+    return context.sandbox === "read_only"
+      ? `${agentName} may run commands that only look at ${foldersOf(rule)}, without asking${lasting}.`
+      : `${agentName} may ${action} without asking${lasting}; their changes wait for you or a write rule.`
+  }
+  const isOutside = rule.unconfined || (context.sandbox !== undefined && runsUnconfined(rule))
+  return `${agentName} may ${action}${isOutside ? " outside the sandbox," : ""} without asking${lasting}.`
 }
 
-function deedOf({ actionType, pattern: typed, within = [], methods = [] }: Described): string {
-  const pattern = typed.trim()
+/** Why an allow rule approves nothing. */
+function obstacleTo(rule: Described, context: Context): string | undefined {
+  const { sandbox } = context
+  if (rule.trial) {
+    const hasNone = sandbox === "none" || ("sandbox" in context && sandbox === undefined)
+    return hasNone ? "it has no sandbox" : undefined
+  }
+  if (neverAllows(rule)) return "that must be approved each time"
+  const isShort = sandbox !== undefined && sandbox !== "overlay" && !rule.unconfined
+  return isShort && needsSandbox(rule) ? "this computer cannot confine it" : undefined
+}
+
+function actionOf(rule: Described): string {
+  const { actionType, methods = [], effect = "allow" } = rule
+  const pattern = rule.pattern.trim()
+  const readsWidely = effect !== "allow"
   const either = (anything: string, exact: string, matching: string) => {
     if (pattern === "*") return anything
     return hasWildcard(pattern)
@@ -39,18 +70,24 @@ function deedOf({ actionType, pattern: typed, within = [], methods = [] }: Descr
   }
   switch (actionType) {
     case "shell_command": {
-      const folders = within.map((folder) => (folder === "." ? "its own folder" : folder))
-      return `run ${commandsOf(pattern)}${folders.length > 0 ? ` inside ${listOf(folders, "and")}` : ""}`
+      const folders = foldersOf(rule)
+      return `run ${commandsOf(pattern, readsWidely)}${folders && ` inside ${folders}`}`
     }
     case "file_write":
-      return `write ${filesOf(pattern)}`
+      return `write ${filesOf(pattern, readsWidely)}`
     case "file_delete":
-      return `delete ${filesOf(pattern)}`
+      return `delete ${filesOf(pattern, readsWidely)}`
     case "network_call": {
       const verb = methods.length > 0 ? `send ${listOf(methods, "or")} requests to` : "call"
-      const subdomains = pattern.startsWith("*.") && !hasWildcard(pattern.slice(2))
+      const subdomains = pattern.startsWith("*.") && !/[*?/]/.test(pattern.slice(2))
+      if (pathOfPattern(pattern) && !hasWildcard(pattern))
+        return `${verb} ${readsWidely ? "pages under" : "the page"} ${plain(pattern)}`
       if (subdomains) return `${verb} any subdomain of ${plain(pattern.slice(2))}`
-      return either(`${verb} any public host`, verb, `${verb} hosts`)
+      return either(
+        `${verb} any ${readsWidely ? "" : "public "}host`,
+        verb,
+        `${verb} ${pathOfPattern(pattern) ? "pages" : "hosts"}`,
+      )
     }
     case "message_send":
       if (pattern.startsWith("*@") && !hasWildcard(pattern.slice(2))) {
@@ -60,12 +97,14 @@ function deedOf({ actionType, pattern: typed, within = [], methods = [] }: Descr
     case "purchase":
       return either("buy anything", "buy from", "make purchases")
     case "other":
-      return either("use any other tool", "use exactly", "use tools")
+      return either("use any other tool", readsWidely ? "use" : "use exactly", "use tools")
   }
 }
 
-function commandsOf(pattern: string): string {
+function commandsOf(pattern: string, readsWidely: boolean): string {
   if (pattern === "*") return "any command"
+  if (hasSeveralLines(pattern)) return `one script of several lines that starts “${plain(pattern)}”`
+  if (!hasWildcard(pattern) && readsWidely) return `“${plain(pattern)}”, with or without more words`
   if (!hasWildcard(pattern)) return `exactly “${plain(pattern)}”`
   const stem = pattern.slice(0, -2)
   return pattern.endsWith(" *") && !hasWildcard(stem)
@@ -73,10 +112,11 @@ function commandsOf(pattern: string): string {
     : `commands matching “${brief(pattern)}”`
 }
 
-function filesOf(pattern: string): string {
-  if (!hasWildcard(pattern)) return `the file ${plain(pattern)}`
+function filesOf(pattern: string, readsWidely: boolean): string {
+  if (!hasWildcard(pattern))
+    return readsWidely ? `${plain(pattern)} or anything in it` : `the file ${plain(pattern)}`
   const [, folder = "", depth, ending] = /^([^*?]*\/)?(\*\*\/\*|\*\*?)(\.\w+)?$/.exec(pattern) ?? []
   if (!depth) return `files matching ${brief(pattern)}`
   const where = folder === "" ? "its own folder" : plain(folder.slice(0, -1) || "/")
-  return `${ending ? `${ending} files` : "files"} ${depth === "*" ? "directly in" : "anywhere under"} ${where}`
+  return `${ending ? `${ending} files` : "files"} ${depth === "*" && (ending || !readsWidely) ? "directly in" : "anywhere under"} ${where}`
 }

@@ -1,39 +1,95 @@
 import type { RuleDraft, Scene } from "@reins/protocol"
+import { isCommand, isDelete, type CommandNeed, type Need, type Script } from "../needs/needs"
+import { EACH_TIME } from "../needs/reasons"
 import { markWildcards } from "../patterns/glob"
 import { UNKNOWN } from "../patterns/marks"
-import { patternWords } from "../patterns/shell-pattern"
+import { hasSeveralLines, patternWords } from "../patterns/shell-pattern"
 import { HostView } from "../places/host-view"
+import { pathOfPattern } from "../places/hosts"
 import { opensAnyProgram } from "../programs/opens-any-program"
+import { asSent, readAction } from "../reading/read-action"
 import { pinsOf } from "../review/proposals"
 import type { JudgedAction, RuleLike } from "../types"
-import type { Script } from "../needs/needs"
-import { readAction } from "../reading/read-action"
-import { EACH_TIME } from "../needs/reasons"
+import { foldersOf } from "../verdict/compile-rule"
 
-type Draft = Pick<RuleDraft, "actionType" | "pattern" | "effect">
+type Draft = Omit<RuleDraft, "minutes">
+
+/** Stands in where a rule is looked at apart from any agent. */
+const ANY_SCENE: Scene = { home: "/home/owner", folder: "/home/owner/house" }
 
 const allows = ({ effect = "allow" }: Draft) => effect === "allow"
+const isCommandRule = (draft: Draft) => draft.actionType === "shell_command"
+const hasWildcard = ({ pattern }: Draft) => /[\uFDD1\uFDD4]/.test(markWildcards(pattern, "text"))
+
+/** What the plainest command that an allow rule matches would need. */
+function needsOfExample(draft: Draft): Need[] {
+  if (!isCommandRule(draft) || draft.trial || /^\s*[*?]/.test(draft.pattern)) return []
+  const target = markWildcards(draft.pattern, "text").replace(/[\uFDD1\uFDD4]/g, "0")
+  return readAction({ actionType: "shell_command", target }, new HostView(ANY_SCENE)).needs
+}
+
+const commandsOf = (draft: Draft): CommandNeed[] => needsOfExample(draft).filter(isCommand)
+
+/** Whether all that this allow rule matches is a purchase or a delete. */
+export function neverAllows(draft: Draft): boolean {
+  const { actionType } = draft
+  return (
+    actionType === "purchase" ||
+    actionType === "file_delete" ||
+    needsOfExample(draft).some(isDelete)
+  )
+}
+
+export const runsUnconfined = (draft: Draft) => commandsOf(draft).some((need) => need.unconfinedBy)
+
+/** Whether it is for code or an unlisted program, which only a sandbox can confine. */
+export const needsSandbox = (draft: Draft) =>
+  commandsOf(draft).some((need) => need.required && need.untold && !need.unconfinedBy)
 
 /** Why this rule may not be saved, or null. */
 export function refusalOf(draft: Draft): string | null {
-  const eachTime = draft.actionType === "purchase" || draft.actionType === "file_delete"
-  return eachTime && allows(draft) ? EACH_TIME : null
+  if (draft.trial) return refusalOfTrial(draft)
+  if (allows(draft) && neverAllows(draft))
+    return isCommandRule(draft) ? `This command deletes. ${EACH_TIME}` : EACH_TIME
+  if (draft.unconfined && !(isCommandRule(draft) && allows(draft)))
+    return "Only an Allow rule for commands can reach outside the sandbox"
+  // A command or a tool's arguments may take several lines, and are then matched exactly.
+  const isExact = !hasWildcard(draft) && (isCommandRule(draft) || draft.actionType === "other")
+  const hasLines = isCommandRule(draft)
+    ? hasSeveralLines(draft.pattern)
+    : draft.pattern.trim().includes("\n")
+  return hasLines && !isExact ? "A rule has one pattern. Save each line as a rule of its own" : null
+}
+
+function refusalOfTrial(draft: Draft): string | null {
+  if (!isCommandRule(draft) || !allows(draft) || draft.pattern.trim() !== "*")
+    return "A trial rule is an Allow rule for commands, with the pattern *"
+  if (draft.unconfined) return "A trial runs inside the sandbox, so its rule cannot be unconfined"
+  const folders = foldersOf(draft, ANY_SCENE)
+  if (folders.length === 0) return "A trial rule needs the folders that it may look in"
+  return folders.includes("/") ? "A trial rule cannot open the whole computer: name a folder" : null
 }
 
 /** Whether the rule lets the agent run any program, so that saving it takes a second confirmation. */
 export function runsAnything(draft: Draft): boolean {
-  if (draft.actionType !== "shell_command" || !allows(draft)) return false
-  return opensAnyProgram(patternWords(draft.pattern, "/home"))
+  if (!isCommandRule(draft) || !allows(draft) || draft.trial) return false
+  return draft.unconfined === true || opensAnyProgram(patternWords(draft.pattern, "/home"))
+}
+
+/** 2 where a computer that knows only version 1 would drop a field, and so obey a wider rule. */
+export function protocolNeededBy(rule: Draft): 1 | 2 {
+  const hasPath = rule.actionType === "network_call" && pathOfPattern(rule.pattern) !== ""
+  return allows(rule) && (rule.trial || rule.unconfined || hasPath) ? 2 : 1
 }
 
 function scriptsOf(action: JudgedAction, scene: Scene): Script[] {
-  const { needs } = readAction(action, new HostView(scene))
+  const { needs } = readAction(asSent(action), new HostView(scene))
   return needs.flatMap((need) => (need.kind === "command" && need.script) || [])
 }
 
 /** The absolute paths of the scripts that an allow rule names: the keys of its `scriptPins`. */
 export function scriptsNamedBy(rule: RuleLike, { home, folder }: Scene): string[] {
-  if (rule.actionType !== "shell_command" || !allows(rule)) return []
+  if (!isCommandRule(rule) || !allows(rule) || rule.trial) return []
   const target = markWildcards(rule.pattern, "text").replaceAll("\uFDD4", UNKNOWN)
   const scripts = scriptsOf({ actionType: "shell_command", target }, { home, folder })
   return [...new Set(scripts.map(({ path }) => path))]

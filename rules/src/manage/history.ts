@@ -1,13 +1,11 @@
 import type { RuleDraft } from "@reins/protocol"
 import { escapePattern } from "../patterns/glob"
-import { HostView } from "../places/host-view"
 import { proposeFor } from "../review/proposals"
 import { review } from "../review/review"
+import { judgeRequest } from "../sandbox/judge-request"
 import type { DryRun, PastRequest, RuleLike, Suggestion } from "../types"
 import { ruleKey } from "../verdict/compile-rule"
-import { judgeReading } from "../verdict/judge"
-import { Lookup } from "../verdict/lookup"
-import { readAction } from "../reading/read-action"
+import { startJudging, withRules } from "../verdict/judging"
 import { RuleIndex } from "../verdict/rule-index"
 import { runsAnything } from "./drafts"
 
@@ -17,16 +15,11 @@ const ALLOWS_BEFORE_SUGGESTING = 3
 const ownerDenied = ({ status, decidedBy, closeCause }: PastRequest) =>
   status === "denied" && decidedBy !== "rule" && !closeCause
 
-/** Reads a past request once, to judge it under several sets of rules. */
-function replay(request: PastRequest, now: number) {
-  const host = new HostView(request.scene)
-  const { scene } = host
-  const reading = readAction(request, host)
-  const under = (...indexes: RuleIndex[]) => {
-    const tables = indexes.map((index) => index.tablesFor(scene))
-    return judgeReading(request, reading, new Lookup(tables, request.agentId, now, host), scene)
-  }
-  return { scene, under }
+/** Reads a past request once, to judge it under these rules and any more. */
+function replay(request: PastRequest, rules: RuleIndex, now: number) {
+  const judging = startJudging(rules, request, { ...request.scene, now })
+  const under = (...more: RuleIndex[]) => judgeRequest(more.reduce(withRules, judging))
+  return { scene: judging.host.scene, actionType: judging.action.actionType, under }
 }
 
 /** What the drafts would have answered in an agent's history. Leave the edited rule out of `rules`. */
@@ -40,9 +33,9 @@ export function dryRun<Request extends PastRequest>(
   const added = new RuleIndex(drafts)
   const run: DryRun<Request> = { covered: [], denied: [] }
   for (const request of history) {
-    const { scene, under } = replay(request, now)
-    const before = under(existing)
-    const after = under(existing, added).verdict.verdict
+    const { scene, actionType, under } = replay(request, existing, now)
+    const before = under()
+    const after = under(added).verdict.verdict
     if (after === before.verdict.verdict) continue
     run.covered.push(request)
     if (after !== "allow" || !ownerDenied(request)) continue
@@ -54,12 +47,12 @@ export function dryRun<Request extends PastRequest>(
       ...proposals.map(({ draft }) => draft),
       ...proposals.flatMap(({ choices }) => choices[0]?.draft ?? []),
     ]
-    const whole = { actionType: request.actionType, pattern: escapePattern(request.target) }
+    const whole = { actionType, pattern: escapePattern(request.target) }
     const exception = candidates
       .filter((draft) => !isDraft(draft))
       .map(asException)
       .find((rule) => {
-        return under(existing, added, new RuleIndex([rule])).verdict.verdict === "ask"
+        return under(added, new RuleIndex([rule])).verdict.verdict === "ask"
       })
     run.denied.push({ request, exception: exception ?? asException(whole) })
   }
@@ -90,7 +83,7 @@ export function suggestRules(
   }
   const denials = history
     .filter(ownerDenied)
-    .map((request) => ({ request, ...replay(request, now) }))
+    .map((request) => ({ request, ...replay(request, new RuleIndex(), now) }))
   const wasDenied = ({ agentId, draft }: Suggestion) => {
     const added = new RuleIndex([draft])
     return denials.some(

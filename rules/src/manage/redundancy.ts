@@ -5,12 +5,12 @@ import { HostView } from "../places/host-view"
 import { endpointOf, isPrivateHost } from "../places/hosts"
 import { liesIn } from "../places/paths"
 import { quoteInPattern } from "../patterns/shell-pattern"
+import { judge } from "../sandbox/judge-request"
 import type { RuleLike } from "../types"
 import { ruleKey, type CompiledRule } from "../verdict/compile-rule"
-import { judgeReading } from "../verdict/judge"
 import { Lookup, bestOf } from "../verdict/lookup"
-import { readAction } from "../reading/read-action"
-import { RuleIndex, RuleTables } from "../verdict/rule-index"
+import { RuleIndex } from "../verdict/rule-index"
+import { runsUnconfined } from "./drafts"
 
 /** For each active rule that adds nothing, the rule that makes it redundant. */
 export function redundantRules(
@@ -40,12 +40,12 @@ export function supersedingRuleId(
   const rule = tables.byId.get(ruleId)
   if (!rule || !(now < rule.endsAt)) return undefined
   const { actionType, agentId } = rule.rule
-  const lookup = new Lookup([tables], agentId, now)
-  const text = rule.glob.widestMatch
-  const others =
-    rule.effect === "allow"
-      ? lookup.allowing(actionType, text)
-      : lookup.restricting(actionType, text.replace(/[\uFDD1-\uFDD3]/g, "x"))
+  const lookup = new Lookup([tables], agentId, now, host)
+  const text = rule.glob.widestMatch + (rule.urlPath?.widestMatch.toLowerCase() ?? "")
+  const effects = rule.effect === "ask" ? (["ask", "deny"] as const) : [rule.effect]
+  const others = rule.rule.trial
+    ? lookup.trialRulesFor(rule.within[0] ?? "")
+    : effects.flatMap((effect) => lookup.candidates(effect, actionType, text))
   // Of two equal rules, one stays.
   const wider = others.filter(
     (other) =>
@@ -69,10 +69,22 @@ function includes(wide: CompiledRule, narrow: CompiledRule, host: HostView): boo
     wide.endsAt >= narrow.endsAt &&
     holds(wide.within, narrow.within, hasFolder) &&
     holds(wide.methods, narrow.methods, (method) => wide.methods.includes(method)) &&
-    wide.glob.matches(text, namedSpans(narrow)) &&
-    wide.glob.matches(bare) &&
+    reachesAsFar(wide, narrow) &&
+    (!wide.urlPath ||
+      (narrow.urlPath !== undefined && wide.urlPath.matches(narrow.urlPath.widestMatch))) &&
+    (wide.glob.matches(text, namedSpans(narrow)) || wide.further?.matches(text) === true) &&
+    (wide.glob.matches(bare) || wide.further?.matches(bare) === true) &&
     coversWhatItNames(wide, narrow, host)
   )
+}
+
+/** A rule that names `ps` lets it out of the sandbox, where `*` does not. */
+function reachesAsFar(
+  { rule: wide }: CompiledRule,
+  { rule: narrow, effect }: CompiledRule,
+): boolean {
+  if (wide.unconfined || effect !== "allow") return true
+  return !narrow.unconfined && (runsUnconfined(wide) || !runsUnconfined(narrow))
 }
 
 /** What an allow rule spells out that a wildcard would not cover. */
@@ -86,7 +98,7 @@ function namedSpans({ effect, rule, glob }: CompiledRule): Span[] {
 /** `git *` matches the text of `git -c a=b log` and of `git log > x`, but covers neither. */
 function coversWhatItNames(wide: CompiledRule, narrow: CompiledRule, host: HostView): boolean {
   const { actionType } = narrow.rule
-  if (actionType !== "shell_command" || narrow.effect !== "allow") return true
+  if (actionType !== "shell_command" || narrow.effect !== "allow" || narrow.rule.trial) return true
   if (wide.glob.marked === narrow.glob.marked && !narrow.glob.isLiteral) return true
   const words = narrow.glob.widestMatch
     .replace(/\uFDD0\uFDD1$/, "")
@@ -95,10 +107,6 @@ function coversWhatItNames(wide: CompiledRule, narrow: CompiledRule, host: HostV
     actionType,
     target: narrow.wholes[0] ?? words.split(GAP).map(quoteInPattern).join(" "),
   }
-  const tables = new RuleTables(host.scene)
-  tables.add(wide.id, { actionType, pattern: wide.rule.pattern })
-  const lookup = new Lookup([tables], undefined, 0)
-  return (
-    judgeReading(action, readAction(action, host), lookup, host.scene).verdict.verdict === "allow"
-  )
+  const index = new RuleIndex([{ actionType, pattern: wide.rule.pattern }])
+  return judge(index, action, { ...host.scene, now: 0 }).verdict === "allow"
 }

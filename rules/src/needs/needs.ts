@@ -28,10 +28,24 @@ export interface CommandNeed {
   words: string[]
   /** How many of them a useful rule keeps before its ` *`; null where only all of them will do. */
   stem: number | null
-  /** Whether it changes files, so that its proposal is narrowed to folders. */
-  confined: boolean
+  /** It changes or prints files, so its proposal is kept to folders. */
+  keptToFolders: boolean
   /** It only looks at names. */
   inspectsOnly?: boolean
+  /** The program's name in the table, or as it was typed. */
+  program: string
+  /** Why its words do not tell its whole effect: it runs code, or too little is known of it. */
+  untold?: "code" | "unknown"
+  /** It is `rm` or the like, which does nothing but delete. */
+  onlyDeletes?: boolean
+  /** It is one of the programs that read or print. */
+  looks?: boolean
+  /** It uses the network. */
+  online?: boolean
+  /** The program, this one or one that starts it, that cannot work in a sandbox. */
+  unconfinedBy?: string
+  /** Only a rule with `unconfined` covers it, or one that names `unconfinedBy`. */
+  needsUnconfinedRule?: boolean
 }
 
 export interface FileNeed {
@@ -48,6 +62,10 @@ export interface FileNeed {
   unnamed?: boolean
   /** It puts new content there. */
   content?: boolean
+  /** It leaves the file with nothing in it. */
+  empties?: boolean
+  /** For a delete of something other than files here: what is lost. */
+  lost?: string
   /** For a file that leaves its place by a move: where it goes. */
   movedTo?: string
   /** A rule that matches this spelling of the command covers the change too. */
@@ -57,6 +75,9 @@ export interface FileNeed {
 export interface NetworkNeed {
   kind: "network"
   target: string
+  /** `UNKNOWN` where it is hidden, as in a tunnel. */
+  path: string
+  query: string
   /** How much of the target a pattern must spell out: the name, when it is private. */
   spelled: number
   /** Null when it is not known. */
@@ -86,4 +107,27 @@ export interface Reading {
   /** The texts that a rule for the whole request may equal, the most useful first. */
   wholes: string[]
   risks: Risk[]
+  /** It runs outside the sandbox, or would if there were one. */
+  unconfined?: boolean
+  /** Some of it could not be read. */
+  partial?: boolean
+  /** It holds code written for this once. */
+  oneOff?: boolean
+  /** The places that exist among those that its code spells out. */
+  mentioned?: string[]
+  /** The hosts that it names to a program which may call them. */
+  hosts?: string[]
 }
+
+export const isCommand = (need: Need): need is CommandNeed => need.kind === "command"
+export const isFileNeed = (need: Need): need is FileNeed =>
+  need.kind === "write" || need.kind === "delete"
+export const isDelete = (need: Need): need is FileNeed => need.kind === "delete" && need.required
+
+/** A question that no rule answers. */
+export const refusal = (text: string, reason: string): Doubt => ({
+  kind: "doubt",
+  text,
+  reason,
+  coverable: false,
+})

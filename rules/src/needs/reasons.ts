@@ -2,6 +2,7 @@ import { shortenText } from "@reins/protocol/text"
 import { showMarks } from "../patterns/marks"
 
 export const EACH_TIME = "Must be approved each time"
+export const NO_RULE = "No rule covers"
 export const STATE_FOLDER_REASON = "No rule covers Reins' own state"
 
 export const MAY_DELETE = "A word that is not known yet could make it a delete"

@@ -5,6 +5,7 @@ import { BELOW, GAP, NAME, UNKNOWN, firstMark, hasMark, isMark, type Span } from
 const ONE = "\uFDD4"
 const WILDCARD = /[\uFDD1-\uFDD4]/
 const WILDCARDS = /[\uFDD1-\uFDD4]+/
+const ONE_STAR = /^[^\uFDD1-\uFDD4]*[\uFDD2\uFDD3]([^/\uFDD1-\uFDD4]*)$/
 const NO_SPANS: readonly Span[] = []
 
 export const escapePattern = (text: string) => text.replace(/[\\*?]/g, "\\$&")
@@ -25,6 +26,8 @@ export class Glob {
   readonly isLiteral: boolean
   /** A trailing ` *` also covers the bare command. */
   private readonly openEnded: boolean
+  /** What follows the one star of a path such as `Photos/*.jpg`, which needs no automaton. */
+  private readonly ending: string | undefined
   private automaton: Automaton | undefined
 
   constructor(
@@ -35,6 +38,7 @@ export class Glob {
     this.isLiteral = wildcard < 0
     this.prefix = this.isLiteral ? marked : marked.slice(0, wildcard)
     this.openEnded = marked.endsWith(GAP + UNKNOWN)
+    if (kind === "path") this.ending = ONE_STAR.exec(marked)?.[1]
   }
 
   /** The runs of plain text that every match holds, in order; the first one starts it. */
@@ -54,6 +58,13 @@ export class Glob {
     if (this.openEnded && this.prefix.length === this.marked.length - 1) {
       const starts = text.startsWith(this.prefix) || text === this.prefix.slice(0, -1)
       return starts && spelled.every(([, end]) => end <= this.prefix.length)
+    }
+    if (this.ending !== undefined && spelled.length === 0 && !text.includes(UNKNOWN)) {
+      const { prefix, ending } = this
+      if (!text.startsWith(prefix) || !text.endsWith(ending)) return false
+      if (text.length < prefix.length + ending.length) return false
+      const middle = text.slice(prefix.length, text.length - ending.length)
+      return this.marked[prefix.length] === BELOW || !/[/\uFDD3]/.test(middle)
     }
     return this.run(text, spelled, false)
   }

@@ -1,5 +1,3 @@
-import { firstMark } from "./marks"
-
 /** Enough of a pattern to tell it from its neighbours, and little enough to keep a search short. */
 const INDEXED_CHARS = 256
 const INDEXED_ANCHORS = 6
@@ -31,19 +29,19 @@ export class PatternTrie<Item> {
     if (this.nodeFor(anchors).items?.delete(item)) this.size--
   }
 
-  /** With `hopeful`, a mark in the text may be any text. */
-  candidates(text: string, hopeful = false): Item[] {
+  /** The patterns that can match whatever the marks in the text turn out to be. */
+  candidates(text: string): Item[] {
     const found: Item[] = []
-    const mark = hopeful ? firstMark(text) : -1
-    if (mark >= 0) gatherFromPrefix(this.root, text.slice(0, mark), found)
-    else search(this.root, text, 0, found, undefined)
+    search(this.root, text, 0, found, undefined)
     return found
   }
 
-  all(): Item[] {
-    const found: Item[] = []
-    gatherFromPrefix(this.root, "", found)
-    return found
+  /**
+   * Offers each pattern that can match a text with this start, until `take` returns true. Those
+   * that spell out all of the start come first.
+   */
+  offerFrom(start: string, take: (item: Item) => boolean): void {
+    offer(this.root, start, take)
   }
 
   /** False when no pattern can match a text that starts so. */
@@ -112,11 +110,11 @@ function search<Item>(
   }
 }
 
-function gatherFromPrefix<Item>(node: Node<Item>, prefix: string, found: Item[]): void {
-  if (!prefix.startsWith(node.label) && !node.label.startsWith(prefix)) return
-  const rest = prefix.slice(node.label.length)
-  if (node.items) for (const item of node.items) found.push(item)
-  if (node.wildcard) gatherFromPrefix(node.wildcard, "", found)
+function offer<Item>(node: Node<Item>, start: string, take: (item: Item) => boolean): boolean {
+  if (!start.startsWith(node.label) && !node.label.startsWith(start)) return false
+  const rest = start.slice(node.label.length)
   const children = rest === "" ? node.children?.values() : [node.children?.get(rest.charCodeAt(0))]
-  for (const child of children ?? []) if (child) gatherFromPrefix(child, rest, found)
+  for (const child of children ?? []) if (child && offer(child, rest, take)) return true
+  for (const item of node.items ?? []) if (take(item)) return true
+  return node.wildcard !== undefined && offer(node.wildcard, "", take)
 }

@@ -48,3 +48,11 @@ export function trimBlanks(text: string): string {
   while (end > 0 && " \t\n".includes(text.charAt(end - 1))) end--
   return text.slice(0, end).replace(/^[ \t\n]+/, "")
 }
+
+/** Whether a line ends outside quotes, so that another command starts. */
+export function hasSeveralLines(pattern: string): boolean {
+  const text = trimBlanks(pattern)
+  return (
+    text.includes("\n") && [...text.matchAll(PIECE)].some(([piece]) => /^[ \t\r]*\n/.test(piece))
+  )
+}

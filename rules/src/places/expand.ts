@@ -1,6 +1,7 @@
 import { Glob } from "../patterns/glob"
 import { BELOW, NAME, UNKNOWN } from "../patterns/marks"
 import type { HostProbe } from "../types"
+import { isKeyPath, mayBeGuardedName } from "./guarded"
 import { knownFolderOf } from "./paths"
 
 /** How many folder entries one decision may still look at. */
@@ -11,7 +12,9 @@ export interface Budget {
 /** Opening a folder takes about as long as looking at this many entries. */
 const COST_OF_LISTING = 5
 
-export interface DiskMatch {
+const MOST_KEYS = 16
+
+interface DiskMatch {
   path: string
   isLink: boolean
 }
@@ -48,4 +51,21 @@ export function expandOnDisk(path: string, probe: HostProbe, budget: Budget): Di
     }
   }
   return matches
+}
+
+/** The first few keys that lie under a folder; null when there is too much to look through. */
+export function findKeys(start: string, probe: HostProbe, budget: Budget): string[] | null {
+  const keys: string[] = []
+  const pending = [start]
+  for (let folder = pending.pop(); folder && keys.length < MOST_KEYS; folder = pending.pop()) {
+    const entries = probe.list(folder)
+    budget.entries -= COST_OF_LISTING + entries.length
+    if (budget.entries < 0) return null
+    for (const { name, kind } of entries) {
+      if (mayBeGuardedName(name) && isKeyPath(`${folder}/${name}`)) keys.push(`${folder}/${name}`)
+      // Packages ship sample keys, which are not the owner's.
+      else if (kind === "folder" && name !== "node_modules") pending.push(`${folder}/${name}`)
+    }
+  }
+  return keys.slice(0, MOST_KEYS)
 }

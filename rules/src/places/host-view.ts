@@ -1,8 +1,8 @@
 import type { HostFacts, Scene } from "@reins/protocol"
 import { UNKNOWN, hasMark } from "../patterns/marks"
 import type { HostProbe, SceneNow } from "../types"
-import { expandOnDisk, type Budget } from "./expand"
-import { knownFolderOf, liesIn, parentOf, tidyPath, tidyScene } from "./paths"
+import { expandOnDisk, findKeys, type Budget } from "./expand"
+import { knownFolderOf, liesIn, tidyPath, tidyScene } from "./paths"
 
 type Fact = HostFacts[string]
 
@@ -24,9 +24,21 @@ export function recordFacts(source: HostProbe): { probe: HostProbe; facts: HostF
     hashOf: (path) => source.hashOf(path),
     list: (folder) => source.list(folder),
     resolvesPrivately: (name) => source.resolvesPrivately(name),
+    bashIsModern: () => source.bashIsModern?.() ?? false,
   }
   recordings.set(probe, facts)
   return { probe, facts }
+}
+
+/** Several questions are asked of one glob, and a folder may hold thousands of files. */
+function listingOnce(probe: HostProbe): HostProbe {
+  let listings: Map<string, ReturnType<HostProbe["list"]>> | undefined
+  const list = (folder: string) => {
+    listings ??= new Map()
+    if (!listings.has(folder)) listings.set(folder, probe.list(folder))
+    return listings.get(folder) ?? []
+  }
+  return { ...probe, list }
 }
 
 /** The disk and DNS during one decision: asked live, replayed from facts, or absent. */
@@ -34,15 +46,17 @@ export class HostView {
   readonly scene: Scene
   /** False when paths are only text. */
   readonly isPresent: boolean
-  private readonly probe: HostProbe | undefined
+  /** Absent when facts are replayed. What is learned straight from it is not recorded. */
+  readonly probe: HostProbe | undefined
   private readonly facts: HostFacts | undefined
   private readonly budget: Budget = { entries: MOST_ENTRIES }
   private answers: Map<string, Fact> | undefined
+  private linkedRoots: { root: string; real: string }[] | undefined
 
-  constructor(setting: Omit<SceneNow, "now">) {
-    this.scene = tidyScene(setting)
-    this.probe = setting.probe
-    this.facts = setting.probe ? recordings.get(setting.probe) : setting.facts
+  constructor(scene: Omit<SceneNow, "now">) {
+    this.scene = tidyScene(scene)
+    this.probe = scene.probe && listingOnce(scene.probe)
+    this.facts = scene.probe ? recordings.get(scene.probe) : scene.facts
     this.isPresent = Boolean(this.probe ?? this.facts)
   }
 
@@ -69,6 +83,34 @@ export class HostView {
 
   resolvesPrivately(name: string): boolean {
     return this.ask("private", name, (probe) => probe.resolvesPrivately(name) || null) === true
+  }
+
+  bashIsModern(): boolean {
+    return this.ask("modern", "bash", (probe) => probe.bashIsModern?.() || null) === true
+  }
+
+  /** Holds `UNKNOWN` when there was too much to look through. */
+  keysUnder(folder: string): string[] {
+    const answer = this.ask("keys under", folder, (probe) => {
+      const keys = findKeys(folder, probe, this.budget) ?? [UNKNOWN]
+      return keys.length > 0 ? keys : null
+    })
+    return Array.isArray(answer) ? answer : []
+  }
+
+  /** Leaves a list among the facts, for those who read the request later. */
+  leave(key: string, list: string[]): void {
+    if (this.probe && this.facts) this.facts[key] = list
+  }
+
+  left(key: string): string[] | undefined {
+    const fact = this.facts?.[key]
+    return Array.isArray(fact) ? fact : undefined
+  }
+
+  /** The paths that the facts say lead somewhere else. */
+  recordedLinks(): string[] {
+    return Object.keys(this.facts ?? {}).flatMap((key) => /^real (.*)/s.exec(key)?.[1] ?? [])
   }
 
   /**
@@ -99,16 +141,18 @@ export class HostView {
   }
 
   /** The agent's folder or the home may itself be a link, and patterns use the scene's names. */
-  private inSceneTerms(real: string): string {
+  inSceneTerms(path: string): string {
     const { stateFolder, folder, home } = this.scene
-    for (const root of [stateFolder, folder, home]) {
-      const realRoot = root && parentOf(root) !== root ? this.realPath(root) : undefined
-      if (realRoot && liesIn(real, realRoot)) return `${root}/${real.slice(realRoot.length)}`
+    this.linkedRoots ??= [stateFolder, folder, home].flatMap((root) =>
+      root && root !== "/" ? { root, real: this.realPath(root) } : [],
+    )
+    for (const { root, real } of this.linkedRoots) {
+      if (liesIn(path, real)) return root === real ? path : root + path.slice(real.length)
     }
-    return real
+    return path
   }
 
-  private realPath(path: string): string {
+  realPath(path: string): string {
     const differing = this.askText("real", path, (probe) => {
       const real = tidyPath(probe.realPath(path))
       return real === path ? null : real

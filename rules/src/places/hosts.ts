@@ -1,4 +1,5 @@
 import ipaddr from "ipaddr.js"
+import { UNKNOWN, withoutForgedMarks } from "../patterns/marks"
 
 const SCHEME = /^[a-z][a-z\d+.-]*:\/\//i
 /** The URL parser reads these as having a host even without the slashes. */
@@ -9,6 +10,9 @@ export interface Endpoint {
   name: string
   /** The name, with its port unless that is the default: what patterns match. */
   target: string
+  /** Resolved, without a trailing slash, and so empty for the root. */
+  path: string
+  query: string
 }
 
 function parseUrl(text: string): URL | null {
@@ -17,6 +21,28 @@ function parseUrl(text: string): URL | null {
   } catch {
     return null
   }
+}
+
+/** Servers differ on whether `..%2f` and `..;` climb, so such a path counts as unknown. */
+function plainPath(path: string): string {
+  const plain = withoutForgedMarks(unescaped(path))
+  return /\.\.(?:%2f|%5c|%3b|[;\\])|(?:%2f|%5c|\\)\.\.|%2e/i.test(plain)
+    ? UNKNOWN
+    : plain.replace(/\/{2,}/g, "/").replace(/\/$/, "")
+}
+
+function unescaped(path: string): string {
+  try {
+    return decodeURI(path)
+  } catch {
+    return path
+  }
+}
+
+/** The path that a network pattern is narrowed to; empty where it takes the whole host. */
+export function pathOfPattern(pattern: string): string {
+  const path = /\/[^#]*/.exec(pattern.trim().replace(SCHEME, ""))?.[0] ?? ""
+  return /^\/\**$/.test(path) ? "" : unescaped(path).replace(/\/$/, "")
 }
 
 /** The host of a URL or of a bare `host:port`; null when there is none. */
@@ -28,7 +54,12 @@ export function endpointOf(address: string): Endpoint | null {
   const name = url?.hostname && parseUrl(`https://${url.hostname}`)?.hostname.replace(/\.$/, "")
   if (!url || !name) return null
   const port = bare && url.port === "80" ? "" : url.port
-  return { name, target: port ? `${name}:${port}` : name }
+  return {
+    name,
+    target: port ? `${name}:${port}` : name,
+    path: plainPath(url.pathname),
+    query: url.search,
+  }
 }
 
 /** A host pattern in the form that targets take. */

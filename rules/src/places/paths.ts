@@ -1,5 +1,6 @@
 import type { Scene } from "@reins/protocol"
-import { UNKNOWN, firstMark } from "../patterns/marks"
+import { SCRATCH } from "./system"
+import { UNKNOWN, firstMark, showMarks } from "../patterns/marks"
 
 const UNTIDY = /\/\/|\/\.\.?(?:\/|$)|.\/$|[^ -~]/
 const SYSTEM_FOLDER =
@@ -35,14 +36,15 @@ export function resolvePath(path: string, scene: Scene): string {
 
 let latest: { given: Scene; tidied: Scene } | undefined
 
-/** The latest answer is kept, since one agent's requests all come from one place. */
-export function tidyScene({ home, folder, stateFolder }: Scene): Scene {
+/** Without its facts. The latest answer is kept, since one agent's requests share a scene. */
+export function tidyScene({ home, folder, stateFolder, sandbox }: Scene): Scene {
   const given = latest?.given
   if (
     latest &&
     given?.home === home &&
     given.folder === folder &&
-    given.stateFolder === stateFolder
+    given.stateFolder === stateFolder &&
+    given.sandbox === sandbox
   )
     return latest.tidied
   const tidy = (path: string) => tidyPath(expandHome(path, home))
@@ -50,8 +52,9 @@ export function tidyScene({ home, folder, stateFolder }: Scene): Scene {
     home: tidyPath(home),
     folder: tidy(folder),
     stateFolder: stateFolder && tidy(stateFolder),
+    sandbox,
   }
-  latest = { given: { home, folder, stateFolder }, tidied }
+  latest = { given: { home, folder, stateFolder, sandbox }, tidied }
   return tidied
 }
 
@@ -90,3 +93,35 @@ export function isTooBroad(folder: string, scene: Scene): boolean {
   if (liesIn(folder, home) || (liesIn(folder, own) && parentOf(own) !== "/")) return false
   return SYSTEM_FOLDER.test(folder)
 }
+
+/** The path and each folder above it, nearest first. */
+export function upwardsFrom(path: string): string[] {
+  const paths = [path]
+  for (let folder = path; folder.lastIndexOf("/") >= 0 && folder !== "/";)
+    paths.push((folder = parentOf(folder)))
+  return paths
+}
+
+/** Each folder once, without those that lie in another. */
+export function outermost(folders: readonly string[]): string[] {
+  const all = new Set(folders)
+  return [...all].filter(
+    (folder) => !upwardsFrom(folder).some((up) => up !== folder && all.has(up)),
+  )
+}
+
+/** The nearest folder that holds all of these. */
+export function commonFolderOf([first = "/", ...others]: readonly string[]): string {
+  return upwardsFrom(first).find((up) => others.every((folder) => liesIn(folder, up))) ?? "/"
+}
+
+/** The widest folder around a path that a proposal may open; undefined where there is none. */
+export function treeAround(path: string, scene: Scene): string | undefined {
+  const folder = knownFolderOf(parentOf(path))
+  if (liesIn(folder, scene.folder) && !isTooBroad(scene.folder, scene)) return scene.folder
+  const above = upwardsFrom(folder)
+  const broad = above.findIndex((up) => up === SCRATCH || isTooBroad(up, scene))
+  return above[broad - 1]
+}
+
+export const showPath = (path: string, { home }: Scene) => showMarks(shortenHome(path, home))

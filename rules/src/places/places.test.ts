@@ -210,7 +210,7 @@ describe("no rule covers Reins' own state", () => {
 describe("network calls", () => {
   under(
     [
-      "call: HTTPS://Api.Example.:443/v1",
+      "call: HTTPS://Api.Example.:443/",
       "call: *.Books.example.",
       "call: bücher.example",
       "call: localhost:*",

@@ -1,5 +1,5 @@
 import { nameOf } from "../places/paths"
-import type { Found, Program } from "./program"
+import type { Found } from "./program"
 import { BUILTINS } from "./table/builtins"
 import { DEVELOPMENT } from "./table/development"
 import { FILE_CHANGERS } from "./table/file-changers"
@@ -18,30 +18,42 @@ const PROGRAMS = new Map(
     SYSTEM,
     DEVELOPMENT,
     GIT,
+    Object.fromEntries(Object.entries(GIT_SUBCOMMANDS).map(([name, one]) => [`git-${name}`, one])),
     INTERPRETERS,
     WRAPPERS,
     BUILTINS,
   ].flatMap((table) => Object.entries(table)),
 )
+const RUN_CODE = new Set(Object.keys({ ...DEVELOPMENT, ...INTERPRETERS }))
 const SYSTEM_PROGRAM =
   /^(?:\/usr(?:\/local)?|\/opt\/homebrew|\/run\/current-system\/sw)?\/s?bin\/[^/]+$/
 
 /** Looks a program up through a path, letter case, a version (`python3.12`) and GNU's `g` (`gsed`). */
 export function findProgram(word: string, viaRunner = false): Found {
-  const exact = PROGRAMS.get(word)
-  if (exact) return { program: exact, genuine: true, isScript: false }
+  if (PROGRAMS.has(word)) return found(word, true, false)
   const typed = nameOf(word)
-  const name = typed.toLowerCase().replace(/(?<=.)@.*$|\.exe$/, "")
-  const program =
-    PROGRAMS.get(name) ??
-    PROGRAMS.get(name.replace(/(?<=[a-z])-?\d[\d.]{0,8}$/, "")) ??
-    (name.startsWith("git-")
-      ? new Map(Object.entries(GIT_SUBCOMMANDS)).get(name.slice(4))
-      : undefined) ??
-    (name.length > 2 && name[0] === "g" ? PROGRAMS.get(name.slice(1)) : undefined)
+  const plain = typed.toLowerCase().replace(/(?<=.)@.*$|\.exe$/, "")
+  const meant = [
+    plain,
+    plain.replace(/(?<=[a-z])-?\d[\d.]{0,8}$/, ""),
+    plain.replace(/^g(?=..)/, ""),
+  ]
+  const name = meant.find((one) => PROGRAMS.has(one)) ?? typed
   const inSystem = SYSTEM_PROGRAM.test(word)
   const isFile = word.includes("/")
     ? !(viaRunner && word[0] === "@")
     : viaRunner && /\.\w\w$/.test(word)
-  return { program, genuine: inSystem && PROGRAMS.has(typed), isScript: isFile && !inSystem }
+  return found(name, inSystem && PROGRAMS.has(typed), isFile && !inSystem)
+}
+
+function found(name: string, genuine: boolean, isScript: boolean): Found {
+  const looks = Object.hasOwn(READERS, name)
+  return {
+    name,
+    program: PROGRAMS.get(name),
+    runsCode: RUN_CODE.has(name),
+    looks,
+    genuine,
+    isScript,
+  }
 }

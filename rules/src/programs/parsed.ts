@@ -10,7 +10,7 @@ export const ROLES = [
   "enters",
   "inPlace",
   "runs",
-  "discards",
+  "differs",
   "deletes",
   "harmless",
   "recursive",

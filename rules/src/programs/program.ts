@@ -17,6 +17,14 @@ export interface Program {
   /** It prints its words, or its operands as paths, or the paths above or below those. */
   prints?: "words" | "operands" | "parents" | "below"
   makesFolders?: boolean
+  /** It reads files, and prints only figures about them. */
+  summarises?: boolean
+  /** It mostly trims another command's output, so its proposal needs no folders when it names none. */
+  trims?: boolean
+  /** It skips hidden files, unless given one of these options. */
+  showsHidden?: string
+  /** What it stops, as a sentence for the owner. */
+  stops?: string
 
   /** Options that matter only for finding where the others and the operands stand. */
   options?: string
@@ -34,10 +42,12 @@ export interface Program {
   inPlace?: string
   /** Options that run another program. */
   runs?: string
-  /** Options that throw work away, which is shown as a risk and never proposed with a wildcard. */
-  discards?: string
+  /** Options that take a value in GNU's version and none in BSD's, or the other way round. */
+  differs?: string
   /** Options that make it delete. */
   deletes?: string
+  /** What its deletes lose, where that is not files that its words name. */
+  loses?: string
   /** Options that keep it from deleting or changing anything. */
   harmless?: string
   /** Options that make it go into folders; true if it always does. */
@@ -69,7 +79,13 @@ export interface Program {
 export type Programs = Record<string, Program>
 
 export interface Found {
+  /** Its name in the table, or without its folder if it is not there. */
+  name: string
   program: Program | undefined
+  /** It is an interpreter or a build tool. */
+  runsCode: boolean
+  /** It reads or prints. */
+  looks: boolean
   /** Whether the name is surely that program: `./env` or `ENV` may be anything. */
   genuine: boolean
   /** A file that is named by its path, and is not one of the system's programs. */

@@ -22,6 +22,7 @@ export function runCommand(
   const call = new Call(reader, scope, folder, args, runCommand)
   // zsh turns `=name` into the program's path.
   if (!isKnown(first) || first.text[0] === "=") {
+    call.traits.untold = "unknown"
     call.refuse("The program's name is not known until it runs")
     finishCall(call)
     return stay([folder, UNKNOWN])

@@ -1,40 +1,65 @@
 import { LIMITS, fitsBytes } from "@reins/protocol/limits"
-import { withoutForgedMarks } from "../patterns/marks"
+import { UNKNOWN, withoutForgedMarks } from "../patterns/marks"
 import { isStatePath } from "../places/guarded"
 import type { HostView } from "../places/host-view"
 import { endpointOf, isAddress, isPrivateHost, type Endpoint } from "../places/hosts"
-import { expandHome, joinPath, tidyPath } from "../places/paths"
+import { expandHome, joinPath, resolvePath, tidyPath } from "../places/paths"
 import { readShell } from "./read-shell"
 import type { JudgedAction } from "../types"
-import type { Doubt, Need, Reading } from "../needs/needs"
+import { refusal, type Need, type Reading } from "../needs/needs"
 import { STATE_FOLDER_REASON } from "../needs/reasons"
 
 const MOST_RECIPIENTS = 1000
-
-const refusal = (text: string, reason: string): Doubt => ({
-  kind: "doubt",
-  text,
-  reason,
-  coverable: false,
-})
+const IN_A_TUNNEL = { method: null, path: UNKNOWN, query: "" }
 
 const targetsOf = (action: JudgedAction) => [action.target, ...(action.moreTargets ?? [])]
+
+/** A command that deletes is stored as a `file_delete`, with the command as its target. */
+export function asSent(action: JudgedAction): JudgedAction {
+  const wasCommand = action.actionType === "file_delete" && action.preview?.kind === "command"
+  return wasCommand ? { ...action, actionType: "shell_command" } : action
+}
+
+/** The folder that relative paths start at. */
+export const startOf = ({ cwd }: JudgedAction, { scene }: HostView) =>
+  cwd ? resolvePath(cwd, scene) : scene.folder
+
+/** The further folders that a command asks to work in, links followed. */
+export const foldersAskedFor = ({ folders = [] }: JudgedAction, host: HostView) =>
+  folders.map((folder) => host.follow(resolvePath(withoutForgedMarks(folder), host.scene)))
 
 export function readAction(action: JudgedAction, host: HostView): Reading {
   if (!fitsBytes(action.target, LIMITS.targetBytes)) {
     const reason = `A target is at most ${LIMITS.targetBytes / 1024} KB`
-    return { needs: [refusal(action.target.slice(0, 80), reason)], wholes: [], risks: [] }
+    return {
+      needs: [refusal(action.target.slice(0, 80), reason)],
+      wholes: [],
+      risks: [],
+      partial: true,
+    }
   }
-  const { home, folder } = host.scene
-  const start = action.cwd ? tidyPath(joinPath(folder, expandHome(action.cwd, home))) : folder
+  const start = startOf(action, host)
   const reading: Reading =
     action.actionType === "shell_command"
-      ? readShell(action.moreTargets ? targetsOf(action).join("\n") : action.target, start, host)
+      ? readShell(
+          action.moreTargets ? targetsOf(action).join("\n") : action.target,
+          start,
+          host,
+          action.unconfined === true,
+        )
       : {
           needs: targetsOf(action).flatMap((target) => needsOf(action, target, start, host)),
           wholes: [],
           risks: [],
         }
+  for (const folder of foldersAskedFor(action, host)) {
+    if (isStatePath(folder, host.scene)) reading.needs.push(refusal(folder, STATE_FOLDER_REASON))
+    for (const need of reading.needs) {
+      if (need.kind !== "command" || !need.untold) continue
+      need.paths.push(folder)
+      need.folders.push(folder)
+    }
+  }
   if (action.unreadable) {
     const reason = "The real action could not be read"
     reading.needs.push(refusal(action.target, reason))
@@ -54,9 +79,10 @@ function needsOf(action: JudgedAction, raw: string, start: string, host: HostVie
       const endpoint = endpointOf(target)
       if (!endpoint) return [refusal(raw, "The address names no host")]
       const method = (action.method ?? "GET").trim().toUpperCase()
-      const { name } = endpoint
+      const { name, path, query } = endpoint
       const spelled = isPrivateHost(name) || host.resolvesPrivately(name) ? name.length : 0
-      return [{ kind: "network", target: endpoint.target, spelled, method, required: true }]
+      const seen = method === "CONNECT" ? IN_A_TUNNEL : { method, path, query }
+      return [{ kind: "network", target: endpoint.target, spelled, required: true, ...seen }]
     }
     case "message_send":
       return recipientNeeds(target)

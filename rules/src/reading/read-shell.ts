@@ -6,6 +6,8 @@ import { liesIn, shortenHome } from "../places/paths"
 import type { Need, Reading, Script } from "../needs/needs"
 import { literal } from "../shell/arg"
 import { runCommand } from "./command"
+import { noteConfinement } from "./confinement"
+import { checkKeysInTrees } from "./keys-in-trees"
 import { Reader, TOO_DEEP, TOO_LONG, TooComplex, type Scope } from "../shell/reader"
 import { checkEvaluatedVariables } from "../shell/variables"
 import { walkCode } from "./walk"
@@ -16,7 +18,12 @@ const NO_NAMES: ReadonlySet<string> = new Set()
 const ONLY_A_SHELL = /^(?:\/usr)?(?:\/bin\/)?(?:ba|z|da)?sh -l?c (?:'[^']*'|"[^"\\$`]*"|\\'|"'")+$/
 
 /** Reads all that a command line will do when it starts in the folder `start`. */
-export function readShell(source: string, start: string, host: HostView): Reading {
+export function readShell(
+  source: string,
+  start: string,
+  host: HostView,
+  asksUnconfined: boolean,
+): Reading {
   let reader = readOnce(source, start, host, NO_NAMES)
   if (reader.rebound.size > 0) reader = readOnce(source, start, host, reader.rebound)
   const whole = trimBlanks(source)
@@ -34,7 +41,11 @@ export function readShell(source: string, start: string, host: HostView): Readin
   const moved =
     start === folder ? "" : `cd ${quoteInPattern(start).replace(home, shortenHome(home, home))} && `
   const wholes = hasMark(whole) ? [] : [whole, ...inner].map((text) => moved + text)
-  return { needs: reader.needs, wholes, risks: reader.risks }
+  const { needs, risks, partial, oneOff, mentioned, hosts } = reader
+  const unconfined = noteConfinement(reader, asksUnconfined)
+  // A sandbox hides keys, so there a walk through folders cannot reach them.
+  if (host.scene.sandbox !== "overlay" || unconfined) checkKeysInTrees(reader)
+  return { needs, wholes, risks, unconfined, partial, oneOff, mentioned, hosts }
 }
 
 function readOnce(
@@ -43,10 +54,11 @@ function readOnce(
   host: HostView,
   distrusted: ReadonlySet<string>,
 ): Reader {
-  const reader: Reader = new Reader(host, distrusted, (code, scope, folders) =>
+  const reader: Reader = new Reader(source, host, distrusted, (code, scope, folders) =>
     walkCode(reader, code, scope, folders),
   )
   if (/[\0\uFDD0\uFDD2-\uFDD6]/.test(source)) {
+    reader.partial = true
     reader.refuse(source, "The command holds a character that cannot be checked")
     return reader
   }
@@ -57,6 +69,7 @@ function readOnce(
   } catch (error) {
     // The parser's own recursion can overflow the stack before the depth limit is seen.
     if (!(error instanceof TooComplex || error instanceof RangeError)) throw error
+    reader.partial = true
     reader.needs.length = Math.min(reader.needs.length, 1000)
     reader.refuse(source, error instanceof TooComplex ? error.message : TOO_DEEP)
   }

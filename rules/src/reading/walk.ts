@@ -37,6 +37,16 @@ export function walkCode(reader: Reader, code: string, scope: Scope, folders: Fo
   return new Walker(reader, code).script(parse(code), scope, folders, 0, code.length)
 }
 
+const SILENT = /^(?:|:|true|cat \/dev\/null|echo -n ?|printf )$/
+
+/** `> file` after nothing, or after a command that prints nothing. */
+function writesNothing({ redirects }: Command, args: Arg[]): boolean {
+  const replaces = redirects.every(
+    (one) => one.type === "Redirect" && /^&?>[|&]?$/.test(one.operator),
+  )
+  return replaces && args.length < 3 && SILENT.test(args.map(({ text }) => text).join(" "))
+}
+
 /** Goes through one script, following the folders that the shell may be in. */
 class Walker {
   private readonly ranges: ParsedRanges
@@ -56,6 +66,7 @@ class Walker {
     const flow = this.list(script.commands, scope, folders)
     if (error !== undefined || !this.ranges.isComplete(start, end)) {
       const reason = `The command does not parse${error ? `: ${error}` : ""}`
+      this.reader.partial = true
       this.reader.refuse(this.source.slice(start, end), reason)
     }
     return flow
@@ -259,7 +270,9 @@ class Walker {
       } else redirected = true
     }
     ranges.endCommand(node.end)
+    const position = reader.needs.length
     const input = redirected ? readRedirects(node.redirects, site, ranges) : scope.input
+    if (redirected && writesNothing(node, args)) reader.markEmptied(position)
     if (args.length === 0) {
       for (const setting of settings) setVariable(reader, scope, setting, false)
       // `$(<file)` only reads, but zsh hands a lone redirect to a pager.

@@ -1,46 +1,95 @@
-import { HostView } from "../places/host-view"
+import { isCommand } from "../needs/needs"
+import { EACH_TIME } from "../needs/reasons"
+import { liesIn, shortenHome } from "../places/paths"
+import { judgeRequest, type RequestJudgement } from "../sandbox/judge-request"
+import { canBeTried, placesNamed } from "../sandbox/trial-cover"
 import type { JudgedAction, Proposal, Review, SceneNow } from "../types"
 import { isCoverable } from "../verdict/cover"
-import { judgeReading } from "../verdict/judge"
-import { Lookup } from "../verdict/lookup"
-import { readAction } from "../reading/read-action"
-import { EACH_TIME } from "../needs/reasons"
-import { RuleIndex } from "../verdict/rule-index"
-import { proposeParts, proposeWhole } from "./proposals"
+import { startJudging, withRules, type Judging } from "../verdict/judging"
+import type { RuleIndex } from "../verdict/rule-index"
+import { trialDraft, workDrafts } from "./folder-choices"
+import { proposal } from "./proposal"
+import { foldersFor, merged, proposeFor, proposeWhole } from "./proposals"
 import { risksOf } from "./risks"
+import { whyAsked } from "./why-asked"
+import { proposeChanges } from "./write-proposals"
 
 /** The verdict, with the risks and the rules that Always Allow would save. */
-export function review(index: RuleIndex, action: JudgedAction, setting: SceneNow): Review {
-  const host = new HostView(setting)
-  const { scene } = host
-  const tables = index.tablesFor(scene)
-  const reading = readAction(action, host)
-  const lookup = new Lookup([tables], action.agentId, setting.now, host)
-  const { verdict, uncovered } = judgeReading(action, reading, lookup, scene)
-  const risks = risksOf(reading, scene)
-  const without = (noProposalReason: string | null) => ({
+export function review(index: RuleIndex, action: JudgedAction, scene: SceneNow): Review {
+  const judging = startJudging(index, action, scene)
+  const judgement = judgeRequest(judging)
+  const { verdict } = judgement
+  const asks = verdict.verdict === "ask"
+  const found = asks ? propose(judging, judgement) : []
+  const proposals = typeof found === "string" ? [] : found
+  const isOneOff = judging.reading.oneOff === true && judgement.way === "trial"
+  return {
     ...verdict,
-    risks,
-    proposals: [],
-    noProposalReason,
-  })
+    risks: risksOf(judging),
+    why: asks ? whyAsked(judging, judgement) : [],
+    proposals,
+    noProposalReason: typeof found === "string" ? found : null,
+    offersChoice: proposals.some(({ draft }) => draft.trial || isOneOff),
+  }
+}
 
-  if (verdict.verdict !== "ask") return without(null)
-  if (verdict.reason === EACH_TIME) return without(EACH_TIME)
+/** The first set of rules that is seen to cover the request, or why there is none. */
+function propose(
+  judging: Judging,
+  { verdict, uncovered, way }: RequestJudgement,
+): Proposal[] | string {
+  if (verdict.reason === EACH_TIME) return EACH_TIME
   const exception = verdict.parts.find((part) => part.verdict === "ask" && part.ruleIds.length > 0)
-  if (exception) return without(exception.reason)
+  if (exception) return exception.reason
+  const { reading, host } = judging
   const barrier = uncovered.find((need) => !isCoverable(need))
-  if (barrier?.kind === "doubt") return without(barrier.reason)
+  const byParts = () =>
+    barrier ? null : merged(uncovered.map((need) => proposeFor(need, host.scene)))
+  const byWhole = () => (barrier ? null : proposeWhole(reading))
+  const byTrial = () => (way === "ask" ? proposeTrial(judging) : null)
+  for (const first of reading.oneOff ? [byTrial, byParts, byWhole] : [byParts, byTrial, byWhole]) {
+    const proposals = first()
+    const all = proposals && withWrites(judging, proposals)
+    if (all) return all
+  }
+  return barrier?.kind === "doubt" ? barrier.reason : "No rule could cover this request"
+}
 
-  const covers = (proposals: Proposal[]) => {
-    const added = new RuleIndex(proposals.map(({ draft }) => draft)).tablesFor(scene)
-    const both = new Lookup([tables, added], action.agentId, setting.now, host)
-    return judgeReading(action, reading, both, scene).verdict.verdict === "allow"
+function proposeTrial(judging: Judging): Proposal[] | null {
+  if (judging.action.actionType !== "shell_command" || !canBeTried(judging)) return null
+  const { host, reading } = judging
+  const { folder, home } = host.scene
+  const paths = placesNamed(judging).filter((path) => !liesIn(path, folder))
+  const folders = [
+    ...reading.needs.filter(isCommand).flatMap((need) => need.folders),
+    ...paths.filter((path) => host.kindOf(path) === "folder"),
+  ]
+  const others = paths.length > 0 ? foldersFor({ paths, folders }, host.scene) : []
+  return (
+    others && [proposal(trialDraft([...new Set([shortenHome(folder, home), ...others])]), null)]
+  )
+}
+
+/** Adds the write rules that the request's changes still need; null unless all of it is then covered. */
+function withWrites(judging: Judging, first: Proposal[]): Proposal[] | null {
+  const { scene } = judging.host
+  const under = (proposals: Proposal[]) =>
+    judgeRequest(
+      withRules(
+        judging,
+        proposals.map(({ draft }) => draft),
+      ),
+    )
+  let proposals: Proposal[] | null = first
+  let { verdict, way, uncoveredWrites = [] } = under(first)
+  const writesHere = uncoveredWrites.some(({ path }) => liesIn(path, scene.folder))
+  if (way === "trial" && judging.reading.oneOff && writesHere && scene.folder !== "/") {
+    proposals = [...first, ...workDrafts(scene).map((draft) => proposal(draft, null))]
+    ;({ verdict, way, uncoveredWrites = [] } = under(proposals))
   }
-  for (const propose of [() => proposeParts(uncovered, scene), () => proposeWhole(reading)]) {
-    const proposals = propose()
-    if (proposals && covers(proposals))
-      return { ...verdict, risks, proposals, noProposalReason: null }
+  if (way !== "ask" && uncoveredWrites.length > 0) {
+    proposals = merged([...proposals, ...proposeChanges(uncoveredWrites, scene)])
+    if (proposals) verdict = under(proposals).verdict
   }
-  return without("No rule could cover this request")
+  return verdict.verdict === "allow" ? proposals : null
 }

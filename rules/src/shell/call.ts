@@ -1,7 +1,7 @@
 import { UNKNOWN, showMarks } from "../patterns/marks"
 import { secretSpans, type Reach } from "../places/guarded"
 import type { RiskKind } from "../types"
-import type { FileNeed, Need, Script } from "../needs/needs"
+import type { CommandNeed, FileNeed, Need, Script } from "../needs/needs"
 import { MAY_DELETE, STATE_FOLDER_REASON, brief, guardedReason } from "../needs/reasons"
 import { literal, type Arg } from "./arg"
 import { Files, type Change } from "./files"
@@ -30,9 +30,14 @@ export class Call {
   role: "ruled" | "free" | "wrapper" = "ruled"
   /** How many words a useful rule keeps; null where only all of them will do. */
   stem: number | null = 1
-  confined = false
+  keptToFolders = false
   /** It only looks at names, so a link made beside it cannot mislead it. */
   inspectsOnly = false
+  /** What its need says of its program. */
+  readonly traits: Pick<
+    CommandNeed,
+    "program" | "untold" | "onlyDeletes" | "looks" | "online" | "unconfinedBy"
+  >
   /** Set by a command that changes the shell's folder, or ends it. */
   flow: Flow | undefined
   script: Script | undefined
@@ -64,6 +69,7 @@ export class Call {
   ) {
     this.files = new Files(reader, folder)
     this.position = reader.needs.length
+    this.traits = { program: this.name, unconfinedBy: scope.unconfinedBy }
   }
 
   get name(): string {
@@ -117,6 +123,14 @@ export class Call {
       ...positions,
     )
     this.risk("runs_unseen_code", "Runs another program")
+    this.traits.untold = "code"
+  }
+
+  /** It deletes something other than files here, which no trial could show or hold back. */
+  loses(lost: string): void {
+    this.stem = null
+    const place = { path: UNKNOWN, written: UNKNOWN }
+    this.reader.needs.push({ kind: "delete", ...place, required: true, lost })
   }
 
   markText(at: number): void {
@@ -150,7 +164,7 @@ export class Call {
 
   /** A change that its own rule covers, unless the place is guarded. */
   change(word: Placed, change: Change = {}): void {
-    this.confined = true
+    this.keptToFolders = true
     this.read(word, change.tree ? "tree" : "names")
     for (const need of this.files.change(word.arg, change)) this.changes.push({ need, at: word.at })
   }
@@ -163,18 +177,25 @@ export class Call {
     folder = this.files.folder,
   ): Flow {
     this.reader.enter()
-    const flow = this.runCommand(this.reader, scope, folder, args, settings)
+    const flow = this.runCommand(this.reader, this.inner(scope), folder, args, settings)
     this.reader.leave()
     return flow
   }
 
   runCode(code: string, scope: Scope): Flow {
     this.reader.enter()
-    const flow = this.reader.readCode(code, { ...scope, typedLead: undefined, viaRunner: false }, [
-      this.files.folder,
-    ])
+    const flow = this.reader.readCode(
+      code,
+      { ...this.inner(scope), typedLead: undefined, viaRunner: false },
+      [this.files.folder],
+    )
     this.reader.leave()
     return flow
+  }
+
+  private inner(scope: Scope): Scope {
+    const { unconfinedBy } = this.traits
+    return unconfinedBy ? { ...scope, unconfinedBy } : scope
   }
 
   /** Code that this command's own rule answers for. Its deletes count, and ask and deny rules see it. */

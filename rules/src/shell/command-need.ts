@@ -22,13 +22,17 @@ export function leadNeed(scope: Scope, own: string[], caution: string): CommandN
     caution,
     words,
     stem: null,
-    confined: false,
+    keptToFolders: false,
+    program: own[0] ?? "",
+    untold: "code",
   }
 }
 
+const setsVariable = ({ text, spelled }: LeadWord) => spelled && text.includes("=")
+
 /** With `alsoSpelled`, the same command for a rule that names that word too. */
 export function commandNeed(call: Call, alsoSpelled?: number): CommandNeed {
-  const { scope, args, role } = call
+  const { scope, args, role, traits } = call
   const spellings = spellingsOf(call)
   const isSpelled = (at: number) => at === alsoSpelled || call.spelled?.has(at) === true
   const forms: Subject[] = []
@@ -54,8 +58,14 @@ export function commandNeed(call: Call, alsoSpelled?: number): CommandNeed {
     caution: call.caution ?? scope.caution,
     words: scope.lead.length > 0 ? [...scope.lead.map(({ text }) => text), ...own] : own,
     stem: exactOnly ? null : scope.lead.length + (call.stem ?? 0),
-    confined: call.confined,
+    keptToFolders: call.keptToFolders,
     inspectsOnly: call.inspectsOnly,
+    program: traits.program,
+    untold: call.script || scope.lead.some(setsVariable) ? "code" : traits.untold,
+    onlyDeletes: traits.onlyDeletes,
+    looks: traits.looks,
+    online: traits.online,
+    unconfinedBy: traits.unconfinedBy,
   }
 }
 

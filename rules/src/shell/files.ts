@@ -169,9 +169,15 @@ export class Files {
       mark < 0
         ? address
         : /^(?:\w+:\/\/)?[^/]+\//.exec(address.slice(0, mark).replace(/^\w+:\/\/[^/]*$/, ""))?.[0]
-    const target = known === undefined ? UNKNOWN : endpointOf(known)?.target
-    if (target)
-      this.reader.needs.push({ kind: "network", target, spelled: 0, method, required: false })
+    const endpoint = known === undefined ? undefined : endpointOf(known)
+    const target = known === undefined ? UNKNOWN : endpoint?.target
+    // A program that is given only a host may ask it for any path.
+    const path = endpoint && mark < 0 && (method ?? endpoint.path) ? endpoint.path : UNKNOWN
+    const query = endpoint?.query ?? ""
+    if (target) {
+      const need = { target, path, query, method, spelled: 0, required: false }
+      this.reader.needs.push({ kind: "network", ...need })
+    }
     return target ?? address
   }
 }

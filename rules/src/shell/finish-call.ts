@@ -11,6 +11,9 @@ export function finishCall(call: Call): void {
   if (call.role === "free" && call.scope.lead.length > 0) call.role = "ruled"
   if (call.role === "ruled") checkWords(call)
   const need = commandNeed(call)
+  if (need.online || need.untold) {
+    for (const own of call.needs) if (own.kind === "network") call.reader.hosts.push(own.target)
+  }
   for (const { need: change, at } of call.changes) {
     if (change.required && at > 0) change.namedBy = commandNeed(call, at)
   }

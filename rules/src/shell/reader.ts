@@ -1,6 +1,6 @@
 import type { Scene } from "@reins/protocol"
 import { LIMITS } from "@reins/protocol/limits"
-import { UNKNOWN } from "../patterns/marks"
+import { UNKNOWN, hasMark } from "../patterns/marks"
 import type { HostView } from "../places/host-view"
 import type { Risk } from "../types"
 import type { Need } from "../needs/needs"
@@ -35,6 +35,8 @@ export interface Scope {
   raised?: boolean
   /** The next word may be a package or a script, not only a program. */
   viaRunner?: boolean
+  /** The program around it that cannot work in a sandbox. */
+  unconfinedBy?: string
 }
 
 /** What a variable was seen to hold. */
@@ -97,6 +99,12 @@ export class Reader {
   readonly settled = new Set<string>()
   /** Variables whose content the shell evaluates as arithmetic. */
   readonly evaluated = new Set<string>()
+  /** The folders whose files it prints or packs, each with the names that it leaves out. */
+  readonly trees: { folder: string; skipped: string[] }[] = []
+  readonly mentioned: string[] = []
+  readonly hosts: string[] = []
+  partial = false
+  oneOff = false
   /** `exec` has given the whole shell another input. */
   inputReplaced = false
   namesZsh = false
@@ -106,6 +114,7 @@ export class Reader {
   private depth = 0
 
   constructor(
+    readonly source: string,
     readonly host: HostView,
     readonly distrusted: ReadonlySet<string>,
     /** Reads shell code that a program is given. */
@@ -122,6 +131,15 @@ export class Reader {
   /** A question that no rule answers. */
   refuse(text: string, reason: string): void {
     this.needs.push({ kind: "doubt", text, reason, coverable: false })
+  }
+
+  /** The writes noted from this position on leave their files empty, where those hold something. */
+  markEmptied(position: number): void {
+    for (const need of this.needs.slice(position)) {
+      const exists = (path: string) =>
+        !this.host.isPresent || hasMark(path) || this.host.kindOf(path) === "file"
+      if (need.kind === "write" && exists(need.path)) need.empties = true
+    }
   }
 
   printedSince(mark: number): string[] {

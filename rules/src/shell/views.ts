@@ -24,7 +24,10 @@ export function viewsOf(
   }
   const views: string[] = []
   for (const version of starts.length > 0 ? versionsOf(call, spellings) : []) {
-    for (const words of withoutLeadingOptions(version, call)) {
+    for (const words of [
+      ...withoutLeadingOptions(version, call),
+      ...withLaterWords(version, call),
+    ]) {
       let rest = ""
       for (const word of words) rest += GAP + word
       for (const start of starts) {
@@ -92,6 +95,22 @@ function withoutLeadingOptions(words: string[], { subcommands }: Call): string[]
     const mayBeValue = isOption(words[at - 1]) && !words[at - 1]?.includes("=")
     if (!isOption(words[at]) && !mayBeValue) break
     versions.push(words.slice(at + 1))
+  }
+  return versions
+}
+
+/** `git push --force` is also meant for `git push origin --force`, and `cat a` for `cat b a`. */
+function withLaterWords(words: string[], call: Call): string[][] {
+  const { subcommands, plainText, role, script, traits } = call
+  if (role !== "ruled" || script || (traits.untold && subcommands.length === 0)) return []
+  const head = subcommands.map(({ at }) => words[at - 1] ?? "")
+  const first = subcommands.at(-1)?.at ?? 0
+  const rest = words.slice(first)
+  const versions = [[...head, ...rest.filter((word) => word[0] !== "-")]]
+  for (let at = 1; at < Math.min(rest.length, MOST_LEADING_OPTIONS); at++) {
+    const isText =
+      plainText?.has(first + at + 1) || (call.paths.length === 0 && rest[at]?.[0] !== "-")
+    if (!isText) versions.push([...head, ...rest.slice(at)])
   }
   return versions
 }

@@ -3,6 +3,7 @@ import { BELOW, NAME, UNKNOWN, hasMark, withoutForgedMarks } from "../patterns/m
 import { combine, guessesOf, literal, unknown, type Arg } from "./arg"
 import { expandBraces } from "./braces"
 import { readExpansion, type Site } from "./expansions"
+import { checkInOldBash } from "./old-bash"
 
 // A word is first written as a template: quoted characters escaped, each expansion a numbered slot.
 const SLOT = "\uFDD5"
@@ -59,6 +60,8 @@ function templateOf(
           site.reader.doubt(part.text, "An extended glob can run a command in some shells")
           return slot(unknown())
         default:
+          if (part.type === "CommandExpansion" || part.type === "ProcessSubstitution")
+            checkInOldBash(part.text, quoted, site.reader)
           return slot(readExpansion(part, site))
       }
     })

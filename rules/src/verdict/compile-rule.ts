@@ -1,8 +1,8 @@
 import type { ActionType, Effect, RuleDraft, Scene } from "@reins/protocol"
 import { Glob, markWildcards } from "../patterns/glob"
-import { BELOW, GAP } from "../patterns/marks"
-import { patternWords, trimBlanks } from "../patterns/shell-pattern"
-import { tidyHostPattern } from "../places/hosts"
+import { BELOW, GAP, UNKNOWN } from "../patterns/marks"
+import { hasSeveralLines, patternWords, trimBlanks } from "../patterns/shell-pattern"
+import { pathOfPattern, tidyHostPattern } from "../places/hosts"
 import { resolvePath } from "../places/paths"
 import type { RuleLike } from "../types"
 
@@ -11,6 +11,12 @@ export interface CompiledRule {
   rule: RuleLike
   effect: Effect
   glob: Glob
+  /** What an ask or deny rule hits as well: the command with more words, or what is in the folder. */
+  further?: Glob
+  /** The path that a network rule is narrowed to. */
+  urlPath?: Glob
+  /** What it is indexed by. */
+  anchors: string[]
   /** The requests that it equals as a whole, when it is a shell pattern without wildcards. */
   wholes: string[]
   within: string[]
@@ -18,45 +24,86 @@ export interface CompiledRule {
   endsAt: number
 }
 
-export function compilePattern(actionType: ActionType, pattern: string, scene: Scene): Glob {
+/** `*.jpg` names files, so nothing lies in what it matches. */
+const NAMES_FILES = /[\uFDD2-\uFDD4][^/]*\.\w+$|\uFDD3$/
+
+function globsOf(rule: RuleLike, scene: Scene): Pick<CompiledRule, "glob" | "further" | "urlPath"> {
+  const { actionType, pattern, effect = "allow" } = rule
+  const restricts = effect !== "allow"
   switch (actionType) {
-    case "shell_command":
-      return new Glob(patternWords(pattern, scene.home).join(GAP))
+    case "shell_command": {
+      // Lines are whole commands, so they must not pass for the words of one.
+      const lines = hasSeveralLines(pattern) && !restricts ? "\0" : ""
+      const words = patternWords(pattern, scene.home).join(GAP) + lines
+      const widens = restricts && !words.endsWith(UNKNOWN)
+      return {
+        glob: new Glob(words),
+        further: widens ? new Glob(words + GAP + UNKNOWN) : undefined,
+      }
+    }
     case "file_write":
     case "file_delete": {
-      const path = resolvePath(markWildcards(pattern.trim(), "path"), scene)
-      return new Glob(path.replace(/(?:\/\uFDD3)+(?=\/|$)/g, `/${BELOW}`), "path")
+      const resolved = resolvePath(markWildcards(pattern.trim(), "path"), scene)
+      const path = resolved.replace(/(?:\/\uFDD3)+(?=\/|$)/g, `/${BELOW}`)
+      const inside = `${path === "/" ? "" : path}/${BELOW}`
+      const further = restricts && !NAMES_FILES.test(path) ? new Glob(inside, "path") : undefined
+      return { glob: new Glob(path, "path"), further }
     }
-    default:
-      return new Glob(markWildcards(tidyPattern(actionType, pattern), "text"))
+    case "network_call": {
+      const glob = new Glob(markWildcards(tidyHostPattern(pattern), "text"))
+      const path = markWildcards(pathOfPattern(pattern), "text")
+      if (path === "") return { glob }
+      if (!restricts) return { glob, urlPath: new Glob(path) }
+      // The path of a call is matched with a slash after it, so this takes in what lies below.
+      return {
+        glob,
+        urlPath: new Glob(`${path.toLowerCase().replace(/\/\uFDD1$/, "")}/${UNKNOWN}`),
+      }
+    }
+    default: {
+      const text = markWildcards(tidyPattern(actionType, pattern), "text")
+      const widens = restricts && actionType !== "message_send"
+      return { glob: new Glob(text), further: widens ? new Glob(`${text} ${UNKNOWN}`) : undefined }
+    }
   }
 }
 
 function tidyPattern(actionType: ActionType, pattern: string): string {
-  if (actionType === "network_call") return tidyHostPattern(pattern)
+  if (actionType === "network_call") return tidyHostPattern(pattern) + pathOfPattern(pattern)
   if (actionType === "message_send") return pattern.trim().toLowerCase()
+  if (actionType === "purchase") return shopOf(pattern)
   return actionType === "other" ? pattern : trimBlanks(pattern)
 }
 
+/** A shop's name or address, in the one form in which those are compared. */
+export const shopOf = (text: string) =>
+  text
+    .trim()
+    .toLowerCase()
+    .replace(/^https?:\/\/(?:www\.)?|^www\.|[./]$/g, "")
+
 export function compileRule(id: string, rule: RuleLike, scene: Scene): CompiledRule {
-  const glob = compilePattern(rule.actionType, rule.pattern, scene)
+  const { glob, further, urlPath } = globsOf(rule, scene)
   const isShell = rule.actionType === "shell_command"
   const typed = trimBlanks(rule.pattern)
+  const indexed = urlPath ? new Glob(glob.marked + urlPath.marked.toLowerCase()) : glob
   return {
     id,
     rule,
     effect: rule.effect ?? "allow",
     glob,
+    further,
+    urlPath,
+    anchors: indexed.anchors,
     wholes: isShell && glob.isLiteral ? [...new Set([markWildcards(typed, "text"), typed])] : [],
-    within: isShell
-      ? (rule.within ?? []).map((folder) =>
-          resolvePath(folder.trim().replace(/\/\*\*?$/, "/"), scene),
-        )
-      : [],
+    within: isShell ? foldersOf(rule, scene) : [],
     methods: rule.actionType === "network_call" ? tidyMethods(rule.methods) : [],
     endsAt: endOf(rule),
   }
 }
+
+export const foldersOf = ({ within = [] }: Pick<RuleLike, "within">, scene: Scene) =>
+  within.map((folder) => resolvePath(folder.trim().replace(/\/\*\*?$/, "/"), scene))
 
 /** A temporary rule whose end is missing or unreadable is never active. */
 function endOf({ kind, expiresAt }: RuleLike): number {
@@ -80,5 +127,7 @@ export function ruleKey(draft: Omit<RuleDraft, "minutes">): string {
     plainWords ? tidy.replace(/[ \t]+/g, " ") : tidy,
     sortedOnce(within.map((folder) => folder.trim().replace(/(.)\/$/, "$1"))),
     sortedOnce(tidyMethods(methods)),
+    ...(draft.trial ? ["trial"] : []),
+    ...(draft.unconfined ? ["unconfined"] : []),
   ])
 }

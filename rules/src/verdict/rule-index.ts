@@ -1,16 +1,23 @@
-import type { ActionType, Scene } from "@reins/protocol"
+import type { ActionType, Effect, Scene } from "@reins/protocol"
 import { PatternTrie } from "../patterns/pattern-trie"
 import type { RuleLike } from "../types"
 import { compileRule, ruleKey, type CompiledRule } from "./compile-rule"
-
-type Shelves = Partial<Record<ActionType, PatternTrie<CompiledRule>>>
+import { RuleStarts } from "./rule-starts"
+import { RulesByText } from "./rules-by-text"
 
 /** The rules compiled for one home and folder, since a pattern may start at either. */
 export class RuleTables {
-  readonly allowing: Shelves = {}
-  /** Ask and deny rules. */
-  readonly restricting: Shelves = {}
-  readonly wholes = new Map<string, Set<CompiledRule>>()
+  readonly tries: Record<Effect, Partial<Record<ActionType, PatternTrie<CompiledRule>>>> = {
+    allow: {},
+    ask: {},
+    deny: {},
+  }
+  readonly wholes = new RulesByText()
+  /** Trial rules stand only here, by folder, so that none can act as the pattern `*`. */
+  readonly trials = new RulesByText()
+  /** Every rule by the folders of its `within`. */
+  readonly folders = new RulesByText()
+  readonly starts = new RuleStarts()
   readonly byId = new Map<string, CompiledRule>()
 
   constructor(readonly scene: Scene) {}
@@ -18,26 +25,27 @@ export class RuleTables {
   add(id: string, rule: RuleLike): void {
     const compiled = compileRule(id, rule, this.scene)
     this.byId.set(id, compiled)
-    this.shelfOf(compiled).add(compiled.glob.anchors, compiled)
-    for (const whole of compiled.wholes) {
-      this.wholes.set(whole, (this.wholes.get(whole) ?? new Set()).add(compiled))
-    }
+    this.file("add", compiled)
   }
 
   delete(id: string): void {
     const compiled = this.byId.get(id)
     if (!compiled) return
     this.byId.delete(id)
-    this.shelfOf(compiled).delete(compiled.glob.anchors, compiled)
-    for (const whole of compiled.wholes) {
-      const rules = this.wholes.get(whole)
-      if (rules?.delete(compiled) && rules.size === 0) this.wholes.delete(whole)
-    }
+    this.file("delete", compiled)
   }
 
-  private shelfOf({ effect, rule }: CompiledRule): PatternTrie<CompiledRule> {
-    const shelves = effect === "allow" ? this.allowing : this.restricting
-    return (shelves[rule.actionType] ??= new PatternTrie())
+  private file(step: "add" | "delete", compiled: CompiledRule): void {
+    const { effect, rule, within } = compiled
+    this.folders[step](within, compiled)
+    this.starts[step](compiled)
+    if (!rule.trial) {
+      const trie = (this.tries[effect][rule.actionType] ??= new PatternTrie())
+      trie[step](compiled.anchors, compiled)
+      this.wholes[step](compiled.wholes, compiled)
+    } else if (effect === "allow" && rule.pattern.trim() === "*" && !within.includes("/")) {
+      this.trials[step](within, compiled)
+    }
   }
 }
 

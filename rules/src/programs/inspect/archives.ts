@@ -4,7 +4,8 @@ import type { Call, Placed } from "../../shell/call"
 import { Files } from "../../shell/files"
 import type { Parsed } from "../parsed"
 import type { Program } from "../program"
-import { fill, inspectWords, readOperands } from "./inspect"
+import { inspectWords } from "./inspect"
+import { fill, noteTrees, readOperands } from "./operands"
 
 const OLD_STYLE_VALUES = "bCfFgHIKLNTVX"
 
@@ -36,7 +37,7 @@ export function inspectTar(call: Call, parsed: Parsed): void {
     "--concatenate",
     "--delete",
   )
-  call.confined = true
+  call.keptToFolders = true
   for (const archive of parsed.valuesOf("-f", "--file")) {
     if (archive.arg.text === "-") continue
     if (archive.arg.values.some((value) => /^[^/]+:/.test(value)) && !parsed.has("--force-local"))
@@ -55,7 +56,13 @@ export function inspectTar(call: Call, parsed: Parsed): void {
     (one, other) => one.at - other.at,
   )) {
     if (folders.includes(word)) call.enter(word)
-    else if (creates) call.read(word.at < call.args.length ? word : { ...word, at: -1 }, "tree")
+    else if (creates)
+      noteTrees(
+        call,
+        parsed,
+        call.read(word.at < call.args.length ? word : { ...word, at: -1 }, "tree"),
+        true,
+      )
     else if (extracts) call.files.change(word.arg, { content: true })
     if (!folders.includes(word) && parsed.has("--remove-files")) call.files.delete(word.arg, true)
   }
@@ -92,7 +99,7 @@ export function inspectZip(call: Call, parsed: Parsed, program: Program): void {
 export function inspectUnzip(call: Call, parsed: Parsed): void {
   const [archive] = parsed.operands
   if (archive) call.read(archive, "contents")
-  call.confined = true
+  call.keptToFolders = true
   if (parsed.has("-:")) call.change({ arg: unknown(), at: -1 }, { content: true, required: true })
   if (!parsed.has("-l", "-t", "-p", "-c", "-v", "-Z", "-z", "-d")) fill(call, call.here)
 }
@@ -100,7 +107,7 @@ export function inspectUnzip(call: Call, parsed: Parsed): void {
 /** `7z a|x|e|l archive files…` */
 export function inspectSevenZip(call: Call, parsed: Parsed, program: Program): void {
   const [verb, archive, ...files] = parsed.operands
-  call.confined = true
+  call.keptToFolders = true
   if (archive && /^(?:[aud]|rn)$/.test(verb?.arg.text ?? "a"))
     call.change(archive, { content: true })
   else if (archive) call.read(archive, "contents")
@@ -111,11 +118,11 @@ export function inspectSevenZip(call: Call, parsed: Parsed, program: Program): v
 /** `gzip` and its kin put a new file in place of each operand. */
 export function inspectCompressor(call: Call, parsed: Parsed, program: Program): void {
   if (parsed.hasRole("harmless") || parsed.hasRole("deletes")) {
-    call.confined = true
+    call.keptToFolders = true
     return readOperands(call, parsed, { ...program, operands: "contents" })
   }
   readOperands(call, parsed, program)
-  call.confined = true
+  call.keptToFolders = true
   for (const { arg, at } of parsed.operands) {
     const values = arg.values.flatMap(
       (value) => /^(.+)\.(?:gz|bz2|xz|zst|lz4|lzma|Z)$/s.exec(value)?.[1] ?? [],

@@ -2,7 +2,7 @@ import { UNKNOWN } from "../../patterns/marks"
 import type { Call } from "../../shell/call"
 import type { Parsed } from "../parsed"
 import type { Program } from "../program"
-import { readOperands } from "./inspect"
+import { readOperands } from "./operands"
 import { readTextProgram, skipDelimited, type TextProgram } from "./sed"
 
 const TOKEN = /\\\n|[ \t]+|#[^\n]*|\w+|\|\||&&|\+\+|--|>>|[<>]=|[^]/y

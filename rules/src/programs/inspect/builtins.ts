@@ -8,7 +8,7 @@ import { hidesSubscriptCode, noteValue, setQuietly } from "../../shell/variables
 import { STATE_FOLDER_REASON, UNKNOWN_CODE } from "../../needs/reasons"
 import type { Parsed } from "../parsed"
 import type { Program } from "../program"
-import { readOperands } from "./inspect"
+import { readOperands } from "./operands"
 import { runShellCode } from "./interpreters"
 import { readCodeFile } from "./scripts"
 import { wraps } from "./wrappers"
@@ -36,7 +36,7 @@ export function inspectCd(call: Call, { operands, options }: Parsed): void {
   if (inside && call.name === "cd" && paths.length > 0) call.role = "free"
   call.folders.push(...paths)
   // A folder that is not known yet is covered only by a bare `*`.
-  call.confined = !call.paths.some((path) => path.includes(UNKNOWN))
+  call.keptToFolders = !call.paths.some((path) => path.includes(UNKNOWN))
   const [only] = targets
   if (given && only && isKnown(arg))
     call.anchored = call.role === "free" ? undefined : new Map([[given.at, only]])
@@ -168,4 +168,15 @@ export function inspectReins(call: Call, { operands }: Parsed): void {
   const looks =
     /^(?:(?:status|doctor|ask|inbox|show|help|rules check|agent list)(?: |$)|(?:--help|-h|--version|-V)?$)/
   if (!looks.test(words)) call.refuse(STATE_FOLDER_REASON)
+}
+
+/** As a target, `-1` is every program that the owner runs. */
+export function inspectKill(call: Call, { operands }: Parsed): void {
+  const words = operands.map(({ arg }) => arg.text)
+  if (/^-[0lL]$/.test(words[0] ?? "-l")) return
+  const endsAll = words.slice(1).includes("-1")
+  call.risk(
+    "stops_programs",
+    `Ends ${endsAll ? "every program that you have open" : "another program"}`,
+  )
 }

@@ -5,7 +5,7 @@ import { anyOf } from "../../shell/loops"
 import { mayBeOption } from "../options"
 import type { Parsed } from "../parsed"
 import type { Program } from "../program"
-import { below, readOperands } from "./inspect"
+import { below, readOperands } from "./operands"
 
 const LEADING_OPTION = /^-(?:[HLPEXdsx]+|O\d|-)$/
 const STARTS_EXPRESSION = /^(?:-.|[(!),]$)/

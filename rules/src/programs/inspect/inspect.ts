@@ -1,18 +1,22 @@
-import { BELOW, UNKNOWN, hasMark, showMarks } from "../../patterns/marks"
+import { UNKNOWN } from "../../patterns/marks"
 import { nameOf } from "../../places/paths"
-import { guessesOf, isKnown, sliceArg, type Arg } from "../../shell/arg"
+import { guessesOf, isKnown, type Arg } from "../../shell/arg"
 import type { Call, Placed } from "../../shell/call"
 import { parseOptions } from "../options"
 import { Parsed, type Option } from "../parsed"
 import type { Found, Program } from "../program"
+import { fill, isHarmless, readOperands } from "./operands"
 import { noteScript } from "./scripts"
+import { noteProgram, noteReach } from "./traits"
 
 const UNLISTED: Program = {}
 const LOOKS_LIKE_PATH = /^[/~]|^\.\.(?:\/|$)|\/\.\.(?:\/|$)/
 const LOOKS_LIKE_SUBCOMMAND = /^[a-z][a-z-]*$/
 
 /** Reads a command by what is known of its program. */
-export function inspect(call: Call, { program, genuine, isScript }: Found): void {
+export function inspect(call: Call, found: Found): void {
+  const { program, genuine, isScript } = found
+  noteProgram(call, found)
   const words = call.from(1)
   if (isScript) noteScript(call, { arg: call.args[0] as Arg, at: 0 })
   call.filters = program?.operands === "text" || program?.operands === "contents"
@@ -26,6 +30,7 @@ export function inspect(call: Call, { program, genuine, isScript }: Found): void
     call.role = "ruled"
     call.stem = null
   }
+  noteReach(call, found)
 }
 
 export function inspectWords(call: Call, program: Program, words: Placed[]): void {
@@ -42,6 +47,7 @@ export function inspectWords(call: Call, program: Program, words: Placed[]): voi
     call.reader.printed.push(...words.flatMap(({ arg }) => guessesOf(arg)).slice(0, 64))
   if (program.sends)
     call.risk("sends_data", `${nameOf(call.name)} can send data to another computer`)
+  if (program.stops && !isHarmless(call, parsed)) call.risk("stops_programs", program.stops)
   if (takesSubcommand && enterSubcommand(call, parsed, program)) return
   if (program.inspect) program.inspect(call, parsed, program)
   else readOperands(call, parsed, program)
@@ -127,9 +133,9 @@ function readOption(call: Call, { name, at, value, roles }: Option): void {
     call.runsAnother(name, at, value?.at ?? at)
     if (value) call.peek(value.arg.text.replace(/^[\w.-]+=!?/, ""))
   }
-  if (roles.includes("discards")) {
-    call.stem = null
-    call.risk("deletes", "Throws away changes that are not committed")
+  if (roles.includes("differs") && value?.at !== at && !/^\d+$/.test(value?.arg.text ?? "")) {
+    call.doubt(`${name} means one thing on Linux and another on macOS`)
+    call.traits.untold ??= "unknown"
   }
   if (!value) return
   if (roles.includes("text")) call.markText(value.at)
@@ -142,103 +148,4 @@ function readOption(call: Call, { name, at, value, roles }: Option): void {
   } else if (roles.length === 0 && value.arg.values.some((text) => LOOKS_LIKE_PATH.test(text))) {
     call.read(value, "contents")
   }
-}
-
-/** A folder that gets files whose names are not known. */
-export function fill(call: Call, folder: Placed): void {
-  call.change(folder, { tree: true, content: true })
-  call.folders.push(...call.files.locateAll(folder.arg).map(({ path }) => path))
-}
-
-export function isHarmless(call: Call, parsed: Parsed): boolean {
-  if (!parsed.hasRole("harmless")) return false
-  const undone =
-    call.args.some(({ text }) => /^--no-(?:dry|ca)/.test(text)) || parsed.vague.length > 0
-  const end = call.args.findIndex(({ text }) => text === "--")
-  // After `--` it is a file's name, and after an unlisted option it may be a value.
-  const isSure = ({ at, abbreviated }: Option) =>
-    !abbreviated && (end < 0 || at < end) && !parsed.mayBeValue(at)
-  return !undone && parsed.withRole("harmless").some(isSure)
-}
-
-export function readOperands(
-  call: Call,
-  parsed: Parsed,
-  program: Program,
-  given = parsed.operands,
-): void {
-  let operands = given
-  const [first] = operands
-  if (
-    program.textFirst !== undefined &&
-    first &&
-    !parsed.hasRole("textFirst") &&
-    !first.arg.splits
-  ) {
-    const isGlob = first.arg.values.some(hasMark) && !hasMark(first.arg.text)
-    if (!isGlob) operands = operands.slice(1)
-    if (!isGlob) call.markText(first.at)
-  }
-  const recursive = program.recursive === true || parsed.hasRole("recursive")
-  const { kind } = call.scope.input
-  const fed =
-    (kind === "pipe" || kind === "text") &&
-    program.recursive === true &&
-    program.operands === "contents"
-  const worksHere = program.defaultsHere || (recursive && !fed)
-  if (operands.length === 0 && worksHere) operands = [call.here]
-  const harmless = isHarmless(call, parsed)
-  const deletes = !harmless && (program.operands === "deleted" || parsed.hasRole("deletes"))
-  if (deletes && operands.length === 0)
-    operands = [{ arg: { text: UNKNOWN, values: [UNKNOWN] }, at: -1 }]
-  call.inspectsOnly = program.operands === "names" || program.operands === "text"
-
-  operands.forEach((word, position) => {
-    const { arg } = word
-    if (program.prints === "operands") call.reader.printed.push(...guessesOf(arg))
-    if (program.prints === "below") call.reader.printed.push(...guessesOf(below(arg)))
-    if (program.prints === "parents")
-      call.reader.printed.push(...guessesOf(arg).map((path) => `${path}/..`))
-    if (program.makesFolders)
-      call.reader.madeFolders.push(...arg.values.map((value) => call.files.locate(value).path))
-    if (arg.text === "-" && !deletes) return
-    if (deletes) call.files.delete(arg, recursive)
-    else if (position === program.outputOperand) return call.write(word)
-    else if (program.operands === "written" || (parsed.hasRole("inPlace") && !harmless))
-      call.write(word)
-    else if (program.operands === "changed" && !harmless)
-      return call.change(word, { tree: recursive })
-
-    if (program.operands === "hosts") {
-      for (const value of arg.values)
-        call.files.contact(value.replace(/^([^/:]+):(?!\/\/|\d+$).*$/s, "$1"), null)
-    } else if (program.operands === "text") {
-      if (arg.values[0] !== arg.text && !hasMark(arg.text)) call.read(word, "names")
-    } else {
-      call.read(operandPath(word, program), depthOf(program, recursive))
-      if (recursive && parsed.hasRole("follows")) call.read({ ...word, arg: below(arg) }, "names")
-    }
-  })
-  // Two files that a glob gives are an input and an output.
-  const spilling = operands
-    .slice(0, program.outputOperand ?? 0)
-    .find(({ arg }) => arg.values.some(hasMark) && !hasMark(arg.text))
-  if (spilling) call.doubt(`${showMarks(spilling.arg.text)} may also name the file that it writes`)
-}
-
-function depthOf({ operands }: Program, recursive: boolean) {
-  if (operands === "names" || operands === "deleted" || operands === "written") return "names"
-  return operands === "contents" && !recursive ? "contents" : "tree"
-}
-
-/** An unlisted program may take a path as `name=path` or `@path`. */
-function operandPath(word: Placed, { operands }: Program): Placed {
-  const start =
-    operands === undefined ? /^(?:[\w-]+=|@)(?=\/|\.\.)/.exec(word.arg.text)?.[0] : undefined
-  return start ? { ...word, arg: sliceArg(word.arg, start.length) } : word
-}
-
-export function below(arg: Arg, ending = ""): Arg {
-  const down = (path: string) => `${path}/${BELOW}${ending}`
-  return { text: UNKNOWN, values: arg.values.map(down), hints: arg.hints?.map(down) }
 }

@@ -7,7 +7,8 @@ import { UNKNOWN_CODE } from "../../needs/reasons"
 import { mayBeOption } from "../options"
 import { Parsed } from "../parsed"
 import type { Program, Programs } from "../program"
-import { inspectWords, readOperands } from "./inspect"
+import { inspectWords } from "./inspect"
+import { readOperands } from "./operands"
 import { noteInlineCode, readCodeFile, readCodeFromInput } from "./scripts"
 
 /** Shell options that change nothing about what the code does to the world. */

@@ -1,8 +1,10 @@
+import { brief } from "../../needs/reasons"
 import { NAME, UNKNOWN, showMarks } from "../../patterns/marks"
 import { nameOf } from "../../places/paths"
 import { guessesOf, isKnown, literal, sliceArg } from "../../shell/arg"
 import type { Call, Placed } from "../../shell/call"
 import type { Parsed } from "../parsed"
+import { isHarmless } from "./operands"
 
 const POSTS = /^(?:-d|-F|--data.*|--form.*|--json|--post-(?:data|file)|--body-(?:data|file))$/
 
@@ -65,4 +67,20 @@ function saveByName(call: Call, parsed: Parsed, { arg, at }: Placed): void {
   const path = arg.text.replace(/[?#].*/s, "").replace(/^(?:\w+:\/\/)?[^/]*/, "")
   const name = !named ? NAME : /[^/]$/.test(path) ? nameOf(path) : "index.html"
   call.write({ arg: literal(`${folder}/${name}`), at })
+}
+
+/** `rclone` deletes from some of its operands, each a folder here or `remote:path`. */
+export function inspectRemoteDelete(position: number | "all") {
+  return (call: Call, parsed: Parsed): void => {
+    const deletes = !isHarmless(call, parsed)
+    if (deletes && parsed.operands.length === 0) call.loses("files in remote storage")
+    parsed.operands.forEach((word, at) => {
+      const isRemote = /^[^/]*:/.test(word.arg.text)
+      if (!isRemote) call.read(word, "tree")
+      if (!deletes || (position !== "all" && at !== Math.min(position, parsed.operands.length - 1)))
+        return
+      if (isRemote) call.loses(`files in ${brief(showMarks(word.arg.text))}`)
+      else call.files.delete(word.arg, true)
+    })
+  }
 }

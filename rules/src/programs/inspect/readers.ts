@@ -3,7 +3,7 @@ import { guessesOf, literal } from "../../shell/arg"
 import type { Call } from "../../shell/call"
 import type { Parsed } from "../parsed"
 import type { Program } from "../program"
-import { readOperands } from "./inspect"
+import { readOperands } from "./operands"
 
 /** A jump or a search. A control character would end the search and start another command. */
 const ONLY_MOVES = /^\+{1,2}(?:\d*[gGFp%]?|[/?]\P{Cc}*)$/u

@@ -1,5 +1,6 @@
 import { UNKNOWN, hasMark } from "../../patterns/marks"
 import { secretSpans } from "../../places/guarded"
+import { expandHome, holdsHomes, parentOf } from "../../places/paths"
 import { isKnown, unknown } from "../../shell/arg"
 import type { Call, Placed } from "../../shell/call"
 import { UNKNOWN_CODE } from "../../needs/reasons"
@@ -11,6 +12,8 @@ const PIPED_CODE = "It runs code from a pipe, which no rule has seen"
 const DELETING_CODE =
   /\b(?:os\.remove|removedirs|rmtree|remove_tree|unlink(?:Sync)?|rmdir(?:Sync)?|rmSync|(?:fs|promises|\))\.rm|Deno\.remove|File\.delete|FileUtils\.(?:rm|remove)\w*|send2trash)\b|["'`]rm["' ]/
 const URL_IN_CODE = /\bhttps?:\/\/[^\s"'`)\\]+/gi
+const QUOTED_PATH = /(?<=["'])(?:~(?=["'/])|\/(?=[^/"'\s])|\.\.(?=["'/])|\.env\b)[^"'\n*?{}$%]*/g
+const MOST_PLACES = 32
 
 /** A file of code that the command runs. */
 export function noteScript(call: Call, word: Placed): void {
@@ -34,6 +37,7 @@ export function readCodeFile(call: Call, word: Placed, onText?: (code: string) =
 }
 
 function pipedCode(call: Call): void {
+  call.reader.oneOff = true
   call.refuse(PIPED_CODE)
   call.risk("runs_unseen_code", "Runs code that comes from another command")
 }
@@ -48,6 +52,7 @@ export function readCodeFromInput(
   if (input.kind === "none") return
   call.doubt("It runs code from its input, so only a rule for this whole request covers it")
   if (input.kind === "file") return noteScript(call, { arg: input.file, at: -1 })
+  call.reader.oneOff = true
   if (hasMark(input.text)) call.refuse(UNKNOWN_CODE)
   onText(input.text)
 }
@@ -56,7 +61,22 @@ export function readCodeFromInput(
 export function noteInlineCode(call: Call, code: string): void {
   call.stem = null
   call.risk("runs_unseen_code", "Runs code written into the command")
+  call.reader.oneOff = true
+  notePlaces(call, code)
   if (DELETING_CODE.test(code)) call.files.delete(unknown(), true)
   if (secretSpans(code).length > 0) call.risk("touches_guarded", "Touches keys or credentials")
   for (const url of code.match(URL_IN_CODE)?.slice(0, 32) ?? []) call.files.contact(url, null)
+}
+
+/** Text that only looks like a path, such as `"/2026/"`, leads to no folder that exists. */
+function notePlaces({ files, reader }: Call, code: string): void {
+  const { host, scene } = reader
+  for (const text of new Set(code.match(QUOTED_PATH)?.slice(0, MOST_PLACES))) {
+    const { path } = files.locate(expandHome(text, scene.home))
+    const parent = parentOf(path)
+    const exists = host.isPresent
+      ? host.kindOf(path) !== null || (parent !== "/" && host.kindOf(parent) === "folder")
+      : text[0] !== "/" || holdsHomes(path.split("/", 3).join("/"), scene)
+    if (exists) reader.mentioned.push(path)
+  }
 }

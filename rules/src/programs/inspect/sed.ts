@@ -4,7 +4,7 @@ import type { Call, Placed } from "../../shell/call"
 import { guardedReason } from "../../needs/reasons"
 import type { Parsed } from "../parsed"
 import type { Program } from "../program"
-import { readOperands } from "./inspect"
+import { readOperands } from "./operands"
 import { readCodeFile } from "./scripts"
 
 /** What a sed or awk program does besides printing. */

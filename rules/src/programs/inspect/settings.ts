@@ -1,8 +1,6 @@
 import { guessesOf, isKnown, type Arg } from "../../shell/arg"
 import type { Call } from "../../shell/call"
 import type { Parsed } from "../parsed"
-import type { Program } from "../program"
-import { readOperands } from "./inspect"
 import { readCodeFile } from "./scripts"
 
 const READS_SETTINGS = /^(?:get|list|ls)$/
@@ -33,16 +31,6 @@ export function runsItsWords(call: Call, { operands }: Parsed): void {
     ...call.args.keys(),
   )
   call.peek(operands.map(({ arg }) => arg.text).join(" "))
-}
-
-/** git's `ext::` addresses are commands. */
-export function inspectGitRemote(call: Call, parsed: Parsed, program: Program): void {
-  for (const { arg, at } of parsed.operands) {
-    if (guessesOf(arg).some((value) => /^\w+::/.test(value))) call.runsAnother(arg.text, at)
-    const host = /^[\w.-]+@([^/:]+):/.exec(arg.text)?.[1]
-    if (host) call.files.contact(host, null)
-  }
-  readOperands(call, parsed, program)
 }
 
 /** A variable on make's command line can replace any program that the build file runs. */

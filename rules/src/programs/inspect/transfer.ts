@@ -1,28 +1,19 @@
-import { BELOW, NAME, UNKNOWN, hasMark } from "../../patterns/marks"
-import { guardedSpans, startupSpans } from "../../places/guarded"
+import { NAME, UNKNOWN, hasMark } from "../../patterns/marks"
 import { liesIn, nameOf, parentOf, tidyPath } from "../../places/paths"
 import { guessesOf, literal, type Arg } from "../../shell/arg"
 import type { Call, Placed } from "../../shell/call"
-import { isStream, type Located } from "../../shell/files"
+import { isStream } from "../../shell/files"
 import type { Parsed } from "../parsed"
 import type { Program } from "../program"
-import { isHarmless } from "./inspect"
-
-type Kind = "copy" | "move" | "link" | "sync"
-
-/** Where one source ends up. */
-interface Landing extends Located {
-  source: string
-  /** False for `dest/name` when `dest` looks like a file's name. */
-  likely: boolean
-}
+import { isHarmless } from "./operands"
+import { checkReplacing, type Kind, type Landing } from "./replacing"
 
 const REMOTE = /^(?:[^/:]+:|rsync:\/\/)/
 
 /** `cp`, `mv`, `ln` and `rsync`: sources, then a destination that is a file or a folder. */
 export function transfers(kind: Kind) {
   return (call: Call, parsed: Parsed, program: Program): void => {
-    call.confined = true
+    call.keptToFolders = true
     const [intoFolder] = parsed.valuesOf("-t", "--target-directory")
     const words = parsed.operands.filter((word) => kind !== "sync" || !readRemote(call, word))
     const last = parsed.operands.at(-1)
@@ -38,8 +29,9 @@ export function transfers(kind: Kind) {
     const deletes = parsed.hasRole("deletes") && !isHarmless(call, parsed)
     if (deletes) {
       const fromSources = parsed.has("--remove-source-files", "--remove-sent-files")
-      for (const { arg } of fromSources ? sources : [destination ?? { arg: literal(UNKNOWN) }])
-        call.files.delete(arg, true)
+      const emptied = fromSources ? sources : destination ? [destination] : []
+      for (const { arg } of emptied) call.files.delete(arg, true)
+      if (emptied.length === 0) call.loses("files on the other computer")
     }
     if (!destination) return
     call.read(destination, "names")
@@ -75,7 +67,10 @@ export function transfers(kind: Kind) {
       }
     }
     for (const path of made) call.reader.links.push({ path, maker: call.paths, own: call.needs })
-    if (sources.some(({ arg }) => arg.values.includes("/dev/null"))) call.write(destination)
+    if (sources.some(({ arg }) => arg.values.includes("/dev/null"))) {
+      call.write(destination)
+      call.reader.markEmptied(call.position)
+    }
   }
 }
 
@@ -88,6 +83,8 @@ function readRemote(call: Call, { arg }: Placed): boolean {
   )
   call.risk("sends_data", "Copies files to or from another computer")
   call.stem = null
+  call.traits.online = true
+  call.traits.unconfinedBy ??= call.traits.program
   call.paths.push(UNKNOWN)
   return true
 }
@@ -139,6 +136,9 @@ function landingsOf(
     return guessesOf(source).flatMap((value) => {
       const from = files.locate(value).path
       const contentsOnly = nameOf(value) === "." || (kind === "sync" && value.endsWith("/"))
+      // BSD's `cp -R new/ dest` and `ditto new dest` put what is in the folder straight into `dest`.
+      const maySpill = kind === "copy" && (value.endsWith("/") || call.traits.program === "ditto")
+      const spilled = maySpill ? [{ ...place, source: from, likely: true }] : []
       // Only a name is taken from an unknown source, so it cannot lead out of the folder.
       const name = keepsPath
         ? value
@@ -150,7 +150,7 @@ function landingsOf(
         source: from,
         likely: isFolder || !hasEnding(target),
       }
-      if (isFolder) return [inside]
+      if (isFolder) return [inside, ...spilled]
       return isFile
         ? [{ ...place, source: from, likely: true }]
         : [{ ...place, source: from, likely: true }, inside]
@@ -177,73 +177,4 @@ function mayReplace(call: Call, kind: Kind, word: Placed): void {
   if (!call.reader.host.isPresent) return
   if (kind === "move") call.refuse("It may move a file onto another, which deletes that one")
   else call.doubt("It may replace a file")
-}
-
-/** On the host: a move onto a file deletes it, and a copy onto one is a write. */
-function checkReplacing(call: Call, kind: Kind, landing: Landing, tree: boolean): void {
-  const { host, needs, madeFolders, landed } = call.reader
-  const { source, path } = landing
-  const gathers =
-    nameOf(path) === nameOf(source).replace(/^.*\uFDD3/s, NAME) && !hasMark(parentOf(path))
-  // A file that would be replaced is marked with "!", and a guarded new one is not.
-  const pick = (from: string, target: string, exists: boolean, guarded: boolean) => {
-    const clashes = exists || (landed.get(target) ?? from) !== from
-    landed.set(target, from)
-    return clashes ? `!${target}` : guarded ? target : null
-  }
-  let found: string[]
-  if (!hasMark(path)) {
-    const earlier = needs.some(
-      (need) => need.kind === "write" && need.content && !need.tree && need.path === path,
-    )
-    const intoFolder = host.kindOf(path) === "folder" || madeFolders.includes(path)
-    const piles = kind === "move" && !intoFolder && (earlier || hasMark(source))
-    found = path !== source && (host.kindOf(path) === "file" || piles) ? [`!${path}`] : []
-    if (found.length === 0 && !intoFolder && !hasMark(source)) {
-      found = host.pickMatches(`landing at ${path} from`, source, () =>
-        pick(source, path, false, false),
-      )
-    }
-  } else if (gathers) {
-    found = host.pickMatches(
-      `landing in ${parentOf(path)} from`,
-      source,
-      (match, _isLink, probe) => {
-        const target = tidyPath(`${parentOf(path)}/${nameOf(match)}`)
-        return match === target
-          ? null
-          : pick(match, target, probe.kindOf(target) === "file", guardedSpans(target).length > 0)
-      },
-    )
-  } else
-    found = host.pickMatches("files among", path, (match, _isLink, probe) =>
-      probe.kindOf(match) === "file" ? UNKNOWN : null,
-    )
-
-  if (
-    tree &&
-    kind !== "move" &&
-    kind !== "link" &&
-    (hasMark(source) ? gathers : host.kindOf(source) === "folder")
-  ) {
-    const [from, to] = hasMark(source) ? [parentOf(source), parentOf(path)] : [source, path]
-    const nested = host.pickMatches(
-      `landing under ${to} from`,
-      `${source}/${BELOW}`,
-      (match, _isLink, probe) => {
-        const target = tidyPath(to + match.slice(from.length))
-        return pick(match, target, probe.kindOf(target) === "file", startupSpans(target).length > 0)
-      },
-    )
-    found = [...found, ...nested]
-  }
-  for (const entry of new Set(found)) {
-    const target = entry.replace(/^!/, "")
-    const removes = kind === "move" || kind === "link"
-    if (entry === UNKNOWN && removes)
-      call.refuse("It may put a file in place of another, which deletes that one")
-    else if (entry === UNKNOWN) call.doubt("It may replace a file")
-    else if (entry !== target && removes) call.files.delete(literal(target), false)
-    else call.files.write(literal(target))
-  }
 }

@@ -20,8 +20,9 @@ export const BUILTINS: Programs = {
   ...each("true false :", { free: true, ownGrammar: true }),
   ...each("test [", { free: true, ownGrammar: true, inspect: inspectTest }),
   ...each("cd chdir pushd popd", { ordered: true, options: "-L -P -e", inspect: inspectCd }),
-  exit: { inspect: inspectExit },
-  ...each("return break continue", { operands: "text" }),
+  exit: { free: true, inspect: inspectExit },
+  ...each("break continue", { free: true, ownGrammar: true }),
+  return: { operands: "text" },
   printf: {
     ordered: true,
     operands: "text",

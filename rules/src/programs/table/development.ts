@@ -1,3 +1,4 @@
+import { UNCOMMITTED } from "../inspect/git"
 import { takesCommands } from "../inspect/interpreters"
 import { configures, inspectMake, runsItsWords } from "../inspect/settings"
 import { runsElsewhere, wraps } from "../inspect/wrappers"
@@ -6,6 +7,9 @@ import { each, type Program, type Programs } from "../program"
 const GROUP: Program = { proposal: "subcommand" }
 const EXACT: Program = { proposal: "exact" }
 const DELETES: Program = { operands: "deleted", recursive: true, harmless: "--dry-run" }
+
+const CONTAINER_DATA = "containers, or their images or data"
+const DELETES_CONTAINERS: Program = { ...DELETES, loses: CONTAINER_DATA }
 
 /** It runs the command in its words, with the project's tools on the path. */
 const RUNNER: Program = {
@@ -54,8 +58,8 @@ const CONTAINER_GROUP: Program = {
   options: "-f= --file= -p=",
   subcommands: {
     ...each("run exec", IN_CONTAINER),
-    ...each("rm prune", DELETES),
-    down: { deletes: "-v --volumes" },
+    ...each("rm remove prune", DELETES_CONTAINERS),
+    down: { deletes: "-v --volumes --rmi=", loses: CONTAINER_DATA },
   },
 }
 
@@ -92,7 +96,10 @@ export const DEVELOPMENT: Programs = {
   cargo: {
     proposal: "subcommand",
     runs: "--config= -Z=",
-    subcommands: { clean: { ...DELETES }, ...each("publish install +nightly +stable", EXACT) },
+    subcommands: {
+      clean: { ...DELETES, loses: "built files" },
+      ...each("publish install +nightly +stable", EXACT),
+    },
     otherSubcommands: { runs: "--config= -Z=" },
   },
   go: {
@@ -100,7 +107,7 @@ export const DEVELOPMENT: Programs = {
     subcommands: {
       ...each("mod work tool run", { ...GO_HAZARDS, proposal: "subcommand" }),
       env: { runs: "-w" },
-      clean: DELETES,
+      clean: { ...DELETES, loses: "built files" },
     },
     otherSubcommands: GO_HAZARDS,
   },
@@ -115,7 +122,13 @@ export const DEVELOPMENT: Programs = {
     {
       proposal: "subcommand",
       runs: "--config= --init-script=",
-      subcommands: each("rm remove delete del purge destroy", DELETES),
+      subcommands: {
+        ...each("rm remove delete del purge destroy strip abandon", {
+          ...DELETES,
+          loses: "what that tool keeps",
+        }),
+        revert: { ...DELETES, loses: UNCOMMITTED },
+      },
       otherSubcommands: { runs: "--config= --init-script=" },
     },
   ),
@@ -125,7 +138,7 @@ export const DEVELOPMENT: Programs = {
     options: "-H= --host= --context= -c=",
     subcommands: {
       ...each("run exec", IN_CONTAINER),
-      ...each("rm rmi", DELETES),
+      ...each("rm rmi", DELETES_CONTAINERS),
       ...each("compose container image volume network system builder", CONTAINER_GROUP),
       ...each("cp kill stop push login create", EXACT),
     },
@@ -137,7 +150,8 @@ export const DEVELOPMENT: Programs = {
     runs: "--kubeconfig=",
     subcommands: {
       exec: { ...IN_CONTAINER, ordered: false },
-      ...each("delete apply run cp", EXACT),
+      delete: { ...DELETES, loses: "things in the cluster" },
+      ...each("apply run cp", EXACT),
     },
   },
   ...each("gh glab", {
@@ -148,7 +162,10 @@ export const DEVELOPMENT: Programs = {
       ...each("alias config", { inspect: configures(/^$/) }),
       ...each("auth secret extension", EXACT),
     },
-    otherSubcommands: GROUP,
+    otherSubcommands: {
+      ...GROUP,
+      subcommands: { delete: { ...DELETES, loses: "something kept on that site" } },
+    },
   }),
 
   ...each("pytest py.test", {

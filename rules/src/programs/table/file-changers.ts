@@ -10,18 +10,20 @@ import {
   inspectZip,
   withOldStyleOptions,
 } from "../inspect/archives"
+import { inspectExiftool, inspectTruncate } from "../inspect/editors"
 import { runsItsWords } from "../inspect/settings"
 import { transfers } from "../inspect/transfer"
 import { each, type Program, type Programs } from "../program"
 
 const DESTINATION =
-  "-t= --target-directory= -T --no-target-directory -S= --suffix= -f --force -n --no-clobber"
+  "-t= --target-directory= -T --no-target-directory --suffix= -f --force -n --no-clobber"
 
 const TAR: Program = {
-  options: `-f= --file= -C= --directory= --cd= -b= -H= -K= -L= -N= -V= --format= --owner= --group=
+  options: `-f= --file= -C= --directory= --cd= -b= -K= -N= -V= --format= --owner= --group=
     --mode= --mtime= --newer= --newer-mtime= --strip-components= --checkpoint? --extract --get
     --create --append --update --concatenate --list --to-stdout --absolute-names --force-local
     --recursion -c -x -t -z -j -J -v`,
+  differs: "-H= -L= -s",
   text: "--exclude= --transform= --xform=",
   reads: "-T= --files-from= -X= --exclude-from= --add-file=",
   writes: "-g= --listed-incremental= --index-file= --volno-file=",
@@ -69,21 +71,25 @@ export const FILE_CHANGERS: Programs = {
     recursive: "-r -R --recurse",
     deletes: "-d --delete -L --link-hard",
   }),
+  dot_clean: { operands: "deleted", recursive: true },
   rdfind: { recursive: true, deletes: "-deleteduplicates= -makehardlinks= -makesymlinks=" },
 
   cp: {
     options: `${DESTINATION} --parents --link --symbolic-link --preserve?`,
+    differs: "-S=",
     recursive: "-r -R -a --recursive --archive",
     inspect: transfers("copy"),
   },
   install: {
-    options: `${DESTINATION} -m= -o= -g= --mode= --owner= --group= --strip`,
+    options: `${DESTINATION} -m= -o= -g= --mode= --owner= --group= --strip -B= -h= -N=`,
+    differs: "-S=",
+    writes: "-M=",
     runs: "--strip-program=",
     inspect: transfers("copy"),
   },
-  ditto: { recursive: true, inspect: transfers("copy") },
-  mv: { options: DESTINATION, inspect: transfers("move") },
-  ...each("ln link", { options: DESTINATION, inspect: transfers("link") }),
+  ditto: { recursive: true, options: "--arch= --bom=", inspect: transfers("copy") },
+  mv: { options: `${DESTINATION} -S=`, inspect: transfers("move") },
+  ...each("ln link", { options: `${DESTINATION} -S=`, inspect: transfers("link") }),
   rsync: {
     recursive: "-r -a --recursive --archive",
     text: "--exclude= --chmod= --chown= --bwlimit= --timeout= --max-size= --min-size= --suffix= --info= --port= --out-format=",
@@ -103,7 +109,7 @@ export const FILE_CHANGERS: Programs = {
 
   mkdir: { operands: "changed", makesFolders: true, text: "-m= --mode=" },
   mkfifo: { operands: "changed", text: "-m= --mode=" },
-  touch: { operands: "changed", text: "-d= -t= --date=", reads: "-r= --reference=" },
+  touch: { operands: "changed", text: "-d= -t= -A= --date=", reads: "-r= --reference=" },
   mktemp: { operands: "changed", fills: "-p= --tmpdir?" },
   chmod: {
     operands: "changed",
@@ -125,6 +131,7 @@ export const FILE_CHANGERS: Programs = {
     operands: "written",
     text: "-s= --size= -l= --length=",
     reads: "-r= --reference=",
+    inspect: inspectTruncate,
   }),
   ...each("dos2unix unix2dos", { operands: "written" }),
   dd: { proposal: "exact", ownGrammar: true, inspect: inspectDd },
@@ -158,7 +165,7 @@ export const FILE_CHANGERS: Programs = {
   ...each("zstd unzstd lz4", { ...COMPRESSOR, deletes: "--rm" }),
   ...each("cpio pax", { proposal: "exact", runs: "--rsh-command=" }),
   split: {
-    text: "-a= -b= -C= -l= -n= -t= --bytes= --lines= --number= --suffix-length=",
+    text: "-a= -b= -C= -l= -n= -t= -p= --bytes= --lines= --number= --suffix-length=",
     options: "--additional-suffix=",
     runs: "--filter=",
     inspect: inspectSplit,
@@ -188,7 +195,14 @@ export const FILE_CHANGERS: Programs = {
     text: "-d= -ext=",
     runs: "-if= -config= -p= -api= -@=",
     deletes: "-delete_original -delete_original!",
+    inspect: inspectExiftool,
   },
+  textutil: {
+    operands: "changed",
+    text: "-convert= -cat= -encoding= -format=",
+    writes: "-output=",
+  },
+  plutil: { operands: "changed", text: "-convert= -extract=", writes: "-o=", harmless: "-p -lint" },
   sips: { operands: "changed", writes: "-o= --out=", text: "-Z=" },
   pandoc: {
     operands: "contents",

@@ -1,4 +1,12 @@
-import { configures, inspectGitRemote, runsItsWords } from "../inspect/settings"
+import {
+  COMMITS_ELSEWHERE,
+  UNCOMMITTED,
+  inspectGitCheckout,
+  inspectGitPush,
+  inspectGitRemote,
+  inspectGitRestore,
+} from "../inspect/git"
+import { configures, runsItsWords } from "../inspect/settings"
 import { transfers } from "../inspect/transfer"
 import { each, type Program, type Programs } from "../program"
 
@@ -21,17 +29,44 @@ const FETCHES: Program = {
 const RUNS: Program = { ordered: true, opensAnything: true, inspect: runsItsWords }
 const MESSAGE = { text: "-m= --message=", reads: "-F= --file=" }
 const MERGES: Program = { ...MESSAGE, operands: "names" }
+const LOST_COMMITS = "the record of earlier commits"
+const losing = (loses: string): Program => ({ operands: "deleted", loses })
+const discarding = (deletes: string): Program => ({
+  operands: "names",
+  deletes,
+  loses: UNCOMMITTED,
+})
 const groupOf = (subcommands: Programs): Program => ({ proposal: "subcommand", subcommands })
 
 export const GIT_SUBCOMMANDS: Programs = {
   ...each(
-    "log show diff whatchanged shortlog blame annotate rev-list diff-tree diff-index diff-files range-diff reflog",
+    "log show diff whatchanged shortlog blame annotate rev-list diff-tree diff-index diff-files range-diff",
     SHOWS,
   ),
-  ...each("status ls-files ls-tree rev-parse branch describe check-ignore switch", {
+  ...each("status ls-files ls-tree rev-parse describe check-ignore", {
     operands: "names",
   }),
-  ...each("commit tag merge revert cherry-pick notes", MERGES),
+  ...each("commit merge revert cherry-pick", MERGES),
+  tag: { ...MERGES, deletes: "-d --delete -f --force", loses: "a tag" },
+  notes: {
+    ...MERGES,
+    ...groupOf(each("remove prune", losing("notes on commits"))),
+    otherSubcommands: MERGES,
+  },
+  branch: {
+    operands: "names",
+    text: "--contains= --points-at= --sort= --format= -u= --set-upstream-to=",
+    deletes: "-d -D --delete -M -C -f --force",
+    loses: "a branch",
+  },
+  reflog: {
+    ...SHOWS,
+    ...groupOf(each("expire delete drop", losing(LOST_COMMITS))),
+    otherSubcommands: SHOWS,
+  },
+  prune: { ...losing(LOST_COMMITS), harmless: "-n --dry-run" },
+  gc: { deletes: "--prune?", loses: LOST_COMMITS },
+  "update-ref": losing("a branch, or the commits that only it held"),
   grep: {
     operands: "contents",
     recursive: "--no-index --untracked",
@@ -55,10 +90,32 @@ export const GIT_SUBCOMMANDS: Programs = {
     harmless: "-n --dry-run --cached",
   },
   mv: { options: "-f --force", inspect: transfers("move") },
-  reset: { operands: "names", discards: "--hard" },
-  ...each("checkout restore", { operands: "names", text: "-b= -B= -s= --source=" }),
+  reset: discarding("--hard --merge"),
+  checkout: {
+    ...discarding("-f --force -B= -p --patch --ours --theirs --pathspec-from-file="),
+    text: "-b= --orphan=",
+    inspect: inspectGitCheckout,
+  },
+  switch: {
+    ...discarding("-f --force --discard-changes -C= --force-create="),
+    text: "-c= --create=",
+  },
+  restore: {
+    operands: "names",
+    options: "-W --worktree -q",
+    text: "-s= --source=",
+    harmless: "-S --staged",
+    inspect: inspectGitRestore,
+  },
+  "checkout-index": discarding("-f --force"),
+  "read-tree": discarding("--reset"),
   ...each("apply am", { proposal: "exact", runs: "--unsafe-paths" }),
-  stash: groupOf({ show: SHOWS, list: SHOWS, ...each("push save", MERGES) }),
+  stash: groupOf({
+    show: SHOWS,
+    list: SHOWS,
+    ...each("push save", MERGES),
+    ...each("drop clear", losing("stashed changes")),
+  }),
   worktree: groupOf({
     remove: { operands: "deleted", recursive: true },
     add: { operands: "changed", text: "-b= -B=" },
@@ -69,6 +126,7 @@ export const GIT_SUBCOMMANDS: Programs = {
   },
   submodule: groupOf({
     foreach: RUNS,
+    update: discarding("-f --force"),
     deinit: { operands: "deleted", recursive: true },
     add: FETCHES,
   }),
@@ -82,7 +140,16 @@ export const GIT_SUBCOMMANDS: Programs = {
   },
   rebase: { operands: "names", runs: "-x= --exec=", text: "-X= -s= --onto=" },
   ...each("fetch pull ls-remote fetch-pack", FETCHES),
-  ...each("push send-pack", { ...FETCHES, sends: true, runs: "--receive-pack= --exec=" }),
+  ...each("push send-pack", {
+    ...FETCHES,
+    sends: true,
+    options: "-u --set-upstream -q -v --tags --follow-tags --all",
+    runs: "--receive-pack= --exec=",
+    deletes: "-f --force --force-with-lease? -d --delete --mirror --prune",
+    harmless: "-n --dry-run",
+    loses: COMMITS_ELSEWHERE,
+    inspect: inspectGitPush,
+  }),
   clone: {
     ...FETCHES,
     proposal: "exact",

@@ -1,11 +1,22 @@
 import { takesCommands } from "../inspect/interpreters"
-import { fetches } from "../inspect/network"
+import { fetches, inspectRemoteDelete } from "../inspect/network"
 import { transfers } from "../inspect/transfer"
 import { runsElsewhere } from "../inspect/wrappers"
 import { each, type Program, type Programs } from "../program"
 
 const SSH_OPTIONS = { reads: "-i=", runs: "-o= -F=", proposal: "exact", sends: true } as const
-const DELETES: Program = { operands: "deleted", recursive: true, harmless: "-n --dry-run --dryrun" }
+const ELSEWHERE = "files in remote storage"
+const DELETES: Program = {
+  operands: "deleted",
+  harmless: "-n --dry-run --dryrun",
+  loses: ELSEWHERE,
+}
+const deletesFrom = (position: number | "all"): Program => ({
+  ...DELETES,
+  options: "-v -P --progress",
+  text: "--exclude= --include= --filter= --transfers= --bwlimit= --min-age= --max-age= --log-level=",
+  inspect: inspectRemoteDelete(position),
+})
 
 /** Programs that reach other computers. Only their exact words are proposed. */
 export const NETWORK: Programs = {
@@ -83,10 +94,11 @@ export const NETWORK: Programs = {
     proposal: "subcommand",
     sends: true,
     runs: "--password-command= --config=",
-    subcommands: each(
-      "delete deletefile purge rmdir rmdirs cleanup sync bisync move moveto dedupe",
-      DELETES,
-    ),
+    subcommands: {
+      ...each("delete deletefile purge rmdir rmdirs cleanup bisync dedupe", deletesFrom("all")),
+      ...each("move moveto", deletesFrom(0)),
+      sync: deletesFrom(1),
+    },
     otherSubcommands: { proposal: "exact", runs: "--password-command= --config=" },
   },
   aws: {
@@ -98,7 +110,7 @@ export const NETWORK: Programs = {
         proposal: "subcommand",
         subcommands: {
           ...each("rm rb", DELETES),
-          sync: { deletes: "--delete", proposal: "exact" },
+          sync: { deletes: "--delete", loses: "files at the destination", proposal: "exact" },
           cp: { proposal: "exact" },
         },
       },
@@ -108,12 +120,15 @@ export const NETWORK: Programs = {
   gsutil: {
     proposal: "subcommand",
     sends: true,
-    subcommands: { ...each("rm rb", DELETES), rsync: { deletes: "-d" } },
+    subcommands: {
+      ...each("rm rb", DELETES),
+      rsync: { deletes: "-d", loses: "files at the destination" },
+    },
   },
   ...each("restic borg", {
     proposal: "subcommand",
     options: "-r= --repo=",
     runs: "--password-command= --rsh=",
-    subcommands: each("forget prune delete", DELETES),
+    subcommands: each("forget prune delete", { ...DELETES, loses: "backups" }),
   }),
 }

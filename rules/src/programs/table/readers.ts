@@ -7,7 +7,7 @@ import { each, type Programs } from "../program"
 /** Programs that read or print, and the options with which they do more. */
 export const READERS: Programs = {
   ...each(
-    `pwd whoami id groups uname arch nproc uptime cal ncal seq sleep yes expr factor printenv tty
+    `pwd whoami id groups uname nproc uptime cal ncal seq sleep yes expr factor jot printenv tty
      locale getconf free vm_stat ps pgrep pidof pstree lsof w who users last logname lscpu lsblk hostname
      lsusb lspci lsmod sw_vers lsb_release which whereis whatis apropos type tr numfmt clear tput
      getent netstat vmstat iostat top jobs wait help history dirs times fortune cowsay figlet`,
@@ -26,13 +26,13 @@ export const READERS: Programs = {
     operands: "names",
     defaultsHere: true,
     prints: "operands",
-    text: "-I= --ignore= --hide= --time-style= --sort= --color? --block-size=",
+    text: "-I? --ignore= --hide= --time-style= --sort= --color? --block-size=",
   }),
   du: {
     operands: "names",
     defaultsHere: true,
     prints: "below",
-    text: "-d= --max-depth= -t= --threshold= -B= --block-size= --exclude=",
+    text: "-d= --max-depth= -t= --threshold= -B= --block-size= --exclude= -I=",
     reads: "-X= --exclude-from= --files0-from=",
   },
   tree: {
@@ -62,21 +62,31 @@ export const READERS: Programs = {
   }),
 
   ...each(
-    `cat tac rev zcat bzcat xzcat zstdcat md5 md5sum sha1sum sha224sum sha256sum sha384sum sha512sum
-     shasum b2sum cksum sum cmp comm strings hexdump expand unexpand tsort look pr col colrm pdfinfo
-     identify ffprobe mediainfo zipinfo nm objdump readelf size bc`,
+    `cat tac rev zcat bzcat xzcat zstdcat cmp comm strings hexdump expand unexpand tsort look pr
+     col colrm nm objdump readelf bc gzcat lam rs vis unvis`,
     { operands: "contents" },
   ),
-  wc: { operands: "contents", reads: "--files0-from=" },
+  ...each(
+    `md5 md5sum sha1sum sha224sum sha256sum sha384sum sha512sum shasum b2sum cksum sum pdfinfo identify
+     ffprobe mediainfo zipinfo size mdls afinfo`,
+    { operands: "contents", summarises: true },
+  ),
+  wc: { operands: "contents", summarises: true, reads: "--files0-from=" },
   file: {
     operands: "contents",
+    summarises: true,
     reads: "-f= --files-from= -m= --magic-file=",
     text: "-F= -e=",
     options: "-C --compile",
     inspect: inspectFile,
   },
-  ...each("head tail", { operands: "contents", text: "-n= -c= --lines= --bytes= -s= --pid=" }),
+  ...each("head tail", {
+    operands: "contents",
+    trims: true,
+    text: "-n= -c= --lines= --bytes= -s= --pid=",
+  }),
   cut: {
+    trims: true,
     operands: "contents",
     text: "-d= -f= -c= -b= --delimiter= --fields= --characters= --bytes= --output-delimiter=",
   },
@@ -86,7 +96,12 @@ export const READERS: Programs = {
   nl: { operands: "contents", text: "-b= -n= -s= -w= -v= -i=" },
   ...each("fold fmt", { operands: "contents", text: "-w= --width=" }),
   od: { operands: "contents", text: "-A= -t= -j= -N= -w?" },
-  ...each("base64 base32", { operands: "contents", text: "-w= --wrap=", writes: "-o= --output=" }),
+  ...each("base64 base32", {
+    operands: "contents",
+    text: "-w= --wrap= -b= --break=",
+    reads: "--input=",
+    writes: "-o= --output=",
+  }),
   iconv: { operands: "contents", text: "-f= -t= --from-code= --to-code=", writes: "-o= --output=" },
   shuf: {
     operands: "contents",
@@ -94,6 +109,7 @@ export const READERS: Programs = {
     writes: "-o= --output=",
   },
   sort: {
+    trims: true,
     operands: "contents",
     text: "-k= -t= -S= --key= --field-separator= --buffer-size= --parallel= --sort=",
     reads: "--files0-from= --random-source= -T= --temporary-directory=",
@@ -101,6 +117,7 @@ export const READERS: Programs = {
     runs: "--compress-program=",
   },
   uniq: {
+    trims: true,
     operands: "contents",
     outputOperand: 1,
     text: "-f= -s= -w= --skip-fields= --skip-chars= --check-chars=",
@@ -147,7 +164,7 @@ export const READERS: Programs = {
     options: "--include= -D= --color? --colour?",
     reads: "-f= --file= --exclude-from=",
     recursive: "-r -R --recursive --dereference-recursive -d= --directories=",
-    follows: "-R --dereference-recursive",
+    follows: "-R -S --dereference-recursive",
   }),
   rgrep: { operands: "contents", textFirst: "-e= -f=", recursive: true },
   ...each("rg ripgrep", {
@@ -162,6 +179,7 @@ export const READERS: Programs = {
     reads: "-f= --file= --ignore-file=",
     runs: "--pre= --hostname-bin=",
     follows: "-L --follow",
+    showsHidden: "--hidden -. -u --unrestricted -g --glob --iglob",
   }),
   ...each("ag ack ugrep ug", {
     operands: "contents",
@@ -186,7 +204,8 @@ export const READERS: Programs = {
   },
   sed: {
     operands: "contents",
-    options: "-e= --expression= -f= --file= -l= --line-length= -n -r -s -u -z --quiet --silent",
+    options: "-e= --expression= -f= --file= --line-length= -n -r -s -u -z --quiet --silent",
+    differs: "-l=",
     inPlace: "-i? -I? --in-place?",
     inspect: inspectSed,
   },

@@ -1,30 +1,62 @@
-import { inspectReins } from "../inspect/builtins"
+import { inspectKill, inspectReins } from "../inspect/builtins"
 import { takesCommands } from "../inspect/interpreters"
 import { runsItsWords } from "../inspect/settings"
-import { each, type Programs } from "../program"
+import { each, type Program, type Programs } from "../program"
+
+const EXACT: Program = { proposal: "exact", operands: "text" }
+const SHUTS_DOWN: Program = { ...EXACT, stops: "Shuts down, restarts or suspends the computer" }
+const ERASES: Program = { operands: "deleted", loses: "everything on a disk" }
 
 /** Programs that act on the computer itself. */
 export const SYSTEM: Programs = {
   reins: { ownGrammar: true, inspect: inspectReins },
-  ...each("kill pkill killall shutdown reboot halt poweroff init renice passwd chsh ulimit umask", {
-    proposal: "exact",
-    operands: "text",
-  }),
+  ...each("renice passwd chsh ulimit umask", EXACT),
+  kill: { ...EXACT, ownGrammar: true, inspect: inspectKill },
+  ...each("pkill killall", { ...EXACT, stops: "Ends other programs, whose unsaved work is lost" }),
+  ...each("shutdown reboot halt poweroff init", SHUTS_DOWN),
+  diskutil: {
+    proposal: "subcommand",
+    subcommands: {
+      ...each("list info", { operands: "text" }),
+      ...each(
+        "eraseDisk eraseVolume reformat zeroDisk randomDisk secureErase partitionDisk",
+        ERASES,
+      ),
+      ...each("apfs ap", {
+        proposal: "subcommand",
+        subcommands: each("deleteVolume deleteContainer eraseVolume deleteSnapshot", ERASES),
+        otherSubcommands: EXACT,
+      }),
+    },
+    otherSubcommands: EXACT,
+  },
+  tmutil: {
+    proposal: "subcommand",
+    subcommands: each("delete deletelocalsnapshots thinlocalsnapshots deleteinprogress", {
+      operands: "deleted",
+      loses: "backups",
+    }),
+    otherSubcommands: EXACT,
+  },
   ...each(
-    `mount umount fdisk parted diskutil losetup swapon swapoff sysctl modprobe iptables nft ufw ip
+    `mount umount fdisk parted losetup swapon swapoff sysctl modprobe iptables nft ufw ip
      ifconfig route nmcli networksetup useradd usermod userdel groupadd visudo defaults pmset
      security secret-tool pass gpg openssl ssh-keygen ssh-add ssh-copy-id xdg-open open lp lpr`,
     { proposal: "exact" },
   ),
-  ...each("mkfs mkfs.ext4 mkfs.vfat mkfs.btrfs mkfs.xfs mke2fs wipefs blkdiscard", {
-    operands: "deleted",
-    text: "-t= -L=",
-  }),
+  ...each(
+    "mkfs mkfs.ext4 mkfs.vfat mkfs.btrfs mkfs.xfs mke2fs wipefs blkdiscard newfs_apfs newfs_hfs newfs_msdos newfs_exfat",
+    {
+      operands: "deleted",
+      text: "-t= -L=",
+    },
+  ),
   crontab: {
     proposal: "exact",
     text: "-u=",
     options: "-l",
     deletes: "-r",
+    loses: "all scheduled jobs",
     runs: "-e",
     inspect: takesCommands("-l -r", 1),
   },
@@ -46,13 +78,21 @@ export const SYSTEM: Programs = {
     opensAnything: true,
     inspect: runsItsWords,
   }),
-  journalctl: { operands: "text", deletes: "--vacuum-size= --vacuum-time= --vacuum-files=" },
+  journalctl: {
+    operands: "text",
+    deletes: "--vacuum-size= --vacuum-time= --vacuum-files=",
+    loses: "old system logs",
+  },
   ...each("systemctl launchctl service", {
     proposal: "subcommand",
     options: "--user --no-pager",
-    subcommands: each("status show list list-units list-timers is-active is-enabled cat print", {
-      operands: "text",
-    }),
+    subcommands: {
+      ...each("status show list list-units list-timers is-active is-enabled cat print", {
+        operands: "text",
+      }),
+      ...each("poweroff reboot halt suspend hibernate kexec", SHUTS_DOWN),
+      ...each("stop kill restart unload bootout", { ...EXACT, stops: "Stops a service" }),
+    },
     otherSubcommands: { proposal: "exact", operands: "text" },
   }),
   ...each("apt apt-get apt-cache dnf yum apk zypper brew port snap flatpak", {

@@ -37,6 +37,19 @@ export const WRAPPERS: Programs = {
   stdbuf: wrapper("-i= -o= -e= --input= --output= --error="),
   setsid: wrapper("-c -f -w --ctty --fork --wait"),
   caffeinate: wrapper("-d -i -m -s -u -t= -w="),
+  arch: wrapper(
+    "-arm64 -arm64e -x86_64 -x86_64h -i386 -32 -64 -c -h -arch= -d=",
+    {},
+    { runs: "-e=" },
+  ),
+  xcrun: wrapper(
+    "--sdk= -sdk= --toolchain= -l --log -v --verbose -n --no-cache -k -r --run -f --find --show-sdk-path --show-sdk-version",
+    { lead: "runner", idle: "-f --find" },
+  ),
+  lockf: wrapper("-k -n -s -w -t=", { skip: 1 }),
+  "sandbox-exec": wrapper("-f= -n= -p= -D="),
+  taskpolicy: wrapper("-b -B -x -X -a -s -d= -g= -c= -t= -l= -S= -p=", { idle: "-p" }),
+  ...each("setarch linux32 linux64 prlimit numactl", wrapper("", { lead: "runner" })),
   ...each("nohup unbuffer chronic busybox toybox", wrapper("")),
   "-": wrapper("", { opensShell: true }),
   coreutils: wrapper("", {}, { runs: "--coreutils-prog=" }),
@@ -58,7 +71,7 @@ export const WRAPPERS: Programs = {
     reads: "-a= --arg-file=",
     inspect: inspectXargs,
   },
-  ...each("parallel entr", {
+  ...each("parallel entr apply", {
     ordered: true,
     opensAnything: true,
     options: "-j= --jobs= -n= -N= -I= -a=",
@@ -96,7 +109,7 @@ export const WRAPPERS: Programs = {
   ),
   sshpass: wrapper("-p= -f= -e", { lead: "runner" }),
   script: wrapper(
-    "-q -e -a -f -c= --command=",
+    "-q -e -a -f -F -k -r -d -c= --command=",
     { lead: "runner", code: "-c --command", skip: 1, opensShell: true },
     { ordered: false },
   ),

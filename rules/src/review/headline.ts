@@ -1,0 +1,115 @@
+import { shortenText } from "@reins/protocol/text"
+import { isCommand, isFileNeed } from "../needs/needs"
+import { brief } from "../needs/reasons"
+import { showMarks } from "../patterns/marks"
+import type { JudgedAction, JudgedRequest } from "../types"
+import { startJudging, type Judging } from "../verdict/judging"
+import { RuleIndex } from "../verdict/rule-index"
+import { commandHeadline } from "./command-headline"
+import { describeChanges } from "./describe-changes"
+import { shownPath } from "./risks"
+import { someOf } from "./wording"
+
+const MOST_CHARS = 200
+const NO_RULES = new RuleIndex()
+const PRICE =
+  /(?:[$€£¥₹]|\b(?:USD|EUR|GBP|CHF|CAD|AUD) ?)\d[\d.,]*\d|[$€£¥₹]\d|\d[\d.,]* ?(?:[€£]|(?:USD|EUR|GBP|CHF|CAD|AUD|kr)\b)/g
+
+const read = (request: JudgedRequest) =>
+  startJudging(NO_RULES, request, { ...request.scene, now: 0 })
+
+/** One sentence on what a request does, from Reins' own reading and never the agent's summary. */
+export function headlineOf(request: JudgedRequest): string {
+  const sentence = sentenceOf(read(request)).replace(/[\p{Cc}\p{Bidi_Control}]+/gu, " ")
+  return shortenText(sentence, MOST_CHARS)
+}
+
+function sentenceOf(judging: Judging): string {
+  const { action, reading, host } = judging
+  const { actionType, target, changes } = action
+  if (action.unreadable) return "Does something that Reins could not read"
+  const paths = reading.needs.filter(isFileNeed).map(({ path }) => shownPath(path, host.scene))
+  const files =
+    paths.length > 2 ? `${new Set(paths).size} files` : someOf(paths, 2) || brief(target)
+  switch (actionType) {
+    case "shell_command": {
+      const lost = reading.needs.filter(isFileNeed).find((need) => need.lost)?.lost
+      if (!changes) return commandHeadline(judging)
+      return lost ? `${describeChanges(changes)}, losing ${lost}` : describeChanges(changes)
+    }
+    case "file_write":
+      return `${changes && changes.counts.created === changes.total ? "Creates" : "Writes to"} ${files}`
+    case "file_delete":
+      return changes && changes.counts.deleted > paths.length
+        ? `${describeChanges(changes)} in ${files}`
+        : `Deletes ${files}`
+    case "network_call": {
+      const call = reading.needs.find((need) => need.kind === "network")
+      if (!call) return `Calls ${brief(target)}`
+      if (call.method === null) return `Opens a connection to ${call.target}`
+      const verb = ["GET", "HEAD", "OPTIONS"].includes(call.method) ? "Reads" : "Sends data to"
+      return `${verb} ${brief(showMarks(call.target + call.path))}`
+    }
+    case "message_send":
+      return `Sends a message to ${someOf(
+        target
+          .split(/\s*[,;]\s*/)
+          .filter(Boolean)
+          .map(brief),
+        2,
+      )}`
+    case "purchase":
+      return purchaseOf(action)
+    case "other":
+      return `Uses the tool ${brief(target.replace(/\s*[{[][^]*$/, "") || target)}`
+  }
+}
+
+/** A preview is free text or a tool's arguments. Its last price is the total. */
+function purchaseOf({ target, preview }: JudgedAction): string {
+  const text = preview?.body.slice(0, 4000) ?? ""
+  const field = (names: string) =>
+    new RegExp(`(?:^|[{,])\\s*"?(?:${names})"?\\s*[:=]\\s*"?([^"\\n]*[^"\\s,}])`, "im").exec(
+      text,
+    )?.[1]
+  const price =
+    field("total") ?? text.match(PRICE)?.at(-1) ?? field("price|amount|cost")?.split(",")[0]
+  const lines = text
+    .split("\n")
+    .map((line) =>
+      line.replace(PRICE, "").replace(/^[\s*•-]+|[\s,:.–—(@-]+\)?$|\s+(?:for|at)\s*$/g, ""),
+    )
+    .filter(
+      (line) => line !== target && /\p{L}/u.test(line) && !/^["{]|^(?:sub)?total\b/i.test(line),
+    )
+  const item = field("items?|product|name|title|description") ?? lines[0]
+  const shop = brief(target.replace(/\s*[{[][^]*$/, ""))
+  return `Buys ${item ? brief(item) : "something"}${price ? ` for ${brief(price)}` : ""} from ${shop}`
+}
+
+/** Why undo cannot reach what a request does, or null where it can. */
+export function irreversibleReason(request: JudgedRequest): string | null {
+  const { action, reading } = read(request)
+  const { sandbox } = request.scene
+  switch (action.actionType) {
+    case "purchase":
+      return "A purchase cannot be undone"
+    case "message_send":
+      return "A message cannot be taken back"
+    case "network_call":
+      return "A network call cannot be undone"
+    case "other":
+      return "Reins cannot undo what this tool does"
+  }
+  if (!sandbox) return "The agent's own program does this, so Reins cannot undo it"
+  if (action.actionType !== "shell_command") return null
+  const commands = reading.needs.filter(isCommand)
+  if (reading.unconfined) return "It runs outside the sandbox, so it cannot be undone"
+  const mayChange =
+    reading.needs.some(isFileNeed) || commands.some((need) => need.required && !need.looks)
+  if (sandbox !== "overlay" && mayChange)
+    return "This computer cannot hold a command's changes back, so they cannot be undone"
+  return commands.some(({ online }) => online)
+    ? "What it sends over the network cannot be undone"
+    : null
+}
