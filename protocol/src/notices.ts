@@ -54,6 +54,8 @@ function actionInFull(request: ApprovalRequest): string | null {
   const { actionType, target, method = "GET", preview, cwd, scene } = request
   if (request.unreadable || request.unconfined || request.picture) return null
   if (request.moreTargets?.length || request.folders?.length) return null
+  // There is no room to name the files that would be lost.
+  if (request.changes?.counts.deleted) return null
   const aim = actionType === "network_call" ? `${method} ${target}` : target
   const body = preview.body.trim()
   const repeated = [aim, target].find((heading) => `${body}\n`.startsWith(`${heading}\n`)) ?? ""
