@@ -3,7 +3,7 @@ import { join } from "node:path"
 import type { Page } from "@playwright/test"
 import { formatPairingLink } from "@reins/protocol"
 import QRCode from "qrcode"
-import { test as base, expect, expectAccessible, signIn } from "../support/browser"
+import { expect, expectAccessible, signIn } from "../support/browser"
 import { call } from "../support/owner"
 import {
   button,
@@ -13,25 +13,7 @@ import {
   startDisplayMode,
   TABLET,
 } from "./app.test-support"
-
-/** `tablet` is in display mode, and `phone` is on Send to display for it. */
-const test = base.extend<{ tablet: Page }>({
-  tablet: async ({ phone, device }, use) => {
-    const tablet = await device({ viewport: TABLET })
-    await openBecomeDisplay(tablet)
-    await startDisplayMode(tablet, await showPairingCode(phone))
-    await expect(phone.getByTestId("display-row")).toContainText("online")
-    await phone.getByTestId("display-row").click()
-    await use(tablet)
-  },
-})
-
-const choose = (phone: Page, name: string) => phone.getByRole("checkbox", { name }).click()
-
-async function expectFitsScreen(tablet: Page) {
-  const stage = tablet.getByTestId("display")
-  await expect.poll(() => stage.boundingBox()).toEqual({ x: 0, y: 0, ...tablet.viewportSize() })
-}
+import { choose, expectFitsScreen, pickFile, test } from "./displays.test-support"
 
 /** A JPEG of random pixels, which is the hardest picture to keep small. */
 async function noise(page: Page, width: number, height: number) {
@@ -47,12 +29,6 @@ async function noise(page: Page, width: number, height: number) {
     return canvas.toDataURL("image/jpeg", 1).split(",")[1]
   }
   return Buffer.from(await page.evaluate(draw, { width, height }), "base64")
-}
-
-async function pickFile(phone: Page, buffer: Buffer) {
-  const chooser = phone.waitForEvent("filechooser")
-  await button(phone, "Library").click()
-  await (await chooser).setFiles({ name: "photo.jpg", mimeType: "image/jpeg", buffer })
 }
 
 test("Check 9: Display note", async ({ phone, tablet }) => {

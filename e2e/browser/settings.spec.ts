@@ -28,8 +28,18 @@ test("Pro is bought, restored and ended, and holds the notification switches", a
   await button(phone, "Restore").click()
   await expect(phone.getByText("no Pro to restore")).toBeVisible()
 
+  // The second tap of a double tap comes as soon as End Pro has taken the button's place.
+  await phone.evaluate(() => {
+    const observer = new MutationObserver(() => {
+      const end = document.querySelector<HTMLElement>("[aria-label='End Pro']")
+      if (end) observer.disconnect()
+      end?.click()
+    })
+    observer.observe(document.body, { subtree: true, childList: true, attributes: true })
+  })
   await button(phone, "Purchase").click()
   await expect(phone.getByText(/Active until \d{4}/)).toBeVisible()
+  await expect(phone.getByRole("dialog")).toHaveCount(0)
   await urgent.click()
   await expect(urgent).toBeChecked()
   expect(await owner.call("GET /me")).toMatchObject({
@@ -74,6 +84,9 @@ test("Delete account unpairs and erases everything", async ({ world, phone, comp
   await startDisplayMode(tablet, await showPairingCode(phone))
   await openTab(phone, "Settings")
   await button(phone, "Delete account").click()
+  await expect(phone.getByRole("dialog")).toContainText("with their conversations")
+  const code = await world.printedCode("owner@home.example", () => confirm(phone, "Send code"))
+  await phone.getByLabel("One-time code").fill(code)
   await confirm(phone, "Delete forever")
   await expect(phone.getByLabel("Email")).toBeVisible()
   await expect(phone.getByRole("status")).toHaveCount(0)

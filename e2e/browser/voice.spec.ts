@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test"
-import { expect, expectAccessible, test } from "../support/browser"
-import { button, openTab } from "./app.test-support"
+import { expect, expectAccessible, test, until } from "../support/browser"
+import { button, openTab, visit } from "./app.test-support"
 
 /** Replaces the browser's recogniser with one that the test speaks for, and counts recordings. */
 async function fakeRecogniser(page: Page, onDevice: string) {
@@ -79,10 +79,41 @@ test("with Pro, speech reaches the agent", async ({ phone, computer, owner }) =>
   expect(messages.map(({ source }) => source)).toEqual(["voice", "voice"])
 })
 
-test("a browser with no model of its own hides voice and says why", async ({ phone, owner }) => {
+test("a browser with no model of its own hides voice and says why, and sells no Pro for it", async ({ phone }) => {
   await fakeRecogniser(phone, "downloadable")
-  await owner.call("PUT /me/pro", "", { active: true })
   await openTab(phone, "Settings")
   await expect(phone.getByText("never sends audio away")).toBeVisible()
   await expect(button(phone, "Open Voice")).toHaveCount(0)
+})
+
+test("no sentence that failed is hidden by the next, and Retry sends them all in order", async ({
+  phone,
+  world,
+  computer,
+  owner,
+}) => {
+  const agent = await computer.puppet("Groceries")
+  await owner.call("PUT /me/pro", "", { active: true })
+  await phone.context().grantPermissions(["microphone"])
+  await fakeRecogniser(phone, "available")
+  await visit(phone, `voice?agentId=${agent.id}`)
+  await phone.getByRole("checkbox", { name: "Continuous" }).click()
+  await button(phone, "Start listening").click()
+  computer.link.cut()
+  await owner.agent("Groceries", "offline")
+  const sent = phone.getByTestId("last-sent")
+  await say(phone, "Hey Reins, buy milk")
+  await expect(sent).toHaveCount(1)
+  await phone.waitForFunction("recordings.length > 1")
+  await say(phone, "and eggs")
+  await expect(sent).toHaveCount(2)
+  await until(async () => (await owner.all("messages", agent.id)).length === 2, "both messages")
+  await world.skip(15_000)
+  await expect(sent).toHaveText(["buy milkDidn't reach Groceries", "and eggsDidn't reach Groceries"])
+
+  computer.link.restore()
+  await owner.agent("Groceries", "running")
+  await button(phone, "Retry all 2").click()
+  await expect(sent).toHaveText("and eggsDelivered")
+  expect((await agent.reins("inbox")).stdout).toMatch(/buy milk.*\n.*and eggs/)
 })

@@ -76,9 +76,8 @@ export function requestNotice(
   reading: { headline: string; risks: { text: string }[] },
 ): Notice {
   const { id, agentId, revision = 0 } = request
-  const lead = [reading.headline, ...reading.risks.map(({ text }) => text)].map((line) =>
-    oneLine(line, ROOM.bodyChars),
-  )
+  const sentences = new Set([reading.headline, ...reading.risks.map(({ text }) => text)])
+  const lead = [...sentences].map((line) => oneLine(line, ROOM.bodyChars))
   const action = actionInFull(request)
   const inFull = [...lead, action].join("\n")
   const whole = action !== null && inFull.length <= ROOM.bodyChars

@@ -37,6 +37,9 @@ const withTag = query((db, param: Params<{ userId: string; tag: string }>) =>
     .where("tag", "=", param("tag")),
 )
 
+/** By id. A clock that jumps, as after sleep, must not send these a second time. */
+const onTheirWay = new Set<string>()
+
 const noticeOf = ({ body }: NoticeRow) => JSON.parse(body) as Notice
 
 async function schedule(tx: Transaction, row: NoticeRow): Promise<void> {
@@ -69,8 +72,10 @@ async function settle(tx: Transaction, row: NoticeRow, failure?: PostFailure): P
 async function dispatch(tx: Transaction, row: NoticeRow, recipient: Recipient): Promise<void> {
   const claim = { dueAt: tx.now + CLAIM_MS, attempts: row.attempts + 1, heldSince: null }
   await schedule(tx, { ...row, ...claim, shown: 1 })
+  if (onTheirWay.has(row.id)) return
   const relay = createRelay(tx.relay)
   const attempt = async () => {
+    onTheirWay.add(row.id)
     const failure = await send(relay, recipient, noticeOf(row), row.expiresAt)
     if (failure && !recipient.subscription && row.attempts === 0) {
       logFailure("Posting to REINS_PUSH_URL", new Error(`it ${failure.message}`))
@@ -80,7 +85,7 @@ async function dispatch(tx: Transaction, row: NoticeRow, recipient: Recipient): 
       await settle(later, row, failure)
     })
   }
-  tx.onDelivered(() => relay.tasks.run("Sending a notice", attempt))
+  tx.onDelivered(() => relay.tasks.run("Sending a notice", () => attempt().finally(() => onTheirWay.delete(row.id))))
 }
 
 function newRow(tx: Transaction, deviceId: string | null, notice: Notice, expiresAt: number) {

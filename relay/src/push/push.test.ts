@@ -148,7 +148,8 @@ describe.each(STORES)("Web Push on %s", (store) => {
     })
     await site.relay.close()
     browser.refusals.length = 0
-    await site.restart({ downFor: MINUTE })
+    await site.restart({ port: 0, downFor: MINUTE })
+    owner.url = site.url
     await settled()
     expect(kindsOf(browser)()).toEqual(["requests"])
     expect((await self()).lastFailure).toBeNull()
@@ -214,7 +215,8 @@ describe.each(STORES)("Web Push on %s", (store) => {
       "Not a valid key",
     )
 
-    await site.restart({ env: { ...site.options.env, REINS_PUSH_ALLOW_PRIVATE: undefined } })
+    await site.restart({ port: 0, env: { ...site.options.env, REINS_PUSH_ALLOW_PRIVATE: undefined } })
+    owner.url = site.url
     await expect(owner.call("POST /push/test", "", { to: "device" })).rejects.toThrow("not a public HTTPS")
     for (const name of ["127.0.0.1", "localhost", "app.localhost.", "[::1]", "[::ffff:127.0.0.1]", "2130706433"]) {
       const endpoint = `https://${name}:${service.port}/`

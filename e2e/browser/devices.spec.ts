@@ -1,0 +1,131 @@
+import { formatJoinLink } from "@reins/protocol"
+import WebSocket from "ws"
+import { expect, expectAccessible, signIn, test, until } from "../support/browser"
+import { call } from "../support/owner"
+import { button, OFFLINE, openAgent, openTab, part, savedToken, seen, stop } from "./app.test-support"
+
+test("a partner joins by the code, is renamed, and is signed out", async ({
+  phone,
+  world,
+  browser,
+  viewport,
+}) => {
+  await openTab(phone, "Settings")
+  await button(phone, "Add a device").click()
+  const link = formatJoinLink(world.url, await phone.getByTestId("pairing-code").innerText())
+  await expectAccessible(phone)
+
+  const partner = await (await browser.newContext({ viewport })).newPage()
+  await partner.goto(link)
+  await expect(seen(partner, "This joins the account of owner@home.example.")).toBeVisible()
+  await expectAccessible(partner)
+  await partner.getByLabel("Name for this device").fill("Sam's phone")
+  await button(partner, "Join").click()
+  await expect(partner.getByTestId("paired-host")).toBeVisible()
+
+  await expect(part(phone, "device-row")).toContainText(["This device", "Sam's phoneLast used just now"])
+  await expectAccessible(phone)
+  await button(phone, "Rename Sam's phone").click()
+  await phone.getByLabel("Name", { exact: true }).fill("unnamed device")
+  await button(phone, "Save").click()
+  await expect(seen(phone, "Another device is called")).toBeVisible()
+  await phone.getByLabel("Name", { exact: true }).fill("Sam")
+  await button(phone, "Save").click()
+  await button(phone, "Sign out Sam").click()
+  await button(phone.getByRole("dialog"), "Sign out").click()
+  await expect(partner.getByLabel("Email")).toBeVisible()
+  await partner.context().close()
+
+  await button(phone, "Sign out all others").click()
+  await button(phone.getByRole("dialog"), "Sign out").click()
+  await expect(part(phone, "device-row")).toHaveCount(1)
+})
+
+test("signing out offline keeps a waiting Stop, and revokes the token when it can", async ({
+  world,
+  computer,
+  device,
+}) => {
+  const agent = await computer.puppet("Photos")
+  const link = await world.link()
+  const phone = await device({ url: link.url })
+  const token = await savedToken(phone)
+  await openAgent(phone, "Photos")
+  await phone.evaluate(() => navigator.serviceWorker.ready.then(() => {}))
+  link.cut()
+  await expect(seen(phone, OFFLINE)).toBeVisible()
+  await stop(phone)
+  await button(phone, "Back").click()
+  await openTab(phone, "Settings")
+  await button(phone, "Sign out").click()
+  await button(phone.getByRole("dialog"), "Sign out").click()
+  const owed = seen(phone, "has not heard of your Stop or your sign-out")
+  await expect(owed).toBeVisible()
+  await phone.reload()
+  await expect(owed).toBeVisible()
+
+  link.restore()
+  expect((await agent.run.finished).code).not.toBe(0)
+  await expect(owed).toBeHidden()
+  await expect(call(world.url, "GET /me", { token })).rejects.toMatchObject({ status: 401 })
+  expect(await phone.evaluate(() => JSON.stringify(localStorage))).not.toContain(token)
+})
+
+test("the code step outlasts a restart, and an error does not outlast its cause", async ({
+  page,
+  world,
+  computer: _paired,
+}) => {
+  const link = await world.link()
+  await page.goto(link.url)
+  await page.getByLabel("Email").fill("owner@home.example")
+  link.cut()
+  await button(page, "Send code").click()
+  await expect(seen(page, "Can't reach the relay")).toBeVisible()
+  link.restore()
+  await expect(seen(page, "Can't reach the relay")).toBeHidden()
+
+  const code = await world.printedCode("owner@home.example", () => button(page, "Send code").click())
+  await expect(page.getByLabel("One-time code")).toBeVisible()
+  await page.reload()
+  await page.getByLabel("One-time code").fill(code)
+  await button(page, "Sign in").click()
+  await expect(page.getByTestId("paired-host")).toBeVisible()
+})
+
+test("a computer is renamed, and unpairing it offline says that its agents go on", async ({
+  phone,
+  computer,
+}) => {
+  await openTab(phone, "Settings")
+  await button(phone, "Rename study-pc").click()
+  await phone.getByLabel("Name", { exact: true }).fill("Study")
+  await button(phone, "Save").click()
+  computer.link.cut()
+  await expect(phone.getByTestId("host-row")).toContainText(/Study.*last seen/)
+  await button(phone, "Unpair Study").click()
+  await expect(phone.getByRole("dialog")).toContainText("its agents go on working")
+})
+
+test("Settings says that a computer needs updating, or has no sandbox", async ({
+  page,
+  world,
+  owner,
+}) => {
+  const { code } = await owner.call("POST /pairing", "", { target: "host" })
+  const input = { code, name: "old-pc", os: "linux", machineId: "old" } as const
+  const { token } = await call(world.url, "POST /pairing/host", { input })
+  const host = new WebSocket(`${world.url.replace("http", "ws")}/host/ws`, {
+    headers: { authorization: `Bearer ${token}` },
+  })
+  await until(() => host.readyState === WebSocket.OPEN, "the host's socket")
+  const sandbox = { mode: "none", cause: "bubblewrap is missing.", fix: "sudo apt install bubblewrap" }
+  host.send(JSON.stringify({ type: "hello", rulesVersions: {}, pendingIds: [], sandbox }))
+  await signIn(page, world)
+  await openTab(page, "Settings")
+  await expect(page.getByTestId("host-row")).toContainText(
+    /Update Reins on this computer.*No sandbox.*bubblewrap is missing.*sudo apt install bubblewrap/,
+  )
+  await expectAccessible(page)
+  host.terminate()
+})
