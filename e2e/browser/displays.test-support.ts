@@ -22,7 +22,7 @@ export async function expectFitsScreen(tablet: Page) {
 }
 
 export async function pickFile(phone: Page, buffer: Buffer, mimeType = "image/jpeg") {
-  export const chooser = phone.waitForEvent("filechooser")
+  const chooser = phone.waitForEvent("filechooser")
   await button(phone, "Library").click()
   await (await chooser).setFiles({ name: "photo", mimeType, buffer })
 }
