@@ -48,6 +48,7 @@ test("every screen is accessible, and contacts no address but the relay", async 
     AllRules: ["rules", "du *"],
     Displays: ["displays", "Hall"],
     Settings: ["settings", "never sends audio away"],
+    Devices: ["devices", "This device"],
     Pair: ["pair/host", "Waiting for your computer"],
     Transcript: [`${at}/transcript`, "a picture"],
     AgentRequests: [`${at}/requests`, "git status"],

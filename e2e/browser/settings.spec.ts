@@ -84,7 +84,7 @@ test("Delete account unpairs and erases everything", async ({ world, phone, comp
   await startDisplayMode(tablet, await showPairingCode(phone))
   await openTab(phone, "Settings")
   await button(phone, "Delete account").click()
-  await expect(phone.getByRole("dialog")).toContainText("with their conversations")
+  await expect(phone.getByRole("dialog")).toContainText("agents' conversations")
   const code = await world.printedCode("owner@home.example", () => confirm(phone, "Send code"))
   await phone.getByLabel("One-time code").fill(code)
   await confirm(phone, "Delete forever")

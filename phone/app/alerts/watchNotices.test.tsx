@@ -6,17 +6,20 @@ import { Linking, Platform } from "react-native"
 import { forgetSession, useSession } from "@/models"
 import { rootNavigation } from "@/routes"
 import { SettingsScreen } from "@/screens/SettingsScreen/SettingsScreen"
+import { relayLink } from "@/services/socket"
 import { tray } from "@/standIns/notifications.test-support"
-import { aRequest, aUser } from "@/standIns/records.test-support"
+import { anAgent, aRequest, aUser } from "@/standIns/records.test-support"
 import { standIn } from "@/standIns/relay.test-support"
-import { watchRequests } from "./watchRequests"
+import { watchNotices } from "./watchNotices"
 
 const Stack = createNativeStackNavigator()
 const Review = () => null
 const pro = (notify = {}) => aUser({ isPro: true, notify: { requests: true, ...notify } })
 const ask = (fields) => standIn.replay({ type: "request.new", request: aRequest(fields) })
+const command = (body) => ({ target: body, preview: { kind: "command", body } })
+const shown = (id) => tray.shown.get(`request:${id}`)
 const buttonsOn = (id) =>
-  tray.categories[tray.shown.get(id).content.categoryIdentifier].map((one) => one.buttonTitle)
+  tray.categories[shown(id).content.categoryIdentifier].map((one) => one.buttonTitle)
 let stop
 
 async function mount() {
@@ -34,7 +37,7 @@ async function mount() {
 async function start(user, { version = 34, permission = "undetermined" } = {}) {
   jest.spyOn(Platform, "Version", "get").mockReturnValue(version)
   tray.permission = permission
-  stop = watchRequests()
+  stop = watchNotices()
   await standIn.signIn({ user })
   await mount()
 }
@@ -43,8 +46,8 @@ async function killAndTap(action) {
   stop()
   screen.unmount()
   useSession.setState({ role: "starting" })
-  tray.tap(tray.shown.get("q1"), action)
-  stop = watchRequests()
+  tray.tap(shown("q1"), action)
+  stop = watchNotices()
   await standIn.pass(0)
   await mount()
 }
@@ -62,11 +65,11 @@ test("without Pro a request shows in the app only, until it is decided", async (
 
 test("with Pro it names the agent and the action, and its buttons need an unlocked phone", async () => {
   await start(pro({ timeSensitive: true }))
-  await ask({ summary: "Nothing to worry about" })
+  await ask({ ...command("rm notes.txt"), summary: "Nothing to worry about" })
   expect(tray.permission).toBe("granted")
-  expect(tray.shown.get("q1").content).toMatchObject({
-    title: "Photos · Shell command",
-    body: "git status",
+  expect(shown("q1").content).toMatchObject({
+    title: "Photos is asking",
+    body: expect.stringMatching(/^Deletes [^]*\nrm notes\.txt$/),
     interruptionLevel: "timeSensitive",
   })
   const options = { opensAppToForeground: true, isAuthenticationRequired: true }
@@ -81,13 +84,16 @@ test.each([
   { preview: { kind: "diff", body: "+a\n+b\n+c\n+d" } },
   { moreTargets: ["/etc/hosts"] },
   { unreadable: true },
+  { unconfined: true },
+  { folders: ["/home/owner/Documents"] },
+  command("echo \u202etxt.a"),
 ])(
   "an action that cannot be shown in full offers Review in place of Allow (%#)",
   async (fields) => {
     await start(pro())
     await ask(fields)
     expect(buttonsOn("q1")).toEqual(["Review", "Deny"])
-    expect(tray.shown.get("q1").content.interruptionLevel).toBe("active")
+    expect(shown("q1").content.interruptionLevel).toBe("active")
   },
 )
 
@@ -101,33 +107,55 @@ test("it is withdrawn once decided, while away too, and all are at sign-out", as
   await start(pro())
   for (const id of ["q1", "q2", "q3"]) await ask({ id })
   await standIn.replay({ type: "request.updated", request: aRequest({ status: "allowed" }) })
-  expect([...tray.shown.keys()]).toEqual(["q2", "q3"])
+  expect([...tray.shown.keys()]).toEqual(["request:q2", "request:q3"])
   await standIn.connect({ user: pro() }, [aRequest({ id: "q3" })])
-  expect([...tray.shown.keys()]).toEqual(["q3"])
+  expect([...tray.shown.keys()]).toEqual(["request:q3"])
   await act(forgetSession)
   await standIn.pass(0)
   expect(tray.shown.size).toBe(0)
 })
 
-test("the switch turns notifications off", async () => {
+test("this device's own switches say what notifies it", async () => {
+  const notify = { requests: true, questions: true, failures: true, finished: true }
+  const device = { id: "d1", name: "Phone", current: true, notify }
+  standIn.routes["GET /devices"] = () => ({ items: [device], next: null })
+  standIn.routes["PATCH /devices/d1"] = (patch) => ({ ...device, notify: { ...notify, ...patch.notify } })
   await start(pro())
-  standIn.routes["PATCH /me"] = ({ notify }) => pro(notify)
+  await standIn.connect({ user: pro(), deviceId: "d1" })
   fireEvent.press(screen.getByRole("switch", { name: "New requests" }))
   await standIn.pass(0)
   await ask()
-  expect(tray.shown.size).toBe(0)
+  const titles = () => [...tray.shown.values()].map(({ content }) => content.title)
+  const question = { id: "u1", agentId: "a1", question: "Which bill?", choices: [] }
+  await standIn.replay({ type: "question.new", question })
+  await standIn.replay({ type: "agent.status", agent: anAgent({ result: "done" }) })
+  expect(titles()).toEqual(["Photos has a question", "Photos has finished"])
+  const attention = { kind: "failed", cause: "No model", at: "2027-01-06T09:00:00Z" }
+  await standIn.replay({ type: "question.closed", questionId: "u1", agentId: "a1" })
+  await standIn.replay({ type: "agent.status", agent: anAgent({ attention }) })
+  expect(titles()).toEqual(["Photos has failed"])
+})
+
+test("in the background, where Android freezes timers, a request notifies at once", async () => {
+  await start(pro())
+  relayLink.setLooking(false)
+  for (const id of ["q1", "q2"]) {
+    await act(async () => standIn.socket.replay([{ type: "request.new", request: aRequest({ id }) }]))
+  }
+  expect(tray.shown.size).toBe(2)
+  relayLink.setLooking(true)
 })
 
 test.each(["allow", "deny"])("%s works from a cold start, once", async (action) => {
   await start(pro())
-  await ask()
+  await ask({ revision: 2 })
   const decide = jest.fn(() => aRequest({ status: "allowed" }))
   standIn.routes["POST /requests/q1/decision"] = decide
   await killAndTap(action)
   stop()
-  stop = watchRequests()
+  stop = watchNotices()
   await standIn.pass(0)
-  expect(decide.mock.calls).toEqual([[{ allow: action === "allow" }]])
+  expect(decide.mock.calls).toEqual([[{ allow: action === "allow", revision: 2 }]])
 })
 
 test.each(["default", "allow"])(

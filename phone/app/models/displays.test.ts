@@ -20,7 +20,7 @@ test("the answer to a call that revokes its own token is not lost", async () => 
   expect(useSession.getState().role).toBe("display")
   await exitDisplayMode({ code: "000000" })
   expect(useSession.getState().role).toBe("owner")
-  expect((await deleteAccount()).ok).toBe(true)
+  expect((await deleteAccount({ code: "000000" })).ok).toBe(true)
   expect(useSession.getState().role).toBe("signedOut")
 })
 

@@ -83,7 +83,7 @@ export const settings = {
     delete: "Delete account",
     deleteTitle: "Delete your account?",
     deleteHelp:
-      "Every agent is stopped, and every device, computer and display is signed out. The relay erases your rules, requests, transcripts and display items. Each computer erases its agents, with their conversations, schedules and the files kept for undo; one that is offline does so when it next connects, and its agents work on until then. Your own files stay. This can't be undone, and takes a one-time code.",
+      "Every agent is stopped, and every device, computer and display is signed out. The relay erases your rules, requests, transcripts and display items. Each computer erases its agents' conversations, standing instructions, schedules and the files kept for undo. One that is offline does so when it next connects, and its agents work on until then. Only their names, folders and models stay, with your own files. This can't be undone, and takes a one-time code.",
     deleteForGood: "Delete forever",
   },
 } as const
