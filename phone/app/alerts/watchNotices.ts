@@ -10,7 +10,7 @@ import {
   type Notice,
   type ToPhone,
 } from "@reins/protocol"
-import { review, RuleIndex } from "@reins/rules"
+import { headlineOf, review, RuleIndex } from "@reins/rules"
 import { t } from "@/i18n"
 import { useAccount, useAgents, useDevices, useRequests, useSession } from "@/models"
 import { reportFault } from "@/services/crashReports"
@@ -58,7 +58,7 @@ class NoticeWatch {
           ...request.scene,
           now: relayClock.now(),
         })
-        const reading = { headline: "Needs your answer", risks }
+        const reading = { headline: headlineOf(request), risks }
         return this.open(requestNotice(request, nameOf(request.agentId), reading))
       }
       case "request.updated":

@@ -8,7 +8,7 @@ import {
   type DeviceRef,
   type Notice,
 } from "@reins/protocol"
-import { review, RuleIndex } from "@reins/rules"
+import { headlineOf, review, RuleIndex } from "@reins/rules"
 import { agentOf } from "../core/agents"
 import type { Milestone } from "../core/milestones"
 import type { Transaction } from "../core/transaction"
@@ -56,7 +56,7 @@ export async function noticeFor(tx: Transaction, milestone: Milestone): Promise<
       const { request } = milestone
       const write = () => {
         const { risks } = review(new RuleIndex(), request, { ...request.scene, now: tx.now })
-        return requestNotice(request, agent().name, { headline: "Needs your answer", risks })
+        return requestNotice(request, agent().name, { headline: headlineOf(request), risks })
       }
       return notify(tx, write, Date.parse(request.expiresAt))
     }
