@@ -11,6 +11,8 @@ const PRESETS = {
   danger: { tone: "onDanger", fill: color.danger, edge: color.danger },
   caution: { tone: "danger", fill: color.clear, edge: color.outline },
   quiet: { tone: "dim", fill: color.clear, edge: color.clear },
+  /** As `quiet`, at the left edge of the content. */
+  link: { tone: "dim", fill: color.clear, edge: color.clear },
 } as const
 
 interface Props extends Omit<TappableProps, "children"> {
@@ -37,15 +39,16 @@ export function Button(props: Props) {
         styles.button,
         { backgroundColor: fill, borderColor: edge },
         grow && styles.grown,
+        preset === "link" && styles.link,
         style,
       ]}
     >
       {busy && <ActivityIndicator aria-hidden size="small" color={tones[tone]} />}
       {!busy && icon && <Glyph icon={icon} tone={tone} />}
       <Text
-        preset={preset === "quiet" ? "body" : "strong"}
+        preset={tone === "dim" ? "body" : "strong"}
         tone={tone}
-        centred
+        centred={preset !== "link"}
         maxFontSizeMultiplier={mostEnlarged.control}
         style={layout.shrink}
       >
@@ -83,5 +86,6 @@ const styles = StyleSheet.create({
   },
   // Its width is given, so its label may have nearly all of it.
   grown: { ...layout.fill, paddingHorizontal: space.hair },
+  link: { alignSelf: "flex-start", maxWidth: "100%", paddingHorizontal: 0 },
   icon: { width: size.touch, height: size.touch, alignItems: "center", justifyContent: "center" },
 })

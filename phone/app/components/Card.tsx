@@ -10,6 +10,8 @@ interface Props extends Pick<
   "onPress" | "held" | "style" | "testID" | "aria-label"
 > {
   title?: string
+  /** In place of a title: a caption, for a card whose first line of content leads. */
+  eyebrow?: string
   icon?: LucideIcon
   tone?: Tone
   /** The right end of the header row. A string is drawn as a caption. */
@@ -21,15 +23,15 @@ interface Props extends Pick<
 
 /** With `onPress` the whole card is one button, and must hold no other. */
 export function Card(props: Props) {
-  const { title, icon, tone, aside, attention, children, style, onPress, held, ...rest } = props
+  const { title, eyebrow, icon, tone, aside, attention, children, style, onPress, held, ...rest } = props
   const frame = [styles.card, attention && styles.attention, style]
   const content = (
     <>
-      {title !== undefined && (
+      {(title ?? eyebrow) !== undefined && (
         <View style={layout.row}>
           {icon && <Glyph icon={icon} tone={tone} />}
-          <Text preset="strong" tone={tone} numberOfLines={2} style={layout.fill}>
-            {title}
+          <Text preset={eyebrow ? "caption" : "strong"} tone={tone} numberOfLines={eyebrow ? 3 : 2} style={layout.fill}>
+            {title ?? eyebrow}
           </Text>
           {typeof aside === "string" ? <Text preset="caption">{aside}</Text> : aside}
         </View>

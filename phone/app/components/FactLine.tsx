@@ -8,6 +8,7 @@ interface Props {
   icon: LucideIcon
   text: string
   tone?: Tone
+  strong?: boolean
   lines?: number
   /** A caption at the right end. */
   aside?: string
@@ -16,14 +17,14 @@ interface Props {
 }
 
 /** One line of a card: a glyph, what it is about, and a word on it. */
-export function FactLine({ icon, text, tone, lines, aside, children }: Props) {
+export function FactLine({ icon, text, tone, strong, lines, aside, children }: Props) {
   return (
     <View style={styles.line}>
       <View style={styles.firstLine}>
         <Glyph icon={icon} tone={tone} />
       </View>
       <View style={styles.body}>
-        <Text tone={tone} numberOfLines={lines}>
+        <Text preset={strong ? "strong" : "body"} tone={tone} numberOfLines={lines}>
           {text}
         </Text>
         {children}

@@ -6,7 +6,7 @@ import Clock from "lucide-react-native/icons/clock"
 import MessageCircleQuestionMark from "lucide-react-native/icons/message-circle-question-mark"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import { StyleSheet, View } from "react-native"
-import { useAgentObstacle } from "@/hooks/useObstacle"
+import { useLinkObstacle } from "@/hooks/useObstacle"
 import { useRelayNow } from "@/hooks/useRelayTime"
 import { useSteady } from "@/hooks/useSteady"
 import { t } from "@/i18n"
@@ -45,7 +45,7 @@ export function QuestionCard({ question, position, named }: Props) {
   const name = useAgent(agentId)?.name ?? ""
   const typed = useQuestions((state) => state.typed[id] ?? "")
   const answer = useAnswerTo(question)
-  const obstacle = useAgentObstacle(agentId)
+  const obstacle = useLinkObstacle(agentId)
   const steady = useSteady(`${id} ${position} ${obstacle} ${useToasting()}`)
   const now = useRelayNow(duration.slowTick)
   const underWay = !!answer && answer.state !== "failed"

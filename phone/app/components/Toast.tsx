@@ -8,22 +8,29 @@ import { color, duration, layout, radius, size, space } from "@/theme"
 import { Button, IconButton } from "./Button"
 import { Text } from "./Text"
 
-interface Toast {
+export interface Toast {
   text: string
   tone?: "plain" | "danger"
   action?: { label: string; onPress: () => void }
 }
 
-type Toasts = { toast?: Toast; notice?: Toast }
+/** The last of `toasts` is shown. */
+type Toasts = { toasts: Toast[]; notice?: Toast }
 
-const useToast = create<Toasts>(() => ({}))
-const current = ({ toast, notice }: Toasts) => toast ?? notice
+const useToast = create<Toasts>(() => ({ toasts: [] }))
+const current = ({ toasts, notice }: Toasts) => toasts.at(-1) ?? notice
 const dismiss = () =>
-  useToast.setState(({ toast }) => (toast ? { toast: undefined } : { notice: undefined }))
+  useToast.setState(({ toasts }) =>
+    toasts.length > 0 ? { toasts: toasts.slice(0, -1) } : { notice: undefined },
+  )
 
-export function showToast(toast: Toast): void {
-  useToast.setState({ toast })
+/** An Undo that it covers comes back afterwards, unless this one `replaces` it. */
+export function showToast(toast: Toast, replaces?: Toast): void {
+  const waits = (one: Toast) => one !== replaces && one.action?.label === t("common.undo")
+  useToast.setState(({ toasts }) => ({ toasts: [...toasts.filter(waits), toast] }))
 }
+
+export const isToastOpen = (toast: Toast) => useToast.getState().toasts.includes(toast)
 
 /** News that waits behind a toast, and so never hides an error or an Undo. Returns its withdrawal. */
 export function showNotice(notice: Toast): () => void {

@@ -6,20 +6,21 @@ import { useHasPassed } from "./useRelayTime"
 /** Each has its words at `requests.obstacle.*`. */
 export type Obstacle = "decided" | "expired" | "offline" | "hostOffline" | "stopping"
 
-/** Why nothing that the agent asked can be answered now, or null. */
-export function useAgentObstacle(agentId: string): Obstacle | null {
-  const online = useOnline()
+/** The link that is down on the way to the agent, or null. */
+export function useLinkObstacle(agentId: string): Obstacle | null {
   const reachable = useReachable(agentId)
-  const status = useAgentStatus(agentId)
-  if (!online) return "offline"
-  if (status === "stopping" || status === "stopped") return "stopping"
-  return reachable && status !== "offline" ? null : "hostOffline"
+  if (!useOnline()) return "offline"
+  return reachable ? null : "hostOffline"
 }
 
 /** Why the request cannot be answered now, or null when it can. */
 export function useObstacle({ agentId, status, expiresAt }: ApprovalRequest): Obstacle | null {
   const overdue = useHasPassed(expiresAt)
-  const ofAgent = useAgentObstacle(agentId)
+  const link = useLinkObstacle(agentId)
+  const agentStatus = useAgentStatus(agentId)
   if (status !== "pending") return status === "expired" ? "expired" : "decided"
-  return overdue ? "expired" : ofAgent
+  if (overdue) return "expired"
+  if (link === "offline") return link
+  if (agentStatus === "stopping" || agentStatus === "stopped") return "stopping"
+  return agentStatus === "offline" ? "hostOffline" : link
 }

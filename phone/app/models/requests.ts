@@ -1,7 +1,7 @@
 import { ALREADY_DECIDED, type ApprovalRequest, type RuleDraft } from "@reins/protocol"
 import { create } from "zustand"
 import { useShallow } from "zustand/react/shallow"
-import { callRelay, refused, type Outcome } from "@/services/api"
+import { callRelay, noAnswer, refused, type Outcome } from "@/services/api"
 import { relayLink } from "@/services/socket"
 import { keepOffline, takeWithin } from "@/services/storage/offlineCache"
 import { indexById, keepWhere, without, type ById } from "@/utils/records"
@@ -44,6 +44,7 @@ function withRequest(state: RequestsState, request: ApprovalRequest): RequestsSt
   // A request never reopens, so a slow answer that still says pending is stale.
   if (state.settled.some(({ id }) => id === request.id)) return state
   if (request.status === "pending") {
+    if ((request.revision ?? 0) < (state.pending[request.id]?.revision ?? 0)) return state
     return { ...state, pending: { ...state.pending, [request.id]: request } }
   }
   const settled = [request, ...state.settled].slice(0, SETTLED_KEPT)
@@ -62,28 +63,47 @@ export interface Answer {
   note?: string
 }
 
-/** Resolves when the relay has recorded this answer, or with why it has not. Never queued. */
-export async function decide(requestId: string, answer: Answer): Promise<Outcome<ApprovalRequest>> {
-  const alreadyDecided = refused({ code: "already_decided", message: ALREADY_DECIDED })
-  if (useRequests.getState().answering[requestId]) return alreadyDecided
+const alreadyDecided = () => refused({ code: "already_decided", message: ALREADY_DECIDED })
+
+type Decision = Answer & Pick<ApprovalRequest, "revision">
+
+function decideBySocket(requestId: string, decision: Decision) {
+  return relayLink.confirm<ApprovalRequest>({ type: "decision", requestId, ...decision }, (frame) => {
+    if (frame.type === "error" && frame.requestId === requestId) return refused(frame)
+    if (frame.type !== "request.updated" || frame.request.id !== requestId) return undefined
+    const { request } = frame
+    if (request.status === "pending") return undefined
+    const asAnswered =
+      request.status === (decision.allow ? "allowed" : "denied") &&
+      !request.closeCause &&
+      (request.note ?? "") === (decision.note?.trim() ?? "")
+    return asAnswered ? { ok: true, data: request } : alreadyDecided()
+  })
+}
+
+/** On the socket, another device's Allow would pass for this one, whose rules were not saved. */
+async function decideWithRules(id: string, input: Decision) {
+  if (relayLink.state !== "online") return noAnswer("unreachable")
+  const outcome = await callRelay("POST /requests/:id/decision", { id, input })
+  if (outcome.ok) useRequests.setState((state) => withRequest(state, outcome.data))
+  return outcome
+}
+
+/**
+ * Answers the revision that the owner saw. Resolves when the relay has recorded this answer, or
+ * with why it has not. Never queued.
+ */
+export async function decide(
+  { id, revision = 0 }: ApprovalRequest,
+  answer: Answer,
+): Promise<Outcome<ApprovalRequest>> {
+  if (useRequests.getState().answering[id]) return alreadyDecided()
   useRequests.setState(({ answering }) => ({
-    answering: { ...answering, [requestId]: answer.allow ? "allow" : "deny" },
+    answering: { ...answering, [id]: answer.allow ? "allow" : "deny" },
   }))
-  const outcome = await relayLink.confirm<ApprovalRequest>(
-    { type: "decision", requestId, ...answer },
-    (frame) => {
-      if (frame.type === "error" && frame.requestId === requestId) return refused(frame)
-      if (frame.type !== "request.updated" || frame.request.id !== requestId) return undefined
-      const { request } = frame
-      if (request.status === "pending") return undefined
-      const asAnswered =
-        request.status === (answer.allow ? "allowed" : "denied") &&
-        !request.closeCause &&
-        (request.note ?? "") === (answer.note?.trim() ?? "")
-      return asAnswered ? { ok: true, data: request } : alreadyDecided
-    },
-  )
-  useRequests.setState(({ answering }) => ({ answering: without(answering, requestId) }))
+  const send = answer.ruleDraft ? decideWithRules : decideBySocket
+  const outcome = await send(id, { ...answer, revision })
+  useRequests.setState(({ answering }) => ({ answering: without(answering, id) }))
   return outcome
 }
 

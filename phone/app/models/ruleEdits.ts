@@ -25,8 +25,9 @@ export async function saveRules(id: string, drafts: RuleDraft[]) {
   return takeAll(id, await callRelay("POST /agents/:id/rules/batch", { id, input: { drafts } }))
 }
 
-export async function copyRulesTo(id: string, ruleIds: string[]) {
-  return takeAll(id, await callRelay("POST /agents/:id/rules/copy", { id, input: { ruleIds } }))
+export async function copyRulesTo(id: string, ruleIds: string[], retarget: boolean) {
+  const input = { ruleIds, retarget }
+  return takeAll(id, await callRelay("POST /agents/:id/rules/copy", { id, input }))
 }
 
 export async function editRule(id: string, input: RulePatch) {

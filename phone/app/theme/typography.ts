@@ -21,6 +21,8 @@ export const typeScale = {
   large: face(16, 24, font.regular),
   heading: face(16, 24, font.bold),
   title: face(18, 24, font.regular),
+  /** The one sentence that a review leads with. */
+  statement: face(18, 26, font.bold),
   lead: face(20, 28, font.regular),
   headline: face(24, 32, font.bold),
   hero: face(36, 44, font.bold),

@@ -1,6 +1,6 @@
 import type { Action, ApprovalRequest, Scene } from "@reins/protocol"
 import { glanceAt } from "./previewRows"
-import { homePath } from "./visibleText"
+import { homePath, visibleLine } from "./visibleText"
 
 /** A path from the agent's folder, or else from `~`. */
 export function shortPath(path: string, { folder, home }: Pick<Scene, "folder" | "home">): string {
@@ -10,9 +10,27 @@ export function shortPath(path: string, { folder, home }: Pick<Scene, "folder" |
   return /^([/~]|$)/.test(rest) ? `./${rest}` : rest
 }
 
+/** A command that turns out to delete becomes a `file_delete`, and its target stays the command. */
+export function isCommand({ actionType, preview, changes }: ApprovalRequest): boolean {
+  if (actionType === "shell_command") return true
+  return actionType.startsWith("file_") && preview.kind === "command" && !!changes
+}
+
+/** Changes whenever a trial changes what the request shows. */
+export const editionOf = ({ id, revision = 0, trial }: ApprovalRequest) =>
+  `${id} ${revision} ${trial}`
+
+/** The agent's own words for it, or "" where they only repeat the target. */
+export function summaryOf({ summary, target }: ApprovalRequest): string {
+  const words = summary.trim()
+  return target.trim().startsWith(words) ? "" : visibleLine(words)
+}
+
 /** A request's target for a card or a row, where a long folder would hide the file. */
-export function shortTarget({ actionType, target, scene }: ApprovalRequest): string {
-  return glanceAt(actionType.startsWith("file_") ? shortPath(target, scene) : target).text
+export function shortTarget(request: ApprovalRequest): string {
+  const { actionType, target, scene } = request
+  const onFile = actionType.startsWith("file_") && !isCommand(request)
+  return glanceAt(onFile ? shortPath(target, scene) : target).text
 }
 
 /** All that an action is aimed at, as rules judge it. */

@@ -1,26 +1,46 @@
-import type { Rule } from "@reins/protocol"
+import { protocolNeededBy, type Rule } from "@reins/protocol"
 import { supersedingRuleId } from "@reins/rules"
 import { millisecondsInMinute } from "date-fns/constants"
 import Ban from "lucide-react-native/icons/ban"
 import Hand from "lucide-react-native/icons/hand"
 import Layers from "lucide-react-native/icons/layers"
 import RefreshCw from "lucide-react-native/icons/refresh-cw"
-import { View } from "react-native"
+import ShieldOff from "lucide-react-native/icons/shield-off"
+import { StyleSheet, View } from "react-native"
 import { useHasPassed, useRelayNow } from "@/hooks/useRelayTime"
 import { t } from "@/i18n"
 import { useAgent, useHost, useRuleBook } from "@/models"
-import { layout } from "@/theme"
+import { color, layout, radius, space } from "@/theme"
 import { agoText } from "@/utils/time"
 import { Chip } from "../Chip"
 import { Countdown } from "../Countdown"
+import { FactLine } from "../FactLine"
 import { Text } from "../Text"
-import { lineOf, narrowingOf } from "./ruleText"
+import { leavesSandbox, lineOf, ruleName, sentenceOf } from "./ruleText"
 
 /** Allow is the usual effect, and goes unmarked. */
 export function EffectChip({ effect }: Pick<Rule, "effect">) {
   if (effect === "allow") return null
   const icon = effect === "deny" ? Ban : Hand
   return <Chip icon={icon} tone="plain" label={t(`rules.effect.${effect}`)} />
+}
+
+/** The rule in words, with its pattern beneath. */
+export function RuleSentence({ rule }: { rule: Rule }) {
+  const agent = useAgent(rule.agentId)
+  const expired = useHasPassed(rule.expiresAt)
+  const tone = expired ? "dim" : leavesSandbox(rule) ? "danger" : "plain"
+  return (
+    <>
+      {agent && <Text tone={tone}>{sentenceOf(rule, agent)}</Text>}
+      <View style={layout.spread}>
+        <Text preset="caption" tone={expired ? "dim" : "plain"} numberOfLines={2} style={styles.pattern}>
+          {lineOf(rule.pattern)}
+        </Text>
+        <EffectChip effect={rule.effect} />
+      </View>
+    </>
+  )
 }
 
 /** Scope, time left, hits and last use, then what the owner should know about the rule. */
@@ -32,8 +52,9 @@ export function RuleFacts({ rule }: { rule: Rule }) {
   const now = useRelayNow(millisecondsInMinute)
   const expired = useHasPassed(expiresAt)
   const used = lastHitAt && t("rules.used", { ago: agoText(lastHitAt, now) })
-  const detail = [narrowingOf(rule), used].filter(Boolean).join(" · ")
-  const unconfirmed = !expired && agent && host && rule.version > agent.hostRulesVersion
+  const outdated = !expired && host && protocolNeededBy(rule) > (host.protocol ?? 1)
+  const ignored = !outdated && rule.trial && agent && (agent.sandbox ?? "none") === "none"
+  const unconfirmed = !expired && !outdated && agent && host && rule.version > agent.hostRulesVersion
   const wider =
     !expired && agent && book?.byId[supersedingRuleId(book.index, rule.id, agent, now) ?? ""]
   return (
@@ -47,18 +68,32 @@ export function RuleFacts({ rule }: { rule: Rule }) {
           </Text>
           <Text preset="caption">{t("rules.hits", { count: hitCount })}</Text>
         </View>
-        {detail !== "" && <Text preset="caption">{detail}</Text>}
+        {!!used && <Text preset="caption">{used}</Text>}
       </View>
+      {outdated && (
+        <FactLine icon={RefreshCw} tone="danger" text={t("rules.hostOutdated", { host: host.name })} />
+      )}
+      {ignored && <FactLine icon={ShieldOff} text={t("rules.notObeyed")} />}
       {(unconfirmed || wider) && (
         <View style={layout.wrap}>
           {unconfirmed && (
             <Chip icon={RefreshCw} label={t("rules.notOnHost", { host: host.name })} />
           )}
           {wider && (
-            <Chip icon={Layers} label={t("rules.redundant", { pattern: lineOf(wider.pattern) })} />
+            <Chip icon={Layers} label={t("rules.redundant", { pattern: ruleName(wider) })} />
           )}
         </View>
       )}
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  pattern: {
+    ...layout.shrink,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.hair,
+    borderRadius: radius.control,
+    backgroundColor: color.surface,
+  },
+})

@@ -4,7 +4,6 @@ import Trash from "lucide-react-native/icons/trash"
 import { memo, useLayoutEffect, useRef } from "react"
 import { StyleSheet, View } from "react-native"
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable"
-import { useHasPassed } from "@/hooks/useRelayTime"
 import { t } from "@/i18n"
 import { useOnline } from "@/models"
 import { color, layout, radius, size, space } from "@/theme"
@@ -12,8 +11,7 @@ import { Card } from "../Card"
 import { Glyph } from "../Glyph"
 import { Text } from "../Text"
 import { deleteWithUndo } from "./ruleCommands"
-import { EffectChip, RuleFacts } from "./RuleFacts"
-import { lineOf } from "./ruleText"
+import { RuleFacts, RuleSentence } from "./RuleFacts"
 
 const SWIPE_TO_DELETE = 2 * size.touch
 
@@ -31,7 +29,6 @@ export const RuleRow = memo(function RuleRow({ rule }: { rule: Rule }) {
   const { id, agentId } = rule
   const navigation = useNavigation()
   const online = useOnline()
-  const expired = useHasPassed(rule.expiresAt)
   const swipe = useRef<SwipeableMethods>(null)
   // The rule under the finger when the swipe began: the list may hand this row another since.
   const swiped = useRef<Rule>(null)
@@ -60,13 +57,8 @@ export const RuleRow = memo(function RuleRow({ rule }: { rule: Rule }) {
       onSwipeableWillOpen={remove}
       onSwipeableClose={() => void (swiped.current = null)}
     >
-      <Card
-        testID="rule-row"
-        title={lineOf(rule.pattern)}
-        tone={expired ? "dim" : "plain"}
-        aside={<EffectChip effect={rule.effect} />}
-        onPress={open}
-      >
+      <Card testID="rule-row" onPress={open}>
+        <RuleSentence rule={rule} />
         <RuleFacts rule={rule} />
       </Card>
     </Swipeable>

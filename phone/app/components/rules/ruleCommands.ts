@@ -2,18 +2,22 @@ import type { Agent, Rule, RuleDraft } from "@reins/protocol"
 import { runsAnything } from "@reins/rules"
 import { t } from "@/i18n"
 import { deleteRule, restoreRule, saveRules, useRules } from "@/models"
+import { haptic } from "@/services/haptics"
 import { askToConfirm } from "../Confirmation"
-import { showProblem, showToast } from "../Toast"
-import { lineOf } from "./ruleText"
+import { isToastOpen, showProblem, showToast, type Toast } from "../Toast"
+import { leavesSandbox, lineOf, ruleName } from "./ruleText"
 
-/** True at once, unless one of the rules lets the agent run anything. */
+/** True at once, unless one of the rules lets the agent run anything, or leave the sandbox. */
 export async function confirmBreadth(drafts: RuleDraft[], name: string): Promise<boolean> {
-  const widest = drafts.find(runsAnything)
+  const unconfined = drafts.find(leavesSandbox)
+  const widest = unconfined ?? drafts.find(runsAnything)
   if (!widest) return true
+  const kind = unconfined ? "unconfined" : "anything"
+  haptic("warning")
   return askToConfirm({
-    title: t("rules.anything.title", { name }),
-    message: t("rules.anything.message", { name, pattern: lineOf(widest.pattern) }),
-    action: t("rules.anything.confirm"),
+    title: t(`rules.${kind}.title`, { name }),
+    message: t(`rules.${kind}.message`, { name, pattern: lineOf(widest.pattern) }),
+    action: t(`rules.${kind}.confirm`),
     danger: true,
   })
 }
@@ -23,14 +27,27 @@ export async function undoDelete(ruleId: string): Promise<void> {
   if (!outcome.ok) showProblem(outcome.problem, () => void undoDelete(ruleId))
 }
 
+let lastUndo: { toast: Toast; ruleIds: string[] } | undefined
+
+/** Deletes in a row share one Undo, which brings all of them back. */
+function offerUndo(rule: Rule): void {
+  const open = lastUndo && isToastOpen(lastUndo.toast) ? lastUndo : undefined
+  const ruleIds = [...(open?.ruleIds ?? []), rule.id]
+  const toast = {
+    text: open
+      ? t("rules.deletedMany", { count: ruleIds.length })
+      : t("rules.deleted", { pattern: ruleName(rule) }),
+    action: { label: t("common.undo"), onPress: () => void Promise.all(ruleIds.map(undoDelete)) },
+  }
+  lastUndo = { toast, ruleIds }
+  haptic("done")
+  showToast(toast, open?.toast)
+}
+
 export async function deleteWithUndo(rule: Rule): Promise<boolean> {
   const outcome = await deleteRule(rule)
-  if (outcome.ok) {
-    showToast({
-      text: t("rules.deleted", { pattern: lineOf(rule.pattern) }),
-      action: { label: t("common.undo"), onPress: () => void undoDelete(rule.id) },
-    })
-  } else showProblem(outcome.problem, () => void deleteWithUndo(rule))
+  if (outcome.ok) offerUndo(rule)
+  else showProblem(outcome.problem, () => void deleteWithUndo(rule))
   return outcome.ok
 }
 

@@ -1,6 +1,7 @@
-import type { Rule, RuleDraft } from "@reins/protocol"
+import type { Agent, Rule, RuleDraft } from "@reins/protocol"
 import { describeRule } from "@reins/rules"
 import { t } from "@/i18n"
+import { relayClock } from "@/services/socket"
 import { homePath, visibleLine } from "@/utils/visibleText"
 
 const LINE_CHARS = 200
@@ -9,8 +10,16 @@ const LINE_CHARS = 200
 export const lineOf = (text: string) =>
   visibleLine(text.slice(0, LINE_CHARS)) + (text.length > LINE_CHARS ? "…" : "")
 
-export const sentenceOf = (rule: RuleDraft, agentName: string) =>
-  visibleLine(describeRule(rule, agentName))
+/** What the rule does for this agent, now. */
+export const sentenceOf = (rule: RuleDraft, { name, sandbox }: Pick<Agent, "name" | "sandbox">) =>
+  visibleLine(describeRule(rule, name, { sandbox, now: relayClock.now() }))
+
+/** A rule in a few characters. A trial rule's pattern would read as "anything". */
+export const ruleName = ({ pattern, trial }: Pick<Rule, "pattern" | "trial">) =>
+  trial ? t("rules.trialName") : lineOf(pattern)
+
+export const leavesSandbox = ({ unconfined, effect = "allow" }: RuleDraft) =>
+  !!unconfined && effect === "allow"
 
 /** Names the scripts that these rules hold to their present content, or "" for none. */
 export function pinNoteOf(rules: RuleDraft[], home: string): string {
@@ -19,21 +28,17 @@ export function pinNoteOf(rules: RuleDraft[], home: string): string {
   return scripts && t("rules.detail.pinned", { scripts })
 }
 
-/** How a rule is narrowed, or "" when it is not. */
-export function narrowingOf({ within, methods }: RuleDraft): string {
-  if (within?.length) return t("rules.within", { folders: lineOf(within.join(", ")) })
-  return methods?.length ? t("rules.methodsOnly", { methods: methods.join(", ") }) : ""
-}
-
-/** Newest first. Each word of `search` must be in the rule or in `context`, in any case. */
-export function searchRules(rules: Rule[], search: string, context = ""): Rule[] {
+/** Newest first. Each word of `search` must be in the rule or its sentence, in any case. */
+export function searchRules(rules: Rule[], search: string, agentName = ""): Rule[] {
   const words = search.toLowerCase().split(/\s+/).filter(Boolean)
   const labels: Record<string, string> = {}
-  const matches = ({ pattern, within = [], methods = [], actionType, effect }: Rule) => {
+  const matches = (rule: Rule) => {
+    const { pattern, within = [], methods = [], actionType, effect } = rule
     // Translated once for each kind, not for each of 10,000 rules.
     const label = (labels[actionType + effect] ??=
       `${t(`requests.actionType.${actionType}`)} ${t(`rules.effect.${effect}`)}`)
-    const text = [pattern, ...within, ...methods, label, context].join(" ").toLowerCase()
+    const sentence = describeRule(rule, agentName)
+    const text = [pattern, ...within, ...methods, label, sentence].join(" ").toLowerCase()
     return words.every((word) => text.includes(word))
   }
   return (words.length > 0 ? rules.filter(matches) : [...rules])

@@ -23,6 +23,7 @@ export const changes = {
     moved: "Moved {{files}}",
     created: "Created {{files}}",
   },
+  verb: { deleted: "delete", changed: "change", moved: "move", created: "create" },
   place: {
     deleted: "from {{folder}}",
     changed: "in {{folder}}",

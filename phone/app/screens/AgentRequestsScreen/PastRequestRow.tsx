@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
-import type { ApprovalRequest, Rule } from "@reins/protocol"
+import type { ApprovalRequest } from "@reins/protocol"
+import { headlineOf } from "@reins/rules"
 import { isSameDay } from "date-fns/isSameDay"
 import Check from "lucide-react-native/icons/check"
 import Hand from "lucide-react-native/icons/hand"
@@ -9,9 +10,9 @@ import Zap from "lucide-react-native/icons/zap"
 import { memo } from "react"
 import { View } from "react-native"
 import { ACTION_GLYPHS, Card, Chip, Text } from "@/components"
-import { lineOf } from "@/components/rules/ruleText"
+import { lineOf, ruleName } from "@/components/rules/ruleText"
+import { useOtherDevice } from "@/hooks/useOtherDevice"
 import { t } from "@/i18n"
-import { useRules } from "@/models"
 import { relayClock } from "@/services/socket"
 import { layout } from "@/theme"
 import { shortTarget } from "@/utils/actionText"
@@ -20,15 +21,17 @@ import { visibleLine } from "@/utils/visibleText"
 
 const GLYPHS = { pending: Hand, allowed: Check, auto_allowed: Zap, denied: X, expired: TimerOff }
 
-function deciderOf(request: ApprovalRequest, rules: Rule[] | undefined): string {
-  const { closeCause, decidedBy, ruleIds } = request
+/** By the rules as they stood then, so that an edit does not rewrite history. */
+function deciderOf(request: ApprovalRequest, device: string | undefined): string {
+  const { closeCause, decidedBy, ruleIds, rules: [rule] = [] } = request
+  if (device && (closeCause === "stopped" || closeCause === "interrupted")) {
+    return t(`requests.by.${closeCause}On`, { device })
+  }
   if (closeCause) return t(`requests.by.${closeCause}`)
-  if (decidedBy !== "rule") return t("requests.by.user")
+  if (decidedBy !== "rule") return device ? t("requests.by.device", { device }) : t("requests.by.user")
   if (ruleIds.length === 0) return t("requests.by.noRuleNeeded")
-  if (!rules) return t("requests.by.unlistedRule")
-  const rule = rules.find(({ id }) => ruleIds.includes(id))
-  if (!rule) return t("requests.by.deletedRule")
-  const pattern = lineOf(rule.pattern)
+  if (!rule) return t("requests.by.unlistedRule")
+  const pattern = ruleName(rule)
   const count = ruleIds.length - 1
   return count ? t("requests.by.rules", { pattern, count }) : t("requests.by.rule", { pattern })
 }
@@ -37,13 +40,15 @@ export const PastRequestRow = memo(function PastRequestRow(props: { request: App
   const { request } = props
   const { id, actionType, status, note } = request
   const navigation = useNavigation()
-  const decider = useRules(({ byAgent }) => deciderOf(request, byAgent[request.agentId]))
+  const decider = deciderOf(request, useOtherDevice(request.device))
+  const headline = headlineOf(request)
+  const target = shortTarget(request)
   const at = request.decidedAt ?? request.expiresAt
   return (
     <Card
       testID="past-request"
       icon={ACTION_GLYPHS[actionType]}
-      title={t(`requests.actionType.${actionType}`)}
+      eyebrow={t(`requests.actionType.${actionType}`)}
       aside={
         <Chip
           icon={GLYPHS[status]}
@@ -53,7 +58,12 @@ export const PastRequestRow = memo(function PastRequestRow(props: { request: App
       }
       onPress={() => navigation.navigate("RequestReview", { requestId: id })}
     >
-      <Text numberOfLines={2}>{visibleLine(shortTarget(request))}</Text>
+      <Text numberOfLines={3}>{visibleLine(headline)}</Text>
+      {!headline.includes(target) && (
+        <Text preset="caption" numberOfLines={1}>
+          {visibleLine(target)}
+        </Text>
+      )}
       {!!note && (
         <Text preset="caption" numberOfLines={2}>
           {t("requests.note", { note: lineOf(note) })}

@@ -9,6 +9,7 @@ import { passes, usePastRequests, type RequestFilter } from "@/hooks/usePastRequ
 import { t } from "@/i18n"
 import { useConnection, usePendingRequests } from "@/models"
 import { size } from "@/theme"
+import { editionOf } from "@/utils/actionText"
 import { PastRequestRow } from "./PastRequestRow"
 
 interface Props {
@@ -20,7 +21,7 @@ interface Props {
 /** Pending requests oldest first, then the past ones newest first. */
 export function RequestList({ agentId, filter, onClear }: Props) {
   const pending = usePendingRequests(agentId)
-  const departures = useDepartures(pending)
+  const departures = useDepartures(useMemo(() => pending.map((one) => ({ id: editionOf(one) })), [pending]))
   const { rows: past, complete, problem, loadMore, reload } = usePastRequests(agentId, filter)
   const offline = useConnection((state) => state.link === "offline")
   // While the owner reads further down, newer rows wait, and do not push the list about.

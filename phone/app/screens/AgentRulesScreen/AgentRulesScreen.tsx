@@ -6,8 +6,9 @@ import Plus from "lucide-react-native/icons/plus"
 import SearchX from "lucide-react-native/icons/search-x"
 import { useMemo } from "react"
 import { StyleSheet, View } from "react-native"
-import { EmptyState, IconButton, List, Screen } from "@/components"
+import { ConfinementNote, EmptyState, IconButton, List, Screen } from "@/components"
 import { AskedChart } from "@/components/AskedChart"
+import { ChoiceCard } from "@/components/rules/ChoiceOffer"
 import { HostBehind, RulesMissing } from "@/components/rules/RuleNotices"
 import { RuleRow } from "@/components/rules/RuleRow"
 import { RuleSearch, useRuleSearch } from "@/components/rules/RuleSearch"
@@ -38,8 +39,10 @@ export function AgentRulesScreen() {
   const overview = (
     <View style={[styles.overview, !!search && styles.hidden]}>
       <HostBehind agent={agent} />
-      <AskedChart agentId={agentId} />
+      <ChoiceCard agent={agent} />
+      <ConfinementNote agent={agent} />
       <RuleOffer agent={agent} />
+      <AskedChart agentId={agentId} />
     </View>
   )
   const empty = search ? (

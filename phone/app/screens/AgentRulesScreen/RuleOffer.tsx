@@ -1,11 +1,11 @@
 import type { Agent, RuleDraft } from "@reins/protocol"
-import { ruleKey, starterRules } from "@reins/rules"
+import { folderChoices, ruleKey, starterRules } from "@reins/rules"
 import Eye from "lucide-react-native/icons/eye"
 import { useMemo, useState, type ReactNode } from "react"
 import { View } from "react-native"
 import { Button, Card, Text } from "@/components"
 import { addWithUndo } from "@/components/rules/ruleCommands"
-import { lineOf, sentenceOf } from "@/components/rules/ruleText"
+import { lineOf, ruleName, sentenceOf } from "@/components/rules/ruleText"
 import { useSteady } from "@/hooks/useSteady"
 import { t } from "@/i18n"
 import { declineOffer, useDeclinedOffers, useOnline, useRuleBook } from "@/models"
@@ -69,15 +69,15 @@ function StarterSet({ agent }: { agent: Agent }): ReactNode {
   )
 }
 
-/** One offer at a time: a suggestion, or else the starter set. */
+/** One offer at a time: a suggestion, or else the starter set where the folder choices are not. */
 export function RuleOffer({ agent }: { agent: Agent }) {
   const suggestion = useSuggestion(agent.id)
-  if (!suggestion) return <StarterSet agent={agent} />
+  if (!suggestion) return folderChoices(agent).length === 0 && <StarterSet agent={agent} />
   const { key, draft, times } = suggestion
-  const title = t("rules.suggestion.title", { pattern: lineOf(draft.pattern), count: times.length })
+  const title = t("rules.suggestion.title", { pattern: ruleName(draft), count: times.length })
   return (
     <Card testID="suggestion" attention title={title}>
-      <Text preset="caption">{sentenceOf(draft, agent.name)}</Text>
+      <Text preset="caption">{sentenceOf(draft, agent)}</Text>
       <Answers
         primary
         agent={agent}

@@ -25,6 +25,7 @@ import type { ScreenPropsOf } from "@/routes"
 import { relayClock } from "@/services/socket"
 import { layout, space } from "@/theme"
 import { byName } from "@/utils/records"
+import { Retargeting } from "./Retargeting"
 import { RuleChoice } from "./RuleChoice"
 
 export function CopyRulesScreen({ route, navigation }: ScreenPropsOf<"CopyRules">) {
@@ -35,6 +36,7 @@ export function CopyRulesScreen({ route, navigation }: ScreenPropsOf<"CopyRules"
   const online = useOnline()
   const [chosenIds, setChosenIds] = useState<ReadonlySet<string>>(new Set())
   const [targetId, setTargetId] = useState("")
+  const [retarget, setRetarget] = useState(true)
   const [busy, setBusy] = useState(false)
   const { field, search, list } = useRuleSearch<Rule>()
   const rules = useMemo(
@@ -47,7 +49,8 @@ export function CopyRulesScreen({ route, navigation }: ScreenPropsOf<"CopyRules"
     .filter(({ id, archived }) => id !== agentId && !archived)
     .sort(byName)
   const target = others.length === 1 ? others[0] : agents[targetId]
-  const subtitle = agents[agentId] && t("rules.copy.from", { name: agents[agentId].name })
+  const source = agents[agentId]
+  const subtitle = source && t("rules.copy.from", { name: source.name })
   const header = { title: t("rules.copy.title"), subtitle, leave: "back" as const }
   if (!loaded || rules.length === 0 || others.length === 0) {
     const text = t(rules.length === 0 ? "rules.copy.nothing" : "rules.copy.noOther")
@@ -83,6 +86,7 @@ export function CopyRulesScreen({ route, navigation }: ScreenPropsOf<"CopyRules"
     const outcome = await copyRulesTo(
       id,
       chosen.map((rule) => rule.id),
+      retarget,
     )
     setBusy(false)
     if (!outcome.ok) return showProblem(outcome.problem)
@@ -125,6 +129,9 @@ export function CopyRulesScreen({ route, navigation }: ScreenPropsOf<"CopyRules"
         />
       </View>
       <Text preset="caption">{t("rules.copy.help")}</Text>
+      {source && target && (
+        <Retargeting from={source} to={target} value={retarget} onChange={setRetarget} />
+      )}
     </View>
   )
   return (

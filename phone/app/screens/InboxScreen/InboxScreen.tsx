@@ -1,30 +1,104 @@
 import Inbox from "lucide-react-native/icons/inbox"
-import { EmptyState, List, RequestCard, Screen, WhenKnown } from "@/components"
+import { useMemo } from "react"
+import { StyleSheet, View } from "react-native"
+import {
+  EmptyState,
+  List,
+  ProblemState,
+  QuestionCard,
+  RequestCard,
+  Screen,
+  Text,
+  WhenKnown,
+} from "@/components"
 import { useDepartures } from "@/hooks/useDepartures"
 import { t } from "@/i18n"
-import { useHosts, usePendingRequests } from "@/models"
+import {
+  loadMissed,
+  useAgents,
+  useHosts,
+  useMissed,
+  useOnline,
+  useOpenQuestions,
+  usePendingRequests,
+  useQuestions,
+} from "@/models"
+import { color, size, space } from "@/theme"
+import { HaltedCard } from "./HaltedCard"
+import { inboxRows, type InboxRow } from "./inboxRows"
+import { MissedCard, MissedHeading } from "./MissedCard"
+import { useAnswerReceipts } from "./useAnswerReceipts"
+
+function Row({ row, position }: { row: InboxRow; position: string }) {
+  switch (row.type) {
+    case "request":
+      return <RequestCard named request={row.request} position={position} />
+    case "question":
+      return <QuestionCard named question={row.question} position={position} />
+    case "halted":
+      return <HaltedCard agent={row.agent} position={position} />
+    case "agent":
+      return <MissedHeading agent={row.agent} missed={row.missed} position={position} />
+    case "missed":
+      return <MissedCard agent={row.agent} request={row.request} position={position} />
+    case "section":
+      return (
+        <View style={styles.section}>
+          <Text preset="heading" role="heading">
+            {t(`inbox.${row.section}`)}
+          </Text>
+          {row.section === "missed" && <Text preset="caption">{t("inbox.missedHelp")}</Text>}
+        </View>
+      )
+  }
+}
 
 export function InboxScreen() {
   const requests = usePendingRequests()
-  const departures = useDepartures(requests)
-  // A card grows a line while its computer is offline, which moves those under it.
+  const questions = useOpenQuestions()
+  const agents = useAgents((state) => state.byId)
+  const { byId: missed, problem } = useMissed()
+  const online = useOnline()
+  const rows = useMemo(
+    () => inboxRows({ requests, questions, agents, missed }),
+    [requests, questions, agents, missed],
+  )
+  const departures = useDepartures(rows)
+  // A card grows a line while its computer is offline, or for a receipt. That moves those under it.
   const hostsAway = useHosts(({ byId }) => Object.values(byId).filter((h) => !h.online).length)
+  const answers = useQuestions((state) => Object.keys(state.answers).length)
+  useAnswerReceipts()
+
   const count = requests.length
   const subtitle = count > 0 && t("inbox.waiting", { count })
+  const missedProblem = problem && online && (
+    <ProblemState
+      problem={{ ...problem, message: `${t("inbox.missedUnknown")} ${problem.message}` }}
+      onRetry={() => void loadMissed()}
+    />
+  )
   return (
     <Screen preset="fixed" header={{ title: t("inbox.title"), subtitle }}>
       <List
-        data={requests}
-        keyExtractor={(request) => request.id}
+        data={rows}
+        keyExtractor={({ key }) => key}
+        getItemType={({ type }) => type}
         renderItem={({ item, index }) => (
-          <RequestCard named request={item} position={`${index} ${departures} ${hostsAway}`} />
+          <Row row={item} position={`${index} ${departures} ${hostsAway} ${answers}`} />
         )}
+        ListFooterComponent={missedProblem || null}
         empty={
-          <WhenKnown>
-            <EmptyState icon={Inbox} text={t("inbox.empty")} hint={t("inbox.emptyHint")} />
-          </WhenKnown>
+          missedProblem || (
+            <WhenKnown>
+              <EmptyState icon={Inbox} text={t("inbox.empty")} hint={t("inbox.emptyHint")} />
+            </WhenKnown>
+          )
         }
       />
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  section: { paddingTop: space.sm, borderTopWidth: size.line, borderColor: color.border },
+})

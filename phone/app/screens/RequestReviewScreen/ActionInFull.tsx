@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native"
 import { ACTION_GLYPHS, Chip, IconButton, PreviewBlock, Text } from "@/components"
 import { t } from "@/i18n"
 import { layout, space } from "@/theme"
-import { aimOf, detailOf } from "@/utils/actionText"
+import { aimOf, detailOf, isCommand } from "@/utils/actionText"
 import { copyText } from "@/components/copyText"
 import { homePath, visibleLine } from "@/utils/visibleText"
 
@@ -18,7 +18,9 @@ interface Props {
 export function ActionInFull({ request, readAs }: Props) {
   const { actionType, target, moreTargets = [], preview, cwd, scene } = request
   const aim = aimOf(request)
-  const onFiles = actionType === "file_write" || actionType === "file_delete"
+  const command = isCommand(request)
+  const onFiles = actionType.startsWith("file_") && !command
+  const sentAs = command ? "shell_command" : actionType
   const paths = [target, ...moreTargets].map((path) => visibleLine(homePath(path, scene.home)))
   const body = detailOf(request)
   const addsMore = body.trim() !== ""
@@ -27,15 +29,15 @@ export function ActionInFull({ request, readAs }: Props) {
     <View style={styles.action}>
       <View style={layout.row}>
         <View style={[layout.wrap, layout.fill]}>
-          {[...new Set([actionType, readAs])].map((type) => (
+          {[...new Set([sentAs, readAs])].map((type) => (
             <Chip
               key={type}
               icon={ACTION_GLYPHS[type]}
-              tone={type === actionType ? "dim" : "danger"}
+              tone={type === sentAs ? "dim" : "danger"}
               label={t(`requests.actionType.${type}`)}
             />
           ))}
-          {(onFiles || actionType === "shell_command") && (
+          {(onFiles || command) && (
             <Text preset="caption" style={layout.shrink}>
               {t("requests.inFolder", { folder })}
             </Text>

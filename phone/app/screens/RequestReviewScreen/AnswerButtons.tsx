@@ -8,30 +8,31 @@ import { Button, Chip, Sheet, Text } from "@/components"
 import { FactLine } from "@/components/FactLine"
 import { confirmBreadth } from "@/components/rules/ruleCommands"
 import { sentenceOf } from "@/components/rules/ruleText"
-import { useSteady } from "@/hooks/useSteady"
 import { t } from "@/i18n"
 import { useAgent, useIsPro, useRuleBook } from "@/models"
 import { layout } from "@/theme"
 import { askForPro } from "@/components/askForPro"
+import { editionOf } from "@/utils/actionText"
 import { visibleLine } from "@/utils/visibleText"
 import type { AnswerProps } from "./useAnswer"
 
-export function AnswerButtons(props: AnswerProps & { reading: Review }) {
-  const { request, answering, obstacle, reading } = props
+export function AnswerButtons(props: AnswerProps & { review: Review; held: boolean }) {
+  const { request, answering, obstacle, review, held } = props
   const { id: requestId, agentId } = request
   const { given, give } = answering
   const navigation = useNavigation()
-  const name = useAgent(agentId)?.name ?? ""
+  const agent = useAgent(agentId)
   const isPro = useIsPro()
   const rulesKnown = !!useRuleBook(agentId)
-  // The second half of a double tap on Review must not land on Allow.
-  const steady = useSteady(requestId)
-  const [granting, setGranting] = useState(false)
-  const drafts = reading.proposals.map(({ draft }) => draft)
+  // The sheet closes when a trial changes the request under it.
+  const [grantingFor, setGrantingFor] = useState<string>()
+  const granting = grantingFor === editionOf(request)
+  const setGranting = (open: boolean) => setGrantingFor(open ? editionOf(request) : undefined)
+  const drafts = review.proposals.map(({ draft }) => draft)
 
   const grant = async (minutes: RuleDraft["minutes"]) => {
     setGranting(false)
-    if (!(await confirmBreadth(drafts, name))) return
+    if (!(await confirmBreadth(drafts, agent?.name ?? ""))) return
     await give({ allow: true, ruleDraft: drafts.map((draft) => ({ ...draft, minutes })) })
   }
   const openEditor = (more?: { minutes: string }) => {
@@ -39,7 +40,8 @@ export function AnswerButtons(props: AnswerProps & { reading: Review }) {
     navigation.navigate("RuleEditor", { agentId, requestId, ...more })
   }
 
-  const shared = { grow: true, disabled: !!obstacle, held: !steady || !!given }
+  // What a running trial finds would be allowed unseen.
+  const shared = { grow: true, disabled: !!obstacle || request.trial === "running", held }
   return (
     <>
       {obstacle && (
@@ -54,7 +56,7 @@ export function AnswerButtons(props: AnswerProps & { reading: Review }) {
           label={t("review.allowFor")}
           trailing={!isPro && <Chip label={t("common.pro")} />}
           busy={!!given?.ruleDraft}
-          disabled={!!obstacle || !rulesKnown}
+          disabled={shared.disabled || !rulesKnown}
           onPress={async () => setGranting(drafts.length === 0 || (await askForPro()))}
         />
       </View>
@@ -62,6 +64,7 @@ export function AnswerButtons(props: AnswerProps & { reading: Review }) {
         <Button
           {...shared}
           label={t("requests.deny")}
+          disabled={!!obstacle}
           busy={given?.allow === false}
           onPress={() => give({ allow: false })}
         />
@@ -78,13 +81,13 @@ export function AnswerButtons(props: AnswerProps & { reading: Review }) {
         title={t("review.allowFor")}
         onClose={() => setGranting(false)}
       >
-        {drafts.length === 0 ? (
-          <Text>{visibleLine(reading.noProposalReason ?? t("review.nowCovered"))}</Text>
+        {drafts.length === 0 || !agent ? (
+          <Text>{visibleLine(review.noProposalReason ?? t("review.nowCovered"))}</Text>
         ) : (
           <>
             <Text tone="dim">{t("review.grantHelp")}</Text>
             {drafts.map((draft, place) => (
-              <FactLine key={place} icon={Check} text={sentenceOf(draft, name)} />
+              <FactLine key={place} icon={Check} text={sentenceOf(draft, agent)} />
             ))}
             <View style={layout.row}>
               {GRANT_MINUTES.map((minutes) => (

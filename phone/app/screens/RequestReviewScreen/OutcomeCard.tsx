@@ -5,9 +5,9 @@ import Check from "lucide-react-native/icons/check"
 import TimerOff from "lucide-react-native/icons/timer-off"
 import Zap from "lucide-react-native/icons/zap"
 import { Button, Card, Text } from "@/components"
-import { lineOf } from "@/components/rules/ruleText"
+import { ruleName } from "@/components/rules/ruleText"
+import { useOtherDevice } from "@/hooks/useOtherDevice"
 import { t } from "@/i18n"
-import { useRuleBook } from "@/models"
 import { clockTime } from "@/utils/time"
 import { visibleText } from "@/utils/visibleText"
 
@@ -21,11 +21,20 @@ function outcomeOf({ status, closeCause, decidedBy, ruleIds }: ApprovalRequest) 
   return status === "denied" && decidedBy === "rule" ? "auto_denied" : status
 }
 
+function wordsOf(request: ApprovalRequest, device: string | undefined): string {
+  const outcome = outcomeOf(request)
+  const byOwner =
+    outcome === "allowed" || outcome === "denied" || outcome === "stopped" || outcome === "interrupted"
+  return device && byOwner
+    ? t(`review.outcomeOn.${outcome}`, { device })
+    : t(`review.outcome.${outcome}`)
+}
+
 /** What became of a request that can no longer be answered. */
 export function OutcomeCard({ request }: { request: ApprovalRequest }) {
-  const { agentId, decidedAt, note, ruleIds } = request
+  const { agentId, decidedAt, note, ruleIds, rules = [] } = request
   const navigation = useNavigation()
-  const book = useRuleBook(agentId)
+  const device = useOtherDevice(request.device)
   const status = request.status === "pending" ? "expired" : request.status
   return (
     <Card
@@ -35,17 +44,15 @@ export function OutcomeCard({ request }: { request: ApprovalRequest }) {
       title={t(`requests.obstacle.${status === "expired" ? "expired" : "decided"}`)}
       aside={decidedAt && clockTime(decidedAt)}
     >
-      <Text role="status">{t(`review.outcome.${outcomeOf(request)}`)}</Text>
+      <Text role="status">{wordsOf(request, device)}</Text>
       {!!note && <Text tone="dim">{t("review.note", { note: visibleText(note) })}</Text>}
-      {book &&
-        ruleIds.map((ruleId) => {
-          const rule = book.byId[ruleId]
-          const label = rule
-            ? t(`review.partRule.${rule.effect}`, { pattern: lineOf(rule.pattern) })
-            : t("review.deletedRule")
-          const open = () => navigation.navigate("RuleDetail", { agentId, ruleId })
-          return <Button key={ruleId} label={label} onPress={open} />
-        })}
+      {ruleIds.map((ruleId) => {
+        // As it stood then. A request of the last release did not record that.
+        const rule = rules.find(({ id }) => id === ruleId)
+        const open = () => navigation.navigate("RuleDetail", { agentId, ruleId })
+        const label = rule ? t("review.rule", { pattern: ruleName(rule) }) : t("review.unnamedRule")
+        return <Button key={ruleId} label={label} onPress={open} />
+      })}
     </Card>
   )
 }

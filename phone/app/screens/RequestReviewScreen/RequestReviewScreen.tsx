@@ -1,55 +1,33 @@
 import type { ApprovalRequest } from "@reins/protocol"
-import { review, RuleIndex } from "@reins/rules"
-import { useMemo, useState } from "react"
-import { Countdown, LoadingState, ProblemState, Screen, Tappable, Text } from "@/components"
-import { useOpenedRequest } from "@/hooks/useOpenedRequest"
-import { t } from "@/i18n"
+import MessageSquare from "lucide-react-native/icons/message-square"
+import { useState } from "react"
+import { Button, Countdown, LoadingState, ProblemState, Screen } from "@/components"
 import { useObstacle } from "@/hooks/useObstacle"
-import { useAgent, useHost, useRuleBook } from "@/models"
+import { useOpenedRequest } from "@/hooks/useOpenedRequest"
+import { useReview } from "@/hooks/useReview"
+import { useSteady } from "@/hooks/useSteady"
+import { t } from "@/i18n"
+import { useAgent, useHost } from "@/models"
 import type { ScreenPropsOf } from "@/routes"
-import { relayClock } from "@/services/socket"
-import { space } from "@/theme"
+import { editionOf } from "@/utils/actionText"
 import { dayAndTime } from "@/utils/time"
-import { visibleLine } from "@/utils/visibleText"
-import { ActionInFull } from "./ActionInFull"
 import { AnswerButtons } from "./AnswerButtons"
-import { DenyWithNote } from "./DenyWithNote"
-import { OutcomeCard } from "./OutcomeCard"
-import { RiskCard } from "./RiskCard"
+import { NoteSheet } from "./NoteSheet"
+import { ChangesBody, listsChanges, WordsBody } from "./ReviewBody"
 import { useAnswer } from "./useAnswer"
-import { WhyCard } from "./WhyCard"
-
-const SUMMARY_LINES = 2
-const ONE_LINER = /^.{0,160}$/
-
-const isOneLiner = ({ target, moreTargets, preview }: ApprovalRequest) =>
-  ONE_LINER.test(target) && ONE_LINER.test(preview.body) && !moreTargets?.length
-
-/** The agent's own words, quoted, and kept short so that they cannot crowd out the action. */
-function Summary({ text }: { text: string }) {
-  const [whole, setWhole] = useState(false)
-  return (
-    <Tappable aria-expanded={whole} hitSlop={space.sm} onPress={() => setWhole(!whole)}>
-      <Text preset="strong" numberOfLines={whole ? undefined : SUMMARY_LINES}>
-        {t("review.summary", { summary: visibleLine(text) })}
-      </Text>
-    </Tappable>
-  )
-}
 
 function Review({ request }: { request: ApprovalRequest }) {
   const agent = useAgent(request.agentId)
   const host = useHost(agent?.hostId)
-  const book = useRuleBook(request.agentId)
-  const obstacle = useObstacle(request)
+  const review = useReview(request)
   const answering = useAnswer(request)
-  const reading = useMemo(
-    () =>
-      review(book?.index ?? new RuleIndex(), request, { ...request.scene, now: relayClock.now() }),
-    [book, request],
-  )
+  const found = useObstacle(request)
+  const obstacle = answering.given ? null : found
+  // Neither the second half of a double tap on Review, nor a tap as a trial ends, lands on Allow.
+  const steady = useSteady(editionOf(request))
+  const [noting, setNoting] = useState(false)
 
-  const closed = (obstacle === "decided" || obstacle === "expired") && !answering.given
+  const closed = obstacle === "decided" || obstacle === "expired"
   const name = agent?.name
   const header = {
     leave: "close" as const,
@@ -66,20 +44,28 @@ function Review({ request }: { request: ApprovalRequest }) {
       </>
     ),
   }
-  const answers = { request, answering, obstacle: answering.given ? null : obstacle }
-  // A long action must not push its own risk out of sight.
-  const riskFirst = reading.risks.length > 0 && !isOneLiner(request)
-  const summary = request.summary.trim()
-
+  const answers = { request, answering, obstacle }
+  const tappable = { disabled: !!obstacle, held: !steady || !!answering.given }
+  const footer = !closed && (
+    <>
+      <AnswerButtons {...answers} review={review} held={tappable.held} />
+      <NoteSheet {...answers} name={name ?? ""} open={noting} onClose={() => setNoting(false)} />
+    </>
+  )
+  const denyWithNote = (
+    <Button
+      {...tappable}
+      preset="link"
+      icon={MessageSquare}
+      label={t("review.denyWithNote")}
+      onPress={() => setNoting(true)}
+    />
+  )
+  const listed = listsChanges(request)
+  const Body = listed ? ChangesBody : WordsBody
   return (
-    <Screen header={header} footer={!closed && <AnswerButtons {...answers} reading={reading} />}>
-      {closed && <OutcomeCard request={request} />}
-      {!request.target.trim().startsWith(summary) && <Summary text={summary} />}
-      {riskFirst && <RiskCard risks={reading.risks} />}
-      <ActionInFull request={request} readAs={reading.actionType} />
-      {!riskFirst && <RiskCard risks={reading.risks} />}
-      {!closed && <WhyCard agentId={request.agentId} reading={reading} book={book} />}
-      {!closed && <DenyWithNote {...answers} name={name ?? ""} />}
+    <Screen preset={listed ? "fixed" : "scroll"} header={header} footer={footer}>
+      <Body {...{ request, review, closed, tappable, denyWithNote }} />
     </Screen>
   )
 }

@@ -1,25 +1,22 @@
-import type { Risk, RiskKind } from "@reins/rules"
-import Shield from "lucide-react-native/icons/shield"
-import TriangleAlert from "lucide-react-native/icons/triangle-alert"
+import type { ApprovalRequest } from "@reins/protocol"
+import type { Review } from "@reins/rules"
 import { Card, Text } from "@/components"
+import { Consequences } from "@/components/requests/Consequences"
 import { t } from "@/i18n"
-import { visibleLine } from "@/utils/visibleText"
+import { isCommand } from "@/utils/actionText"
 
-const EVERYDAY: RiskKind[] = ["writes_outside", "sends_data"]
+/** How far a finding of no risk can be trusted. */
+function basisOf(request: ApprovalRequest) {
+  const { scene, changes } = request
+  if (scene.sandbox && (changes || !isCommand(request))) return "known"
+  return scene.sandbox === "overlay" ? "sandboxed" : "unconfined"
+}
 
-export function RiskCard({ risks }: { risks: Risk[] }) {
-  const grave = risks.some(({ kind }) => !EVERYDAY.includes(kind))
+export function RiskCard({ request, review }: { request: ApprovalRequest; review: Review }) {
   return (
-    <Card
-      testID="risk"
-      icon={risks.length > 0 ? TriangleAlert : Shield}
-      tone={grave ? "danger" : "plain"}
-      title={t("review.risk")}
-    >
-      {risks.map(({ kind, text }) => (
-        <Text key={kind}>{visibleLine(text)}</Text>
-      ))}
-      {risks.length === 0 && <Text tone="dim">{t("review.noRisk")}</Text>}
+    <Card testID="risk" eyebrow={t("review.risk")}>
+      {review.risks.length === 0 && <Text tone="dim">{t(`review.noRisk.${basisOf(request)}`)}</Text>}
+      <Consequences request={request} review={review} />
     </Card>
   )
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native"
-import { APPROVED_EACH_TIME, type Rule } from "@reins/protocol"
+import type { Rule } from "@reins/protocol"
 import type { Review, VerdictPart } from "@reins/rules"
 import Ban from "lucide-react-native/icons/ban"
 import Check from "lucide-react-native/icons/check"
@@ -8,57 +8,55 @@ import { useState } from "react"
 import { StyleSheet, View } from "react-native"
 import { Button, Card, Tappable, Text } from "@/components"
 import { FactLine } from "@/components/FactLine"
-import { lineOf } from "@/components/rules/ruleText"
+import { lineOf, ruleName } from "@/components/rules/ruleText"
 import { t } from "@/i18n"
-import type { RuleBook } from "@/models"
+import { useRuleBook } from "@/models"
 import { size, space } from "@/theme"
 import { visibleLine } from "@/utils/visibleText"
 
 const PARTS_AT_A_TIME = 12
 const GLYPHS = { allow: Check, ask: Hand, deny: Ban }
 
-function verdictWord({ verdict, reason }: VerdictPart, rule: Rule | undefined): string {
-  if (rule) return t(`review.partRule.${rule.effect}`, { pattern: lineOf(rule.pattern) })
-  if (verdict === "allow") return t("review.free")
-  return reason === APPROVED_EACH_TIME ? "" : t("review.noRule")
-}
-
 function Part({ part, rule }: { part: VerdictPart; rule: Rule | undefined }) {
-  const { text, actionType, verdict, reason } = part
-  // A reason that ends with the part itself only repeats the line above it.
-  const saysMore = verdict !== "allow" && !reason.endsWith(text) && !reason.endsWith("…")
+  const { text, actionType, verdict } = part
+  const word = rule
+    ? t(`review.partRule.${rule.effect}`, { pattern: ruleName(rule) })
+    : t(verdict === "allow" ? "review.free" : "review.noRule")
   return (
     <FactLine
       icon={GLYPHS[verdict]}
       tone={verdict === "allow" ? "dim" : "plain"}
       text={t(`review.part.${actionType}`, { text: lineOf(text) })}
       lines={2}
-      aside={rule && saysMore ? undefined : verdictWord(part, rule)}
-    >
-      {saysMore && <Text preset="caption">{visibleLine(reason)}</Text>}
-    </FactLine>
+      aside={word}
+    />
   )
 }
 
-interface Props {
-  agentId: string
-  reading: Review
-  book: RuleBook | undefined
-}
-
-/** Each thing the request will do, and what the rules say of it. Those that ask come first. */
-export function WhyCard({ agentId, reading: { parts, verdict }, book }: Props) {
+/** The reasons in words. The parts are listed only when a rule has something to say of one. */
+export function WhyCard({ agentId, review }: { agentId: string; review: Review }) {
+  const { parts, verdict, why } = review
   const navigation = useNavigation()
+  const book = useRuleBook(agentId)
   const [limit, setLimit] = useState(PARTS_AT_A_TIME)
-  const asking = parts.filter((part) => part.verdict !== "allow")
-  const ordered = book ? [...asking, ...parts.filter((part) => part.verdict === "allow")] : []
+  if (!book || verdict !== "ask") {
+    return (
+      <Card testID="why" eyebrow={t("review.why")}>
+        <Text tone="dim">{t(book ? "review.nowCovered" : "review.whyUnknown")}</Text>
+      </Card>
+    )
+  }
+  const ordered = parts.some(({ ruleIds }) => ruleIds.length > 0)
+    ? [...parts].sort((a, b) => Number(a.verdict === "allow") - Number(b.verdict === "allow"))
+    : []
   const hidden = Math.min(ordered.length - limit, limit)
   return (
-    <Card testID="why" title={t("review.why")}>
-      {!book && <Text tone="dim">{t("review.whyUnknown")}</Text>}
-      {book && verdict !== "ask" && <Text tone="dim">{t("review.nowCovered")}</Text>}
+    <Card testID="why" eyebrow={t("review.why")}>
+      {why.slice(0, PARTS_AT_A_TIME).map((reason) => (
+        <Text key={reason}>{visibleLine(reason)}</Text>
+      ))}
       {ordered.slice(0, limit).map((part, place) => {
-        const rule = book?.byId[part.ruleIds[0] ?? ""]
+        const rule = book.byId[part.ruleIds[0] ?? ""]
         const open = (ruleId: string) => navigation.navigate("RuleDetail", { agentId, ruleId })
         return rule ? (
           <Tappable key={place} testID="part" onPress={() => open(rule.id)} style={styles.link}>

@@ -18,7 +18,7 @@ import { FactLine } from "@/components/FactLine"
 import { deleteWithUndo, undoDelete } from "@/components/rules/ruleCommands"
 import { RuleFacts } from "@/components/rules/RuleFacts"
 import { HostBehind, RulesMissing } from "@/components/rules/RuleNotices"
-import { lineOf, pinNoteOf, sentenceOf } from "@/components/rules/ruleText"
+import { leavesSandbox, lineOf, pinNoteOf, sentenceOf } from "@/components/rules/ruleText"
 import { usePastRequests } from "@/hooks/usePastRequests"
 import { t } from "@/i18n"
 import { useAgent, useAgentRules, useOnline } from "@/models"
@@ -30,17 +30,18 @@ import { homePath } from "@/utils/visibleText"
 function RuleInFull({ rule, agent }: { rule: Rule; agent: Agent }) {
   const pinNote = pinNoteOf([rule], agent.home)
   return (
-    <>
-      <PreviewBlock preview={{ kind: "command", body: rule.pattern }} />
       <Card testID="rule-detail">
-        <Text>{sentenceOf(rule, agent.name)}</Text>
+        <Text preset="heading" tone={leavesSandbox(rule) ? "danger" : "plain"}>{sentenceOf(rule, agent)}</Text>
+        <PreviewBlock preview={{ kind: "command", body: rule.pattern }} />
         {!!pinNote && <Text>{pinNote}</Text>}
         <RuleFacts rule={rule} />
         <Text preset="caption">
           {t("rules.detail.created", { time: dayAndTime(rule.createdAt) })}
         </Text>
+        {rule.device && (
+          <Text preset="caption">{t("rules.detail.savedOn", { device: lineOf(rule.device.name) })}</Text>
+        )}
       </Card>
-    </>
   )
 }
 

@@ -3,7 +3,7 @@ import { Chip } from "@/components"
 import { ChoiceRow } from "@/components/rules/ChoiceRow"
 import { lineOf } from "@/components/rules/ruleText"
 import { t } from "@/i18n"
-import { entryOf, foldersIn, type Entry } from "./ruleForm"
+import { entryOf, linesIn, type Entry } from "./ruleForm"
 
 const LABEL_CHARS = 24
 
@@ -23,16 +23,16 @@ interface Props {
 export function BreadthChoice({ choices, entry, onChange }: Props) {
   const confined = choices.some(({ draft }) => draft.within)
   const options = choices.flatMap(({ breadth, draft }, place) => {
-    const { pattern, within } = entryOf(draft)
+    const { pattern, multiline, within } = entryOf(draft)
     const repeats = choices.slice(0, place).some((other) => other.draft.pattern === pattern)
     if (repeats && !confined) return []
     const short = labelOf(pattern)
     const wording = repeats ? t("rules.editor.anywhere", { pattern: short }) : short
-    const sameReach = !confined || (within === "") === (foldersIn(entry.within).length === 0)
+    const sameReach = !confined || (within === "") === (linesIn(entry.within).length === 0)
     return {
       label: breadth === "exact" ? t("rules.editor.exactly") : wording,
       selected: pattern === entry.pattern.trim() && sameReach,
-      onPress: () => onChange(confined ? { pattern, within } : { pattern }),
+      onPress: () => onChange(confined ? { pattern, multiline, within } : { pattern, multiline }),
     }
   })
   if (options.length < 2) return null

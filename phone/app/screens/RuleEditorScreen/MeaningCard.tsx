@@ -1,15 +1,16 @@
-import type { ApprovalRequest, RuleDraft } from "@reins/protocol"
+import { protocolNeededBy, type ApprovalRequest, type RuleDraft } from "@reins/protocol"
 import { judge, RuleIndex, runsAnything, withScriptPins } from "@reins/rules"
 import Check from "lucide-react-native/icons/check"
 import Hand from "lucide-react-native/icons/hand"
+import RefreshCw from "lucide-react-native/icons/refresh-cw"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import { useMemo } from "react"
 import { View } from "react-native"
 import { Card, Text } from "@/components"
 import { FactLine } from "@/components/FactLine"
-import { lineOf, pinNoteOf, sentenceOf } from "@/components/rules/ruleText"
+import { leavesSandbox, lineOf, pinNoteOf, sentenceOf } from "@/components/rules/ruleText"
 import { t } from "@/i18n"
-import { rulesInPlay, type RuleBook } from "@/models"
+import { rulesInPlay, useHost, type RuleBook } from "@/models"
 import { relayClock } from "@/services/socket"
 import { homePath, visibleLine } from "@/utils/visibleText"
 import type { Subject } from "./ruleForm"
@@ -37,7 +38,7 @@ function Coverage({ book, request, drafts }: CoverProps) {
         <Text preset="caption" numberOfLines={covers ? 1 : undefined}>
           {covers
             ? lineOf(homePath(request.target, request.scene.home))
-            : t("rules.editor.missesHelp", { reason: visibleLine(reason) })}
+            : request.status === "pending" ? t("rules.editor.missesHelp", { reason: visibleLine(reason) }) : visibleLine(reason)}
         </Text>
       </FactLine>
     </View>
@@ -53,21 +54,19 @@ export function MeaningCard({ subject, drafts }: { subject: Subject; drafts: Rul
     [drafts, request],
   )
   const pinNote = pinNoteOf(pinned, agent.home)
-  const openEnded = drafts.some(
-    ({ actionType, effect, pattern }) =>
-      actionType === "shell_command" && effect === "allow" && pattern.includes("*"),
-  )
+  const warning = drafts.some(leavesSandbox) ? "unconfined" : drafts.some(runsAnything) && "anything"
+  const host = useHost(agent.hostId)
+  const outdated = host && drafts.some((draft) => protocolNeededBy(draft) > (host.protocol ?? 1))
   return (
     <Card testID="meaning">
       {drafts.map((draft, place) => (
-        <Text key={place}>{sentenceOf(draft, name)}</Text>
+        <Text key={place}>{sentenceOf(draft, agent)}</Text>
       ))}
       {!!pinNote && <Text preset="caption">{pinNote}</Text>}
-      {drafts.some(runsAnything) ? (
-        <FactLine icon={TriangleAlert} tone="danger" text={t("rules.anything.warning", { name })} />
-      ) : (
-        openEnded && <Text preset="caption">{t("rules.editor.deletesAsk")}</Text>
+      {warning && (
+        <FactLine icon={TriangleAlert} tone="danger" text={t(`rules.${warning}.warning`, { name })} />
       )}
+      {outdated && <FactLine icon={RefreshCw} text={t("rules.needsUpdate", { host: host.name })} />}
       {request && <Coverage book={book} request={request} drafts={pinned} />}
     </Card>
   )

@@ -1,53 +1,27 @@
 import { zodResolver } from "@hookform/resolvers/zod"
-import type { ApprovalRequest } from "@reins/protocol"
-import { refusalOf, type Proposal } from "@reins/rules"
+import type { Rule } from "@reins/protocol"
+import type { Proposal } from "@reins/rules"
 import { useDeferredValue, useMemo } from "react"
 import { FormProvider, useFieldArray, useForm, useWatch } from "react-hook-form"
-import { Button, Screen, Text } from "@/components"
+import { Button, Card, Screen, Text } from "@/components"
 import { t } from "@/i18n"
-import { useObstacle } from "@/hooks/useObstacle"
-import { useOnline } from "@/models"
+import { sentenceOf } from "@/components/rules/ruleText"
+import { useOtherDevice } from "@/hooks/useOtherDevice"
 import { DryRunCard } from "./DryRunCard"
 import { LastsChoice } from "./LastsChoice"
 import { MeaningCard } from "./MeaningCard"
 import { RuleFields } from "./RuleFields"
 import {
-  draftOf,
+  draftsOf,
   entryOf,
   isComplete,
+  refusalIn,
   ruleFormSchema,
   type RuleForm,
   type Subject,
 } from "./ruleForm"
-import { useSaving } from "./useSaving"
-
-interface SaveProps {
-  label: string
-  busy: boolean
-  refused: boolean
-  /** Why it cannot be saved now. */
-  hindrance?: string
-  onPress: () => void
-}
-
-function SaveButton({ hindrance, refused, ...button }: SaveProps) {
-  const why = !button.busy && hindrance
-  return (
-    <>
-      {!!why && (
-        <Text preset="caption" role="status" centred>
-          {why}
-        </Text>
-      )}
-      <Button preset="primary" disabled={refused || !!why} {...button} />
-    </>
-  )
-}
-
-function SaveAndAllow({ request, ...button }: SaveProps & { request: ApprovalRequest }) {
-  const obstacle = useObstacle(request)
-  return <SaveButton {...button} hindrance={obstacle ? t(`requests.obstacle.${obstacle}`) : ""} />
-}
+import { SaveButton } from "./SaveButton"
+import { useSaving, type SaveKind } from "./useSaving"
 
 function titleOf({ request, rule }: Subject, lasts: RuleForm["lasts"]): string {
   if (!request) return t(rule ? "rules.editor.edit" : "rules.add")
@@ -60,11 +34,14 @@ interface Props {
   opening: RuleForm
   /** One for each entry of `opening`, when it came from a request. */
   proposals: Proposal[]
+  /** The rule as it is now, when that is no longer the one that the form was opened on. */
+  newer?: Rule
+  onReopen: () => void
 }
 
-export function RuleEditor({ subject, opening, proposals }: Props) {
+export function RuleEditor({ subject, opening, proposals, newer, onReopen }: Props) {
   const { agent, request, rule } = subject
-  const online = useOnline()
+  const device = useOtherDevice(newer?.device)
   const form = useForm({ resolver: zodResolver(ruleFormSchema), defaultValues: opening })
   const { control, formState } = form
   const { fields, append, remove } = useFieldArray({ control, name: "entries" })
@@ -74,20 +51,25 @@ export function RuleEditor({ subject, opening, proposals }: Props) {
   // Judging follows the typing, and never holds it up.
   const settled = useDeferredValue(entries)
   const drafts = useMemo(
-    () => settled.filter(isComplete).map((entry) => draftOf(entry, lasts)),
+    () => settled.filter(isComplete).flatMap((entry) => draftsOf(entry, lasts)),
     [settled, lasts],
   )
-  const refused = entries.some(refusalOf)
+  const typed = entries.flatMap((entry) => draftsOf(entry))
+  const refused = entries.some(refusalIn)
 
-  const button = { busy, refused, onPress: () => form.handleSubmit(save)() }
+  const submit = (kind: SaveKind) =>
+    form.handleSubmit((values) => {
+      const all = values.entries.flatMap((entry) => draftsOf(entry, values.lasts))
+      return save(all, kind, values.lasts === "kept")
+    })()
   const count = entries.length
-  const footer = request ? (
-    <SaveAndAllow {...button} request={request} label={t("rules.editor.saveAndAllow", { count })} />
-  ) : (
+  const footer = (
     <SaveButton
-      {...button}
-      label={t("rules.editor.save", { count })}
-      hindrance={online ? "" : t("rules.editor.offline")}
+      subject={subject}
+      labelOf={(kind) => t(`rules.editor.${kind}`, { count: Math.max(count, typed.length) })}
+      busy={busy}
+      refused={refused || (!!newer && !busy)}
+      onSave={submit}
     />
   )
   const subtitle = t("rules.editor.onlyFor", { name: agent.name })
@@ -95,11 +77,22 @@ export function RuleEditor({ subject, opening, proposals }: Props) {
   return (
     <FormProvider {...form}>
       <Screen header={{ title: titleOf(subject, lasts), subtitle, leave: "close" }} footer={footer}>
+        {newer && !busy && (
+          <Card
+            testID="stale"
+            attention
+            title={device ? t("rules.editor.staleOn", { device }) : t("rules.editor.stale")}
+          >
+            <Text>{sentenceOf(newer, agent)}</Text>
+            <Button label={t("rules.editor.reopen")} onPress={onReopen} />
+          </Card>
+        )}
         {fields.map(({ id, origin }, place) => {
           const isException = origin === undefined
           return (
             <RuleFields
               key={id}
+              agent={agent}
               place={place}
               numbered={count > 1}
               open={!request && !isException}

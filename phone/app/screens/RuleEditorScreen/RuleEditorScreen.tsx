@@ -1,5 +1,5 @@
-import { actionTypeSchema, APPROVED_EACH_TIME, GRANT_MINUTES } from "@reins/protocol"
-import { review } from "@reins/rules"
+import { actionTypeSchema, APPROVED_EACH_TIME, GRANT_MINUTES, type Rule } from "@reins/protocol"
+import { isRuleActive, review } from "@reins/rules"
 import Hand from "lucide-react-native/icons/hand"
 import SearchX from "lucide-react-native/icons/search-x"
 import { useState } from "react"
@@ -11,10 +11,14 @@ import { useAgent, useRuleBook } from "@/models"
 import type { ScreenPropsOf } from "@/routes"
 import { relayClock } from "@/services/socket"
 import { visibleLine } from "@/utils/visibleText"
+import { ChoiceEditor } from "./ChoiceEditor"
 import { RuleEditor } from "./RuleEditor"
 import { entryOf, type RuleForm, type Subject } from "./ruleForm"
 
 type Params = ScreenPropsOf<"RuleEditor">["route"]["params"]
+
+/** Saving a grant that has expired starts it again. */
+const endOf = (grant: Rule) => (isRuleActive(grant, relayClock.now()) ? "kept" : GRANT_MINUTES[0])
 
 function openingFor({ book, request, rule }: Subject, params: Params) {
   const reading =
@@ -27,17 +31,37 @@ function openingFor({ book, request, rule }: Subject, params: Params) {
   const minutes = GRANT_MINUTES.find((span) => String(span) === params.minutes)
   const values: RuleForm = {
     entries: drafts.map(entryOf),
-    lasts: rule?.expiresAt ? "kept" : (minutes ?? "always"),
+    lasts: rule?.expiresAt ? endOf(rule) : (minutes ?? "always"),
   }
-  return { values, reading }
+  return { values, reading, rule }
+}
+
+interface OpenedProps {
+  subject: Subject
+  props: ScreenPropsOf<"RuleEditor">
+  onReopen: () => void
 }
 
 /** The form starts from the rules as they were on opening, and is not reset under the owner. */
-function Opened({ subject, props }: { subject: Subject; props: ScreenPropsOf<"RuleEditor"> }) {
+function Opened({ subject, props, onReopen }: OpenedProps) {
   const { route, navigation } = props
-  const [{ values, reading }] = useState(() => openingFor(subject, route.params))
+  const [{ values, reading, rule }] = useState(() => openingFor(subject, route.params))
+  const [byHand, setByHand] = useState(!!route.params.minutes)
+  const proposals = reading?.proposals ?? []
+  if (reading?.offersChoice && !byHand) {
+    const proposed = proposals.map(({ draft }) => draft)
+    return <ChoiceEditor {...{ subject, proposed }} onEditRules={() => setByHand(true)} />
+  }
   if (values.entries.length > 0) {
-    return <RuleEditor subject={subject} opening={values} proposals={reading?.proposals ?? []} />
+    return (
+      <RuleEditor
+        subject={{ ...subject, rule }}
+        opening={values}
+        proposals={proposals}
+        newer={subject.rule?.version === rule?.version ? undefined : subject.rule}
+        onReopen={onReopen}
+      />
+    )
   }
   const reason = reading?.noProposalReason ?? t("review.nowCovered")
   const eachTime = reason === APPROVED_EACH_TIME
@@ -62,14 +86,16 @@ export function RuleEditorScreen(props: ScreenPropsOf<"RuleEditor">) {
   const book = useRuleBook(agentId)
   const rule = book?.byId[ruleId ?? ""]
 
+  const [openings, setOpenings] = useState(0)
+
   const obstacle = () => {
     if (!agent || !book) return <RulesMissing agentId={agentId} />
     if (ruleId) return <EmptyState icon={SearchX} text={t("rules.detail.gone")} />
     return problem ? <ProblemState problem={problem} onRetry={retry} /> : <LoadingState />
   }
   if (agent && book && (request || !requestId) && (rule || !ruleId)) {
-    const key = `${agentId} ${requestId} ${ruleId}`
-    return <Opened key={key} subject={{ agent, book, request, rule }} props={props} />
+    const key = `${agentId} ${requestId} ${ruleId} ${openings}`
+    return <Opened key={key} subject={{ agent, book, request, rule }} props={props} onReopen={() => setOpenings(openings + 1)} />
   }
   return <Screen header={{ title: t("rules.detail.title"), leave: "close" }}>{obstacle()}</Screen>
 }

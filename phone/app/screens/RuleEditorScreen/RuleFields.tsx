@@ -1,5 +1,5 @@
-import { ACTION_TYPES, effectSchema } from "@reins/protocol"
-import { refusalOf, type Proposal } from "@reins/rules"
+import { ACTION_TYPES, effectSchema, type Agent } from "@reins/protocol"
+import type { Proposal } from "@reins/rules"
 import Folder from "lucide-react-native/icons/folder"
 import Hand from "lucide-react-native/icons/hand"
 import X from "lucide-react-native/icons/x"
@@ -13,7 +13,8 @@ import { lineOf } from "@/components/rules/ruleText"
 import { t } from "@/i18n"
 import { color, layout, size, space } from "@/theme"
 import { BreadthChoice } from "./BreadthChoice"
-import { type Entry, type RuleForm } from "./ruleForm"
+import { TrialChoice, UnconfinedSwitch } from "./CommandReach"
+import { isTrial, refusalIn, type Entry, type RuleForm } from "./ruleForm"
 
 const METHODS = ["GET", "HEAD", "POST", "PUT", "PATCH", "DELETE"]
 const FIELD = { characterWidth: 9.6, margins: 2 * (space.md + space.sm + size.line), lines: 8 }
@@ -34,6 +35,7 @@ function useLinesFor() {
 }
 
 interface Props {
+  agent: Agent
   place: number
   numbered: boolean
   /** Lets the owner choose the action type and effect, which a request has already fixed. */
@@ -43,16 +45,19 @@ interface Props {
   onRemove?: () => void
 }
 
-export function RuleFields({ place, numbered, open, autoFocus, choices, onRemove }: Props) {
+export function RuleFields(props: Props) {
+  const { agent, place, numbered, open, autoFocus, choices, onRemove } = props
   const { control, setValue, getValues, formState } = useFormContext<RuleForm>()
   const name = `entries.${place}` as const
   const entry = useWatch({ control, name }) ?? getValues(name)
   const { actionType, effect, pattern, within, methods } = entry
   const [foldersShown, setFoldersShown] = useState(false)
   if (within !== "" && !foldersShown) setFoldersShown(true)
+  const [wasUnconfined] = useState(entry.unconfined)
   const linesFor = useLinesFor()
   const isException = entry.origin === undefined
-  const refusal = refusalOf(entry)
+  const refusal = refusalIn(entry)
+  const trial = isTrial(entry)
 
   const change = (fields: Partial<Entry>) =>
     setValue(
@@ -111,8 +116,9 @@ export function RuleFields({ place, numbered, open, autoFocus, choices, onRemove
           )}
         </View>
       )}
+      {(open || trial) && <TrialChoice agent={agent} entry={entry} onChange={change} />}
       {refusal && <Banner icon={Hand} tone="danger" text={refusal} />}
-      <FormField
+      {!trial && <FormField
         control={control}
         name={`${name}.pattern`}
         label={numbered ? t("rules.editor.numbered", { n: place + 1 }) : t("rules.editor.pattern")}
@@ -122,16 +128,15 @@ export function RuleFields({ place, numbered, open, autoFocus, choices, onRemove
         blurOnSubmit
         autoFocus={autoFocus}
         numberOfLines={linesFor(pattern)}
-      />
+      />}
       <View>
-        <BreadthChoice choices={choices} entry={entry} onChange={change} />
+        {!trial && <BreadthChoice choices={choices} entry={entry} onChange={change} />}
         {actionType === "shell_command" && !foldersShown && !isException && (
           <Button
-            preset="quiet"
+            preset="link"
             icon={Folder}
             label={t("rules.editor.limitFolders")}
             onPress={() => setFoldersShown(true)}
-            style={styles.opener}
           />
         )}
       </View>
@@ -139,13 +144,14 @@ export function RuleFields({ place, numbered, open, autoFocus, choices, onRemove
         <FormField
           control={control}
           name={`${name}.within`}
-          label={t("rules.editor.within")}
-          hint={t("rules.editor.withinHint")}
+          label={t(trial ? "rules.editor.trialFolders" : "rules.editor.within")}
+          hint={t(trial ? "rules.editor.trialFoldersHint" : "rules.editor.withinHint")}
           verbatim
           multiline
           numberOfLines={linesFor(within)}
         />
       )}
+      {(open || wasUnconfined) && <UnconfinedSwitch agent={agent} entry={entry} onChange={change} />}
       {actionType === "network_call" && (
         <ChoiceRow label={t("rules.editor.methods")}>
           <Chip
@@ -170,5 +176,4 @@ export function RuleFields({ place, numbered, open, autoFocus, choices, onRemove
 const styles = StyleSheet.create({
   further: { paddingTop: space.md, borderTopWidth: size.line, borderColor: color.border },
   remove: { marginLeft: "auto", marginVertical: -space.xs },
-  opener: { alignSelf: "flex-start", paddingHorizontal: 0 },
 })

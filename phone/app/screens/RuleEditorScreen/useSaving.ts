@@ -1,26 +1,59 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native"
+import type { Rule, RuleDraft } from "@reins/protocol"
+import { withScriptPins } from "@reins/rules"
 import { useEffect, useState } from "react"
 import { askToConfirm, showProblem, showToast } from "@/components"
+import { sendAnswer } from "@/components/requests/sendAnswer"
+import { canTryAgain, tryAgain } from "@/components/requests/tryAgain"
 import { confirmBreadth } from "@/components/rules/ruleCommands"
 import { t } from "@/i18n"
-import { decide, editRule, saveRules } from "@/models"
+import { editRule, saveRules } from "@/models"
 import type { ScreenPropsOf } from "@/routes"
 import type { Outcome } from "@/services/api"
-import { draftOf, type RuleForm, type Subject } from "./ruleForm"
+import { haptic } from "@/services/haptics"
+import type { Subject } from "./ruleForm"
 
-async function store(subject: Subject, { entries, lasts }: RuleForm): Promise<Outcome<unknown>> {
-  const { agent, request, rule } = subject
-  const drafts = entries.map((entry) => draftOf(entry, lasts))
-  if (request) return decide(request.id, { allow: true, ruleDraft: drafts })
-  const [edited, ...exceptions] = drafts
-  if (!rule || !edited) return saveRules(agent.id, drafts)
-  // Exceptions go first, so that a failure never leaves the wider rule without them.
-  const guarded = exceptions.length > 0 && (await saveRules(agent.id, exceptions))
-  if (guarded && !guarded.ok) return guarded
-  return editRule(rule.id, lasts === "always" ? { ...edited, minutes: null } : edited)
+/** What the button that was tapped said that it would do. */
+export type SaveKind = "save" | "saveAndAllow" | "saveAndRetry"
+
+export function saveKindOf({ agent, request }: Subject, closed: boolean): SaveKind {
+  if (!request) return "save"
+  if (!closed) return "saveAndAllow"
+  return request.missed && canTryAgain(agent) ? "saveAndRetry" : "save"
 }
 
-/** Saves the form and leaves. Leaving a changed form in any other way takes a question. */
+function succeeded(outcome: Outcome<unknown>): boolean {
+  if (outcome.ok) haptic("done")
+  else showProblem(outcome.problem)
+  return outcome.ok
+}
+
+async function edit(rule: Rule, [edited, ...others]: RuleDraft[], keepEnd: boolean) {
+  // Exceptions go first, so that a failure never leaves the wider rule without them.
+  const added = others.length > 0 && (await saveRules(rule.agentId, others))
+  if (added && !added.ok) return added
+  return editRule(rule.id, {
+    trial: false,
+    unconfined: false,
+    ...(!keepEnd && { minutes: null }),
+    ...edited,
+    ifVersion: rule.version,
+  })
+}
+
+async function store(subject: Subject, drafts: RuleDraft[], kind: SaveKind, keepEnd: boolean) {
+  const { agent, request, rule } = subject
+  if (rule) return succeeded(await edit(rule, drafts, keepEnd))
+  if (!request) return succeeded(await saveRules(agent.id, drafts))
+  if (kind === "saveAndAllow") return sendAnswer(request, { allow: true, ruleDraft: drafts })
+  const pinned = drafts.map((draft) => withScriptPins(draft, request, request.scene))
+  if (!succeeded(await saveRules(agent.id, pinned))) return false
+  showToast({ text: t("rules.added", { name: agent.name, count: drafts.length }) })
+  if (kind === "saveAndRetry") await tryAgain(request, agent)
+  return true
+}
+
+/** Saves and leaves. Leaving a changed form in any other way takes a question. */
 export function useSaving(subject: Subject, changed: boolean) {
   const navigation = useNavigation<ScreenPropsOf<"RuleEditor">["navigation"]>()
   const [stage, setStage] = useState<"editing" | "saving" | "saved">("editing")
@@ -41,15 +74,11 @@ export function useSaving(subject: Subject, changed: boolean) {
     navigation.pop(overReview ? 2 : 1)
   }, [stage, navigation])
 
-  const save = async (values: RuleForm) => {
-    const { name } = subject.agent
-    const drafts = values.entries.map((entry) => draftOf(entry))
-    if (!(await confirmBreadth(drafts, name))) return
+  /** `keepEnd` leaves an edited grant to end when it would have. */
+  const save = async (drafts: RuleDraft[], kind: SaveKind, keepEnd = false) => {
+    if (!(await confirmBreadth(drafts, subject.agent.name))) return
     setStage("saving")
-    const outcome = await store(subject, values)
-    setStage(outcome.ok ? "saved" : "editing")
-    if (!outcome.ok) showProblem(outcome.problem)
-    else if (subject.request) showToast({ text: t("rules.added", { name, count: drafts.length }) })
+    setStage((await store(subject, drafts, kind, keepEnd)) ? "saved" : "editing")
   }
   return { busy: stage !== "editing", save }
 }

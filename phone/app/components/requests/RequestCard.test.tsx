@@ -2,7 +2,7 @@ import { NavigationContainer } from "@react-navigation/native"
 import { fireEvent, render, screen } from "@testing-library/react-native"
 import { aHost, aRequest } from "@/standIns/records.test-support"
 import { standIn } from "@/standIns/relay.test-support"
-import { RequestCard } from "."
+import { RequestCard } from "./RequestCard"
 
 async function show(body) {
   const request = aRequest({ target: body, preview: { kind: "command", body } })

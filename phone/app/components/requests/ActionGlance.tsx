@@ -1,0 +1,111 @@
+import type { ApprovalRequest, Changes } from "@reins/protocol"
+import { StyleSheet, View } from "react-native"
+import { t } from "@/i18n"
+import { color, layout, radius, space } from "@/theme"
+import { aimOf, detailOf, fitsOnCard, isCommand, shortPath } from "@/utils/actionText"
+import { sizeText } from "@/utils/changeText"
+import { glanceAt } from "@/utils/previewRows"
+import { homePath, visibleLine } from "@/utils/visibleText"
+import { Picture } from "../Picture"
+import { PreviewBlock } from "../PreviewBlock"
+import { Text } from "../Text"
+
+const CHANGES_ON_CARD = 3
+const NAME_CHARS = 80
+
+const firstChanges = ({ items }: Changes) =>
+  items.filter(({ entry }) => entry !== "folder").slice(0, CHANGES_ON_CARD)
+
+/** Allow stands on a card only when the card shows every delete, or else the whole action. */
+export function showsEnough(request: ApprovalRequest): boolean {
+  const { changes } = request
+  if (!changes?.total) return fitsOnCard(request)
+  const deletes = firstChanges(changes).filter(({ kind }) => kind === "deleted")
+  return (
+    deletes.length === changes.counts.deleted &&
+    deletes.every(({ path }) => shortPath(path, request.scene).length <= NAME_CHARS)
+  )
+}
+
+function FirstChanges({ changes, scene }: Required<Pick<ApprovalRequest, "changes" | "scene">>) {
+  const shown = firstChanges(changes)
+  const count = Object.values(changes.counts).reduce((sum, n) => sum + n) - shown.length
+  if (shown.length === 0) return null
+  return (
+    <View testID="first-changes" style={styles.block}>
+      {shown.map(({ kind, path, bytes }) => {
+        const name = shortPath(path, scene)
+        const tone = kind === "deleted" ? "danger" : "dim"
+        return (
+          <View key={kind + path} style={styles.change}>
+            <Text preset="caption" tone={tone}>
+              {t(`changes.verb.${kind}`)}
+            </Text>
+            <Text preset="caption" tone="plain" style={layout.fill}>
+              {visibleLine(name.length > NAME_CHARS ? `…${name.slice(-NAME_CHARS)}` : name)}
+            </Text>
+            <Text preset="caption">{sizeText(bytes)}</Text>
+          </View>
+        )
+      })}
+      {count > 0 && <Text preset="caption">{t("changes.more", { count })}</Text>}
+    </View>
+  )
+}
+
+function Words({ request, headline }: Props) {
+  const { actionType, method, preview, cwd, scene, moreTargets = [] } = request
+  const command = isCommand(request)
+  const onFile = actionType.startsWith("file_") && !command
+  const target = onFile ? shortPath(request.target, scene) : request.target
+  const aim = aimOf({ actionType, method, target })
+  const detail = detailOf(request)
+  const { text, whole } = glanceAt(aim)
+  const alone = detail.trim() === ""
+  const unsaid = command || !headline.includes(aim)
+  return (
+    <>
+      {!alone && unsaid && <Text>{visibleLine(text) + (whole ? "" : "…")}</Text>}
+      {!alone && <PreviewBlock glance preview={{ ...preview, body: detail }} />}
+      {alone && unsaid && <PreviewBlock glance preview={{ kind: "command", body: aim }} />}
+      {moreTargets.length > 0 && (
+        <Text preset="caption">{t("requests.moreFiles", { count: moreTargets.length })}</Text>
+      )}
+      {!!cwd && cwd !== scene.folder && (
+        <Text preset="caption">
+          {t("requests.inFolder", { folder: visibleLine(homePath(cwd, scene.home)) })}
+        </Text>
+      )}
+    </>
+  )
+}
+
+interface Props {
+  request: ApprovalRequest
+  headline: string
+}
+
+/** As much of the action as a card holds: its changes once they are known, else its words. */
+export function ActionGlance(props: Props) {
+  const { changes, scene, picture, preview } = props.request
+  return (
+    <>
+      {!!picture && <Picture dataUri={picture} label={t("requests.picture")} />}
+      {changes?.total && preview.kind !== "diff" ? (
+        <FirstChanges changes={changes} scene={scene} />
+      ) : (
+        <Words {...props} />
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  block: {
+    gap: space.hair,
+    padding: space.sm,
+    borderRadius: radius.control,
+    backgroundColor: color.surface,
+  },
+  change: { ...layout.row, alignItems: "flex-start" },
+})

@@ -1,0 +1,102 @@
+import { useNavigation } from "@react-navigation/native"
+import type { ApprovalRequest } from "@reins/protocol"
+import { headlineOf } from "@reins/rules"
+import Hand from "lucide-react-native/icons/hand"
+import { useMemo } from "react"
+import { View } from "react-native"
+import { useObstacle } from "@/hooks/useObstacle"
+import { useReview } from "@/hooks/useReview"
+import { useSteady } from "@/hooks/useSteady"
+import { t } from "@/i18n"
+import { useAgent, useHost, useRequests } from "@/models"
+import { layout } from "@/theme"
+import { editionOf, summaryOf } from "@/utils/actionText"
+import { visibleLine } from "@/utils/visibleText"
+import { ACTION_GLYPHS } from "../actionGlyphs"
+import { Button } from "../Button"
+import { Card } from "../Card"
+import { Countdown } from "../Countdown"
+import { ChoiceLink } from "../rules/ChoiceOffer"
+import { Text } from "../Text"
+import { useToasting } from "../Toast"
+import { ActionGlance, showsEnough } from "./ActionGlance"
+import { Consequences, isGrave } from "./Consequences"
+import { sendAnswer } from "./sendAnswer"
+import { TrialNote } from "./TrialNote"
+
+interface Props {
+  request: ApprovalRequest
+  /** Anything that changes when the card moves, such as its index. It then ignores taps briefly. */
+  position: string | number
+  /** Names the agent and its host, for a list across agents. */
+  named?: boolean
+}
+
+export function RequestCard({ request, position, named }: Props) {
+  const { id, actionType, trial } = request
+  const navigation = useNavigation()
+  const agent = useAgent(request.agentId)
+  const host = useHost(agent?.hostId)
+  const obstacle = useObstacle(request)
+  const review = useReview(request)
+  const headline = useMemo(() => headlineOf(request), [request])
+  const answering = useRequests((state) => state.answering[id])
+  // A tap meant for a toast that has just gone would land here.
+  const toasting = useToasting()
+  const steady = useSteady(`${editionOf(request)} ${position} ${obstacle} ${toasting}`)
+  const enough = showsEnough(request)
+  const summary = summaryOf(request)
+  const type = t(`requests.actionType.${actionType}`)
+  const origin = named ? [agent?.name, type, host?.name, agent?.demo && t("agents.demo")] : [type]
+  const grave = review.risks.some((risk) => isGrave(risk) && risk.text === headline)
+  const tappable = { disabled: obstacle !== null, held: !steady || answering !== undefined }
+
+  const answerWith = (choice: "allow" | "deny") => ({
+    ...tappable,
+    label: t(`requests.${choice}`),
+    busy: answering === choice,
+    onPress: () => sendAnswer(request, { allow: choice === "allow" }, !named),
+  })
+
+  return (
+    <Card
+      testID="request-card"
+      attention={!named && !obstacle}
+      icon={named ? ACTION_GLYPHS[review.actionType] : Hand}
+      eyebrow={origin.filter(Boolean).join(" · ")}
+      aside={<Countdown until={request.expiresAt} />}
+    >
+      <Text testID="headline" preset="heading" tone={grave ? "danger" : "plain"}>
+        {visibleLine(headline)}
+      </Text>
+      {summary !== "" && (
+        <Text preset="caption" numberOfLines={actionType === "purchase" ? undefined : 2}>
+          {t("requests.says", { summary })}
+        </Text>
+      )}
+      <ActionGlance request={request} headline={headline} />
+      <Consequences request={request} review={review} said={headline} />
+      <TrialNote request={request} {...tappable} />
+      <View style={layout.row}>
+        <Button grow {...answerWith("deny")} />
+        <Button
+          grow
+          label={t("requests.review")}
+          preset={enough ? "outline" : "primary"}
+          held={!steady}
+          onPress={() => navigation.navigate("RequestReview", { requestId: id })}
+        />
+        {enough && (
+          <Button
+            grow
+            preset="primary"
+            {...answerWith("allow")}
+            disabled={tappable.disabled || trial === "running"}
+          />
+        )}
+      </View>
+      {obstacle && <Text preset="caption">{t(`requests.obstacle.${obstacle}`)}</Text>}
+      {agent && !obstacle && <ChoiceLink agent={agent} held={!steady} />}
+    </Card>
+  )
+}

@@ -1,0 +1,92 @@
+import { useNavigation } from "@react-navigation/native"
+import type { Agent } from "@reins/protocol"
+import CirclePause from "lucide-react-native/icons/circle-pause"
+import Hourglass from "lucide-react-native/icons/hourglass"
+import TriangleAlert from "lucide-react-native/icons/triangle-alert"
+import { useState } from "react"
+import { View } from "react-native"
+import { Button, Card, showProblem, Text } from "@/components"
+import { useReachable } from "@/hooks/useReachable"
+import { useRelayAction } from "@/hooks/useRelayQuery"
+import { useRelayNow } from "@/hooks/useRelayTime"
+import { useSteady } from "@/hooks/useSteady"
+import { t } from "@/i18n"
+import { sendInstruction, startAgent, useInstructions, useOnline } from "@/models"
+import { duration, layout } from "@/theme"
+import { agoText } from "@/utils/time"
+import { visibleText } from "@/utils/visibleText"
+
+const GLYPHS = { paused: CirclePause, failed: TriangleAlert, silent: Hourglass }
+
+/** An agent that has paused, failed or gone quiet, with the cause. */
+export function HaltedCard({ agent, position }: { agent: Agent; position: string }) {
+  const { id, name, status, canStart, attention } = agent
+  const navigation = useNavigation()
+  const online = useOnline()
+  const reachable = useReachable(id)
+  const held = !useSteady(`${id} ${position}`)
+  const now = useRelayNow(duration.slowTick)
+  const dismissal = useRelayAction("DELETE /agents/:id/attention")
+  const [startingId, setStartingId] = useState<string>()
+  const sending = useInstructions(({ byId }) =>
+    Object.values(byId).some(({ agentId, state }) => agentId === id && state === "sending"),
+  )
+  if (!attention) return null
+  const { kind, cause, at } = attention
+  const silent = kind === "silent"
+  const stopped = status === "stopped"
+
+  const goOn = async () => {
+    const text = t(silent ? "inbox.interruptTask" : "inbox.continueTask")
+    setStartingId(id)
+    const outcome = stopped
+      ? await startAgent(id, text)
+      : sendInstruction(id, text, { interrupt: silent })
+    setStartingId(undefined)
+    if (!outcome.ok) showProblem(outcome.problem)
+  }
+  const dismiss = async () => {
+    const outcome = await dismissal.run({ id })
+    if (!outcome.ok) showProblem(outcome.problem)
+  }
+
+  return (
+    <Card
+      testID="halted"
+      icon={GLYPHS[kind]}
+      tone={kind === "failed" ? "danger" : "plain"}
+      title={t(`inbox.attention.${kind}`, { name })}
+      aside={agoText(at, now)}
+    >
+      <Text numberOfLines={8}>{visibleText(cause)}</Text>
+      {stopped && !canStart ? (
+        <Text preset="caption">{t("inbox.cannotRestart")}</Text>
+      ) : (
+        <Button
+          preset={silent ? "outline" : "primary"}
+          label={t(silent ? "inbox.interrupt" : "inbox.continue")}
+          disabled={!reachable}
+          held={held}
+          busy={sending || startingId === id}
+          onPress={goOn}
+        />
+      )}
+      <View style={layout.row}>
+        <Button
+          grow
+          label={t(silent ? "inbox.keepWaiting" : "common.dismiss")}
+          disabled={!online}
+          held={held}
+          busy={dismissal.busy}
+          onPress={dismiss}
+        />
+        <Button
+          grow
+          label={t("inbox.open")}
+          onPress={() => navigation.navigate("Agent", { agentId: id })}
+        />
+      </View>
+      {online && !reachable && <Text preset="caption">{t("requests.obstacle.hostOffline")}</Text>}
+    </Card>
+  )
+}

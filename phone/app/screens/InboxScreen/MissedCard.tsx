@@ -1,0 +1,126 @@
+import { useNavigation } from "@react-navigation/native"
+import type { Agent, ApprovalRequest } from "@reins/protocol"
+import { headlineOf } from "@reins/rules"
+import X from "lucide-react-native/icons/x"
+import { useState } from "react"
+import { StyleSheet, View } from "react-native"
+import { Button, Card, IconButton, showProblem, Tappable, Text } from "@/components"
+import { canTryAgain, tryAgain } from "@/components/requests/tryAgain"
+import { useReachable } from "@/hooks/useReachable"
+import { useRelayNow } from "@/hooks/useRelayTime"
+import { useReview } from "@/hooks/useReview"
+import { useSteady } from "@/hooks/useSteady"
+import { t } from "@/i18n"
+import { dismissMissed, useOnline } from "@/models"
+import { duration, layout, size, space } from "@/theme"
+import { agoText } from "@/utils/time"
+import { visibleLine } from "@/utils/visibleText"
+
+async function dismissAll(requests: ApprovalRequest[]): Promise<void> {
+  for (const { id } of requests) {
+    const outcome = await dismissMissed(id)
+    if (!outcome.ok) return showProblem(outcome.problem)
+  }
+}
+
+interface Props {
+  agent: Agent
+  position: string
+}
+
+export function MissedHeading({ agent, missed, position }: Props & { missed: ApprovalRequest[] }) {
+  const online = useOnline()
+  const steady = useSteady(`${agent.id} ${position}`)
+  return (
+    <View style={layout.row}>
+      <Text preset="strong" role="heading" numberOfLines={1} style={layout.fill}>
+        {agent.name}
+      </Text>
+      {missed.length > 1 && (
+        <Button
+          preset="quiet"
+          label={t("inbox.dismissAll")}
+          disabled={!online}
+          held={!steady}
+          onPress={() => dismissAll(missed)}
+          style={styles.end}
+        />
+      )}
+    </View>
+  )
+}
+
+export function MissedCard({ agent, request, position }: Props & { request: ApprovalRequest }) {
+  const { id: requestId, agentId, expiresAt } = request
+  const navigation = useNavigation()
+  const online = useOnline()
+  const reachable = useReachable(agentId)
+  const held = !useSteady(`${requestId} ${position}`)
+  const now = useRelayNow(duration.slowTick)
+  const { proposals, noProposalReason } = useReview(request)
+  const [retryingId, setRetryingId] = useState<string>()
+  const retry = async () => {
+    setRetryingId(requestId)
+    await tryAgain(request, agent)
+    setRetryingId(undefined)
+  }
+  const notes = [
+    noProposalReason && visibleLine(noProposalReason),
+    !canTryAgain(agent) && t("inbox.cannotRestart"),
+    online && !reachable && t("requests.obstacle.hostOffline"),
+  ]
+  return (
+    <Card testID="missed">
+      <View style={styles.top}>
+        <Tappable
+          onPress={() => navigation.navigate("RequestReview", { requestId })}
+          style={styles.what}
+        >
+          <Text numberOfLines={3}>{visibleLine(headlineOf(request))}</Text>
+          <Text preset="caption">{agoText(expiresAt, now)}</Text>
+        </Tappable>
+        <IconButton
+          icon={X}
+          tone="dim"
+          label={t("common.dismiss")}
+          disabled={!online}
+          held={held}
+          onPress={() => dismissAll([request])}
+          style={styles.end}
+        />
+      </View>
+      <View style={layout.row}>
+        {proposals.length > 0 && (
+          <Button
+            grow
+            label={t("review.alwaysAllow")}
+            disabled={!online}
+            held={held}
+            onPress={() => navigation.navigate("RuleEditor", { agentId, requestId })}
+          />
+        )}
+        {canTryAgain(agent) && (
+          <Button
+            grow
+            label={t("inbox.tryAgain")}
+            disabled={!reachable}
+            held={held}
+            busy={retryingId === requestId}
+            onPress={retry}
+          />
+        )}
+      </View>
+      {notes.filter(Boolean).map((note, place) => (
+        <Text key={place} preset="caption">
+          {note}
+        </Text>
+      ))}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  top: { ...layout.row, alignItems: "flex-start" },
+  what: { ...layout.fill, minHeight: size.touch },
+  end: { marginVertical: -space.xs, marginRight: -space.xs },
+})

@@ -1,0 +1,93 @@
+import type { ApprovalRequest } from "@reins/protocol"
+import type { Review } from "@reins/rules"
+import ChevronDown from "lucide-react-native/icons/chevron-down"
+import ChevronRight from "lucide-react-native/icons/chevron-right"
+import { useState, type ReactNode } from "react"
+import { View } from "react-native"
+import { Button, ChangeList, ConfinementNote } from "@/components"
+import { Picture } from "@/components/Picture"
+import { TrialNote } from "@/components/requests/TrialNote"
+import { ChoiceCard, ChoiceLink } from "@/components/rules/ChoiceOffer"
+import { t } from "@/i18n"
+import { useAgent } from "@/models"
+import { isCommand } from "@/utils/actionText"
+import { ActionInFull } from "./ActionInFull"
+import { Lead } from "./Lead"
+import { OutcomeCard } from "./OutcomeCard"
+import { RiskCard } from "./RiskCard"
+import { WhyCard } from "./WhyCard"
+
+interface Props {
+  request: ApprovalRequest
+  review: Review
+  closed: boolean
+  tappable: { disabled: boolean; held: boolean }
+  denyWithNote: ReactNode
+}
+
+/** A diff says more of one file than a list of one row does. */
+export const listsChanges = ({ changes, preview }: ApprovalRequest) =>
+  !!changes?.total && !(preview.kind === "diff" && changes.total <= 1)
+
+/** A request that stands on its words. The risk comes first, so that no length can hide it. */
+export function WordsBody({ request, review, closed, tappable, denyWithNote }: Props) {
+  const agent = useAgent(request.agentId)
+  return (
+    <>
+      {closed && <OutcomeCard request={request} />}
+      <Lead request={request} />
+      <RiskCard request={request} review={review} />
+      {!!request.picture && <Picture dataUri={request.picture} label={t("requests.picture")} />}
+      {!closed && <TrialNote request={request} {...tappable} />}
+      <ActionInFull request={request} readAs={review.actionType} />
+      {!closed && (
+        <>
+          <WhyCard agentId={request.agentId} review={review} />
+          {denyWithNote}
+          {agent && <ChoiceCard once agent={agent} />}
+          {agent && <ConfinementNote agent={agent} />}
+        </>
+      )}
+    </>
+  )
+}
+
+/** A request whose changes are known. They are the preview, and the command is a tap away. */
+export function ChangesBody({ request, review, closed, denyWithNote }: Props) {
+  const { id, agentId, changes, revision } = request
+  const agent = useAgent(agentId)
+  const [unfolded, setUnfolded] = useState(false)
+  const what = isCommand(request) ? "Command" : "Action"
+  const header = (
+    <>
+      {closed && <OutcomeCard request={request} />}
+      <Lead request={request} />
+      <RiskCard request={request} review={review} />
+      <View>
+        {!closed && denyWithNote}
+        {!closed && agent && <ChoiceLink agent={agent} />}
+        <Button
+          preset="link"
+          icon={unfolded ? ChevronDown : ChevronRight}
+          label={t(`review.${unfolded ? "hide" : "show"}${what}`)}
+          aria-expanded={unfolded}
+          onPress={() => setUnfolded(!unfolded)}
+        />
+      </View>
+      {unfolded && <ActionInFull request={request} readAs={review.actionType} />}
+      {unfolded && !closed && <WhyCard agentId={agentId} review={review} />}
+    </>
+  )
+  // The computer drops the changes of a request that was not allowed.
+  const kept = ["pending", "allowed", "auto_allowed"].includes(request.status)
+  return (
+    <ChangeList
+      key={revision}
+      agentId={agentId}
+      changes={changes}
+      scope={kept ? { callId: id } : undefined}
+      version={revision}
+      header={header}
+    />
+  )
+}
