@@ -59,6 +59,7 @@ test("Check 5: Temporary grant", async ({ phone, owner, computer, world }) => {
   await expect(button(phone, "15 min")).toBeVisible()
   await expectAccessible(phone)
   await button(phone, "15 min").click()
+  await expect(part(phone, "toast")).toContainText("for the next 15 min")
   expect((await answer).code).toBe(0)
   expect((await agent.ask("du -sh Sorted")).code).toBe(0)
   await visit(phone, "rules")

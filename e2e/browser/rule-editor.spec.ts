@@ -137,8 +137,8 @@ test("running anything takes a second yes, and a lost race saves no rule", async
   await button(phone, "Save rule and allow").click()
   await owner.decide(request.id, { allow: false })
   await button(phone, "Allow anything").click()
-  await expect(seen(phone, "Already decided")).toHaveCount(2)
-  await expect(button(phone, "Save rule and allow")).toBeDisabled()
+  await expect(part(phone, "toast")).toContainText("Already decided, so no rule was saved")
+  await expect(button(phone, "Save rule and allow")).toHaveCount(0)
   expect(await owner.all("rules", agent.id)).toEqual([])
 })
 

@@ -38,7 +38,10 @@ test("rules are listed by agent, searched, deleted and brought back", async ({
   await swipeLeft(phone, ruleRow(phone, "git *"), 220)
   await expect(ruleRow(phone, "git *")).toHaveCount(0)
   await expect(ruleRow(phone, "git status *")).not.toContainText("redundant")
+  await swipeLeft(phone, ruleRow(phone, "git push *"), 220)
+  await expect(part(phone, "toast")).toContainText("Deleted 2 rules")
   await button(phone, "Undo").click()
+  await expect(ruleRow(phone, "git push *")).toBeVisible()
   await expect(ruleRow(phone, "git *")).toContainText("1 hit")
   expect(await patternsOf(owner, photos)).toEqual(["git *", "git push *", "git status *"])
 
@@ -114,10 +117,10 @@ test("chosen rules are copied to another agent as rules of its own", async ({
   await button(phone, "Copy rules to another agent").click()
   await button(phone, "Copy to: Choose an agent").click()
   await phone.getByRole("radio", { name: "Bills · study-pc" }).click()
-  await choice(phone, /^git \*/).click()
+  await choice(phone, /git \*/).click()
   await expect(seen(phone, "1 ask or Never rule is not selected")).toBeVisible()
   await expectAccessible(phone)
-  await choice(phone, /^git push/).click()
+  await choice(phone, /git push/).click()
   await button(phone, "Copy 2 rules to Bills").click()
   await expect(seen(phone, "Copied 2 rules to Bills")).toBeVisible()
 

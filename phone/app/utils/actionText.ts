@@ -23,7 +23,10 @@ export const editionOf = ({ id, revision = 0, trial }: ApprovalRequest) =>
 /** The agent's own words for it, or "" where they only repeat the target. */
 export function summaryOf({ summary, target }: ApprovalRequest): string {
   const words = summary.trim()
-  return target.trim().startsWith(words) ? "" : visibleLine(words)
+  // A tool's own summary is a verb and the target.
+  const afterVerb = words.replace(/^\S+ /, "").replace(/…$/, "")
+  const repeats = [words, afterVerb].some((text) => target.trim().startsWith(text))
+  return repeats || target.endsWith(afterVerb) ? "" : visibleLine(words)
 }
 
 /** A request's target for a card or a row, where a long folder would hide the file. */

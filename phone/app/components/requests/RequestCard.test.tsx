@@ -17,7 +17,7 @@ test("Allow waits until the card has stood still", async () => {
   expect(standIn.socket.sent).toEqual([])
   await standIn.pass(600)
   fireEvent.press(allow())
-  expect(standIn.socket.sent).toEqual([{ type: "decision", requestId: "q1", allow: true }])
+  expect(standIn.socket.sent).toEqual([{ type: "decision", requestId: "q1", allow: true, revision: 0 }])
 })
 
 test("an action too long for the card is not offered Allow", async () => {
@@ -31,4 +31,56 @@ test("direction characters are spelled out, and an offline host disables Allow",
   await standIn.replay({ type: "host.updated", host: aHost({ online: false }) })
   expect(screen.getByText("cat ‹U+202E›fdp.sh")).toBeOnTheScreen()
   expect(allow()).toBeDisabled()
+})
+
+const deleted = (name) => ({ kind: "deleted", path: `/home/owner/Pictures/${name}`, bytes: 10 })
+function tried(names, fields = {}) {
+  const counts = { created: 0, changed: 0, moved: 0, deleted: names.length }
+  const items = names.map(deleted)
+  return aRequest({
+    actionType: "file_delete",
+    scene: { ...aRequest().scene, sandbox: "overlay" },
+    trial: "done",
+    revision: 1,
+    changes: { counts, items, total: items.length, intoFolders: 0, deletedBytes: 10 },
+    ...fields,
+  })
+}
+const card = (request) => <RequestCard request={request} position={0} />
+
+test("a finger that came down before a trial ended allows nothing", async () => {
+  await show("git status")
+  await standIn.pass(600)
+  fireEvent(allow(), "pressIn")
+  screen.rerender(card(tried(["a.jpg"])))
+  await standIn.pass(600)
+  fireEvent.press(allow())
+  expect(standIn.socket.sent).toEqual([])
+
+  fireEvent(allow(), "pressIn")
+  fireEvent.press(allow())
+  expect(standIn.socket.sent).toMatchObject([{ allow: true, revision: 1 }])
+})
+
+test("Allow stands on a card only beside every file that it deletes", async () => {
+  await show("git status")
+  screen.rerender(card(tried(["a", "b", "c"])))
+  expect(allow()).toBeOnTheScreen()
+  screen.rerender(card(tried(["a", "b", "c", "d"])))
+  expect(allow()).toBeNull()
+})
+
+test.each([
+  ["a command in the sandbox", "shell_command", "command", "overlay", {}, true],
+  ["an unconfined command", "shell_command", "command", "overlay", { unconfined: true }, false],
+  ["a command with no sandbox", "shell_command", "command", "none", {}, false],
+  ["a command on a Mac", "shell_command", "command", "read_only", {}, false],
+  ["the delete tool with no sandbox", "file_delete", "text", "none", {}, true],
+  ["a script's own delete", "file_delete", "text", undefined, {}, false],
+])("deleted files are said to be kept: %s", async (_, actionType, kind, sandbox, more, kept) => {
+  await show("git status")
+  const target = kind === "command" ? "rm a.jpg" : "a.jpg"
+  const scene = { ...aRequest().scene, sandbox }
+  screen.rerender(card(aRequest({ actionType, target, preview: { kind, body: target }, scene, ...more })))
+  expect(!!screen.queryByText(/kept for 30 days/)).toBe(kept)
 })

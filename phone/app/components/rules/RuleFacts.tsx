@@ -1,5 +1,5 @@
-import { protocolNeededBy, type Rule } from "@reins/protocol"
-import { supersedingRuleId } from "@reins/rules"
+import type { Rule } from "@reins/protocol"
+import { protocolNeededBy, supersedingRuleId } from "@reins/rules"
 import { millisecondsInMinute } from "date-fns/constants"
 import Ban from "lucide-react-native/icons/ban"
 import Hand from "lucide-react-native/icons/hand"

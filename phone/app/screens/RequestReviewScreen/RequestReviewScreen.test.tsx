@@ -1,5 +1,6 @@
 import { NavigationContainer } from "@react-navigation/native"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
+import { Refusal } from "@reins/protocol"
 import { fireEvent, render, screen } from "@testing-library/react-native"
 import { aHost, aRequest, aUser } from "@/standIns/records.test-support"
 import { standIn } from "@/standIns/relay.test-support"
@@ -11,10 +12,18 @@ const button = (name) => screen.queryByRole("button", { name })
 
 async function press(name) {
   fireEvent.press(button(name))
-  await standIn.pass(50)
+  await standIn.pass(600)
 }
 
+/** The decisions that came with rules. */
+let decisions
+
 async function review(fields = {}, account = {}) {
+  decisions = []
+  standIn.routes["POST /requests/q1/decision"] = (input) => {
+    decisions.push(input)
+    return aRequest({ ...fields, status: "allowed" })
+  }
   standIn.routes["GET /agents/a1/requests"] = () => ({ items: [], next: null })
   await standIn.signIn(account, [aRequest(fields)])
   render(
@@ -36,8 +45,8 @@ test("Always Allow takes two taps, and sends its rules with the decision", async
   await review({ target: "du -sh Photos | sort -h" })
   await press("Always Allow")
   await press("Save 2 rules and allow")
-  expect(standIn.socket.sent).toMatchObject([
-    { type: "decision", allow: true, ruleDraft: [{ pattern: "du *" }, { pattern: "sort *" }] },
+  expect(decisions).toMatchObject([
+    { allow: true, revision: 0, ruleDraft: [{ pattern: "du *" }, { pattern: "sort *" }] },
   ])
 })
 
@@ -51,7 +60,7 @@ test("a part's rule can be left out, and widening another keeps its folders", as
   await standIn.pass(50)
   expect(screen.getByText("Does not cover this request")).toBeOnTheScreen()
   await press("Save rule and allow")
-  expect(standIn.socket.sent).toMatchObject([
+  expect(decisions).toMatchObject([
     { ruleDraft: [{ pattern: "git *", within: ["~/Pictures"] }] },
   ])
 })
@@ -64,7 +73,7 @@ test("a grant can be narrowed first, and keeps its time limit", async () => {
   fireEvent.press(screen.getByRole("checkbox", { name: "8 h" }))
   await standIn.pass(50)
   await press("Save rule and allow")
-  expect(standIn.socket.sent).toMatchObject([
+  expect(decisions).toMatchObject([
     { ruleDraft: [{ pattern: "git status", minutes: 480 }] },
   ])
 })
@@ -93,4 +102,41 @@ test("a note survives a send that fails", async () => {
   await standIn.replay({ type: "error", requestId: "q1", code: "internal", message: "Failed" })
   await press("Deny with a note…")
   expect(screen.getByDisplayValue("Use the other disk")).toBeOnTheScreen()
+})
+
+test("Always Allow that loses to another device's Allow claims no rule", async () => {
+  await review()
+  let refuse
+  standIn.routes["POST /requests/q1/decision"] = () => new Promise((_, no) => (refuse = no))
+  await press("Always Allow")
+  await press("Save rule and allow")
+  await standIn.replay({ type: "request.updated", request: aRequest({ status: "allowed" }) })
+  refuse(new Refusal("already_decided", "Already decided"))
+  await standIn.pass(600)
+  expect(screen.getByText("Already decided, so no rule was saved")).toBeOnTheScreen()
+  expect(screen.queryByText(/^Added/)).toBeNull()
+  expect(button("Save rule")).toBeOnTheScreen()
+})
+
+test("the editor cannot allow what a trial found after it was opened", async () => {
+  await review({ trial: "offered" })
+  await press("Always Allow")
+  await standIn.replay({ type: "request.updated", request: aRequest({ trial: "done", revision: 1 }) })
+  await standIn.pass(600)
+  expect(button("Save rule and allow")).toBeDisabled()
+})
+
+test.each([
+  ["too_large", /^Too large to try first/],
+  ["needs_network", /^It needs the network/],
+  ["failed", /^It could not be tried/],
+])("a trial that ends as %s says so, and leaves the request to its words", async (trial, words) => {
+  await review({ trial: "running" })
+  expect(button("Allow")).toBeDisabled()
+  expect(button("Deny")).toBeEnabled()
+  await standIn.replay({ type: "request.updated", request: aRequest({ trial, revision: 2 }) })
+  await standIn.pass(600)
+  expect(screen.getByText(words)).toBeOnTheScreen()
+  await press("Allow")
+  expect(standIn.socket.sent).toMatchObject([{ allow: true, revision: 2 }])
 })

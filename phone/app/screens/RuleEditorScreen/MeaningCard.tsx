@@ -1,5 +1,5 @@
-import { protocolNeededBy, type ApprovalRequest, type RuleDraft } from "@reins/protocol"
-import { judge, RuleIndex, runsAnything, withScriptPins } from "@reins/rules"
+import type { ApprovalRequest, RuleDraft } from "@reins/protocol"
+import { judge, protocolNeededBy, RuleIndex, runsAnything, withScriptPins } from "@reins/rules"
 import Check from "lucide-react-native/icons/check"
 import Hand from "lucide-react-native/icons/hand"
 import RefreshCw from "lucide-react-native/icons/refresh-cw"
