@@ -86,7 +86,9 @@ test("a failed agent stands in Inbox with the cause, and Continue resumes it", a
   phone,
   modelAgent,
 }) => {
-  const agent = await modelAgent("Bills", [{ error: { status: 401, message: "The key has run out" } }])
+  const agent = await modelAgent("Bills", [
+    { error: { status: 401, message: "The key has run out" } },
+  ])
   await agent.start()
   await openTab(phone, "Inbox")
   await expect(part(phone, "halted")).toContainText("Bills failed")

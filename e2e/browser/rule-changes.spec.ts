@@ -1,5 +1,15 @@
 import { expect, expectAccessible, test } from "../support/browser"
-import { button, choice, part, past, reviewOf, ruleRow, seen, shell, visit } from "./app.test-support"
+import {
+  button,
+  choice,
+  part,
+  past,
+  reviewOf,
+  ruleRow,
+  seen,
+  shell,
+  visit,
+} from "./app.test-support"
 
 const MINUTE = 60_000
 const field = (page, name) => page.getByRole("textbox", { name, exact: true })

@@ -23,14 +23,20 @@ interface Props extends Pick<
 
 /** With `onPress` the whole card is one button, and must hold no other. */
 export function Card(props: Props) {
-  const { title, eyebrow, icon, tone, aside, attention, children, style, onPress, held, ...rest } = props
+  const { title, eyebrow, icon, tone, aside, attention, children, style, onPress, held, ...rest } =
+    props
   const frame = [styles.card, attention && styles.attention, style]
   const content = (
     <>
       {(title ?? eyebrow) !== undefined && (
         <View style={layout.row}>
           {icon && <Glyph icon={icon} tone={tone} />}
-          <Text preset={eyebrow ? "caption" : "strong"} tone={tone} numberOfLines={eyebrow ? 3 : 2} style={layout.fill}>
+          <Text
+            preset={eyebrow ? "caption" : "strong"}
+            tone={tone}
+            numberOfLines={eyebrow ? 3 : 2}
+            style={layout.fill}
+          >
             {title ?? eyebrow}
           </Text>
           {typeof aside === "string" ? <Text preset="caption">{aside}</Text> : aside}

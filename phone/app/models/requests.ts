@@ -68,17 +68,20 @@ const alreadyDecided = () => refused({ code: "already_decided", message: ALREADY
 type Decision = Answer & Pick<ApprovalRequest, "revision">
 
 function decideBySocket(requestId: string, decision: Decision) {
-  return relayLink.confirm<ApprovalRequest>({ type: "decision", requestId, ...decision }, (frame) => {
-    if (frame.type === "error" && frame.requestId === requestId) return refused(frame)
-    if (frame.type !== "request.updated" || frame.request.id !== requestId) return undefined
-    const { request } = frame
-    if (request.status === "pending") return undefined
-    const asAnswered =
-      request.status === (decision.allow ? "allowed" : "denied") &&
-      !request.closeCause &&
-      (request.note ?? "") === (decision.note?.trim() ?? "")
-    return asAnswered ? { ok: true, data: request } : alreadyDecided()
-  })
+  return relayLink.confirm<ApprovalRequest>(
+    { type: "decision", requestId, ...decision },
+    (frame) => {
+      if (frame.type === "error" && frame.requestId === requestId) return refused(frame)
+      if (frame.type !== "request.updated" || frame.request.id !== requestId) return undefined
+      const { request } = frame
+      if (request.status === "pending") return undefined
+      const asAnswered =
+        request.status === (decision.allow ? "allowed" : "denied") &&
+        !request.closeCause &&
+        (request.note ?? "") === (decision.note?.trim() ?? "")
+      return asAnswered ? { ok: true, data: request } : alreadyDecided()
+    },
+  )
 }
 
 /** On the socket, another device's Allow would pass for this one, whose rules were not saved. */

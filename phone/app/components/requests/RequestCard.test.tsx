@@ -17,7 +17,9 @@ test("Allow waits until the card has stood still", async () => {
   expect(standIn.socket.sent).toEqual([])
   await standIn.pass(600)
   fireEvent.press(allow())
-  expect(standIn.socket.sent).toEqual([{ type: "decision", requestId: "q1", allow: true, revision: 0 }])
+  expect(standIn.socket.sent).toEqual([
+    { type: "decision", requestId: "q1", allow: true, revision: 0 },
+  ])
 })
 
 test("an action too long for the card is not offered Allow", async () => {
@@ -81,6 +83,8 @@ test.each([
   await show("git status")
   const target = kind === "command" ? "rm a.jpg" : "a.jpg"
   const scene = { ...aRequest().scene, sandbox }
-  screen.rerender(card(aRequest({ actionType, target, preview: { kind, body: target }, scene, ...more })))
+  screen.rerender(
+    card(aRequest({ actionType, target, preview: { kind, body: target }, scene, ...more })),
+  )
   expect(!!screen.queryByText(/kept for 30 days/)).toBe(kept)
 })

@@ -5,7 +5,6 @@ import Ban from "lucide-react-native/icons/ban"
 import Hand from "lucide-react-native/icons/hand"
 import Layers from "lucide-react-native/icons/layers"
 import RefreshCw from "lucide-react-native/icons/refresh-cw"
-import ShieldOff from "lucide-react-native/icons/shield-off"
 import { StyleSheet, View } from "react-native"
 import { useHasPassed, useRelayNow } from "@/hooks/useRelayTime"
 import { t } from "@/i18n"
@@ -34,7 +33,12 @@ export function RuleSentence({ rule }: { rule: Rule }) {
     <>
       {agent && <Text tone={tone}>{sentenceOf(rule, agent)}</Text>}
       <View style={layout.spread}>
-        <Text preset="caption" tone={expired ? "dim" : "plain"} numberOfLines={2} style={styles.pattern}>
+        <Text
+          preset="caption"
+          tone={expired ? "dim" : "plain"}
+          numberOfLines={2}
+          style={styles.pattern}
+        >
           {lineOf(rule.pattern)}
         </Text>
         <EffectChip effect={rule.effect} />
@@ -53,8 +57,8 @@ export function RuleFacts({ rule }: { rule: Rule }) {
   const expired = useHasPassed(expiresAt)
   const used = lastHitAt && t("rules.used", { ago: agoText(lastHitAt, now) })
   const outdated = !expired && host && protocolNeededBy(rule) > (host.protocol ?? 1)
-  const ignored = !outdated && rule.trial && agent && (agent.sandbox ?? "none") === "none"
-  const unconfirmed = !expired && !outdated && agent && host && rule.version > agent.hostRulesVersion
+  const unconfirmed =
+    !expired && !outdated && agent && host && rule.version > agent.hostRulesVersion
   const wider =
     !expired && agent && book?.byId[supersedingRuleId(book.index, rule.id, agent, now) ?? ""]
   return (
@@ -71,9 +75,12 @@ export function RuleFacts({ rule }: { rule: Rule }) {
         {!!used && <Text preset="caption">{used}</Text>}
       </View>
       {outdated && (
-        <FactLine icon={RefreshCw} tone="danger" text={t("rules.hostOutdated", { host: host.name })} />
+        <FactLine
+          icon={RefreshCw}
+          tone="danger"
+          text={t("rules.hostOutdated", { host: host.name })}
+        />
       )}
-      {ignored && <FactLine icon={ShieldOff} text={t("rules.notObeyed")} />}
       {(unconfirmed || wider) && (
         <View style={layout.wrap}>
           {unconfirmed && (

@@ -26,7 +26,6 @@ export const rules = {
   deletedMany: "Deleted {{count}} rules",
   hostOutdated: "Not in force: update Reins on {{host}}",
   needsUpdate: "Reins on {{host}} is too old for this. Update it there, or it will not apply.",
-  notObeyed: "Not in force: no sandbox",
   choice: {
     title: "What should {{name}} ask about?",
     group: "What it asks about",
@@ -40,8 +39,6 @@ export const rules = {
       look: "It can run commands in {{folder}}. You see every change before it is made.",
       look_read_only: "It can run commands that only look in {{folder}}. Any other waits for you.",
       work: "It can create, edit and move files in {{folder}}, and you can undo that. Deletes and the network still ask.",
-      work_read_only:
-        "It can look and write files in {{folder}}. Commands that change files, deletes and the network still ask.",
     },
     others: "Its other rules apply as well.",
     save: "Save this choice",
@@ -117,7 +114,8 @@ export const rules = {
     byWords: "That match a pattern",
     byTrial: "Any, judged by its changes",
     trialFolders: "Folders it may look in",
-    trialFoldersHint: "One folder a line. Changes there still ask, unless a write rule covers them.",
+    trialFoldersHint:
+      "One folder a line. Changes there still ask, unless a write rule covers them.",
     trialNeedsFolder: "Name at least one folder",
     unconfined: "Also outside the sandbox",
     unconfinedHint: "For printing, services and other computers",

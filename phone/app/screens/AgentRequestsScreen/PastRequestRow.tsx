@@ -28,7 +28,8 @@ function deciderOf(request: ApprovalRequest, device: string | undefined): string
     return t(`requests.by.${closeCause}On`, { device })
   }
   if (closeCause) return t(`requests.by.${closeCause}`)
-  if (decidedBy !== "rule") return device ? t("requests.by.device", { device }) : t("requests.by.user")
+  if (decidedBy !== "rule")
+    return device ? t("requests.by.device", { device }) : t("requests.by.user")
   if (ruleIds.length === 0) return t("requests.by.noRuleNeeded")
   if (!rule) return t("requests.by.unlistedRule")
   const pattern = ruleName(rule)

@@ -21,7 +21,9 @@ interface Props {
 /** Pending requests oldest first, then the past ones newest first. */
 export function RequestList({ agentId, filter, onClear }: Props) {
   const pending = usePendingRequests(agentId)
-  const departures = useDepartures(useMemo(() => pending.map((one) => ({ id: editionOf(one) })), [pending]))
+  const departures = useDepartures(
+    useMemo(() => pending.map((one) => ({ id: editionOf(one) })), [pending]),
+  )
   const { rows: past, complete, problem, loadMore, reload } = usePastRequests(agentId, filter)
   const offline = useConnection((state) => state.link === "offline")
   // While the owner reads further down, newer rows wait, and do not push the list about.

@@ -44,5 +44,5 @@ test("a rule that its computer is too old for says to update it", async () => {
   expect(screen.getByText("Not in force: update Reins on study-pc")).toBeOnTheScreen()
   await standIn.replay({ type: "host.updated", host: aHost({ protocol: 2 }) })
   expect(screen.queryByText(/update Reins/)).toBeNull()
-  expect(screen.getByText("Not in force: no sandbox")).toBeOnTheScreen()
+  expect(screen.getByText(/because it has no sandbox/)).toBeOnTheScreen()
 })

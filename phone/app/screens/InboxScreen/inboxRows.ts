@@ -50,7 +50,11 @@ export function inboxRows({ requests, questions, agents, missed }: Waiting): Inb
     ...requests.map((request): InboxRow => {
       return { ...named(request.id, editionOf(request)), type: "request", request }
     }),
-    ...questions.map((question): InboxRow => ({ ...named(question.id), type: "question", question })),
+    ...questions.map((question): InboxRow => ({
+      ...named(question.id),
+      type: "question",
+      question,
+    })),
     ...section("halted", halted),
     ...section("missed", sorted.flatMap(missedRows)),
   ]

@@ -11,7 +11,8 @@ export function useAnswerReceipts(): void {
       () =>
         useInstructions.subscribe(({ byId }, before) => {
           for (const { id, agentId, questionId, state } of Object.values(byId)) {
-            if (!questionId || state !== "delivered" || before.byId[id]?.state !== "sending") continue
+            if (!questionId || state !== "delivered" || before.byId[id]?.state !== "sending")
+              continue
             const name = useAgents.getState().byId[agentId]?.name ?? ""
             showToast({ text: t("questions.reached", { name }) })
           }

@@ -24,7 +24,10 @@ function outcomeOf({ status, closeCause, decidedBy, ruleIds }: ApprovalRequest) 
 function wordsOf(request: ApprovalRequest, device: string | undefined): string {
   const outcome = outcomeOf(request)
   const byOwner =
-    outcome === "allowed" || outcome === "denied" || outcome === "stopped" || outcome === "interrupted"
+    outcome === "allowed" ||
+    outcome === "denied" ||
+    outcome === "stopped" ||
+    outcome === "interrupted"
   return device && byOwner
     ? t(`review.outcomeOn.${outcome}`, { device })
     : t(`review.outcome.${outcome}`)

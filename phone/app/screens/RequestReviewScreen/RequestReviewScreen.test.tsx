@@ -60,9 +60,7 @@ test("a part's rule can be left out, and widening another keeps its folders", as
   await standIn.pass(50)
   expect(screen.getByText("Does not cover this request")).toBeOnTheScreen()
   await press("Save rule and allow")
-  expect(decisions).toMatchObject([
-    { ruleDraft: [{ pattern: "git *", within: ["~/Pictures"] }] },
-  ])
+  expect(decisions).toMatchObject([{ ruleDraft: [{ pattern: "git *", within: ["~/Pictures"] }] }])
 })
 
 test("a grant can be narrowed first, and keeps its time limit", async () => {
@@ -73,9 +71,7 @@ test("a grant can be narrowed first, and keeps its time limit", async () => {
   fireEvent.press(screen.getByRole("checkbox", { name: "8 h" }))
   await standIn.pass(50)
   await press("Save rule and allow")
-  expect(decisions).toMatchObject([
-    { ruleDraft: [{ pattern: "git status", minutes: 480 }] },
-  ])
+  expect(decisions).toMatchObject([{ ruleDraft: [{ pattern: "git status", minutes: 480 }] }])
 })
 
 test("every file of a change is shown, whatever the preview leaves out", async () => {
@@ -121,7 +117,10 @@ test("Always Allow that loses to another device's Allow claims no rule", async (
 test("the editor cannot allow what a trial found after it was opened", async () => {
   await review({ trial: "offered" })
   await press("Always Allow")
-  await standIn.replay({ type: "request.updated", request: aRequest({ trial: "done", revision: 1 }) })
+  await standIn.replay({
+    type: "request.updated",
+    request: aRequest({ trial: "done", revision: 1 }),
+  })
   await standIn.pass(600)
   expect(button("Save rule and allow")).toBeDisabled()
 })

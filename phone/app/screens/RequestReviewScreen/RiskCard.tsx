@@ -15,7 +15,9 @@ function basisOf(request: ApprovalRequest) {
 export function RiskCard({ request, review }: { request: ApprovalRequest; review: Review }) {
   return (
     <Card testID="risk" eyebrow={t("review.risk")}>
-      {review.risks.length === 0 && <Text tone="dim">{t(`review.noRisk.${basisOf(request)}`)}</Text>}
+      {review.risks.length === 0 && (
+        <Text tone="dim">{t(`review.noRisk.${basisOf(request)}`)}</Text>
+      )}
       <Consequences request={request} review={review} />
     </Card>
   )

@@ -30,18 +30,22 @@ import { homePath } from "@/utils/visibleText"
 function RuleInFull({ rule, agent }: { rule: Rule; agent: Agent }) {
   const pinNote = pinNoteOf([rule], agent.home)
   return (
-      <Card testID="rule-detail">
-        <Text preset="heading" tone={leavesSandbox(rule) ? "danger" : "plain"}>{sentenceOf(rule, agent)}</Text>
-        <PreviewBlock preview={{ kind: "command", body: rule.pattern }} />
-        {!!pinNote && <Text>{pinNote}</Text>}
-        <RuleFacts rule={rule} />
+    <Card testID="rule-detail">
+      <Text preset="heading" tone={leavesSandbox(rule) ? "danger" : "plain"}>
+        {sentenceOf(rule, agent)}
+      </Text>
+      <PreviewBlock preview={{ kind: "command", body: rule.pattern }} />
+      {!!pinNote && <Text>{pinNote}</Text>}
+      <RuleFacts rule={rule} />
+      <Text preset="caption">
+        {t("rules.detail.created", { time: dayAndTime(rule.createdAt) })}
+      </Text>
+      {rule.device && (
         <Text preset="caption">
-          {t("rules.detail.created", { time: dayAndTime(rule.createdAt) })}
+          {t("rules.detail.savedOn", { device: lineOf(rule.device.name) })}
         </Text>
-        {rule.device && (
-          <Text preset="caption">{t("rules.detail.savedOn", { device: lineOf(rule.device.name) })}</Text>
-        )}
-      </Card>
+      )}
+    </Card>
   )
 }
 

@@ -20,7 +20,9 @@ export function LastsChoice({ rule }: { rule: Rule | undefined }) {
   })
   return (
     <ChoiceRow label={t(isPro ? "rules.editor.lasts" : "rules.editor.lastsWithoutPro")}>
-      {!!rule?.expiresAt && !expired && <Chip label={t("rules.editor.asNow")} {...choice("kept")} />}
+      {!!rule?.expiresAt && !expired && (
+        <Chip label={t("rules.editor.asNow")} {...choice("kept")} />
+      )}
       <Chip label={t("rules.editor.forGood")} {...choice("always")} />
       {GRANT_MINUTES.map((minutes) => (
         <Chip key={minutes} label={t(`rules.minutes.for${minutes}`)} {...choice(minutes)} />

@@ -38,7 +38,9 @@ function Coverage({ book, request, drafts }: CoverProps) {
         <Text preset="caption" numberOfLines={covers ? 1 : undefined}>
           {covers
             ? lineOf(homePath(request.target, request.scene.home))
-            : request.status === "pending" ? t("rules.editor.missesHelp", { reason: visibleLine(reason) }) : visibleLine(reason)}
+            : request.status === "pending"
+              ? t("rules.editor.missesHelp", { reason: visibleLine(reason) })
+              : visibleLine(reason)}
         </Text>
       </FactLine>
     </View>
@@ -54,7 +56,9 @@ export function MeaningCard({ subject, drafts }: { subject: Subject; drafts: Rul
     [drafts, request],
   )
   const pinNote = pinNoteOf(pinned, agent.home)
-  const warning = drafts.some(leavesSandbox) ? "unconfined" : drafts.some(runsAnything) && "anything"
+  const warning = drafts.some(leavesSandbox)
+    ? "unconfined"
+    : drafts.some(runsAnything) && "anything"
   const host = useHost(agent.hostId)
   const outdated = host && drafts.some((draft) => protocolNeededBy(draft) > (host.protocol ?? 1))
   return (
@@ -64,7 +68,11 @@ export function MeaningCard({ subject, drafts }: { subject: Subject; drafts: Rul
       ))}
       {!!pinNote && <Text preset="caption">{pinNote}</Text>}
       {warning && (
-        <FactLine icon={TriangleAlert} tone="danger" text={t(`rules.${warning}.warning`, { name })} />
+        <FactLine
+          icon={TriangleAlert}
+          tone="danger"
+          text={t(`rules.${warning}.warning`, { name })}
+        />
       )}
       {outdated && <FactLine icon={RefreshCw} text={t("rules.needsUpdate", { host: host.name })} />}
       {request && <Coverage book={book} request={request} drafts={pinned} />}

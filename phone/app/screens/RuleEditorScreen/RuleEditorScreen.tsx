@@ -95,7 +95,14 @@ export function RuleEditorScreen(props: ScreenPropsOf<"RuleEditor">) {
   }
   if (agent && book && (request || !requestId) && (rule || !ruleId)) {
     const key = `${agentId} ${requestId} ${ruleId} ${openings}`
-    return <Opened key={key} subject={{ agent, book, request, rule }} props={props} onReopen={() => setOpenings(openings + 1)} />
+    return (
+      <Opened
+        key={key}
+        subject={{ agent, book, request, rule }}
+        props={props}
+        onReopen={() => setOpenings(openings + 1)}
+      />
+    )
   }
   return <Screen header={{ title: t("rules.detail.title"), leave: "close" }}>{obstacle()}</Screen>
 }

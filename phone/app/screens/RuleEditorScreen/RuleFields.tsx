@@ -118,17 +118,23 @@ export function RuleFields(props: Props) {
       )}
       {(open || trial) && <TrialChoice agent={agent} entry={entry} onChange={change} />}
       {refusal && <Banner icon={Hand} tone="danger" text={refusal} />}
-      {!trial && <FormField
-        control={control}
-        name={`${name}.pattern`}
-        label={numbered ? t("rules.editor.numbered", { n: place + 1 }) : t("rules.editor.pattern")}
-        hint={choices.length > 1 || isException ? undefined : t(`rules.editor.hint.${actionType}`)}
-        verbatim
-        multiline
-        blurOnSubmit
-        autoFocus={autoFocus}
-        numberOfLines={linesFor(pattern)}
-      />}
+      {!trial && (
+        <FormField
+          control={control}
+          name={`${name}.pattern`}
+          label={
+            numbered ? t("rules.editor.numbered", { n: place + 1 }) : t("rules.editor.pattern")
+          }
+          hint={
+            choices.length > 1 || isException ? undefined : t(`rules.editor.hint.${actionType}`)
+          }
+          verbatim
+          multiline
+          blurOnSubmit
+          autoFocus={autoFocus}
+          numberOfLines={linesFor(pattern)}
+        />
+      )}
       <View>
         {!trial && <BreadthChoice choices={choices} entry={entry} onChange={change} />}
         {actionType === "shell_command" && !foldersShown && !isException && (
@@ -151,7 +157,9 @@ export function RuleFields(props: Props) {
           numberOfLines={linesFor(within)}
         />
       )}
-      {(open || wasUnconfined) && <UnconfinedSwitch agent={agent} entry={entry} onChange={change} />}
+      {(open || wasUnconfined) && (
+        <UnconfinedSwitch agent={agent} entry={entry} onChange={change} />
+      )}
       {actionType === "network_call" && (
         <ChoiceRow label={t("rules.editor.methods")}>
           <Chip
