@@ -1,8 +1,9 @@
 import { setImmediate as nextTurn, setTimeout as sleep } from "node:timers/promises"
 import { sql } from "kysely"
-import type { AgentRow } from "../core/agents"
+import { isOutdated, type AgentRow } from "../core/agents"
 import type { Relay } from "../core/relay"
 import type { Transaction } from "../core/transaction"
+import { PENDING } from "../requests/records"
 import { query, type Params } from "../storage/query"
 import { stopAgent } from "./stop"
 
@@ -54,10 +55,17 @@ export async function deleteAgent(tx: Transaction, agent: AgentRow): Promise<voi
   Object.assign(agent, { deleted: 1, report: "{}", name: null })
 }
 
+/** A computer stops and erases its agents on the close reason, which an outdated one does not read. */
 export async function eraseAgentsOfAccount(tx: Transaction): Promise<void> {
   for (const agent of await tx.agents.ofAccount()) {
-    if (!agent.deleted) await deleteAgent(tx, agent)
+    if (agent.deleted) continue
+    if (isOutdated(agent)) await deleteAgent(tx, agent)
+    else await queueErasure(tx, agent)
   }
+  // These go at once, since nothing is left to settle them when they fall due.
+  await tx.sql.once((db) =>
+    db.deleteFrom("requests").where("status", "=", PENDING).where("userId", "=", tx.userId),
+  )
 }
 
 /** A little at a time, so that erasing a million steps holds up nobody's request. */

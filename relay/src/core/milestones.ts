@@ -11,5 +11,5 @@ export type Milestone = { agent: AgentRow } & (
   /** It has paused or failed, or its command is silent. */
   | { type: "attention"; attention: NonNullable<AgentReport["attention"]> }
   | { type: "agent.deleted" }
-  | { type: "task.ended"; result: TaskResult; stepId: string }
+  | { type: "task.ended"; result: TaskResult; stepId: string; text: string }
 )

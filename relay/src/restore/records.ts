@@ -7,14 +7,13 @@ import { updateUser } from "../identity/users"
 import { resendRules } from "../rules/syncing"
 
 async function setRestoredAt(tx: Transaction, restoredAt: number | null): Promise<User> {
-  const user = await updateUser(tx, () => ({ restoredAt }))
   for (const agent of await tx.agents.ofAccount()) {
     if (agent.deleted || (agent.restoredAt === null && restoredAt === null)) continue
     agent.restoredAt = restoredAt
     if (restoredAt !== null && !isOutdated(agent)) agent.awaitsKeptRules = 1
     await resendRules(tx, agent)
   }
-  return user
+  return updateUser(tx, () => ({ restoredAt }))
 }
 
 /** The backup may hold rules that were deleted since, and tokens that were signed out. */

@@ -25,6 +25,8 @@ export async function call<Name extends keyof Routes>(
     body: inQuery ? undefined : JSON.stringify(input),
     headers: {
       "content-type": "application/json",
+      // A connection that is kept would be dead after a restart, before this process notices.
+      connection: "close",
       ...(token && { authorization: `Bearer ${token}` }),
     },
   })

@@ -1,0 +1,137 @@
+import { DURATIONS } from "@reins/protocol"
+import { describe, expect, it } from "vitest"
+import { household, STORES } from "../testing/site.test-support"
+
+const OUTDATED = { protocol: undefined }
+
+describe.each(STORES)("the owner's words on %s", (store) => {
+  async function setUp() {
+    const home = await household(store)
+    const { owner, phone } = home
+    return {
+      ...home,
+      async say(id, fields) {
+        phone.send({ type: "message", agentId: "photos", id, text: id, ...fields })
+        return (await phone.next("message.sending", ({ message }) => message.id === id)).message
+      },
+      start: async (id) =>
+        (await owner.call("POST /agents/:id/start", "photos", { task: "Sort", id })).message,
+    }
+  }
+
+  it("reach a returning host in the order sent, notes among instructions, before any allow", async () => {
+    const { owner, host, say } = await setUp()
+    const asked = [
+      await host.ask("photos", "a"),
+      await host.ask("photos", "b"),
+      await host.ask("photos", "c"),
+    ]
+    await host.link.close()
+    await owner.decide(asked[0].id, { allow: true })
+    await owner.decide(asked[2].id, { allow: false, note: "1" })
+    await say("2")
+    await owner.decide(asked[1].id, { allow: false, note: "3" })
+    await say("4")
+    const { orders } = await host.hello({ pendingIds: asked.map(({ id }) => id) })
+    expect(
+      orders.map(({ note, instruction, status }) => note ?? instruction?.text ?? status),
+    ).toEqual(["1", "2", "3", "4", "allowed"])
+  })
+
+  it("carry the device's name as it was, as do decisions and rules", async () => {
+    const { owner, host, phone, say } = await setUp()
+    const { deviceId } = await phone.next("snapshot")
+    await owner.call("PATCH /devices/:id", deviceId, { name: "Sam's phone" })
+    const device = { id: deviceId, name: "Sam's phone" }
+    const { id } = await host.ask("photos", "ls", { device: { id: "x", name: "Forged" } })
+    expect(await owner.call("GET /requests/:id", id)).not.toHaveProperty("device")
+    phone.send({
+      type: "decision",
+      requestId: id,
+      allow: true,
+      ruleDraft: { actionType: "shell_command", pattern: "ls" },
+    })
+    await say("m")
+    expect(await host.link.next("rules")).toMatchObject({ put: [{ device }] })
+    expect(await host.link.next("decision")).toMatchObject({ device })
+    expect(await host.link.next("instruction")).toMatchObject({ instruction: { device } })
+    await owner.call("PATCH /devices/:id", deviceId, { name: "Other" })
+    expect(await owner.call("GET /requests/:id", id)).toMatchObject({ device })
+  })
+
+  it("carry attachments, but not to a computer that would drop them", async () => {
+    const { host, phone, say } = await setUp()
+    const attachments = [{ uploadId: "u", name: "receipt.jpg", bytes: 10 }]
+    await say("m", { attachments })
+    expect(await host.link.next("instruction")).toMatchObject({ instruction: { attachments } })
+    expect((await host.hello(OUTDATED)).orders).toEqual([])
+    phone.send({ type: "message", agentId: "photos", text: "Again", attachments })
+    expect(await phone.next("error")).toMatchObject({ code: "host_outdated" })
+  })
+
+  it("in a Start fail visibly, keep their task, and start once", async () => {
+    const { site, host, phone, start } = await setUp()
+    await host.report("photos", { state: "stopped" })
+    expect(await start("s")).toMatchObject({ id: "s", starts: true, state: "sending" })
+    await start("s")
+    await expect(start("other")).rejects.toThrow("already being started")
+    site.clock.skip(DURATIONS.messageAck)
+    expect((await phone.next("message.ack")).message).toMatchObject({
+      state: "failed",
+      text: "Sort",
+    })
+
+    phone.send({ type: "message", agentId: "photos", id: "s", text: "Sort" })
+    await Promise.all([host.link.next("start"), host.link.next("start")])
+    await host.receipt("s")
+    await host.report("photos", { runId: "run-2" })
+    expect(await start("s")).toMatchObject({ state: "delivered" })
+    expect(host.link.all("start")).toMatchObject([{ messageId: "s" }, { messageId: "s" }])
+  })
+
+  it("in a Start are not sent again after a Stop", async () => {
+    const { host, phone, start } = await setUp()
+    await host.report("photos", { state: "stopped" })
+    await start("s")
+    phone.send({ type: "stop", agentId: "photos" })
+    await host.link.next("stop")
+    expect((await host.hello()).orders).toMatchObject([{ type: "stop" }])
+  })
+
+  it("in a Start count as delivered when a host of the first release begins the run", async () => {
+    const { host, phone, start } = await setUp()
+    await host.hello(OUTDATED)
+    await host.report("photos", { state: "stopped" })
+    await start()
+    await host.report("photos", { runId: "run-2", startedAt: (await host.link.next("start")).at })
+    expect((await phone.next("message.ack")).message).toMatchObject({ state: "delivered" })
+  })
+
+  it("are found by what the screen says of them", async () => {
+    const { owner, host, say } = await setUp()
+    for (const id of ["Buy-milk", "Buy-eggs", "Buy-tea"]) await say(id)
+    await host.receipt("Buy-milk", { unreadCause: "run_ended" })
+    const messages = (query) => owner.call("GET /agents/:id/messages", "photos", query)
+    expect((await messages({ search: "not read" })).items).toMatchObject([{ id: "Buy-milk" }])
+    const first = await messages({ search: "BUY", limit: 2 })
+    expect(first.items).toMatchObject([{ id: "Buy-tea" }, { id: "Buy-eggs" }])
+    expect(await messages({ search: "BUY", cursor: first.next })).toMatchObject({
+      items: [{ id: "Buy-milk" }],
+      next: null,
+    })
+
+    await host.emit(
+      host.step("photos", "Denied by the owner", {
+        kind: "decision",
+        device: { id: "d", name: "Sam" },
+      }),
+      host.step("photos", "Allowed by the owner", { kind: "decision" }),
+      host.step("photos", "Denied by the owner"),
+    )
+    for (const search of ["Denied by you", "by sam"]) {
+      expect((await owner.call("GET /agents/:id/steps", "photos", { search })).items).toMatchObject(
+        [{ seq: 1 }],
+      )
+    }
+  })
+})
