@@ -1,5 +1,5 @@
 import { PRESETS } from "../agents/outside/presets"
-import type { AgentDefinition } from "../driver/definition"
+import type { AgentDefinition, Model } from "../driver/definition"
 import { variablesNamedBy } from "../tools/mcp/variables"
 
 /** Reins' own settings, then what programs need for language, time, folders, trust and proxies. */
@@ -9,7 +9,7 @@ const SETTING =
 /** A service starts with a bare environment. It gets the settings, and only the keys in use. */
 export function serviceEnvironment(
   env: NodeJS.ProcessEnv,
-  definitions: AgentDefinition[],
+  definitions: (AgentDefinition | Model)[],
 ): Record<string, string> {
   const isNeeded = (name: string) =>
     SETTING.test(name) || definitions.some((each) => uses(each, name))
@@ -20,7 +20,7 @@ export function serviceEnvironment(
   )
 }
 
-function uses(definition: AgentDefinition, variable: string): boolean {
+function uses(definition: AgentDefinition | Model, variable: string): boolean {
   if (definition.driver === "preset") return PRESETS[definition.preset].variables.test(variable)
   if (definition.driver !== "household") return false
   const named = Object.values(definition.mcpServers ?? {}).flatMap(variablesNamedBy)

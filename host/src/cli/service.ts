@@ -1,7 +1,9 @@
 import { mkdirSync, realpathSync, rmSync, writeFileSync } from "node:fs"
 import { dirname } from "node:path"
+import { ensurePrivateFolder } from "@reins/disk"
 import { SERVICE_MANAGERS } from "../service/service-files"
-import { ensurePrivateFolder, reinsHome } from "../state/home"
+import { reinsHome } from "../state/home"
+import { readSetup } from "../state/setup-file"
 import { OS } from "../platform"
 import { readAgents } from "../store"
 import { serviceEnvironment } from "./service-environment"
@@ -23,7 +25,10 @@ export function installService({ only, port, lan }: ServiceOptions): void {
   const service = {
     command,
     home,
-    env: { ...serviceEnvironment(process.env, definitions), REINS_HOME: home },
+    env: {
+      ...serviceEnvironment(process.env, [...definitions, ...readSetup(home).models]),
+      REINS_HOME: home,
+    },
   }
 
   const path = manager.path()

@@ -1,4 +1,4 @@
-import { validateHeaderName, validateHeaderValue } from "node:http"
+import { STATUS_CODES, validateHeaderName, validateHeaderValue } from "node:http"
 import { methodSchema } from "@reins/protocol"
 import { z } from "zod"
 import type { RunContext } from "../driver/driver"
@@ -61,19 +61,20 @@ async function exchange(
     },
     async ({ addresses = [] }) => {
       const response = await send(request, addresses, call.signal)
-      const { statusCode = 0, statusMessage, headers } = response
-      const status = `HTTP ${statusCode} ${statusMessage}`
+      const { statusCode, headers } = response
+      const status = `HTTP ${statusCode} ${STATUS_CODES[statusCode] ?? ""}`.trim()
+      const hangUp = () => response.body.on("error", () => {}).destroy()
       if (!REDIRECTS.has(statusCode) || !headers.location) {
         // The request has had its effect, so the status is reported whatever the body does.
         const body = await readBody(response).catch(
           (error) => `[Unreadable body: ${causeOf(error)}]`,
         )
-        response.destroy()
+        hangUp()
         const text = `${status}\n\n${body}`.trimEnd()
         return statusCode < 400 ? done(text) : failed(text)
       }
-      response.destroy()
-      onward = redirected(request, statusCode, webAddress(headers.location, request.url))
+      hangUp()
+      onward = redirected(request, statusCode, webAddress(String(headers.location), request.url))
       if (onward.method === request.method && onward.url.href === request.url.href) {
         onward = undefined
         return failed(`${status}: it redirects to itself`)

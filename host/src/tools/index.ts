@@ -2,7 +2,7 @@ import type { RunContext } from "../driver/driver"
 import { askOwnerTool } from "./ask-owner"
 import { deleteFileTool } from "./delete-file"
 import { fetchTool } from "./fetch"
-import { acceptingNulls } from "./null-arguments"
+import { forModels } from "./for-models"
 import { readFileTool } from "./read-file"
 import { shellTool } from "./shell"
 import { displayTool } from "./show-on-display"
@@ -19,5 +19,5 @@ export function builtInTools(context: RunContext, pageBytes?: () => number): Gat
     fetchTool(context),
     displayTool(context),
     askOwnerTool(context),
-  ].map(acceptingNulls)
+  ].map(forModels)
 }

@@ -6,7 +6,7 @@ import type { McpServerDefinition } from "../../driver/definition"
 import type { RunContext } from "../../driver/driver"
 import { bounded } from "../../text/bounded-text"
 import { defineTool, done, failed } from "../define-tool"
-import { acceptingNulls } from "../null-arguments"
+import { forModels } from "../for-models"
 import type { GatedTool } from "../tool"
 import { McpConnection } from "./connection"
 import { toolAction } from "./tool-action"
@@ -29,7 +29,7 @@ export class McpServers {
   /** A server that will not start leaves a failed step and no tools. Aborting only stops the wait. */
   tools(signal: AbortSignal): Promise<GatedTool[]> {
     const lists = this.connections.map(async (connection) =>
-      (await connection.tools()).map((tool) => acceptingNulls(this.gated(connection, tool))),
+      (await connection.tools()).map((tool) => forModels(this.gated(connection, tool))),
     )
     return new Promise((resolve, reject) => {
       addAbortListener(signal, () => resolve([]))
