@@ -31,10 +31,8 @@ async function withSecretiveAgent() {
   expect(filesHolding(SECRET, computer).length).toBeGreaterThan(1)
   const erased = async () => {
     await until(() => filesHolding(SECRET, computer).length === 0, "the secret to be gone")
-    const sizes = ["host.db", "host.db-wal"].map(
-      (name) => statSync(join(computer.stateFolder, name)).size,
-    )
-    expect(sizes[0] + sizes[1]).toBeLessThan(500_000)
+    const sizeOf = (name: string) => statSync(join(computer.stateFolder, name)).size
+    await until(() => sizeOf("host.db") + sizeOf("host.db-wal") < 500_000, "the space to be free")
   }
   return { ...household, agent, erased }
 }

@@ -204,7 +204,8 @@ it("keeps 50 agents on 2 accounts and 3 hosts apart", async () => {
       { status: n % 5 < 2 ? "allowed" : "denied" },
       { status: "auto_allowed" },
     ])
-    expect(messages).toMatchObject([{ readAt: expect.any(String) }])
+    const read = { readAt: expect.any(String) }
+    expect(messages).toMatchObject([read, { ...read, starts: true }])
     expect(rules.map(({ hitCount }) => hitCount).sort()).toEqual([0, 1])
   }
   for (const request of model.requests) expect(marksIn(request.messages)).toHaveLength(1)

@@ -75,8 +75,12 @@ test("a backup made while running restores the account, the pairing, rules and h
   await computer.reins("run", "lists", "--", "echo", "after the backup")
   await terminal.pressCtrlC()
 
-  const again = sameOwnerAt((await startOn(restored)).url, owner)
+  const second = await startOn(restored)
+  const again = await second.terminal.signIn(second.url)
+  onTestFinished(() => again.close())
   await until(async () => (await again.call("GET /hosts")).items[0].online)
+  await again.call("DELETE /me/restored")
+  await again.rulesOnHost(id)
   const ask = ["reins", "ask", "--type", "shell_command", "--target", "git log"]
   expect((await restored.reins("run", "lists", "--", ...ask)).code).toBe(0)
   await until(async () => (await again.all("rules", id))[0].hitCount === 1)

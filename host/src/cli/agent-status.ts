@@ -35,9 +35,9 @@ export async function printStatus(json: boolean): Promise<void> {
   console.log()
   printTable(
     ["NAME", "STATUS", "PENDING", "ACTIVITY"],
-    agents.map(({ name, status, pendingCount, activity }) => [
+    agents.map(({ name, status, result, pendingCount, activity }) => [
       name,
-      status,
+      status === "idle" && result ? `idle (${result.replace("_", " ")})` : status,
       `${pendingCount}`,
       activity,
     ]),
@@ -53,23 +53,16 @@ async function storedAgents(): Promise<AgentSummary[]> {
   return readAgents(reinsHome()).map((agent) => summarise(agent))
 }
 
-function describeLink({
-  link,
-  linkProblem,
-  relayUrl,
-  email,
-  hostName,
-  unsentEvents,
-}: DaemonStatus) {
-  return {
-    unpaired: "Running, but not paired. Pair this computer with reins pair CODE.",
-    revoked: "Running, but unpaired from the phone. Pair again with reins pair CODE.",
-    duplicate: `Nothing is approved. ${linkProblem}`,
-    unreadable: `Nothing is approved. ${linkProblem}`,
-    connecting: `Connecting to ${relayUrl}.`,
-    online: `Connected to ${relayUrl} as "${hostName}", for ${email}.`,
-    offline: `Cannot reach ${relayUrl} (${linkProblem}). Rules still apply. Unsent events: ${unsentEvents}.`,
-  }[link]
+function describeLink(status: DaemonStatus): string {
+  const { link, linkProblem, blocked, relayUrl, email, hostName, unsentEvents } = status
+  if (link === "unpaired")
+    return "Running, but not paired. Pair this computer with reins pair CODE."
+  if (link === "revoked")
+    return "Running, but unpaired from the phone. Pair again with reins pair CODE."
+  if (blocked) return `Nothing is approved. ${blocked}`
+  if (link === "connecting") return `Connecting to ${relayUrl}.`
+  if (link === "online") return `Connected to ${relayUrl} as "${hostName}", for ${email}.`
+  return `Cannot reach ${relayUrl} (${linkProblem}). Rules still apply. Unsent events: ${unsentEvents}.`
 }
 
 function runsOn(definition: AgentDefinition | null): string {

@@ -39,9 +39,14 @@ export function runAgent(name: string, given: string[], waitGiven: boolean): Pro
 export function stopAgents(name: string | undefined, all: boolean): Promise<void> {
   if (all === (name !== undefined)) throw new Error("Name one agent, or give --all.")
   return withDaemon(reinsHome(), async (daemon) => {
-    const stopped = await daemon.call("stop", { caller: thisCaller(), name: name ?? null })
+    const { stopped, paused } = await daemon.call("stop", {
+      caller: thisCaller(),
+      name: name ?? null,
+    })
     for (const each of stopped) console.log(`Stopped "${each}".`)
     if (stopped.length === 0)
       console.log(all ? "No agent is running." : `"${name}" is not running.`)
+    for (const each of paused)
+      console.log(`The schedules of "${each}" wait until you start it again.`)
   })
 }

@@ -34,7 +34,7 @@ export async function answerCall(
   handlers: ComputerHandlers,
   order: CallOrder,
 ): Promise<void> {
-  const { journal, outbox, link, clock, roster } = services
+  const { journal, outbox, link, clock } = services
   if (clock.now() > Date.parse(order.deliverBy)) return
   let answer: { output: unknown } | { error: ErrorBody }
   try {
@@ -46,8 +46,9 @@ export async function answerCall(
   // What the call changed reaches the relay before the answer does.
   journal.flush()
   await Promise.resolve()
-  const agentIds = order.agentId ? [order.agentId] : roster.list().map(({ id }) => id)
-  if (!order.route.startsWith("GET")) await Promise.all(agentIds.map((id) => outbox.backlogOf(id)))
+  const made = "output" in answer ? (answer.output as { agentId?: string }) : undefined
+  const agentId = order.agentId ?? made?.agentId
+  if (agentId && !order.route.startsWith("GET")) await outbox.backlogOf(agentId)
   link.reply({ type: "reply", callId: order.callId, ...answer })
 }
 

@@ -123,6 +123,7 @@ async function assemble(
       pid: process.pid,
       link: link.state,
       linkProblem: link.problem,
+      blocked: link.blocked,
       relayUrl: link.pairing?.relayUrl ?? null,
       email: link.pairing?.email ?? null,
       hostName: link.pairing?.hostName ?? null,

@@ -2,6 +2,7 @@ import { once } from "node:events"
 import { describeIssue, Refusal, scheduleDraftSchema } from "@reins/protocol"
 import type { Caller, DaemonStatus, Handlers, OwnerCalls } from "../local/calls"
 import type { Run } from "../runs/run"
+import { schedulesOf } from "../store/schedules"
 import { refuseInsideRun } from "./inside-run"
 import type { DaemonParts } from "./link-handlers"
 import { summarise } from "./summary"
@@ -13,7 +14,7 @@ export function ownerCalls(
   { services, supervisor, scheduler, follower }: DaemonParts,
   status: () => DaemonStatus,
 ): Handlers<OwnerCalls> {
-  const { roster, link } = services
+  const { journal, roster, link } = services
   let started: Run | undefined
   const summaryOf = (id: string) => summarise(roster.known(id), supervisor.runOf(id))
   const fromOwner =
@@ -48,7 +49,10 @@ export function ownerCalls(
       const agentId = name === null ? null : roster.named(name).id
       const runs = supervisor.all().filter((run) => agentId === null || run.agentId === agentId)
       await (agentId === null ? supervisor.stopAll(STOPPED) : supervisor.stop(agentId, STOPPED))
-      return runs.map((run) => run.name)
+      journal.flush()
+      const scheduled = schedulesOf(journal, agentId ?? undefined).filter(({ nextAt }) => nextAt)
+      const paused = new Set(scheduled.map((schedule) => roster.known(schedule.agentId).handle))
+      return { stopped: runs.map((run) => run.name), paused: [...paused] }
     }),
     "schedule.add": fromOwner(({ name, draft }) => {
       const checked = scheduleDraftSchema.safeParse(draft)

@@ -40,9 +40,7 @@ async function checkDaemon(home: string): Promise<string> {
   const status = await daemonStatus(home)
   if (!status) throw new Error("Not running. Start it with reins start, or reins host.")
   if (status.storeProblem) throw new Error(`Nothing is approved: ${status.storeProblem}`)
-  if (status.link === "duplicate" || status.link === "unreadable") {
-    throw new Error(`Nothing is approved. ${status.linkProblem}`)
-  }
+  if (status.blocked) throw new Error(`Nothing is approved. ${status.blocked}`)
   return `Running as process ${status.pid}; its link is ${status.link}.`
 }
 

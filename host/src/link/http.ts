@@ -22,12 +22,23 @@ export type HttpResponse = Dispatcher.ResponseData
 export async function sendHttp(url: URL, options: HttpOptions = {}): Promise<HttpResponse> {
   const { method = "GET", headers, body, signal, silenceMs, connect } = options
   // Loaded on first use, because most runs of the daemon and the CLI never need it.
-  const { Client } = (await import("undici")).default
-  const client = new Client(url.origin, {
-    connect,
+  const { Client, buildConnector } = (await import("undici")).default
+  const dial = buildConnector(connect ?? {})
+  const client: Dispatcher = new Client(url.origin, {
     headersTimeout: silenceMs,
     bodyTimeout: silenceMs,
+    // undici misses a close that comes while it first compiles its parser, and then never answers.
+    connect: (target, connected) =>
+      dial(target, (...result) => {
+        const closedEarly = () => void client.destroy(new Error("the server hung up"))
+        result[1]?.once("close", closedEarly)
+        client.once("connect", () => result[1]?.off("close", closedEarly))
+        connected(...result)
+      }),
   })
+  // By itself it heeds the signal only once it has connected.
+  const abort = () => void client.destroy(signal?.reason as Error)
+  signal?.addEventListener("abort", abort)
   const path = url.pathname + url.search
   try {
     const request = { path, method: method as Dispatcher.HttpMethod, headers, body, signal }
@@ -35,6 +46,7 @@ export async function sendHttp(url: URL, options: HttpOptions = {}): Promise<Htt
   } catch (error) {
     throw error instanceof AggregateError ? error.errors[0] : error
   } finally {
+    signal?.removeEventListener("abort", abort)
     client.close().catch(() => {})
   }
 }

@@ -28,6 +28,8 @@ export interface DaemonStatus {
   link: LinkState
   /** Why the link is down. */
   linkProblem: string | null
+  /** Why the link keeps anything from being approved. */
+  blocked: string | null
   relayUrl: string | null
   email: string | null
   hostName: string | null
@@ -61,8 +63,8 @@ export interface OwnerCalls {
   result(input: object): { result: TaskResult | "stopped"; activity: string }
   "schedule.add"(input: Named & { draft: ScheduleDraft }): Schedule
   "schedule.remove"(input: Named & { id: string }): void
-  /** A null name stops all. Answers with the names of those it stopped. */
-  stop(input: { caller: Caller; name: string | null }): string[]
+  /** A null name stops all. Answers with those it stopped, and those whose schedules wait. */
+  stop(input: { caller: Caller; name: string | null }): { stopped: string[]; paused: string[] }
 }
 
 /** Its `instructions` are claimed; `script.read` confirms them. A denial has some if it has a note. */

@@ -56,7 +56,7 @@ export class Scheduler {
     this.someWait = false
     this.work = this.work.then(async () => {
       const failed = await this.startDue().catch((error: Error) => {
-        this.log(`A schedule could not start: ${error.message}`)
+        if (!this.services.link.blocked) this.log(`A schedule could not start: ${error.message}`)
         return true
       })
       this.setAlarm(failed === true)
