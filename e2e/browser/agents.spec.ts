@@ -200,7 +200,7 @@ test("a defined agent is started again, renamed, archived and deleted", async ({
   await row(phone, "helper", "stopped").click()
   await button(phone, "Start").click()
   await button(phone, "Start agent").click()
-  await expect(phone.getByRole("alert")).toHaveText("Enter a message")
+  await expect(phone.getByRole("alert")).toHaveText("Say what it should do")
   await phone.getByRole("textbox", { name: "Task" }).fill("Sort the post")
   await expectAccessible(phone)
   await button(phone, "Start agent").click()

@@ -160,7 +160,7 @@ test("steps too fast to read show as lines, until the reader scrolls up or they 
       if (!pouring) return last
     }
   })()
-  const lines = phone.getByTestId("rush")
+  const lines = phone.getByTestId("burst")
   try {
     await expect(lines).toBeInViewport()
     await scroll(phone, -100)

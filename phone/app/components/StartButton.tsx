@@ -1,15 +1,56 @@
 import { zodResolver } from "@hookform/resolvers/zod"
-import { agentStartSchema, type Agent } from "@reins/protocol"
+import type { Agent } from "@reins/protocol"
 import Play from "lucide-react-native/icons/play"
-import { useState } from "react"
+import { useEffect, useState } from "react"
 import { useForm } from "react-hook-form"
-import { StyleSheet } from "react-native"
+import { z } from "zod"
 import { t } from "@/i18n"
-import { startAgent } from "@/models"
-import { size } from "@/theme"
+import { draftFor, saveDraft, startAgent } from "@/models"
 import { Button } from "./Button"
-import { FormField } from "./Field"
+import { TaskField, taskSchema } from "./formParts"
 import { Sheet } from "./Sheet"
+
+const resolver = zodResolver(z.object({ task: taskSchema }))
+
+/** The task is the agent's kept draft, so it outlasts the sheet and the app. */
+function StartForm({ agentId, onSent }: { agentId: string; onSent(): void }) {
+  const { control, subscribe, handleSubmit, setError, formState } = useForm({
+    resolver,
+    defaultValues: { task: draftFor(agentId) },
+  })
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => saveDraft(agentId, values.task),
+      }),
+    [agentId, subscribe],
+  )
+  const submit = handleSubmit(async ({ task }) => {
+    const outcome = await startAgent(agentId, task)
+    if (!outcome.ok) return setError("task", { message: outcome.problem.message })
+    // From here the transcript holds the task, with its receipts and Retry.
+    if (draftFor(agentId).trim() === task) saveDraft(agentId, "")
+    onSent()
+  })
+  return (
+    <>
+      <TaskField
+        control={control}
+        name="task"
+        label={t("agents.start.task")}
+        hint={t("agents.start.hint")}
+        autoFocus
+      />
+      <Button
+        preset="primary"
+        label={t("agents.start.submit")}
+        busy={formState.isSubmitting}
+        onPress={() => submit()}
+      />
+    </>
+  )
+}
 
 interface Props {
   agent: Agent
@@ -17,23 +58,12 @@ interface Props {
   disabled?: boolean
   /** Hides the button alone: a task being typed outlasts a dropped link. */
   hidden?: boolean
-  onStarted?: () => void
+  /** The relay has the task. */
+  onSent(): void
 }
 
-/** Asks for a new task. What was typed is still there when the sheet is opened again. */
-export function StartButton({ agent, label, disabled, hidden, onStarted }: Props) {
+export function StartButton({ agent, label, disabled, hidden, onSent }: Props) {
   const [open, setOpen] = useState(false)
-  const { control, handleSubmit, setError, reset, formState } = useForm({
-    resolver: zodResolver(agentStartSchema),
-    defaultValues: { task: "" },
-  })
-  const submit = handleSubmit(async ({ task }) => {
-    const outcome = await startAgent(agent.id, task)
-    if (!outcome.ok) return setError("task", { message: outcome.problem.message })
-    reset()
-    setOpen(false)
-    onStarted?.()
-  })
   return (
     <>
       {!hidden && (
@@ -44,24 +74,14 @@ export function StartButton({ agent, label, disabled, hidden, onStarted }: Props
         title={t("agents.start.title", { name: agent.name })}
         onClose={() => setOpen(false)}
       >
-        <FormField
-          control={control}
-          name="task"
-          label={t("agents.start.task")}
-          hint={t("agents.start.hint")}
-          multiline
-          autoFocus
-          style={styles.task}
-        />
-        <Button
-          preset="primary"
-          label={t("agents.start.submit")}
-          busy={formState.isSubmitting}
-          onPress={() => submit()}
+        <StartForm
+          agentId={agent.id}
+          onSent={() => {
+            setOpen(false)
+            onSent()
+          }}
         />
       </Sheet>
     </>
   )
 }
-
-const styles = StyleSheet.create({ task: { height: size.textArea, textAlignVertical: "top" } })

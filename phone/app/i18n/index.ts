@@ -3,16 +3,20 @@ import { agents } from "./strings/agents"
 import { changes } from "./strings/changes"
 import { common } from "./strings/common"
 import { displays } from "./strings/displays"
+import { files } from "./strings/files"
 import { inbox } from "./strings/inbox"
+import { newAgent } from "./strings/newAgent"
 import { notifications } from "./strings/notifications"
 import { pair } from "./strings/pair"
 import { questions } from "./strings/questions"
 import { requests } from "./strings/requests"
 import { review } from "./strings/review"
 import { rules } from "./strings/rules"
+import { schedules } from "./strings/schedules"
 import { settings } from "./strings/settings"
 import { signIn } from "./strings/signIn"
 import { transcript } from "./strings/transcript"
+import { undo } from "./strings/undo"
 import { voice } from "./strings/voice"
 
 const translation = {
@@ -20,16 +24,20 @@ const translation = {
   changes,
   common,
   displays,
+  files,
   inbox,
+  newAgent,
   notifications,
   pair,
   questions,
   requests,
   review,
   rules,
+  schedules,
   settings,
   signIn,
   transcript,
+  undo,
   voice,
 }
 

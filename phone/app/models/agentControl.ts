@@ -38,9 +38,6 @@ export function useStopWait(id: string): "relay" | "host" | null {
 }
 
 // The stores learn of each change from the frame that the relay sends to every device.
-export const startAgent = (id: string, task: string) =>
-  callRelay("POST /agents/:id/start", { id, input: { task } })
-
 export const changeAgent = (id: string, input: Partial<Pick<Agent, "name" | "archived">>) =>
   callRelay("PATCH /agents/:id", { id, input })
 

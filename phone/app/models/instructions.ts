@@ -54,8 +54,10 @@ function put(messages: SentInstruction[]): void {
 const fromRelay = (message: OutboundMessage): SentInstruction =>
   isOpen(message) && held(message.id)?.takingBack ? { ...message, takingBack: true } : message
 
-function transmit({ id, agentId, text, source, interrupt, sentAt }: OutboundMessage): boolean {
-  return relayLink.send({ type: "message", id, agentId, text, source, interrupt, sentAt })
+function transmit(message: OutboundMessage): boolean {
+  const { id, agentId, text, source, interrupt, sentAt, attachments } = message
+  const fields = { id, agentId, text, source, interrupt, sentAt, attachments }
+  return relayLink.send({ type: "message", ...fields })
 }
 
 function attempt(message: Omit<OutboundMessage, "state" | "sentAt">): Outcome<OutboundMessage> {
@@ -78,14 +80,23 @@ export function sendInstruction(
   {
     source = "typed",
     interrupt = false,
-  }: Partial<Pick<OutboundMessage, "source" | "interrupt">> = {},
+    attachments,
+  }: Partial<Pick<OutboundMessage, "source" | "interrupt" | "attachments">> = {},
 ): Outcome<OutboundMessage> {
   const checked = messageTextSchema.safeParse(text)
   if (!checked.success) {
     return refused({ code: "bad_input", message: checked.error.issues[0]?.message ?? "" })
   }
   const receipts = { ackAt: null, readAt: null, unreadCause: null }
-  return attempt({ id: randomUUID(), agentId, text: checked.data, source, interrupt, ...receipts })
+  return attempt({
+    id: randomUUID(),
+    agentId,
+    text: checked.data,
+    source,
+    interrupt,
+    attachments,
+    ...receipts,
+  })
 }
 
 /** Under the same id, so it is read once even if the first attempt did arrive. */
@@ -94,6 +105,19 @@ export function retryInstruction(id: string): Outcome<unknown> {
   if (message?.state !== "failed") return { ok: true, data: message }
   const { refusal: _, ...again } = message
   return attempt(again)
+}
+
+/** For a message that goes by a route: holds the answer, unless a frame has brought a later word. */
+export async function followInstruction(
+  id: string,
+  send: () => Promise<Outcome<OutboundMessage>>,
+): Promise<Outcome<OutboundMessage>> {
+  const changed = new Set<string>()
+  loads.add(changed)
+  const outcome = await send()
+  loads.delete(changed)
+  if (outcome.ok && !changed.has(id)) put([outcome.data])
+  return outcome
 }
 
 function amend(type: "message.interrupt" | "message.takeBack", id: string) {
@@ -156,7 +180,7 @@ function watchDeadlines(): void {
 }
 useInstructions.subscribe(watchDeadlines)
 
-function newsIn(frame: ToPhone): SentInstruction | undefined {
+function messageIn(frame: ToPhone): SentInstruction | undefined {
   if (frame.type === "message.sending" || frame.type === "message.ack") {
     return fromRelay(frame.message)
   }
@@ -166,11 +190,15 @@ function newsIn(frame: ToPhone): SentInstruction | undefined {
   return { ...message, state: "failed", refusal: frame.message }
 }
 
-relayLink.onBatch((frames) => put(frames.flatMap((frame) => newsIn(frame) ?? [])))
+relayLink.onBatch((frames) => put(frames.flatMap((frame) => messageIn(frame) ?? [])))
 
 relayLink.onConnected(() => {
   // With their first `sentAt`, so a reconnection never extends the 15 seconds.
-  for (const message of onTheirWay()) if (deadlineOf(message) > relayClock.now()) transmit(message)
+  for (const message of onTheirWay()) {
+    // A task or an answer is known here only from the relay, which therefore has it.
+    const byRoute = message.starts || message.questionId
+    if (!byRoute && deadlineOf(message) > relayClock.now()) transmit(message)
+  }
   const open = Object.values(useInstructions.getState().byId).filter(isOpen)
   new Set(open.map(({ agentId }) => agentId)).forEach((id) => void loadInstructions(id))
 })

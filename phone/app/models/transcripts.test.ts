@@ -8,14 +8,15 @@ import {
   loadOlderSteps,
   openTranscript,
   setReadingAtEnd,
+  showStep,
   useTranscripts,
 } from "."
 import { WINDOW } from "./stepWindow"
 
 const range = (from: number, through: number) =>
   Array.from({ length: through - from + 1 }, (_, index) => from + index)
-const stretch = () => useTranscripts.getState().byAgent.a1!
-const seqs = () => stretch().steps.map(({ seq }) => seq)
+const held = () => useTranscripts.getState().byAgent.a1!
+const seqs = () => held().steps.map(({ seq }) => seq)
 const lastSent = () => standIn.socket.sent.at(-1)
 
 let stored: number
@@ -94,25 +95,45 @@ test("a reader who is further back keeps their steps, and pages on to the presen
   setReadingAtEnd("a1", false)
   await loadOlderSteps("a1")
   await arrive(100_001, 102_000)
-  expect([seqs()[0], stretch().behind, lastSent()?.type]).toEqual([99_801, true, "unfollow"])
+  expect([seqs()[0], held().behind, lastSent()?.type]).toEqual([99_801, true, "unfollow"])
   for (let page = 0; page < 20; page++) await loadNewerSteps("a1")
   expect(seqs()).toEqual(range(seqs()[0]!, 102_000))
-  expect([stretch().behind, lastSent()]).toMatchObject([
-    false,
-    { type: "resume", lastSeq: 102_000 },
-  ])
+  expect([held().behind, lastSent()]).toMatchObject([false, { type: "resume", lastSeq: 102_000 }])
 })
 
 test("text being written ends with its thought, and is never cached", async () => {
   const write = (text: string) => replay({ type: "step.draft", agentId: "a1", text })
   await write("I will")
-  expect(stretch().draft).toBe("I will")
+  expect(held().draft).toBe("I will")
   await arrive(100_001, 100_001)
-  expect(stretch().draft).toBe("")
+  expect(held().draft).toBe("")
 
   await write("Next I")
   await flushCache()
   useTranscripts.setState({ byAgent: {} })
   await openCache()
-  expect([seqs(), stretch().draft]).toEqual([range(99_901, 100_001), ""])
+  expect([seqs(), held().draft]).toEqual([range(99_901, 100_001), ""])
+})
+
+test("a call's live output is apart from the model's text, and ends with its output", async () => {
+  await replay(
+    { type: "step.draft", agentId: "a1", callId: "a", text: "copied 1" },
+    { type: "step.draft", agentId: "a1", callId: "b", text: "10%" },
+  )
+  await arrive(100_001, 100_001, { kind: "output", callId: "a" })
+  expect([held().draft, held().liveOutput]).toEqual(["", { b: "10%" }])
+})
+
+test("after a jump to an old step, the newest steps are still the ones kept", async () => {
+  await arrive(100_001, 100_150)
+  await showStep("a1", 700, { id: "s700", words: "" })
+  await showStep("a1", 5000, { id: "s5000", words: "" })
+  expect(seqs()).toContain(5000)
+  await flushCache()
+  close()
+  close = () => {}
+  expect(seqs()).toEqual(range(99_951, 100_150))
+  useTranscripts.setState({ byAgent: {} })
+  await openCache()
+  expect([seqs(), held().behind]).toEqual([range(99_951, 100_150), false])
 })

@@ -1,41 +1,27 @@
 import type { TranscriptStep } from "@reins/protocol"
-import { create } from "zustand"
 import { callRelay, type Problem } from "@/services/api"
 import { relayLink } from "@/services/socket"
-import { CACHE_ENTRY_CHARS, keepOffline, takeWithin } from "@/services/storage/offlineCache"
-import { without, type ById } from "@/utils/records"
-import { onAgentGone } from "./agentGone"
+import { without } from "@/utils/records"
 import { appended, bounded, lastSeqOf } from "./stepWindow"
+import {
+  changeWindow,
+  newestSteps,
+  restWindow,
+  windowOf,
+  type Found,
+  type TranscriptWindow,
+} from "./transcriptWindow"
+
+export { useTranscript, useTranscripts } from "./transcriptWindow"
+export type { Found, TranscriptWindow }
 
 const PAGE = 100
 /** Further behind than this, the newest page is shown at once and the rest is left to paging. */
 const CATCH_UP_STEPS = 500
-const KEPT_OFFLINE = 200
 /** Arrivals wait this long to be shown together, so that a flood is known for one from its start. */
 export const GATHER_MS = 150
 
-/** An unbroken stretch of one agent's steps. */
-export interface TranscriptWindow {
-  steps: TranscriptStep[]
-  /** False until the relay or the cache has said what there is. */
-  known: boolean
-  /** The stretch stops short of the present, and is not followed. */
-  behind: boolean
-  /** Model text that is still being written. */
-  draft: string
-  /** Changes when the stretch is swapped for another. */
-  view: number
-  /** The step that this view was opened on. */
-  foundSeq?: number
-  /** Why the latest page did not come. */
-  problem?: Problem
-}
-
-const UNKNOWN: TranscriptWindow = { steps: [], known: false, behind: false, draft: "", view: 0 }
-
-export const useTranscripts = create<{ byAgent: ById<TranscriptWindow> }>(() => ({ byAgent: {} }))
-export const useTranscript = (agentId: string) =>
-  useTranscripts((state) => state.byAgent[agentId] ?? UNKNOWN)
+const NOTHING_LIVE = { draft: "", liveOutput: undefined }
 
 interface Reader {
   screens: number
@@ -45,22 +31,14 @@ interface Reader {
   /** The page being fetched. Only the latest asked for is used. */
   fetching?: object
   /** What has arrived and is yet to be shown. */
-  gathered?: { steps: TranscriptStep[]; draft?: string }
+  gathered?: Pick<TranscriptWindow, "steps" | "draft" | "liveOutput">
 }
 
 /** By agent whose transcript is open. */
 const readers = new Map<string, Reader>()
 
-const windowOf = (agentId: string) => useTranscripts.getState().byAgent[agentId] ?? UNKNOWN
-
-function change(agentId: string, fields: Partial<TranscriptWindow>): void {
-  useTranscripts.setState(({ byAgent }) => ({
-    byAgent: { ...byAgent, [agentId]: { ...windowOf(agentId), ...fields } },
-  }))
-}
-
 function follow(agentId: string, reader: Reader): void {
-  if (windowOf(agentId).behind) change(agentId, { behind: false })
+  if (windowOf(agentId).behind) changeWindow(agentId, { behind: false, latest: undefined })
   const lastSeq = lastSeqOf(windowOf(agentId).steps)
   reader.following = relayLink.send({ type: "resume", agentId, lastSeq })
 }
@@ -73,22 +51,28 @@ function unfollow(agentId: string, reader: Reader): void {
 
 function fallBehind(agentId: string, reader: Reader): void {
   unfollow(agentId, reader)
-  change(agentId, { behind: true, draft: "" })
+  changeWindow(agentId, { behind: true, latest: newestSteps(windowOf(agentId)), ...NOTHING_LIVE })
 }
 
-function swap(agentId: string, steps: TranscriptStep[], foundSeq?: number): void {
-  change(agentId, { steps, foundSeq, known: true, draft: "", view: windowOf(agentId).view + 1 })
+function swap(agentId: string, steps: TranscriptStep[], found?: Found): void {
+  changeWindow(agentId, {
+    steps,
+    found,
+    known: true,
+    ...NOTHING_LIVE,
+    view: windowOf(agentId).view + 1,
+  })
 }
 
 /** Oldest first. Nothing, if it failed or is no longer wanted. */
 async function fetchPage(id: string, reader: Reader, order: "asc" | "desc", beyond?: number) {
   const ticket = (reader.fetching = {})
-  if (windowOf(id).problem) change(id, { problem: undefined })
+  if (windowOf(id).problem) changeWindow(id, { problem: undefined })
   const input = { order, limit: PAGE, cursor: beyond?.toString() }
   const page = await callRelay("GET /agents/:id/steps", { id, input })
   if (readers.get(id) !== reader || reader.fetching !== ticket) return undefined
   reader.fetching = undefined
-  if (!page.ok) return void change(id, { problem: page.problem })
+  if (!page.ok) return void changeWindow(id, { problem: page.problem })
   const { items, next } = page.data
   return { steps: order === "asc" ? items : [...items].reverse(), more: next !== null }
 }
@@ -101,14 +85,19 @@ export async function showLatest(agentId: string): Promise<Problem | void> {
   const page = await fetchPage(agentId, reader, "desc")
   const { steps, known, behind, problem } = windowOf(agentId)
   if (!page) {
-    if (problem && known && !behind && readers.get(agentId) === reader) follow(agentId, reader)
+    if (!problem || !known || readers.get(agentId) !== reader) return problem
+    // Without the relay, the end is the newest that this device has.
+    const kept = newestSteps(windowOf(agentId))
+    if (behind && kept.length === 0) return problem
+    if (behind) swap(agentId, kept)
+    follow(agentId, reader)
     return problem
   }
   const missed = lastSeqOf(page.steps) - lastSeqOf(steps)
   // A relay restored from a backup can be short of what this device has seen.
   const tooFar = missed > CATCH_UP_STEPS || missed < 0
   if (steps.length > 0 && !behind && !tooFar) {
-    change(agentId, { steps: appended(steps, page.steps) })
+    changeWindow(agentId, { steps: appended(steps, page.steps) })
   } else if (missed > 0 && !reader.atEnd && !behind) {
     return fallBehind(agentId, reader)
   } else {
@@ -127,7 +116,7 @@ export async function loadOlderSteps(agentId: string): Promise<void> {
   const joined = [...page.steps, ...windowOf(agentId).steps]
   const steps = bounded(joined, "oldest")
   if (steps !== joined) fallBehind(agentId, reader)
-  change(agentId, { steps })
+  changeWindow(agentId, { steps })
 }
 
 export async function loadNewerSteps(agentId: string): Promise<void> {
@@ -135,18 +124,22 @@ export async function loadNewerSteps(agentId: string): Promise<void> {
   if (!reader || reader.fetching || !windowOf(agentId).behind) return
   const page = await fetchPage(agentId, reader, "asc", lastSeqOf(windowOf(agentId).steps))
   if (!page) return
-  change(agentId, { steps: bounded(appended(windowOf(agentId).steps, page.steps), "newest") })
+  changeWindow(agentId, { steps: bounded(appended(windowOf(agentId).steps, page.steps), "newest") })
   if (!page.more) follow(agentId, reader)
 }
 
 /** Opens the steps round this one, in a transcript that is open. */
-export async function showStep(agentId: string, seq: number): Promise<Problem | void> {
+export async function showStep(
+  agentId: string,
+  seq: number,
+  found: Found,
+): Promise<Problem | void> {
   const reader = readers.get(agentId)
   if (!reader) return
   const { steps } = windowOf(agentId)
   if (steps.some((step) => step.seq === seq)) {
     reader.atEnd = false
-    return swap(agentId, steps, seq)
+    return swap(agentId, steps, found)
   }
   const page = await fetchPage(agentId, reader, "asc", Math.max(0, seq - PAGE / 2))
   if (!page?.steps.length) {
@@ -157,7 +150,7 @@ export async function showStep(agentId: string, seq: number): Promise<Problem | 
   }
   fallBehind(agentId, reader)
   reader.atEnd = false
-  swap(agentId, page.steps, seq)
+  swap(agentId, page.steps, found)
   if (!page.more) follow(agentId, reader)
 }
 
@@ -176,30 +169,19 @@ export function openTranscript(agentId: string): () => void {
     if (--reader.screens > 0) return
     unfollow(agentId, reader)
     readers.delete(agentId)
-    const held = useTranscripts.getState().byAgent[agentId]
-    if (held) change(agentId, atRest(held))
-  }
-}
-
-function atRest({ steps, known }: TranscriptWindow): TranscriptWindow {
-  return {
-    ...UNKNOWN,
-    known,
-    steps: steps.slice(-KEPT_OFFLINE),
-    problem: undefined,
-    foundSeq: undefined,
+    restWindow(agentId)
   }
 }
 
 function showGathered(agentId: string, reader: Reader): void {
   if (!reader.gathered) return
-  const { steps: arrived, draft = windowOf(agentId).draft } = reader.gathered
+  const { steps: arrived, ...live } = reader.gathered
   reader.gathered = undefined
   const joined = appended(windowOf(agentId).steps, arrived)
   const steps = bounded(joined, reader.atEnd ? "newest" : "oldest")
   // What the reader is looking at stays. The rest waits on the relay.
   if (steps !== joined && !reader.atEnd) return fallBehind(agentId, reader)
-  change(agentId, { steps, draft })
+  changeWindow(agentId, { steps, ...live })
   if (lastSeqOf(arrived) > lastSeqOf(steps)) follow(agentId, reader)
 }
 
@@ -207,25 +189,31 @@ function gatheredFor(agentId: string): Reader["gathered"] {
   const reader = readers.get(agentId)
   if (!reader?.following) return undefined
   if (!reader.gathered) setTimeout(() => showGathered(agentId, reader), GATHER_MS)
-  return (reader.gathered ??= { steps: [] })
-}
-
-function setDraft(agentId: string, text: string): void {
-  const gathered = gatheredFor(agentId)
-  if (gathered) gathered.draft = text
+  const { draft, liveOutput } = windowOf(agentId)
+  return (reader.gathered ??= { steps: [], draft, liveOutput })
 }
 
 relayLink.onBatch((frames) => {
   for (const frame of frames) {
     if (frame.type === "step") {
-      const { agentId, kind } = frame.step
-      gatheredFor(agentId)?.steps.push(frame.step)
-      if (kind === "thought") setDraft(agentId, "")
+      const { agentId, kind, callId } = frame.step
+      const gathered = gatheredFor(agentId)
+      if (!gathered) continue
+      gathered.steps.push(frame.step)
+      if (kind === "thought") gathered.draft = ""
+      if (kind === "output" && callId && gathered.liveOutput) {
+        gathered.liveOutput = without(gathered.liveOutput, callId)
+      }
     } else if (frame.type === "step.draft") {
-      setDraft(frame.agentId, frame.text)
+      const { agentId, callId, text } = frame
+      const gathered = gatheredFor(agentId)
+      if (!gathered) continue
+      if (callId) gathered.liveOutput = { ...gathered.liveOutput, [callId]: text }
+      else gathered.draft = text
     } else if (frame.type === "agent.status") {
       const { id, status } = frame.agent
-      if (status === "stopped" || status === "offline") setDraft(id, "")
+      if (status !== "stopped" && status !== "offline") continue
+      Object.assign(gatheredFor(id) ?? {}, NOTHING_LIVE)
     }
   }
 })
@@ -236,20 +224,8 @@ relayLink.onState((state) => {
     if (state === "offline") showGathered(agentId, reader)
     reader.gathered = undefined
     reader.following = false
-    if (windowOf(agentId).draft) change(agentId, { draft: "" })
+    const { draft, liveOutput } = windowOf(agentId)
+    if (draft || liveOutput) changeWindow(agentId, NOTHING_LIVE)
     if (state === "online" && !windowOf(agentId).behind) void showLatest(agentId)
   }
 })
-
-keepOffline("transcripts", useTranscripts, ({ byAgent }) => {
-  const known = Object.entries(byAgent).filter(([, { known }]) => known)
-  const share = (CACHE_ENTRY_CHARS * 0.9) / known.length
-  const kept = known.map(([agentId, held]): [string, TranscriptWindow] => {
-    const rest = atRest(held)
-    const steps = takeWithin(rest.steps.reverse(), share).reverse()
-    return [agentId, { ...rest, steps, known: steps.length > 0 || held.steps.length === 0 }]
-  })
-  return { byAgent: Object.fromEntries(kept) }
-})
-
-onAgentGone((id) => useTranscripts.setState(({ byAgent }) => ({ byAgent: without(byAgent, id) })))

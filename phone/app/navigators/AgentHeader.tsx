@@ -62,7 +62,12 @@ export function AgentHeader({ agentId }: { agentId: string }) {
         onPress={() => navigation.navigate("AgentOptions", { agentId })}
       />
       {agent.canStart && (
-        <StartButton agent={agent} label={t("agents.start.open")} hidden={!stopped} />
+        <StartButton
+          agent={agent}
+          label={t("agents.start.open")}
+          hidden={!stopped}
+          onSent={() => navigation.navigate("Agent", { agentId, screen: "Transcript" })}
+        />
       )}
       {!(stopped && agent.canStart) && (
         <Button

@@ -1,7 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
-import Bot from "lucide-react-native/icons/bot"
 import { View } from "react-native"
-import { EmptyState, LoadingState, Screen, WhenKnown } from "@/components"
+import { AgentGone, LoadingState, Screen } from "@/components"
 import { t } from "@/i18n"
 import { useAgents, useConnection } from "@/models"
 import { AgentIdContext, type AgentTabParams, type ScreenPropsOf } from "@/routes"
@@ -21,9 +20,7 @@ export function AgentTabs({ route }: ScreenPropsOf<"Agent">) {
   if (!exists) {
     return (
       <Screen header={{ title: t("agents.title"), leave: "back" }}>
-        <WhenKnown>
-          {connecting ? <LoadingState /> : <EmptyState icon={Bot} text={t("agents.gone")} />}
-        </WhenKnown>
+        {connecting ? <LoadingState /> : <AgentGone />}
       </Screen>
     )
   }

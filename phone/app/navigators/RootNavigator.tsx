@@ -6,16 +6,24 @@ import { useSession } from "@/models"
 import { rootNavigation, type StackParams } from "@/routes"
 import { AgentOptionsScreen } from "@/screens/AgentOptionsScreen/AgentOptionsScreen"
 import { BecomeDisplayScreen } from "@/screens/BecomeDisplayScreen/BecomeDisplayScreen"
+import { ChangesScreen } from "@/screens/ChangesScreen/ChangesScreen"
 import { CopyRulesScreen } from "@/screens/CopyRulesScreen/CopyRulesScreen"
 import { DevicesScreen } from "@/screens/DevicesScreen/DevicesScreen"
 import { DisplayModeScreen } from "@/screens/DisplayModeScreen/DisplayModeScreen"
+import { FileScreen } from "@/screens/FileScreen/FileScreen"
+import { FolderScreen } from "@/screens/FolderScreen/FolderScreen"
+import { NewAgentScreen } from "@/screens/NewAgentScreen/NewAgentScreen"
 import { PairScreen } from "@/screens/PairScreen/PairScreen"
 import { RequestReviewScreen } from "@/screens/RequestReviewScreen/RequestReviewScreen"
 import { RuleDetailScreen } from "@/screens/RuleDetailScreen/RuleDetailScreen"
 import { RuleEditorScreen } from "@/screens/RuleEditorScreen/RuleEditorScreen"
+import { ScheduleEditorScreen } from "@/screens/ScheduleEditorScreen/ScheduleEditorScreen"
+import { SchedulesScreen } from "@/screens/SchedulesScreen/SchedulesScreen"
 import { SendToDisplayScreen } from "@/screens/SendToDisplayScreen/SendToDisplayScreen"
 import { SignInScreen } from "@/screens/SignInScreen/SignInScreen"
+import { StandingInstructionsScreen } from "@/screens/StandingInstructionsScreen/StandingInstructionsScreen"
 import { TranscriptSearchScreen } from "@/screens/TranscriptSearchScreen/TranscriptSearchScreen"
+import { UndoScreen } from "@/screens/UndoScreen/UndoScreen"
 import { VoiceScreen } from "@/screens/VoiceScreen/VoiceScreen"
 import { color, duration } from "@/theme"
 import { AgentTabs } from "./AgentTabs"
@@ -49,6 +57,12 @@ export function RootNavigator() {
             />
             <Stack.Screen name="AgentOptions" component={AgentOptionsScreen} />
             <Stack.Screen name="TranscriptSearch" component={TranscriptSearchScreen} />
+            <Stack.Screen name="Changes" component={ChangesScreen} />
+            <Stack.Screen name="Undo" component={UndoScreen} />
+            <Stack.Screen name="Folder" component={FolderScreen} />
+            <Stack.Screen name="File" component={FileScreen} />
+            <Stack.Screen name="Schedules" component={SchedulesScreen} />
+            <Stack.Screen name="StandingInstructions" component={StandingInstructionsScreen} />
             <Stack.Screen name="RuleDetail" component={RuleDetailScreen} />
             <Stack.Screen name="CopyRules" component={CopyRulesScreen} />
             <Stack.Screen name="SendToDisplay" component={SendToDisplayScreen} />
@@ -61,6 +75,8 @@ export function RootNavigator() {
                 getId={({ params }) => params.requestId}
               />
               <Stack.Screen name="RuleEditor" component={RuleEditorScreen} />
+              <Stack.Screen name="NewAgent" component={NewAgentScreen} />
+              <Stack.Screen name="ScheduleEditor" component={ScheduleEditorScreen} />
               <Stack.Screen name="Pair" component={PairScreen} />
               <Stack.Screen name="Voice" component={VoiceScreen} />
             </Stack.Group>

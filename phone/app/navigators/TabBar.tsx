@@ -9,7 +9,7 @@ import Settings from "lucide-react-native/icons/settings"
 import { StyleSheet, View } from "react-native"
 import { Glyph, Tappable, Text } from "@/components"
 import { t } from "@/i18n"
-import { usePendingCount } from "@/models"
+import { useInboxCount, usePendingCount } from "@/models"
 import { color, font, layout, mostEnlarged, size, space } from "@/theme"
 
 const GLYPHS = {
@@ -32,7 +32,7 @@ export function TabBar({
   insets,
   agentId,
 }: BottomTabBarProps & { agentId?: string }) {
-  const pending = usePendingCount(agentId)
+  const counts = { Inbox: useInboxCount(), AgentRequests: usePendingCount(agentId) }
   const evenShare = BAR_CHARS / state.routes.length
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -40,8 +40,9 @@ export function TabBar({
         {state.routes.map((route, index) => {
           const name = route.name as keyof typeof GLYPHS
           const selected = index === state.index
-          const counted = pending > 0 && (name === "Inbox" || name === "AgentRequests")
-          const label = t(`common.tabs.${name}`) + (counted ? ` ${pending}` : "")
+          const count = name === "Inbox" || name === "AgentRequests" ? counts[name] : 0
+          const counted = count > 0
+          const label = t(`common.tabs.${name}`) + (counted ? ` ${count}` : "")
           const tone = selected || counted ? "plain" : "dim"
           return (
             <Tappable

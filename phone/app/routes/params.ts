@@ -12,8 +12,8 @@ export type MainTabParams = {
 
 /** These tabs learn their agent from `useAgentId()`. */
 export type AgentTabParams = {
-  /** `step` is the seq to open on. */
-  Transcript: { step?: string } | undefined
+  /** From a search: the seq to open on, the id of the step or message to mark, and the words. */
+  Transcript: { step?: string; found?: string; words?: string } | undefined
   AgentRequests: undefined
   AgentRules: undefined
 }

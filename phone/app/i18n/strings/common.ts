@@ -34,6 +34,11 @@ export const common = {
   chosen: "{{title}}: {{choice}}",
   previewLong_one: "{{count}} long line. Scroll inside the preview to read it all.",
   previewLong_other: "{{count, number}} lines. Scroll inside the preview to read them all.",
+  discard: {
+    title: "Discard your changes?",
+    help: "What you typed here has not been saved.",
+    confirm: "Discard",
+  },
   newBuild: "A new version of Reins is ready.",
   reload: "Reload",
   crashTitle: "Something went wrong",

@@ -1,27 +1,28 @@
 import type { Agent } from "@reins/protocol"
 import Archive from "lucide-react-native/icons/archive"
 import ArchiveRestore from "lucide-react-native/icons/archive-restore"
-import Bot from "lucide-react-native/icons/bot"
-import Search from "lucide-react-native/icons/search"
 import Trash from "lucide-react-native/icons/trash"
 import { useState, type ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import {
+  AgentGone,
   askToConfirm,
   Button,
-  EmptyState,
+  ConfinementNote,
   Screen,
   showProblem,
   showToast,
   StartButton,
   Text,
-  WhenKnown,
 } from "@/components"
 import { t } from "@/i18n"
 import { changeAgent, deleteAgent, useAgent, useHost, useOnline } from "@/models"
 import type { ScreenPropsOf } from "@/routes"
 import { layout, space } from "@/theme"
 import { AgentFacts } from "./AgentFacts"
+import { AgentLinks } from "./AgentLinks"
+import { ClearMemoryButton } from "./ClearMemoryButton"
+import { KeptFilesCard } from "./KeptFilesCard"
 import { RenameForm } from "./RenameForm"
 
 type Navigation = ScreenPropsOf<"AgentOptions">["navigation"]
@@ -48,6 +49,7 @@ function Options({ agent, navigation }: { agent: Agent; navigation: Navigation }
   const { id, name, archived } = agent
   const online = useOnline()
   const obstacle = useStartObstacle(agent)
+  const host = useHost(agent.hostId)
   const [busy, setBusy] = useState<"archive" | "delete">()
   const toAgents = () => navigation.popTo("Main", { screen: "Agents" })
 
@@ -63,9 +65,11 @@ function Options({ agent, navigation }: { agent: Agent; navigation: Navigation }
   }
 
   const erase = async () => {
+    const away = host?.online === false && { name, host: host.name }
+    const facts = [t("agents.manage.deleteHelp"), away && t("agents.manage.deleteOffline", away)]
     const confirmed = await askToConfirm({
       title: t("agents.manage.deleteTitle", { name }),
-      message: t("agents.manage.deleteHelp"),
+      message: facts.filter(Boolean).join("\n\n"),
       action: t("agents.manage.deleteConfirm"),
       danger: true,
     })
@@ -74,7 +78,9 @@ function Options({ agent, navigation }: { agent: Agent; navigation: Navigation }
     const outcome = await deleteAgent(id)
     setBusy(undefined)
     if (!outcome.ok) return showProblem(outcome.problem)
-    showToast({ text: t("agents.manage.deleted", { name }) })
+    showToast({
+      text: away ? t("agents.manage.deletedOffline", away) : t("agents.manage.deleted", { name }),
+    })
     toAgents()
   }
 
@@ -85,16 +91,21 @@ function Options({ agent, navigation }: { agent: Agent; navigation: Navigation }
           agent={agent}
           label={t("agents.start.again")}
           disabled={obstacle !== null}
-          onStarted={() => navigation.popTo("Agent", { agentId: id, screen: "Transcript" })}
+          onSent={() => navigation.popTo("Agent", { agentId: id, screen: "Transcript" })}
         />
       </Explained>
-      <Button
-        icon={Search}
-        label={t("transcript.search.title")}
-        onPress={() => navigation.navigate("TranscriptSearch", { agentId: id })}
-      />
+      <AgentLinks agent={agent} />
       <RenameForm agent={agent} />
       <AgentFacts agent={agent} />
+      <ConfinementNote agent={agent} />
+      {agent.canStart && (
+        <>
+          <KeptFilesCard agent={agent} />
+          <Explained by={t("agents.memory.hint")}>
+            <ClearMemoryButton agent={agent} />
+          </Explained>
+        </>
+      )}
       <Explained by={t("agents.manage.archiveHint")}>
         <Button
           icon={archived ? ArchiveRestore : Archive}
@@ -122,13 +133,7 @@ export function AgentOptionsScreen({ route, navigation }: ScreenPropsOf<"AgentOp
   const agent = useAgent(route.params.agentId)
   return (
     <Screen header={{ title: t("agents.options"), subtitle: agent?.name, leave: "back" }}>
-      {agent ? (
-        <Options agent={agent} navigation={navigation} />
-      ) : (
-        <WhenKnown>
-          <EmptyState icon={Bot} text={t("agents.gone")} />
-        </WhenKnown>
-      )}
+      {agent ? <Options agent={agent} navigation={navigation} /> : <AgentGone />}
     </Screen>
   )
 }

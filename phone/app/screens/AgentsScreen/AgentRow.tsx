@@ -12,11 +12,13 @@ import {
   useAgentStatus,
   useConnection,
   useHost,
+  useOpenQuestions,
   useRequests,
   useStopWait,
 } from "@/models"
 import { duration, layout } from "@/theme"
 import { shortTarget } from "@/utils/actionText"
+import { nextStartOf, shortStartText } from "@/utils/scheduleTiming"
 import { agoText } from "@/utils/time"
 import { visibleLine } from "@/utils/visibleText"
 
@@ -25,6 +27,7 @@ function useActivity(agent: Agent): string {
   const status = useAgentStatus(agent.id) ?? agent.status
   const stopWait = useStopWait(agent.id)
   const oldest = useRequests((state) => pendingOf(state, agent.id)[0])
+  const [asked] = useOpenQuestions(agent.id)
   const now = useRelayNow(duration.slowTick)
   if (stopWait) {
     const what = stopWait === "host" && host ? host.name : t("agents.aConnection")
@@ -36,7 +39,14 @@ function useActivity(agent: Agent): string {
   if (status === "waiting" && oldest) {
     return t(`agents.wants.${oldest.actionType}`, { target: shortTarget(oldest) })
   }
+  if (status === "waiting" && asked) return t("agents.asks", { question: asked.question })
   return (status !== "stopping" && agent.activity) || t(`agents.doing.${status}`)
+}
+
+function scheduleText({ schedules = [] }: Agent): string | undefined {
+  const next = nextStartOf(schedules)
+  if (next) return t("schedules.nextShort", { time: shortStartText(next) })
+  return schedules.some(({ paused }) => paused) ? t("schedules.pausedShort") : undefined
 }
 
 /** Always three lines, so that news from one agent does not move the rows under it. */
@@ -46,6 +56,8 @@ function Lines({ agent }: { agent: Agent }) {
   const activity = useActivity(agent)
   const actions = agent.askedCount + agent.automaticCount
   const percent = Math.floor((100 * agent.automaticCount) / actions)
+  const scheduled = scheduleText(agent)
+  const working = status === "running" || status === "waiting"
   const resting = status === "stopped" || status === "offline"
   return (
     <>
@@ -56,7 +68,7 @@ function Lines({ agent }: { agent: Agent }) {
           </Text>
           {agent.demo && <Chip label={t("agents.demo")} />}
         </View>
-        <StatusChip status={status} pending={agent.pendingCount} />
+        <StatusChip agent={agent} status={status} />
       </View>
       <Text numberOfLines={1} tone={resting ? "dim" : "plain"}>
         {visibleLine(activity)}
@@ -65,7 +77,9 @@ function Lines({ agent }: { agent: Agent }) {
         <Text preset="caption" numberOfLines={1} style={layout.fill}>
           {host?.name}
         </Text>
-        {actions > 0 && <Text preset="caption">{t("agents.onItsOwn", { percent })}</Text>}
+        <Text preset="caption" numberOfLines={1}>
+          {(!working && scheduled) || (actions > 0 && t("agents.onItsOwn", { percent }))}
+        </Text>
       </View>
     </>
   )

@@ -1,14 +1,13 @@
-import { useNavigation } from "@react-navigation/native"
 import ChevronDown from "lucide-react-native/icons/chevron-down"
 import ChevronRight from "lucide-react-native/icons/chevron-right"
-import Plus from "lucide-react-native/icons/plus"
 import { useMemo, useState } from "react"
 import { View } from "react-native"
-import { Button, IconButton, List, Screen, WhenKnown } from "@/components"
+import { Button, List, RestoredBanner, Screen, WhenKnown } from "@/components"
 import { useFingerOnList } from "@/hooks/useFingerOnList"
 import { t } from "@/i18n"
 import { useAgents } from "@/models"
 import { layout } from "@/theme"
+import { AddButton } from "./AddButton"
 import { AgentRow } from "./AgentRow"
 import { lineUp, type LineUp } from "./lineUp"
 import { NoAgents } from "./NoAgents"
@@ -27,20 +26,15 @@ function useLineUp(held: boolean): LineUp {
 }
 
 export function AgentsScreen() {
-  const navigation = useNavigation()
   const { held, touches, onScroll } = useFingerOnList()
   const { listed, archived } = useLineUp(held)
   const [unfolded, setUnfolded] = useState(false)
   const rows = archived.length > 0 ? [...listed, FOLD, ...(unfolded ? archived : [])] : listed
 
-  const pair = {
-    label: t("agents.pairHost"),
-    onPress: () => navigation.navigate("Pair", { target: "host" }),
-  }
   const actions = (
     <>
       <StopAllButton />
-      <IconButton icon={Plus} {...pair} />
+      <AddButton />
     </>
   )
   const fold = (
@@ -54,6 +48,7 @@ export function AgentsScreen() {
   )
   return (
     <Screen preset="fixed" header={{ title: t("agents.title"), actions }}>
+      <RestoredBanner />
       <View testID="agent-list" style={layout.fill} {...touches}>
         <List
           data={rows}
@@ -65,7 +60,7 @@ export function AgentsScreen() {
           onScroll={onScroll}
           empty={
             <WhenKnown>
-              <NoAgents pair={pair} />
+              <NoAgents />
             </WhenKnown>
           }
         />

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native"
 import Bot from "lucide-react-native/icons/bot"
 import CloudOff from "lucide-react-native/icons/cloud-off"
 import Laptop from "lucide-react-native/icons/laptop"
@@ -8,15 +9,21 @@ import { useHosts } from "@/models"
 import { layout, space } from "@/theme"
 
 /** Shows the paired computers, so that a pairing is seen to have worked. */
-export function NoAgents({ pair }: { pair: { label: string; onPress: () => void } }) {
+export function NoAgents() {
+  const navigation = useNavigation()
+  const pair = {
+    label: t("agents.pairHost"),
+    onPress: () => navigation.navigate("Pair", { target: "host" }),
+  }
+  const create = { label: t("newAgent.title"), onPress: () => navigation.navigate("NewAgent") }
   const hosts = Object.values(useHosts((state) => state.byId))
   return (
     <ScrollView contentContainerStyle={styles.page}>
       <EmptyState
         icon={Bot}
         text={t("agents.empty")}
-        hint={hosts.length > 0 ? t("agents.emptyHint") : undefined}
-        action={hosts.length > 0 ? undefined : pair}
+        hint={t("agents.emptyHint")}
+        action={hosts.length > 0 ? create : pair}
       />
       {hosts.map(({ id, name, online }) => (
         <Card

@@ -1,117 +1,106 @@
-import { useNavigation } from "@react-navigation/native"
 import type { TranscriptStep } from "@reins/protocol"
-import Ban from "lucide-react-native/icons/ban"
 import Check from "lucide-react-native/icons/check"
-import Clock from "lucide-react-native/icons/clock"
-import CornerUpLeft from "lucide-react-native/icons/corner-up-left"
 import Ellipsis from "lucide-react-native/icons/ellipsis"
-import Hand from "lucide-react-native/icons/hand"
+import Loader from "lucide-react-native/icons/loader"
+import Lock from "lucide-react-native/icons/lock"
+import MessageCircleQuestion from "lucide-react-native/icons/message-circle-question-mark"
+import Square from "lucide-react-native/icons/square"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
-import Zap from "lucide-react-native/icons/zap"
+import Undo from "lucide-react-native/icons/undo-2"
 import { StyleSheet, View } from "react-native"
 import { useShallow } from "zustand/react/shallow"
-import { Card, Glyph, Tappable, Text } from "@/components"
-import { deleteWithUndo } from "@/components/rules/ruleCommands"
+import { Card, Glyph, Text } from "@/components"
+import { FoldedText } from "@/components/steps/FoldedText"
+import { CutMark, Note } from "@/components/steps/parts"
+import { useRelayNow } from "@/hooks/useRelayTime"
 import { t } from "@/i18n"
-import { useAgents, useOnline, useRules } from "@/models"
-import { layout, size, space, typeScale } from "@/theme"
+import { useAgents, useOnline } from "@/models"
+import { duration, layout, space, typeScale } from "@/theme"
 import { shortPath } from "@/utils/actionText"
+import { linesOf } from "@/utils/previewRows"
+import { tookText } from "@/components/steps/stepText"
 import { clockTime } from "@/utils/time"
-import { visibleLine, visibleText } from "@/utils/visibleText"
-import { toTheOwner } from "./decisionText"
-import { CutMark, FoldedText, Note } from "./parts"
-import { styles } from "./styles"
+import { visibleText } from "@/utils/visibleText"
+import { CallDecision, OUTCOME_GLYPHS } from "./CallDecision"
+import { ChangesLine } from "./ChangesLine"
 
-const OUTCOME_GLYPHS = {
-  allowed: Hand,
-  auto_allowed: Zap,
-  denied: Ban,
-  expired: Clock,
-  returned: CornerUpLeft,
+const LIVE = { lines: 6, chars: 600 }
+
+function partsOf(steps: TranscriptStep[]) {
+  const outputs = steps.filter(({ kind }) => kind === "output")
+  const decision = steps.findLast(({ kind }) => kind === "decision")
+  return {
+    call: steps.find(({ kind }) => kind === "tool_call"),
+    decision,
+    allowed: decision?.outcome === "allowed" || decision?.outcome === "auto_allowed",
+    outputs,
+    ending: outputs.at(-1),
+  }
 }
+type Parts = ReturnType<typeof partsOf>
 
-interface RuleLineProps {
-  decision: TranscriptStep
-  id: string
-  pattern: string
-}
-
-function RuleLine({ decision: { agentId, outcome }, id, pattern }: RuleLineProps) {
-  const navigation = useNavigation()
-  const online = useOnline()
-  const rule = useRules((state) => state.byAgent[agentId]?.find((one) => one.id === id))
-  const gone = useRules((state) => agentId in state.byAgent) && !rule
-  const allowed = outcome === "auto_allowed"
-  const name = visibleLine(pattern.slice(0, 200))
-  return (
-    <View style={layout.row}>
-      <Tappable
-        held={gone}
-        onPress={() => navigation.navigate("RuleDetail", { agentId, ruleId: id })}
-        style={[looks.target, layout.fill]}
-      >
-        <Glyph icon={allowed ? Zap : Ban} size="small" tone="dim" />
-        <Text preset="caption" numberOfLines={2} style={layout.shrink}>
-          {t(`transcript.byRule.${allowed ? "allowed" : "denied"}`)}{" "}
-          <Text preset="caption" style={!gone && styles.link}>
-            {name}
-          </Text>
-          {gone && ` · ${t("transcript.ruleGone")}`}
-        </Text>
-      </Tappable>
-      {allowed && rule && (
-        <Tappable
-          aria-label={t("transcript.revokeRule", { pattern: name })}
-          disabled={!online}
-          onPress={() => void deleteWithUndo(rule)}
-          style={looks.target}
-        >
-          <Text preset="caption" tone="plain">
-            {t("transcript.revoke")}
-          </Text>
-        </Tappable>
-      )}
-    </View>
-  )
-}
-
-function Decision({ step }: { step: TranscriptStep }) {
-  const { rules = [], outcome = "allowed", text } = step
-  if (rules.length === 0)
-    return <Note icon={OUTCOME_GLYPHS[outcome]} text={visibleText(toTheOwner(text))} />
-  return (
-    <View style={looks.rules}>
-      {rules.map((rule) => (
-        <RuleLine key={rule.id} decision={step} {...rule} />
-      ))}
-    </View>
-  )
-}
-
-function glyphOf(decision: TranscriptStep | undefined, outputs: TranscriptStep[]) {
-  const outcome = decision?.outcome
+function glyphOf({ call, decision, allowed, outputs, ending }: Parts) {
+  if (call?.questionId) return MessageCircleQuestion
+  if (ending?.stopped) return Square
   if (outputs.some(({ failed }) => failed)) return TriangleAlert
-  if (outcome === "allowed" || outcome === "auto_allowed") return Check
-  if (outcome) return OUTCOME_GLYPHS[outcome]
-  return outputs.length > 0 ? Check : Ellipsis
+  if (ending?.undid) return Undo
+  if (allowed) return Check
+  if (decision?.outcome) return OUTCOME_GLYPHS[decision.outcome]
+  return ending ? Check : Ellipsis
+}
+
+function kindOf({ call, ending }: Parts): string {
+  const { actionType, questionId } = call ?? {}
+  return [
+    questionId ? t("transcript.question") : t(`transcript.kind.${call ? "tool_call" : "output"}`),
+    actionType && t(`requests.actionType.${actionType}`),
+    ending?.ms !== undefined && tookText(ending.ms),
+  ]
+    .filter(Boolean)
+    .join(" · ")
+}
+
+function Elapsed({ since }: { since: string }) {
+  const ms = useRelayNow() - Date.parse(since)
+  return ms < duration.tick ? null : ` · ${t("transcript.running", { time: tookText(ms) })}`
+}
+
+function LiveOutput({ text }: { text: string }) {
+  const end = linesOf(text.slice(-LIVE.chars)).slice(-LIVE.lines).join("\n")
+  return (
+    <Text testID="live-output" preset="caption">
+      {visibleText(end)}
+    </Text>
+  )
+}
+
+interface Props {
+  steps: [TranscriptStep, ...TranscriptStep[]]
+  /** The end of its output so far. */
+  live?: string
+  note?: string
 }
 
 /** A tool call with its decision and its output. Any of the three may be missing. */
-export function CallCard({ steps }: { steps: TranscriptStep[] }) {
+export function CallCard({ steps, live, note }: Props) {
   const [first] = steps
-  const { home, folder } = useAgents(
+  const { agentId, callId, runId } = first
+  const online = useOnline()
+  const { home, folder, working } = useAgents(
     useShallow(({ byId }) => {
-      const { home, folder } = byId[first?.agentId ?? ""] ?? {}
-      return { home, folder }
+      const { home, folder, kind, status, runId: current } = byId[agentId] ?? {}
+      // A script performs its own calls, so nothing says when one has ended.
+      const busy = kind !== "script" && (status === "running" || status === "waiting")
+      return { home, folder, working: busy && current === runId }
     }),
   )
-  if (!first) return null
-  const call = steps.find(({ kind }) => kind === "tool_call")
-  const decision = steps.findLast(({ kind }) => kind === "decision")
-  const outputs = steps.filter(({ kind }) => kind === "output")
-  const glyph = glyphOf(decision, outputs)
-  const { actionType, text = t("transcript.call") } = call ?? {}
+  const parts = partsOf(steps)
+  const { call, decision, allowed, outputs, ending } = parts
+  const running = online && working && !ending && (allowed || !!live)
+  const glyph = running ? Loader : glyphOf(parts)
+  const { actionType, text = t(ending?.undid ? "common.undo" : "transcript.call") } = call ?? {}
   const ofFile = actionType === "file_write" || actionType === "file_delete"
+  const changes = outputs.findLast((output) => output.changes?.total)?.changes
   return (
     <Card testID="call">
       <View style={looks.head}>
@@ -120,26 +109,36 @@ export function CallCard({ steps }: { steps: TranscriptStep[] }) {
         </View>
         <View style={layout.fill}>
           <FoldedText
-            owner={first.id}
+            owner={call?.id ?? `title ${first.id}`}
             preset="body"
             lines={4}
             text={ofFile && home && folder ? shortPath(text, { home, folder }) : text}
           />
-          {actionType && actionType !== "shell_command" && (
-            <Text preset="caption">{t(`requests.actionType.${actionType}`)}</Text>
-          )}
         </View>
         <View style={looks.firstLine}>
           <Text preset="caption">{clockTime(first.at)}</Text>
         </View>
       </View>
-      {outputs.map(({ id, text, failed }) =>
+      <Text preset="caption" style={looks.kind}>
+        {kindOf(parts)}
+        {running && <Elapsed since={(decision ?? first).at} />}
+      </Text>
+      {running && !!live && <LiveOutput text={live} />}
+      {outputs.map(({ id, text, failed, stopped }) =>
         text.trim() ? (
-          <FoldedText key={id} owner={id} text={text} tone={failed ? "danger" : "dim"} />
+          <FoldedText
+            key={id}
+            owner={id}
+            text={text}
+            tone={failed && !stopped ? "danger" : "dim"}
+          />
         ) : null,
       )}
       {steps.some(({ truncated }) => truncated) && <CutMark />}
-      {decision && <Decision step={decision} />}
+      {changes && <ChangesLine agentId={agentId} scope={{ callId }} changes={changes} />}
+      {ending?.irreversible && <Note icon={Lock} text={t("undo.irreversible")} />}
+      {ending?.stopped && <Note icon={Square} tone="plain" text={t("transcript.cutOff")} />}
+      {decision && <CallDecision step={decision} note={note} />}
     </Card>
   )
 }
@@ -151,6 +150,5 @@ const looks = StyleSheet.create({
     alignSelf: "flex-start",
     justifyContent: "center",
   },
-  rules: { marginTop: -space.xs, marginBottom: -space.sm },
-  target: { ...styles.note, minHeight: size.touch },
+  kind: { marginTop: -space.xxs },
 })

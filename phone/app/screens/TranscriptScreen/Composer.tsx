@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod"
-import { LIMITS, messageTextSchema } from "@reins/protocol"
+import { LIMITS } from "@reins/protocol"
 import ArrowUp from "lucide-react-native/icons/arrow-up"
 import CloudOff from "lucide-react-native/icons/cloud-off"
 import FastForward from "lucide-react-native/icons/fast-forward"
@@ -12,24 +12,29 @@ import { StyleSheet, TextInput, View } from "react-native"
 import { z } from "zod"
 import { Glyph, showProblem, Tappable, Text } from "@/components"
 import { DictateButton } from "@/components/DictateButton"
+import { Note, SlimButton } from "@/components/steps/parts"
 import { t } from "@/i18n"
 import {
+  clearUploads,
   draftFor,
   extendDraft,
   saveDraft,
   sendInstruction,
+  uploadsFor,
   useAgents,
   useAgentStatus,
   useConnection,
   useDrafts,
+  useUploadsFor,
 } from "@/models"
 import { color, layout, radius, size, space, typeScale } from "@/theme"
-import { Note, SlimButton } from "./parts"
+import { AttachButton, UploadList } from "./Attachments"
 import { useComposerInput } from "./useComposerInput"
 
-const resolver = zodResolver(z.object({ text: messageTextSchema }))
+// Files may go with no words.
+const resolver = zodResolver(z.object({ text: z.string().trim().max(LIMITS.messageChars) }))
 /** A longer one would wrap on a small phone. */
-const PLACEHOLDER_CHARS = 19
+const PLACEHOLDER_CHARS = 14
 const COUNT_FROM = LIMITS.messageChars * 0.9
 
 const Arrow = memo(function Arrow() {
@@ -49,6 +54,7 @@ export const Composer = memo(function Composer({ agentId, onSent }: Props) {
   const name = useAgents((state) => state.byId[agentId]?.name ?? "")
   const status = useAgentStatus(agentId)
   const link = useConnection((state) => state.link)
+  const uploads = useUploadsFor(agentId)
   const input = useRef<TextInput>(null)
   const [focused, setFocused] = useState(false)
   const [dictated, setDictated] = useState(false)
@@ -67,16 +73,26 @@ export const Composer = memo(function Composer({ agentId, onSent }: Props) {
   const { length } = text.trim()
   const tooLong = length > LIMITS.messageChars
   const stopped = status === "stopped" || status === "stopping"
-  const canSend = link === "online" && !stopped && length > 0 && !tooLong
+  const empty = length === 0 && uploads.length === 0
+  const uploaded = uploads.every(({ state }) => state === "ready")
+  const canSend = link === "online" && !stopped && !empty && uploaded && !tooLong
 
   const send = (interrupt: boolean) =>
     void handleSubmit((values) => {
       // The second tap of a double tap finds the draft gone.
-      if (!canSend || !draftFor(agentId)) return
+      const files = uploadsFor(agentId).map(({ uploadId, name, bytes }) => ({
+        uploadId,
+        name,
+        bytes,
+      }))
+      if (!canSend || (!draftFor(agentId) && files.length === 0)) return
       const source = dictated ? "voice" : "typed"
-      const outcome = sendInstruction(agentId, values.text, { source, interrupt })
+      const words = values.text || t("files.attach.noWords", { count: files.length })
+      const attachments = files.length > 0 ? files : undefined
+      const outcome = sendInstruction(agentId, words, { source, interrupt, attachments })
       if (!outcome.ok) return showProblem(outcome.problem)
       saveDraft(agentId, "")
+      clearUploads(agentId)
       setDictated(false)
       onSent()
     })()
@@ -105,7 +121,7 @@ export const Composer = memo(function Composer({ agentId, onSent }: Props) {
     if (status === "offline") {
       return <Note icon={CloudOff} text={t("transcript.composer.hostOffline")} />
     }
-    if (length === 0 || (status !== "running" && status !== "waiting")) return null
+    if (empty || !uploaded || (status !== "running" && status !== "waiting")) return null
     return (
       <>
         <Text preset="caption" style={layout.shrink}>
@@ -126,6 +142,7 @@ export const Composer = memo(function Composer({ agentId, onSent }: Props) {
   return (
     <View style={layout.tight}>
       {above && <View style={layout.spread}>{above}</View>}
+      <UploadList uploads={uploads} />
       <View style={[looks.surface, focused && looks.focused, tooLong && looks.invalid]}>
         {microphone}
         <TextInput
@@ -144,6 +161,7 @@ export const Composer = memo(function Composer({ agentId, onSent }: Props) {
           style={looks.input}
           {...platformProps}
         />
+        <AttachButton agentId={agentId} disabled={stopped} />
         <Tappable
           aria-label={t("transcript.composer.send")}
           disabled={!canSend}

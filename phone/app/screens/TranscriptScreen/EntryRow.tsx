@@ -1,21 +1,24 @@
 import type { TranscriptStep } from "@reins/protocol"
-import { memo } from "react"
+import Loader from "lucide-react-native/icons/loader"
+import { memo, useMemo, useRef } from "react"
 import { View } from "react-native"
 import { shallow } from "zustand/shallow"
-import { RequestCard, Text } from "@/components"
+import { QuestionCard, RequestCard, Text } from "@/components"
+import { Markdown } from "@/components/steps/Markdown"
+import { MatchContext, type Match } from "@/components/steps/Marked"
+import { Copyable, CutMark, Note } from "@/components/steps/parts"
+import { styles } from "@/components/steps/styles"
 import { t } from "@/i18n"
+import type { Found } from "@/models"
 import { layout } from "@/theme"
 import { clockTime, dayAndTime } from "@/utils/time"
+import { visibleLine } from "@/utils/visibleText"
+import { BurstRow } from "./BurstRow"
 import { CallCard } from "./CallCard"
+import { EndingRow } from "./EndingRow"
 import type { Entry } from "./entries"
 import { InstructionRow, ReadInstruction } from "./InstructionRow"
-import { Markdown } from "./Markdown"
-import { Copyable, CutMark, FoldedText } from "./parts"
-import { RushRow } from "./RushRow"
-import { styles } from "./styles"
-
-/** A whole block of one-line steps shows unfolded, so that a script's latest line is in view. */
-const OUTPUT_LINES = 20
+import { OutputBlock } from "./OutputBlock"
 
 function Stamp({ step: { at, kind, failed } }: { step: TranscriptStep }) {
   const what = failed ? t("transcript.failure") : t(`transcript.kind.${kind}`)
@@ -38,7 +41,7 @@ function content(entry: Entry) {
         <View testID="thought" style={styles.lines}>
           <Stamp step={step} />
           <Copyable holdsLinks text={step.text}>
-            <Markdown text={step.text} />
+            <Markdown text={step.text} owner={step.id} />
           </Copyable>
           {step.truncated && <CutMark />}
         </View>
@@ -51,28 +54,32 @@ function content(entry: Entry) {
           <Markdown text={entry.text} />
         </View>
       )
+    case "activity":
+      return <Note icon={Loader} text={visibleLine(entry.text)} />
     case "output": {
       const [step] = entry.steps
-      const text = entry.steps.map((one) => one.text.replace(/\n$/, "")).join("\n")
-      const tone = step.failed ? "danger" : "plain"
       return (
         <View testID="output" style={styles.lines}>
           <Stamp step={step} />
-          <FoldedText owner={entry.key} text={text} lines={OUTPUT_LINES} tone={tone} />
+          <OutputBlock steps={entry.steps} />
           {entry.steps.at(-1)?.truncated && <CutMark />}
         </View>
       )
     }
     case "call":
-      return <CallCard steps={entry.steps} />
+      return <CallCard steps={entry.steps} live={entry.live} note={entry.note} />
+    case "ending":
+      return <EndingRow step={entry.steps[0]} />
     case "said":
       return <ReadInstruction step={entry.steps[0]} />
     case "instruction":
       return <InstructionRow message={entry.message} />
     case "request":
       return <RequestCard request={entry.request} position={entry.place} />
-    case "rush":
-      return <RushRow steps={entry.steps} />
+    case "question":
+      return <QuestionCard question={entry.question} position={entry.place} />
+    case "burst":
+      return <BurstRow steps={entry.steps} />
     case "end":
       return null
   }
@@ -80,8 +87,10 @@ function content(entry: Entry) {
 
 interface Props {
   entry: Entry
-  /** The step that a search led to. */
-  found: boolean
+  /** Set on the row that a search led to. */
+  found?: Found
+  /** Told how far down that row its mark is. */
+  onMarked(key: string, y: number): void
 }
 
 // Entries are made anew with each batch of steps, from the same records.
@@ -90,6 +99,22 @@ const alike = ({ entry: a, found }: Props, next: Props) =>
   shallow(a.steps, next.entry.steps) &&
   shallow({ ...a, steps: null }, { ...next.entry, steps: null })
 
-export const EntryRow = memo(function EntryRow({ entry, found }: Props) {
-  return <View style={found && styles.found}>{content(entry)}</View>
+export const EntryRow = memo(function EntryRow({ entry, found, onMarked }: Props) {
+  const row = useRef<View>(null)
+  const { key } = entry
+  const match = useMemo(
+    (): Match | undefined =>
+      found && {
+        owner: found.id,
+        words: found.words,
+        onMarked: (mark) =>
+          row.current && mark.measureLayout(row.current, (_x, y) => onMarked(key, y)),
+      },
+    [found, key, onMarked],
+  )
+  return (
+    <View ref={row} collapsable={!found}>
+      <MatchContext value={match}>{content(entry)}</MatchContext>
+    </View>
+  )
 }, alike)

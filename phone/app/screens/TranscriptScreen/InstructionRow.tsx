@@ -1,9 +1,11 @@
-import type { TranscriptStep } from "@reins/protocol"
+import { useNavigation } from "@react-navigation/native"
+import type { DeviceRef, TranscriptStep } from "@reins/protocol"
 import Check from "lucide-react-native/icons/check"
 import CheckCheck from "lucide-react-native/icons/check-check"
 import Clock from "lucide-react-native/icons/clock"
 import EyeOff from "lucide-react-native/icons/eye-off"
 import FastForward from "lucide-react-native/icons/fast-forward"
+import Paperclip from "lucide-react-native/icons/paperclip"
 import Pencil from "lucide-react-native/icons/pencil"
 import Play from "lucide-react-native/icons/play"
 import RotateCw from "lucide-react-native/icons/rotate-cw"
@@ -12,23 +14,30 @@ import Undo from "lucide-react-native/icons/undo-2"
 import X from "lucide-react-native/icons/x"
 import { StyleSheet, View } from "react-native"
 import { showProblem } from "@/components"
+import { FoldedText } from "@/components/steps/FoldedText"
+import { Note, SlimButton } from "@/components/steps/parts"
+import { receiptOf, receiptText, roleOf } from "@/components/steps/receipts"
+import { styles } from "@/components/steps/styles"
+import { useOtherDevice } from "@/hooks/useOtherDevice"
 import { t } from "@/i18n"
 import {
   extendDraft,
   interruptWith,
   retryInstruction,
+  retryStart,
   takeBackInstruction,
   useAgents,
   useAgentStatus,
+  useInstructions,
   useOnline,
   usePendingCount,
   type SentInstruction,
 } from "@/models"
 import type { Outcome } from "@/services/api"
 import { layout, space } from "@/theme"
+import { nameOf } from "@/utils/changeText"
 import { clockTime } from "@/utils/time"
-import { FoldedText, Note, SlimButton } from "./parts"
-import { styles } from "./styles"
+import { visibleLine } from "@/utils/visibleText"
 
 const RECEIPT_GLYPHS = {
   read: CheckCheck,
@@ -42,96 +51,105 @@ const RECEIPT_GLYPHS = {
   delivered: Check,
 }
 
-function receiptOf(message: SentInstruction, asking: boolean): keyof typeof RECEIPT_GLYPHS {
-  if (message.readAt) return "read"
-  if (message.unreadCause) return message.unreadCause
-  if (message.state !== "delivered") return message.state
-  if (message.takingBack) return "takingBack"
-  if (message.interrupt) return "interrupting"
-  return asking ? "afterAnswer" : "delivered"
+/** Names the sender after a receipt, unless it was this device. */
+function useSender(device: DeviceRef | undefined): string {
+  const name = useOtherDevice(device)
+  return name === undefined ? "" : ` · ${t("transcript.receipt.from", { name })}`
 }
 
 /** The owner's words where the agent read them. */
-export function ReadInstruction({ step: { id, text, at, messageId } }: { step: TranscriptStep }) {
-  const time = clockTime(at)
+export function ReadInstruction({ step }: { step: TranscriptStep }) {
+  const { id, agentId, text, at, messageId, device, files = [] } = step
+  const navigation = useNavigation()
+  const starts = useInstructions((state) => !!state.byId[messageId ?? ""]?.starts)
+  const role = roleOf(step, starts)
+  const words = t(`transcript.receipt.${role}`, { time: clockTime(at) }) + useSender(device)
   return (
     <View testID="instruction" style={[styles.ruled, styles.lines]}>
       <FoldedText owner={id} text={text} preset="body" lines={10} />
-      {messageId ? (
-        <Note icon={CheckCheck} text={t("transcript.receipt.read", { time })} />
-      ) : (
-        <Note icon={Play} text={t("transcript.receipt.task", { time })} />
+      {files.map((path) => (
+        <View key={path} style={looks.file}>
+          <SlimButton
+            link
+            icon={Paperclip}
+            text={visibleLine(nameOf(path))}
+            onPress={() => navigation.navigate("File", { agentId, path })}
+          />
+        </View>
+      ))}
+      <Note icon={role === "task" ? Play : CheckCheck} text={words} />
+    </View>
+  )
+}
+
+function Actions({ message }: { message: SentInstruction }) {
+  const { id, agentId, text, starts } = message
+  const status = useAgentStatus(agentId)
+  const online = useOnline()
+  const receipt = receiptOf(message)
+  const failed = receipt === "failed"
+  const waiting = receipt === "delivered" && !starts
+  const stopped = status === "stopped" || status === "stopping"
+  // A task is for an agent that is not running, and an instruction for one that is.
+  const canRetry = failed && (starts ? stopped || status === "offline" : !stopped)
+  const canReuse = (failed && !canRetry) || receipt === "run_ended" || receipt === "taken_back"
+  if (!failed && !waiting && !canReuse) return null
+
+  const doing = (act: () => Outcome<unknown> | Promise<Outcome<unknown>>) => ({
+    disabled: !online,
+    onPress: async () => {
+      const outcome = await act()
+      if (!outcome.ok) showProblem(outcome.problem)
+    },
+  })
+  const retry = doing(() => (starts ? retryStart(message) : retryInstruction(id)))
+  const takeBack = doing(() => takeBackInstruction(id))
+  const interrupt = doing(() => interruptWith(id))
+  const reuse = () => extendDraft(agentId, text)
+  return (
+    <View style={looks.actions}>
+      {canRetry && <SlimButton icon={RotateCw} text={t("common.retry")} {...retry} />}
+      {canReuse && <SlimButton icon={Pencil} text={t("transcript.reuse")} onPress={reuse} />}
+      {failed && <SlimButton icon={X} text={t("transcript.discard")} {...takeBack} />}
+      {waiting && (status === "running" || status === "waiting") && (
+        <SlimButton icon={FastForward} text={t("transcript.interrupt")} {...interrupt} />
       )}
+      {waiting && <SlimButton icon={Undo} text={t("transcript.takeBack")} {...takeBack} />}
     </View>
   )
 }
 
 /** The owner's words on their way, or never read. */
 export function InstructionRow({ message }: { message: SentInstruction }) {
-  const { id, agentId, text, readAt, sentAt, refusal } = message
+  const { id, agentId, text, device, attachments = [] } = message
   const name = useAgents((state) => state.byId[agentId]?.name ?? "")
-  const status = useAgentStatus(agentId)
-  const online = useOnline()
-  const receipt = receiptOf(message, usePendingCount(agentId) > 0)
+  const asking = usePendingCount(agentId) > 0
+  const receipt = receiptOf(message, asking)
   const failed = receipt === "failed"
   const closed = receipt === "run_ended" || receipt === "taken_back"
-  const waiting = receipt === "delivered" || receipt === "afterAnswer"
-  const words = t(`transcript.receipt.${receipt}`, { name, time: clockTime(readAt ?? sentAt) })
-
-  const doing = (act: (id: string) => Outcome<unknown> | Promise<Outcome<unknown>>) => ({
-    disabled: !online,
-    onPress: async () => {
-      const outcome = await act(id)
-      if (!outcome.ok) showProblem(outcome.problem)
-    },
-  })
-
+  const words = receiptText(message, name, asking) + useSender(device)
   return (
     <View
       testID="instruction"
       style={[styles.ruled, styles.lines, failed && styles.ruledDanger, closed && styles.ruledDim]}
     >
       <FoldedText owner={id} text={text} preset="body" lines={10} tone={closed ? "dim" : "plain"} />
+      {attachments.map(({ uploadId, name }) => (
+        <Note key={uploadId} icon={Paperclip} text={visibleLine(name)} />
+      ))}
       <View aria-live="polite">
         <Note
           icon={RECEIPT_GLYPHS[receipt]}
-          text={failed && refusal ? `${words} · ${refusal}` : words}
+          text={words}
           tone={failed || receipt === "run_ended" ? "danger" : "dim"}
         />
       </View>
-      {(failed || closed || waiting) && (
-        <View style={looks.actions}>
-          {failed && (
-            <>
-              <SlimButton icon={RotateCw} text={t("common.retry")} {...doing(retryInstruction)} />
-              <SlimButton icon={X} text={t("transcript.discard")} {...doing(takeBackInstruction)} />
-            </>
-          )}
-          {waiting && (status === "running" || status === "waiting") && (
-            <SlimButton
-              icon={FastForward}
-              text={t("transcript.interrupt")}
-              {...doing(interruptWith)}
-            />
-          )}
-          {waiting && (
-            <SlimButton
-              icon={Undo}
-              text={t("transcript.takeBack")}
-              {...doing(takeBackInstruction)}
-            />
-          )}
-          {closed && (
-            <SlimButton
-              icon={Pencil}
-              text={t("transcript.reuse")}
-              onPress={() => extendDraft(agentId, text)}
-            />
-          )}
-        </View>
-      )}
+      <Actions message={message} />
     </View>
   )
 }
 
-const looks = StyleSheet.create({ actions: { ...layout.wrap, columnGap: space.lg } })
+const looks = StyleSheet.create({
+  actions: { ...layout.wrap, columnGap: space.lg },
+  file: { paddingVertical: space.xxs },
+})

@@ -2,9 +2,13 @@ import { useFocusEffect, useIsFocused } from "@react-navigation/native"
 import ArrowDown from "lucide-react-native/icons/arrow-down"
 import Hand from "lucide-react-native/icons/hand"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
+import ScrollText from "lucide-react-native/icons/scroll-text"
 import { useCallback, useEffect, useImperativeHandle, useMemo, useState, type Ref } from "react"
 import { ActivityIndicator, Platform, StyleSheet, View } from "react-native"
-import { Button, List, showProblem, Text } from "@/components"
+import { Banner, Button, List, showProblem, Text } from "@/components"
+import { HoldPlaceContext } from "@/components/steps/FoldedText"
+import { SlimButton } from "@/components/steps/parts"
+import { styles } from "@/components/steps/styles"
 import { t } from "@/i18n"
 import {
   loadNewerSteps,
@@ -15,12 +19,11 @@ import {
   type TranscriptWindow,
 } from "@/models"
 import { color, layout, radius, space } from "@/theme"
-import { inRush, showsStep, withoutPartialStart, type Entry } from "./entries"
+import { inBurst, shows, withoutPartialStart, type Entry } from "./entries"
 import { EntryRow } from "./EntryRow"
-import { HoldPlaceContext, SlimButton } from "./parts"
-import { styles } from "./styles"
+import type { Place } from "./usePinnedRow"
 import { useFollowEnd } from "./useFollowEnd"
-import { useRush } from "./useRush"
+import { useBurst } from "./useBurst"
 
 export interface StepListHandle {
   jumpToLatest(): void
@@ -29,15 +32,16 @@ export interface StepListHandle {
 const JUMPS = {
   jump: ArrowDown,
   jumpToRequest: Hand,
+  jumpToQuestion: Hand,
   jumpToFailure: TriangleAlert,
 }
 
 interface Props {
   agentId: string
-  stretch: TranscriptWindow
+  held: TranscriptWindow
   entries: Entry[]
   /** What the jump button says is at the end. */
-  news: keyof typeof JUMPS
+  atTheEnd: keyof typeof JUMPS
   ref: Ref<StepListHandle>
 }
 
@@ -61,42 +65,57 @@ function Edge({ failed, onRetry }: { failed: boolean; onRetry: () => void }) {
   )
 }
 
-export function StepList({ agentId, stretch, entries, news, ref }: Props) {
-  const { steps, behind, foundSeq, problem } = stretch
+/** Above what waits for the owner, when the steps before it were never loaded. */
+function NotKept() {
+  return (
+    <View style={looks.notKept}>
+      <Banner
+        icon={ScrollText}
+        text={`${t("transcript.notKept")} ${t("transcript.notKeptHint")}`}
+      />
+    </View>
+  )
+}
+
+export function StepList({ agentId, held, entries, atTheEnd, ref }: Props) {
+  const { steps, known, behind, found, problem } = held
   const online = useOnline()
-  const rows = useMemo(() => [...withoutPartialStart(entries), END], [entries])
-  // Which list this is, and the row it opens on if not the last.
-  const [start, setStart] = useState<{ count: number; key?: string }>(() => {
-    const found = rows.findIndex((row) => showsStep(row, foundSeq))
-    return { count: 0, key: found < 0 ? undefined : rows[Math.max(0, found - 1)]?.key }
+  const rows = useMemo(() => [...withoutPartialStart(entries, found?.id), END], [entries, found])
+  // Which list this is, and where it opens if not at the end.
+  const [start, setStart] = useState<{ count: number; place?: Place }>(() => {
+    const row = rows.find((one) => shows(one, found?.id))
+    return { count: 0, place: row && { key: row.key, below: 0 } }
   })
   const firstSeq = steps[0]?.seq ?? 1
-  const rushing = useRush(steps)
+  const bursting = useBurst(steps)
   const loadOlder = () => void loadOlderSteps(agentId)
   const loadNewer = () => void loadNewerSteps(agentId)
-  const { atEnd, hold, jump, readingAt, listProps, frameProps } = useFollowEnd({
+  const { atEnd, hold, showsEnd, jump, reveal, pinPlace, listProps, frameProps } = useFollowEnd({
     rows,
-    startsAtEnd: !start.key,
+    opensAt: start.place,
     hasEnd: !behind,
     ...(online && !problem && { onNearStart: loadOlder, onNearEnd: loadNewer }),
   })
 
-  const data = rushing && atEnd ? [...inRush(entries, steps), END] : rows
-  // When a rush ends, a new list at the end is quicker than moving the old one there.
-  const [rushed, setRushed] = useState(rushing)
-  if (rushed !== rushing) {
-    setRushed(rushing)
-    if (rushed && atEnd) setStart({ count: start.count + 1 })
+  const data = bursting && atEnd ? [...inBurst(entries, steps), END] : rows
+  // When a burst ends, a new list at the end is quicker than moving the old one there.
+  const [wasBursting, setWasBursting] = useState(bursting)
+  if (wasBursting !== bursting) {
+    setWasBursting(bursting)
+    if (wasBursting && atEnd) setStart({ count: start.count + 1 })
   }
   // A browser lays out a covered screen at no size, where a list loses its place and draws every row.
   const covered = !useIsFocused() && Platform.OS === "web"
   useFocusEffect(
     useCallback(() => {
       if (Platform.OS !== "web") return undefined
-      return () => setStart(({ count }) => ({ count: count + 1, key: readingAt()?.key }))
-    }, [readingAt]),
+      return () => {
+        const place = pinPlace()
+        setStart(({ count }) => ({ count: count + 1, place }))
+      }
+    }, [pinPlace]),
   )
-  const startRow = data.findIndex(({ key }) => key === start.key)
+  const startRow = data.findIndex(({ key }) => key === start.place?.key)
 
   const jumpToLatest = () => {
     if (behind) void showLatest(agentId).then((failure) => failure && showProblem(failure))
@@ -106,10 +125,13 @@ export function StepList({ agentId, stretch, entries, news, ref }: Props) {
   useEffect(() => setReadingAtEnd(agentId, atEnd), [agentId, atEnd])
 
   const renderItem = useCallback(
-    ({ item }: { item: Entry }) => <EntryRow entry={item} found={showsStep(item, foundSeq)} />,
-    [foundSeq],
+    ({ item }: { item: Entry }) => (
+      <EntryRow entry={item} found={shows(item, found?.id) ? found : undefined} onMarked={reveal} />
+    ),
+    [found, reveal],
   )
 
+  const older = firstSeq > 1 ? <Edge failed={!!problem} onRetry={loadOlder} /> : null
   if (covered) return null
   return (
     <View style={layout.fill} {...frameProps}>
@@ -128,20 +150,18 @@ export function StepList({ agentId, stretch, entries, news, ref }: Props) {
           initialScrollIndex={startRow < 0 ? data.length - 1 : startRow}
           maintainVisibleContentPosition={KEEP_PLACE}
           contentContainerStyle={layout.gutter}
-          ListHeaderComponent={
-            firstSeq > 1 ? <Edge failed={!!problem} onRetry={loadOlder} /> : null
-          }
+          ListHeaderComponent={known ? older : <NotKept />}
           ListFooterComponent={behind ? <Edge failed={!!problem} onRetry={loadNewer} /> : null}
         />
       </HoldPlaceContext>
-      {!atEnd && (
+      {!showsEnd && (
         <View style={looks.jumpPlace}>
           <Button
-            icon={JUMPS[news]}
-            label={t(`transcript.${news}`)}
-            preset={news === "jump" ? "outline" : "primary"}
+            icon={JUMPS[atTheEnd]}
+            label={t(`transcript.${atTheEnd}`)}
+            preset={atTheEnd === "jump" ? "outline" : "primary"}
             onPress={jumpToLatest}
-            style={[looks.jump, news === "jump" && looks.quietJump]}
+            style={[looks.jump, atTheEnd === "jump" && looks.quietJump]}
           />
         </View>
       )}
@@ -150,6 +170,7 @@ export function StepList({ agentId, stretch, entries, news, ref }: Props) {
 }
 
 const looks = StyleSheet.create({
+  notKept: { paddingBottom: space.sm },
   jumpPlace: { position: "absolute", bottom: space.xs, alignSelf: "center" },
   jump: { borderRadius: radius.round, paddingHorizontal: space.md },
   quietJump: { backgroundColor: color.surface },

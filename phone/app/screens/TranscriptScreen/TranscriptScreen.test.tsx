@@ -8,7 +8,7 @@ import { AgentIdContext, type AgentTabParams } from "@/routes"
 import { aStep } from "@/standIns/records.test-support"
 import { standIn } from "@/standIns/relay.test-support"
 import { announceFailedInstructions } from "./failureNotices"
-import { Markdown } from "./Markdown"
+import { Markdown } from "@/components/steps/Markdown"
 import { TranscriptScreen } from "./TranscriptScreen"
 
 const Tabs = createBottomTabNavigator<AgentTabParams>()

@@ -16,6 +16,7 @@ import {
   useAgents,
   useConnection,
   useInstructions,
+  useOpenQuestions,
   usePendingRequests,
   useRequests,
   useTranscript,
@@ -28,18 +29,34 @@ import { markInView } from "./failureNotices"
 import { StepList, type StepListHandle } from "./StepList"
 
 function Steps({ agentId, ref }: { agentId: string; ref: Ref<StepListHandle> }) {
-  const stretch = useTranscript(agentId)
-  const { steps, draft, behind, known, problem, view } = stretch
+  const held = useTranscript(agentId)
+  const { steps, draft, liveOutput, behind, known, problem, view } = held
   const name = useAgents((state) => state.byId[agentId]?.name ?? "")
   const startedAt = useAgents((state) => state.byId[agentId]?.startedAt ?? "")
   const offline = useConnection((state) => state.link === "offline")
+  // A script's activity is only its latest line again.
+  const activity = useAgents(({ byId: { [agentId]: agent } }) =>
+    !offline && agent?.status === "running" && agent.kind !== "script" ? agent.activity : undefined,
+  )
   const pending = usePendingRequests(agentId)
+  const questions = useOpenQuestions(agentId)
   const messages = useInstructions(
     useShallow(({ byId }) => Object.values(byId).filter((one) => one.agentId === agentId)),
   )
   const entries = useMemo(
-    () => entriesOf({ steps, draft, behind, pending, messages, startedAt }),
-    [steps, draft, behind, pending, messages, startedAt],
+    () =>
+      entriesOf({
+        steps,
+        draft,
+        liveOutput,
+        behind,
+        pending,
+        questions,
+        messages,
+        activity,
+        startedAt,
+      }),
+    [steps, draft, liveOutput, behind, pending, questions, messages, activity, startedAt],
   )
 
   if (!known && !offline) {
@@ -62,8 +79,9 @@ function Steps({ agentId, ref }: { agentId: string; ref: Ref<StepListHandle> }) 
     )
   }
   const failed = messages.some((message) => message.state === "failed" && isOpen(message))
-  const news = pending.length > 0 ? "jumpToRequest" : failed ? "jumpToFailure" : "jump"
-  return <StepList key={view} {...{ ref, agentId, stretch, entries, news }} />
+  const asks = pending.length > 0 ? "jumpToRequest" : questions.length > 0 && "jumpToQuestion"
+  const atTheEnd = asks || (failed ? "jumpToFailure" : "jump")
+  return <StepList key={view} {...{ ref, agentId, held, entries, atTheEnd }} />
 }
 
 export function TranscriptScreen({
@@ -84,12 +102,13 @@ export function TranscriptScreen({
     if (answeringLast) showEnd()
   }, [answeringLast, showEnd])
 
+  const { found: id = "", words = "" } = route.params ?? {}
   const step = Number(route.params?.step)
   useEffect(() => {
     if (!Number.isInteger(step)) return
-    navigation.setParams({ step: undefined })
-    void showStep(agentId, step).then((problem) => problem && showProblem(problem))
-  }, [agentId, step, navigation])
+    navigation.setParams({ step: undefined, found: undefined, words: undefined })
+    void showStep(agentId, step, { id, words }).then((problem) => problem && showProblem(problem))
+  }, [agentId, step, id, words, navigation])
   useEffect(() => {
     const load = () => void loadInstructions(agentId)
     load()

@@ -6,7 +6,15 @@ const at = (second: number) => isoTime(second * 1000)
 const step: typeof aStep = (seq, fields) => aStep(seq, { at: at(seq * 10), ...fields })
 const outline = (sources: Partial<Parameters<typeof entriesOf>[0]>) =>
   entriesOf({
-    ...{ steps: [], draft: "", behind: false, pending: [], messages: [], startedAt: at(0) },
+    ...{
+      steps: [],
+      draft: "",
+      behind: false,
+      pending: [],
+      questions: [],
+      messages: [],
+      startedAt: at(0),
+    },
     ...sources,
   }).map(({ type, key, steps }) => `${type} ${steps?.map(({ seq }) => seq) ?? key}`)
 
@@ -68,4 +76,31 @@ test("messages from before the stretch stay out, unless they went unread in this
     "thought 200",
     "instruction this run",
   ])
+})
+
+test("a result and a Stop stand alone, and a call that Stop cut off keeps its output", () => {
+  const steps = [
+    step(2, { kind: "output" }),
+    step(3, { kind: "output", result: "done" }),
+    step(4, { kind: "tool_call", callId: "a" }),
+    step(5, { kind: "output", callId: "a", stopped: true }),
+    step(6, { kind: "output", stopped: true }),
+  ]
+  expect(outline({ steps })).toEqual(["output 2", "ending 3", "call 4,5", "ending 6"])
+})
+
+test("an open question stands once, for its call and for its answer on the way", () => {
+  const steps = [step(2, { kind: "tool_call", callId: "a", questionId: "w1" }), step(3)]
+  const messages = [aMessage({ questionId: "w1", state: "sending", sentAt: at(40) })]
+  const place = { agentId: "a1", runId: "run1", createdAt: at(20) }
+  const questions = [{ id: "w1", question: "Which one?", choices: [], ...place }]
+  expect(outline({ steps, messages, questions })).toEqual(["thought 3", "question w1"])
+  expect(outline({ steps, messages })).toEqual(["call 2", "thought 3", "instruction m1"])
+})
+
+test("what the agent is doing ends the list, unless its text or a call says so", () => {
+  const activity = "Thinking for 3 min"
+  expect(outline({ activity })).toEqual(["activity activity"])
+  expect(outline({ activity, draft: "So" })).toEqual(["draft draft"])
+  expect(outline({ activity, steps: [step(2, { kind: "tool_call" })] })).toEqual(["call 2"])
 })

@@ -1,34 +1,45 @@
-import type { ApprovalRequest, TranscriptStep } from "@reins/protocol"
+import type { ApprovalRequest, Question, TranscriptStep } from "@reins/protocol"
 import { isOpen, type SentInstruction, type TranscriptWindow } from "@/models"
+import { editionOf } from "@/utils/actionText"
 
 /** Loose output joins into one block, broken at fixed seqs so that paging never regroups it. */
 const BLOCK_STEPS = 25
 const BLOCK_STEP_CHARS = 1000
 const BLOCK_PAUSE = 60_000
-const RUSH_STEPS = 60
+const BURST_STEPS = 60
 
-export interface CallEntry {
+type Steps = [TranscriptStep, ...TranscriptStep[]]
+
+interface CallEntry {
   type: "call"
   key: string
-  steps: TranscriptStep[]
+  steps: Steps
+  /** The end of its output so far. */
+  live?: string
+  /** The note on its denial, once that stands in its own place among the instructions. */
+  note?: string
 }
 
 /** One row of the list. `steps` are those it shows. */
 export type Entry = { key: string; steps?: TranscriptStep[] } & (
   | { type: "run"; at: string }
-  | { type: "thought" | "output" | "said"; steps: [TranscriptStep, ...TranscriptStep[]] }
+  | { type: "thought" | "output" | "said" | "ending"; steps: Steps }
   | CallEntry
-  | { type: "draft"; text: string }
+  | { type: "draft" | "activity"; text: string }
   | { type: "request"; request: ApprovalRequest; place: string }
+  | { type: "question"; question: Question; place: string }
   | { type: "instruction"; message: SentInstruction }
-  | { type: "rush"; steps: TranscriptStep[] }
+  | { type: "burst"; steps: TranscriptStep[] }
   | { type: "end" }
 )
 
-interface Sources extends Pick<TranscriptWindow, "steps" | "draft" | "behind"> {
+interface Sources extends Pick<TranscriptWindow, "steps" | "draft" | "liveOutput" | "behind"> {
   pending: ApprovalRequest[]
+  questions: Question[]
   /** Oldest first. */
   messages: SentInstruction[]
+  /** What the agent says it is doing, while it works. */
+  activity?: string
   /** When the latest run started. */
   startedAt: string
 }
@@ -51,6 +62,10 @@ function addStep(entries: Entry[], calls: Map<string, CallEntry>, step: Transcri
   if (kind === "thought" || kind === "user_message") {
     const type = kind === "thought" ? kind : "said"
     entries.push({ type, key, steps: [step] })
+    const denied = type === "said" && callId && calls.get(callId)
+    if (denied) denied.note = step.text
+  } else if (step.result || (step.stopped && !callId)) {
+    entries.push({ type: "ending", key, steps: [step] })
   } else if (kind !== "output" || callId) {
     const known = calls.get(callId ?? key)
     if (known) return void known.steps.push(step)
@@ -70,13 +85,14 @@ const entryOf = (message: SentInstruction): Entry => ({
   message,
 })
 
-/** Messages with no step of their own, of those that fall in this stretch. */
-function messagesToPlace({ steps, messages, startedAt }: Sources): SentInstruction[] {
+/** Messages with no step of their own, of those that fall in this window. */
+function messagesToPlace({ steps, messages, questions, startedAt }: Sources): SentInstruction[] {
   const [first, last] = [steps[0], steps.at(-1)]
   const shown = new Set(steps.map(({ messageId }) => messageId))
   return messages.filter((message) => {
     const { id, readAt, sentAt, unreadCause, state } = message
-    if (shown.has(id)) return false
+    // An open question's card has its answer's receipts.
+    if (shown.has(id) || questions.some((one) => one.id === message.questionId)) return false
     // Its receipt can arrive just ahead of its step.
     if (readAt) return !last || before(last.at, readAt)
     if (isOpen(message)) return true
@@ -87,14 +103,16 @@ function messagesToPlace({ steps, messages, startedAt }: Sources): SentInstructi
 }
 
 /**
- * History in order, and after it what is still open: the text being written, pending requests and
- * unread messages. A message that was never read stands at the end of its run.
+ * History in order, and after it what is still open: the text being written, pending requests,
+ * questions and unread messages. A message that was never read stands at the end of its run.
  */
 export function entriesOf(sources: Sources): Entry[] {
-  const { steps, draft, behind, pending } = sources
+  const { steps, draft, liveOutput = {}, behind, pending, questions, activity } = sources
   const entries: Entry[] = []
   const calls = new Map<string, CallEntry>()
-  const asking = new Set<string | undefined>(behind ? [] : pending.map(({ id }) => id))
+  const asking = new Set<string | undefined>(
+    behind ? [] : [...pending, ...questions].map(({ id }) => id),
+  )
   let unplaced = messagesToPlace(sources)
 
   const place = (cause: SentInstruction["unreadCause"], at: string) => {
@@ -110,40 +128,56 @@ export function entriesOf(sources: Sources): Entry[] {
       place("run_ended", step.at)
       entries.push({ type: "run", key: `run ${step.id}`, at: step.at })
     }
-    if (step.kind !== "tool_call" || !asking.has(step.callId)) addStep(entries, calls, step)
+    // While it waits, its card at the end stands for it.
+    const asks = asking.has(step.callId) || asking.has(step.questionId)
+    if (step.kind !== "tool_call" || !asks) addStep(entries, calls, step)
   })
+  for (const [callId, live] of Object.entries(liveOutput))
+    Object.assign(calls.get(callId) ?? {}, { live })
 
   if (!behind) {
+    // A call under way says so on its own card.
+    const inCall = steps.at(-1)?.kind === "tool_call" || steps.at(-1)?.kind === "decision"
     if (draft) entries.push({ type: "draft", key: "draft", text: draft })
+    else if (activity && !inCall)
+      entries.push({ type: "activity", key: "activity", text: activity })
     const below = unplaced.map(({ id, state, interrupt }) => [id, state, interrupt]).join()
-    pending.forEach((request, index) => {
-      // A full list rests on its end, and a short one on its start.
-      const place = [Math.min(entries.length, 8), pending.length - index, below].join()
-      entries.push({ type: "request", key: request.id, request, place })
-    })
+    const editions = pending.map(editionOf).join()
+    let cards = pending.length + questions.length
+    // A full list rests on its end, and a short one on its start.
+    const nextPlace = () => [Math.min(entries.length, 8), cards--, below, editions].join()
+    for (const question of questions) {
+      entries.push({ type: "question", key: question.id, question, place: nextPlace() })
+    }
+    for (const request of pending) {
+      entries.push({ type: "request", key: request.id, request, place: nextPlace() })
+    }
     entries.push(...unplaced.map(entryOf))
   }
   return entries
 }
 
 /** Leaves out a first row that the page before may add to, since the list holds its place by it. */
-export function withoutPartialStart(entries: Entry[]): Entry[] {
+export function withoutPartialStart(entries: Entry[], foundId?: string): Entry[] {
   const [first] = entries[0]?.steps ?? []
   const partial = first && first.seq > 1 && (first.kind === "output" || first.kind === "decision")
-  return partial && entries.length > 3 ? entries.slice(1) : entries
+  const found = entries[0] && shows(entries[0], foundId)
+  return partial && !found && entries.length > 3 ? entries.slice(1) : entries
 }
 
-export const showsStep = (entry: Entry, seq: number | undefined) =>
-  !!entry.steps?.some((step) => step.seq === seq)
+/** `id` is a step's or a message's. */
+export function shows(entry: Entry, id: string | undefined): boolean {
+  return id !== undefined && (entry.key === id || !!entry.steps?.some((step) => step.id === id))
+}
 
 /**
  * One plain row in place of the history, for steps that come too fast to draw as cards. It takes the
  * key of a recent row, so the list lands on that row when the reader scrolls up.
  */
-export function inRush(entries: Entry[], steps: TranscriptStep[]): Entry[] {
-  const latest = steps.slice(-RUSH_STEPS)
-  const middle = latest[latest.length >> 1]?.seq
-  const key = entries.findLast((entry) => showsStep(entry, middle))?.key ?? "rush"
+export function inBurst(entries: Entry[], steps: TranscriptStep[]): Entry[] {
+  const latest = steps.slice(-BURST_STEPS)
+  const middle = latest[latest.length >> 1]?.id
+  const key = entries.findLast((entry) => shows(entry, middle))?.key ?? "burst"
   const open = entries.slice(entries.findLastIndex((entry) => entry.steps) + 1)
-  return [{ type: "rush", key, steps: latest }, ...open]
+  return [{ type: "burst", key, steps: latest }, ...open]
 }

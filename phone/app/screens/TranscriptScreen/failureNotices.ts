@@ -11,7 +11,7 @@ export function markInView(agentId: string): () => void {
   return () => void (inView === agentId && (inView = undefined))
 }
 
-function badNews(message: SentInstruction, before: SentInstruction | undefined) {
+function failureOf(message: SentInstruction, before: SentInstruction | undefined) {
   if (!before || !isOpen(before)) return undefined
   if (message.unreadCause === "run_ended") return "notRead"
   if (before.takingBack && message.readAt) return "tooLate"
@@ -23,12 +23,12 @@ export function announceFailedInstructions(): () => void {
   return useInstructions.subscribe(({ byId }, before) => {
     for (const message of Object.values(byId)) {
       const { id, agentId } = message
-      const news = badNews(message, before.byId[id])
-      if (!news || (agentId === inView && news !== "tooLate")) continue
+      const failure = failureOf(message, before.byId[id])
+      if (!failure || (agentId === inView && failure !== "tooLate")) continue
       const name = useAgents.getState().byId[agentId]?.name ?? ""
       const onPress = () => rootNavigation.navigate("Agent", { agentId, screen: "Transcript" })
       showToast({
-        text: t(`transcript.receipt.${news}`, { name }),
+        text: t(`transcript.receipt.${failure}`, { name }),
         tone: "danger",
         action: agentId === inView ? undefined : { label: t("transcript.show"), onPress },
       })

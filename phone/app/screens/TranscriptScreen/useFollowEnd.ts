@@ -7,13 +7,15 @@ import type {
   PointerEvent,
 } from "react-native"
 import { duration, space } from "@/theme"
+import { usePinnedRow, type Place } from "./usePinnedRow"
 
 /** More is asked for when it is this many screens away. */
 const NEAR_SCREENS = 2
 
 interface Options<Item> {
   rows: Item[]
-  startsAtEnd: boolean
+  /** Held there until the reader moves. Without it, the list opens at its end. */
+  opensAt?: Place
   /** False while the last row is not the newest there is. */
   hasEnd: boolean
   /** Called again and again while it holds. */
@@ -35,32 +37,57 @@ function useMoment() {
  * Keeps a list at its end as it grows, until the reader scrolls up. The list also moves by itself
  * while it measures new rows, so then only a move with a hand behind it counts as the reader's.
  */
-export function useFollowEnd<Item>(options: Options<Item>) {
-  const { rows, startsAtEnd, hasEnd, onNearStart, onNearEnd } = options
+export function useFollowEnd<Item extends { key: string }>(options: Options<Item>) {
+  const { rows, opensAt, hasEnd, onNearStart, onNearEnd } = options
   const list = useRef<FlashListRef<Item>>(null)
-  const [atEnd, setAtEnd] = useState(startsAtEnd)
-  const seen = useRef({ atEnd: startsAtEnd, offset: 0, viewport: 0, height: 0 })
-  const topRow = useRef<Item>(undefined)
+  const [atEnd, setAtEnd] = useState(!opensAt)
+  const seen = useRef({ atEnd: !opensAt, offset: 0, viewport: 0, height: 0 })
+  const { pinned, pin, keepPinned, placeInView, pinShowsEnd } = usePinnedRow(list, opensAt)
+  const firstPlace = useRef(opensAt)
+  const lastPlace = useRef(opensAt)
   const [settling, unsettle] = useMoment()
-  const [handled, onHand] = useMoment()
+  const [handled, raiseHand] = useMoment()
+  const onHand = () => {
+    pin(undefined)
+    raiseHand()
+  }
 
-  const mark = useCallback((value: boolean) => {
-    seen.current.atEnd = value
-    setAtEnd(value)
-  }, [])
+  const mark = useCallback(
+    (value: boolean) => {
+      pin(undefined)
+      seen.current.atEnd = value
+      setAtEnd(value)
+    },
+    [pin],
+  )
   const hold = useCallback(() => mark(false), [mark])
   const keepUp = useCallback(() => {
-    if (!seen.current.atEnd) return
+    if (!seen.current.atEnd && !pinned.current) return
     unsettle()
-    list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false })
-  }, [unsettle])
+    if (pinned.current) keepPinned()
+    else list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false })
+  }, [unsettle, pinned, keepPinned])
   const jump = () => {
     mark(true)
     keepUp()
   }
 
-  /** The row at the top of the view, unless the reader is at the end. */
-  const readingAt = useCallback(() => (seen.current.atEnd ? undefined : topRow.current), [])
+  /** Brings a point of the pinned row a third of the way down the view. */
+  const reveal = useCallback(
+    (key: string, y: number) => {
+      if (pinned.current?.key !== key || pinned.current !== firstPlace.current) return
+      pin({ key, below: y - (list.current?.getWindowSize().height ?? 0) / 3 })
+      lastPlace.current = pinned.current
+      keepUp()
+    },
+    [pinned, pin, keepUp],
+  )
+
+  /** For a list that is about to be made anew: pins where the reader is, unless at the end. */
+  const pinPlace = useCallback(() => {
+    pin(seen.current.atEnd ? undefined : lastPlace.current)
+    return pinned.current
+  }, [pin, pinned])
 
   if (!hasEnd && atEnd) setAtEnd(false)
   useLayoutEffect(() => {
@@ -70,7 +97,7 @@ export function useFollowEnd<Item>(options: Options<Item>) {
 
   const lookAround = () => {
     if (!list.current) return
-    topRow.current = list.current.props.data?.[list.current.getFirstVisibleIndex()]
+    lastPlace.current = placeInView()
     const offset = list.current.getAbsoluteLastScrollOffset()
     const { height } = list.current.getWindowSize()
     const short = seen.current.height <= height
@@ -87,7 +114,9 @@ export function useFollowEnd<Item>(options: Options<Item>) {
       const movedUp = contentOffset.y < seen.current.offset
       const wasAtEnd = seen.current.atEnd
       seen.current.offset = contentOffset.y
-      if (hasEnd && left <= space.xxs) mark(true)
+      if (pinned.current && settling.current) keepPinned()
+      else if (hasEnd && left <= space.xxs) mark(true)
+      else if (pinned.current) hold()
       else if (handled.current ? movedUp : movedUp && !settling.current) hold()
       else keepUp()
       // On leaving the end the rows may be about to change, and their commit will ask.
@@ -98,13 +127,14 @@ export function useFollowEnd<Item>(options: Options<Item>) {
     onCommitLayoutEffect() {
       // Each of the list's own moves comes with a commit, even one that keeps its height.
       if (seen.current.atEnd) unsettle()
+      if (pinned.current) keepUp()
       const height = list.current?.getChildContainerDimensions().height ?? 0
       if (height !== seen.current.height && !handled.current) keepUp()
       seen.current.height = height
       lookAround()
     },
     onContentSizeChange(_width: number, height: number) {
-      if (hasEnd && height <= seen.current.viewport) mark(true)
+      if (hasEnd && !pinned.current && height <= seen.current.viewport) mark(true)
       keepUp()
     },
   }
@@ -123,5 +153,6 @@ export function useFollowEnd<Item>(options: Options<Item>) {
     },
   }
 
-  return { atEnd, hold, jump, readingAt, listProps, frameProps }
+  const showsEnd = atEnd || (hasEnd && pinShowsEnd)
+  return { atEnd, showsEnd, hold, jump, reveal, pinPlace, listProps, frameProps }
 }

@@ -1,17 +1,17 @@
-import type { TranscriptStep } from "@reins/protocol"
 import { StyleSheet, View } from "react-native"
 import { Card, Text } from "@/components"
 import { t } from "@/i18n"
 import { color, layout } from "@/theme"
+import { indexOfWords } from "@/utils/findWords"
 import { dayAndTime } from "@/utils/time"
 import { visibleText } from "@/utils/visibleText"
-import { toTheOwner } from "../TranscriptScreen/decisionText"
+import type { SearchHit } from "./useStepSearch"
 
 const AROUND = { before: 40, after: 160 }
 
 /** The first match with a little of what surrounds it, on one line. */
 function excerptOf(text: string, words: string): [before: string, match: string, after: string] {
-  const at = words ? text.toLowerCase().indexOf(words.toLowerCase()) : -1
+  const at = indexOfWords(text, words)
   const [start, end] = at < 0 ? [0, 0] : [at, at + words.length]
   const from = Math.max(0, start - AROUND.before)
   const part = (a: number, b: number) => visibleText(text.slice(a, b).replace(/\s+/g, " "))
@@ -23,19 +23,18 @@ function excerptOf(text: string, words: string): [before: string, match: string,
 }
 
 interface Props {
-  step: TranscriptStep
+  hit: SearchHit
   words: string
   onPress(): void
 }
 
-export function StepMatch({ step, words, onPress }: Props) {
-  const text = step.kind === "decision" ? toTheOwner(step.text) : step.text
-  const [before, match, after] = excerptOf(text, words.trim())
+export function StepMatch({ hit, words, onPress }: Props) {
+  const [before, match, after] = excerptOf(hit.text, words)
   return (
     <Card testID="step-match" onPress={onPress}>
       <View style={layout.spread}>
-        <Text preset="caption">{t(`transcript.kind.${step.kind}`)}</Text>
-        <Text preset="caption">{dayAndTime(step.at)}</Text>
+        <Text preset="caption">{t(`transcript.kind.${hit.kind}`)}</Text>
+        <Text preset="caption">{dayAndTime(hit.at)}</Text>
       </View>
       <Text numberOfLines={3}>
         {before}
@@ -44,6 +43,7 @@ export function StepMatch({ step, words, onPress }: Props) {
         </Text>
         {after}
       </Text>
+      {hit.receipt !== undefined && <Text preset="caption">{hit.receipt}</Text>}
     </Card>
   )
 }

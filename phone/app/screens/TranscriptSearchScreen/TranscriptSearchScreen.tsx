@@ -1,4 +1,4 @@
-import { LIMITS, stepKindSchema, type StepKind, type TranscriptStep } from "@reins/protocol"
+import { LIMITS, stepKindSchema, type StepKind } from "@reins/protocol"
 import SearchX from "lucide-react-native/icons/search-x"
 import { useState } from "react"
 import { ScrollView, StyleSheet, View } from "react-native"
@@ -16,22 +16,26 @@ import { t } from "@/i18n"
 import { useAgents, useConnection } from "@/models"
 import type { ScreenPropsOf } from "@/routes"
 import { layout, space } from "@/theme"
+import { seqAt } from "./seqAt"
 import { StepMatch } from "./StepMatch"
-import { useStepSearch } from "./useStepSearch"
+import { useStepSearch, type SearchHit } from "./useStepSearch"
 
 export function TranscriptSearchScreen({ route, navigation }: ScreenPropsOf<"TranscriptSearch">) {
   const { agentId } = route.params
   const name = useAgents((state) => state.byId[agentId]?.name)
   const link = useConnection((state) => state.link)
-  const [words, setWords] = useState("")
+  const [typed, setTyped] = useState("")
   const [kind, setKind] = useState<StepKind>()
-  const { steps, problem, retry, loadMore } = useStepSearch(agentId, words, kind)
+  const { hits, words, problem, reload, loadMore } = useStepSearch(agentId, typed, kind)
 
-  const open = ({ seq }: TranscriptStep) => {
-    navigation.popTo("Agent", { agentId, screen: "Transcript", params: { step: String(seq) } })
+  const open = async ({ id, seq, at }: SearchHit) => {
+    const step = seq ?? (await seqAt(agentId, at))
+    if (!navigation.isFocused()) return
+    const params = { step: step?.toString(), found: id, words }
+    navigation.popTo("Agent", { agentId, screen: "Transcript", params })
   }
 
-  const failure = problem && <ProblemState problem={problem} onRetry={retry} />
+  const failure = problem && <ProblemState problem={problem} onRetry={reload} />
   const nothing = (
     <EmptyState
       icon={SearchX}
@@ -54,8 +58,8 @@ export function TranscriptSearchScreen({ route, navigation }: ScreenPropsOf<"Tra
           autoFocus
           inputMode="search"
           maxLength={LIMITS.searchChars}
-          value={words}
-          onChangeText={setWords}
+          value={typed}
+          onChangeText={setTyped}
         />
         <ScrollView
           horizontal
@@ -75,14 +79,14 @@ export function TranscriptSearchScreen({ route, navigation }: ScreenPropsOf<"Tra
         </ScrollView>
         {link === "offline" && <Text preset="caption">{t("transcript.search.offline")}</Text>}
       </View>
-      {!steps || link === "connecting" ? (
-        <LoadingState />
+      {!hits || link === "connecting" ? (
+        (failure ?? <LoadingState />)
       ) : (
         <List
-          data={steps}
+          data={hits}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => (
-            <StepMatch step={item} words={words} onPress={() => open(item)} />
+            <StepMatch hit={item} words={words} onPress={() => open(item)} />
           )}
           keyboardDismissMode="on-drag"
           onEndReached={loadMore}

@@ -1,69 +1,70 @@
 import type { StepKind, TranscriptStep } from "@reins/protocol"
-import { useEffect, useMemo, useState } from "react"
-import { useOnline, useTranscripts } from "@/models"
-import { callRelay, type Problem } from "@/services/api"
+import { useEffect, useMemo } from "react"
+import { useShallow } from "zustand/react/shallow"
+import { receiptText } from "@/components/steps/receipts"
+import { useRelayPages } from "@/hooks/useRelayQuery"
+import { useThrottled } from "@/hooks/useThrottled"
+import {
+  loadInstructions,
+  useAgents,
+  useInstructions,
+  useOnline,
+  useThisDeviceId,
+  useTranscripts,
+} from "@/models"
 import { duration } from "@/theme"
+import { indexOfWords } from "@/utils/findWords"
+import { shownText } from "@/components/steps/stepText"
 
 const PAGE = 50
 
-interface Found {
-  /** The search that these answer. */
-  asked: string
-  steps: TranscriptStep[]
-  next: string | null
-  problem?: Problem
+/** A step, or a message that was never read and so has no step and no `seq`. */
+export type SearchHit = Pick<TranscriptStep, "id" | "at" | "kind" | "text"> & {
+  seq?: number
+  receipt?: string
 }
 
-/** Newest first. Offline, it looks through the steps that this device holds. */
-export function useStepSearch(id: string, words: string, kind: StepKind | undefined) {
+/** Newest first, in the words on screen. Offline, it looks through what this device holds. */
+export function useStepSearch(id: string, typed: string, kind: StepKind | undefined) {
   const online = useOnline()
-  const search = words.trim()
-  const asked = JSON.stringify([id, search, kind])
-  const [found, setFound] = useState<Found>()
-  const [more, setMore] = useState<{ asked: string; cursor?: string }>()
-  if (more && (more.asked !== asked || !online)) setMore(undefined)
-
-  useEffect(() => {
-    if (!online) return
-    let wanted = true
-    const cursor = more?.cursor
-    const run = async () => {
-      const input = {
-        order: "desc" as const,
-        limit: PAGE,
-        search: search || undefined,
-        kind,
-        cursor,
-      }
-      const page = await callRelay("GET /agents/:id/steps", { id, input })
-      if (!wanted) return
-      setFound((last) => {
-        const steps = cursor ? (last?.steps ?? []) : []
-        if (!page.ok) return { asked, steps, next: cursor ?? null, problem: page.problem }
-        return { asked, steps: [...steps, ...page.data.items], next: page.data.next }
-      })
-    }
-    // Waits for a pause in the typing.
-    const timer = setTimeout(run, search && !more ? duration.motion : 0)
-    return () => {
-      wanted = false
-      clearTimeout(timer)
-    }
-  }, [id, search, kind, asked, more, online])
-
+  const deviceId = useThisDeviceId()
+  const words = useThrottled(typed.trim(), duration.motion)
+  const { items, problem, complete, loadMore, reload } = useRelayPages(
+    "GET /agents/:id/steps",
+    { id, input: { order: "desc", limit: PAGE, search: words || undefined, kind } },
+    { enabled: online, gcTime: 0 },
+  )
   const held = useTranscripts((state) => (online ? undefined : state.byAgent[id]?.steps))
-  const kept = useMemo(() => {
-    const matches = (step: TranscriptStep) =>
-      (!kind || step.kind === kind) && step.text.toLowerCase().includes(search.toLowerCase())
-    return (held ?? []).filter(matches).reverse()
-  }, [held, search, kind])
+  const name = useAgents((state) => state.byId[id]?.name ?? "")
+  const unread = useInstructions(
+    useShallow(({ byId }) =>
+      Object.values(byId).filter((one) => one.agentId === id && !one.readAt),
+    ),
+  )
+  useEffect(() => void loadInstructions(id), [id])
 
-  const current = online && found?.asked === asked ? found : undefined
-  const cursor = current?.next ?? undefined
-  return {
-    steps: online ? current?.steps : kept,
-    problem: current?.problem,
-    retry: () => setMore({ asked, cursor }),
-    loadMore: () => void (cursor && cursor !== more?.cursor && setMore({ asked, cursor })),
-  }
+  const hits = useMemo(() => {
+    if (online && !items) return undefined
+    const matches = (hit: SearchHit) =>
+      (!kind || hit.kind === kind) &&
+      (!words || indexOfWords(`${hit.text}\n${hit.receipt ?? ""}`, words) >= 0)
+    const shown = (step: TranscriptStep): SearchHit => ({
+      ...step,
+      text: shownText(step, deviceId),
+    })
+    const steps = online
+      ? (items ?? []).map(shown)
+      : (held ?? []).map(shown).filter(matches).reverse()
+    // An older message waits for the page that it belongs on, so that rows never move.
+    const since = online && !complete ? Date.parse(steps.at(-1)?.at ?? "") : 0
+    const messages = unread
+      .map((message): SearchHit => {
+        const { id, sentAt: at, text } = message
+        return { id, at, text, kind: "user_message", receipt: receiptText(message, name) }
+      })
+      .filter((hit) => matches(hit) && Date.parse(hit.at) >= since)
+    return [...steps, ...messages].sort((a, b) => Date.parse(b.at) - Date.parse(a.at))
+  }, [online, items, held, unread, complete, words, kind, name, deviceId])
+
+  return { hits, words, problem: online ? problem : undefined, reload, loadMore }
 }

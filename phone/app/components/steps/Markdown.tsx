@@ -3,11 +3,14 @@ import type { ASTNode } from "@ronradtke/react-native-markdown-display/dist/lib/
 import tokensToAST from "@ronradtke/react-native-markdown-display/dist/lib/view/util/tokensToAST"
 import { Fragment, memo, type ReactNode } from "react"
 import { Text as Span, StyleSheet, View } from "react-native"
-import { Text } from "@/components"
 import { t } from "@/i18n"
 import { color, font, layout, size, space } from "@/theme"
+import { indexOfWords } from "@/utils/findWords"
 import { visibleText } from "@/utils/visibleText"
+import { Text } from "../Text"
+import { FoldedText } from "./FoldedText"
 import { addressOf, offerLink } from "./links"
+import { Marked, useMatch } from "./Marked"
 import { piecesOf, type Piece } from "./markdownPieces"
 import { Copyable } from "./parts"
 import { styles } from "./styles"
@@ -102,14 +105,33 @@ const Block = memo(
   (a, b) => a.signature === b.signature,
 )
 
+const MARKED_CHARS = 200
+const lengthOf = ({ tokens }: Piece) => tokens.reduce((sum, { content }) => sum + content.length, 0)
+
+interface Props {
+  text: string
+  /** The id of its step, for a search to mark. */
+  owner?: string
+}
+
 /** An agent's text. It loads nothing, and a link opens only after its address has been shown. */
-export const Markdown = memo(function Markdown({ text }: { text: string }) {
+export const Markdown = memo(function Markdown({ text, owner }: Props) {
+  const match = useMatch(owner)
   const pieces = piecesOf(text)
+  const holdsMatch = ({ tokens }: Piece) =>
+    tokens.some(({ content }) => indexOfWords(content, match?.words ?? "") >= 0)
+  const marked = match && pieces?.find(holdsMatch)
+  // In a block that can be taller than the screen, only the plain text can point at the line.
+  if (match?.words && (!marked || lengthOf(marked) > MARKED_CHARS)) {
+    return <FoldedText owner={match.owner} text={text} preset="body" />
+  }
   if (!pieces) return <Text>{visibleText(text)}</Text>
   return (
     <View style={layout.tight}>
       {pieces.map((piece, index) => (
-        <Block key={index} {...piece} />
+        <Marked key={index} match={piece === (marked ?? pieces[0]) ? match : undefined}>
+          <Block {...piece} />
+        </Marked>
       ))}
     </View>
   )

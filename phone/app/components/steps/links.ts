@@ -1,6 +1,7 @@
 import { Linking } from "react-native"
-import { askToConfirm, showToast } from "@/components"
 import { t } from "@/i18n"
+import { askToConfirm } from "../Confirmation"
+import { showToast } from "../Toast"
 
 /** Only web addresses: another scheme could open an app, this one included. */
 export function addressOf(href: string): URL | undefined {

@@ -6,22 +6,22 @@ import { Text } from "@/components"
 import { t } from "@/i18n"
 import { layout } from "@/theme"
 import { visibleText } from "@/utils/visibleText"
-import { Note } from "./parts"
+import { Note } from "@/components/steps/parts"
 
 const LINE_CHARS = 80
 
 const Hint = memo(function Hint() {
-  return <Note icon={ChevronsDown} tone="plain" text={t("transcript.rush")} />
+  return <Note icon={ChevronsDown} tone="plain" text={t("transcript.burst")} />
 })
 
 const lineOf = ({ text }: TranscriptStep) =>
   visibleText(text.slice(0, LINE_CHARS).trim().split("\n", 1)[0] ?? "")
 
 /** The latest steps, a line each. It is taller than the list, so there is always room to scroll. */
-export function RushRow({ steps }: { steps: TranscriptStep[] }) {
+export function BurstRow({ steps }: { steps: TranscriptStep[] }) {
   const { height } = useWindowDimensions()
   return (
-    <View testID="rush" style={[styles.frame, { height }]}>
+    <View testID="burst" style={[styles.frame, { height }]}>
       <View style={styles.bottom}>
         <Text preset="caption">{steps.map(lineOf).join("\n")}</Text>
         <Hint />

@@ -11,10 +11,10 @@ function endsInBurst(steps: TranscriptStep[]): boolean {
 }
 
 /** True while steps pour in, and for a moment after. */
-export function useRush(steps: TranscriptStep[]): boolean {
+export function useBurst(steps: TranscriptStep[]): boolean {
   const seq = steps.at(-1)?.seq ?? 0
   const [seen, setSeen] = useState({ seq, burstSeq: 0 })
-  // Set while rendering, so that the batch which starts a rush is not first drawn as cards.
+  // Set while rendering, so that the batch which starts a burst is not first drawn as cards.
   if (seen.seq !== seq) setSeen({ seq, burstSeq: endsInBurst(steps) ? seq : seen.burstSeq })
 
   const { burstSeq } = seen

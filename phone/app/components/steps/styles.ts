@@ -3,7 +3,7 @@ import { color, layout, radius, size, space } from "@/theme"
 
 export const styles = StyleSheet.create({
   lines: { gap: space.hair },
-  note: { ...layout.row, gap: space.xxs },
+  note: { ...layout.row, ...layout.shrink, gap: space.xxs },
   block: { padding: space.sm, borderRadius: radius.control, backgroundColor: color.surface },
   ruled: { paddingLeft: space.sm, borderLeftWidth: size.rule, borderLeftColor: color.text },
   ruledDim: { borderLeftColor: color.muted },
@@ -14,7 +14,7 @@ export const styles = StyleSheet.create({
   slim: { ...layout.row, gap: space.xxs, minHeight: size.touch, marginVertical: -space.xs },
   edge: { ...layout.row, justifyContent: "center", height: size.touch },
   found: {
-    margin: -space.xxs,
+    marginHorizontal: -space.xxs,
     padding: space.xxs,
     borderRadius: radius.control,
     backgroundColor: color.border,

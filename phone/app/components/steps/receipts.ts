@@ -1,0 +1,40 @@
+import type { TranscriptStep } from "@reins/protocol"
+import { t } from "@/i18n"
+import type { SentInstruction } from "@/models"
+import { clockTime } from "@/utils/time"
+
+export type Receipt =
+  | "read"
+  | "run_ended"
+  | "taken_back"
+  | "takingBack"
+  | "sending"
+  | "failed"
+  | "interrupting"
+  | "afterAnswer"
+  | "delivered"
+
+/** `asking`: a request of the agent's waits for an answer. */
+export function receiptOf(message: SentInstruction, asking = false): Receipt {
+  if (message.readAt) return "read"
+  if (message.unreadCause) return message.unreadCause
+  if (message.state !== "delivered") return message.state
+  if (message.takingBack) return "takingBack"
+  if (message.interrupt) return "interrupting"
+  return asking ? "afterAnswer" : "delivered"
+}
+
+export function receiptText(message: SentInstruction, name: string, asking = false): string {
+  const { readAt, sentAt, starts, refusal } = message
+  const receipt = receiptOf(message, asking)
+  const words = t(`transcript.receipt.${receipt}`, { name, time: clockTime(readAt ?? sentAt) })
+  const parts = [starts && t("transcript.receipt.starts"), words, receipt === "failed" && refusal]
+  return parts.filter(Boolean).join(" · ")
+}
+
+/** What the owner's words were, once the agent has read them. */
+export function roleOf({ messageId, questionId, callId }: TranscriptStep, starts: boolean) {
+  if (questionId) return "answer"
+  if (callId) return "note"
+  return messageId && !starts ? "read" : "task"
+}

@@ -1,0 +1,52 @@
+import { useNavigation } from "@react-navigation/native"
+import type { Agent } from "@reins/protocol"
+import CalendarClock from "lucide-react-native/icons/calendar-clock"
+import Folder from "lucide-react-native/icons/folder"
+import NotebookPen from "lucide-react-native/icons/notebook-pen"
+import Search from "lucide-react-native/icons/search"
+import { View } from "react-native"
+import { LinkRow } from "@/components"
+import { t } from "@/i18n"
+import { nextStartOf, startText } from "@/utils/scheduleTiming"
+import { homePath, visibleLine } from "@/utils/visibleText"
+
+function schedulesText({ schedules = [] }: Agent): string | undefined {
+  const next = nextStartOf(schedules)
+  if (next) return t("schedules.next", { time: startText(next) })
+  return schedules.some(({ paused }) => paused) ? t("schedules.paused") : undefined
+}
+
+export function AgentLinks({ agent }: { agent: Agent }) {
+  const navigation = useNavigation()
+  const params = { agentId: agent.id }
+  return (
+    <View>
+      <LinkRow
+        icon={Folder}
+        label={t("files.title")}
+        detail={visibleLine(homePath(agent.folder, agent.home))}
+        onPress={() => navigation.navigate("Folder", params)}
+      />
+      {agent.canStart && (
+        <>
+          <LinkRow
+            icon={CalendarClock}
+            label={t("schedules.title")}
+            detail={schedulesText(agent)}
+            onPress={() => navigation.navigate("Schedules", params)}
+          />
+          <LinkRow
+            icon={NotebookPen}
+            label={t("agents.standing.title")}
+            onPress={() => navigation.navigate("StandingInstructions", params)}
+          />
+        </>
+      )}
+      <LinkRow
+        icon={Search}
+        label={t("transcript.search.title")}
+        onPress={() => navigation.navigate("TranscriptSearch", params)}
+      />
+    </View>
+  )
+}

@@ -1,0 +1,49 @@
+import Undo from "lucide-react-native/icons/undo-2"
+import { Button, ChangeList, Screen } from "@/components"
+import { Irreversible } from "@/components/steps/Irreversible"
+import { useReachable } from "@/hooks/useReachable"
+import { useRelayQuery } from "@/hooks/useRelayQuery"
+import { t } from "@/i18n"
+import { useAgent, useTranscripts } from "@/models"
+import type { ScreenPropsOf } from "@/routes"
+
+export function ChangesScreen({ route, navigation }: ScreenPropsOf<"Changes">) {
+  const { agentId, callId, runId } = route.params
+  const scope = { callId, runId }
+  const of = runId ? "run" : "call"
+  const name = useAgent(agentId)?.name ?? ""
+  const reachable = useReachable(agentId)
+  // A run's list is that of its latest step with changes, if that one sums the run up.
+  const changes = useTranscripts(({ byAgent }) => {
+    const step = byAgent[agentId]?.steps.findLast(
+      (one) => one.changes && (runId ? one.runId === runId : one.callId === callId),
+    )
+    return runId && step?.callId ? undefined : step?.changes
+  })
+  const plan = useRelayQuery(
+    "GET /agents/:id/undo",
+    { id: agentId, input: scope },
+    { enabled: reachable, gcTime: 0 },
+  )
+  const undo = (
+    <Button
+      icon={Undo}
+      label={t(`undo.open.${of}`)}
+      onPress={() => navigation.replace("Undo", route.params)}
+    />
+  )
+  return (
+    <Screen
+      preset="fixed"
+      header={{ title: t("undo.changes"), subtitle: t(`undo.of.${of}`, { name }), leave: "back" }}
+      footer={undo}
+    >
+      <ChangeList
+        landed
+        {...{ agentId, scope, changes }}
+        header={<Irreversible calls={plan.data?.irreversible} />}
+        onOpenFile={(path) => navigation.navigate("File", { agentId, path })}
+      />
+    </Screen>
+  )
+}

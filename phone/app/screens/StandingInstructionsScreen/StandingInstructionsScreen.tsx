@@ -1,0 +1,77 @@
+import { zodResolver } from "@hookform/resolvers/zod"
+import { agentSettingsPatchSchema } from "@reins/protocol"
+import { useForm } from "react-hook-form"
+import { StyleSheet } from "react-native"
+import {
+  Button,
+  ComputerState,
+  FormNotice,
+  Screen,
+  showToast,
+  TaskField,
+  useAwayText,
+  useKeepEdits,
+} from "@/components"
+import { useReachable } from "@/hooks/useReachable"
+import { refreshRoute, useRelayQuery } from "@/hooks/useRelayQuery"
+import { t } from "@/i18n"
+import { useAgent } from "@/models"
+import type { ScreenPropsOf } from "@/routes"
+import { callRelay } from "@/services/api"
+import { size } from "@/theme"
+
+const resolver = zodResolver(agentSettingsPatchSchema)
+
+export function StandingInstructionsScreen({ route }: ScreenPropsOf<"StandingInstructions">) {
+  const { agentId: id } = route.params
+  const agent = useAgent(id)
+  const away = useAwayText(agent?.hostId)
+  const settings = useRelayQuery("GET /agents/:id/settings", { id }, { enabled: useReachable(id) })
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver,
+    values: { standingInstructions: settings.data?.standingInstructions ?? "" },
+    resetOptions: { keepDirtyValues: true },
+  })
+  const leave = useKeepEdits(formState.isDirty)
+
+  const save = handleSubmit(async (input) => {
+    const outcome = await callRelay("PATCH /agents/:id/settings", { id, input })
+    if (!outcome.ok) return setError("root", { message: outcome.problem.message })
+    void refreshRoute("GET /agents/:id/settings", id)
+    showToast({ text: t("agents.standing.saved") })
+    leave()
+  })
+
+  const footer = (
+    <>
+      <FormNotice away={away} failure={formState.errors.root?.message} />
+      <Button
+        preset="primary"
+        label={t("common.save")}
+        disabled={!!away || !formState.isDirty}
+        busy={formState.isSubmitting}
+        onPress={() => save()}
+      />
+    </>
+  )
+  return (
+    <Screen
+      header={{ title: t("agents.standing.title"), subtitle: agent?.name, leave: "back" }}
+      footer={settings.data && footer}
+    >
+      {settings.data ? (
+        <TaskField
+          control={control}
+          name="standingInstructions"
+          label={t("agents.standing.field")}
+          hint={t("agents.standing.hint")}
+          style={styles.page}
+        />
+      ) : (
+        <ComputerState agentId={id} {...settings} />
+      )}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({ page: { height: size.picture } })
