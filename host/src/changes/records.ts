@@ -1,0 +1,190 @@
+import { join } from "node:path"
+import { openDatabase, scrub } from "@reins/disk"
+import type { ChangeScope, KeptFiles } from "@reins/protocol"
+import type { Database, Statement } from "better-sqlite3"
+import type { Step } from "./edit"
+import { breathe } from "./pace"
+import type { Landing } from "./stage"
+import type { Call } from "./types"
+
+const MIGRATIONS = [
+  `CREATE TABLE landings (
+     seq INTEGER PRIMARY KEY,
+     id TEXT NOT NULL UNIQUE,
+     agent_id TEXT NOT NULL,
+     run_id TEXT,
+     call_id TEXT NOT NULL,
+     at INTEGER NOT NULL,
+     state TEXT NOT NULL CHECK (state IN ('staging', 'applying', 'landed')),
+     is_undo INTEGER NOT NULL,
+     folders TEXT NOT NULL,
+     kept_files INTEGER NOT NULL DEFAULT 0,
+     kept_bytes INTEGER NOT NULL DEFAULT 0
+   );
+   CREATE INDEX landings_by_call ON landings (agent_id, call_id);
+   CREATE INDEX landings_by_run ON landings (agent_id, run_id);
+   CREATE INDEX landings_with_folders ON landings (at) WHERE folders <> '[]';
+   CREATE TABLE steps (
+     landing_id TEXT NOT NULL REFERENCES landings (id) ON DELETE CASCADE,
+     piece INTEGER NOT NULL,
+     json TEXT NOT NULL,
+     PRIMARY KEY (landing_id, piece)
+   );
+   CREATE TABLE written (
+     agent_id TEXT NOT NULL,
+     path TEXT NOT NULL,
+     PRIMARY KEY (agent_id, path)
+   ) WITHOUT ROWID;
+   CREATE TABLE early_expiries (agent_id TEXT PRIMARY KEY, at TEXT NOT NULL);`,
+]
+
+const STEPS_A_PIECE = 250
+
+export interface LandingRecord {
+  id: string
+  agentId: string
+  at: number
+  state: "staging" | "applying" | "landed"
+  /** Those that still exist. */
+  folders: string[]
+}
+
+export type Usage = Pick<KeptFiles, "files" | "bytes">
+
+/** Every landing, as the journal that a crash is mended from and as the history that undo reads. */
+export class Records {
+  private readonly database: Database
+  private readonly statements = new Map<string, Statement>()
+
+  constructor(stateFolder: string) {
+    this.database = openDatabase(join(stateFolder, "changes.db"), { migrations: MIGRATIONS })
+    this.database.pragma("synchronous = NORMAL")
+  }
+
+  begin({ id, folders }: Landing, call: Call, isUndo: boolean, at: number): void {
+    this.sql(
+      `INSERT INTO landings (id, agent_id, run_id, call_id, at, state, is_undo, folders)
+       VALUES (?, ?, ?, ?, ?, 'staging', ?, ?)`,
+    ).run(id, call.agentId, call.runId ?? null, call.callId, at, +isUndo, JSON.stringify(folders))
+  }
+
+  /** From here on a crash is rolled back. A landing's place in history is fixed here too. */
+  async applying({ id, steps }: Landing): Promise<void> {
+    for (let start = 0; start < steps.length; start += STEPS_A_PIECE) {
+      await breathe()
+      const json = JSON.stringify(steps.slice(start, start + STEPS_A_PIECE))
+      this.sql("INSERT INTO steps VALUES (?, ?, ?)").run(id, start, json)
+    }
+    this.durably(() =>
+      this.sql(
+        "UPDATE landings SET state = 'applying', seq = (SELECT max(seq) + 1 FROM landings) WHERE id = ?",
+      ).run(id),
+    )
+  }
+
+  /** `usage` is what each landing now keeps more or less: an undo takes from earlier ones. */
+  landed(id: string, usage: Map<string, Usage>): void {
+    this.durably(() => {
+      this.sql("UPDATE landings SET state = 'landed' WHERE id = ?").run(id)
+      for (const [keeper, { files, bytes }] of usage) {
+        this.sql(
+          "UPDATE landings SET kept_files = kept_files + ?, kept_bytes = kept_bytes + ? WHERE id = ?",
+        ).run(files, bytes, keeper)
+      }
+    })
+  }
+
+  /** Remembers where the agent has put files. */
+  async wrote(agentId: string, paths: string[]): Promise<void> {
+    const insert = this.sql("INSERT OR IGNORE INTO written SELECT ?, value FROM json_each(?)")
+    for (let start = 0; start < paths.length; start += STEPS_A_PIECE) {
+      await breathe()
+      insert.run(agentId, JSON.stringify(paths.slice(start, start + STEPS_A_PIECE)))
+    }
+  }
+
+  hasWritten(agentId: string, path: string): boolean {
+    return !!this.sql("SELECT 1 FROM written WHERE agent_id = ? AND path = ?").get(agentId, path)
+  }
+
+  keepsNothing(id: string): void {
+    const sql = "UPDATE landings SET folders = '[]', kept_files = 0, kept_bytes = 0 WHERE id = ?"
+    this.sql(sql).run(id)
+  }
+
+  remove(id: string): void {
+    this.sql("DELETE FROM landings WHERE id = ?").run(id)
+  }
+
+  eraseAgent(agentId: string): void {
+    this.durably(() => {
+      for (const table of ["landings", "written", "early_expiries"]) {
+        this.sql(`DELETE FROM ${table} WHERE agent_id = ?`).run(agentId)
+      }
+    })
+    scrub(this.database)
+  }
+
+  /** Those that have not ended or that keep files, oldest first. */
+  withFolders(): LandingRecord[] {
+    const rows = this.sql(
+      `SELECT id, agent_id AS agentId, at, state, folders FROM landings
+       WHERE folders <> '[]' ORDER BY at, seq`,
+    ).all() as (Omit<LandingRecord, "folders"> & { folders: string })[]
+    return rows.map((row) => ({ ...row, folders: JSON.parse(row.folders) as string[] }))
+  }
+
+  /** Ids, oldest first. */
+  inScope(agentId: string, { callId, runId }: ChangeScope): string[] {
+    return this.ids(callId ? "call_id = ?" : "run_id = ?", agentId, callId ?? runId)
+  }
+
+  undosThatKeepFiles(agentId: string): string[] {
+    return this.ids("is_undo AND kept_files > 0", agentId)
+  }
+
+  async stepsOf(id: string): Promise<Step[]> {
+    const steps: Step[] = []
+    const pieceAt = this.sql("SELECT json FROM steps WHERE landing_id = ? AND piece = ?").pluck()
+    for (let json; (json = pieceAt.get(id, steps.length)); await breathe()) {
+      steps.push(...(JSON.parse(json as string) as Step[]))
+    }
+    return steps
+  }
+
+  kept(agentId: string): KeptFiles {
+    return this.sql(
+      `SELECT total(kept_files) AS files, total(kept_bytes) AS bytes,
+         (SELECT at FROM early_expiries WHERE agent_id = @agentId) AS expiredEarlyAt
+       FROM landings INDEXED BY landings_with_folders WHERE folders <> '[]' AND agent_id = @agentId`,
+    ).get({ agentId }) as KeptFiles
+  }
+
+  expiredEarly(agentId: string, at: string): void {
+    this.sql("INSERT OR REPLACE INTO early_expiries VALUES (?, ?)").run(agentId, at)
+  }
+
+  close(): void {
+    this.database.close()
+  }
+
+  private ids(condition: string, ...values: unknown[]): string[] {
+    const sql = `SELECT id FROM landings WHERE agent_id = ? AND state = 'landed' AND ${condition}`
+    return this.sql(`${sql} ORDER BY +seq`).pluck().all(values) as string[]
+  }
+
+  /** Waits for the disk, and so makes every earlier write durable too. */
+  private durably(write: () => void): void {
+    this.database.pragma("synchronous = FULL")
+    try {
+      this.database.transaction(write)()
+    } finally {
+      this.database.pragma("synchronous = NORMAL")
+    }
+  }
+
+  private sql(text: string): Statement {
+    if (!this.statements.has(text)) this.statements.set(text, this.database.prepare(text))
+    return this.statements.get(text)!
+  }
+}

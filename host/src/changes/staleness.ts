@@ -1,0 +1,24 @@
+import { dirname } from "node:path"
+import { byPath, staysInPlace, type Edit } from "./edit"
+import { alike, entryAt, isFolder, TreeReader } from "./entry"
+import { childOf, namesIn } from "./names"
+import { breathe } from "./pace"
+
+/** The first path that is no longer as the edits found it. */
+export async function firstStale(edits: Edit[]): Promise<string | undefined> {
+  const all = byPath(edits)
+  const tree = new TreeReader()
+  const isAsFound = async (edit: Edit) => {
+    const { path, before, source, keptBy } = edit
+    const now = tree.at(path)
+    if (!alike(now, before)) return false
+    if (!all.has(dirname(path)) && !tree.isFolder(dirname(path))) return false
+    if (keptBy && !entryAt(source!)) return false
+    if (!isFolder(before)) return now?.ctime === before?.ctime && now?.inode === before?.inode
+    return staysInPlace(edit) || (await namesIn(path)).every((name) => all.has(childOf(path, name)))
+  }
+  for (const edit of edits) {
+    await breathe()
+    if (!(await isAsFound(edit).catch(() => false))) return edit.path
+  }
+}

@@ -1,0 +1,35 @@
+import { chownSync, rmSync, statSync } from "node:fs"
+import { dirname } from "node:path"
+import Sqlite from "better-sqlite3"
+import { afterAll, beforeAll, describe } from "vitest"
+import { newFolder, shareNode } from "./tree.test-support"
+
+const NOBODY_IN_PARTICULAR = 54_321
+
+const othersMayEnter = (path: string): boolean =>
+  (statSync(path).mode & 0o001) > 0 && (path === "/" || othersMayEnter(dirname(path)))
+
+/**
+ * Runs the cases, and under root runs them again as an ordinary user. The test file's process stays
+ * that user, so call it once in a file, and last.
+ */
+export function asEachUser(cases: () => void): void {
+  if (process.getuid!() !== 0) return void describe("as an ordinary user", cases)
+  describe("as root", cases)
+  describe("as an ordinary user", () => {
+    let home: string
+    beforeAll(() => {
+      home = newFolder()
+      if (!othersMayEnter(process.execPath)) process.execPath = shareNode(home)
+      chownSync(home, NOBODY_IN_PARTICULAR, NOBODY_IN_PARTICULAR)
+      // Its native half is loaded while the project can still be read.
+      new Sqlite(":memory:").close()
+      process.chdir("/")
+      process.setgroups!([])
+      process.setgid!(NOBODY_IN_PARTICULAR)
+      process.setuid!(NOBODY_IN_PARTICULAR)
+    })
+    afterAll(() => rmSync(home, { recursive: true }))
+    cases()
+  })
+}
