@@ -19,17 +19,22 @@ function typed(text: string): [ActionType, string] {
   return actionType ? [actionType, rest] : ["shell_command", text]
 }
 
-/** `git *`, `write: lists/*`, `(ask) git push *`, `(deny) call: shop.example`, `mv * (within a b)`. */
+/**
+ * `git *`, `write: lists/*`, `(ask) git push *`, `(deny) call: shop.example`, `mv * (within a b)`,
+ * `(trial) * (within .)`, `(unconfined) make *`.
+ */
 export function ruleOf(text: string | RuleLike): RuleLike {
   if (typeof text !== "string") return text
-  const [, effect, body = "", within] =
-    /^(?:\((ask|deny)\) )?(.*?)(?: \(within (.*)\))?$/s.exec(text) ?? []
+  const [, kind, body = "", within] =
+    /^(?:\((ask|deny|trial|unconfined)\) )?(.*?)(?: \(within (.*)\))?$/s.exec(text) ?? []
   const [actionType, pattern] = typed(body)
   return {
     id: text,
     actionType,
     pattern,
-    effect: effect as Effect | undefined,
+    effect: kind === "ask" || kind === "deny" ? kind : undefined,
+    trial: kind === "trial" || undefined,
+    unconfined: kind === "unconfined" || undefined,
     within: within?.split(" "),
   }
 }

@@ -1,4 +1,13 @@
-import { LIMITS, actionSchema, ruleDraftSchema } from "@reins/protocol"
+import {
+  LIMITS,
+  actionSchema,
+  approvalRequestSchema,
+  changesSchema,
+  ruleDraftSchema,
+  countSchema,
+  sandboxModeSchema,
+  type ChangeKind,
+} from "@reins/protocol"
 import { RuleIndex, review, type Review } from "@reins/rules"
 import { z } from "zod"
 
@@ -22,9 +31,42 @@ const ruleSchema = ruleDraftSchema.omit({ minutes: true }).extend({
   expiresAt: timeSchema.transform((time) => time.toISOString()).optional(),
 })
 
-const requestSchema = actionSchema
-  .pick({ actionType: true, moreTargets: true, method: true, cwd: true, unreadable: true })
-  .extend({ target: z.literal("").or(actionSchema.shape.target), agentId: idSchema })
+/** Only the list is needed, and it is taken as whole unless `total` says otherwise. */
+const listedChangesSchema = changesSchema
+  .partial()
+  .extend({
+    items: z.array(changesSchema.shape.items.element.extend({ bytes: countSchema.default(0) })),
+  })
+  .transform(({ items, ...given }) => {
+    const count = (kind: ChangeKind) =>
+      items.filter((item) => item.kind === kind && item.entry !== "folder").length
+    const counts = {
+      created: count("created"),
+      changed: count("changed"),
+      moved: count("moved"),
+      deleted: count("deleted"),
+    }
+    return { counts, total: items.length, intoFolders: 0, deletedBytes: 0, ...given, items }
+  })
+
+const requestSchema = approvalRequestSchema
+  .pick({
+    actionType: true,
+    moreTargets: true,
+    method: true,
+    cwd: true,
+    unreadable: true,
+    folders: true,
+    unconfined: true,
+    trial: true,
+  })
+  .extend({
+    target: z.literal("").or(actionSchema.shape.target),
+    agentId: idSchema,
+    changes: listedChangesSchema.optional(),
+    preview: actionSchema.shape.preview.optional().catch(undefined),
+    scene: z.object({ sandbox: sandboxModeSchema.optional() }).optional(),
+  })
 
 const caseSchema = z.preprocess(
   withoutNulls,
@@ -37,6 +79,7 @@ const caseSchema = z.preprocess(
     home: absolutePathSchema.default("/home/owner"),
     folder: z.string().regex(/^[/~]/, "Not an absolute path").default("/home/owner/house"),
     stateFolder: absolutePathSchema.optional(),
+    sandbox: sandboxModeSchema.optional(),
     now: timeSchema.optional(),
   }),
 )
@@ -51,7 +94,7 @@ export function reviewCase(input: unknown): Review {
   const { rules, request, now = new Date(), ...scene } = parsed.data
   // Rules that share an id must not replace each other, so the index goes by position.
   const index = new RuleIndex(rules.map((rule, position) => ({ ...rule, id: String(position) })))
-  const result = review(index, request, { ...scene, now: now.getTime() })
+  const result = review(index, request, { ...request.scene, ...scene, now: now.getTime() })
   const named = (ids: string[]) => ids.map((position) => rules[Number(position)]?.id ?? position)
   return {
     ...result,

@@ -79,3 +79,28 @@ test("for people, it shows each part and keeps control characters from the termi
     "Always Allow would save head *: The agent may run “head” with any arguments without asking.",
   ])
 })
+
+test("a trial rule counts only with a sandbox, where a request's changes decide", async () => {
+  const rules = [{ actionType: "shell_command", pattern: "*", trial: true, within: ["."] }]
+  const make = (more, sandbox = "overlay") =>
+    JSON.stringify({
+      rules,
+      sandbox,
+      request: { actionType: "shell_command", target: "make", ...more },
+    })
+  const changes = (kind) => ({ changes: { items: [{ kind, path: "/home/owner/house/a.txt" }] } })
+  const cases = [
+    make({}),
+    make({}, null),
+    make({ unconfined: true }),
+    make(changes("changed")),
+    make(changes("deleted")),
+  ]
+  expect(await answers(...cases)).toMatchObject([
+    { verdict: "allow" },
+    { verdict: "ask" },
+    { verdict: "ask", proposed: [{ unconfined: true }] },
+    { verdict: "ask", proposed: [{ actionType: "file_write", pattern: "~/house/*" }] },
+    { verdict: "ask", actionType: "file_delete" },
+  ])
+})

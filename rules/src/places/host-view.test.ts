@@ -1,50 +1,11 @@
-import { createHash } from "node:crypto"
 import * as fs from "node:fs"
-import { tmpdir } from "node:os"
-import { basename, dirname, join, resolve } from "node:path"
-import { afterAll, describe, expect, test } from "vitest"
+import { join } from "node:path"
+import { describe, expect, test } from "vitest"
 import { actionOf, reviewOf, under } from "../cases.test-support"
-import { recordFacts, scriptsNamedBy, withScriptPins, type HostProbe } from "../index"
+import { probe, scratchDisk } from "../disk.test-support"
+import { recordFacts, scriptsNamedBy, withScriptPins } from "../index"
 
-function realPath(path) {
-  const parent = dirname(path)
-  if (parent === path) return path
-  const here = join(realPath(parent), basename(path))
-  return statOf(here, fs.lstatSync)?.isSymbolicLink()
-    ? realPath(resolve(dirname(here), fs.readlinkSync(here)))
-    : here
-}
-
-function statOf(path, stat = fs.statSync) {
-  return fs.existsSync(dirname(path)) && fs.statSync(dirname(path)).isDirectory()
-    ? stat(path, { throwIfNoEntry: false })
-    : undefined
-}
-
-const probe: HostProbe = {
-  realPath,
-  kindOf: (path) => (statOf(path) ? (statOf(path).isDirectory() ? "folder" : "file") : null),
-  hashOf: (path) =>
-    statOf(path)?.isFile()
-      ? createHash("sha256").update(fs.readFileSync(path)).digest("hex")
-      : null,
-  list: (folder) =>
-    (statOf(folder)?.isDirectory() ? fs.readdirSync(folder, { withFileTypes: true }) : []).map(
-      (entry) => ({
-        name: entry.name,
-        kind: entry.isSymbolicLink() ? "link" : entry.isDirectory() ? "folder" : "file",
-      }),
-    ),
-  resolvesPrivately: (name) => name === "router.example",
-}
-
-const root = fs.realpathSync(fs.mkdtempSync(join(tmpdir(), "reins-rules-")))
-afterAll(() => fs.rmSync(root, { recursive: true }))
-
-function put(path, content = "") {
-  fs.mkdirSync(dirname(join(root, path)), { recursive: true })
-  fs.writeFileSync(join(root, path), content)
-}
+const { root, put } = scratchDisk()
 
 for (const path of [
   "lists/a.md",

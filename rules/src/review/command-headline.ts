@@ -17,7 +17,10 @@ export function commandHeadline(judging: Judging): string {
   const files = reading.needs.filter(isFileNeed)
   const moves = files.filter(({ movedTo }) => movedTo !== undefined)
   const moved = new Set(moves.flatMap(({ path, movedTo }) => [path, movedTo]))
-  const writes = files.filter(({ kind, path }) => kind === "write" && !moved.has(path))
+  const destinations = moves.map(({ movedTo = "" }) => parentOf(movedTo))
+  const writes = files.filter(
+    ({ kind, path }) => kind === "write" && !moved.has(path) && !destinations.includes(path),
+  )
   const hosts = (reading.hosts ?? []).filter((name) => !hasMark(name))
   const stops = reading.risks.find(({ kind }) => kind === "stops_programs")?.text
   const clause = (verb: string, needs: FileNeed[]) =>

@@ -2,18 +2,17 @@ import { shortenText } from "@reins/protocol/text"
 import { isCommand, isFileNeed } from "../needs/needs"
 import { brief } from "../needs/reasons"
 import { showMarks } from "../patterns/marks"
-import type { JudgedAction, JudgedRequest } from "../types"
+import type { JudgedRequest } from "../types"
 import { startJudging, type Judging } from "../verdict/judging"
 import { RuleIndex } from "../verdict/rule-index"
 import { commandHeadline } from "./command-headline"
 import { describeChanges } from "./describe-changes"
+import { purchaseHeadline } from "./purchase-headline"
 import { shownPath } from "./risks"
 import { someOf } from "./wording"
 
 const MOST_CHARS = 200
 const NO_RULES = new RuleIndex()
-const PRICE =
-  /(?:[$€£¥₹]|\b(?:USD|EUR|GBP|CHF|CAD|AUD) ?)\d[\d.,]*\d|[$€£¥₹]\d|\d[\d.,]* ?(?:[€£]|(?:USD|EUR|GBP|CHF|CAD|AUD|kr)\b)/g
 
 const read = (request: JudgedRequest) =>
   startJudging(NO_RULES, request, { ...request.scene, now: 0 })
@@ -59,32 +58,10 @@ function sentenceOf(judging: Judging): string {
         2,
       )}`
     case "purchase":
-      return purchaseOf(action)
+      return purchaseHeadline(action)
     case "other":
       return `Uses the tool ${brief(target.replace(/\s*[{[][^]*$/, "") || target)}`
   }
-}
-
-/** A preview is free text or a tool's arguments. Its last price is the total. */
-function purchaseOf({ target, preview }: JudgedAction): string {
-  const text = preview?.body.slice(0, 4000) ?? ""
-  const field = (names: string) =>
-    new RegExp(`(?:^|[{,])\\s*"?(?:${names})"?\\s*[:=]\\s*"?([^"\\n]*[^"\\s,}])`, "im").exec(
-      text,
-    )?.[1]
-  const price =
-    field("total") ?? text.match(PRICE)?.at(-1) ?? field("price|amount|cost")?.split(",")[0]
-  const lines = text
-    .split("\n")
-    .map((line) =>
-      line.replace(PRICE, "").replace(/^[\s*•-]+|[\s,:.–—(@-]+\)?$|\s+(?:for|at)\s*$/g, ""),
-    )
-    .filter(
-      (line) => line !== target && /\p{L}/u.test(line) && !/^["{]|^(?:sub)?total\b/i.test(line),
-    )
-  const item = field("items?|product|name|title|description") ?? lines[0]
-  const shop = brief(target.replace(/\s*[{[][^]*$/, ""))
-  return `Buys ${item ? brief(item) : "something"}${price ? ` for ${brief(price)}` : ""} from ${shop}`
 }
 
 /** Why undo cannot reach what a request does, or null where it can. */

@@ -16,6 +16,8 @@ import { guessesOf, type Arg } from "./arg"
 import type { Reader } from "./reader"
 
 const STREAM = /^\/dev\/(?:null|zero|u?random|tty|stdin|stdout|stderr|fd\/(?:[012]|63))$/
+/** The host would find its own process there, and not the command's. */
+const ABOUT_ITSELF = /^\/proc\/self\/(?!root|cwd|exe|fd$)\w+$/
 /** In older shells `.*` matches `..`. */
 const MAY_CLIMB = /(?:^|\/)\.\.?\uFDD2+\//
 
@@ -57,7 +59,7 @@ export class Files {
     this.reader.spend(1 + (joined.length >> 7))
     const written = tidyPath(joined)
     const { host, scene } = this.reader
-    const path = host.isPresent ? host.follow(joined) : written
+    const path = host.isPresent && !ABOUT_ITSELF.test(joined) ? host.follow(joined) : written
     if (path === UNKNOWN && !hasMark(joined))
       this.reader.doubt(value, "The path is too deep to check")
     if (isStatePath(path, scene) || (path !== written && isStatePath(written, scene))) {

@@ -1,0 +1,246 @@
+import { describe, expect, test } from "vitest"
+import { actionOf, ruleOf } from "../cases.test-support"
+import {
+  currentChoice,
+  describeChanges,
+  dryRun,
+  folderChoices,
+  headlineOf,
+  irreversibleReason,
+  judgeChanges,
+  planCommand,
+  recordFacts,
+  refusalOf,
+  review,
+  runsAnything,
+  suggestRules,
+} from "../index"
+import { LOOK, WORK, carried, indexOf, makeHouse } from "../sandbox/house.test-support"
+
+const { scene, changeOf } = makeHouse()
+const TRIAL = { actionType: "shell_command", pattern: "*", trial: true, within: ["~/house"] }
+const ONE_OFF = "python3 -c 'tidy()'"
+
+/** The request as the host stores it: with facts, and without the disk. */
+function stored(rules, given, lines, sandbox = "overlay") {
+  const { probe, facts } = recordFacts(scene.probe)
+  const live = { ...scene, sandbox, probe }
+  const action = actionOf(given)
+  const request = { ...action, scene: { ...live, probe: undefined, facts } }
+  if (action.actionType === "shell_command") {
+    const plan = planCommand(indexOf(rules), action, live)
+    Object.assign(request, { unconfined: plan.unconfined, preview: { kind: "command", body: "" } })
+    request.actionType = plan.verdict.actionType
+    if (lines) {
+      const list = lines.map(changeOf)
+      const basis = plan.way === "words" ? "words" : "trial"
+      const { actionType } = judgeChanges(indexOf(rules), action, list, live, basis)
+      Object.assign(request, { actionType, changes: carried(list), trial: "done" })
+    }
+  }
+  review(indexOf(rules), request, live)
+  return request
+}
+
+const reviewed = (rules, ...rest) => {
+  const request = stored(rules, ...rest)
+  return review(indexOf(rules), request, request.scene)
+}
+const shown = ({ pattern, trial, unconfined, within }) =>
+  [trial && "trial", unconfined && "unconfined", pattern, within?.join(" ")]
+    .filter(Boolean)
+    .join(" | ")
+const many = (count, line) => Array.from({ length: count }, (_, n) => line.replaceAll("#", n))
+
+describe("Always Allow", () => {
+  test.each([
+    [
+      ["exiftool *"],
+      "exiftool -all= Camera",
+      ["~ Camera/a.jpg", "~ Camera/b.jpg"],
+      ["~/house/Camera/*"],
+    ],
+    [[LOOK], "mv a.txt Sorted/", ["> a.txt Sorted/a.txt"], ["~/house/**"]],
+    [[LOOK], "make", ["+ Makefile", "+ lists/a.md"], ["~/house/Makefile", "~/house/lists/*"]],
+    [[], "./tidy.py", ["+ c.txt"], ["./tidy.py *"]],
+    [[], "./tidy.py", ["~ a.txt"], ["./tidy.py *", "~/house/*"]],
+    [[], "rm -f nothing", [], ["trial | * | ~/house"]],
+    [[], ONE_OFF, undefined, ["trial | * | ~/house"]],
+    [[], "echo 'print(1)' | python3", undefined, ["trial | * | ~/house"]],
+    [[], "python3 /tmp/once.py", undefined, ["trial | * | ~/house"]],
+    [[], `${ONE_OFF} ~/Pictures`, undefined, ["trial | * | ~/house ~/Pictures"]],
+    [
+      [],
+      ONE_OFF,
+      ["~ a.txt"],
+      ["trial | * | ~/house", "~/house/**", "~/house/**/*.py", "~/house/**/*.sh"],
+    ],
+    [[], "df -h", undefined, ["df *"]],
+    [[], "df -h; make", undefined, ["df *", "unconfined | make"]],
+    [
+      [],
+      { actionType: "shell_command", target: "ls", unconfined: true },
+      undefined,
+      ["unconfined | ls *"],
+    ],
+  ])("under %j for %j with %j proposes %j", (rules, action, lines, patterns) => {
+    const { proposals, offersChoice } = reviewed(rules, action, lines)
+    const drafts = proposals.map(({ draft }) => draft)
+    expect(drafts.map(shown)).toEqual(patterns)
+    expect(offersChoice).toBe(patterns[0].startsWith("trial"))
+    expect(drafts.map(refusalOf).filter(Boolean)).toEqual([])
+    expect(drafts.map(runsAnything)).toEqual(drafts.map((draft) => draft.unconfined === true))
+    expect(reviewed([...rules, ...drafts], action, lines).verdict).toBe("allow")
+  })
+
+  test("covers the changes past the end of a cut list", () => {
+    const lines = [...many(150, "~ Camera/#.jpg"), ...many(80, "~ ~/Pictures/#/a.jpg"), "~ run.sh"]
+    const drafts = reviewed(["./tidy.py"], "./tidy.py", lines).proposals.map(({ draft }) => draft)
+    expect(drafts.map(shown).sort()).toEqual(["~/Pictures/**", "~/house/**", "~/house/run.sh"])
+    const index = indexOf(["./tidy.py", ...drafts])
+    expect(
+      judgeChanges(index, actionOf("./tidy.py"), lines.map(changeOf), scene, "words").verdict,
+    ).toBe("allow")
+  })
+
+  test("with no sandbox proposes an unconfined rule, and never a trial", () => {
+    const { proposals, risks } = reviewed([], "python3 tidy.py | head", undefined, "none")
+    expect(proposals.map(({ draft }) => shown(draft))).toEqual([
+      "unconfined | python3 tidy.py *",
+      "head *",
+    ])
+    expect(risks[0].kind).toBe("unconfined")
+  })
+
+  test("proposes nothing for changes that delete, and says what is lost", () => {
+    expect(reviewed(WORK, ONE_OFF, many(130, "- #.jpg"))).toMatchObject({
+      actionType: "file_delete",
+      proposals: [],
+      noProposalReason: "Must be approved each time",
+      why: ["Deletes are always asked"],
+      risks: [{ kind: "deletes", text: "Deletes 130 files (130 kB)" }],
+    })
+  })
+
+  test("proposes a tunnel's host with no method, since no narrower rule covers it", () => {
+    const tunnel = { actionType: "network_call", target: "bank.example:443", method: "CONNECT" }
+    const narrow = [
+      "call: bank.example/balance",
+      { ...ruleOf("call: bank.example"), methods: ["GET", "CONNECT"] },
+    ]
+    expect(reviewed(narrow, tunnel).proposals[0].draft).toEqual({
+      actionType: "network_call",
+      pattern: "bank.example",
+    })
+    expect(reviewed(["call: *", "(deny) call: bank.example/pay"], tunnel).verdict).toBe("ask")
+  })
+
+  test("is suggested, and dry-run, from requests that carry changes", () => {
+    const history = [1, 2, 3].map((id) => ({ ...stored([], ONE_OFF, []), id, status: "allowed" }))
+    expect(suggestRules(history, [], 0).map(({ draft }) => draft)).toEqual([TRIAL])
+    const writes = { ...stored([], ONE_OFF, ["+ c.txt"]), id: 4, status: "allowed" }
+    expect(dryRun([TRIAL], [], [...history, writes], 0).covered).toEqual(history)
+  })
+})
+
+test.each([
+  [[], "git status -s | head -3", ["No rule allows “git status” and “head” yet"]],
+  [[], "call: https://a.example/x", ["No rule allows this kind of call to this site yet"]],
+  [["date *"], "date > a.txt; date >> a.txt", ["No rule allows changing ~/house/a.txt yet"]],
+  [
+    ["ps *", "make *"],
+    "ps; make",
+    ["It runs outside the sandbox, which the rule make * does not cover"],
+  ],
+])("under %j, %j is asked because %j", (rules, action, why) => {
+  expect(reviewed(rules, action).why).toEqual(why)
+})
+
+test("each folder choice is told from its rules, and offered only where it holds", () => {
+  for (const { id, drafts } of folderChoices(scene)) {
+    const rules = drafts.map((draft, at) => ({ ...draft, id: String(at) }))
+    expect(currentChoice([...rules, ruleOf("git *")], scene)).toEqual({
+      id,
+      ruleIds: rules.map((rule) => rule.id),
+    })
+  }
+  const offered = (sandbox) => folderChoices({ ...scene, sandbox }).map(({ id }) => id)
+  expect(["overlay", "read_only", "none", undefined].map(offered)).toEqual([
+    ["ask", "look", "work"],
+    ["ask", "look"],
+    [],
+    [],
+  ])
+  expect(currentChoice(WORK.map(ruleOf), scene).id).toBe("work")
+})
+
+const purchase = (target, body) => ({
+  actionType: "purchase",
+  target,
+  preview: { kind: "text", body },
+})
+
+test.each([
+  ["rm -rf ~/Pictures", "Deletes ~/Pictures with everything in it"],
+  ["rm a.txt b.txt Camera/a.jpg", "Deletes 3 things in ~/house"],
+  ["du -sh ~/Pictures | sort -h", "Looks at names and sizes in ~/Pictures"],
+  ["grep milk lists/milk.md", "Reads ~/house/lists/milk.md"],
+  ["mkdir -p New && mv Camera/*.jpg New/", "Moves ~/house/Camera/*.jpg to ~/house/New"],
+  ["date > c.txt", "Writes ~/house/c.txt"],
+  [": > a.txt", "Empties ~/house/a.txt"],
+  ["python3 tidy.py", "Runs the script ~/house/tidy.py"],
+  [ONE_OFF, "Runs a script that the agent wrote"],
+  ["curl -s https://a.example/x", "Contacts a.example"],
+  ["git commit -m done", "Runs git commit"],
+  ["git reset --hard", "Deletes changes that are not committed"],
+  ["sudo shutdown now", "Shuts down, restarts or suspends the computer, as administrator"],
+  ["write: lists/milk.md", "Writes to ~/house/lists/milk.md"],
+  ["delete: a.txt", "Deletes ~/house/a.txt"],
+  ["call: https://a.example/today?q=1", "Reads a.example/today"],
+  ["send: ada@a.example, bob@a.example", "Sends a message to ada@a.example and bob@a.example"],
+  ['tool: lights.dim {"room":"hall"}', "Uses the tool lights.dim"],
+  [
+    purchase("shop.example", "shop.example\n\nOat milk, £4.50"),
+    "Buys Oat milk for £4.50 from shop.example",
+  ],
+  [
+    purchase("shop.example", "ORDER\nOn Friday.\n\nMilk   1.20\nEggs   2.10\nTotal  3.30"),
+    "Buys Milk and Eggs for 3.30 from shop.example",
+  ],
+  [
+    purchase(
+      'shop.buy {"a":1}',
+      'shop.buy\n{\n  "item": "Red kettle",\n  "price": 24.99,\n  "n": 1\n}',
+    ),
+    "Buys Red kettle for 24.99 from shop.buy",
+  ],
+])("%j reads %j", (action, headline) => {
+  expect(headlineOf(stored([], action))).toBe(headline)
+})
+
+test("changes are told in one sentence, which leads a request that carries them", () => {
+  const moves = many(170, "").map((_, n) => `> ${n}.pdf ${n % 6}/${n}.pdf`)
+  const request = stored([], ONE_OFF, [...many(30, "- #.tmp"), ...moves])
+  expect(headlineOf(request)).toBe("Moves 170 files into 6 folders and deletes 30")
+  const told = (...lines) => describeChanges(carried(lines.map(changeOf)))
+  expect([told(), told("+ New/"), told("+ c.txt")]).toEqual([
+    "Changes no files",
+    "Creates 1 empty folder",
+    "Creates 1 file",
+  ])
+})
+
+test.each([
+  ["rm a.txt", "overlay", null],
+  ["delete: a.txt", "none", null],
+  ["ls", "none", null],
+  ["mv a.txt c.txt", "none", /cannot hold/],
+  ["sudo ls", "overlay", /outside the sandbox/],
+  ["curl a.example", "overlay", /network/],
+  ["buy: shop.example", "overlay", /purchase/],
+  ["write: a.txt", null, /own program/],
+])("what undo cannot reach: %j with the sandbox %s", (action, sandbox, reason) => {
+  expect(irreversibleReason(stored([], action, undefined, sandbox))).toEqual(
+    reason && expect.stringMatching(reason),
+  )
+})
