@@ -28,7 +28,11 @@ const opencodeModel = (baseURL: string) => ({
   model: "mock/mock",
   enabled_providers: ["mock"],
   provider: {
-    mock: { npm: "@ai-sdk/openai-compatible", options: { baseURL }, models: { mock: {} } },
+    mock: {
+      npm: "@ai-sdk/openai-compatible",
+      options: { baseURL },
+      models: { mock: { modalities: { input: ["text", "image"], output: ["text"] } } },
+    },
   },
 })
 

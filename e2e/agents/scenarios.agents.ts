@@ -2,6 +2,7 @@ import { existsSync, mkdirSync, readFileSync, writeFileSync } from "node:fs"
 import { delimiter, dirname, join } from "node:path"
 import { setTimeout as sleep } from "node:timers/promises"
 import { expect, onTestFinished, test } from "vitest"
+import { pngOf } from "../../host/src/files/samples.test-support"
 import {
   defineAgent,
   isAlive,
@@ -81,6 +82,30 @@ test("allow, deny with a note, and a rule's automatic approval", async () => {
     "wc -c milk.md",
     "All done.",
   ])
+})
+
+test("a question waits for the owner, and its answer goes on with the task", async () => {
+  const { agent, model, finish } = await setUp()
+  await agent.start("Pay the bill")
+  const first = await model.next()
+  expect(first.input).toContain("call ask_owner")
+  model.always = { text: "Waiting." }
+  first.reply({ calls: [["ask_owner", { question: "Which bill?", choices: ["May", "June"] }]] })
+  expect(await agent.step("Waiting for your answer")).toMatchObject({ result: "needs_you" })
+  model.always = undefined
+  const [question] = (await agent.owner.call("GET /questions")).items
+  await agent.owner.call("POST /questions/:id/answer", question.id, { text: "The June one" })
+  expect((await finish("The June one")).input).toContain("Pay the bill")
+  expect(await agent.step("Done")).toMatchObject({ result: "done" })
+})
+
+test("a picture that it reads reaches the model", async () => {
+  const { agent, reply, finish } = await setUp()
+  writeFileSync(agent.path("receipt.png"), await pngOf())
+  await agent.start("Read the receipt")
+  await reply("", { calls: [["read_file", { path: "receipt.png" }]] })
+  // Every JPEG begins so in base64.
+  expect((await finish("A picture")).input).toContain("/9j/")
 })
 
 test("a bare redirect, `cat .env` and reads of guarded or outside files all ask", async () => {
