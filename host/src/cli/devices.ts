@@ -1,9 +1,9 @@
 import { nameKey } from "@reins/protocol"
-import { Keeper } from "@reins/relay"
 import { relayFolder } from "../pairing/local-relay"
 import { reinsHome } from "../state/home"
 import { requireOutsideRun } from "./outside-run"
 import { printJson, printTable, shortId } from "./print"
+import { Keeper } from "./serve-relay"
 
 async function withKeeper(use: (keeper: Keeper) => Promise<void>): Promise<void> {
   const home = reinsHome()

@@ -5,7 +5,7 @@ import { DEFAULT_PORT, relayFolder, rememberLocalRelay } from "../pairing/local-
 import { reinsHome } from "../state/home"
 import { shutdownAsked } from "../processes/shutdown"
 
-export { backupRelay } from "@reins/relay"
+export { backupRelay, Keeper } from "@reins/relay"
 
 export interface RelayOptions {
   port?: number

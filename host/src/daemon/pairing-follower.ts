@@ -25,9 +25,9 @@ export class PairingFollower {
 
   async start(): Promise<void> {
     await this.adopt(readPairing(this.services.stateFolder))
-    watchFile(pairingPath(this.services.stateFolder), { interval: LOOK_EVERY_MS }, this.follow)
+    watchFile(pairingPath(this.services.stateFolder), { interval: LOOK_EVERY_MS }, this.look)
     // In case it changed before the watch took its first look.
-    this.retry = setTimeout(this.follow, LOOK_EVERY_MS)
+    this.retry = setTimeout(this.look, LOOK_EVERY_MS)
   }
 
   /** The relay refuses the token that the link used. */
@@ -39,7 +39,7 @@ export class PairingFollower {
     void this.enqueue(async () => {
       // `reins pair` may have stored the next token before the old one was refused.
       const stored = earlierPairing(stateFolder)
-      if (stored && !isDeepStrictEqual(stored, refused)) return void this.follow()
+      if (stored && !isDeepStrictEqual(stored, refused)) return this.look()
       if (reason !== REVOKED.accountDeleted) {
         const why = reason === REVOKED.replaced ? PAIRED_ELSEWHERE : "This computer was unpaired"
         this.log(`${why}. Its agents are stopped; run reins pair to pair it again.`)
@@ -59,7 +59,7 @@ export class PairingFollower {
 
   async close(): Promise<void> {
     this.closed = true
-    unwatchFile(pairingPath(this.services.stateFolder), this.follow)
+    unwatchFile(pairingPath(this.services.stateFolder), this.look)
     await this.work
     clearTimeout(this.retry)
   }
@@ -71,13 +71,15 @@ export class PairingFollower {
       if (!isDeepStrictEqual(pairing, this.services.link.pairing)) await this.adopt(pairing)
     })
 
+  private readonly look = () => void this.follow()
+
   private enqueue(job: () => Promise<void>): Promise<void> {
     this.work = this.work
       .then(() => (this.closed ? undefined : job()))
       .catch((error: Error) => {
         this.log(error.message)
         if (!this.services.journal.fault) return
-        this.retry = setTimeout(() => this.enqueue(job), 10 * LOOK_EVERY_MS)
+        this.retry = setTimeout(() => void this.enqueue(job), 10 * LOOK_EVERY_MS)
       })
     return this.work
   }

@@ -175,13 +175,18 @@ export class RelayLink {
         if (frame.type === "welcome") this.welcome(frame)
         else if (frame.type === "ack") this.outbox.acknowledge(frame.through)
         else if (frame.type === "pong") this.clock.sync(frame.now, frame.askedAt ?? this.helloAt)
-        else if (frame.type === "error") this.handlers.log(`The relay refused: ${frame.message}`)
+        else if (frame.type === "error") this.refused(frame.message)
         else orders.push(frame)
       }
       if (orders.length > 0) this.handlers.obey(orders)
     } catch (error) {
       this.drop(`Could not apply the relay's message: ${(error as Error).message}`)
     }
+  }
+
+  private refused(message: string): void {
+    // An older relay refuses each kind of event that it does not know, and is named as older once.
+    if (!message.startsWith("type:")) this.handlers.log(`The relay refused: ${message}`)
   }
 
   private welcome(welcome: Welcome): void {

@@ -17,18 +17,9 @@ import { kindOf, type StoredAgent } from "../store/roster"
 import { schedulesOf, setSchedulesPaused } from "../store/schedules"
 import { oneLine } from "../text/plain"
 import { failedWith, stoppedBy, type Ending } from "./ending"
+import { recordOpening, type Opening, type StartedBy } from "./opening"
 import { Run } from "./run"
 import type { Services } from "./services"
-
-type Opening = Pick<StoredAgent, "kind" | "folder" | "activity"> & StartedBy
-
-/** With neither field, the owner started it at the terminal. */
-interface StartedBy {
-  /** When the owner tapped Start. */
-  startedAt?: string
-  /** `line` opens the transcript, and `advance` is part of the write that begins the run. */
-  schedule?: { line: string; advance(): void }
-}
 
 /**
  * Starts and ends runs. An agent has at most one. `changed` is emitted whenever one may have begun
@@ -203,36 +194,15 @@ export class Supervisor extends EventEmitter<{ changed: [] }> {
   }
 
   private async open(enrol: () => string, knownId: string | undefined, opening: Opening) {
-    const { schedule, startedAt, ...fields } = opening
-    const { journal, roster, clock } = this.services
     for (let old; knownId && (old = this.runs.get(knownId));) {
       if (this.isBusy(knownId)) {
         throw new Refusal("already_running", `"${old.name}" is already running. Stop it first.`)
       }
-      const replaced = fields.kind !== "script"
+      const replaced = opening.kind !== "script"
       await old.end({ cause: "run_ended", activity: "Starting again", replaced })
     }
     if (this.closed) throw new Refusal("unavailable", "Reins is shutting down.")
-    let id = ""
-    journal.commit(() => {
-      id = roster.known(enrol()).id
-      if (!schedule) setSchedulesPaused(journal, id, false)
-      else if (!schedulesOf(journal, id).some(({ paused }) => !paused)) {
-        throw new Refusal("agent_stopped", "It was stopped just as it was due.")
-      }
-      schedule?.advance()
-      roster.saveDenials(id, 0)
-      roster.update(id, {
-        state: "running",
-        runId: randomUUID(),
-        startedAt: startedAt ?? isoTime(clock.now()),
-        bySchedule: schedule !== undefined,
-        result: undefined,
-        attention: undefined,
-        ...fields,
-      })
-    })
-    return this.track(roster.byId(id)!)
+    return this.track(recordOpening(this.services, enrol, opening))
   }
 
   private track(agent: StoredAgent): Run {

@@ -1,0 +1,43 @@
+import { randomUUID } from "node:crypto"
+import { isoTime, Refusal } from "@reins/protocol"
+import type { StoredAgent } from "../store/roster"
+import { schedulesOf, setSchedulesPaused } from "../store/schedules"
+import type { Services } from "./services"
+
+/** With neither field, the owner started it at the terminal. */
+export interface StartedBy {
+  /** When the owner tapped Start. */
+  startedAt?: string
+  /** `line` opens the transcript, and `advance` is part of the write that begins the run. */
+  schedule?: { line: string; advance(): void }
+}
+
+export type Opening = Pick<StoredAgent, "kind" | "folder" | "activity"> & StartedBy
+
+/** The write that begins a run, for the agent whose id `enrol` gives. */
+export function recordOpening(
+  { journal, roster, clock }: Services,
+  enrol: () => string,
+  { schedule, startedAt = isoTime(clock.now()), ...shown }: Opening,
+): StoredAgent {
+  let id = ""
+  journal.commit(() => {
+    id = roster.known(enrol()).id
+    if (!schedule) setSchedulesPaused(journal, id, false)
+    else if (schedulesOf(journal, id).every(({ paused }) => paused)) {
+      throw new Refusal("agent_stopped", "It was stopped just as it was due.")
+    }
+    schedule?.advance()
+    roster.saveDenials(id, 0)
+    roster.update(id, {
+      ...shown,
+      state: "running",
+      runId: randomUUID(),
+      startedAt,
+      bySchedule: schedule !== undefined,
+      result: undefined,
+      attention: undefined,
+    })
+  })
+  return roster.known(id)
+}
