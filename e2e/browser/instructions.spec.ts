@@ -186,7 +186,9 @@ test("a demo agent changes course on an instruction", async ({ phone, owner, com
   const daemon = await startDaemon({ home: computer.stateFolder, env: computer.daemon.env })
   try {
     const scratch = computer.folder("demo")
-    const { name, definition, task } = prepareDemo(scratch).find((demo) => demo.name === "photos")
+    const { name, definition, task } = (await prepareDemo(scratch)).find(
+      (demo) => demo.name === "photos",
+    )
     await daemon.defineAgent(name, definition)
     await daemon.startAgent(name, task)
     const { id } = await owner.agent(name)

@@ -14,7 +14,7 @@ async function startDemo() {
   const daemon = await startDaemon({ home: computer.stateFolder, env: computer.daemon.env })
   onTestFinished(() => daemon.close())
   const scratch = join(computer.stateFolder, "demo")
-  for (const { name, definition, task } of prepareDemo(scratch)) {
+  for (const { name, definition, task } of await prepareDemo(scratch)) {
     await daemon.defineAgent(name, definition)
     await daemon.startAgent(name, task)
   }

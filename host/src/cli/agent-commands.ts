@@ -2,6 +2,7 @@ import { Argument, type Command } from "commander"
 import type { DefinitionOptions } from "./definition-options"
 import type { AskOptions } from "./in-run"
 import type { ShowOptions } from "./show-content"
+import type { UndoOptions } from "./undo"
 
 type Listing = { json?: boolean }
 
@@ -54,6 +55,16 @@ export function addAgentCommands(program: Command): void {
     .option("--all", "stop every agent")
     .action(async (name: string | undefined, { all = false }: { all?: boolean }) =>
       (await import("./run-agents")).stopAgents(name, all),
+    )
+
+  program
+    .command("undo")
+    .description("take back the file changes of an agent's latest run")
+    .argument("<name>")
+    .option("--dry-run", "only show what it would do")
+    .option("--yes", "do not ask first")
+    .action(async (name: string, options: UndoOptions) =>
+      (await import("./undo")).undoLatestRun(name, options),
     )
 
   addInRunCommands(program)

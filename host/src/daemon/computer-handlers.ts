@@ -21,20 +21,20 @@ export function computerHandlers(
   supervisor: Supervisor,
   scheduler: Scheduler,
 ): ComputerHandlers {
-  const { home, stateFolder } = services
+  const { home, stateFolder, changes } = services
   // Loaded on first use, with the libraries that read pictures and old encodings.
   const browsing = () => import("../files/browse")
-  const placesOf = ({ folder }: StoredAgent) => ({
+  const placesOf = async ({ id, folder }: StoredAgent, path?: string) => ({
     scene: { home, folder, stateFolder },
     folders: [folder],
-    extraPaths: [],
+    extraPaths: path && (await changes.hasLanded(id, path)) ? [path] : [],
   })
 
   return {
     "GET /agents/:id/folder": async ({ agent, input }) =>
-      (await browsing()).listFolder(placesOf(agent), input),
+      (await browsing()).listFolder(await placesOf(agent), input),
     "GET /agents/:id/file": async ({ agent, input }) =>
-      (await browsing()).fileContent(placesOf(agent), input),
+      (await browsing()).fileContent(await placesOf(agent, input.path), input),
     "PUT /agents/:id/upload": ({ agent, input }) =>
       storePiece(uploadsFolder(stateFolder, agent.id), input),
 

@@ -3,6 +3,7 @@ import { homedir } from "node:os"
 import { setTimeout as sleep } from "node:timers/promises"
 import { ensurePrivateFolder } from "@reins/disk"
 import { systemClock, type Clock } from "@reins/protocol"
+import { ChangeStore } from "../changes"
 import type { AgentDefinition } from "../driver/definition"
 import { clearAbandonedUploads } from "../files/uploads"
 import { RuleBook } from "../gate/rule-book"
@@ -15,10 +16,14 @@ import { sleepInhibitors } from "../platform"
 import { KeepAwake } from "../processes/keep-awake"
 import type { Services } from "../runs/services"
 import { Supervisor } from "../runs/supervisor"
+import { openSandboxes } from "../sandbox"
 import { Scheduler } from "../schedules/scheduler"
 import { eraseDiscarded, uploadsFolder } from "../state/agent-folders"
 import { openStore } from "../store"
 import { lockStore } from "../store/database"
+import { tellExpiredEarly } from "../undo/expired-early"
+import { Undo } from "../undo/undo"
+import { changeHandlers } from "./change-handlers"
 import { computerHandlers } from "./computer-handlers"
 import { linkHandlers, type DaemonParts } from "./link-handlers"
 import { Orders } from "./orders"
@@ -88,21 +93,48 @@ async function assemble(
   const clockSaver = setInterval(saveClock, SAVE_CLOCK_EVERY_MS)
   closers.push(saveClock, () => clearInterval(clockSaver))
 
+  const changes = new ChangeStore({
+    stateFolder,
+    clock,
+    onExpiredEarly: (agentId) => tellExpiredEarly({ journal, roster, clock }, agentId),
+  })
+  closers.push(() => changes.close())
+  await changes.recoverLandings()
+  const sandboxes = await openSandboxes({ stateFolder, changes, env })
+  closers.push(() => sandboxes.close())
+  roster.sandbox = sandboxes.report.mode
+
   const outbox = new Outbox(journal)
-  const rules = new RuleBook({ journal, roster, clock })
+  const rules = new RuleBook({ journal, roster })
   const link = new RelayLink(
     clock,
     outbox,
     linkHandlers(() => parts, log),
   )
-  const services: Services = { stateFolder, home, env, clock, journal, roster, rules, outbox, link }
+  const services: Services = {
+    stateFolder,
+    home,
+    env,
+    clock,
+    journal,
+    roster,
+    rules,
+    outbox,
+    link,
+    changes,
+    sandboxes,
+  }
   const supervisor = new Supervisor(services)
   const scheduler = new Scheduler(services, supervisor, log)
-  const handlers = computerHandlers(services, supervisor, scheduler)
+  const undo = new Undo(services, supervisor)
+  const handlers = {
+    ...computerHandlers(services, supervisor, scheduler),
+    ...changeHandlers(services, supervisor, undo),
+  }
   const orders = new Orders(services, supervisor, handlers, log)
   const follower = new PairingFollower(services, supervisor, log)
   const scripts = new Scripts(services, supervisor)
-  const parts: DaemonParts = { services, supervisor, scheduler, orders, follower }
+  const parts: DaemonParts = { services, supervisor, scheduler, undo, orders, follower }
 
   const awake = new KeepAwake(sleepInhibitors())
   supervisor.on("changed", () =>
@@ -129,6 +161,7 @@ async function assemble(
       hostName: link.pairing?.hostName ?? null,
       unsentEvents: outbox.count(),
       storeProblem: journal.fault?.message ?? null,
+      sandbox: sandboxes.report,
       agents: daemon.listAgents(),
     }),
   }

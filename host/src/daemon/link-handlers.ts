@@ -5,6 +5,7 @@ import type { Services } from "../runs/services"
 import type { Supervisor } from "../runs/supervisor"
 import type { Scheduler } from "../schedules/scheduler"
 import { openQuestions } from "../store/questions"
+import type { Undo } from "../undo/undo"
 import type { Orders } from "./orders"
 import type { PairingFollower } from "./pairing-follower"
 
@@ -12,6 +13,7 @@ export interface DaemonParts {
   services: Services
   supervisor: Supervisor
   scheduler: Scheduler
+  undo: Undo
   orders: Orders
   follower: PairingFollower
 }
@@ -27,8 +29,9 @@ export function linkHandlers(parts: () => DaemonParts, log: (line: string) => vo
     hello() {
       const { services, supervisor } = parts()
       return {
+        sandbox: services.sandboxes.report,
         rulesVersions: services.rules.versions(),
-        pendingIds: supervisor.all().flatMap((run) => run.gate.pendingIds),
+        pendingIds: supervisor.all().flatMap((run) => run.gate.requests.ids),
         unreadIds: supervisor.all().flatMap((run) => run.inbox.messageIds),
         questionIds: openQuestions(services.journal).map(({ id }) => id),
       }

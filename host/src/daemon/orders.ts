@@ -33,7 +33,7 @@ export class Orders {
       if (order.type === "rules") ruled.add(order.agentId)
       this.carryOut(order)
     }
-    for (const agentId of ruled) this.supervisor.runOf(agentId)?.gate.offerCovered()
+    for (const agentId of ruled) this.supervisor.runOf(agentId)?.gate.requests.offerCovered()
   }
 
   private carryOut(order: HostOrder): void {
@@ -110,6 +110,7 @@ export class Orders {
     journal.later(() => eraseSchedules(journal, agentId))
     do await this.supervisor.runOf(agentId)?.end(stoppedBy("Deleted from the phone"))
     while (this.supervisor.runOf(agentId))
+    await this.services.changes.eraseAgent(agentId)
     journal.later(() => roster.erase(agentId))
     journal.flush()
     rules.forget(agentId)

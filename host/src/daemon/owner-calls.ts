@@ -11,7 +11,7 @@ const STOPPED = "Stopped on the computer"
 
 /** The daemon's side of one connection from a command that the owner typed. */
 export function ownerCalls(
-  { services, supervisor, scheduler, follower }: DaemonParts,
+  { services, supervisor, scheduler, undo, follower }: DaemonParts,
   status: () => DaemonStatus,
 ): Handlers<OwnerCalls> {
   const { journal, roster, link } = services
@@ -54,6 +54,12 @@ export function ownerCalls(
       const paused = new Set(scheduled.map((schedule) => roster.known(schedule.agentId).handle))
       return { stopped: runs.map((run) => run.name), paused: [...paused] }
     }),
+    "undo.preview": fromOwner(async ({ name }) => {
+      const { id, runId, folder } = roster.named(name)
+      if (!runId) throw new Refusal("not_found", `"${name}" has not run yet.`)
+      return { runId, folder, report: await undo.preview(id, { runId }) }
+    }),
+    undo: fromOwner(({ name, runId }) => undo.perform(roster.named(name).id, { runId })),
     "schedule.add": fromOwner(({ name, draft }) => {
       const checked = scheduleDraftSchema.safeParse(draft)
       if (!checked.success) throw new Refusal("bad_input", describeIssue(checked.error))

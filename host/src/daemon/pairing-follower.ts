@@ -46,6 +46,7 @@ export class PairingFollower {
         return this.disown(why)
       }
       await this.disown("Deleted from the phone")
+      await this.eraseChanges()
       journal.commit(() => {
         roster.startAfresh(clock.now(), { standingInstructions: undefined })
         journal.saveSetting("owner", null)
@@ -94,6 +95,7 @@ export class PairingFollower {
       const why = owner ? "was paired with another account" : "was unpaired"
       if (before) await this.disown(`This computer ${why}`)
       if (owner) {
+        if (before) await this.eraseChanges()
         journal.commit(() => {
           if (before) roster.startAfresh(clock.now())
           journal.saveSetting("owner", owner)
@@ -101,6 +103,11 @@ export class PairingFollower {
       }
     }
     link.use(pairing)
+  }
+
+  private async eraseChanges(): Promise<void> {
+    const { roster, changes } = this.services
+    for (const { id } of roster.list()) await changes.eraseAgent(id)
   }
 
   /** Nobody can stop these agents or change their rules any more, so both end here. */

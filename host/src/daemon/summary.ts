@@ -6,7 +6,7 @@ import type { AgentSummary } from "../local/calls"
 export function summarise(agent: StoredAgent, run?: Run): AgentSummary {
   const { id, handle: name, kind, definition, activity, result } = agent
   const folder = run?.scene.folder ?? definition?.folder ?? agent.folder
-  const pendingCount = run?.gate.pendingIds.length ?? 0
+  const pendingCount = run?.gate.requests.ids.length ?? 0
   let status: AgentSummary["status"] = agent.state === "stopped" ? "stopped" : "offline"
   if (run) status = !run.live ? "stopping" : pendingCount > 0 ? "waiting" : run.state
   return { id, name, kind, folder, status, pendingCount, activity, result, definition }

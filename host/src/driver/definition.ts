@@ -27,7 +27,7 @@ export type McpServerDefinition = z.infer<typeof mcpServerSchema>
 export const PRESET_NAMES = ["opencode", "gemini", "codex", "claude"] as const
 export type PresetName = (typeof PRESET_NAMES)[number]
 
-export const DEMO_NAMES = ["photos", "groceries", "bills"] as const
+export const DEMO_NAMES = ["downloads", "photos", "groceries", "bills"] as const
 export type DemoName = (typeof DEMO_NAMES)[number]
 
 const common = z.object({

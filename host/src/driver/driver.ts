@@ -7,6 +7,7 @@ import type {
   TaskResult,
   TranscriptStep,
 } from "@reins/protocol"
+import type { Work, WorkResult } from "./work"
 
 /** One run of one agent, of any kind. */
 export interface AgentDriver {
@@ -24,10 +25,10 @@ export interface AgentDriver {
 
 export type GateAnswer =
   /**
-   * Do exactly what was previewed, then report the output under `callId`. For a network call to a
-   * name, `addresses` are the DNS answers it was judged on.
+   * With work, that has been done and recorded. Without, do exactly what was previewed, then report
+   * the output under `callId`. `addresses` are the DNS answers that a network call was judged on.
    */
-  | { outcome: "allowed"; callId: string; addresses?: string[] }
+  | { outcome: "allowed"; callId: string; addresses: string[]; result?: WorkResult }
   /**
    * Denied, expired, withdrawn or stopped. `reason` is for the model. A note from the owner is
    * already unread, behind any earlier instruction.
@@ -86,7 +87,9 @@ export interface RunContext {
    * Writes the tool call and decision steps itself. Aborting `signal` withdraws the request.
    * Rejects with a `Refusal` for an action past a limit.
    */
-  gate(action: Action, signal?: AbortSignal): Promise<GateAnswer>
+  gate(action: Action, signal?: AbortSignal, work?: Work): Promise<GateAnswer>
+  /** Where an absolute path really is, with every link followed and `/tmp` read as scratch. */
+  locate(path: string): { path: string; inScratch: boolean }
 
   /** Strips terminal escapes and cuts at the limit. */
   step(step: NewStep): void

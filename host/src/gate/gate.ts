@@ -1,250 +1,120 @@
-import { randomUUID } from "node:crypto"
-import { isDeepStrictEqual } from "node:util"
-import {
-  AGENT_IS_STOPPED,
-  LIMITS,
-  Refusal,
-  type Action,
-  type ApprovalRequest,
-  type CloseCause,
-  type HostFacts,
-  type RequestOutcome,
-} from "@reins/protocol"
+import { Refusal, type Action, type CloseCause } from "@reins/protocol"
+import type { HeldChanges } from "../changes"
 import type { GateAnswer } from "../driver/driver"
-import type { Run } from "../runs/run"
-import type { Services } from "../runs/services"
-import { resolveNames, type Addresses } from "./host-probe"
-import { CHANGED, closedOutcome, decisionOf, PAUSED, RETURNED, type Decision } from "./ledger"
-import { allows, checkAction, requestFor } from "./request"
-import { factsAbout, type Reading } from "./rule-book"
-
-const DENIALS_BEFORE_PAUSE = 3
-
-/** One action on its way through the gate. */
-interface Call {
-  id: string
-  action: Action
-  addresses: Addresses
-  signal: AbortSignal | undefined
-}
-
-interface Waiting {
-  call: Call
-  /** Set once the request is answered or closed. It can still be withdrawn until it is acted on. */
-  outcome: RequestOutcome | null
-  /** The host closed it, and the relay has to be told. */
-  closedHere: boolean
-  /** An instruction came after it was raised. Read or not, only the owner's hand allows it now. */
-  overtaken?: boolean
-  wake: () => void
-}
+import type { Work } from "../driver/work"
+import type { Executor } from "../executor/executor"
+import type { Grant } from "../executor/types"
+import { causeOf } from "../text/cause"
+import { Call } from "./call"
+import { DenialCount } from "./denial-count"
+import { resolveNames } from "./host-probe"
+import { Ledger } from "./ledger"
+import type { GatedRun, GateServices } from "./parts"
+import { PendingRequests } from "./pending-requests"
+import { checkAction } from "./request"
+import { admit, admitAfterTrial, catchUp } from "./steps/admit"
+import { decide, decideChanges, judge } from "./steps/decide"
+import { execute } from "./steps/execute"
+import { land } from "./steps/land"
+import { Halt, StartOver, type Passage } from "./steps/passage"
 
 /**
- * Every action of a run passes here: stopped? unread instruction? rules? else ask, and wait.
- * Whatever goes wrong, the answer is no. An allow is on disk before it is returned.
+ * Every action of a run passes here, and `attempt` is its whole way. Whatever goes wrong, the answer
+ * is no. An allow is on disk before anything comes of it.
  */
-export class Gate {
-  private readonly waiting = new Map<string, Waiting>()
+export class Gate implements Passage {
+  readonly ledger: Ledger
+  readonly denials: DenialCount
+  readonly requests: PendingRequests
+  shut?: Promise<unknown>
+  private readonly calls = new Set<Call>()
 
   constructor(
-    private readonly services: Services,
-    private readonly run: Run,
-    private denials: number,
+    readonly services: GateServices,
+    readonly run: GatedRun,
+    readonly executor: Executor,
+    denials: number,
   ) {
-    run.inbox.on("read", () => this.countDenials(0))
-    run.inbox.on("unread", () => this.waiting.forEach((waiting) => (waiting.overtaken = true)))
+    this.ledger = new Ledger(services, run)
+    this.denials = new DenialCount(services, run, denials)
+    this.requests = new PendingRequests(services, run, this.ledger, this.execute)
+    run.inbox.on("unread", () => this.calls.forEach((call) => (call.overtaken = true)))
   }
 
-  get paused(): boolean {
-    return this.denials >= DENIALS_BEFORE_PAUSE
-  }
-
-  get pendingIds(): string[] {
-    return [...this.waiting].filter(([, { outcome }]) => !outcome).map(([id]) => id)
-  }
-
-  async pass(given: Action, signal?: AbortSignal): Promise<GateAnswer> {
+  /** Without `work`, an allow is only a permission, and the agent acts by itself. */
+  async pass(given: Action, work?: Work, signal?: AbortSignal): Promise<GateAnswer> {
     const action = checkAction(given)
-    for (;;) {
-      const id = randomUUID()
+    for (let attempt = 1, tryFirst = false; ; attempt++) {
+      const call = new Call(action, work, attempt, signal)
+      call.execution = await this.executor.prepare(work)
+      this.calls.add(call)
       try {
-        const answer = await this.attempt({
-          id,
-          action,
-          signal,
-          addresses: await resolveNames(action),
-        })
-        if (answer) return answer
+        return await this.attempt(call, tryFirst)
       } catch (error) {
-        if (error instanceof Refusal) throw error
-        const reason = `Denied: Reins could not judge or record this (${(error as Error).message})`
-        this.run.context.step({ kind: "output", text: reason, failed: true })
-        return { outcome: "denied", callId: id, reason, pause: true }
+        if (!(error instanceof StartOver)) return this.answerTo(error, call)
+        tryFirst = error.tryFirst
+      } finally {
+        this.calls.delete(call)
+        call.end()
       }
     }
   }
 
-  /** The relay's answer. One for a request that this run is not waiting on changes nothing. */
-  answer(requestId: string, outcome: RequestOutcome): void {
-    const waiting = this.waiting.get(requestId)
-    if (!waiting || waiting.outcome) return
-    waiting.outcome = outcome
-    waiting.wake()
+  private async attempt(call: Call, tryFirst: boolean): Promise<GateAnswer> {
+    call.addresses = await resolveNames(call.action)
+    await catchUp(this)
+    admit(this, call)
+    let judgement = judge(this, call)
+
+    if (judgement.trialGrant && (judgement.triedByRule || tryFirst)) {
+      await this.execute(call, judgement.trialGrant)
+      await catchUp(this)
+      admitAfterTrial(this, call)
+      judgement = judge(this, call)
+    }
+
+    await decide(this, call, judgement)
+    const { addresses } = judgement.grant
+    if (!call.work) return { outcome: "allowed", callId: call.id, addresses }
+
+    const changesAreDecided = call.execution && call.ownerAllowed !== "words"
+    if (!call.execution) await this.execute(call, judgement.grant)
+    if (!changesAreDecided) await decideChanges(this, call)
+
+    call.landing = land(this, call)
+    return { outcome: "allowed", callId: call.id, addresses, result: await call.landing }
   }
 
+  /** Closes every pending request, and ends every command. Changes that have begun to land, land. */
   withdrawAll(cause: CloseCause): void {
-    for (const waiting of this.waiting.values()) this.close(waiting, cause)
+    for (const call of this.calls) call.withdraw(cause)
   }
 
-  /** After a change of rules: asks the relay to settle the requests that they now answer. */
-  offerCovered(): void {
-    const { agentId } = this.run
-    const { journal } = this.services
-    for (const { call, outcome, overtaken } of this.waiting.values()) {
-      if (outcome) continue
-      const { verdict, ruleIds } = this.read(call)
-      const allow = verdict === "allow"
-      if (verdict === "ask" || ruleIds.length === 0 || (allow && overtaken)) continue
-      journal.later(() =>
-        journal.record(agentId, { type: "request.covered", requestId: call.id, allow, ruleIds }),
-      )
-    }
+  /** Interrupts whatever is under way, and lets nothing pass until `work` is done. */
+  shutWhile<Result>(work: () => Promise<Result>): Promise<Result> {
+    this.withdrawAll("interrupted")
+    const result = this.landed().then(work)
+    this.shut = result.catch(() => {}).then(() => (this.shut = undefined))
+    return result
   }
 
-  /** Null: start again. Nothing is awaited between the last checks and the answer. */
-  private async attempt(call: Call): Promise<GateAnswer | null> {
-    const { link, journal, clock } = this.services
-    link.refresh()
-    for (let hold; this.run.live && (hold = link.catchingUp());) {
-      await Promise.race([hold, this.run.ended])
-    }
-    if (!this.run.live) return this.refuse(call, AGENT_IS_STOPPED)
-    if (this.run.inbox.hasUnread) return this.conclude(call, RETURNED, this.opening(call))
-    if (call.signal?.aborted) return this.refuse(call, "Withdrawn before it was asked")
-    if (this.paused) return this.conclude(call, PAUSED, this.opening(call))
-
-    const reading = this.read(call)
-    const request = requestFor(call.id, call.action, reading, this.run, clock.now())
-    const opening = this.opening(call, request)
-    if (request.status !== "pending") return this.decide(call, request, opening)
-
-    if (this.waiting.size >= LIMITS.pendingPerAgent) {
-      throw new Refusal("over_limit", `At most ${LIMITS.pendingPerAgent} requests can be pending`)
-    }
-    const shown = factsAbout(call.action, this.run.scene, call.addresses)
-    journal.commit(() => {
-      opening()
-      journal.sql("insert into pending_requests values (?, ?)").run(call.id, request.agentId)
-    })
-
-    const waiting: Waiting = { call, outcome: null, closedHere: false, wake: () => {} }
-    const giveUp = () => this.close(waiting, "run_ended")
-    const expiresAt = Date.parse(request.expiresAt)
-    const cancelExpiry = clock.after(expiresAt - clock.now(), () =>
-      this.close(waiting, "timed_out"),
-    )
-    this.waiting.set(call.id, waiting)
-    call.signal?.addEventListener("abort", giveUp)
-    try {
-      await new Promise<void>((resolve) => (waiting.wake = resolve))
-      if (allows(waiting.outcome!)) call.addresses = await resolveNames(call.action)
-    } finally {
-      cancelExpiry()
-      call.signal?.removeEventListener("abort", giveUp)
-      this.waiting.delete(call.id)
-    }
-
-    // A computer that slept can get an old allow before its own timer fires.
-    if (clock.now() >= expiresAt) this.close(waiting, "timed_out")
-    const byRule = waiting.outcome!.decidedBy === "rule"
-    if (byRule && waiting.overtaken) this.close(waiting, "interrupted")
-    return this.settle(waiting, shown)
+  async landed(): Promise<void> {
+    await Promise.allSettled([...this.calls].map(({ landing }) => landing))
   }
 
-  private settle({ call, outcome, closedHere }: Waiting, shown: HostFacts): GateAnswer | null {
-    const { journal } = this.services
-    const cause = closedHere && outcome!.closeCause
-    journal.later(() => {
-      journal.sql("delete from pending_requests where id = ?").run(call.id)
-      if (!cause) return
-      journal.record(this.run.agentId, { type: "request.closed", requestId: call.id, cause })
-    })
-    if (allows(outcome!)) {
-      const uncovered = outcome!.decidedBy === "rule" && this.read(call).verdict !== "allow"
-      const facts = factsAbout(call.action, this.run.scene, call.addresses)
-      if (uncovered || !isDeepStrictEqual(shown, facts)) {
-        this.conclude(call, CHANGED)
-        return null
-      }
-    }
-    return this.decide(call, outcome!)
+  /** A call's changes, while they are held back. */
+  heldBy(callId: string): HeldChanges | undefined {
+    return [...this.calls].find(({ id }) => id === callId)?.execution?.held
   }
 
-  /** A denial stands; an allow gives way until it has been acted on. */
-  private close(waiting: Waiting, cause: CloseCause): void {
-    if (waiting.outcome && !allows(waiting.outcome)) return
-    waiting.outcome = closedOutcome(cause)
-    waiting.closedHere = true
-    waiting.wake()
-  }
+  private readonly execute = (call: Call, grant: Grant, signal?: AbortSignal) =>
+    execute(this, call, grant, (action, ended) => this.pass(action, undefined, ended), signal)
 
-  private decide(call: Call, outcome: RequestOutcome, opening?: () => void): GateAnswer {
-    const { decidedBy, closeCause, ruleIds } = outcome
-    const note = decidedBy === "user" && outcome.note
-    // A script cannot invent variants, and a rule that denies it troubles no one.
-    const troublesNoOne = decidedBy === "rule" && !this.run.definition
-    const withdrawn = closeCause !== null && closeCause !== "timed_out"
-    if (allows(outcome) || note) this.countDenials(0)
-    else if (!troublesNoOne && !withdrawn) this.countDenials(this.denials + 1)
-
-    const decision = decisionOf(outcome, this.services.rules.named(this.run.agentId, ruleIds))
-    const answer = this.conclude(call, decision, opening)
-    return answer.outcome === "denied" && note ? { ...answer, note } : answer
-  }
-
-  private conclude(call: Call, decision: Decision, opening?: () => void): GateAnswer {
-    const { journal, clock } = this.services
-    const callId = call.id
-    const closing = this.run.transcript.writer({ kind: "decision", callId, ...decision })
-    const write = () => {
-      opening?.()
-      closing()
-    }
-    if (decision.outcome === "allowed" || decision.outcome === "auto_allowed") {
-      journal.commit(() => {
-        write()
-        journal.saveSetting("clock", clock.save())
-      })
-      const [addresses] = call.action.actionType === "network_call" ? call.addresses.values() : []
-      return { outcome: "allowed", callId, ...(addresses && { addresses }) }
-    }
-    journal.later(write)
-    if (decision.outcome === "returned") return { outcome: "returned", callId }
-    return this.refuse(call, decision.text)
-  }
-
-  private refuse({ id }: Call, reason: string): GateAnswer {
-    return { outcome: "denied", callId: id, reason, pause: this.paused }
-  }
-
-  /** The write that puts a call in the transcript, and its request before the relay. */
-  private opening({ id, action }: Call, request?: ApprovalRequest): () => void {
-    const { actionType, target, moreTargets = [] } = action
-    const text = [target, ...moreTargets].join("\n")
-    const step = this.run.transcript.writer({ kind: "tool_call", callId: id, actionType, text })
-    return () => {
-      step()
-      if (request) this.services.journal.record(request.agentId, { type: "request", request })
-    }
-  }
-
-  private read({ action, addresses }: Call): Reading {
-    return this.services.rules.read(this.run.agentId, action, this.run.scene, addresses)
-  }
-
-  private countDenials(denials: number): void {
-    if (denials === this.denials) return
-    this.denials = denials
-    this.services.journal.later(() => this.services.roster.saveDenials(this.run.agentId, denials))
+  private answerTo(error: unknown, call: Call): GateAnswer {
+    if (error instanceof Halt) return error.answer
+    if (error instanceof Refusal) throw error
+    const reason = `Denied: Reins could not judge or record this (${causeOf(error)})`
+    this.ledger.output(call, { text: reason, failed: true })
+    return { outcome: "denied", callId: call.id, reason, pause: true }
   }
 }

@@ -35,6 +35,8 @@ export function probeHost(addresses: Addresses = new Map()): HostProbe {
         name: entry.name,
         kind: entry.isSymbolicLink() ? "link" : entry.isDirectory() ? "folder" : "file",
       })),
+    // macOS ships bash 3.2.
+    bashIsModern: () => process.platform === "linux",
     resolvesPrivately: (name) => addresses.get(name)?.some(isPrivateAddress) ?? false,
   }
 }

@@ -1,64 +1,107 @@
-import { CLOSED_AS, type CloseCause, type RequestOutcome } from "@reins/protocol"
-import type { Services } from "../runs/services"
-import { Transcript, type StepContent } from "../runs/transcript"
+import { randomUUID } from "node:crypto"
+import { isoTime, type ApprovalRequest, type CloseCause } from "@reins/protocol"
+import { saveIrreversibleCall } from "../store/irreversible-calls"
+import type { OutboxEvent } from "../store/journal"
+import {
+  addPendingRequest,
+  removePendingRequest,
+  takePendingRequests,
+} from "../store/pending-requests"
+import type { Call } from "./call"
+import type { GatedRun, GateServices, GateStep } from "./parts"
+import { CLOSINGS, HELD_BACK, wordDecision, type DecisionText } from "./wording"
 
-export type Decision = Pick<StepContent, "text" | "outcome" | "rules">
-export type NamedRules = NonNullable<StepContent["rules"]>
+/** Writes a run's calls into its transcript, and puts their requests before the relay. */
+export class Ledger {
+  constructor(
+    private readonly services: GateServices,
+    private readonly run: GatedRun,
+  ) {}
 
-export const RETURNED: Decision = {
-  outcome: "returned",
-  text: "Not run: an instruction from the owner has to be read first",
-}
-
-export const PAUSED: Decision = {
-  outcome: "denied",
-  text: "Denied: paused after three denials in a row, until the owner sends an instruction",
-}
-
-export const CHANGED: Decision = {
-  outcome: "expired",
-  text: "Not run: what it would act on changed after it was shown, so it is judged again",
-}
-
-const CLOSINGS: Record<CloseCause, Decision> = {
-  stopped: { outcome: "denied", text: "Denied: the agent was stopped" },
-  interrupted: { outcome: "returned", text: "Not run: the owner interrupted with an instruction" },
-  run_ended: { outcome: "expired", text: "Not run: the agent stopped waiting for an answer" },
-  timed_out: { outcome: "expired", text: "Denied: no answer in 10 minutes" },
-}
-
-export function closedOutcome(cause: CloseCause): RequestOutcome {
-  return { ...CLOSED_AS[cause], closeCause: cause, ruleIds: [], note: null }
-}
-
-/** How an outcome reads in the transcript, and to the agent. */
-export function decisionOf(outcome: RequestOutcome, rules: NamedRules): Decision {
-  const { status, decidedBy, closeCause, note } = outcome
-  if (closeCause) return CLOSINGS[closeCause]
-  if (decidedBy === "rule") {
-    const patterns = rules.map(({ pattern }) => `"${pattern}"`).join(", ")
-    const named = `${rules.length > 1 ? "rules" : "rule"} ${patterns}`
-    if (status === "denied") return { outcome: "denied", text: `Denied by ${named}`, rules }
-    const text = rules.length > 0 ? `Allowed by ${named}` : "Allowed: it needs no rule"
-    return { outcome: "auto_allowed", text, rules }
+  /** Shows a call that runs before it is decided. */
+  open(call: Call): void {
+    if (!call.opened) this.services.journal.later(this.opening(call))
   }
-  if (status === "allowed") return { outcome: "allowed", text: "Allowed by the owner" }
-  if (status !== "denied") return CLOSINGS.timed_out
-  const by = decidedBy === "user" ? "the owner" : "the relay"
-  return { outcome: "denied", text: `Denied by ${by}${note ? `: ${note}` : ""}` }
+
+  /** On disk when this returns. */
+  raise(call: Call, request: ApprovalRequest): void {
+    const { journal } = this.services
+    const opening = this.opening(call, request)
+    journal.commit(() => {
+      opening()
+      addPendingRequest(journal, call.id, this.run.agentId)
+    })
+  }
+
+  /** `cause` is for a request that the host closed, which the relay has to be told. */
+  stopWaiting({ id: requestId }: Call, cause: CloseCause | null): void {
+    const { journal } = this.services
+    journal.later(() => removePendingRequest(journal, requestId))
+    if (cause) this.tell({ type: "request.closed", requestId, cause })
+  }
+
+  /** An allow is on disk when this returns. `request` is one that rules answered at once. */
+  decide(call: Call, decision: DecisionText, request?: ApprovalRequest): void {
+    const { journal, clock } = this.services
+    const opening = this.opening(call, request)
+    const closing = this.run.transcript.writer({ kind: "decision", callId: call.id, ...decision })
+    if (decision.outcome !== "allowed" && decision.outcome !== "auto_allowed") {
+      return journal.later(() => (opening(), closing()))
+    }
+    journal.commit(() => {
+      opening()
+      closing()
+      journal.saveSetting("clock", clock.save())
+    })
+  }
+
+  /** Records the rules' answer to a call's words, if that was put off. */
+  recordDeferred(call: Call): void {
+    const request = call.deferred
+    call.deferred = undefined
+    if (request) this.decide(call, wordDecision(request, request.rules ?? []), request)
+  }
+
+  /** Ends the card of a call whose words were answered, so that its changes get one of their own. */
+  continueApart(call: Call): void {
+    this.output(call, { text: HELD_BACK })
+    Object.assign(call, { id: randomUUID(), opened: false, request: undefined })
+  }
+
+  output({ id }: Call, step: Omit<GateStep, "kind">): void {
+    this.services.journal.later(this.run.transcript.writer({ ...step, kind: "output", callId: id }))
+  }
+
+  noteIrreversible({ id: callId, action: { target } }: Call): void {
+    const { journal } = this.services
+    const { agentId, id: runId } = this.run
+    journal.later(() => saveIrreversibleCall(journal, { agentId, runId, callId, target }))
+  }
+
+  tell(event: OutboxEvent): void {
+    const { journal } = this.services
+    journal.later(() => journal.record(this.run.agentId, event))
+  }
+
+  private opening(call: Call, request?: ApprovalRequest): () => void {
+    const { actionType, target, moreTargets = [] } = call.action
+    const text = [target, ...moreTargets].join("\n")
+    const step = { kind: "tool_call", callId: call.id, actionType, text } as const
+    const card = call.opened ? undefined : this.run.transcript.writer(step)
+    call.opened = true
+    if (request) Object.assign(call, { request, ruleIds: request.ruleIds })
+    return () => {
+      card?.()
+      if (request) this.services.journal.record(request.agentId, { type: "request", request })
+    }
+  }
 }
 
 /** Inside a write: closes the requests that a killed daemon was still waiting on. */
-export function closeLeftoverRequests(services: Services): void {
-  const { journal, roster } = services
-  const leftovers = journal
-    .sql<{ id: string; agentId: string }>(
-      "delete from pending_requests returning id, agent_id as agentId",
-    )
-    .all()
-  for (const { id, agentId } of leftovers) {
+export function closeLeftoverRequests({ journal, roster, clock }: GateServices): void {
+  for (const { id, agentId } of takePendingRequests(journal)) {
     journal.record(agentId, { type: "request.closed", requestId: id, cause: "run_ended" })
-    const transcript = new Transcript(services, agentId, roster.byId(agentId)!.runId!)
-    transcript.writer({ kind: "decision", callId: id, ...CLOSINGS.run_ended })()
+    const place = { agentId, runId: roster.byId(agentId)!.runId!, at: isoTime(clock.now()) }
+    journal.recordStep({ ...place, kind: "decision", callId: id, ...CLOSINGS.run_ended })
   }
 }

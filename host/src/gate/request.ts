@@ -1,22 +1,30 @@
 import {
   actionSchema,
+  CLOSED_AS,
   describeIssue,
   DURATIONS,
   isoTime,
   LIMITS,
   Refusal,
   type Action,
+  type Amendment,
   type ApprovalRequest,
+  type CloseCause,
   type RequestOutcome,
 } from "@reins/protocol"
-import type { Run } from "../runs/run"
 import { oneLine } from "../text/plain"
-import type { Reading } from "./rule-book"
+import type { Call } from "./call"
+import type { Judgement } from "./judge-call"
+import type { GatedRun } from "./parts"
 
 const STATUS_OF = { ask: "pending", allow: "auto_allowed", deny: "denied" } as const
 
 export const allows = ({ status }: RequestOutcome) =>
   status === "allowed" || status === "auto_allowed"
+
+export function closedOutcome(cause: CloseCause): RequestOutcome {
+  return { ...CLOSED_AS[cause], closeCause: cause, ruleIds: [], note: null }
+}
 
 export function checkAction(action: Action): Action {
   const summary = oneLine(action.summary, LIMITS.summaryChars)
@@ -25,28 +33,41 @@ export function checkAction(action: Action): Action {
   throw new Refusal("bad_input", describeIssue(checked.error))
 }
 
-/** Pending, or already answered by the rules that `reading` names. */
+/** The part of a request that a trial can change. */
+export function findingsOf(call: Call, judgement: Judgement): Omit<Amendment, "revision"> {
+  const changes = call.execution?.held?.summary
+  const offered = judgement.verdict === "ask" && judgement.trialGrant ? "offered" : undefined
+  return {
+    actionType: changes?.counts.deleted ? "file_delete" : call.action.actionType,
+    scene: judgement.scene,
+    changes,
+    trial: call.trial ?? offered,
+  }
+}
+
+/** Pending, or already answered by the rules that `judgement` names. */
 export function requestFor(
-  id: string,
-  action: Action,
-  reading: Reading,
-  run: Run,
+  call: Call,
+  judgement: Judgement,
+  run: GatedRun,
   now: number,
 ): ApprovalRequest {
-  const asks = reading.verdict === "ask"
-  const ruleIds = asks ? [] : reading.ruleIds
+  const asks = judgement.verdict === "ask"
+  const ruleIds = asks ? [] : judgement.ruleIds
   return {
-    ...action,
-    id,
+    ...call.action,
+    ...findingsOf(call, judgement),
+    unconfined: judgement.unconfined || undefined,
+    id: call.id,
     agentId: run.agentId,
     runId: run.id,
     createdAt: isoTime(now),
     expiresAt: isoTime(now + DURATIONS.request),
-    scene: { ...run.scene, facts: reading.facts },
-    status: STATUS_OF[reading.verdict],
+    status: STATUS_OF[judgement.verdict],
     decidedBy: asks ? null : "rule",
     ruleId: ruleIds[0] ?? null,
     ruleIds,
+    rules: asks ? undefined : judgement.rules,
     decidedAt: asks ? null : isoTime(now),
     closeCause: null,
     note: null,

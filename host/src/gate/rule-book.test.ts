@@ -1,7 +1,9 @@
 import { writeFileSync } from "node:fs"
+import { judge } from "@reins/rules"
 import { expect, it, onTestFinished } from "vitest"
 import { openStore } from "../store"
 import { scratchFolder } from "../store/scratch.test-support"
+import { probeHost } from "./host-probe"
 import { RuleBook } from "./rule-book"
 
 function setUp() {
@@ -10,7 +12,7 @@ function setUp() {
   onTestFinished(() => journal.close())
   let agentId
   journal.commit(() => (agentId = roster.define("a", { driver: "acp", command: "x", folder }, 0)))
-  const book = new RuleBook({ journal, roster, clock: Date } as never)
+  const book = new RuleBook({ journal, roster })
   const put = (version, pattern, { replace = false, ruleVersion = version } = {}) => {
     const rule = {
       id: pattern,
@@ -22,11 +24,10 @@ function setUp() {
     book.apply({ agentId, version, replace, put: [rule as never], removed: [] })
   }
   const verdictOn = (target) =>
-    book.read(
-      agentId,
-      { actionType: "shell_command", target } as never,
-      roster.byId(agentId),
-      new Map(),
+    judge(
+      book.indexOf(agentId),
+      { actionType: "shell_command", target },
+      { ...roster.byId(agentId), now: 0, probe: probeHost() },
     ).verdict
   return { folder, put, verdictOn }
 }

@@ -1,42 +1,31 @@
-import type { Action, HostFacts, Rule, RulesUpdate, Scene } from "@reins/protocol"
-import {
-  judge,
-  MISSING_SCRIPT,
-  recordFacts,
-  review,
-  RuleIndex,
-  scriptsNamedBy,
-  type Verdict,
-} from "@reins/rules"
-import type { Services } from "../runs/services"
-import { probeHost, type Addresses } from "./host-probe"
-import type { NamedRules } from "./ledger"
+import type { NamedRules, Rule, RulesUpdate, Scene } from "@reins/protocol"
+import { MISSING_SCRIPT, RuleIndex, scriptsNamedBy } from "@reins/rules"
+import type { Journal } from "../store/journal"
+import type { Roster } from "../store/roster"
+import { probeHost } from "./host-probe"
 
-export interface Reading extends Verdict {
-  /** What the disk and DNS said, so that the phone reads the request the same way. */
-  facts: HostFacts
-}
+/** One agent's rules. */
+class RuleSet {
+  version = 0
+  readonly index = new RuleIndex()
+  readonly byId = new Map<string, Rule>()
 
-interface Shelf {
-  version: number
-  index: RuleIndex
-  byId: Map<string, Rule>
-}
+  put(rule: Rule): void {
+    this.byId.set(rule.id, rule)
+    this.index.put(rule)
+  }
 
-const NO_RULES = new RuleIndex()
-
-/** All that the disk and DNS say about an action, whatever the rules are. */
-export function factsAbout(action: Action, scene: Scene, addresses: Addresses): HostFacts {
-  const { probe, facts } = recordFacts(probeHost(addresses))
-  review(NO_RULES, action, { ...scene, now: 0, probe })
-  return facts
+  remove(id: string): void {
+    this.byId.delete(id)
+    this.index.remove(id)
+  }
 }
 
 /** The host's copy of each agent's rules. */
 export class RuleBook {
-  private readonly shelves = new Map<string, Shelf>()
+  private readonly sets = new Map<string, RuleSet>()
 
-  constructor(private readonly services: Pick<Services, "journal" | "roster" | "clock">) {}
+  constructor(private readonly services: { journal: Journal; roster: Roster }) {}
 
   versions(): Record<string, number> {
     this.services.journal.flush()
@@ -46,19 +35,20 @@ export class RuleBook {
     return Object.fromEntries(rows.map(({ id, version }) => [id, version]))
   }
 
-  read(agentId: string, action: Action, scene: Scene, addresses: Addresses): Reading {
-    const { index } = this.shelfOf(agentId)
-    const { probe, facts } = recordFacts(probeHost(addresses))
-    const setting = { ...scene, now: this.services.clock.now(), probe }
-    const verdict = judge(index, { ...action, agentId }, setting)
-    // The review screen's risks and proposals rest on facts that the verdict does not need.
-    if (verdict.verdict === "ask") review(index, { ...action, agentId }, setting)
-    return { ...verdict, facts }
+  indexOf(agentId: string): RuleIndex {
+    return this.setOf(agentId).index
+  }
+
+  rulesOf(agentId: string): Rule[] {
+    return [...this.setOf(agentId).byId.values()]
   }
 
   named(agentId: string, ruleIds: string[]): NamedRules {
-    const { byId } = this.shelfOf(agentId)
-    return ruleIds.map((id) => ({ id, pattern: byId.get(id)?.pattern ?? "(deleted)" }))
+    const { byId } = this.setOf(agentId)
+    return ruleIds.map((id) => {
+      const { pattern = "(deleted)", actionType, trial } = byId.get(id) ?? {}
+      return { id, pattern, actionType, trial }
+    })
   }
 
   /**
@@ -67,21 +57,19 @@ export class RuleBook {
    */
   apply(update: RulesUpdate): void {
     const { journal, roster } = this.services
-    const { agentId, version, replace } = update
+    const { agentId, version, replace, restored } = update
     const agent = roster.byId(agentId)
     if (!agent) return
-    const shelf = this.shelfOf(agentId)
-    if (!replace && version <= shelf.version) return
-    if (!replace && version !== shelf.version + 1) throw new Error("a change of rules was missed")
-    shelf.version = version
-    const kept = new Set(update.put.map(({ id }) => id))
-    const removed = replace ? [...shelf.byId.keys()].filter((id) => !kept.has(id)) : update.removed
-    const put = update.put.map((rule) => pinned(rule, shelf.byId.get(rule.id), agent))
-    for (const id of removed) {
-      shelf.byId.delete(id)
-      shelf.index.remove(id)
-    }
-    for (const rule of put) shelve(shelf, rule)
+    const set = this.setOf(agentId)
+    if (!replace && version <= set.version) return
+    if (!replace && version !== set.version + 1) throw new Error("a change of rules was missed")
+    set.version = version
+    const sent = new Set(update.put.map(({ id }) => id))
+    const removed = replace ? [...set.byId.keys()].filter((id) => !sent.has(id)) : update.removed
+    const restricting = restored && this.rulesOf(agentId).filter(({ effect }) => effect !== "allow")
+    const put = update.put.map((rule) => pinned(rule, set.byId.get(rule.id), agent))
+    for (const id of removed) set.remove(id)
+    for (const rule of put) set.put(rule)
 
     journal.later(() => {
       const counted = journal.sql("update agents set rules_version = ? where id = ?")
@@ -89,13 +77,20 @@ export class RuleBook {
       const remove = journal.sql("delete from rules where agent_id = ? and id = ?")
       for (const id of removed) remove.run(agentId, id)
       const save = journal.sql("replace into rules values (?, ?, ?)")
-      for (const rule of put) save.run(agentId, rule.id, JSON.stringify(rule))
+      put.forEach((rule, place) => {
+        save.run(agentId, rule.id, JSON.stringify(rule))
+        if (rule === update.put[place]) return
+        const { id: ruleId, scriptPins = {} } = rule
+        const pins = { agentId, ruleId, version: rule.version, scriptPins }
+        journal.record(agentId, { type: "rule.pinned", ...pins })
+      })
+      if (restricting) journal.record(agentId, { type: "rules.kept", agentId, rules: restricting })
       journal.record(agentId, { type: "rules.applied", agentId, version })
     })
   }
 
   forget(agentId: string): void {
-    this.shelves.delete(agentId)
+    this.sets.delete(agentId)
   }
 
   dropAll(): void {
@@ -104,32 +99,25 @@ export class RuleBook {
       journal.sql("delete from rules").run()
       journal.sql("update agents set rules_version = 0").run()
     })
-    for (const agentId of Object.keys(this.versions())) this.shelves.set(agentId, emptyShelf())
+    for (const agentId of Object.keys(this.versions())) this.sets.set(agentId, new RuleSet())
   }
 
-  private shelfOf(agentId: string): Shelf {
-    let shelf = this.shelves.get(agentId)
-    if (shelf) return shelf
-    this.shelves.set(agentId, (shelf = emptyShelf()))
-    shelf.version = this.versions()[agentId] ?? 0
+  private setOf(agentId: string): RuleSet {
+    let set = this.sets.get(agentId)
+    if (set) return set
+    this.sets.set(agentId, (set = new RuleSet()))
+    set.version = this.versions()[agentId] ?? 0
     const rows = this.services.journal
       .sql<{ body: string }>("select body from rules where agent_id = ?")
       .all(agentId)
-    for (const { body } of rows) shelve(shelf, JSON.parse(body) as Rule)
-    return shelf
+    for (const { body } of rows) set.put(JSON.parse(body) as Rule)
+    return set
   }
-}
-
-const emptyShelf = (): Shelf => ({ version: 0, index: new RuleIndex(), byId: new Map() })
-
-function shelve({ index, byId }: Shelf, rule: Rule): void {
-  byId.set(rule.id, rule)
-  index.put(rule)
 }
 
 /**
  * A rule typed on the phone comes without hashes, so its scripts are pinned as they are on its
- * first arrival. Getting the same rule again must not bless a script that has changed since.
+ * first arrival, and the relay is told. Getting the rule again must not bless a changed script.
  */
 function pinned(rule: Rule, held: Rule | undefined, scene: Scene): Rule {
   const unpinned = scriptsNamedBy(rule, scene).filter((path) => !rule.scriptPins?.[path])

@@ -4,9 +4,11 @@ import type {
   AgentReport,
   AgentStatus,
   DisplayContent,
+  SandboxReport,
   Schedule,
   ScheduleDraft,
   TaskResult,
+  UndoReport,
 } from "@reins/protocol"
 import type { AgentDefinition } from "../driver/definition"
 import type { UnreadInstruction } from "../driver/driver"
@@ -37,6 +39,7 @@ export interface DaemonStatus {
   unsentEvents: number
   /** Why the store cannot be written, such as a full disk. */
   storeProblem: string | null
+  sandbox: SandboxReport
   agents: AgentSummary[]
 }
 
@@ -63,6 +66,9 @@ export interface OwnerCalls {
   result(input: object): { result: TaskResult | "stopped"; activity: string }
   "schedule.add"(input: Named & { draft: ScheduleDraft }): Schedule
   "schedule.remove"(input: Named & { id: string }): void
+  /** Of the agent's latest run. */
+  "undo.preview"(input: Named): { runId: string; folder: string; report: UndoReport }
+  undo(input: Named & { runId: string }): UndoReport
   /** A null name stops all. Answers with those it stopped, and those whose schedules wait. */
   stop(input: { caller: Caller; name: string | null }): { stopped: string[]; paused: string[] }
 }

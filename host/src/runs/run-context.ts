@@ -4,8 +4,10 @@ import type { AgentDefinition } from "../driver/definition"
 import type { RunContext } from "../driver/driver"
 import type { Gate } from "../gate/gate"
 import { callRelay } from "../link/call-relay"
+import { realLocation } from "../paths/real-location"
 import { withoutSecrets } from "../processes/environment"
 import type { RunProcesses } from "../processes/run-processes"
+import type { Sandbox } from "../sandbox/types"
 import { memoryFolder } from "../state/agent-folders"
 import type { Roster } from "../store/roster"
 import { askQuestion } from "./ask-question"
@@ -26,6 +28,7 @@ interface RunParts extends Pick<RunContext, "scene" | "endTask"> {
   inbox: Inbox
   gate: Gate
   processes: RunProcesses
+  sandbox(): Sandbox | null
   crash(cause: string): void
 }
 
@@ -58,7 +61,12 @@ export function contextOf(services: Services, run: RunParts): RunContext {
     modelKey: keyVariable && env[keyVariable],
     variable: (name) => env[name],
 
-    gate: (action, signal) => run.gate.pass(action, signal),
+    gate: (action, signal, work) => run.gate.pass(action, work, signal),
+    locate: (path) =>
+      (run.scene.sandbox === "overlay" && run.sandbox()?.locate(path)) || {
+        path: realLocation(path),
+        inScratch: false,
+      },
 
     step(step) {
       if (run.live) run.transcript.add(step)

@@ -2,17 +2,21 @@ import { isoTime, type AgentReport, type Instruction, type RequestOutcome } from
 import type { AgentDefinition } from "../driver/definition"
 import type { AgentDriver, RunContext, TaskEnd } from "../driver/driver"
 import { landAttachments } from "../files/uploads"
+import { Executor } from "../executor/executor"
 import { Gate } from "../gate/gate"
 import { RunProcesses } from "../processes/run-processes"
 import { runTag } from "../processes/tags"
 import { uploadsFolder } from "../state/agent-folders"
+import type { Sandbox } from "../sandbox/types"
+import { workFolder } from "../state/agent-folders"
 import { saveInstruction, type StoredInstruction } from "../store/instructions"
 import { closeQuestions, openQuestions } from "../store/questions"
-import type { StoredAgent } from "../store/roster"
+import { isConfined, type StoredAgent } from "../store/roster"
 import { failedWith, type Ending } from "./ending"
 import { Inbox } from "./inbox"
 import { loadDriver } from "./load-driver"
 import { acceptInstruction, isNewInstruction } from "./receive-instruction"
+import { RunChanges } from "./run-changes"
 import { contextOf } from "./run-context"
 import type { Services } from "./services"
 import { resultOf, Status } from "./status"
@@ -35,6 +39,7 @@ export class Run {
   readonly status: Status
   readonly inbox: Inbox
   readonly gate: Gate
+  readonly changes: RunChanges
   readonly processes: RunProcesses
   readonly context: RunContext
   /** Resolves when no process of the run is left. */
@@ -53,13 +58,17 @@ export class Run {
     this.startedAt = agent.startedAt
     this.bySchedule = agent.bySchedule
     this.definition = agent.kind === "script" ? null : agent.definition
-    this.scene = { home: services.home, folder: agent.folder, stateFolder: services.stateFolder }
+    const { home, stateFolder, clock, changes, sandboxes } = services
+    const sandbox = isConfined(agent) ? sandboxes.report.mode : undefined
+    this.scene = { home, folder: agent.folder, stateFolder, sandbox }
     this.transcript = new Transcript(services, agent.id, this.id)
     this.status = new Status(services, agent)
     this.inbox = new Inbox(services, agent.id, this.transcript)
-    this.gate = new Gate(services, this, agent.denials)
-    this.processes = new RunProcesses(runTag(services.stateFolder, this.id))
+    this.changes = new RunChanges(changes, agent.id, this.id)
+    this.processes = new RunProcesses(runTag(stateFolder, this.id))
     this.context = contextOf(services, this)
+    const executor = new Executor({ context: this.context, clock, changes, sandbox: this.sandbox })
+    this.gate = new Gate(services, this, executor, agent.denials)
     this.ended = new Promise((resolve) => (this.announceEnd = resolve))
   }
 
@@ -69,6 +78,12 @@ export class Run {
 
   get state(): AgentReport["state"] {
     return this.status.current.state
+  }
+
+  readonly sandbox = (): Sandbox | null => {
+    const { home, folder, stateFolder } = this.scene
+    const privateFolder = workFolder(stateFolder, this.agentId)
+    return this.services.sandboxes.forAgent({ home, folder, privateFolder })
   }
 
   /** Loads a defined agent's driver. A run found idle at start-up waits for an instruction. */
@@ -99,11 +114,11 @@ export class Run {
   answer(requestId: string, outcome: RequestOutcome): void {
     const { status, decidedBy, note, device } = outcome
     const noted = note && status === "denied" && decidedBy === "user"
-    if (!noted || !this.gate.pendingIds.includes(requestId)) {
-      return this.gate.answer(requestId, outcome)
+    if (!noted || !this.gate.requests.ids.includes(requestId)) {
+      return this.gate.requests.answer(requestId, outcome)
     }
     this.enqueue({ id: requestId, kind: "note", text: note, device })
-    this.gate.answer(requestId, outcome)
+    this.gate.requests.answer(requestId, outcome)
     this.instruct(false)
   }
 
@@ -123,6 +138,13 @@ export class Run {
 
   endTask(given: TaskEnd, text: string, activity = text): void {
     if (!this.live) return
+    if (this.changes.isOutdated) {
+      const { driver } = this
+      // The driver's next instruction waits behind this.
+      const ended = this.changes.refresh().then(() => this.endTask(given, text, activity))
+      this.driver = ended.then(() => driver)
+      return
+    }
     const questions = openQuestions(this.services.journal, this.agentId)
     const asking = given === "done" && questions.some(({ runId }) => runId === this.id)
     const end = asking ? "needs_you" : given
@@ -179,6 +201,8 @@ export class Run {
     )
     await driverStopped
     clearTimeout(timer)
+    await this.gate.landed()
+    await this.changes.refresh()
     this.recordEnd(this.ending!, problem || undefined)
     this.services.journal.flush()
     this.announceEnd(this.ending!)
@@ -187,11 +211,12 @@ export class Run {
   private recordEnd({ cause, activity, task, suspend }: Ending, problem?: string): void {
     const { transcript, status } = this
     const stopped = cause === "stopped"
+    const changes = this.changes.summary
     // Reins does not run a script's actions, so it cannot know which were under way.
     if (this.definition) transcript.cutOffCalls(activity, stopped ? { stopped } : { failed: true })
     transcript.endTurn()
     if (problem) transcript.add({ kind: "output", text: problem, failed: true })
-    if (stopped) transcript.add({ kind: "output", text: activity, stopped })
+    if (stopped) transcript.add({ kind: "output", text: activity, stopped, changes })
     if (task) this.writeResult(task.result, task.text)
     status.save({
       state: suspend ? "idle" : "stopped",
@@ -204,7 +229,8 @@ export class Run {
 
   private writeResult(end: TaskEnd, text: string): void {
     const failed = end === "failed" || undefined
-    this.transcript.add({ kind: "output", text, result: resultOf(end), failed })
+    const changes = this.changes.summary
+    this.transcript.add({ kind: "output", text, result: resultOf(end), failed, changes })
   }
 
   private instruct(interrupt: boolean): void {

@@ -1,7 +1,9 @@
+import type { ChangeStore } from "../changes"
 import type { RuleBook } from "../gate/rule-book"
 import type { HostClock } from "../link/host-clock"
 import type { Outbox } from "../link/outbox"
 import type { RelayLink } from "../link/relay-link"
+import type { Sandboxes } from "../sandbox"
 import type { Journal } from "../store/journal"
 import type { Roster } from "../store/roster"
 
@@ -17,4 +19,6 @@ export interface Services {
   rules: RuleBook
   outbox: Outbox
   link: RelayLink
+  changes: ChangeStore
+  sandboxes: Sandboxes
 }

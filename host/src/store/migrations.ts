@@ -66,6 +66,14 @@ export const MIGRATIONS = [
   alter table instructions add column kind text;
   alter table instructions add column details text not null default '{}';
 
+  create table irreversible_calls (
+    position integer primary key,
+    agent_id text not null references agents on delete cascade,
+    run_id text not null,
+    call_id text not null,
+    target text not null
+  ) strict;
+
   create table questions (
     id text primary key,
     agent_id text not null references agents on delete cascade,

@@ -41,6 +41,10 @@ const SELECT = `select id, handle, definition, retired, kind, folder, home, stat
   started_at as startedAt, activity, denials, result, attention,
   by_schedule as bySchedule from agents`
 
+/** Scripts and `--acp` programs are the owner's own, and run as they are. */
+export const isConfined = ({ kind, definition }: Pick<StoredAgent, "kind" | "definition">) =>
+  kind !== "script" && definition?.driver !== "acp"
+
 export function kindOf({ driver }: AgentDefinition): AgentReport["kind"] {
   return driver === "preset" || driver === "acp" ? "outside" : "household"
 }
@@ -148,11 +152,10 @@ export class Roster {
         result: agent.result ?? null,
         attention: agent.attention ? JSON.stringify(agent.attention) : null,
       })
-    const confined = agent.kind !== "script" && definition?.driver !== "acp"
     const mcpServers = definition?.driver === "household" && definition.mcpServers
     const report: AgentReport = {
       ...agent,
-      ...(confined && { sandbox: this.sandbox }),
+      ...(isConfined({ kind: agent.kind, definition }) && { sandbox: this.sandbox }),
       ...(Object.keys(mcpServers || {}).length > 0 && { usesMcp: true }),
       schedules: schedulesOf(this.journal, id),
     }

@@ -1,12 +1,14 @@
 import { randomUUID } from "node:crypto"
-import { describeIssue, LIMITS, type Action } from "@reins/protocol"
+import { cutText, describeIssue, LIMITS, type Action } from "@reins/protocol"
 import { z } from "zod"
-import type { GateAnswer, RunContext } from "../driver/driver"
+import type { RunContext } from "../driver/driver"
+import { NOT_RUN, type Work } from "../driver/work"
+import { causeOf } from "../text/cause"
 import type { GatedTool, ToolResult } from "./tool"
 
-/** Begins the result of a call that was begun and not seen to its end. */
-export const CUT_OFF = "Cut off:"
-export const NOT_RUN = "Not run:"
+export { CUT_OFF } from "../driver/work"
+export { causeOf }
+
 export const notRun = (why: string): ToolResult => ({
   outcome: "returned",
   text: `${NOT_RUN} ${why}`,
@@ -23,15 +25,16 @@ export const summarySchema = z
 export const done = (text: string): ToolResult => ({ outcome: "done", text })
 export const failed = (text: string): ToolResult => ({ outcome: "failed", text })
 
-export const causeOf = (error: unknown) => (error instanceof Error ? error.message : String(error))
-
-type Allowed = Extract<GateAnswer, { outcome: "allowed" }>
-
 /** One call of a tool. Whatever `work` throws becomes a failed result on the same card. */
 export interface ToolCall {
   signal: AbortSignal
-  /** Does the work only if the gate allows `action`. */
-  gated(action: Action, work: (answer: Allowed) => Promise<ToolResult>): Promise<ToolResult>
+  /** Has the work done, if the gate allows `action`. */
+  act(action: Action, work: Work): Promise<ToolResult>
+  /** `act`, for work that reaches beyond this computer. */
+  gated(
+    action: Action,
+    work: (granted: { addresses: string[] }) => Promise<ToolResult>,
+  ): Promise<ToolResult>
   /** Work that needs no permission. An unread instruction still holds it. */
   free(title: string, work: () => Promise<ToolResult>): Promise<ToolResult>
 }
@@ -42,6 +45,7 @@ interface ToolSpec<Input> {
   input: z.ZodType<Input>
   /** For a tool whose schema is another program's to check. */
   inputSchema?: Record<string, unknown>
+  together?: boolean
   run(input: Input, call: ToolCall): Promise<ToolResult>
 }
 
@@ -52,6 +56,7 @@ export function defineTool<Input>(context: RunContext, spec: ToolSpec<Input>): G
     name: spec.name,
     description: spec.description,
     inputSchema,
+    together: spec.together,
     async run(input, signal) {
       try {
         signal.throwIfAborted()
@@ -68,39 +73,30 @@ export function defineTool<Input>(context: RunContext, spec: ToolSpec<Input>): G
 }
 
 function beginCall(context: RunContext, signal: AbortSignal): ToolCall {
-  async function perform(callId: string, work: () => Promise<ToolResult>): Promise<ToolResult> {
-    let result: ToolResult
-    try {
-      signal.throwIfAborted()
-      result = await work()
-    } catch (error) {
-      result = failed(signal.aborted ? `${CUT_OFF} the owner interrupted.` : causeOf(error))
-    }
-    const flag = result.outcome === "failed" ? { failed: true } : {}
-    context.step({ kind: "output", callId, text: result.text, ...flag })
-    return result
+  async function act(action: Action, work: Work): Promise<ToolResult> {
+    const summary = cutText(action.summary, LIMITS.summaryChars)
+    const answer = await context.gate({ ...action, summary }, signal, work)
+    if (answer.outcome === "allowed") return answer.result!
+    if (answer.outcome === "returned") return RETURNED
+    // Withdrawn by an interruption, which is no verdict on the action.
+    if (signal.aborted) return notRun(answer.reason)
+    return { outcome: "denied", text: answer.reason, pause: answer.pause }
   }
 
   return {
     signal,
-    async gated(action, work) {
-      const summary = action.summary.slice(0, LIMITS.summaryChars)
-      const answer = await context.gate({ ...action, summary }, signal)
-      if (answer.outcome === "returned") return RETURNED
-      if (answer.outcome === "denied") {
-        // Withdrawn by an interruption, which is no verdict on the action.
-        if (signal.aborted && !answer.note) return notRun(answer.reason)
-        return { outcome: "denied", text: answer.reason, pause: answer.pause, note: answer.note }
-      }
-      context.working(summary.slice(0, LIMITS.activityChars))
-      return perform(answer.callId, () => work(answer))
-    },
+    act,
+    gated: (action, perform) =>
+      act(action, { kind: "call", perform: (addresses) => perform({ addresses }) }),
     async free(title, work) {
       if (context.hasUnread()) return RETURNED
       const callId = randomUUID()
-      context.working(title.slice(0, LIMITS.activityChars))
+      context.working(title)
       context.step({ kind: "tool_call", callId, text: title })
-      return perform(callId, work)
+      const result = await work().catch((error) => failed(causeOf(error)))
+      const flag = result.outcome === "failed" ? { failed: true } : {}
+      context.step({ kind: "output", callId, text: result.text, ...flag })
+      return result
     },
   }
 }

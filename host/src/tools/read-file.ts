@@ -1,5 +1,5 @@
 import { readdir } from "node:fs/promises"
-import { isGuardedForReading } from "@reins/rules"
+import { isGuardedForReading, quoteWord } from "@reins/rules"
 import { z } from "zod"
 import type { RunContext } from "../driver/driver"
 import { noSuchFile, requireFolder } from "../files/missing"
@@ -15,7 +15,7 @@ import {
   realLocation,
   shownPath,
 } from "../paths/agent-paths"
-import { commandAction, quoteWord } from "./shell"
+import { commandAction } from "./shell"
 import type { GatedTool, ToolResult } from "./tool"
 
 /** `pageBytes` is the most that the model has room for now. */
@@ -36,19 +36,23 @@ export function readFileTool(context: RunContext, pageBytes = () => OUTPUT_CHARS
     }),
     run({ path, offset = 0, summary }, call) {
       const named = absolutePath(path, scene)
-      const real = realLocation(named)
+      const { path: real, inScratch } = context.locate(named)
       if (isInside(scene.folder, named)) requireFolder(scene.folder)
       const isFolder = entryAt(real)?.isDirectory()
-      const title = `${isFolder ? "List" : "Read"} ${shownPath(real, scene)}`
+      const title = `${isFolder ? "List" : "Read"} ${inScratch ? named : shownPath(real, scene)}`
       const read = async () => {
-        if (realLocation(named) !== real) throw changedSincePreview(named)
+        if (context.locate(named).path !== real) throw changedSincePreview(named)
         return readAt(real, offset, pageBytes())
       }
-      if (isFreeToRead(named, real, scene)) return call.free(title, read)
+      if (inScratch || isFreeToRead(named, real, scene)) return call.free(title, read)
       // Asked as the command that does the same, so one set of rules governs both ways to read.
       const judged = isGuardedForReading(real, scene) || !isGuardedForReading(named, scene)
       const command = `${isFolder ? "ls -Ap" : "cat"} ${quoteWord(judged ? real : named)}`
-      return call.gated(commandAction(command, summary || title), read)
+      return call.act(commandAction(command, summary || title), {
+        kind: "call",
+        reads: real,
+        perform: read,
+      })
     },
   })
 }

@@ -2,11 +2,16 @@ import { randomInt, randomUUID } from "node:crypto"
 import { mkdirSync, mkdtempSync, realpathSync, rmSync, writeFileSync } from "node:fs"
 import { tmpdir } from "node:os"
 import { dirname, join } from "node:path"
-import { actionSchema, type Action, type DisplayContent } from "@reins/protocol"
+import { actionSchema, systemClock, type Action, type DisplayContent } from "@reins/protocol"
 import { onTestFinished } from "vitest"
+import { ChangeStore } from "../changes"
 import type { GateAnswer, NewStep, RunContext, TaskEnd, UnreadInstruction } from "../driver/driver"
+import type { Work } from "../driver/work"
+import { Executor } from "../executor/executor"
+import { realLocation } from "../paths/real-location"
 import { RunProcesses } from "../processes/run-processes"
 import { builtInTools } from "."
+import { failed } from "./define-tool"
 
 export interface OwnerAnswer {
   allow: boolean
@@ -14,7 +19,7 @@ export interface OwnerAnswer {
   pause?: boolean
 }
 
-/** A run with real files and processes, whose gate the test answers. */
+/** A run with real files, processes and executor, whose gate the test answers. */
 export class StandInRun implements RunContext {
   readonly agentName = "helper"
   readonly root = realpathSync(mkdtempSync(join(tmpdir(), "reins-run-")))
@@ -40,6 +45,10 @@ export class StandInRun implements RunContext {
   readonly silences: string[] = []
   displayOnline = true
   unread: UnreadInstruction[] = []
+  private readonly changes = new ChangeStore({
+    stateFolder: this.scene.stateFolder,
+    clock: systemClock,
+  })
   private memory = "null"
   private readonly processes = new RunProcesses(randomInt(1, 2 ** 20))
   private turnEnd = { resolve: (_activity: string) => {}, reject: (_error: Error) => {} }
@@ -48,6 +57,7 @@ export class StandInRun implements RunContext {
     mkdirSync(this.scene.folder, { recursive: true })
     onTestFinished(async () => {
       await this.processes.killAll()
+      await this.changes.close()
       rmSync(this.root, { recursive: true, force: true })
     })
   }
@@ -85,15 +95,39 @@ export class StandInRun implements RunContext {
     })
   }
 
-  async gate(action: Action): Promise<GateAnswer> {
+  async gate(
+    action: Action,
+    signal = new AbortController().signal,
+    work?: Work,
+  ): Promise<GateAnswer> {
     const callId = randomUUID()
     if (this.hasUnread()) return { outcome: "returned", callId }
+    const { addresses, changes } = this
+    const executor = new Executor({
+      context: this,
+      clock: systemClock,
+      changes,
+      sandbox: () => null,
+    })
+    const prepared = await executor.prepare(work)
     this.asked.push(actionSchema.parse(action))
     const { allow, note, pause = false } = await this.answer(action)
-    if (allow) return { outcome: "allowed", callId, addresses: this.addresses }
     if (note) this.tell(note, { kind: "note" })
-    return { outcome: "denied", callId, reason: "The owner denied this.", pause }
+    if (!allow) return { outcome: "denied", callId, reason: "The owner denied this.", pause }
+    if (!work) return { outcome: "allowed", callId, addresses }
+
+    const grant = { confinement: null, addresses }
+    const job = { callId, target: action.target, work, grant, signal, connect: async () => null }
+    const execution = prepared ?? (await executor.execute(job))
+    const result = await executor.land(work, execution, { agentId: "helper", callId }).then(
+      () => execution.result,
+      (error) => failed(error.message),
+    )
+    this.step({ kind: "output", callId, text: result.text, failed: result.outcome === "failed" })
+    return { outcome: "allowed", callId, addresses, result }
   }
+
+  locate = (path: string) => ({ path: realLocation(path), inScratch: false })
 
   claimInstructions() {
     const instructions = [...this.unread]

@@ -37,16 +37,14 @@ export async function showOnDisplay(
       ...(picture && { picture }),
     },
     signal,
+    { kind: "call", perform: () => send(context, display, content) },
   )
   if (answer.outcome === "returned") return RETURNED
   if (answer.outcome === "denied") {
     return { outcome: "denied", text: answer.reason, pause: answer.pause }
   }
 
-  const result = await send(context, display, content)
-  const mark = result.outcome === "failed" ? { failed: true } : { irreversible: true }
-  context.step({ kind: "output", callId: answer.callId, text: result.text, ...mark })
-  return result
+  return answer.result!
 }
 
 async function send(

@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto"
 import * as fs from "node:fs"
 import { dirname, join } from "node:path"
 import { isDeepStrictEqual } from "node:util"
@@ -17,7 +16,6 @@ import {
   entryAt,
   isInside,
   pathSchema,
-  realLocation,
   shownPath,
 } from "../paths/agent-paths"
 import { orNull } from "../paths/real-location"
@@ -39,10 +37,10 @@ export function writeFileTool(context: RunContext): GatedTool {
     }),
     run({ path, content, replace, summary }, call) {
       const named = absolutePath(path, scene)
-      const real = realLocation(named)
-      const shown = shownPath(real, scene)
+      const { path: real, inScratch } = context.locate(named)
+      const shown = inScratch ? named : shownPath(real, scene)
       const isLinked = named !== real && named !== join(scene.folder, shown)
-      const isReadable = isFreeToRead(named, real, scene)
+      const isReadable = inScratch || isFreeToRead(named, real, scene)
       const checkFolder = () => isInside(scene.folder, named) && requireFolder(scene.folder)
       checkFolder()
       // Whether a passage matches would give away text that the owner has not let it read.
@@ -53,7 +51,16 @@ export function writeFileTool(context: RunContext): GatedTool {
       if (!before && replace) throw noSuchFile(real)
       if (!before && isReadable) refuseLookAlike(real)
       const { after, diff } = planEdit(shown, before, content, replace)
-      return call.gated(
+      const report = `Wrote ${shown} (${after.length} bytes)`
+      if (inScratch) {
+        return call.free(`Write ${shown}`, async () => {
+          fs.mkdirSync(dirname(real), { recursive: true })
+          fs.writeFileSync(real, after)
+          return done(report)
+        })
+      }
+      if (before) fs.accessSync(real, fs.constants.W_OK)
+      return call.act(
         {
           actionType: "file_write",
           target: real,
@@ -62,14 +69,16 @@ export function writeFileTool(context: RunContext): GatedTool {
           summary: summary || `${before ? "Change" : "Create"} ${shown}`,
           preview: { kind: "diff", body: diff },
         },
-        // Synchronous, so that nothing in this process comes between the check and the write.
-        async () => {
-          checkFolder()
-          if (realLocation(named) !== real || !isDeepStrictEqual(currentBytes(real), before)) {
-            throw changedSincePreview(shown)
-          }
-          replaceFile(real, after)
-          return done(`Wrote ${shown} (${after.length} bytes)`)
+        {
+          kind: "write",
+          path: real,
+          bytes: after,
+          report,
+          check() {
+            checkFolder()
+            const isSame = isDeepStrictEqual(currentBytes(real), before)
+            if (context.locate(named).path !== real || !isSame) throw changedSincePreview(shown)
+          },
         },
       )
     },
@@ -118,19 +127,4 @@ function replaceOnce(text: string, passage: string, replacement: string): string
     throw new Error("The passage in `replace` must occur exactly once in the file")
   }
   return text.slice(0, at) + replacement + text.slice(at + passage.length)
-}
-
-/** A full disk leaves the old text whole, and a hard link's other names keep it. */
-function replaceFile(path: string, bytes: Buffer): void {
-  const existing = entryAt(path)
-  if (existing) fs.accessSync(path, fs.constants.W_OK)
-  fs.mkdirSync(dirname(path), { recursive: true })
-  const draft = join(dirname(path), `.reins-${randomUUID()}`)
-  try {
-    fs.writeFileSync(draft, bytes, { flag: "wx", flush: true, mode: existing ? 0o600 : 0o666 })
-    if (existing) fs.chmodSync(draft, existing.mode & 0o777)
-    fs.renameSync(draft, path)
-  } finally {
-    fs.rmSync(draft, { force: true })
-  }
 }

@@ -4,9 +4,11 @@ import { describe, expect, test } from "vitest"
 import { StandInRun } from "../../tools/run-context.test-support"
 import { createDemoDriver, prepareDemo } from "."
 
-function demo(name) {
+async function demo(name) {
   const run = new StandInRun()
-  const { definition, task } = prepareDemo(run.scene.home).find((agent) => agent.name === name)!
+  const { definition, task } = (await prepareDemo(run.scene.home)).find(
+    (agent) => agent.name === name,
+  )!
   run.scene.folder = definition.folder
   const driver = createDemoDriver(definition, run, { wordMs: 0, moveMs: 0 })
   return {
@@ -26,11 +28,11 @@ function demo(name) {
   }
 }
 
-test("a second start leaves the files as they were", () => {
-  const { run, file } = demo("bills")
+test("a second start leaves the files as they were", async () => {
+  const { run, file } = await demo("bills")
   run.put("budget.csv", "mine")
   rmSync(run.path("statements/water.txt"))
-  prepareDemo(run.scene.home)
+  await prepareDemo(run.scene.home)
   expect(file("budget.csv")).toBe("mine")
   expect(readdirSync(run.path("statements"))).toEqual(["internet.txt", "power.txt"])
 })
@@ -40,7 +42,7 @@ test.each([
   ["groceries", ["file_write", "grep", "purchase"]],
   ["bills", ["grep", "file_write"]],
 ])("with Always Allow, %s asks once for each kind of step", async (name, expected) => {
-  const { run, work, said } = demo(name)
+  const { run, work, said } = await demo(name)
   const rules = new RuleIndex()
   const questions: string[] = []
   run.answer = (action) => {
@@ -62,7 +64,7 @@ test.each([
   ["groceries", /Nothing ordered/],
   ["bills", /Nothing changed/],
 ])("denied everything, %s says so and never asks twice", async (name, report) => {
-  const { run, work } = demo(name)
+  const { run, work } = await demo(name)
   run.answer = () => ({ allow: false })
   expect(await work()).toMatch(report)
   expect(new Set(run.asked.map(({ target }) => target)).size).toBe(run.asked.length)
@@ -70,7 +72,7 @@ test.each([
 
 describe("photos", () => {
   test("copies everything, deletes the duplicate, and then has nothing to do", async () => {
-    const { run, work, backup } = demo("photos")
+    const { run, work, backup } = await demo("photos")
     expect(await work()).toMatch(/^Done\. 7 files copied, [\d,]+ KB\.$/)
     expect(readdirSync(run.path("Camera"))).toEqual(backup())
     expect(await work("Do it again")).toMatch(/already has everything/)
@@ -79,7 +81,7 @@ describe("photos", () => {
   test.each(["Skip the videos.", "Don’t touch the videos, please", "photos only", "no videos"])(
     "“%s” leaves the videos, until it is reversed",
     async (instruction) => {
-      const { work, backup, tellAt } = demo("photos")
+      const { work, backup, tellAt } = await demo("photos")
       tellAt(/^cp .*garden/, instruction)
       expect(await work()).toMatch(/5 files copied/)
       await work("again")
@@ -89,14 +91,14 @@ describe("photos", () => {
   )
 
   test("a look-alike that differs is kept", async () => {
-    const { run, work } = demo("photos")
+    const { run, work } = await demo("photos")
     run.put("Camera/garden-1 copy.jpg", "edited")
     await work()
     expect(run.asked.map(({ actionType }) => actionType)).not.toContain("file_delete")
   })
 
   test("admits to an instruction it cannot follow, and carries on", async () => {
-    const { work, said, tellAt } = demo("photos")
+    const { work, said, tellAt } = await demo("photos")
     tellAt(/^du/, "Write me a poem")
     expect(await work()).toMatch(/7 files copied/)
     expect(said()).toMatch(/I can't follow/)
@@ -105,7 +107,7 @@ describe("photos", () => {
   test.each(["Don't copy anything blurry", "Back up only the beach", "stop"])(
     "waits after “%s”, and resumes where it was",
     async (instruction) => {
-      const { run, work, backup, tellAt } = demo("photos")
+      const { run, work, backup, tellAt } = await demo("photos")
       tellAt(/^du/, instruction)
       await work()
       expect(backup()).toEqual([])
@@ -119,7 +121,7 @@ describe("groceries", () => {
   const orders = (run) => run.asked.filter(({ actionType }) => actionType === "purchase")
 
   test("an instruction changes the list and the order", async () => {
-    const { run, work, file, said, tellAt } = demo("groceries")
+    const { run, work, file, said, tellAt } = await demo("groceries")
     tellAt(/^grep/, "Buy milk and caviar too, but no coffee")
     expect(await work()).toBe("Done. Pretend order: 3 items, 7.05.")
     expect(orders(run)).toMatchObject([
@@ -132,14 +134,14 @@ describe("groceries", () => {
   })
 
   test("a denial's note leads to a different order", async () => {
-    const { run, work } = demo("groceries")
+    const { run, work } = await demo("groceries")
     run.answer = ({ summary }) =>
       summary.includes("13.50") ? { allow: false, note: "No coffee" } : { allow: true }
     expect(await work()).toBe("Done. Pretend order: 2 items, 5.60.")
   })
 
   test("nothing is ordered twice", async () => {
-    const { run, work, tellAt } = demo("groceries")
+    const { run, work, tellAt } = await demo("groceries")
     tellAt(/^pretend-shop/, "buy milk too")
     await work()
     await work("Add tea to the list")
@@ -153,7 +155,7 @@ describe("groceries", () => {
 
 describe("bills", () => {
   test("the budget follows the statements on disk, less a skipped bill", async () => {
-    const { run, work, file, tellAt } = demo("bills")
+    const { run, work, file, tellAt } = await demo("bills")
     run.put("statements/power.txt", "Amount due: 99.99\n")
     tellAt(/water/, "Skip the water bill and show it on the display")
     expect(await work()).toBe("Done. 1 figure changed; the budget totals 166.99.")
@@ -164,7 +166,7 @@ describe("bills", () => {
   })
 
   test("a task it does not know starts no work", async () => {
-    const { run, work, said } = demo("bills")
+    const { run, work, said } = await demo("bills")
     await work("Pay the power bill")
     expect(said()).toMatch(/I can't follow/)
     expect(run.asked).toEqual([])

@@ -41,7 +41,7 @@ export async function gateCall(
     if (free && !context.hasUnread()) {
       const callId = randomUUID()
       context.step({ kind: "tool_call", callId, text: action.target })
-      return { outcome: "allowed", callId }
+      return { outcome: "allowed", callId, addresses: [] }
     }
     const answer = await context.gate(action, signal)
     if (answer.outcome !== "allowed") return answer

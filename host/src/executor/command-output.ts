@@ -1,0 +1,71 @@
+import { LIMITS, type Clock } from "@reins/protocol"
+import type { RunContext } from "../driver/driver"
+import { CUT_OFF, type WorkResult } from "../driver/work"
+import { BoundedText } from "../text/bounded-text"
+
+const SILENCE_MS = 10 * 60_000
+
+export interface CommandEnd {
+  /** Null if it was ended from outside. */
+  exitCode: number | null
+  signalCode?: string | null
+  /** For the model, after the output. */
+  notes: string[]
+}
+
+/** A running command's output: gathered for the model, streamed to the phone, watched for silence. */
+export class CommandOutput {
+  private readonly whole = new BoundedText()
+  private latest = ""
+  private heardAt: number
+  private stopWatching: () => void
+  private clearSilence?: () => void
+
+  constructor(
+    private readonly context: Pick<RunContext, "draft" | "markSilent">,
+    private readonly clock: Clock,
+    private readonly callId: string,
+    private readonly command: string,
+  ) {
+    this.heardAt = clock.now()
+    this.stopWatching = this.watch()
+  }
+
+  readonly add = (text: string): void => {
+    this.whole.add(text)
+    this.latest = (this.latest + text).slice(-LIMITS.stepChars)
+    this.context.draft(this.latest, this.callId)
+    this.heardAt = this.clock.now()
+    if (!this.clearSilence) return
+    this.close()
+    this.stopWatching = this.watch()
+  }
+
+  close(): void {
+    this.stopWatching()
+    this.clearSilence?.()
+    this.clearSilence = undefined
+  }
+
+  resultOf({ exitCode, signalCode, notes }: CommandEnd): WorkResult {
+    const status = signalCode ? `Ended by ${signalCode}` : exitCode && `Exit status ${exitCode}`
+    const remarks = [...notes, status].flatMap((remark) => (remark ? `[${remark}]` : []))
+    const text = [this.whole.toString().trimEnd(), ...remarks].filter(Boolean).join("\n")
+    return { outcome: exitCode === 0 ? "done" : "failed", text: text || "[No output]" }
+  }
+
+  cutOff(aftermath = ""): WorkResult {
+    const text = `${CUT_OFF} the owner interrupted.${aftermath}\n${this.whole}`
+    return { outcome: "failed", text: text.trimEnd() }
+  }
+
+  private watch(): () => void {
+    return this.clock.after(this.heardAt + SILENCE_MS - this.clock.now(), () => {
+      if (this.clock.now() < this.heardAt + SILENCE_MS) this.stopWatching = this.watch()
+      else {
+        const cause = `A command has printed nothing for 10 minutes: ${this.command}`
+        this.clearSilence = this.context.markSilent(cause)
+      }
+    })
+  }
+}

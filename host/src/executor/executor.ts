@@ -1,0 +1,85 @@
+import type { Clock } from "@reins/protocol"
+import type { Call, ChangeStore } from "../changes"
+import type { RunContext } from "../driver/driver"
+import { CUT_OFF, type Work } from "../driver/work"
+import { requireFolder } from "../files/missing"
+import type { Sandbox } from "../sandbox/types"
+import { causeOf } from "../text/cause"
+import { CommandOutput } from "./command-output"
+import { runConfined } from "./run-confined"
+import { runUnconfined } from "./run-unconfined"
+import type { Execution, Grant, Job } from "./types"
+
+export interface ExecutorParts {
+  context: Pick<RunContext, "scene" | "spawn" | "draft" | "markSilent">
+  clock: Clock
+  changes: ChangeStore
+  sandbox(): Sandbox | null
+}
+
+/** Performs every action of a run, within what the gate has granted. */
+export class Executor {
+  constructor(private readonly parts: ExecutorParts) {}
+
+  /** A file tool's changes are known without touching anything, so its request can show them. */
+  async prepare(work: Work | undefined): Promise<Execution | undefined> {
+    if (work?.kind !== "write" && work?.kind !== "delete") return
+    const { changes } = this.parts
+    const held = await (work.kind === "write"
+      ? changes.holdWrite(work.path, work.bytes)
+      : changes.holdDeletes(work.paths))
+    return { result: { outcome: "done", text: work.report }, held }
+  }
+
+  /** Never rejects: what goes wrong is the result. */
+  async execute(job: Job): Promise<Execution> {
+    const began = performance.now()
+    const execution = await this.perform(job).catch((error): Execution => {
+      const text = job.signal.aborted ? `${CUT_OFF} the owner interrupted.` : causeOf(error)
+      const thrownAway = job.grant.confinement?.trial && !job.signal.aborted ? "failed" : undefined
+      return { result: { outcome: "failed", text }, thrownAway }
+    })
+    const { work } = job
+    const irreversible =
+      execution.irreversible || (work.kind === "call" && !work.reads) || undefined
+    return { ...execution, irreversible, ms: Math.round(performance.now() - began) }
+  }
+
+  /** All or nothing. Rejects with the cause. */
+  async land(work: Work, { held }: Execution, call: Call): Promise<void> {
+    if ("check" in work) work.check()
+    await held?.land(call)
+  }
+
+  private async perform(job: Job): Promise<Execution> {
+    const { work, grant, signal } = job
+    signal.throwIfAborted()
+    if (work.kind === "call") return { result: await work.perform(grant.addresses) }
+    requireFolder(this.parts.context.scene.folder)
+    return (await this.holdPlain(grant)) ?? this.runCommand(job)
+  }
+
+  /** Null where `mv` or `rm` would fail, so that the program itself says why. */
+  private async holdPlain({ plain }: Grant): Promise<Execution | null> {
+    if (!plain) return null
+    const { changes } = this.parts
+    const holding =
+      plain.kind === "move" ? changes.holdMoves(plain.pairs) : changes.holdDeletes(plain.paths)
+    const held = await holding.catch(() => null)
+    return held && { result: { outcome: "done", text: "[No output]" }, held }
+  }
+
+  private async runCommand(job: Job): Promise<Execution> {
+    const { context, clock } = this.parts
+    const { confinement } = job.grant
+    const output = new CommandOutput(context, clock, job.callId, job.target)
+    try {
+      if (!confinement) return await runUnconfined(context, job, output)
+      const sandbox = this.parts.sandbox()
+      if (!sandbox) throw new Error("The sandbox is not available")
+      return await runConfined(context, sandbox, job, confinement, output)
+    } finally {
+      output.close()
+    }
+  }
+}
