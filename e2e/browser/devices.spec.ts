@@ -1,8 +1,21 @@
+import { join } from "node:path"
 import { formatJoinLink } from "@reins/protocol"
+import { backupRelay } from "@reins/relay"
 import WebSocket from "ws"
 import { expect, expectAccessible, signIn, test, until } from "../support/browser"
 import { call } from "../support/owner"
-import { button, OFFLINE, openAgent, openTab, part, savedToken, seen, stop } from "./app.test-support"
+import { webFolder } from "../support/programs"
+import { Served } from "../support/served"
+import {
+  button,
+  OFFLINE,
+  openAgent,
+  openTab,
+  part,
+  savedToken,
+  seen,
+  stop,
+} from "./app.test-support"
 
 test("a partner joins by the code, is renamed, and is signed out", async ({
   phone,
@@ -23,7 +36,10 @@ test("a partner joins by the code, is renamed, and is signed out", async ({
   await button(partner, "Join").click()
   await expect(partner.getByTestId("paired-host")).toBeVisible()
 
-  await expect(part(phone, "device-row")).toContainText(["This device", "Sam's phoneLast used just now"])
+  await expect(part(phone, "device-row")).toContainText([
+    "This device",
+    "Sam's phoneLast used just now",
+  ])
   await expectAccessible(phone)
   await button(phone, "Rename Sam's phone").click()
   await phone.getByLabel("Name", { exact: true }).fill("unnamed device")
@@ -85,7 +101,9 @@ test("the code step outlasts a restart, and an error does not outlast its cause"
   link.restore()
   await expect(seen(page, "Can't reach the relay")).toBeHidden()
 
-  const code = await world.printedCode("owner@home.example", () => button(page, "Send code").click())
+  const code = await world.printedCode("owner@home.example", () =>
+    button(page, "Send code").click(),
+  )
   await expect(page.getByLabel("One-time code")).toBeVisible()
   await page.reload()
   await page.getByLabel("One-time code").fill(code)
@@ -119,7 +137,11 @@ test("Settings says that a computer needs updating, or has no sandbox", async ({
     headers: { authorization: `Bearer ${token}` },
   })
   await until(() => host.readyState === WebSocket.OPEN, "the host's socket")
-  const sandbox = { mode: "none", cause: "bubblewrap is missing.", fix: "sudo apt install bubblewrap" }
+  const sandbox = {
+    mode: "none",
+    cause: "bubblewrap is missing.",
+    fix: "sudo apt install bubblewrap",
+  }
   host.send(JSON.stringify({ type: "hello", rulesVersions: {}, pendingIds: [], sandbox }))
   await signIn(page, world)
   await openTab(page, "Settings")
@@ -128,4 +150,33 @@ test("Settings says that a computer needs updating, or has no sandbox", async ({
   )
   await expectAccessible(page)
   host.terminate()
+})
+
+test("after a restore, a banner leads to Rules and Devices until the owner has checked", async ({
+  page,
+  world,
+  computer,
+}) => {
+  await computer.puppet("Photos")
+  const dataFolder = join(world.root, "copy")
+  await backupRelay(join(world.root, "relay"), dataFolder)
+  await world.relay.kill("SIGTERM")
+  const { port, env } = world.relay
+  world.relay = Object.assign(new Served("relay", { dataFolder, webFolder }, env), { port })
+  await world.relay.start()
+  await signIn(page, world)
+
+  const banner = part(page, "restored")
+  await expect(banner).toContainText("No rule approves anything until you have checked")
+  await expectAccessible(page)
+  await button(banner, "Devices").click()
+  await expect(part(page, "device-row")).toHaveCount(1)
+  await button(page, "Back").click()
+  await button(banner, "Rules").click()
+  await expect(page).toHaveURL(/\/app\/rules$/)
+  await openTab(page, "Agents")
+  await button(banner, "I have checked").click()
+  await button(page, "Approve again").click()
+  await expect(banner).toHaveCount(0)
+  expect((await (await world.signIn()).call("GET /me")).restoredAt).toBeUndefined()
 })

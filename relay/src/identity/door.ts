@@ -11,11 +11,11 @@ export async function mayEnter(sql: Sql, settings: Settings, email: string): Pro
   const { SMTP_URL, REINS_SIGN_UP } = settings
   if (!SMTP_URL || REINS_SIGN_UP === "anyone" || REINS_SIGN_UP.includes(email)) return true
   // All are read, so that the time taken says nothing of the address.
-  const [user, first, invitations] = await Promise.all([
-    findUser(sql, email),
-    readRelayValue(sql, "firstAccount"),
-    sql.once((db) => db.selectFrom("invitations").selectAll().where("email", "=", email)),
-  ])
+  const user = await findUser(sql, email)
+  const first = await readRelayValue(sql, "firstAccount")
+  const invitations = await sql.once((db) =>
+    db.selectFrom("invitations").selectAll().where("email", "=", email),
+  )
   return !!user || invitations.length > 0 || first === undefined || first === sha256(email)
 }
 

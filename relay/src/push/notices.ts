@@ -80,11 +80,7 @@ export async function noticeFor(tx: Transaction, milestone: Milestone): Promise<
     case "task.ended":
       // A failure comes as `attention` too, with its cause.
       if (milestone.result !== "done") return
-      return notify(
-        tx,
-        () => outcomeNotice(agent(), "done", "Open Reins to see what it did."),
-        tomorrow,
-      )
+      return notify(tx, () => outcomeNotice(agent(), "done", milestone.text), tomorrow)
     case "agent.deleted":
       return withdrawAllOf(tx, milestone.agent.id)
   }

@@ -77,11 +77,12 @@ export class PushService {
   /** Every POST, refused ones too. */
   posts = 0
   private readonly subscribers = new Map<string | undefined, Subscriber>()
-  private readonly server = createServer(async (request, response) => {
-    const body = await buffer(request)
-    response.statusCode = this.subscribers.get(request.url)?.take(request, body) ?? 404
-    this.posts++
-    response.end()
+  private readonly server = createServer((request, response) => {
+    void buffer(request).then((body) => {
+      response.statusCode = this.subscribers.get(request.url)?.take(request, body) ?? 404
+      this.posts++
+      response.end()
+    })
   })
 
   static async start(): Promise<PushService> {

@@ -66,7 +66,7 @@ export const settings = {
   },
   restored: {
     title: "Restored from a backup",
-    help: "Your relay was restored on {{day}}. Deleted rules and signed-out devices may be back. No rule approves anything until you have checked them.",
+    help: "Your relay was restored on {{day}}. Deleted rules may be back, and every device was signed out. No rule approves anything until you have checked them.",
     rules: "Rules",
     checked: "I have checked",
     confirmTitle: "Let rules approve again?",
@@ -83,7 +83,7 @@ export const settings = {
     delete: "Delete account",
     deleteTitle: "Delete your account?",
     deleteHelp:
-      "Every agent is stopped, and every device, computer and display is signed out. The relay erases your rules, requests, transcripts and display items. Each computer erases its agents' conversations, standing instructions, schedules and the files kept for undo. One that is offline does so when it next connects, and its agents work on until then. Only their names, folders and models stay, with your own files. This can't be undone, and takes a one-time code.",
+      "This can't be undone, and takes a one-time code. Every agent is stopped, and every device, computer and display is signed out.\n\nErased on the relay: rules, requests, transcripts and display items.\n\nErased on each computer: your agents' conversations, standing instructions, schedules and the files kept for undo. One that is offline works on until it next connects.\n\nKept on it: your own files, and each agent's name, folder and model.",
     deleteForGood: "Delete forever",
   },
 } as const

@@ -58,7 +58,9 @@ function Invitation({ pairing, onRegenerate }: { pairing: PairingCode; onRegener
           {code}
         </Text>
         <View style={[layout.wrap, styles.waiting]}>
-          <Text preset="caption">{t(`pair.${target}.waiting`)} ·</Text>
+          <Text preset="caption" centred>
+            {t(`pair.${target}.waiting`)} ·
+          </Text>
           <Countdown until={expiresAt} />
         </View>
       </View>

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native"
+import { useNavigation } from "@react-navigation/native"
 import type { Display } from "@reins/protocol"
 import CloudOff from "lucide-react-native/icons/cloud-off"
 import Monitor from "lucide-react-native/icons/monitor"
@@ -17,6 +17,7 @@ import {
   RenameButton,
   Screen,
   showProblem,
+  useKeepEdits,
 } from "@/components"
 import { t } from "@/i18n"
 import { useConnection, useDisplays, useOnline } from "@/models"
@@ -50,9 +51,7 @@ function ItemForm({ display }: { display: Display }) {
   const unsent = useWatch({ control, compute: holdsWork })
   const Fields = FIELDS[kind]
 
-  usePreventRemove(unsent, async ({ data }) => {
-    if (await askToDiscard()) navigation.dispatch(data.action)
-  })
+  useKeepEdits(unsent)
   // An error can stand beside one field and be mended in another, as with "Choose a widget".
   useEffect(() => {
     const callback = ({ type }: { type?: string }) => type === "change" && form.clearErrors()

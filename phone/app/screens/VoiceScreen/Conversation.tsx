@@ -91,5 +91,5 @@ export function Conversation({ firstAgentId }: { firstAgentId?: string }) {
 
 const styles = StyleSheet.create({
   stage: { ...layout.stack, flexGrow: 1, justifyContent: "center", paddingHorizontal: space.md },
-  modes: { ...layout.row, justifyContent: "center", paddingVertical: space.xs },
+  modes: { ...layout.wrap, rowGap: 0, justifyContent: "center", paddingVertical: space.xs },
 })
