@@ -1,8 +1,18 @@
 // What Reins tells every model, built in or outside.
+import { SCRATCH, type SandboxMode } from "@reins/protocol"
 import type { UnreadInstruction } from "../driver/driver"
 
 export const ON_QUESTIONS =
   "The owner is away and may not see your words. When you need a choice or a fact from them, call ask_owner: a question in plain text never reaches them."
+
+const REACHING_FURTHER =
+  "Name any other folder that a command needs in `folders`. Set `unconfined` only for what must reach the system itself, such as sudo, ssh, printing or a job that outlives its command."
+
+export const ON_COMMANDS: Record<SandboxMode, string> = {
+  overlay: `Commands run in a sandbox, and the owner judges their file changes before those land, so one script for the whole job is welcome. Deletes always ask. ${SCRATCH} is your own, for temporary files. ${REACHING_FURTHER}`,
+  read_only: `Commands run in a sandbox. Keep those that change files simple enough to judge at a glance. ${REACHING_FURTHER}`,
+  none: "Keep commands simple enough to judge at a glance.",
+}
 
 /** An instruction with what came with it: the question that it answers, and its files. */
 export function instructionText({ text, question, files = [] }: UnreadInstruction): string {

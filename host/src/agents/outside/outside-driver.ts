@@ -91,7 +91,7 @@ export class OutsideDriver implements AgentDriver {
     const { sessionId } = program
     const claim = context.claimInstructions()
     const text = wording.paragraphs(
-      !program.briefed && wording.briefingFor(this.definition),
+      !program.briefed && wording.briefingFor(this.definition, context.scene.sandbox),
       ...this.unsaid,
       wording.instructionsText(claim.instructions),
       this.repeating && wording.MAY_BE_REPEATED,
@@ -155,7 +155,7 @@ export class OutsideDriver implements AgentDriver {
     context.working("Starting")
     const server = (this.server ??= await startToolServer(
       builtInTools(context).map((tool) => this.lent(tool)),
-      wording.briefingFor(definition),
+      wording.briefingFor(definition, context.scene.sandbox),
     ))
     if (this.stopped) server.close()
     const program = (this.program = new Program(definition, context, server))

@@ -1,18 +1,23 @@
 // All that Reins says to an outside agent's model.
+import type { SandboxMode } from "@reins/protocol"
 import { bounded } from "../../text/bounded-text"
 import type { UnreadInstruction } from "../../driver/driver"
-import { instructionText, ON_QUESTIONS } from "../guidance"
+import { instructionText, ON_COMMANDS, ON_QUESTIONS } from "../guidance"
 import type { OutsideDefinition } from "./program"
 
 const CALL_CHARS = 300
 
-export function briefingFor({ driver, folder, standingInstructions }: OutsideDefinition): string {
+export function briefingFor(
+  { driver, folder, standingInstructions }: OutsideDefinition,
+  sandbox: SandboxMode = "none",
+): string {
   const whereabouts =
     `You work through Reins, which lets the owner approve your actions from a phone. Your folder is ${folder}: ` +
     "commands start there and relative paths count from there. Ignore any other working directory you were told of. " +
     "Act only through the reins tools. If the folder has an AGENTS.md, CLAUDE.md or GEMINI.md, read it first."
   return paragraphs(
     driver === "preset" && whereabouts,
+    driver === "preset" && ON_COMMANDS[sandbox],
     driver === "preset" && ON_QUESTIONS,
     standingInstructions && `Standing instructions from the owner:\n${standingInstructions}`,
   )
