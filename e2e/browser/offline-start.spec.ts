@@ -96,7 +96,7 @@ test("a new build is offered, and then opens offline in place of the old", async
   await world.relay.kill("SIGTERM")
   renameSync(join(served, script), join(served, next))
   writeFileSync(join(served, "index.html"), html.replace(script, next))
-  await writeOfflineWorker(served)
+  writeOfflineWorker(served)
   await world.relay.start()
 
   await button(page, "Reload").click({ timeout: 45_000 })

@@ -21,17 +21,17 @@ execFileSync(
   },
 )
 
-function compress() {
-  // The last level of brotli takes several times as long to save one part in a hundred.
-  const brotli = { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }
-  for (const name of readdirSync(output, { recursive: true })) {
-    if (!/\.(html|js|css|json|webmanifest|svg|ttf|wasm)$/.test(name)) continue
-    const path = join(output, name)
-    const bytes = readFileSync(path)
-    writeFileSync(`${path}.br`, brotliCompressSync(bytes, brotli))
-    writeFileSync(`${path}.gz`, gzipSync(bytes, { level: 9 }))
-  }
-}
+writeOfflineWorker(output)
 
-// REINS_UNCOMPRESSED is for a quick build while working on the app.
-void writeOfflineWorker(output).then(() => process.env.REINS_UNCOMPRESSED || compress())
+// For a quick build while working on the app.
+if (process.env.REINS_UNCOMPRESSED) process.exit(0)
+
+// The last level of brotli takes several times as long to save one part in a hundred.
+const brotli = { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }
+for (const name of readdirSync(output, { recursive: true })) {
+  if (!/\.(html|js|css|json|webmanifest|svg|ttf|wasm)$/.test(name)) continue
+  const path = join(output, name)
+  const bytes = readFileSync(path)
+  writeFileSync(`${path}.br`, brotliCompressSync(bytes, brotli))
+  writeFileSync(`${path}.gz`, gzipSync(bytes, { level: 9 }))
+}
