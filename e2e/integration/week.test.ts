@@ -1,8 +1,9 @@
 import { existsSync, readFileSync } from "node:fs"
 import { join } from "node:path"
-import { expect, it } from "vitest"
+import { expect, it, onTestFinished } from "vitest"
 import type { MockReply, MockRequest } from "../../host/src/agents/built-in/mock-model.test-support"
-import { call, startHousehold, until } from "../support"
+import { PushService } from "../../relay/src/testing/push-service.test-support"
+import { call, startWorld, until } from "../support"
 import { calendarOf } from "./calendar.test-support"
 import { agentWhere, definedAgent, linkIs, shellCall, textsOf } from "./host.test-support"
 
@@ -17,7 +18,9 @@ const actingOn = (act: (words: string) => MockReply) => (request: MockRequest) =
     : act(textsOf(request, "user").at(-1))
 
 it("keeps house for a week with the app closed", async () => {
-  const { world, owner, computer } = await startHousehold()
+  const world = await startWorld({ REINS_PUSH_ALLOW_PRIVATE: "1" })
+  const owner = await world.signIn()
+  const computer = await world.computer(owner)
   const { at, goTo } = calendarOf(world)
   await goTo(0, "08:00")
 
@@ -55,12 +58,22 @@ it("keeps house for a week with the app closed", async () => {
   ] as const) {
     await owner.call("POST /agents/:id/schedules", id, { cron, timeZone: "UTC", task })
   }
+
+  const pushService = await PushService.start()
+  onTestFinished(() => pushService.close())
+  const phone = pushService.subscribe((await owner.call("GET /push")).publicKey)
+  const notice = (title: string) =>
+    until(() => phone.notices.find((each) => each.title === title), title)
+  await owner.call("PUT /me/pro", "", { active: true })
+  await owner.call("PUT /push/subscription", "", phone.subscription)
+  expect((await computer.reins("doctor")).stdout).toContain("A closed app is reached")
   owner.close()
 
   // Tuesday: a request at 3 am is missed, and finished in the morning.
   const ledger = join(rent.folder, "ledger.txt")
   await goTo(1, "03:00")
   const request = await owner.pending(rent.id, PAY)
+  expect((await notice("rent is asking")).request.id).toBe(request.id)
   await goTo(1, "07:30")
   await until(async () =>
     (await owner.call("GET /missed")).items.some(({ id }) => id === request.id),
@@ -76,6 +89,7 @@ it("keeps house for a week with the app closed", async () => {
   // Wednesday: a question, which waits through a power cut until Thursday evening.
   await goTo(2, "10:00")
   await agentWhere(owner, water.id, ({ result }) => result === "needs_you")
+  expect((await notice("water has a question")).body).toBe(QUESTION.question)
   await Promise.all([computer.daemon.kill(), world.relay.kill()])
   await goTo(3, "19:00")
   await world.relay.start()
@@ -91,7 +105,7 @@ it("keeps house for a week with the app closed", async () => {
   expect(await shown()).toBeNull()
   await goTo(4, "18:00")
   expect(await until(shown)).toMatchObject({ agentId: shop.id, payload: { items: LIST.items } })
-  await agentWhere(owner, shop.id, ({ result }) => result === "done")
+  await notice("shop has finished")
 
   // Sunday: each has run once, and knows its next start.
   await goTo(6, "23:00")

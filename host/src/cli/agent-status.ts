@@ -1,4 +1,5 @@
 import type { AgentDefinition } from "../driver/definition"
+import { describeSandbox } from "../doctor/describe-sandbox"
 import { daemonStatus, type AgentSummary, type DaemonStatus } from "../local/client"
 import { reinsHome } from "../state/home"
 import { printJson, printTable } from "./print"
@@ -32,6 +33,7 @@ export async function printStatus(json: boolean): Promise<void> {
   )
   if (status?.storeProblem)
     console.log(`Nothing is approved: cannot write (${status.storeProblem}).`)
+  if (status?.sandbox) console.log(describeSandbox(status.sandbox))
   console.log()
   printTable(
     ["NAME", "STATUS", "PENDING", "ACTIVITY"],

@@ -1,6 +1,7 @@
 import { realpathSync } from "node:fs"
 import { setTimeout as sleep } from "node:timers/promises"
 import type { AgentDefinition } from "../driver/definition"
+import { eraseDiscarded } from "../daemon/erase-discarded"
 import { needsPairing } from "../link/link-state"
 import { thisCaller } from "../local/caller"
 import { connectToDaemon, daemonStatus, type DaemonClient } from "../local/client"
@@ -82,7 +83,8 @@ async function change(
     if (!unlock) continue
     try {
       await requireOutsideRun(home)
-      return writeDirectly(realpathSync(home), directly)
+      writeDirectly(realpathSync(home), directly)
+      return void (await eraseDiscarded(home))
     } finally {
       unlock()
     }

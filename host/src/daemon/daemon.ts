@@ -18,13 +18,14 @@ import type { Services } from "../runs/services"
 import { Supervisor } from "../runs/supervisor"
 import { openSandboxes } from "../sandbox"
 import { Scheduler } from "../schedules/scheduler"
-import { eraseDiscarded, uploadsFolder } from "../state/agent-folders"
+import { uploadsFolder } from "../state/agent-folders"
 import { openStore } from "../store"
 import { lockStore } from "../store/database"
 import { tellExpiredEarly } from "../undo/expired-early"
 import { Undo } from "../undo/undo"
 import { changeHandlers } from "./change-handlers"
 import { computerHandlers } from "./computer-handlers"
+import { eraseDiscarded } from "./erase-discarded"
 import { linkHandlers, type DaemonParts } from "./link-handlers"
 import { Orders } from "./orders"
 import { ownerCalls } from "./owner-calls"
@@ -85,7 +86,8 @@ async function assemble(
   closers.push(() => journal.close())
   journal.on("fault", ({ message }) => log(`Cannot write (${message}). Nothing is approved.`))
   journal.scrubSoon()
-  eraseDiscarded(stateFolder)
+  roster.on("discarded", () => void eraseDiscarded(stateFolder))
+  void eraseDiscarded(stateFolder)
   for (const { id } of roster.list()) clearAbandonedUploads(uploadsFolder(stateFolder, id))
 
   const clock = new HostClock(wall, journal.setting<SavedClock>("clock"))

@@ -5,6 +5,7 @@ import { fetchText } from "../link/http"
 import { daemonStatus } from "../local/client"
 import { readPairing } from "../state/pairing-file"
 import { readAgents } from "../store"
+import { describeSandbox } from "./describe-sandbox"
 import type { Finding } from "./finding"
 import { noticeFinding } from "./notices"
 
@@ -28,6 +29,7 @@ export async function diagnose(home: string): Promise<Finding[]> {
   const rest = await Promise.all([
     run("daemon", () => checkDaemon(home)),
     run("relay", () => checkRelay(home)),
+    sandboxFinding(home),
     noticeFinding(home),
     ...agents.flatMap(({ handle, definition }) =>
       definition ? [run(`agent ${handle}`, () => checkAgent(definition))] : [],
@@ -42,6 +44,18 @@ async function checkDaemon(home: string): Promise<string> {
   if (status.storeProblem) throw new Error(`Nothing is approved: ${status.storeProblem}`)
   if (status.blocked) throw new Error(`Nothing is approved. ${status.blocked}`)
   return `Running as process ${status.pid}; its link is ${status.link}.`
+}
+
+/** The daemon's own finding counts, since a service may be allowed less than a terminal. */
+async function sandboxFinding(home: string): Promise<Finding> {
+  let warning = false
+  const finding = await run("sandbox", async () => {
+    const running = await daemonStatus(home).catch(() => null)
+    const report = running?.sandbox ?? (await (await import("../sandbox")).checkSandbox(home))
+    warning = report.mode === "none"
+    return describeSandbox(report)
+  })
+  return { ...finding, warning }
 }
 
 async function checkRelay(home: string): Promise<string> {

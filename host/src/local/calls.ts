@@ -39,7 +39,8 @@ export interface DaemonStatus {
   unsentEvents: number
   /** Why the store cannot be written, such as a full disk. */
   storeProblem: string | null
-  sandbox: SandboxReport
+  /** Absent from a daemon of the first release. */
+  sandbox?: SandboxReport
   agents: AgentSummary[]
 }
 

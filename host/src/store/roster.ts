@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto"
+import { EventEmitter } from "node:events"
 import {
   describeIssue,
   isoTime,
@@ -55,8 +56,11 @@ export function checkName(name: string): string {
   return checked.data
 }
 
-/** The agents of this computer. Methods that change them run inside a journal write. */
-export class Roster {
+/**
+ * The agents of this computer. Methods that change them run inside a journal write. `gone`: one was
+ * removed or erased. `discarded`: a folder waits to be erased.
+ */
+export class Roster extends EventEmitter<{ gone: [agentId: string]; discarded: [] }> {
   /** How this computer runs commands, for the reports. Only a daemon knows. */
   sandbox?: SandboxMode
 
@@ -65,7 +69,9 @@ export class Roster {
     private readonly stateFolder: string,
     /** The user's home folder. */
     private readonly home: string,
-  ) {}
+  ) {
+    super()
+  }
 
   list(): StoredAgent[] {
     return this.journal.sql<Row>(`${SELECT} where not retired order by handle`).all().map(fromRow)
@@ -183,8 +189,7 @@ export class Roster {
     closeQuestions(this.journal, id)
     this.update(id, { state: "stopped", activity: "Removed on the computer", attention: undefined })
     this.journal.sql("update agents set retired = 1 where id = ?").run(id)
-    this.eraseMemory(id)
-    this.discard(workFolder(this.stateFolder, id))
+    this.eraseBelongings(id)
     for (const unread of unreadInstructions(this.journal, id)) {
       closeInstruction(this.journal, id, unread.id, { readAt: null, unreadCause: "run_ended" })
     }
@@ -196,8 +201,7 @@ export class Roster {
     this.journal.markErased()
     this.journal.sql("delete from agents where id = ?").run(id)
     this.journal.sql("delete from outbox where agent_id = ?").run(id)
-    this.eraseMemory(id)
-    this.discard(workFolder(this.stateFolder, id))
+    this.eraseBelongings(id)
   }
 
   /** For another account, or none: the definitions stay, with `change`, as agents with no past. */
@@ -216,9 +220,16 @@ export class Roster {
     this.discard(memoryFolder(this.stateFolder, id))
   }
 
+  private eraseBelongings(id: string): void {
+    this.eraseMemory(id)
+    this.discard(workFolder(this.stateFolder, id))
+    this.emit("gone", id)
+  }
+
   private discard(folder: string): void {
     try {
       discardFolder(this.stateFolder, folder)
+      this.emit("discarded")
     } catch {
       // A folder that cannot be moved must not fail this write, and with it every later one.
     }
