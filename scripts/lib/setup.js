@@ -1,5 +1,6 @@
 import { existsSync, readdirSync, renameSync, rmSync } from "node:fs"
 import { join } from "node:path"
+import { ensureBubblewrap } from "./bubblewrap.js"
 import { quietExpo, root, run, step } from "./steps.js"
 
 const SHARED_SOURCE = ["package-lock.json", "protocol/src", "rules/src"]
@@ -23,7 +24,7 @@ export async function prepare() {
   if (justInstalled && existsSync(join(root, "node_modules/esbuild"))) {
     await step({ ...INSTALL, title: "Packages are installed" }, () => {})
   }
-  await setUp()
+  await build()
 }
 
 export function buildCli() {
@@ -57,8 +58,13 @@ export function buildWeb() {
   })
 }
 
-export async function setUp() {
+async function build() {
   await install()
   await buildCli()
   await buildWeb()
+}
+
+export async function setUp() {
+  await build()
+  ensureBubblewrap()
 }

@@ -1,5 +1,5 @@
-import { chownSync, rmSync, statSync } from "node:fs"
-import { dirname } from "node:path"
+import { chownSync, readdirSync, rmSync, statSync } from "node:fs"
+import { dirname, join } from "node:path"
 import Sqlite from "better-sqlite3"
 import { afterAll, beforeAll, describe } from "vitest"
 import { newFolder, shareNode } from "./tree.test-support"
@@ -8,6 +8,14 @@ const NOBODY_IN_PARTICULAR = 54_321
 
 const othersMayEnter = (path: string): boolean =>
   (statSync(path).mode & 0o001) > 0 && (path === "/" || othersMayEnter(dirname(path)))
+
+/** So that the test file can still remove the folder once it is that user. */
+export function giveToOrdinaryUser(folder: string): void {
+  if (process.getuid!() !== 0) return
+  for (const name of ["", ...readdirSync(folder, { recursive: true, encoding: "utf8" })]) {
+    chownSync(join(folder, name), NOBODY_IN_PARTICULAR, NOBODY_IN_PARTICULAR)
+  }
+}
 
 /**
  * Runs the cases, and under root runs them again as an ordinary user. The test file's process stays
@@ -21,7 +29,7 @@ export function asEachUser(cases: () => void): void {
     beforeAll(() => {
       home = newFolder()
       if (!othersMayEnter(process.execPath)) process.execPath = shareNode(home)
-      chownSync(home, NOBODY_IN_PARTICULAR, NOBODY_IN_PARTICULAR)
+      giveToOrdinaryUser(home)
       // Its native half is loaded while the project can still be read.
       new Sqlite(":memory:").close()
       process.chdir("/")

@@ -160,7 +160,7 @@ asEachUser(() => {
   })
 
   it("holds scratch back with the rest, lists none of it, and keeps it between commands", async () => {
-    const { run, runAndLand, sandbox, home, folder } = await computerWith(FILES)
+    const { run, runAndLand, locate, home, folder } = await computerWith(FILES)
     await (await run("echo denied > /tmp/denied")).held.discard()
     const made = await runAndLand("mkdir -p /tmp/x/y; echo 1 > /tmp/x/old; ln -s ~/house /tmp/link")
     await runAndLand("rm -r /tmp/x; mkdir /tmp/x; echo 2 > /tmp/x/new")
@@ -169,10 +169,10 @@ asEachUser(() => {
       "new\n",
     ])
 
-    expect(read(sandbox.locate("/tmp/x/new").path)).toBe("2\n")
-    expect(sandbox.locate("/tmp/x/new").inScratch).toBe(true)
+    expect(read(locate("/tmp/x/new").path)).toBe("2\n")
+    expect(locate("/tmp/x/new").inScratch).toBe(true)
     for (const path of ["/tmp/link/a.txt", `${home}/house/../house/a.txt`]) {
-      expect(sandbox.locate(path)).toEqual({ path: join(folder, "a.txt"), inScratch: false })
+      expect(locate(path)).toEqual({ path: join(folder, "a.txt"), inScratch: false })
     }
   })
 

@@ -1,0 +1,175 @@
+import {
+  existsSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  symlinkSync,
+  writeFileSync,
+} from "node:fs"
+import { join } from "node:path"
+import { DURATIONS } from "@reins/protocol"
+import { expect, it, vi } from "vitest"
+import { AGENT } from "../sandbox/computer.test-support"
+import { computerWith } from "../sandbox/fixtures.test-support"
+import { entryAt, setTime } from "./entry"
+import { linesOf, readTree, writeTree } from "./tree.test-support"
+import { StaleChanges } from "./types"
+import { asEachUser } from "./users.test-support"
+
+const FILES = { a: "apples", b: "bread", "lists/c": "cheese" }
+const read = (...path: string[]) => readFileSync(join(...path), "utf8")
+
+asEachUser(() => {
+  it("lands and undoes the file tools' own changes, copying nothing", async () => {
+    const { changes, land, undo, folder } = await computerWith(FILES, { withoutSandbox: true })
+    const at = (name: string) => join(folder, name)
+    const [first, inodes] = [
+      readTree(folder),
+      () => ["a", "b", "lists/c"].map((name) => statSync(at(name)).ino),
+    ]
+    const firstInodes = inodes()
+    const steps = [
+      [() => changes.holdWrite(at("x/y"), "new"), ["created x/", "created x/y"]],
+      [() => changes.holdWrite(at("b"), "bread"), []],
+      [() => changes.holdWrite(at("b"), ""), ["deleted b (emptied)"]],
+      [
+        () => changes.holdMoves([{ from: at("a"), to: at("b") }]),
+        ["deleted b (replaced)", "moved a > b"],
+      ],
+      [
+        () => changes.holdMoves([{ from: at("lists"), to: at("x/l") }]),
+        ["deleted lists/", "moved lists/c > x/l/c", "created x/l/"],
+      ],
+      [() => changes.holdDeletes([at("x/l"), at("x/l/c")]), ["deleted x/l/", "deleted x/l/c"]],
+    ] as const
+    for (const [holding, lines] of steps) {
+      const held = await holding()
+      expect(linesOf(held.list, folder)).toEqual(lines)
+      await land(held)
+    }
+    expect(linesOf((await changes.landed(AGENT, { runId: "run" })).list, folder)).toEqual([
+      ...["deleted b (replaced)", "deleted lists/", "deleted lists/c"],
+      ...["moved a > b", "created x/", "created x/y"],
+    ])
+    expect([
+      await changes.hasLanded(AGENT, at("x/y")),
+      await changes.hasLanded("other", at("x/y")),
+    ]).toEqual([true, false])
+    expect((await undo({ runId: "run" })).left).toEqual([])
+    expect([readTree(folder), inodes()]).toEqual([first, firstInodes])
+  })
+
+  it("refuses what the plain command would, and what is Reins' own", async () => {
+    const { changes, folder, home } = await computerWith(FILES)
+    const at = (name: string) => join(folder, name)
+    symlinkSync("lists", at("link"))
+    const move = (...pairs: [string, string][]) =>
+      changes.holdMoves(pairs.map(([from, to]) => ({ from: at(from), to: at(to) })))
+    await expect(changes.holdWrite(at("a/b"), "")).rejects.toThrow("is not a folder")
+    await expect(changes.holdWrite(at("link"), "")).rejects.toThrow("not a plain file")
+    await expect(changes.holdDeletes([at("link/c")])).rejects.toThrow("does not exist")
+    await expect(changes.holdDeletes([join(home, ".local")])).rejects.toThrow("belongs to Reins")
+    await expect(move(["lists", "lists/in"])).rejects.toThrow("into itself")
+    await expect(move(["a", "lists"])).rejects.toThrow("exists")
+    await expect(move(["a", "none/a"])).rejects.toThrow("no folder")
+    await expect(move(["a", "z"], ["b", "z"])).rejects.toThrow("More than one move")
+  })
+
+  it("shows both sides of what a run changed in all", async () => {
+    const { changes, runAndLand, folder } = await computerWith(FILES)
+    for (const script of ["mv a m; echo 1 > t", "echo 2 >> m; rm t", "echo 3 >> m"])
+      await runAndLand(script)
+    const { list, sides } = await changes.landed(AGENT, { runId: "run" })
+    expect(linesOf(list, folder)).toEqual(["changed m", "moved a > m"])
+    const { before, after } = sides(join(folder, "m"))!
+    expect([before, after].map((side) => readFileSync(side!, "utf8"))).toEqual([
+      "apples",
+      "apples2\n3\n",
+    ])
+    expect((await changes.landed("other", { runId: "run" })).list).toEqual([])
+  })
+
+  it("undoes an undo, and the first call again after that", async () => {
+    const { runAndLand, undo, folder, changes } = await computerWith(FILES)
+    const first = readTree(folder)
+    const call = await runAndLand("rm a; echo x > b; chmod 600 lists/c; mkdir d; echo > d/e")
+    const second = readTree(folder)
+    const undone = await undo(call)
+    expect(readTree(folder)).toEqual(first)
+    expect(await undo(call)).toMatchObject({ lines: [], left: [] })
+    await undo(undone)
+    expect(readTree(folder)).toEqual(second)
+    await undo(call)
+    expect(readTree(folder)).toEqual(first)
+    expect(changes.kept(AGENT)).toMatchObject({ files: 2, bytes: 3 })
+  })
+
+  it("leaves what has changed since, and restores the rest", async () => {
+    const files = { ...FILES, d: "dates", e: "eggs", "old/f": "figs", g: "gin" }
+    const { runAndLand, undo, folder } = await computerWith(files)
+    const { callId } = await runAndLand(
+      "mkdir new; mv a e new; echo 1 > new/made; echo 2 > b; rm d old/f; mv g h; rm -r lists",
+    )
+    const { mtime } = entryAt(join(folder, "new/made"))!
+    writeTree(folder, { "new/made": "3\n", b: "mine", d: "mine", "new/a": "mine", g: "mine" })
+    setTime(join(folder, "new/made"), mtime)
+    rmSync(join(folder, "old"), { recursive: true })
+    symlinkSync("new", join(folder, "lists"))
+
+    const { left, lines } = await undo({ callId })
+    expect(lines).toEqual(["moved new/e > e", "created old/", "created old/f"])
+    expect(left.toSorted()).toEqual([
+      "b: It has changed since",
+      "d: Something else has its name now",
+      "g: Something else has its name now",
+      "lists/c: Its folder has been replaced",
+      "lists: Something else has its name now",
+      "new/a: It has changed since",
+      "new/made: It has changed since",
+      "new: It holds other files",
+    ])
+    expect(["b", "d", "g", "h", "new/made"].map((name) => read(folder, name))).toEqual([
+      ...["mine", "mine", "mine", "gin", "3\n"],
+    ])
+  })
+
+  it("keeps an edit that the owner made between two calls of a run", async () => {
+    const { runAndLand, undo, folder } = await computerWith(FILES)
+    await runAndLand("echo 1 >> a")
+    writeFileSync(join(folder, "a"), "mine")
+    await runAndLand("echo 2 >> a")
+    expect((await undo({ runId: "run" })).left).toEqual(["a: It has changed since"])
+    expect(read(folder, "a")).toBe("mine")
+  })
+
+  it("refuses an undo whose files changed after it was shown", async () => {
+    const { runAndLand, changes, folder } = await computerWith(FILES)
+    const { held } = await changes.planUndo(AGENT, await runAndLand("rm a"))
+    writeFileSync(join(folder, "a"), "mine")
+    await expect(held.land({ agentId: AGENT, callId: "undo" })).rejects.toThrow(StaleChanges)
+    expect(read(folder, "a")).toBe("mine")
+  })
+
+  it("keeps files for 30 days, until emptied, or until the agent is erased", async () => {
+    const { runAndLand, undo, changes, clock, folder, stateFolder } = await computerWith(FILES)
+    const old = await runAndLand("rm a")
+    clock.skip(DURATIONS.keptFiles - 3_600_000)
+    const recent = await runAndLand("echo x > b; mv lists/c c")
+    await changes.expire()
+    expect(changes.kept(AGENT)).toEqual({ files: 2, bytes: 11, expiredEarlyAt: null })
+    clock.skip(3_600_000)
+    await vi.waitFor(() => expect(changes.kept(AGENT).files).toBe(1), 20_000)
+    expect((await undo(old)).left).toEqual(["a: Its earlier version is no longer kept"])
+
+    await changes.emptyKept(AGENT)
+    expect(readdirSync(join(stateFolder, "kept"))).toEqual([])
+    expect(await undo(recent)).toMatchObject({ lines: ["moved c > lists/c"] })
+    expect([read(folder, "b"), existsSync(join(folder, "a"))]).toEqual(["x\n", false])
+
+    await runAndLand("rm b")
+    await changes.eraseAgent(AGENT)
+    expect(readdirSync(join(stateFolder, "kept"))).toEqual([])
+    expect((await changes.landed(AGENT, { runId: "run" })).list).toEqual([])
+  })
+})
