@@ -6,7 +6,9 @@ import { pngOf } from "../../host/src/files/samples.test-support"
 import {
   defineAgent,
   isAlive,
-  NOHUP_JOB,
+  BACKGROUND_JOB,
+  JOB,
+  WAIT,
   WAITS_FOR_GO,
 } from "../integration/defined-agent.test-support"
 import { until } from "../support"
@@ -108,6 +110,23 @@ test("a picture that it reads reaches the model", async () => {
   expect((await finish("A picture")).input).toContain("/9j/")
 })
 
+test("a script runs in the sandbox, where its delete is asked and its write elsewhere fails", async () => {
+  const { agent, reply, finish } = await setUp()
+  writeFiles(agent.folder, { "photo.jpg": "x", "tidy.sh": "touch ../outside; rm photo.jpg" })
+  await agent.start("Tidy up")
+  expect((await reply("", shell("sh tidy.sh"))).input).toContain("Commands run in a sandbox")
+  await agent.answer(true)
+  expect(await agent.answer(false)).toMatchObject({
+    actionType: "file_delete",
+    changes: { counts: { deleted: 1 } },
+  })
+  await finish("")
+  expect(["photo.jpg", "../outside"].map((file) => existsSync(agent.path(file)))).toEqual([
+    true,
+    false,
+  ])
+})
+
 test("a bare redirect, `cat .env` and reads of guarded or outside files all ask", async () => {
   const { agent, reply, finish } = await setUp()
   writeFiles(agent.folder, { ".env": "KEY=hush", "notes.txt": "plain words", "../diary": "hush" })
@@ -166,10 +185,10 @@ test("a mid-task instruction beats a rule, keeps the context and is read once", 
   await agent.start("Sort the photos")
   await reply("", shell(WAITS_FOR_GO))
   await agent.answer(true)
-  await agent.pidIn("waiting.pid")
+  await agent.pidOf(WAIT)
   writeFiles(agent.folder, { ".env": "KEY=hush" })
   const instruction = await agent.instruct(`Don't touch the videos or @${agent.path(".env")}`)
-  writeFileSync(agent.path("go"), "")
+  await agent.go()
 
   // Until the instruction is in its input, this model goes on as it had meant to.
   let call = await model.next()
@@ -211,7 +230,7 @@ test("Interrupt ends the running command, and the agent goes on", async () => {
   await agent.start("Sort the photos")
   await reply("", shell(WAITS_FOR_GO))
   await agent.answer(true)
-  const pid = await agent.pidIn("waiting.pid")
+  const pid = await agent.pidOf(WAIT)
   const instruction = await agent.instruct("Do the bills instead", true)
   expect((await finish("Do the bills instead")).input).toContain("Sort the photos")
   await instruction.read()
@@ -242,12 +261,12 @@ test("three denials in a row pause it, until an instruction", async () => {
   expect(await agent.requests()).toHaveLength(3)
 })
 
-test("Stop during a command ends it, its nohup job and the agent", async () => {
+test("Stop during a command ends it, its background job and the agent", async () => {
   const { agent, reply } = await setUp()
   await agent.start("Back up")
-  await reply("", shell(`${NOHUP_JOB}; ${WAITS_FOR_GO}`))
+  await reply("", shell(`${BACKGROUND_JOB} ${WAITS_FOR_GO}`))
   await agent.answer(true)
-  const pids = [await agent.pidIn("job.pid"), await agent.pidIn("waiting.pid")]
+  const pids = [await agent.pidOf(JOB), await agent.pidOf(WAIT)]
   const programs = agent.processes()
   expect(programs.length).toBeGreaterThan(1)
   await agent.stop()

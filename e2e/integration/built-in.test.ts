@@ -1,5 +1,5 @@
 import { once } from "node:events"
-import { existsSync, readdirSync, readFileSync, writeFileSync } from "node:fs"
+import { readdirSync, readFileSync, writeFileSync } from "node:fs"
 import { createServer } from "node:http"
 import type { AddressInfo } from "node:net"
 import { join } from "node:path"
@@ -11,11 +11,13 @@ import {
   type MockScript,
 } from "../../host/src/agents/built-in/mock-model.test-support"
 import { startWorld, until } from "../support"
+import { isAlive } from "./defined-agent.test-support"
 
 const SHOP_SERVER = fileURLToPath(
   new URL("../../host/src/tools/mcp/shop-server.test-support.mjs", import.meta.url),
 )
 const shell = (command) => ({ name: "shell", input: { command } })
+const ENDLESS = "touch made; echo begun; sleep 600"
 const allowing = (pattern) => ({ actionType: "shell_command", pattern }) as const
 
 /** A built-in agent, defined and started with the CLI, whose model is the mock endpoint. */
@@ -36,6 +38,7 @@ async function startAgent(script: MockScript, mcpServers = {}) {
     expect(await computer.reins(...args)).toMatchObject({ code: 0 })
   }
   const { id } = await owner.agent("helper")
+  await owner.send({ type: "resume", agentId: id, lastSeq: 0 })
   return {
     owner,
     computer,
@@ -51,6 +54,7 @@ async function startAgent(script: MockScript, mcpServers = {}) {
       await owner.send({ type: "message", agentId: id, text, interrupt })
       await owner.frame("message.ack", ({ message }) => message.text === text && !!message.ackAt)
     },
+    begun: () => owner.frame("step.draft", ({ text }) => text.includes("begun")),
     read: (text) =>
       owner.frame("message.ack", ({ message }) => message.text === text && !!message.readAt),
   }
@@ -72,18 +76,18 @@ test("an instruction beats a rule, and is in the model's next HTTP request", asy
 })
 
 test("Interrupt withdraws a request, and ends a running command", async () => {
-  const { owner, id, folder, requests, tell, rested } = await startAgent([
+  const { owner, id, folder, requests, tell, begun, rested } = await startAgent([
     { calls: [shell("touch unwanted")] },
-    { calls: [shell("touch begun; sleep 600")] },
+    { calls: [shell(ENDLESS)] },
   ])
   await owner.pending(id)
   await tell("Not that", true)
-  await owner.decide((await owner.pending(id, "touch begun; sleep 600")).id, { allow: true })
-  await until(() => existsSync(join(folder, "begun")))
+  await owner.decide((await owner.pending(id, ENDLESS)).id, { allow: true })
+  await begun()
   await tell("Enough", true)
   await rested(3)
 
-  expect(readdirSync(folder)).toEqual(["begun"])
+  expect(readdirSync(folder)).toEqual([])
   expect(textsOf(requests[2], "user")).toEqual(["Tidy up", "Not that", "Enough"])
   expect(textsOf(requests[2], "tool")).toEqual([
     expect.stringMatching(/^Not run/),
@@ -112,11 +116,11 @@ test("three denials pause it, and an instruction wakes it with its memory after 
 })
 
 test("a daemon killed during a command leaves a conversation that the endpoint accepts", async () => {
-  const { owner, computer, id, folder, requests, rested } = await startAgent([
-    { calls: [shell("touch begun; sleep 600")] },
+  const { owner, computer, id, requests, begun, rested } = await startAgent([
+    { calls: [shell(ENDLESS)] },
   ])
   await owner.decide((await owner.pending(id)).id, { allow: true })
-  await until(() => existsSync(join(folder, "begun")))
+  await begun()
   await computer.daemon.kill("SIGKILL")
   await computer.daemon.start()
   await owner.agent("helper", "idle")
@@ -126,12 +130,10 @@ test("a daemon killed during a command leaves a conversation that the endpoint a
 })
 
 test("a failing model leaves a failed step and an idle agent", async () => {
-  const { owner, id, rested } = await startAgent([
-    { error: { status: 404, message: "no such model" } },
-  ])
-  await owner.send({ type: "resume", agentId: id, lastSeq: 0 })
+  const { owner, rested } = await startAgent([{ error: { status: 404, message: "no such model" } }])
   const { step } = await owner.frame("step", ({ step }) => step.failed === true)
   expect(step.text).toMatch(/^HTTP 404 from the model small .*no such model/)
+  expect(step.result).toBe("failed")
   await rested(1)
 })
 
@@ -175,16 +177,8 @@ test("an MCP server's checkout is a purchase, and Stop ends the server", async (
   expect(readFileSync(join(folder, "orders"), "utf8")).toBe("corner\n")
 
   const pid = Number(textsOf(requests[1], "tool")[1])
-  expect(process.kill(pid, 0)).toBe(true)
+  expect(isAlive(pid)).toBe(true)
   await owner.send({ type: "stop", agentId: id })
   await owner.agent("helper", "stopped")
   await expect.poll(() => isAlive(pid), { timeout: 30_000 }).toBe(false)
 })
-
-function isAlive(pid) {
-  try {
-    return process.kill(pid, 0)
-  } catch {
-    return false
-  }
-}

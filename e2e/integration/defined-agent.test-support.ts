@@ -1,19 +1,23 @@
 import { execFileSync, spawnSync } from "node:child_process"
 import { randomUUID } from "node:crypto"
-import { readFileSync } from "node:fs"
 import { join } from "node:path"
 import { expect, onTestFailed } from "vitest"
 import { startWorld, until } from "../support"
 
-/** Runs until the test makes the file `go`. */
-export const WAITS_FOR_GO =
-  "echo $$ > waiting.pid; until [ -e go ]; do sleep 0.05; done; echo sorted $((6 * 7))"
-export const NOHUP_JOB = "nohup sleep 300 > /dev/null 2>&1 & echo $! > job.pid"
+// A sandbox has its own files and process numbers, so these are found by their command lines.
+export const WAIT = "sleep 301"
+export const JOB = "sleep 302"
+/** Runs until the test calls `go`. */
+export const WAITS_FOR_GO = `${WAIT}; echo sorted $((6 * 7))`
+export const BACKGROUND_JOB = `${JOB} > /dev/null 2>&1 &`
 
-export function isAlive(pid: number) {
-  const { stdout } = spawnSync("ps", ["-o", "stat=", "-p", String(pid)], { encoding: "utf8" })
-  return /^\s*[^\sZ]/.test(stdout)
-}
+/** What holds sleep off, and what keeps a sandbox ready for any agent. */
+const DAEMONS_OWN = /inhibit |caffeinate |^cat$|mkfifo|--dev-bind \/ \//
+
+const column = (name: string, pid: number) =>
+  spawnSync("ps", ["-o", `${name}=`, "-p", String(pid)], { encoding: "utf8" }).stdout.trim()
+
+export const isAlive = (pid: number) => /^[^Z]/.test(column("stat", pid))
 
 function descendantsOf(root: number) {
   const table = execFileSync("ps", ["-A", "-o", "pid=,ppid="], { encoding: "utf8" })
@@ -43,6 +47,12 @@ export async function defineAgent(options: string[], env: NodeJS.ProcessEnv = {}
   const message = async (messageId: string) =>
     (await owner.all("messages", id)).find((found) => found.id === messageId)
 
+  const pidOf = (command: string) =>
+    until(
+      () => descendantsOf(computer.daemon.pid).find((pid) => column("args", pid) === command),
+      `${command} to run`,
+    )
+
   return {
     world,
     owner,
@@ -51,7 +61,8 @@ export async function defineAgent(options: string[], env: NodeJS.ProcessEnv = {}
     id,
     added,
     steps,
-    processes: () => descendantsOf(computer.daemon.pid),
+    processes: () =>
+      descendantsOf(computer.daemon.pid).filter((pid) => !DAEMONS_OWN.test(column("args", pid))),
     path: (name: string) => join(folder, name),
     start: (task: string) => owner.call("POST /agents/:id/start", id, { task }),
     status: (status: string) => owner.agent("helper", status),
@@ -89,8 +100,8 @@ export async function defineAgent(options: string[], env: NodeJS.ProcessEnv = {}
       await computer.online()
     },
 
-    /** The process number that a command writes to this file. */
-    pidIn: (name: string) =>
-      until(() => Number(readFileSync(join(folder, name), { encoding: "utf8", flag: "a+" }))),
+    pidOf,
+    // The one signal that bash does not report.
+    go: async () => void process.kill(await pidOf(WAIT), "SIGPIPE"),
   }
 }

@@ -1,7 +1,7 @@
 import { existsSync, readFileSync, writeFileSync } from "node:fs"
 import { expect, test } from "vitest"
 import { until } from "../support"
-import { isAlive, NOHUP_JOB, WAITS_FOR_GO } from "./defined-agent.test-support"
+import { isAlive, BACKGROUND_JOB, JOB, WAIT, WAITS_FOR_GO } from "./defined-agent.test-support"
 import { scriptedAgent } from "./scripted-acp.test-support"
 
 test("an agent's own request is answered only once, by the owner or a rule", async () => {
@@ -42,6 +42,7 @@ test("an agent's own request is answered only once, by the owner or a rule", asy
     "decision denied",
     "tool_call Ran without asking: cat list",
     "output milk",
+    "output Done",
   ])
   expect(steps.filter(({ callId }) => callId === request.id)).toHaveLength(3)
 })
@@ -84,6 +85,7 @@ test("lent tools ask once, wait out the request, and serve this run alone", asyn
     "delete_file",
     "fetch",
     "show_on_display",
+    "ask_owner",
   ])
   const stranger = await fetch(tools.url, {
     method: "POST",
@@ -124,31 +126,35 @@ test("lent tools ask once, wait out the request, and serve this run alone", asyn
   expect(existsSync(agent.path("late"))).toBe(false)
 })
 
-test("Stop ends the agent, its command and a nohup job, and closes the tool server", async () => {
-  const { agent, begin, connectTools } = await scriptedAgent()
-  const turn = await begin()
-  const tools = await connectTools()
-  tools.shell(`${NOHUP_JOB}; ${WAITS_FOR_GO}`).catch(() => {})
-  await agent.answer(true)
-  const pids = [
-    await agent.pidIn("job.pid"),
-    await agent.pidIn("waiting.pid"),
-    ...agent.processes(),
-  ]
-  turn.askToRun("ls").catch(() => {})
-  const request = await agent.pending("ls")
+test.each([false, true])(
+  "Stop ends the agent, its command (unconfined: %s), a background job and the tool server",
+  async (unconfined) => {
+    const { agent, begin, connectTools } = await scriptedAgent()
+    const turn = await begin()
+    const tools = await connectTools()
+    tools
+      .call("shell", { command: `${BACKGROUND_JOB} ${WAITS_FOR_GO}`, unconfined })
+      .catch(() => {})
+    await agent.answer(true)
+    const pids = [await agent.pidOf(JOB), await agent.pidOf(WAIT), ...agent.processes()]
+    turn.askToRun("ls").catch(() => {})
+    const request = await agent.pending("ls")
 
-  await agent.stop()
-  expect(pids.filter(isAlive)).toEqual([])
-  expect((await agent.requests()).find(({ id }) => id === request.id).status).toBe("denied")
-  await expect(fetch(tools.url)).rejects.toThrow()
-})
+    await agent.stop()
+    expect(pids.filter(isAlive)).toEqual([])
+    expect((await agent.requests()).find(({ id }) => id === request.id).status).toBe("denied")
+    await expect(fetch(tools.url)).rejects.toThrow()
+  },
+)
 
-test("a preset's program runs away from the project, and is stopped if it acts unasked", async () => {
+test("a preset's program runs away from the project, may use no tool of its own, and is stopped if it does", async () => {
   const { agent, script, begin } = await scriptedAgent({ preset: true })
   const turn = await begin()
   expect(script.session.cwd).toContain(agent.computer.stateFolder)
   expect(turn.text).toContain(`Your folder is ${agent.folder}`)
+  expect(turn.text).toContain("call ask_owner")
+  await agent.allowAlways("touch *")
+  expect(await turn.askToRun("touch list")).toBe("reject_once")
   await turn.complete("own", "", { kind: "execute", title: "touch list" })
   await agent.status("stopped")
   expect(await agent.step("a tool of its own")).toMatchObject({ failed: true })

@@ -1,7 +1,7 @@
-import { existsSync, writeFileSync } from "node:fs"
+import { existsSync } from "node:fs"
 import { expect, test } from "vitest"
 import { until } from "../support"
-import { isAlive, WAITS_FOR_GO } from "./defined-agent.test-support"
+import { isAlive, WAIT, WAITS_FOR_GO } from "./defined-agent.test-support"
 import { scriptedAgent } from "./scripted-acp.test-support"
 
 test("without steering, the action finishes and the instruction is the next prompt", async () => {
@@ -30,9 +30,9 @@ test("a steered instruction holds the gate until the model has answered it", asy
   const tools = await connectTools()
   const running = tools.shell(WAITS_FOR_GO)
   await agent.answer(true)
-  await agent.pidIn("waiting.pid")
+  await agent.pidOf(WAIT)
   const instruction = await agent.instruct("Don't touch the videos")
-  writeFileSync(agent.path("go"), "")
+  await agent.go()
   expect(await running).toBe("sorted 42")
   expect(script.steered).toEqual([expect.stringContaining("Don't touch the videos")])
 
@@ -65,7 +65,7 @@ test("Interrupt withdraws a request, ends a command, and restarts a deaf agent",
   const turn = await begin()
   const running = (await connectTools()).shell(WAITS_FOR_GO)
   await agent.answer(true)
-  const pid = await agent.pidIn("waiting.pid")
+  const pid = await agent.pidOf(WAIT)
   const asked = turn.askToRun("ls")
   await agent.pending("ls")
 

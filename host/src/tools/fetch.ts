@@ -2,7 +2,8 @@ import { STATUS_CODES, validateHeaderName, validateHeaderValue } from "node:http
 import { methodSchema } from "@reins/protocol"
 import { z } from "zod"
 import type { RunContext } from "../driver/driver"
-import { causeOf, defineTool, done, failed, summarySchema, type ToolCall } from "./define-tool"
+import { causeOf } from "../text/cause"
+import { defineTool, done, failed, summarySchema, type ToolCall } from "./define-tool"
 import { previewOf, readBody, send, type HttpCall } from "./http-request"
 import type { GatedTool, ToolResult } from "./tool"
 

@@ -9,7 +9,8 @@ import {
 import { checkPhoto } from "@reins/protocol/photos"
 import type { RunContext } from "../driver/driver"
 import { pictureOf, THUMBNAIL_EDGE } from "../files/picture"
-import { causeOf, done, failed, RETURNED } from "./define-tool"
+import { causeOf } from "../text/cause"
+import { done, failed, RETURNED } from "./define-tool"
 import type { ToolResult } from "./tool"
 
 /**

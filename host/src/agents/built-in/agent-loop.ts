@@ -1,5 +1,5 @@
 import type { AgentDriver, RunContext, TaskEnd } from "../../driver/driver"
-import { causeOf } from "../../tools/define-tool"
+import { causeOf } from "../../text/cause"
 import type { GatedTool } from "../../tools/tool"
 import { DONE, PAUSED_BY_DENIALS, waitingOn, type Ending } from "../endings"
 import { holdsWrittenCall } from "./answer-text"

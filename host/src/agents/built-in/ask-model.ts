@@ -1,6 +1,7 @@
 import { jsonSchema, streamText, tool, type LanguageModel } from "ai"
 import { z } from "zod"
-import { causeOf, failed } from "../../tools/define-tool"
+import { causeOf } from "../../text/cause"
+import { failed } from "../../tools/define-tool"
 import type { GatedTool } from "../../tools/tool"
 import { toMessages, type Entry, type ModelEntry } from "./conversation"
 import { splitThinking } from "./answer-text"

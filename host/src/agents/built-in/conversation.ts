@@ -1,7 +1,8 @@
 import type { FilePart, ModelMessage, TextPart, ToolCallPart, ToolResultPart } from "ai"
 import { z } from "zod"
 import { jpegPart } from "../../files/picture"
-import { CUT_OFF, failed, notRun } from "../../tools/define-tool"
+import { CUT_OFF } from "../../driver/work"
+import { failed, notRun } from "../../tools/define-tool"
 import type { ToolResult } from "../../tools/tool"
 import { PICTURE_NOT_SHOWN } from "../guidance"
 

@@ -5,7 +5,7 @@ import { client } from "@agentclientprotocol/sdk"
 import { withoutSecrets } from "../../processes/environment"
 import { RunProcesses } from "../../processes/run-processes"
 import { runTag } from "../../processes/tags"
-import { causeOf } from "../../tools/define-tool"
+import { causeOf } from "../../text/cause"
 import { Program, type OutsideDefinition, type ProgramContext } from "./program"
 import { startToolServer } from "./tool-server"
 

@@ -107,6 +107,7 @@ test.each([
   [{ title: "reins_shell", name: "Task", kind: "other", rawInput: {} }, false],
   [{ title: "reins: shell", rawInput: { server: "reins", command: "rm a" } }, false],
   [{ name: "mcp__reins__other" }, false],
+  [{ toolCallId: "mcp_reins_shell__7", kind: "execute", title: "rm a" }, false],
 ])("%j is a call of a lent tool: %s", (call, lent) => {
   expect(new ReportedCalls(["shell"]).isLent({ toolCallId: "1", ...call } as never)).toBe(lent)
 })

@@ -2,7 +2,7 @@ import { setImmediate, setTimeout as sleep } from "node:timers/promises"
 import { isDeepStrictEqual } from "node:util"
 import type { PermissionOption, RequestPermissionResponse } from "@agentclientprotocol/sdk"
 import { randomUUID } from "node:crypto"
-import { causeOf } from "../../tools/define-tool"
+import { causeOf } from "../../text/cause"
 import type { GateAnswer, RunContext } from "../../driver/driver"
 import { actionOf } from "./permission-action"
 import type { ReportedCall } from "./reported-calls"
@@ -24,12 +24,14 @@ export async function gateCall(
   call: ReportedCall,
   options: PermissionOption[],
   signal: AbortSignal,
+  isPreset: boolean,
 ): Promise<GateAnswer> {
   const refuse = (why: string, callId: string = randomUUID()): GateAnswer => {
     const text = `Not run: ${call.title ?? "an action"}. ${why}`
     context.step({ kind: "output", callId, text, failed: true })
     return { outcome: "denied", callId, reason: why, pause: false }
   }
+  if (isPreset) return refuse("It is the agent's own tool, which would run outside the sandbox.")
   if (!options.some(({ kind }) => kind === "allow_once")) {
     return refuse("The agent offered no way to allow it just once.")
   }

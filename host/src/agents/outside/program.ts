@@ -17,7 +17,7 @@ import {
   type PromptRequest,
   type PromptResponse,
 } from "@agentclientprotocol/sdk"
-import { causeOf } from "../../tools/define-tool"
+import { causeOf } from "../../text/cause"
 import type { DefinitionOf } from "../../driver/definition"
 import type { RunContext, SpawnedProcess } from "../../driver/driver"
 import { requireFolder } from "../../files/missing"

@@ -60,16 +60,17 @@ export class ReportedCalls {
 
   /**
    * Whether it calls one of Reins' tools, which pass the gate by themselves. A model can choose the
-   * title of a command, so a title counts only on a call that is no command.
+   * title or the id of a command, so those count only on a call that is no command.
    */
   isLent({ toolCallId, name, title, kind, rawInput }: ReportedCall): boolean {
     const input = tableOf(rawInput)
-    const label = name ?? ((kind ?? "other") === "other" && rawInput ? title : undefined)
+    const isPlain = (kind ?? "other") === "other"
+    const label = name ?? (isPlain && rawInput ? title : undefined)
     return this.lentNames.some(
       (tool) =>
         label === `mcp__${SERVER_NAME}__${tool}` ||
         label === `${SERVER_NAME}_${tool}` ||
-        toolCallId.startsWith(`mcp_${SERVER_NAME}_${tool}__`) ||
+        (isPlain && toolCallId.startsWith(`mcp_${SERVER_NAME}_${tool}__`)) ||
         (title === `${SERVER_NAME}: ${tool}` &&
           input.server === SERVER_NAME &&
           Object.keys(input).every((key) => ["server", "tool", "arguments"].includes(key))),

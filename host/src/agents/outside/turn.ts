@@ -178,7 +178,9 @@ export class Turn {
 
     this.asking++
     const signal = AbortSignal.any([given, this.signal])
-    const answer = this.question ? undefined : await gateCall(this.context, call, options, signal)
+    const answer = this.question
+      ? undefined
+      : await gateCall(this.context, call, options, signal, this.program.preset !== undefined)
     this.asking--
     if (answer?.outcome === "allowed" && !signal.aborted) {
       call.allowedAs = answer.callId

@@ -11,7 +11,7 @@ import { version } from "../../../package.json"
 import type { McpServerDefinition } from "../../driver/definition"
 import type { RunContext } from "../../driver/driver"
 import { absolutePath } from "../../paths/agent-paths"
-import { causeOf } from "../define-tool"
+import { causeOf } from "../../text/cause"
 import { ProcessTransport } from "./process-transport"
 import { withVariables } from "./variables"
 

@@ -7,7 +7,7 @@ import {
 } from "@modelcontextprotocol/sdk/types.js"
 import type { McpServerDefinition } from "../../driver/definition"
 import type { RunContext } from "../../driver/driver"
-import { causeOf } from "../define-tool"
+import { causeOf } from "../../text/cause"
 import { connect, explain, statusOf } from "./connect"
 
 const SILENT_CALL_MS = 10 * 60_000

@@ -4,7 +4,7 @@ import { dirname } from "node:path"
 import JSON5 from "json5"
 import { z } from "zod"
 import { decodeText } from "../../../files/decode-text"
-import { causeOf } from "../../../tools/define-tool"
+import { causeOf } from "../../../text/cause"
 
 export type Table = Record<string, unknown>
 
