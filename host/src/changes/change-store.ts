@@ -12,6 +12,7 @@ import { Lander } from "./lander"
 import type { Layer } from "./layer"
 import { shownName } from "./names"
 import { netChanges } from "./net-changes"
+import { breathe } from "./pace"
 import { deleteEdits, moveEdits, writeEdits, type Move } from "./plain-edits"
 import { readLayers } from "./read-layers"
 import { Records, type LandingRecord } from "./records"
@@ -36,6 +37,7 @@ export interface Overlay {
   /** By the system's own clock, which is the one that stamps files. */
   startedAt: number
   mostBytes: number
+  signal: AbortSignal
   release(): Promise<void>
 }
 
@@ -96,8 +98,8 @@ export class ChangeStore {
   }
 
   /** `dropped` are the pipes and sockets that the command made. Rejects with `TooManyChanges`. */
-  async holdOverlay({ layers, scratch, startedAt, mostBytes, release }: Overlay) {
-    const { edits, dropped } = await readLayers(layers, mostBytes)
+  async holdOverlay({ layers, scratch, startedAt, mostBytes, signal, release }: Overlay) {
+    const { edits, dropped } = await readLayers(layers, mostBytes, signal)
     const inScratch = await readScratch(scratch)
     // A stamp in the future comes from another computer's clock, and says nothing.
     const [from, until] = [(startedAt + 1) * 1000, (Date.now() + 1) * 1000]
@@ -177,6 +179,7 @@ export class ChangeStore {
   private dropKept(goes: (record: LandingRecord) => boolean): Promise<void> {
     return this.inTurn(async () => {
       for (const record of this.records.withFolders()) {
+        await breathe()
         if (record.state !== "landed" || !goes(record)) continue
         await this.lander.removeFolders(record.folders)
         this.records.keepsNothing(record.id)

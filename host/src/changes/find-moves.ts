@@ -23,7 +23,7 @@ const byTime: KeyOf = (_, { type, size, mtime }) => `${type} ${size} ${mtime}`
 const byTimeAndName: KeyOf = (path, entry) => `${byTime(path, entry)} ${basename(path)}`
 
 /** Marks the edits that are moves. Run it after unchanged content has been marked. */
-export async function findMoves(edits: Edit[]): Promise<void> {
+export async function findMoves(edits: Edit[], signal: AbortSignal): Promise<void> {
   const arrivals = new Set(edits.filter(({ rewritten }) => rewritten))
   const hasLeft = ({ before, after, rewritten }: Edit) =>
     (before?.type === "file" || before?.type === "link") &&
@@ -42,12 +42,13 @@ export async function findMoves(edits: Edit[]): Promise<void> {
   for (const keyOf of [byTimeAndName, byTime]) {
     const waiting = await grouped(departures, ({ path, before }) => keyOf(path, before!))
     await inParallel([...arrivals], async (arrival) => {
+      signal.throwIfAborted()
       const likely = waiting.get(keyOf(arrival.path, arrival.after!))?.pop()
       if (!likely || likely === arrival) return
       if (await sameContent(likely.path, arrival.source!, arrival.after!)) pair(likely, arrival)
     })
   }
-  await pairByDigest(departures, arrivals, pair)
+  await pairByDigest(departures, arrivals, pair, signal)
 
   dropBackups(moves)
   for (const [departure, arrival] of moves) {
@@ -60,10 +61,12 @@ async function pairByDigest(
   departures: Set<Edit>,
   arrivals: Set<Edit>,
   pair: (departure: Edit, arrival: Edit) => void,
+  signal: AbortSignal,
 ): Promise<void> {
   const leaving = await grouped(departures, ({ path, before }) => bySize(path, before!))
   const arriving = await grouped(arrivals, ({ path, after }) => bySize(path, after!))
   await inParallel(arriving, async ([size, candidates]) => {
+    signal.throwIfAborted()
     const originals = leaving.get(size) ?? []
     if (originals.every((original) => candidates.length === 1 && original === candidates[0])) return
     const digests = new Map<Edit, string | undefined>()

@@ -24,7 +24,11 @@ export interface LayerEdits {
 }
 
 /** What a command did. `mostBytes` bounds what has to be read, since a sparse file is free to make. */
-export async function readLayers(layers: Layer[], mostBytes: number): Promise<LayerEdits> {
+export async function readLayers(
+  layers: Layer[],
+  mostBytes: number,
+  signal: AbortSignal,
+): Promise<LayerEdits> {
   const reader = new LayerReader(mostBytes)
   for (const layer of layers) await reader.read(layer, entryAt(layer.folder))
   const { edits, dropped } = reader
@@ -32,9 +36,10 @@ export async function readLayers(layers: Layer[], mostBytes: number): Promise<La
   const mayBeSame = ({ source, before, after }: Edit) =>
     source && before?.type === after!.type && before.size === after!.size
   await inParallel(edits.filter(mayBeSame), async (edit) => {
+    signal.throwIfAborted()
     if (await sameContent(edit.path, edit.source!, edit.after!)) keepOriginal(edit, edit.before!)
   })
-  await findMoves(edits)
+  await findMoves(edits, signal)
 
   const changesSomething = ({ before, after, from, rewritten }: Edit) =>
     from ||
