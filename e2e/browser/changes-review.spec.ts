@@ -25,7 +25,7 @@ test("Try it first shows what a script does, and Allow lands that", async ({
   modelAgent,
 }) => {
   const summary = "Sort the letters and remove duplicates"
-  const agent = await modelAgent("Tidy", [runs(TIDY, { summary })], DOWNLOADS)
+  const agent = await modelAgent("Downloads", [runs(TIDY, { summary })], DOWNLOADS)
   await agent.start()
   await openTab(phone, "Inbox")
   await expect(button(phone, "Try it first")).toBeEnabled()
@@ -52,8 +52,8 @@ test("Try it first shows what a script does, and Allow lands that", async ({
   await expectAccessible(phone)
 
   await button(phone, "Allow").click()
-  await expect(part(phone, "toast")).toContainText("Allowed for Tidy")
-  await owner.agent("Tidy", "idle")
+  await expect(part(phone, "toast")).toContainText("Allowed for Downloads")
+  await owner.agent("Downloads", "idle")
   expect(readdirSync(agent.path(".")).sort()).toEqual(["Papers", "list.txt"])
   expect(readdirSync(agent.path("Papers"))).toHaveLength(6)
 })
@@ -64,7 +64,7 @@ test("a first request offers the three choices, and the Rules tab changes them",
   modelAgent,
 }) => {
   const script = [runs("ls -la"), runs(python(`open("a.txt", "w").write("a")`))]
-  const agent = await modelAgent("Tidy", script)
+  const agent = await modelAgent("Downloads", script)
   await agent.start()
   await visit(phone, `requests/${(await owner.pending(agent.id)).id}`)
   await expect(radio(phone, "Ask about everything")).toBeChecked()
@@ -79,13 +79,14 @@ test("a first request offers the three choices, and the Rules tab changes them",
   await expect(part(phone, "first-changes")).toContainText("a.txt")
   await expectAccessible(phone)
   await button(phone, "Deny").click()
-  await expect(part(phone, "toast")).toContainText("Denied for Tidy")
+  await expect(part(phone, "toast")).toContainText("Denied for Downloads")
   expect(existsSync(agent.path("a.txt"))).toBe(false)
 
   await visit(phone, `agents/${agent.id}/rules`)
-  await expect(radio(phone, "Look freely")).toBeChecked()
+  await expect(part(phone, "folder-choice")).toContainText("Look freely")
   await expectAccessible(phone)
   const choose = async (name) => {
+    await part(phone, "folder-choice").click()
     await radio(phone, name).click()
     await button(phone, "Save this choice").click()
     await expect(part(phone, "toast")).toContainText(name)
@@ -106,7 +107,7 @@ test("Always Allow on a one-off script proposes a choice, not its text", async (
   modelAgent,
 }) => {
   const writes = (name) => runs(python(`open("${name}", "w").write("a")`))
-  const agent = await modelAgent("Tidy", [writes("a.txt"), writes("b.txt")])
+  const agent = await modelAgent("Downloads", [writes("a.txt"), writes("b.txt")])
   await agent.start()
   await visit(phone, `requests/${(await owner.pending(agent.id)).id}`)
   await button(phone, "Always Allow").click()
@@ -125,7 +126,7 @@ test("10,000 changes draw a screenful, page on, and show their start offline", a
   modelAgent,
 }) => {
   const many = python(`for n in range(10000): open(f"{n:05}.txt", "w").write(str(n))`)
-  const agent = await modelAgent("Tidy", [runs(many)])
+  const agent = await modelAgent("Downloads", [runs(many)])
   await agent.start()
   await visit(phone, `requests/${(await owner.pending(agent.id)).id}`)
   await button(phone, "Try it first").click()
@@ -155,7 +156,7 @@ test("what reaches further says so beside Allow", async ({
 }) => {
   const folders = [computer.folder("Pictures")]
   const script = [runs("echo hello", { unconfined: true }), runs("ls", { folders })]
-  const agent = await modelAgent("Tidy", script)
+  const agent = await modelAgent("Downloads", script)
   await agent.start()
   await openTab(phone, "Inbox")
   await expect(cards(phone).getByText(/cannot be undone/)).toHaveCSS("color", "rgb(248, 113, 113)")
@@ -167,7 +168,7 @@ test("what reaches further says so beside Allow", async ({
   await expect(phone.getByRole("switch", { name: "Also outside the sandbox" })).toBeChecked()
   await expectAccessible(phone)
   await button(phone, "Save rule and allow").click()
-  await expect(phone.getByRole("dialog")).toContainText("Let Tidy out of the sandbox?")
+  await expect(phone.getByRole("dialog")).toContainText("Let Downloads out of the sandbox?")
   await button(phone, "Allow unconfined").click()
   await expect(cards(phone)).toContainText("Also works in ~/Pictures")
   expect(await owner.all("rules", agent.id)).toMatchObject([{ unconfined: true }])
@@ -179,7 +180,7 @@ test("a trial rule can be written by hand, and a script is offered none", async 
   computer,
   modelAgent,
 }) => {
-  const agent = await modelAgent("Tidy", [])
+  const agent = await modelAgent("Downloads", [])
   await visit(phone, `agents/${agent.id}/rule-editor`)
   await phone.getByRole("checkbox", { name: "Any, judged by its changes" }).click()
   await expect(phone.getByLabel("Folders it may look in")).toHaveValue("~/Downloads")

@@ -1,12 +1,11 @@
-import { mkdirSync, writeFileSync } from "node:fs"
-import { dirname, join } from "node:path"
-import {
-  startMockModel,
-  type MockModel,
-  type MockReply,
-  type MockScript,
+import { join } from "node:path"
+import type {
+  MockModel,
+  MockReply,
+  MockScript,
 } from "../../host/src/agents/built-in/mock-model.test-support"
-import { test as base, expect } from "../support/browser"
+import { button } from "./app.test-support"
+import { test as base } from "./built-in.test-support"
 
 /** A one-pixel red PNG. */
 export const PNG = Buffer.from(
@@ -24,34 +23,24 @@ interface ModelAgent {
   id: string
   model: MockModel
   path: (name: string) => string
-  start: (task?: string) => Promise<unknown>
+  start: () => Promise<unknown>
 }
 
-type AddAgent = (
-  name: string,
-  script: MockScript,
-  files?: Record<string, string | Buffer>,
-) => Promise<ModelAgent>
+type Files = Record<string, string | Buffer>
 
-/** `modelAgent` adds a built-in agent in `~/Downloads`, whose model is the mock endpoint. */
-export const test = base.extend<{ modelAgent: AddAgent }>({
-  modelAgent: async ({ owner, computer }, use) => {
-    const models: MockModel[] = []
-    await use(async (name, script, files = {}) => {
-      const model = await startMockModel(script)
-      models.push(model)
-      const folder = computer.folder("Downloads")
-      const path = (file: string) => join(folder, file)
-      for (const [file, content] of Object.entries(files)) {
-        mkdirSync(dirname(path(file)), { recursive: true })
-        writeFileSync(path(file), content)
+/** `modelAgent` is `builtIn` for a test that starts the agent itself, from the main tabs. */
+export const test = base.extend<{
+  modelAgent: (name: string, script: MockScript, files?: Files) => Promise<ModelAgent>
+}>({
+  modelAgent: async ({ phone, owner, builtIn }, use) =>
+    use(async (name, script, files) => {
+      const { id, folder, model } = await builtIn(name, script, files)
+      await button(phone, "Back").click()
+      return {
+        id,
+        model,
+        path: (file) => join(folder, file),
+        start: () => owner.call("POST /agents/:id/start", id, { task: "Tidy up" }),
       }
-      const options = ["--folder", folder, "--model", "small", "--endpoint", model.url]
-      expect(await computer.reins("agent", "add", name, ...options)).toMatchObject({ code: 0 })
-      const { id } = await owner.agent(name)
-      const start = (task = "Tidy up") => owner.call("POST /agents/:id/start", id, { task })
-      return { id, model, path, start }
-    })
-    for (const model of models) await model.close()
-  },
+    }),
 })

@@ -104,7 +104,7 @@ test("the review shows the real action whatever the agent says of it", async ({
     "ls Downloads",
   ])
   await expect(part(phone, "risk")).toContainText("Deletes")
-  await expect(part(phone, "why")).toContainText("Must be approved each time")
+  await expect(part(phone, "why")).toContainText("Deletes are always asked")
   await expectAccessible(phone)
 
   const elsewhere = await device()

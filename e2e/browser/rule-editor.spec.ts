@@ -48,7 +48,7 @@ test("a dry run flags what the owner denied, and its exception is saved too", as
   for (const target of ["git status", "git status", "git log -5", "uptime"]) {
     await answered(owner, agent, target)
   }
-  await answered(owner, agent, "git push --force", false)
+  await answered(owner, agent, "git push origin", false)
   const { answer } = await reviewOf(phone, owner, agent, "git status -s")
   await button(phone, "Always Allow").click()
   await expect(part(phone, "dry-run")).toContainText("Would have answered 2 of the last 5")
@@ -64,7 +64,7 @@ test("a dry run flags what the owner denied, and its exception is saved too", as
   expect((await answer).code).toBe(0)
 
   expect((await agent.ask("git diff")).code).toBe(0)
-  await reviewOf(phone, owner, agent, "git push --force")
+  await reviewOf(phone, owner, agent, "git push origin")
   await expect(part(phone, "why")).toContainText("The ask rule git push")
   await button(phone, "Always Allow").click()
   await expect(seen(phone, "No rule can be offered")).toBeVisible()
@@ -81,6 +81,7 @@ test("each uncovered part gets a rule, narrowed by folder, method or script", as
     await expectAccessible(phone)
     await button(phone, label).click()
     expect((await answer).code).toBe(0)
+    await expect(phone).toHaveURL(/app\/agents$/)
   }
 
   const move = await reviewOf(phone, owner, agent, "du -sh Camera && mv Camera/a.jpg /mnt/backup/")

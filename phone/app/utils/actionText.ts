@@ -11,9 +11,10 @@ export function shortPath(path: string, { folder, home }: Pick<Scene, "folder" |
 }
 
 /** A command that turns out to delete becomes a `file_delete`, and its target stays the command. */
-export function isCommand({ actionType, preview, changes }: ApprovalRequest): boolean {
-  if (actionType === "shell_command") return true
-  return actionType.startsWith("file_") && preview.kind === "command" && !!changes
+export function isCommand({ actionType, preview }: ApprovalRequest): boolean {
+  return (
+    actionType === "shell_command" || (actionType === "file_delete" && preview.kind === "command")
+  )
 }
 
 /** Changes whenever a trial changes what the request shows. */

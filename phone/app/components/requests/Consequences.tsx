@@ -50,7 +50,13 @@ export function Consequences({ request, review, said = "" }: Props) {
           />
         ))}
       {names !== "" && <FactLine icon={FolderOpen} text={t("requests.folders", { names })} />}
-      {irreversible && !saidFinal && <FactLine icon={Lock} text={visibleLine(irreversible)} />}
+      {irreversible && !saidFinal && (
+        <FactLine
+          icon={Lock}
+          tone={risks.length > 0 ? "plain" : "dim"}
+          text={visibleLine(irreversible)}
+        />
+      )}
       {!irreversible && keepsDeletes(request, review) && (
         <FactLine icon={Undo} tone="dim" text={t("requests.kept", { days })} />
       )}

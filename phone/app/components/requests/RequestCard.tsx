@@ -47,7 +47,7 @@ export function RequestCard({ request, position, named }: Props) {
   const enough = showsEnough(request)
   const summary = summaryOf(request)
   const type = t(`requests.actionType.${actionType}`)
-  const origin = named ? [agent?.name, type, host?.name, agent?.demo && t("agents.demo")] : [type]
+  const origin = [type, host?.name, agent?.demo && t("agents.demo")].filter(Boolean).join(" · ")
   const grave = review.risks.some((risk) => isGrave(risk) && risk.text === headline)
   const tappable = { disabled: obstacle !== null, held: !steady || answering !== undefined }
 
@@ -63,12 +63,14 @@ export function RequestCard({ request, position, named }: Props) {
       testID="request-card"
       attention={!named && !obstacle}
       icon={named ? ACTION_GLYPHS[review.actionType] : Hand}
-      eyebrow={origin.filter(Boolean).join(" · ")}
+      title={named ? agent?.name : undefined}
+      eyebrow={named ? undefined : type}
       aside={<Countdown until={request.expiresAt} />}
     >
       <Text testID="headline" preset="heading" tone={grave ? "danger" : "plain"}>
         {visibleLine(headline)}
       </Text>
+      {named && <Text preset="caption">{origin}</Text>}
       {summary !== "" && (
         <Text preset="caption" numberOfLines={actionType === "purchase" ? undefined : 2}>
           {t("requests.says", { summary })}

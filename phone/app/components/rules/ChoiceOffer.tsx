@@ -48,14 +48,40 @@ function ChoiceForm({ agent, choice, onSaved }: FormProps) {
   )
 }
 
-/** The three choices in full. With `once`, only until the owner has made one or saved a rule. */
+function ChoiceSheet({ open, onClose, ...form }: FormProps & { open: boolean; onClose(): void }) {
+  return (
+    <Sheet open={open} title={t("rules.choice.title", { name: form.agent.name })} onClose={onClose}>
+      <ChoiceForm {...form} onSaved={onClose} />
+    </Sheet>
+  )
+}
+
+/** The three choices in full until one is made. Then the one that holds, unless `once`. */
 export function ChoiceCard({ agent, once }: { agent: Agent; once?: boolean }) {
   const choice = useFolderChoice(agent)
-  if (!(once ? choice.unmade : choice.available)) return null
+  const [open, setOpen] = useState(false)
+  const title = t("rules.choice.title", { name: agent.name })
+  if (!choice.available || (once && !choice.unmade)) return null
   return (
-    <Card testID="folder-choice" title={t("rules.choice.title", { name: agent.name })}>
-      <ChoiceForm agent={agent} choice={choice} />
-    </Card>
+    <>
+      {choice.unmade ? (
+        <Card testID="folder-choice" title={title}>
+          <ChoiceForm agent={agent} choice={choice} />
+        </Card>
+      ) : (
+        <Card
+          testID="folder-choice"
+          icon={SlidersHorizontal}
+          eyebrow={t("rules.choice.group")}
+          aside={t("rules.choice.change")}
+          onPress={() => setOpen(true)}
+        >
+          <Text preset="strong">{t(`rules.choice.${choice.current}`)}</Text>
+          {choice.hasOthers && <Text preset="caption">{t("rules.choice.others")}</Text>}
+        </Card>
+      )}
+      <ChoiceSheet {...{ agent, choice, open }} onClose={() => setOpen(false)} />
+    </>
   )
 }
 
@@ -64,7 +90,6 @@ export function ChoiceLink({ agent, held }: { agent: Agent; held?: boolean }) {
   const choice = useFolderChoice(agent)
   // By agent, since a list may hand this row to another.
   const [openFor, setOpenFor] = useState<string>()
-  const close = () => setOpenFor(undefined)
   return (
     <>
       {choice.unmade && (
@@ -76,13 +101,11 @@ export function ChoiceLink({ agent, held }: { agent: Agent; held?: boolean }) {
           onPress={() => setOpenFor(agent.id)}
         />
       )}
-      <Sheet
+      <ChoiceSheet
+        {...{ agent, choice }}
         open={openFor === agent.id}
-        title={t("rules.choice.title", { name: agent.name })}
-        onClose={close}
-      >
-        <ChoiceForm agent={agent} choice={choice} onSaved={close} />
-      </Sheet>
+        onClose={() => setOpenFor(undefined)}
+      />
     </>
   )
 }

@@ -20,6 +20,7 @@ export const review = {
   whyUnknown: "This agent's rules have not loaded yet.",
   nowCovered: "Your rules now answer this. Its computer will apply them in a moment.",
   noRule: "no rule",
+  eachTime: "always asked",
   free: "needs no rule",
   part: {
     shell_command: "{{text}}",

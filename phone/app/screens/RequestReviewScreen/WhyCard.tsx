@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native"
-import type { Rule } from "@reins/protocol"
+import { APPROVED_EACH_TIME, type Rule } from "@reins/protocol"
 import type { Review, VerdictPart } from "@reins/rules"
 import Ban from "lucide-react-native/icons/ban"
 import Check from "lucide-react-native/icons/check"
@@ -18,10 +18,11 @@ const PARTS_AT_A_TIME = 12
 const GLYPHS = { allow: Check, ask: Hand, deny: Ban }
 
 function Part({ part, rule }: { part: VerdictPart; rule: Rule | undefined }) {
-  const { text, actionType, verdict } = part
+  const { text, actionType, verdict, reason } = part
+  const unruled = reason === APPROVED_EACH_TIME ? "review.eachTime" : "review.noRule"
   const word = rule
     ? t(`review.partRule.${rule.effect}`, { pattern: ruleName(rule) })
-    : t(verdict === "allow" ? "review.free" : "review.noRule")
+    : t(verdict === "allow" ? "review.free" : unruled)
   return (
     <FactLine
       icon={GLYPHS[verdict]}
@@ -49,10 +50,13 @@ export function WhyCard({ agentId, review }: { agentId: string; review: Review }
   const ordered = parts.some(({ ruleIds }) => ruleIds.length > 0)
     ? [...parts].sort((a, b) => Number(a.verdict === "allow") - Number(b.verdict === "allow"))
     : []
+  // Beside the parts, a reason that only says which of them lack a rule adds nothing.
+  const reasons =
+    ordered.length > 0 ? why.filter((text) => parts.some(({ reason }) => reason === text)) : why
   const hidden = Math.min(ordered.length - limit, limit)
   return (
     <Card testID="why" eyebrow={t("review.why")}>
-      {why.slice(0, PARTS_AT_A_TIME).map((reason) => (
+      {reasons.map((reason) => (
         <Text key={reason}>{visibleLine(reason)}</Text>
       ))}
       {ordered.slice(0, limit).map((part, place) => {

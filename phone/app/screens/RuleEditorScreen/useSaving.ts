@@ -1,8 +1,8 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native"
+import { useNavigation } from "@react-navigation/native"
 import type { Rule, RuleDraft } from "@reins/protocol"
 import { withScriptPins } from "@reins/rules"
 import { useEffect, useState } from "react"
-import { askToConfirm, showProblem, showToast } from "@/components"
+import { showProblem, showToast, useKeepEdits } from "@/components"
 import { sendAnswer } from "@/components/requests/sendAnswer"
 import { canTryAgain, tryAgain } from "@/components/requests/tryAgain"
 import { confirmBreadth } from "@/components/rules/ruleCommands"
@@ -58,14 +58,7 @@ export function useSaving(subject: Subject, changed: boolean) {
   const navigation = useNavigation<ScreenPropsOf<"RuleEditor">["navigation"]>()
   const [stage, setStage] = useState<"editing" | "saving" | "saved">("editing")
 
-  usePreventRemove(changed && stage !== "saved", async ({ data }) => {
-    const discard = await askToConfirm({
-      title: t("rules.editor.discardTitle"),
-      message: t("rules.editor.discardHelp"),
-      action: t("rules.editor.discard"),
-    })
-    if (discard) navigation.dispatch(data.action)
-  })
+  useKeepEdits(changed && stage !== "saved")
 
   useEffect(() => {
     if (stage !== "saved" || !navigation.isFocused()) return
