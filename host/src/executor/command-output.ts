@@ -3,6 +3,9 @@ import type { RunContext } from "../driver/driver"
 import { CUT_OFF, type WorkResult } from "../driver/work"
 import { BoundedText } from "../text/bounded-text"
 
+/** Told only that there was none, a small model runs the command again. */
+export const NO_OUTPUT = "[Succeeded, with no output]"
+
 const SILENCE_MS = 10 * 60_000
 
 export interface CommandEnd {
@@ -51,7 +54,10 @@ export class CommandOutput {
     const status = signalCode ? `Ended by ${signalCode}` : exitCode && `Exit status ${exitCode}`
     const remarks = [...notes, status].flatMap((remark) => (remark ? `[${remark}]` : []))
     const text = [this.whole.toString().trimEnd(), ...remarks].filter(Boolean).join("\n")
-    return { outcome: exitCode === 0 ? "done" : "failed", text: text || "[No output]" }
+    return {
+      outcome: exitCode === 0 ? "done" : "failed",
+      text: text || (exitCode === 0 ? NO_OUTPUT : "[Ended]"),
+    }
   }
 
   cutOff(aftermath = ""): WorkResult {

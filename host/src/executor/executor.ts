@@ -5,7 +5,7 @@ import { CUT_OFF, type Work } from "../driver/work"
 import { requireFolder } from "../files/missing"
 import type { Sandbox } from "../sandbox/types"
 import { causeOf } from "../text/cause"
-import { CommandOutput } from "./command-output"
+import { CommandOutput, NO_OUTPUT } from "./command-output"
 import { runConfined } from "./run-confined"
 import { runUnconfined } from "./run-unconfined"
 import type { Execution, Grant, Job } from "./types"
@@ -66,7 +66,7 @@ export class Executor {
     const holding =
       plain.kind === "move" ? changes.holdMoves(plain.pairs) : changes.holdDeletes(plain.paths)
     const held = await holding.catch(() => null)
-    return held && { result: { outcome: "done", text: "[No output]" }, held }
+    return held && { result: { outcome: "done", text: NO_OUTPUT }, held }
   }
 
   private async runCommand(job: Job): Promise<Execution> {

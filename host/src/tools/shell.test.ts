@@ -49,7 +49,9 @@ test("start-up files, exported functions and CDPATH change nothing", async () =>
 })
 
 test("a command that reads its input gets none", async () => {
-  expect((await new StandInRun().use("shell", { command: "cat" })).text).toBe("[No output]")
+  expect((await new StandInRun().use("shell", { command: "cat" })).text).toBe(
+    "[Succeeded, with no output]",
+  )
 })
 
 test("a flood of output keeps its start and end", async () => {

@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto"
 import { isoTime, LIMITS, type ChangeScope, type UndoReport } from "@reins/protocol"
-import { describeChanges } from "@reins/rules"
 import type { UndoPlan } from "../changes/types"
 import type { Services } from "../runs/services"
 import type { Supervisor } from "../runs/supervisor"
@@ -63,10 +62,11 @@ export class Undo {
     const { journal, roster, clock } = this.services
     const { changes, leftCount } = report
     const call = { agentId, callId, runId: roster.known(agentId).runId!, at: isoTime(clock.now()) }
-    const left = leftCount > 0 ? `. Left alone: ${leftCount}` : ""
+    const left = leftCount > 0 ? `, but for ${leftCount} left alone` : ""
+    const text = `Put back what the ${undid.runId ? "run" : "call"} changed${left}`
     const steps: UnsavedStep[] = [
       { ...call, kind: "tool_call", text: "Undo" },
-      { ...call, kind: "output", text: `${describeChanges(changes)}${left}`, changes, undid },
+      { ...call, kind: "output", text, changes, undid },
     ]
     journal.later(() => steps.forEach((step) => journal.recordStep(step)))
   }
