@@ -54,7 +54,7 @@ test("a newcomer gets from `reins start` and `reins setup` to a scheduled agent"
 
     // Its first command needed no question, so the rule was there before the task.
     await expect(part(page, "ending")).toContainText("Done")
-    await expect(part(page, "call")).toContainText(/ls -a.*Allowed by rule/)
+    await expect(part(page, "call")).toContainText(/^ls -a.*Allowed by rule/s)
     expect(textsOf(model.requests[1], "system").join()).toContain("from the last two days")
     await openOption(page, "Schedules")
     await expect(part(page, "schedule")).toContainText(/Every Sun at 18:00.*Next start Sun/)
@@ -104,12 +104,12 @@ test("a lost answer at each stage, and a reload, lose nothing and double nothing
     })
     await button(phone, "Create and start").click()
     await button(phone, "Finish setting up").click()
-    await expect(seen(phone, "Its rules are not saved yet")).toBeVisible()
+    await expect(seen(phone, "finish saving its rules")).toBeVisible()
     await inspect(phone, "new-agent-half-made")
     await phone.reload()
     await expect(field(phone, "Task")).toHaveValue("Make the list")
     await button(phone, "Finish setting up").click()
-    await expect(seen(phone, "Its schedule is not saved yet")).toBeVisible()
+    await expect(seen(phone, "finish saving its schedule")).toBeVisible()
     expect(model.requests).toEqual([])
     await button(phone, "Finish setting up").click()
 

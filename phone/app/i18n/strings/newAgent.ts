@@ -18,7 +18,7 @@ export const newAgent = {
   model: "Model",
   chooseModel: "Choose a model",
   task: "Task",
-  standingHint: "Optional. It reads these before every task.",
+  standingHint: "Optional. It reads these each time it starts.",
   asks: "What it asks about",
   asksAll: "{{host}} has no sandbox, so it asks about everything until you save rules.",
   scheduled: "On a schedule",
@@ -29,10 +29,10 @@ export const newAgent = {
   leave: "Leave it as it is",
   halfMade: "It is on its computer. Finishing does only what is left, and nothing twice.",
   failed: {
-    agent: "Couldn't create it: {{cause}}",
-    rules: "Its rules are not saved yet, so it has not started: {{cause}}",
-    schedule: "Its schedule is not saved yet: {{cause}}",
-    start: "It has not started: {{cause}}",
+    agent: "{{cause}}",
+    rules: "Couldn't finish saving its rules, so it has not started: {{cause}}",
+    schedule: "Couldn't finish saving its schedule: {{cause}}",
+    start: "Couldn't finish starting it: {{cause}}",
   },
   invalid: "Something above is missing or wrong. It is marked in red.",
   replace: {

@@ -50,6 +50,7 @@ function glyphOf({ call, decision, allowed, outputs, ending }: Parts) {
 }
 
 function kindOf({ call, ending }: Parts): string {
+  if (ending?.undid) return t(`undo.undid.${ending.undid.runId ? "run" : "call"}`)
   const { actionType, questionId } = call ?? {}
   return [
     questionId ? t("transcript.question") : t(`transcript.kind.${call ? "tool_call" : "output"}`),
@@ -98,7 +99,7 @@ export function CallCard({ steps, live, note }: Props) {
   const { call, decision, allowed, outputs, ending } = parts
   const running = online && working && !ending && (allowed || !!live)
   const glyph = running ? Loader : glyphOf(parts)
-  const { actionType, text = t(ending?.undid ? "common.undo" : "transcript.call") } = call ?? {}
+  const { actionType, text = t("transcript.call") } = call ?? {}
   const ofFile = actionType === "file_write" || actionType === "file_delete"
   const changes = outputs.findLast((output) => output.changes?.total)?.changes
   return (

@@ -52,11 +52,12 @@ export function useStepSearch(id: string, typed: string, kind: StepKind | undefi
       ...step,
       text: shownText(step, deviceId),
     })
-    const steps = online
-      ? (items ?? []).map(shown)
-      : (held ?? []).map(shown).filter(matches).reverse()
+    // The relay reads any device's decision as "by you".
+    const steps = (online ? (items ?? []) : [...(held ?? [])].reverse())
+      .map(shown)
+      .filter((hit) => (online && hit.kind !== "decision") || matches(hit))
     // An older message waits for the page that it belongs on, so that rows never move.
-    const since = online && !complete ? Date.parse(steps.at(-1)?.at ?? "") : 0
+    const since = online && !complete ? Date.parse(items?.at(-1)?.at ?? "") : 0
     const messages = unread
       .map((message): SearchHit => {
         const { id, sentAt: at, text } = message
@@ -66,5 +67,16 @@ export function useStepSearch(id: string, typed: string, kind: StepKind | undefi
     return [...steps, ...messages].sort((a, b) => Date.parse(b.at) - Date.parse(a.at))
   }, [online, items, held, unread, complete, words, kind, name, deviceId])
 
-  return { hits, words, problem: online ? problem : undefined, reload, loadMore }
+  const mayFindMore = online && !complete && hits?.length === 0
+  useEffect(() => {
+    if (mayFindMore) loadMore()
+  })
+
+  return {
+    hits: mayFindMore ? undefined : hits,
+    words,
+    problem: online ? problem : undefined,
+    reload,
+    loadMore,
+  }
 }

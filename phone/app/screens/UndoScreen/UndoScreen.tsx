@@ -15,7 +15,6 @@ import { useAgent } from "@/models"
 import type { ScreenPropsOf } from "@/routes"
 import { haptic } from "@/services/haptics"
 import { layout } from "@/theme"
-import { countsText } from "@/utils/changeText"
 import { LeftAlone } from "./LeftAlone"
 
 function Plan({ agent, report }: { agent: Agent; report: UndoReport }) {
@@ -43,9 +42,7 @@ function Result({ report: { changes, leftCount, irreversible } }: { report: Undo
   const title = changes.total === 0 ? "doneNothing" : whole ? "done" : "partly"
   return (
     <View role="status">
-      <Card attention icon={Check} title={t(`undo.${title}`)}>
-        {changes.total > 0 && <Text tone="dim">{countsText(changes)}</Text>}
-      </Card>
+      <Card attention icon={Check} title={t(`undo.${title}`)} />
     </View>
   )
 }
