@@ -1,4 +1,7 @@
 import { execFileSync } from "node:child_process"
+import { watch } from "node:fs"
+import { join } from "node:path"
+import { TOOLS } from "./agents"
 
 const HOUR = 3_600_000
 
@@ -23,6 +26,25 @@ async function broken(link, breakIt, during) {
   link.restore()
 }
 
+async function asleep(part, during) {
+  process.kill(part.pid, "SIGSTOP")
+  await during()
+  process.kill(part.pid, "SIGCONT")
+}
+
+/** Returns as the first file of a built-in agent's change appears, or after 3 s without one. */
+async function nextLanding(computer) {
+  const folders = ["lists", "tidy"].flatMap((agent) =>
+    Array.from({ length: TOOLS }, (_, tool) => join(computer.home, agent, `tool${tool}`)),
+  )
+  const watchers = []
+  await new Promise((resolve) => {
+    setTimeout(resolve, 3000)
+    for (const folder of folders) watchers.push(watch(folder, resolve))
+  })
+  for (const watcher of watchers) watcher.close()
+}
+
 /** Each does its harm, waits `a while` with the traffic flowing, and undoes it. */
 export function faultsOf({ world, computer, phoneLinks, dice }) {
   const aWhile = () => dice.pause(400)
@@ -31,6 +53,13 @@ export function faultsOf({ world, computer, phoneLinks, dice }) {
   return {
     "kill -9 the relay": () => killed(world.relay, aWhile),
     "kill -9 the host": () => killed(computer.daemon, aWhile),
+    "kill -9 the host as changes land": () =>
+      nextLanding(computer).then(() => killed(computer.daemon, aWhile)),
+    "put the host to sleep": async () => {
+      const slept = dice.pick([0, 20_000, HOUR])
+      await asleep(computer.daemon, () => world.relay.skip(slept).then(aWhile))
+      await computer.daemon.skip(slept)
+    },
     "cut a link": () => broken(anyLink(), (link) => link.cut(), aWhile),
     "stall a link": () => broken(anyLink(), (link) => link.stall(), aWhile),
     "half-close a link": () => broken(anyLink(), (link) => link.halfClose(direction()), aWhile),
@@ -46,6 +75,8 @@ export function faultsOf({ world, computer, phoneLinks, dice }) {
     ...(process.platform === "linux" && {
       "fill the relay's disk": () => withoutDisk(world.relay, aWhile),
       "fill the host's disk": () => withoutDisk(computer.daemon, aWhile),
+      "fill the host's disk as changes land": () =>
+        nextLanding(computer).then(() => withoutDisk(computer.daemon, aWhile)),
     }),
   }
 }

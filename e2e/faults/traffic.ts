@@ -1,38 +1,45 @@
 import { Owner } from "../support/owner"
+import { BuiltInAgent, ScriptAgent, TOOLS } from "./agents"
+import { now } from "./record"
 
 const unanswered = () => undefined
 
-/** Agents and two phones at work, with a record of all that was acknowledged to them. */
+/** Two scripts, two built-in agents, and two phones that answer, instruct and change rules. */
 export class Traffic {
   readonly phones: Owner[]
-  /** By request id, the answers that the relay accepted. */
-  readonly decisions = new Map<string, boolean[]>()
+  readonly agents
   readonly savedRules = new Map<string, string>()
   /** By rule id: true once a delete was acknowledged, false while its fate is unknown. */
   readonly deletedRules = new Map<string, boolean>()
-  readonly agents: { id: string; name: string; folder: string }[] = []
+  running = true
   private readonly loops: Promise<unknown>[] = []
-  private running = true
+  private readonly framesSeen = [0, 0]
   private serial = 0
 
-  constructor(private readonly scene) {
-    const { owner, phoneLinks } = scene
+  constructor(
+    readonly owner: Owner,
+    readonly computer,
+    phoneLinks,
+    readonly dice,
+  ) {
     this.phones = phoneLinks.map((link) => new Owner(link.url, owner.email, owner.token))
+    this.agents = [
+      ...["photos", "bills"].map((name) => new ScriptAgent(this, name)),
+      ...["lists", "tidy"].map((name) => new BuiltInAgent(this, name)),
+    ]
   }
 
-  async begin(names: string[]) {
-    for (const name of names) {
-      const puppet = await this.scene.computer.puppet(name)
-      this.agents.push({ id: puppet.id, name, folder: puppet.folder })
-      this.loops.push(this.work(name, puppet))
-    }
+  async begin() {
+    for (const agent of this.agents) await agent.start()
+    this.loops.push(...this.agents.map((agent) => agent.work()))
     this.repeat(60, () => this.answerFromBothPhones())
-    this.repeat(900, () => this.changeARule())
+    for (const agent of this.agents) this.repeat(2000, () => this.changeARule(agent))
     this.repeat(700, () => this.instruct())
     this.repeat(500, () => this.followTranscripts())
+    this.repeat(20, async () => this.noteDeliveries())
   }
 
-  /** Ends the scripts and the phones' loops. */
+  /** Stops the agents, and ends the phones' loops. */
   async end() {
     this.running = false
     await Promise.all(this.loops)
@@ -40,74 +47,81 @@ export class Traffic {
 
   private repeat(pauseMs: number, act: () => Promise<unknown>) {
     const loop = async () => {
-      while (this.running) await Promise.all([act(), this.scene.dice.pause(pauseMs)])
+      while (this.running) await Promise.all([act(), this.dice.pause(pauseMs)])
     }
     this.loops.push(loop())
   }
 
-  /** The script acts, by adding a line to ran.log, only when `reins ask` exits 0. */
-  private async work(name, puppet) {
-    const { computer, dice } = this.scene
-    const { id } = puppet
-    while (this.running) {
-      const target = `tool${dice.below(6)} ${name}-${++this.serial}`
-      await puppet.say(`line ${name}-${this.serial}`)
-      const ask = `reins ask --type shell_command --target '${target}' >> read.log`
-      const asked = puppet.shell(`${ask} && echo '${target}' >> ran.log`)
-      let result
-      while (this.running && !(result = await Promise.race([asked, dice.pause(200)])));
-      while (this.running && result.code === null) {
-        await dice.pause(200)
-        puppet = await computer.puppet(name, id).catch(() => puppet)
-        if (puppet.run.child.exitCode === null) break
-      }
-    }
-    await puppet.exit()
-  }
-
   private async answerFromBothPhones() {
-    const { dice } = this.scene
-    const { id } = dice.pick(this.agents)
-    const query = { status: "pending" } as const
+    const { dice } = this
+    const agent = dice.pick(this.agents)
     const page = await dice
       .pick(this.phones)
-      .call("GET /agents/:id/requests", id, query)
+      .call("GET /agents/:id/requests", agent.id, { status: "pending" })
       .catch(unanswered)
-    for (const request of page?.items ?? []) {
+    for (const { id, target } of page?.items ?? []) {
       const answer = async (phone) => {
-        const allow = dice.below(4) > 0
-        if (!(await phone.decide(request.id, { allow }).catch(unanswered))) return
-        this.decisions.set(request.id, [...(this.decisions.get(request.id) ?? []), allow])
+        const allow = dice.below(3) > 0
+        const note = allow || dice.below(2) ? undefined : this.say(agent, "note")
+        const sent = { requestId: id, target, allow, won: false }
+        agent.answers.push(sent)
+        sent.won = Boolean(await phone.decide(id, { allow, note: note?.text }).catch(unanswered))
+        if (note && sent.won) note.acceptedAt = now()
       }
       await Promise.all(this.phones.map(answer))
     }
   }
 
-  private async changeARule() {
-    const { dice } = this.scene
+  /** The last tool never gets a rule. */
+  private async changeARule(agent) {
+    const { dice } = this
     const phone = dice.pick(this.phones)
-    const kept = [...this.savedRules.keys()].filter((id) => !this.deletedRules.has(id))
-    if (kept.length > 6) {
-      const id = dice.pick(kept)
-      this.deletedRules.set(
-        id,
-        Boolean(await phone.call("DELETE /rules/:id", id).catch(unanswered)),
-      )
-      return
+    const tool = dice.below(TOOLS - 1)
+    const draft = agent.ruleFor(tool)
+    const ruleOf = async () =>
+      (await phone.all("rules", agent.id)).find(({ pattern }) => pattern === draft.pattern) ?? null
+    const rule = await ruleOf().catch(unanswered)
+    if (rule === null) {
+      agent.covers.push({ tool, from: now(), until: Infinity })
+      const saved = await phone.call("POST /agents/:id/rules", agent.id, draft).catch(unanswered)
+      if (saved) this.savedRules.set(saved.id, saved.pattern)
+    } else if (rule) {
+      const deleted = await phone.call("DELETE /rules/:id", rule.id).catch(unanswered)
+      this.deletedRules.set(rule.id, Boolean(deleted))
+      if (!deleted) return
+      while (!(await phone.rulesOnHost(agent.id).catch(unanswered))) await dice.pause(200)
+      if ((await ruleOf().catch(unanswered)) !== null) return
+      for (const cover of agent.covers) {
+        if (cover.tool === tool) cover.until = Math.min(cover.until, now())
+      }
     }
-    const draft = { actionType: "shell_command", pattern: `tool${dice.below(5)} *` } as const
-    const agent = dice.pick(this.agents)
-    const rule = await phone.call("POST /agents/:id/rules", agent.id, draft).catch(unanswered)
-    if (rule) this.savedRules.set(rule.id, rule.pattern)
+  }
+
+  private say(agent, kind: "instruction" | "note") {
+    const word = { text: `${kind}-${++this.serial}`, isNote: kind === "note", sentAt: now() }
+    agent.words.set(word.text, word)
+    return agent.words.get(word.text)
   }
 
   /** Sent from both phones with one id, like a Retry of something that did arrive. */
   private async instruct() {
-    const id = `instruction-${++this.serial}`
-    const agentId = this.scene.dice.pick(this.agents).id
+    const agent = this.dice.pick(this.agents)
+    const { text } = this.say(agent, "instruction")
     for (const phone of this.phones.filter(({ connected }) => connected)) {
-      await phone.send({ type: "message", id, agentId, text: id })
+      await phone.send({ type: "message", id: text, agentId: agent.id, text })
     }
+  }
+
+  private noteDeliveries() {
+    this.phones.forEach(({ frames }, at) => {
+      for (const frame of frames.slice(this.framesSeen[at])) {
+        if (frame.type !== "message.ack" || frame.message.state !== "delivered") continue
+        const { agentId, text } = frame.message
+        const word = this.agents.find(({ id }) => id === agentId).words.get(text)
+        if (word) word.acceptedAt ??= now()
+      }
+      this.framesSeen[at] = frames.length
+    })
   }
 
   private async followTranscripts() {

@@ -2,6 +2,7 @@ import { existsSync, renameSync, rmSync } from "node:fs"
 import { join } from "node:path"
 import { bundle } from "../../scripts/lib/bundle.js"
 import { fingerprint, root } from "../../scripts/lib/steps.js"
+import { breaking } from "../faults/breaks"
 
 const SOURCES = [
   "protocol/src",
@@ -15,8 +16,9 @@ const SOURCES = [
 export const webFolder = join(root, "dist/web")
 
 async function build() {
+  const broken = process.env.BREAK
   const inputs = [...SOURCES, "package-lock.json", "scripts/lib/bundle.js"]
-  const folder = join(root, ".cache/e2e", fingerprint(inputs).slice(0, 16))
+  const folder = join(root, ".cache/e2e", fingerprint(inputs).slice(0, 16) + (broken ?? ""))
   if (!existsSync(folder)) {
     const draft = `${folder}.${process.pid}`
     const entries = {
@@ -24,7 +26,7 @@ async function build() {
       serve: "e2e/support/programs/serve.ts",
       puppet: "e2e/support/programs/puppet.ts",
     }
-    await bundle(entries, draft)
+    await bundle(entries, draft, broken ? [breaking(broken)] : [])
     try {
       renameSync(draft, folder)
     } catch {

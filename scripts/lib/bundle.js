@@ -2,11 +2,12 @@ import { build } from "esbuild"
 import { root } from "./steps.js"
 
 /** Split into chunks, so that a command loads only the code it uses. */
-export function bundle(entryPoints, outdir) {
+export function bundle(entryPoints, outdir, plugins = []) {
   return build({
     absWorkingDir: root,
     entryPoints,
     outdir,
+    plugins,
     bundle: true,
     splitting: true,
     metafile: true,
