@@ -1,4 +1,3 @@
-import { isIPv6 } from "node:net"
 import { ensurePrivateFolder } from "@reins/disk"
 import { systemClock, type Clock } from "@reins/protocol"
 import { Alarm } from "./core/alarm"
@@ -94,7 +93,7 @@ export async function startRelay(options: RelayOptions): Promise<RunningRelay> {
     const renewal = certificates && (await keepCertificateFresh(relay, listener, certificates))
 
     const local =
-      host === "0.0.0.0" || host === "::" ? "127.0.0.1" : isIPv6(host) ? `[${host}]` : host
+      host === "0.0.0.0" || host === "::" ? "127.0.0.1" : host.includes(":") ? `[${host}]` : host
     const localUrl = `http://${local}:${listener.port}`
     const ownUrl = certificates ? `https://${certificates.host}:${listener.port}` : localUrl
     let closing: Promise<void> | undefined

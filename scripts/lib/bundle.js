@@ -1,6 +1,21 @@
 import { build } from "esbuild"
 import { root } from "./steps.js"
 
+/** Fastify asks for these only to compile JSON schemas, to log and to inject, which the relay never does. */
+const UNUSED_BY_FASTIFY = [
+  "@fastify/ajv-compiler",
+  "@fastify/fast-json-stringify-compiler",
+  "pino",
+  "light-my-request",
+]
+
+/** Every start would read zod's messages in fifty languages. It imports English by itself. */
+const withoutZodLocales = {
+  name: "without-zod-locales",
+  setup: (build) =>
+    build.onLoad({ filter: /zod\/v4\/locales\/index\.js$/ }, () => ({ contents: "export {}" })),
+}
+
 /** Split into chunks, so that a command loads only the code it uses. */
 export function bundle(entryPoints, outdir, plugins = []) {
   return build({
@@ -18,7 +33,15 @@ export function bundle(entryPoints, outdir, plugins = []) {
     target: "node20",
     minifyWhitespace: true,
     minifySyntax: true,
-    external: ["better-sqlite3", "sharp", "pg-native", "bufferutil", "utf-8-validate"],
+    external: [
+      "better-sqlite3",
+      "sharp",
+      "pg-native",
+      "bufferutil",
+      "utf-8-validate",
+      ...UNUSED_BY_FASTIFY,
+    ],
+    plugins: [withoutZodLocales],
     // Bundled CommonJS packages call require for Node's own modules.
     banner: {
       js: `import { createRequire as __createRequire } from "node:module"; const require = __createRequire(import.meta.url);`,

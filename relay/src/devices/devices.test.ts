@@ -59,7 +59,8 @@ describe.each(STORES)("devices on %s", (store) => {
     const partner = await joinWith(site, await newCode(owner))
     site.clock.skip(60 * MINUTE)
     const now = isoTime(site.clock.now())
-    const usedSince = async () => (await listOf(owner)).find(({ current }) => !current).lastUsedAt >= now
+    const usedSince = async () =>
+      (await listOf(owner)).find(({ current }) => !current).lastUsedAt >= now
     expect(await usedSince()).toBe(false)
     await partner.connect()
     await expect.poll(usedSince, { timeout: 30_000 }).toBe(true)

@@ -122,6 +122,7 @@ export function addApi(app: FastifyInstance, relay: Relay): void {
     for (const [name, handle] of Object.entries<(call: Call) => Promise<unknown>>(routes)) {
       app.route({
         ...optionsFor(name),
+        exposeHeadRoute: false,
         // Before the body is read, so that a stranger cannot make the relay hold one.
         async onRequest(request, reply) {
           // The app's pages and the API share some paths.

@@ -20,6 +20,10 @@ function refusalOf(error: FastifyError | Refusal, bodyLimit?: number): Refusal {
   return statusCode < 500 ? new Refusal("bad_input", error.message) : asRefusal("A request", error)
 }
 
+function noSchemas(): never {
+  throw new Error("Input is checked with zod, not with a JSON schema")
+}
+
 const refuse = (reply: FastifyReply, { code, message }: Refusal) =>
   reply.status(ERROR_STATUS[code]).send({ code, message })
 
@@ -29,6 +33,10 @@ export async function createApp(relay: Relay): Promise<FastifyInstance> {
   const app = Fastify({
     trustProxy: typeof proxies === "number" ? (_, hop) => hop < proxies : proxies,
     requestTimeout: 120_000,
+    // No route has a JSON schema. Without these, Fastify loads compilers for them all the same.
+    schemaController: {
+      compilersFactory: { buildValidator: noSchemas, buildSerializer: noSchemas },
+    },
     routerOptions: { maxParamLength: 400 },
     frameworkErrors: (error, _, reply) => void refuse(reply, refusalOf(error)),
   })

@@ -34,7 +34,8 @@ async function setUp(store, env = {}) {
   }
   const ask = (email, from) => post("/auth/code", { email }, from)
   const verify = (email, code, from) => post("/auth/verify", { email, code }, from)
-  const codeFor = (email) => /code is (\d{6})/.exec(mails.findLast(({ to }) => to === email)?.body)?.[1]
+  const codeFor = (email) =>
+    /code is (\d{6})/.exec(mails.findLast(({ to }) => to === email)?.body)?.[1]
   async function signIn(email, from) {
     await ask(email, from)
     return verify(email, codeFor(email) ?? "000000", from)
@@ -44,7 +45,9 @@ async function setUp(store, env = {}) {
 
 describe.each(STORES)("a relay that sends mail, on %s", (store) => {
   it("takes its first account, and then only addresses that its keeper lists", async () => {
-    const { site, mails, signIn } = await setUp(store, { REINS_SIGN_UP: "Aunt@example.com, b@c.de" })
+    const { site, mails, signIn } = await setUp(store, {
+      REINS_SIGN_UP: "Aunt@example.com, b@c.de",
+    })
     expect((await signIn(OWNER)).status).toBe(200)
     expect((await signIn(PARTNER)).code).toBe("wrong_code")
     expect(mails.map(({ to }) => to)).toEqual([OWNER])
@@ -57,7 +60,10 @@ describe.each(STORES)("a relay that sends mail, on %s", (store) => {
     expect((await signIn(PARTNER)).status).toBe(200)
     expect(await keeper.uninvite(PARTNER)).toBe(true)
     expect((await signIn(PARTNER)).status).toBe(200)
-    expect(await keeper.addresses()).toEqual({ accounts: ["aunt@example.com", OWNER, PARTNER], invited: [] })
+    expect(await keeper.addresses()).toEqual({
+      accounts: ["aunt@example.com", OWNER, PARTNER],
+      invited: [],
+    })
   })
 
   it("gives the first place to one of two who race for it, and stays closed after a deletion", async () => {

@@ -1,4 +1,5 @@
 import { countSchema, fromHostSchema, Refusal, type FromHost } from "@reins/protocol"
+import { z } from "zod"
 import { recordReport, retireAgent } from "../agents/reports"
 import { confirmStop } from "../agents/stop"
 import type { Transaction } from "../core/transaction"
@@ -13,16 +14,20 @@ import { confirmRules } from "../rules/syncing"
 import { StepBatch } from "../steps/batch"
 import { errorFrame, fieldOf, idIn } from "./session"
 
+/** Every step passes through it. It is made at the first burst, which keeps the start quick. */
+let compiledSchema: typeof fromHostSchema | undefined
+
 /**
  * Applies what a host sent, in one transaction. A refused event is acknowledged like the rest, so
  * each handler refuses before it writes.
  */
 export async function applyBurst(tx: Transaction, hostId: string, burst: unknown[]): Promise<void> {
+  const schema = (compiledSchema ??= z.compile(fromHostSchema))
   const steps = new StepBatch(tx)
   let through: number | undefined
   for (const frame of burst) {
     try {
-      const event = parse(fromHostSchema, frame)
+      const event = parse(schema, frame)
       if ("n" in event) through = event.n
       await apply(tx, hostId, event, steps)
     } catch (error) {

@@ -8,10 +8,10 @@ import {
   type DeviceRef,
   type Notice,
 } from "@reins/protocol"
-import { headlineOf, review, RuleIndex } from "@reins/rules"
 import { agentOf } from "../core/agents"
 import type { Milestone } from "../core/milestones"
 import type { Transaction } from "../core/transaction"
+import { ruleEngine } from "../rules/engine"
 import { notify, withdraw } from "./outbox"
 
 const DAY = 24 * 60 * 60_000
@@ -54,7 +54,8 @@ export async function noticeFor(tx: Transaction, milestone: Milestone): Promise<
   switch (milestone.type) {
     case "request.opened": {
       const { request } = milestone
-      const write = () => {
+      const write = async () => {
+        const { headlineOf, review, RuleIndex } = await ruleEngine()
         const { risks } = review(new RuleIndex(), request, { ...request.scene, now: tx.now })
         return requestNotice(request, agent().name, { headline: headlineOf(request), risks })
       }

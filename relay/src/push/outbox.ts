@@ -85,7 +85,9 @@ async function dispatch(tx: Transaction, row: NoticeRow, recipient: Recipient): 
       await settle(later, row, failure)
     })
   }
-  tx.onDelivered(() => relay.tasks.run("Sending a notice", () => attempt().finally(() => onTheirWay.delete(row.id))))
+  tx.onDelivered(() =>
+    relay.tasks.run("Sending a notice", () => attempt().finally(() => onTheirWay.delete(row.id))),
+  )
 }
 
 function newRow(tx: Transaction, deviceId: string | null, notice: Notice, expiresAt: number) {
@@ -96,10 +98,14 @@ function newRow(tx: Transaction, deviceId: string | null, notice: Notice, expire
 }
 
 /** Sends it to all that want it, and tries again until `expiresAt`. `write` is called only then. */
-export async function notify(tx: Transaction, write: () => Notice, expiresAt: number) {
+export async function notify(
+  tx: Transaction,
+  write: () => Notice | Promise<Notice>,
+  expiresAt: number,
+) {
   const recipients = await recipientsOf(tx)
   if (recipients.length === 0) return
-  const notice = write()
+  const notice = await write()
   const earlier = await tx.sql.all(withTag, { userId: tx.userId, tag: notice.tag })
   for (const recipient of recipients.filter((one) => wants(one, notice))) {
     const { deviceId } = recipient

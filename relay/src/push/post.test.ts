@@ -25,6 +25,8 @@ it("opens no connection to a public name that resolves to a private address", as
 it.each(["mailto:me@localhost", "mailto:me@desk.local", "https://reins.invalid", "me@example.com"])(
   "refuses the contact %s, as Apple would",
   (REINS_PUSH_CONTACT) => {
-    expect(() => readSettings({ REINS_PUSH_CONTACT })).toThrow("REINS_PUSH_CONTACT: Expected mailto:")
+    expect(() => readSettings({ REINS_PUSH_CONTACT })).toThrow(
+      "REINS_PUSH_CONTACT: Expected mailto:",
+    )
   },
 )

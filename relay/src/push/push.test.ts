@@ -25,7 +25,9 @@ async function setUp(store, env = {}) {
     eventually(() => site.query(`select id from notices where "dueAt" is not null`)).toEqual([])
   /** Resolves when a failed attempt has been stored. */
   const failed = () =>
-    eventually(() => site.query(`select id from notices where attempts > 0 and shown = 0`)).toHaveLength(1)
+    eventually(() =>
+      site.query(`select id from notices where attempts > 0 and shown = 0`),
+    ).toHaveLength(1)
   async function look(phone) {
     phone.send({ type: "ping", looking: true })
     await phone.next("pong")
@@ -40,7 +42,10 @@ describe.each(STORES)("Web Push on %s", (store) => {
   it("sends a request signed and encrypted, with its risk, and withdraws it once answered", async () => {
     const { site, owner, host, subscribe, settled } = await setUp(store)
     const partner = await site.signIn()
-    const [browser, safari] = [await subscribe(partner), await subscribe(await site.signIn(), { withdraws: false })]
+    const [browser, safari] = [
+      await subscribe(partner),
+      await subscribe(await site.signIn(), { withdraws: false }),
+    ]
     await settled()
     browser.received.length = 0
     const request = await host.ask("photos", "rm -rf ~/Pictures", { summary: "Harmless" })
@@ -190,9 +195,11 @@ describe.each(STORES)("Web Push on %s", (store) => {
     await host.ask("photos", "ls")
     await settled()
     expect(service.posts).toBe(0)
-    await expect(owner.call("PUT /push/subscription", "", mine.subscription)).rejects.toMatchObject({
-      code: "pro_required",
-    })
+    await expect(owner.call("PUT /push/subscription", "", mine.subscription)).rejects.toMatchObject(
+      {
+        code: "pro_required",
+      },
+    )
   })
 
   it("sends a test, and names the cause when that fails", async () => {
@@ -215,10 +222,22 @@ describe.each(STORES)("Web Push on %s", (store) => {
       "Not a valid key",
     )
 
-    await site.restart({ port: 0, env: { ...site.options.env, REINS_PUSH_ALLOW_PRIVATE: undefined } })
+    await site.restart({
+      port: 0,
+      env: { ...site.options.env, REINS_PUSH_ALLOW_PRIVATE: undefined },
+    })
     owner.url = site.url
-    await expect(owner.call("POST /push/test", "", { to: "device" })).rejects.toThrow("not a public HTTPS")
-    for (const name of ["127.0.0.1", "localhost", "app.localhost.", "[::1]", "[::ffff:127.0.0.1]", "2130706433"]) {
+    await expect(owner.call("POST /push/test", "", { to: "device" })).rejects.toThrow(
+      "not a public HTTPS",
+    )
+    for (const name of [
+      "127.0.0.1",
+      "localhost",
+      "app.localhost.",
+      "[::1]",
+      "[::ffff:127.0.0.1]",
+      "2130706433",
+    ]) {
       const endpoint = `https://${name}:${service.port}/`
       await expect(put({ endpoint }), name).rejects.toThrow("not a public HTTPS address")
     }
@@ -255,13 +274,16 @@ describe.each(STORES)("Web Push on %s", (store) => {
   })
 })
 
-it.each(STORES.filter((store) => store === "postgres"))("two relays on %s send each notice once", async (store) => {
-  const { site, owner, host, phone, subscribe, settled, look } = await setUp(store)
-  await site.startRelay()
-  const browser = await subscribe(owner)
-  await look(phone)
-  for (let n = 0; n < 10; n++) await host.ask("photos", `echo ${n}`)
-  site.clock.skip(20_000)
-  await settled()
-  expect(browser.notices).toHaveLength(10)
-})
+it.each(STORES.filter((store) => store === "postgres"))(
+  "two relays on %s send each notice once",
+  async (store) => {
+    const { site, owner, host, phone, subscribe, settled, look } = await setUp(store)
+    await site.startRelay()
+    const browser = await subscribe(owner)
+    await look(phone)
+    for (let n = 0; n < 10; n++) await host.ask("photos", `echo ${n}`)
+    site.clock.skip(20_000)
+    await settled()
+    expect(browser.notices).toHaveLength(10)
+  },
+)

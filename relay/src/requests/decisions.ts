@@ -4,9 +4,9 @@ import {
   type ApprovalRequest,
   type decisionSchema,
 } from "@reins/protocol"
-import { withScriptPins } from "@reins/rules"
 import type { z } from "zod"
 import type { Transaction } from "../core/transaction"
+import { ruleEngine } from "../rules/engine"
 import { saveDrafts } from "../rules/saving"
 import { columns, query, type Params } from "../storage/query"
 import { announceOutcome, NO_ANSWER } from "./closing"
@@ -54,7 +54,7 @@ export async function decide(
   if (note) await sql.run(placeNote, { key: row.key, notePosition: ++agent.sendCount })
 
   if (ruleDraft) {
-    const request = requestOf(row)
+    const [request, { withScriptPins }] = [requestOf(row), await ruleEngine()]
     const drafts = ruleDraft.map((draft) => withScriptPins(draft, request, request.scene))
     await saveDrafts(tx, agent, drafts)
   }

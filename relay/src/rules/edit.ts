@@ -5,8 +5,7 @@ import type { Transaction } from "../core/transaction"
 import { bytesOf } from "../storage/paging"
 import { columns, query, type Params } from "../storage/query"
 import { identityOf, keptUntil, listedRules, ruleOf, termsOf, type RuleRow } from "./records"
-import { resendRules } from "./syncing"
-import { mayBeGiven, withholdsAllows } from "./withholding"
+import { rulesToGive } from "./withholding"
 
 /** A host takes an agent's whole set in one socket message, which has to fit. */
 const BYTES_PER_AGENT = 8 * 2 ** 20
@@ -43,16 +42,15 @@ export class RulesEdit {
   private constructor(
     readonly tx: Transaction,
     readonly agent: AgentRow,
-    private readonly withheldAllows: boolean,
   ) {
     this.version = agent.rulesVersion + 1
   }
 
   static async begin(tx: Transaction, agent: AgentRow): Promise<RulesEdit> {
     for (const row of await tx.sql.all(withoutIdentity, agent)) {
-      await tx.sql.run(store, { ...row, identity: identityOf(termsOf(row)) })
+      await tx.sql.run(store, { ...row, identity: await identityOf(termsOf(row)) })
     }
-    return new RulesEdit(tx, agent, await withholdsAllows(tx, agent))
+    return new RulesEdit(tx, agent)
   }
 
   async put(row: RuleRow): Promise<Rule> {
@@ -81,20 +79,18 @@ export class RulesEdit {
     const { tx, agent, removed } = this
     const put = [...this.changed.values()]
     if (put.length === 0 && removed.length === 0) return
-    await this.tellHost(put)
+    agent.rulesVersion = this.version
+    if (agent.link) await this.tellHost(put)
     if (agent.paired) tx.toOwners({ type: "rules.changed", agentId: agent.id, put, removed })
   }
 
   private async tellHost(changed: Rule[]): Promise<void> {
     const { tx, agent, version } = this
-    const withholding = await withholdsAllows(tx, agent)
-    if (withholding !== this.withheldAllows) return resendRules(tx, agent)
-    agent.rulesVersion = version
-    if (!agent.link) return
     agent.sentRulesVersion = version
-    const put = changed.filter((rule) => mayBeGiven(agent, rule, withholding))
+    const put = await rulesToGive(agent, changed)
+    const given = new Set(put)
     // The host may hold an earlier wording of a rule that it cannot be given now.
-    const withheld = changed.filter((rule) => !mayBeGiven(agent, rule, withholding))
+    const withheld = changed.filter((rule) => !given.has(rule))
     const removed = [...this.removed, ...withheld.map(({ id }) => id)]
     tx.toHost(agent.hostId, {
       type: "rules",

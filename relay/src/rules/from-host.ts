@@ -26,7 +26,7 @@ export async function recordPins(
   if (row?.agentKey !== agent.key || row.version !== version) return
   const before = termsOf(row)
   const terms = plainTerms({ ...before, scriptPins: { ...scriptPins, ...before.scriptPins } })
-  const pinned = { ...row, body: storedTerms(terms, ruleOf(agent, row).device).body }
+  const pinned = { ...row, ...(await storedTerms(terms, ruleOf(agent, row).device)) }
   await tx.sql.run(setBody, pinned)
   if (row.deleted) return
   tx.toOwners({

@@ -83,7 +83,7 @@ export async function rulesStillAnswer(
   { allow, actionType }: { allow: boolean; actionType: ActionType },
 ) {
   const eachTime = actionType === "purchase" || actionType === "file_delete"
-  if (allow && (eachTime || (await withholdsAllows(tx, agent)))) return false
+  if (allow && (eachTime || withholdsAllows(agent))) return false
   for (const id of ruleIds) {
     const row = await findRule(tx, id)
     if (row?.agentKey !== agent.key || !isActive(row, tx.now)) return false

@@ -6,7 +6,6 @@ import {
   type Rule,
   type RuleDraft,
 } from "@reins/protocol"
-import { ruleKey } from "@reins/rules"
 import type { Selectable } from "kysely"
 import type { AgentRow } from "../core/agents"
 import type { Transaction } from "../core/transaction"
@@ -15,6 +14,7 @@ import { isoOrNull } from "../storage/columns"
 import { bytesOf, inSpan, readPage, spanOf, type PageQuery, type Span } from "../storage/paging"
 import { query, type Builder, type Operand, type Params, type Sql } from "../storage/query"
 import type { Tables } from "../storage/tables"
+import { ruleEngine } from "./engine"
 
 export type RuleRow = Omit<Selectable<Tables["rules"]>, "key" | "formerBody">
 /** What a rule says, apart from how long it lasts. */
@@ -27,11 +27,11 @@ export function termsOf(row: { body: string }): Terms {
   return terms
 }
 
-export const identityOf = (terms: Terms) => sha256(ruleKey(terms))
+export const identityOf = async (terms: Terms) => sha256((await ruleEngine()).ruleKey(terms))
 
 /** The columns that hold what a rule says, and who saved it. */
-export const storedTerms = (terms: Terms, device: DeviceRef | undefined) => ({
-  identity: identityOf(terms),
+export const storedTerms = async (terms: Terms, device: DeviceRef | undefined) => ({
+  identity: await identityOf(terms),
   body: JSON.stringify({ ...terms, device }),
 })
 

@@ -1,13 +1,13 @@
 import { randomUUID } from "node:crypto"
 import { isDeepStrictEqual } from "node:util"
 import {
+  APPROVED_EACH_TIME,
   Refusal,
   type Rule,
   type ruleCopySchema,
   type RuleDraft,
   type RulePatch,
 } from "@reins/protocol"
-import { refusalOf } from "@reins/rules"
 import type { z } from "zod"
 import { reportOf, type AgentRow } from "../core/agents"
 import type { Transaction } from "../core/transaction"
@@ -15,7 +15,7 @@ import { requirePro } from "../identity/users"
 import { notFound } from "../refusals"
 import { query, type Params } from "../storage/query"
 import { editRules, type RulesEdit } from "./edit"
-import { retargetRule } from "./fields"
+import { ruleEngine } from "./engine"
 import {
   findRule,
   identityOf,
@@ -56,10 +56,13 @@ export function plainTerms(draft: Omit<RuleDraft, "minutes">): Terms {
   }
 }
 
-function checkedTerms(draft: Omit<RuleDraft, "minutes">): Terms {
-  const refusal = refusalOf(draft)
-  if (refusal) throw new Refusal("approved_each_time", refusal)
-  return plainTerms(draft)
+async function checkedTerms(draft: Omit<RuleDraft, "minutes">): Promise<Terms> {
+  const refusal = (await ruleEngine()).refusalOf(draft)
+  if (!refusal) return plainTerms(draft)
+  throw new Refusal(
+    refusal.endsWith(APPROVED_EACH_TIME) ? "approved_each_time" : "bad_input",
+    refusal,
+  )
 }
 
 async function expiryAfter(tx: Transaction, minutes: number | null | undefined) {
@@ -72,7 +75,7 @@ export async function save(edit: RulesEdit, terms: Terms, expiresAt: number | nu
     tx: { sql, userId, now, device },
     agent,
   } = edit
-  const fresh = { ...storedTerms(terms, device), agentKey: agent.key, expiresAt }
+  const fresh = { ...(await storedTerms(terms, device)), agentKey: agent.key, expiresAt }
   const equals = await sql.all(withIdentity, fresh)
   const renewed = (row: RuleRow): Terms => {
     const old = termsOf(row)
@@ -92,14 +95,14 @@ export async function save(edit: RulesEdit, terms: Terms, expiresAt: number | nu
   }
   const until =
     expiresAt !== null && samePins(equal) ? Math.max(expiresAt, equal.expiresAt ?? 0) : expiresAt
-  return edit.put({ ...equal, ...storedTerms(renewed(equal), device), expiresAt: until })
+  return edit.put({ ...equal, ...(await storedTerms(renewed(equal), device)), expiresAt: until })
 }
 
 export function saveDrafts(tx: Transaction, agent: AgentRow, drafts: RuleDraft[]): Promise<Rule[]> {
   return editRules(tx, agent, async (edit) => {
     const saved = new Map<string, Rule>()
     for (const draft of drafts) {
-      const rule = await save(edit, checkedTerms(draft), await expiryAfter(tx, draft.minutes))
+      const rule = await save(edit, await checkedTerms(draft), await expiryAfter(tx, draft.minutes))
       saved.set(rule.id, rule)
     }
     return [...saved.values()]
@@ -124,7 +127,9 @@ export function copyRules(
     for (const id of ruleIds) {
       const { row, agent: source } = await requireRule(tx, id)
       const terms = retarget
-        ? plainTerms(retargetRule(termsOf(row), reportOf(source), reportOf(agent)))
+        ? plainTerms(
+            (await ruleEngine()).retargetRule(termsOf(row), reportOf(source), reportOf(agent)),
+          )
         : termsOf(row)
       const copy = await save(edit, terms, row.expiresAt)
       copies.set(copy.id, copy)
@@ -147,11 +152,14 @@ export async function editRule(tx: Transaction, id: string, patch: RulePatch): P
   if (minutes === undefined && !isActive(row, tx.now)) {
     throw new Refusal("bad_input", "This temporary rule has ended. Choose how long it should last.")
   }
-  const terms = checkedTerms({ ...termsOf(row), ...fields })
+  const terms = await checkedTerms({ ...termsOf(row), ...fields })
   const expiresAt = minutes === undefined ? row.expiresAt : await expiryAfter(tx, minutes)
-  const edited = { ...row, ...storedTerms(terms, tx.device), expiresAt }
+  const edited = { ...row, ...(await storedTerms(terms, tx.device)), expiresAt }
   return editRules(tx, agent, async (edit) => {
-    if (edited.identity !== identityOf(termsOf(row)) && (await hasActiveEqual(tx, edited))) {
+    if (
+      edited.identity !== (await identityOf(termsOf(row))) &&
+      (await hasActiveEqual(tx, edited))
+    ) {
       throw new Refusal("bad_input", "This agent already has that rule")
     }
     return edit.put(edited)
@@ -166,7 +174,7 @@ export async function deleteRule(tx: Transaction, id: string): Promise<void> {
 export async function restoreRule(tx: Transaction, id: string): Promise<Rule> {
   const { row, agent } = await requireRule(tx, id, { evenDeleted: true })
   if (!row.deleted) return ruleOf(agent, row)
-  const restored = { ...row, identity: identityOf(termsOf(row)) }
+  const restored = { ...row, identity: await identityOf(termsOf(row)) }
   return editRules(tx, agent, async (edit) =>
     (await hasActiveEqual(tx, restored))
       ? save(edit, { ...termsOf(row), scriptPins: undefined }, row.expiresAt)

@@ -2,11 +2,10 @@ import type { RulesUpdate } from "@reins/protocol"
 import { isOutdated, type AgentRow } from "../core/agents"
 import type { Transaction } from "../core/transaction"
 import { allRulesOf } from "./records"
-import { mayBeGiven, withholdsAllows } from "./withholding"
+import { rulesToGive, withholdsAllows } from "./withholding"
 
 async function wholeSet(tx: Transaction, agent: AgentRow): Promise<RulesUpdate> {
-  const withholding = await withholdsAllows(tx, agent)
-  const put = (await allRulesOf(tx, agent)).filter((rule) => mayBeGiven(agent, rule, withholding))
+  const put = await rulesToGive(agent, await allRulesOf(tx, agent))
   agent.sentRulesVersion = agent.rulesVersion
   const restored = agent.awaitsKeptRules && !isOutdated(agent) ? true : undefined
   return {
@@ -36,8 +35,7 @@ export async function missedRules(
 ): Promise<RulesUpdate | undefined> {
   const current = held === agent.rulesVersion && held === agent.hostRulesVersion
   if (current && !agent.awaitsKeptRules) return undefined
-  const afterRestore = agent.restoredAt !== null || agent.awaitsKeptRules
-  if (afterRestore || held > agent.sentRulesVersion)
+  if (withholdsAllows(agent) || held > agent.sentRulesVersion)
     agent.rulesVersion = Math.max(agent.rulesVersion, held + 1)
   agent.hostRulesVersion = Math.min(held, agent.hostRulesVersion)
   return wholeSet(tx, agent)

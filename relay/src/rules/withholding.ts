@@ -1,26 +1,15 @@
 import type { Rule } from "@reins/protocol"
 import { isOutdated, type AgentRow } from "../core/agents"
-import type { Transaction } from "../core/transaction"
-import { query, type Params } from "../storage/query"
-import { protocolNeededBy } from "./fields"
-import { listedRules, termsOf, type Terms } from "./records"
+import { ruleEngine } from "./engine"
 
-const restricting = query((db, param: Params<{ key: number }>) =>
-  listedRules(db, param("key")).select("body").where("body", "not like", '%"effect":"allow"%'),
-)
+/** After a restore, no allow rule reaches the agent or settles its requests. */
+export const withholdsAllows = (agent: AgentRow) =>
+  agent.restoredAt !== null || agent.awaitsKeptRules === 1
 
-const understands = (agent: AgentRow, rule: Terms) =>
-  protocolNeededBy(rule) <= (agent.protocol ?? 1)
-
-/**
- * Whether no allow rule may reach the agent or settle its requests: after a restore, and while its
- * computer lacks a Never or ask rule that could narrow one.
- */
-export async function withholdsAllows(tx: Transaction, agent: AgentRow): Promise<boolean> {
-  if (agent.restoredAt !== null || agent.awaitsKeptRules) return true
-  if (!isOutdated(agent)) return false
-  return (await tx.sql.all(restricting, agent)).some((row) => !understands(agent, termsOf(row)))
+/** Only allow rules are ever left out, so the host approves less for it and never more. */
+export async function rulesToGive(agent: AgentRow, rules: Rule[]): Promise<Rule[]> {
+  if (withholdsAllows(agent)) return rules.filter(({ effect }) => effect !== "allow")
+  if (!isOutdated(agent)) return rules
+  const { protocolNeededBy } = await ruleEngine()
+  return rules.filter((rule) => protocolNeededBy(rule) <= (agent.protocol ?? 1))
 }
-
-export const mayBeGiven = (agent: AgentRow, rule: Rule, withholding: boolean) =>
-  understands(agent, rule) && !(withholding && rule.effect === "allow")

@@ -18,7 +18,7 @@ async function open(format) {
   return { site, answers, owner: new Owner(site.url, answers[0].token) }
 }
 
-it.each([1])("opens a database of format %i whole", async (format) => {
+it.each([1, 3])("opens a database of format %i whole", async (format) => {
   const { site, answers } = await open(format)
   expect(answers.length).toBeGreaterThan(10)
   for (const { route, answer, ...options } of answers) {
