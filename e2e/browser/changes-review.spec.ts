@@ -88,7 +88,7 @@ test("a first request offers the three choices, and the Rules tab changes them",
   const choose = async (name) => {
     await part(phone, "folder-choice").click()
     await radio(phone, name).click()
-    await button(phone, "Save this choice").click()
+    await button(phone.getByRole("dialog"), "Save this choice").click()
     await expect(part(phone, "toast")).toContainText(name)
     return (await owner.all("rules", agent.id)).map(({ actionType }) => actionType)
   }
@@ -136,7 +136,7 @@ test("10,000 changes draw a screenful, page on, and show their start offline", a
     expect(async () => {
       await phone.mouse.move(200, 400)
       await phone.mouse.wheel(0, 700)
-      await expect(target.first()).toBeVisible({ timeout: 100 })
+      await expect(target.first()).toBeInViewport({ timeout: 100 })
     }).toPass({ intervals: [0] })
 
   computer.link.cut()

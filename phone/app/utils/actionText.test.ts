@@ -1,5 +1,5 @@
 import { aRequest } from "@/standIns/records.test-support"
-import { detailOf, shortPath } from "./actionText"
+import { detailOf, shortPath, summaryOf } from "./actionText"
 
 test.each([
   ["/home/owner/bills/2027/water.csv", "2027/water.csv"],
@@ -27,4 +27,12 @@ test("a diff loses its file lines only when they name the target", () => {
   expect(detail(`--- a\n+++ a\n${hunk}`)).toBe(hunk)
   expect(detail(`--- /dev/null\n+++ /a\n${hunk}`)).toBe(hunk)
   expect(detail(`--- /a\n+++ /ab\n${hunk}`)).toBe(`--- /a\n+++ /ab\n${hunk}`)
+})
+
+test.each([
+  ["Run python3 - <<EOF pri…", "python3 - <<EOF\nprint(1)\nEOF", ""],
+  ["Write budget.csv", "/home/owner/budget.csv", ""],
+  ["Count the photos", "ls photos", "Count the photos"],
+])("the summary %j of %j is shown as %j", (summary, target, shown) => {
+  expect(summaryOf(aRequest({ summary, target }))).toBe(shown)
 })

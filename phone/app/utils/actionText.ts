@@ -21,13 +21,16 @@ export function isCommand({ actionType, preview }: ApprovalRequest): boolean {
 export const editionOf = ({ id, revision = 0, trial }: ApprovalRequest) =>
   `${id} ${revision} ${trial}`
 
+const oneLine = (text: string) => text.trim().replace(/\s+/g, " ")
+
 /** The agent's own words for it, or "" where they only repeat the target. */
 export function summaryOf({ summary, target }: ApprovalRequest): string {
-  const words = summary.trim()
+  const [words, aim] = [oneLine(summary), oneLine(target)]
   // A tool's own summary is a verb and the target.
   const afterVerb = words.replace(/^\S+ /, "").replace(/…$/, "")
-  const repeats = [words, afterVerb].some((text) => target.trim().startsWith(text))
-  return repeats || target.endsWith(afterVerb) ? "" : visibleLine(words)
+  const repeats =
+    aim.startsWith(words) || aim.startsWith(afterVerb) || aim.endsWith(`/${afterVerb}`)
+  return repeats ? "" : visibleLine(summary.trim())
 }
 
 /** A request's target for a card or a row, where a long folder would hide the file. */

@@ -30,12 +30,14 @@ interface Props {
   version?: number
   /** They have been made, so they are told in the past tense. */
   landed?: boolean
+  /** They are an undo's own, and are worded as putting things back. */
+  undo?: boolean
   header?: ReactNode
   footer?: ReactNode
   onOpenFile?: (path: string) => void
 }
 
-function KindHeading({ kind, changes, landed }: { kind: ChangeKind } & Partial<Props>) {
+function KindHeading({ kind, changes, landed, undo }: { kind: ChangeKind } & Partial<Props>) {
   const count = changes?.counts[kind]
   const files = count === undefined ? t("changes.someFiles") : t("changes.files", { count })
   const tone = kind === "deleted" ? "danger" : "plain"
@@ -43,7 +45,7 @@ function KindHeading({ kind, changes, landed }: { kind: ChangeKind } & Partial<P
     <View style={styles.kind}>
       <Glyph icon={GLYPHS[kind]} tone={tone} />
       <Text preset="strong" tone={tone} role="heading" style={layout.fill}>
-        {t(`changes.${landed ? "did" : "will"}.${kind}`, { files })}
+        {t(`${undo ? "undo.kinds" : "changes"}.${landed ? "did" : "will"}.${kind}`, { files })}
       </Text>
       {kind === "deleted" && !!changes?.deletedBytes && (
         <Text preset="caption">{sizeText(changes.deletedBytes)}</Text>
@@ -54,7 +56,7 @@ function KindHeading({ kind, changes, landed }: { kind: ChangeKind } & Partial<P
 
 /** A whole list for a `fixed` screen: deletes first, grouped by folder. */
 export function ChangeList(props: Props) {
-  const { agentId, changes, scope, version, landed, header, footer, onOpenFile } = props
+  const { agentId, changes, scope, version, landed, undo, header, footer, onOpenFile } = props
   const { home = "", folder = "" } = useAgent(agentId) ?? {}
   const reachable = useReachable(agentId)
   const [expanded, setExpanded] = useState<string>()

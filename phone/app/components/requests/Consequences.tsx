@@ -14,6 +14,10 @@ const EVERYDAY: RiskKind[] = ["writes_outside", "sends_data"]
 
 export const isGrave = ({ kind }: Risk) => !EVERYDAY.includes(kind)
 
+/** Where the words alone are alarming, seeing the changes is the next step, and Allow is not. */
+export const isBestTried = ({ trial }: ApprovalRequest, { risks }: Review) =>
+  trial === "offered" && risks.some(isGrave)
+
 /** Only Reins' own file tools, and commands whose changes it holds back, put deleted files aside. */
 function keepsDeletes(request: ApprovalRequest, { actionType }: Review): boolean {
   const { scene, changes } = request
@@ -40,7 +44,7 @@ export function Consequences({ request, review, said = "" }: Props) {
   return (
     <>
       {risks
-        .filter(({ text }) => text !== said)
+        .filter(({ text }) => !said.includes(text))
         .map((risk) => (
           <FactLine
             key={risk.kind}

@@ -20,9 +20,12 @@ import { ChoiceLink } from "../rules/ChoiceOffer"
 import { Text } from "../Text"
 import { useToasting } from "../Toast"
 import { ActionGlance, showsEnough } from "./ActionGlance"
-import { Consequences, isGrave } from "./Consequences"
+import { Consequences, isBestTried, isGrave } from "./Consequences"
 import { sendAnswer } from "./sendAnswer"
 import { TrialNote } from "./TrialNote"
+
+/** The agent's own words stay small, except for a purchase, where they may hold the price. */
+const ASIDE = { preset: "caption", numberOfLines: 2 } as const
 
 interface Props {
   request: ApprovalRequest
@@ -45,10 +48,11 @@ export function RequestCard({ request, position, named }: Props) {
   const toasting = useToasting()
   const steady = useSteady(`${editionOf(request)} ${position} ${obstacle} ${toasting}`)
   const enough = showsEnough(request)
+  const tryFirst = isBestTried(request, review)
   const summary = summaryOf(request)
   const type = t(`requests.actionType.${actionType}`)
   const origin = [type, host?.name, agent?.demo && t("agents.demo")].filter(Boolean).join(" · ")
-  const grave = review.risks.some((risk) => isGrave(risk) && risk.text === headline)
+  const grave = review.risks.some((risk) => isGrave(risk) && headline.includes(risk.text))
   const tappable = { disabled: obstacle !== null, held: !steady || answering !== undefined }
 
   const answerWith = (choice: "allow" | "deny") => ({
@@ -72,26 +76,24 @@ export function RequestCard({ request, position, named }: Props) {
       </Text>
       {named && <Text preset="caption">{origin}</Text>}
       {summary !== "" && (
-        <Text preset="caption" numberOfLines={actionType === "purchase" ? undefined : 2}>
-          {t("requests.says", { summary })}
-        </Text>
+        <Text {...(actionType !== "purchase" && ASIDE)}>{t("requests.says", { summary })}</Text>
       )}
       <ActionGlance request={request} headline={headline} />
       <Consequences request={request} review={review} said={headline} />
-      <TrialNote request={request} {...tappable} />
+      <TrialNote request={request} primary={tryFirst} {...tappable} />
       <View style={layout.row}>
         <Button grow {...answerWith("deny")} />
         <Button
           grow
           label={t("requests.review")}
-          preset={enough ? "outline" : "primary"}
+          preset={enough || tryFirst ? "outline" : "primary"}
           held={!steady}
           onPress={() => navigation.navigate("RequestReview", { requestId: id })}
         />
         {enough && (
           <Button
             grow
-            preset="primary"
+            preset={tryFirst ? "outline" : "primary"}
             {...answerWith("allow")}
             disabled={tappable.disabled || trial === "running"}
           />

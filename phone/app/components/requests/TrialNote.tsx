@@ -12,12 +12,13 @@ import { showProblem } from "../Toast"
 
 interface Props {
   request: ApprovalRequest
+  primary: boolean
   disabled: boolean
   held: boolean
 }
 
 /** Try it first, and what came of it when there are no changes to list. */
-export function TrialNote({ request: { id, trial, changes, scene }, ...tappable }: Props) {
+export function TrialNote({ request: { id, trial, changes, scene }, primary, ...tappable }: Props) {
   const { run, busy } = useRelayAction("POST /requests/:id/trial")
   if (!trial || changes?.total) return null
   if (trial !== "offered" && trial !== "running") {
@@ -39,6 +40,7 @@ export function TrialNote({ request: { id, trial, changes, scene }, ...tappable 
     <View testID="trial" style={layout.tight}>
       <Button
         {...tappable}
+        preset={primary ? "primary" : "outline"}
         icon={FlaskConical}
         label={t(`requests.trial.${trial}`)}
         busy={busy || running}

@@ -21,6 +21,7 @@ function ChoiceForm({ agent, choice, onSaved }: FormProps) {
   const { current, unmade, hasOthers, busy, choose } = choice
   const online = useOnline()
   const [picked, setPicked] = useState<ChoiceId>()
+  const ready = !!picked && (unmade || busy || picked !== current)
   const save = async (id: ChoiceId) => {
     if (!(await choose(id))) return
     setPicked(undefined)
@@ -35,15 +36,13 @@ function ChoiceForm({ agent, choice, onSaved }: FormProps) {
         onChange={setPicked}
       />
       {hasOthers && <Text preset="caption">{t("rules.choice.others")}</Text>}
-      {picked && (unmade || busy || picked !== current) && (
-        <Button
-          preset="primary"
-          label={t("rules.choice.save")}
-          disabled={!online}
-          busy={busy}
-          onPress={() => save(picked)}
-        />
-      )}
+      <Button
+        preset={ready ? "primary" : "outline"}
+        label={t("rules.choice.save")}
+        disabled={!online || !ready}
+        busy={busy}
+        onPress={() => picked && save(picked)}
+      />
     </>
   )
 }

@@ -6,6 +6,7 @@ import { useState } from "react"
 import { View } from "react-native"
 import { Button, Chip, Sheet, Text } from "@/components"
 import { FactLine } from "@/components/FactLine"
+import { isBestTried } from "@/components/requests/Consequences"
 import { confirmBreadth } from "@/components/rules/ruleCommands"
 import { sentenceOf } from "@/components/rules/ruleText"
 import { t } from "@/i18n"
@@ -70,7 +71,7 @@ export function AnswerButtons(props: AnswerProps & { review: Review; held: boole
         />
         <Button
           {...shared}
-          preset="primary"
+          preset={isBestTried(request, review) ? "outline" : "primary"}
           label={t("requests.allow")}
           busy={given?.allow && !given.ruleDraft}
           onPress={() => give({ allow: true })}

@@ -3,13 +3,15 @@ import type { Review } from "@reins/rules"
 import ChevronDown from "lucide-react-native/icons/chevron-down"
 import ChevronRight from "lucide-react-native/icons/chevron-right"
 import { useState, type ReactNode } from "react"
-import { View } from "react-native"
+import { StyleSheet, View } from "react-native"
 import { Button, ChangeList, ConfinementNote } from "@/components"
 import { Picture } from "@/components/Picture"
+import { isBestTried } from "@/components/requests/Consequences"
 import { TrialNote } from "@/components/requests/TrialNote"
 import { ChoiceCard, ChoiceLink } from "@/components/rules/ChoiceOffer"
 import { t } from "@/i18n"
 import { useAgent } from "@/models"
+import { layout, space } from "@/theme"
 import { isCommand } from "@/utils/actionText"
 import { ActionInFull } from "./ActionInFull"
 import { Lead } from "./Lead"
@@ -38,7 +40,9 @@ export function WordsBody({ request, review, closed, tappable, denyWithNote }: P
       <Lead request={request} />
       <RiskCard request={request} review={review} />
       {!!request.picture && <Picture dataUri={request.picture} label={t("requests.picture")} />}
-      {!closed && <TrialNote request={request} {...tappable} />}
+      {!closed && (
+        <TrialNote request={request} primary={isBestTried(request, review)} {...tappable} />
+      )}
       <ActionInFull request={request} readAs={review.actionType} />
       {!closed && (
         <>
@@ -63,9 +67,7 @@ export function ChangesBody({ request, review, closed, denyWithNote }: Props) {
       {closed && <OutcomeCard request={request} />}
       <Lead request={request} />
       <RiskCard request={request} review={review} />
-      <View>
-        {!closed && denyWithNote}
-        {!closed && agent && <ChoiceLink agent={agent} />}
+      <View style={styles.links}>
         <Button
           preset="link"
           icon={unfolded ? ChevronDown : ChevronRight}
@@ -73,6 +75,8 @@ export function ChangesBody({ request, review, closed, denyWithNote }: Props) {
           aria-expanded={unfolded}
           onPress={() => setUnfolded(!unfolded)}
         />
+        {!closed && denyWithNote}
+        {!closed && agent && !unfolded && <ChoiceLink agent={agent} />}
       </View>
       {unfolded && <ActionInFull request={request} readAs={review.actionType} />}
       {unfolded && !closed && <WhyCard agentId={agentId} review={review} />}
@@ -91,3 +95,7 @@ export function ChangesBody({ request, review, closed, denyWithNote }: Props) {
     />
   )
 }
+
+const styles = StyleSheet.create({
+  links: { ...layout.wrap, justifyContent: "space-between", rowGap: 0, marginVertical: -space.xs },
+})

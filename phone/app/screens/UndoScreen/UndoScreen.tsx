@@ -113,6 +113,7 @@ export function UndoScreen({ route, navigation }: ScreenPropsOf<"Undo">) {
     >
       {agent && report ? (
         <ChangeList
+          undo
           key={String(!!done)}
           agentId={agentId}
           changes={report.changes}
