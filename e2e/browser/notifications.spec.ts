@@ -13,7 +13,10 @@ const test = base.extend<{ service: PushService }>({
   // A private window is refused notifications, so this one has a profile.
   context: async ({ playwright, launchOptions, viewport, world }, use) => {
     const options = { ...launchOptions, viewport, permissions: ["notifications"] }
-    const context = await playwright.chromium.launchPersistentContext(`${world.root}/profile`, options)
+    const context = await playwright.chromium.launchPersistentContext(
+      `${world.root}/profile`,
+      options,
+    )
     await use(context)
     await context.close()
   },
@@ -108,7 +111,13 @@ test("a closed app is notified, answers from the notification, and is rid of a s
   await phone.goto(link)
   await expect(button(phone, "Allow")).toBeEnabled()
   await phone.goto("about:blank")
+  // As on a locked phone, the page that the tap opens is not in view yet.
+  await phone.addInitScript(`Object.defineProperty(document, "visibilityState", {
+    get: () => window.unlocked ? "visible" : "hidden" })`)
   await closed.tap("allow")
+  await expect(button(phone, "Allow")).toBeEnabled()
+  await owner.pending(agent.id)
+  await phone.evaluate(`unlocked = true; document.dispatchEvent(new Event("visibilitychange"))`)
   expect((await asked).code).toBe(0)
   await phone.goto("about:blank")
 
@@ -142,7 +151,10 @@ test("Settings tests this device, shows the last failure, and switches each kind
   await finished.click()
   await expect(finished).not.toBeChecked()
   const devices = async () => (await owner.call("GET /devices")).items
-  expect((await devices()).map(({ current, notify }) => current === notify.finished)).toEqual([true, true])
+  expect((await devices()).map(({ current, notify }) => current === notify.finished)).toEqual([
+    true,
+    true,
+  ])
   await phone.getByRole("switch", { name: "Notify this device" }).click()
   await expect(finished).toHaveCount(0)
   expect((await devices()).map(({ subscribed }) => subscribed)).toEqual([false, false])

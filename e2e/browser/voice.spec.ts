@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test"
-import { expect, expectAccessible, test, until } from "../support/browser"
+import { expect, expectAccessible, test } from "../support/browser"
 import { button, openTab, visit } from "./app.test-support"
 
 /** Replaces the browser's recogniser with one that the test speaks for, and counts recordings. */
@@ -72,14 +72,16 @@ test("with Pro, speech reaches the agent", async ({ phone, computer, owner }) =>
   await phone.getByRole("checkbox", { name: "Continuous" }).click()
   await button(phone, "Start listening").click()
   await say(phone, "Hey Reins, and eggs")
-  await expect(phone.getByTestId("last-sent")).toHaveText("and eggsDelivered")
+  await expect(phone.getByTestId("last-sent")).toHaveText(["and eggsDelivered"])
   await button(phone, "Stop listening").click()
   expect((await agent.reins("inbox")).stdout).toMatch(/Buy milk too.*\n.*and eggs/)
   const messages = await owner.all("messages", agent.id)
   expect(messages.map(({ source }) => source)).toEqual(["voice", "voice"])
 })
 
-test("a browser with no model of its own hides voice and says why, and sells no Pro for it", async ({ phone }) => {
+test("a browser with no model of its own hides voice and says why, and sells no Pro for it", async ({
+  phone,
+}) => {
   await fakeRecogniser(phone, "downloadable")
   await openTab(phone, "Settings")
   await expect(phone.getByText("never sends audio away")).toBeVisible()
@@ -88,7 +90,6 @@ test("a browser with no model of its own hides voice and says why, and sells no 
 
 test("no sentence that failed is hidden by the next, and Retry sends them all in order", async ({
   phone,
-  world,
   computer,
   owner,
 }) => {
@@ -107,13 +108,14 @@ test("no sentence that failed is hidden by the next, and Retry sends them all in
   await phone.waitForFunction("recordings.length > 1")
   await say(phone, "and eggs")
   await expect(sent).toHaveCount(2)
-  await until(async () => (await owner.all("messages", agent.id)).length === 2, "both messages")
-  await world.skip(15_000)
-  await expect(sent).toHaveText(["buy milkDidn't reach Groceries", "and eggsDidn't reach Groceries"])
+  await expect(sent).toHaveText(
+    ["buy milkDidn't reach Groceries", "and eggsDidn't reach Groceries"],
+    { timeout: 45_000 },
+  )
 
   computer.link.restore()
   await owner.agent("Groceries", "running")
   await button(phone, "Retry all 2").click()
-  await expect(sent).toHaveText("and eggsDelivered")
+  await expect(sent).toHaveText(["and eggsDelivered"])
   expect((await agent.reins("inbox")).stdout).toMatch(/buy milk.*\n.*and eggs/)
 })

@@ -1,7 +1,7 @@
 // Lets the web app open with no network. It keeps the build's own files and nothing else, so no
 // answer of the relay's API is ever stored or replayed.
 /* global BUILD_FILES, clients */
-import { matchPrecache, precacheAndRoute } from "workbox-precaching"
+import { addPlugins, matchPrecache, precacheAndRoute } from "workbox-precaching"
 import { NavigationRoute, registerRoute } from "workbox-routing"
 
 /** Away from home the relay's address often hangs, where a dead network would fail at once. */
@@ -27,5 +27,7 @@ async function takeOver() {
 
 registerRoute(new NavigationRoute(openPage, { allowlist: [/^\/($|\?|app($|[/?]))/] }))
 precacheAndRoute(BUILD_FILES)
+// By address alone: the relay's answers vary by `accept`, in which a page and this worker differ.
+addPlugins([{ cacheKeyWillBeUsed: ({ request }) => request.url }])
 self.addEventListener("install", () => void self.skipWaiting())
 self.addEventListener("activate", (event) => event.waitUntil(takeOver()))

@@ -66,7 +66,7 @@ export const settings = {
   },
   restored: {
     title: "Restored from a backup",
-    help: "Your relay was restored on {{day}}. Deleted rules may be back, and every device was signed out. No rule approves anything until you have checked them.",
+    help: "Your relay was restored on {{day}}. Deleted rules may be back, and every device was signed out. No rule approves anything until you have checked.",
     rules: "Rules",
     checked: "I have checked",
     confirmTitle: "Let rules approve again?",
