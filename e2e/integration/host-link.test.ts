@@ -1,7 +1,6 @@
 import { once } from "node:events"
 import type { AddressInfo } from "node:net"
-import { join } from "node:path"
-import { PROTOCOL_VERSION } from "@reins/protocol"
+import { COMPUTER_INPUTS, PROTOCOL_VERSION } from "@reins/protocol"
 import { describe, expect, it, onTestFinished } from "vitest"
 import { WebSocketServer } from "ws"
 import { writePairing } from "../../host/src/state/pairing-file"
@@ -49,6 +48,19 @@ function rulesOrder(agentId: string, version: number, more = {}) {
   return { type: "rules", agentId, version, replace: true, put, removed: [] }
 }
 
+it("has a handler for every route that the protocol gives a computer", async () => {
+  const { relay } = await withOtherRelay(PROTOCOL_VERSION)
+  const routes = Object.keys(COMPUTER_INPUTS)
+  const deliverBy = new Date(Date.now() + 60_000).toISOString()
+  routes.forEach((route, at) =>
+    relay.send({ type: "call", callId: `${at}`, route, id: "x", deliverBy }),
+  )
+  const replies = () => relay.heard.filter(({ type }) => type === "reply")
+  await until(() => replies().length === routes.length)
+  const unhandled = replies().filter(({ error }) => error?.code === "host_outdated")
+  expect(unhandled.map(({ callId }) => routes[callId])).toEqual([])
+})
+
 describe("a relay of another release", () => {
   it("gets nothing approved while it cannot be read, and still has its Stop obeyed", async () => {
     const { relay, computer, reported } = await withOtherRelay(PROTOCOL_VERSION + 1)
@@ -79,7 +91,7 @@ describe("a relay of another release", () => {
   it("can start an agent without receipts, if it is the first release", async () => {
     const { relay, computer, reported } = await withOtherRelay()
     const model = await mockModel([])
-    const options = ["--folder", join(computer.home), "--model", "m", "--endpoint", model.url]
+    const options = ["--folder", computer.home, "--model", "m", "--endpoint", model.url]
     await computer.reins("agent", "add", "cook", ...options)
     const { id: agentId } = await reported()
     relay.send({ type: "start", agentId, task: "Plan dinner", at: new Date().toISOString() })

@@ -113,6 +113,20 @@ describe("erasing", () => {
     expect(computer.daemon.output).toMatch(/^(Deleted from the phone: .*\n){2}$/)
   })
 
+  it.each(["running", "not running"])("takes kept files with agent remove, %s", async (daemon) => {
+    const { owner, computer } = await startHousehold()
+    writeFileSync(join(computer.folder("diary"), "old.txt"), SECRET)
+    const calls = [{ name: "delete_file", input: { path: "old.txt" } }]
+    const { id } = await modelAgent(computer, "diary", [{ calls }])
+    await owner.decide((await owner.pending(id)).id, { allow: true })
+    await agentWhere(owner, id, ({ result }) => result === "done")
+    expect((await owner.call("GET /agents/:id/kept", id)).files).toBe(1)
+    if (daemon === "not running") await computer.daemon.kill("SIGTERM")
+    expect((await computer.reins("agent", "remove", "diary")).code).toBe(0)
+    if (daemon === "not running") await computer.daemon.start()
+    await until(() => filesHolding(SECRET, computer).length === 0, "the kept file to be gone")
+  })
+
   it.each(["online", "offline"])(
     "follows Delete account on a computer that is %s",
     async (link) => {

@@ -2,7 +2,7 @@ import { join } from "node:path"
 import Sqlite from "better-sqlite3"
 import { expect, it } from "vitest"
 import { withDaemon } from "../../host/src/local/client"
-import { startHousehold, startWorld, until } from "../support"
+import { startWorld, until } from "../support"
 import { Dice } from "../support/dice"
 import {
   allSent,
@@ -35,7 +35,10 @@ function auditEvents(stateFolder: string) {
 }
 
 it("reads each of 1,000 instructions once and in order, or says it did not, through faults", async () => {
-  const { world, owner, computer } = await startHousehold()
+  const world = await startWorld()
+  const owner = await world.signIn()
+  // A sandboxed command's approval is recorded as it ends, which would hide the order audited here.
+  const computer = await world.computer(owner, "study-pc", { env: { REINS_SANDBOX: "off" } })
   await computer.daemon.kill("SIGTERM")
   const events = auditEvents(computer.stateFolder)
   await computer.daemon.start()

@@ -2,16 +2,15 @@ import { describe, expect, it } from "vitest"
 import type { MockScript } from "../../host/src/agents/built-in/mock-model.test-support"
 import { startHousehold, until } from "../support"
 import { calendarOf } from "./calendar.test-support"
-import { agentWhere, definedAgent, linkIs, stepSaying, textsOf } from "./host.test-support"
+import { agentWhere, definedAgent, stepSaying, textsOf } from "./host.test-support"
 
 /** Early on a Monday, with an agent that is to tidy up at 07:00 each day. */
 async function withDailyChore(script: MockScript = []) {
   const household = await startHousehold()
   const { world, owner, computer } = household
-  const calendar = calendarOf(world)
+  const calendar = calendarOf(world, computer)
   await calendar.goTo(0, "05:00")
   const { id, model } = await definedAgent(computer, "tidy", script)
-  await linkIs(computer, "online")
   const add = (cron: string, task: string) =>
     owner.call("POST /agents/:id/schedules", id, { cron, timeZone: "UTC", task })
   const schedule = await add("0 7 * * *", "Tidy up")
@@ -28,10 +27,9 @@ async function withDailyChore(script: MockScript = []) {
 
 describe("a schedule", () => {
   it("starts once, with the relay down and over a crash", async () => {
-    const { computer, at, goTo, schedule, tasks, afterDay, idle } = await withDailyChore()
+    const { computer, at, goOfflineTo, schedule, tasks, afterDay, idle } = await withDailyChore()
     expect(schedule).toMatchObject({ nextAt: at(0, "07:00"), paused: false, last: null })
-    computer.link.cut()
-    await goTo(0, "07:00")
+    await goOfflineTo(0, "07:00")
     await until(() => tasks().length > 0)
     await computer.daemon.restart()
     computer.link.restore()
@@ -84,13 +82,13 @@ describe("a schedule", () => {
   })
 
   it("has its run ended by a Stop that was tapped before, while the computer was away", async () => {
-    const { owner, computer, id, goTo, tasks } = await withDailyChore()
+    const { owner, computer, id, goOfflineTo, tasks } = await withDailyChore()
     await computer.reins("run", "tidy", "First", "--wait")
     await owner.agent("tidy", "idle")
     computer.link.cut()
     await owner.send({ type: "stop", agentId: id })
     await agentWhere(owner, id, ({ stopRequestedAt }) => stopRequestedAt)
-    await goTo(0, "07:00")
+    await goOfflineTo(0, "07:00")
     await until(() => tasks().length === 2)
     computer.link.restore()
     expect((await owner.agent("tidy", "stopped")).schedules).toMatchObject([{ paused: true }])

@@ -43,7 +43,7 @@ test("a second start, on another port, finds everything as it was", async () => 
   await second.terminal.read(/is paired with owner@home.example/)
   const again = sameOwnerAt(second.url, owner)
   expect((await again.agent("photos", "idle")).id).toBe(photos.id)
-  expect((await again.call("GET /agents")).items).toHaveLength(3)
+  expect((await again.call("GET /agents")).items).toHaveLength(4)
   expect((await again.call("GET /hosts")).items).toHaveLength(1)
   expect((await again.all("rules", photos.id)).map(({ pattern }) => pattern)).toEqual(["git *"])
 

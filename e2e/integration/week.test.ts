@@ -21,7 +21,7 @@ it("keeps house for a week with the app closed", async () => {
   const world = await startWorld({ REINS_PUSH_ALLOW_PRIVATE: "1" })
   const owner = await world.signIn()
   const computer = await world.computer(owner)
-  const { at, goTo } = calendarOf(world)
+  const { at, goTo } = calendarOf(world, computer)
   await goTo(0, "08:00")
 
   const { code } = await owner.call("POST /pairing", "", { target: "display" })

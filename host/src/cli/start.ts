@@ -1,3 +1,4 @@
+import { existsSync } from "node:fs"
 import { createInterface } from "node:readline"
 import { parsePairingLink } from "@reins/protocol"
 import { startDaemon, type Daemon } from "../daemon/daemon"
@@ -6,6 +7,7 @@ import { daemonStatus } from "../local/client"
 import { defaultHostName, joinAccount } from "../pairing/join"
 import { readPairing, writePairing } from "../state/pairing-file"
 import { reinsHome } from "../state/home"
+import { setupPath } from "../state/setup-file"
 import { announce, openRelay, type RelayOptions } from "./serve-relay"
 import { shutdownAsked } from "../processes/shutdown"
 import { startDemoWhenPaired } from "./start-demo"
@@ -35,6 +37,10 @@ export async function start(options: StartOptions): Promise<void> {
   else console.log(FIRST_STEPS)
   if (relayUrl && relayUrl !== relay.localUrl) {
     console.log(`Until then, this computer stays paired with ${email} at ${relayUrl}.`)
+  }
+
+  if (!existsSync(setupPath(home))) {
+    console.log("To make agents of your own in the app, run reins setup in another terminal.\n")
   }
 
   const stopListening = pairFromTerminal(home, relay.localUrl, daemon)

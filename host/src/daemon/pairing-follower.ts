@@ -107,7 +107,8 @@ export class PairingFollower {
 
   private async eraseChanges(): Promise<void> {
     const { roster, changes } = this.services
-    for (const { id } of roster.list()) await changes.eraseAgent(id)
+    const ids = [...roster.list().map(({ id }) => id), ...roster.retiredIds()]
+    for (const id of ids) await changes.eraseAgent(id)
   }
 
   /** Nobody can stop these agents or change their rules any more, so both end here. */

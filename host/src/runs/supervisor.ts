@@ -50,7 +50,11 @@ export class Supervisor extends EventEmitter<{ changed: [] }> {
 
   /** Clears up after the last daemon. Defined agents come back idle; scripts cannot. */
   async recover(): Promise<void> {
-    const { journal, roster } = this.services
+    const { journal, roster, changes } = this.services
+    // An agent can be removed while no daemon runs.
+    for (const id of roster.retiredIds()) {
+      if (changes.kept(id).files > 0) await changes.eraseAgent(id)
+    }
     journal.later(() => closeLeftoverRequests(this.services))
     const unfinished = roster.list().filter(({ state }) => state !== "stopped")
     const why = "Reins was restarted on the computer"
@@ -133,6 +137,7 @@ export class Supervisor extends EventEmitter<{ changed: [] }> {
   async remove(agentId: string): Promise<void> {
     await this.runs.get(agentId)?.end(stoppedBy("Removed on the computer"))
     this.services.journal.commit(() => this.services.roster.retire(agentId))
+    await this.services.changes.eraseAgent(agentId)
   }
 
   /** The owner's Stop, which also pauses the agent's schedules until it is started again. */

@@ -9,5 +9,3 @@ export const typedPath = (path: string) => resolve(path.replace(/^~(?=\/|$)/, ()
 export function reinsHome(env: NodeJS.ProcessEnv = process.env): string {
   return typedPath(env.REINS_HOME || envPaths("reins", { suffix: "" }).data)
 }
-
-export { ensurePrivateFolder } from "@reins/disk"

@@ -57,10 +57,10 @@ export function checkName(name: string): string {
 }
 
 /**
- * The agents of this computer. Methods that change them run inside a journal write. `gone`: one was
- * removed or erased. `discarded`: a folder waits to be erased.
+ * The agents of this computer. Methods that change them run inside a journal write.
+ * `discarded`: a folder waits to be erased.
  */
-export class Roster extends EventEmitter<{ gone: [agentId: string]; discarded: [] }> {
+export class Roster extends EventEmitter<{ discarded: [] }> {
   /** How this computer runs commands, for the reports. Only a daemon knows. */
   sandbox?: SandboxMode
 
@@ -75,6 +75,11 @@ export class Roster extends EventEmitter<{ gone: [agentId: string]; discarded: [
 
   list(): StoredAgent[] {
     return this.journal.sql<Row>(`${SELECT} where not retired order by handle`).all().map(fromRow)
+  }
+
+  /** Those that were removed on the computer. */
+  retiredIds(): string[] {
+    return this.journal.sql<string>("select id from agents where retired").pluck().all()
   }
 
   byId(id: string): StoredAgent | undefined {
@@ -223,7 +228,6 @@ export class Roster extends EventEmitter<{ gone: [agentId: string]; discarded: [
   private eraseBelongings(id: string): void {
     this.eraseMemory(id)
     this.discard(workFolder(this.stateFolder, id))
-    this.emit("gone", id)
   }
 
   private discard(folder: string): void {
