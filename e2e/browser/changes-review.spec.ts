@@ -196,3 +196,18 @@ test("a trial rule can be written by hand, and a script is offered none", async 
   await expect(phone.getByRole("radio")).toHaveCount(0)
   await expectAccessible(phone)
 })
+
+test("a photo for a display is seen before Allow", async ({ phone, owner, world, modelAgent }) => {
+  const { code } = await owner.call("POST /pairing", "", { target: "display" })
+  await (await world.signIn()).call("POST /pairing/display", "", { code, name: "Kitchen" })
+  const input = { display: "Kitchen", kind: "photo", path: "beach copy.png" }
+  const script = [{ calls: [{ name: "show_on_display", input }] }]
+  await (await modelAgent("Downloads", script, DOWNLOADS)).start()
+  await openTab(phone, "Inbox")
+  const picture = phone.getByLabel("The photo that it would show").filter({ visible: true })
+  await expect(picture).toHaveCount(1)
+  await expectAccessible(phone)
+  await button(phone, "Review").click()
+  await expect(button(phone, "Always Allow")).toBeEnabled()
+  await expect(picture).toHaveCount(1)
+})

@@ -72,7 +72,7 @@ export function ChangeList(props: Props) {
   const source = { agentId, place: { home, folder }, scope, version, reachable }
 
   const renderRow = (row: ChangeRow) => {
-    if (row.type === "kind") return <KindHeading {...{ changes, landed }} kind={row.kind} />
+    if (row.type === "kind") return <KindHeading {...{ changes, landed, undo }} kind={row.kind} />
     if (row.type === "folder") {
       return (
         <Text preset="caption" style={styles.folder}>

@@ -22,6 +22,7 @@ import {
   useOpenQuestions,
   usePendingRequests,
   useQuestions,
+  useRules,
 } from "@/models"
 import { color, size, space } from "@/theme"
 import { HaltedCard } from "./HaltedCard"
@@ -64,9 +65,10 @@ export function InboxScreen() {
     [requests, questions, agents, missed],
   )
   const departures = useDepartures(rows)
-  // A card grows a line while its computer is offline, or for a receipt. That moves those under it.
+  // A card grows for an offline computer, a receipt or the folder choices, and moves those under it.
   const hostsAway = useHosts(({ byId }) => Object.values(byId).filter((h) => !h.online).length)
   const answers = useQuestions((state) => Object.keys(state.answers).length)
+  const bare = useRules(({ byAgent }) => Object.values(byAgent).filter((all) => !all.length).length)
   useAnswerReceipts()
 
   const count = requests.length
@@ -84,7 +86,7 @@ export function InboxScreen() {
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
         renderItem={({ item, index }) => (
-          <Row row={item} position={`${index} ${departures} ${hostsAway} ${answers}`} />
+          <Row row={item} position={`${index} ${departures} ${hostsAway} ${answers} ${bare}`} />
         )}
         ListFooterComponent={missedProblem || null}
         empty={
