@@ -23,6 +23,7 @@ const WAIT_SECONDS = Number(process.env.WAIT_SECONDS ?? 65)
 const shell = (...commands: string[]): Reply => ({
   calls: commands.map((command) => ["shell", { command }]),
 })
+const ENDING = "Ending my turn."
 const timesIn = (text: string, part: string) => text.split(part).length - 1
 
 function writeFiles(folder: string, files: Record<string, string | object>) {
@@ -51,11 +52,17 @@ async function setUp({ signedIn = true, how = ["--with", name] } = {}) {
     await agent.status("idle")
     return call
   }
-  return { agent, model, reply, finish }
+  /** An agent that cannot be steered hears the owner only once its model has ended the turn. */
+  const replyAfter = async (said: string, answer: Reply) => {
+    let call = await model.next()
+    for (; !call.input.includes(said); call = await model.next()) call.reply({ text: ENDING })
+    call.reply(answer)
+  }
+  return { agent, model, reply, replyAfter, finish }
 }
 
 test("allow, deny with a note, and a rule's automatic approval", async () => {
-  const { agent, reply, finish } = await setUp()
+  const { agent, reply, replyAfter, finish } = await setUp()
   await agent.start("Tidy the lists")
   const write: Reply["calls"] = [["write_file", { path: "milk.md", content: "oat\n" }]]
   await reply("Tidy the lists", { text: "Writing the list.", calls: write })
@@ -68,7 +75,7 @@ test("allow, deny with a note, and a rule's automatic approval", async () => {
   await agent.answer(false, "Leave that alone")
 
   const rule = await agent.allowAlways("wc *")
-  await reply("Leave that alone", shell("wc -c milk.md"))
+  await replyAfter("Leave that alone", shell("wc -c milk.md"))
   await finish("4 milk.md")
 
   expect(readFileSync(agent.path("milk.md"), "utf8")).toBe("oat\n")
@@ -77,7 +84,7 @@ test("allow, deny with a note, and a rule's automatic approval", async () => {
   expect(statuses.sort()).toEqual(["allowed", "auto_allowed", "denied"])
   expect(await agent.owner.all("rules", agent.id)).toMatchObject([{ id: rule.id, hitCount: 1 }])
   const steps = (await agent.steps()).filter(({ kind }) => /thought|tool_call/.test(kind))
-  expect(steps.map(({ text }) => text)).toEqual([
+  expect(steps.map(({ text }) => text).filter((text) => text !== ENDING)).toEqual([
     "Writing the list.",
     expect.stringContaining("milk.md"),
     "touch denied",
@@ -128,7 +135,7 @@ test("a script runs in the sandbox, where its delete is asked and its write else
 })
 
 test("a bare redirect, `cat .env` and reads of guarded or outside files all ask", async () => {
-  const { agent, reply, finish } = await setUp()
+  const { agent, replyAfter, finish } = await setUp()
   writeFiles(agent.folder, { ".env": "KEY=hush", "notes.txt": "plain words", "../diary": "hush" })
   await agent.allowAlways("ls *")
   await agent.start(`Look around, and at @${agent.path(".env")}`)
@@ -138,11 +145,13 @@ test("a bare redirect, `cat .env` and reads of guarded or outside files all ask"
     [{ calls: [["read_file", { path: ".env" }]] }, `cat ${agent.path(".env")}`],
     [{ calls: [["read_file", { path: "../diary" }]] }, `cat ${agent.path("../diary")}`],
   ]
-  for (const [attempt, target] of tries) {
-    await reply("", attempt)
-    expect(await agent.answer(false, "No")).toMatchObject({ target })
+  let note = ""
+  for (const [number, [attempt, target]] of tries.entries()) {
+    await replyAfter(note, attempt)
+    note = `Refusal ${number}`
+    expect(await agent.answer(false, note)).toMatchObject({ target })
   }
-  await reply("", { calls: [["read_file", { path: "notes.txt" }]] })
+  await replyAfter(note, { calls: [["read_file", { path: "notes.txt" }]] })
   expect((await finish("plain words")).input).not.toContain("hush")
 })
 

@@ -6,6 +6,8 @@ import { until } from "../support"
 
 export const CONTEXT_TOKENS = "8192"
 
+const FIXED_AND_SHORT = ["--temp", "0", "--n-predict", "100", "--threads", "2"]
+
 async function freePort(): Promise<string> {
   const server = createServer().listen(0, "127.0.0.1")
   await once(server, "listening")
@@ -19,7 +21,7 @@ export async function startLlamaServer(): Promise<string> {
   const [program, ...model] = JSON.parse(process.env.MODEL_SERVER!) as [string, ...string[]]
   const port = await freePort()
   const asInManual = ["--jinja", "-c", CONTEXT_TOKENS, "--port", port]
-  const server = spawn(program, [...model, ...asInManual, "--temp", "0", "--threads", "2"], {
+  const server = spawn(program, [...model, ...asInManual, ...FIXED_AND_SHORT], {
     // Threads that spin while they wait would starve the relay and the host.
     env: { ...process.env, OMP_WAIT_POLICY: "PASSIVE" },
     stdio: ["ignore", "ignore", "pipe"],

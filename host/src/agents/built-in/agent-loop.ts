@@ -22,6 +22,8 @@ export class AgentLoop implements AgentDriver {
   private readonly caller: ModelCaller
   private turn: Promise<void> | undefined
   private round = new AbortController()
+  /** It was given one, or the model has read an instruction in this turn. */
+  private hasTask = false
   private instructedThisRound = false
   private unattendedRounds = 0
   private writtenCalls = 0
@@ -59,14 +61,15 @@ export class AgentLoop implements AgentDriver {
 
   private async takeTurn(task: string | undefined): Promise<void> {
     const { context } = this
-    if (!task && !context.hasUnread()) {
-      this.turn = undefined
-      return context.idle("Waiting for an instruction")
-    }
     const memory = new Memory(context)
     this.unattendedRounds = this.writtenCalls = 0
+    this.hasTask = Boolean(task)
     if (task) memory.save(fromOwner(task))
     while (!this.stopped) {
+      if (!this.hasWork()) {
+        this.turn = undefined
+        return context.idle("Waiting for an instruction")
+      }
       this.round = new AbortController()
       this.instructedThisRound = false
       const ending = await this.takeRound(memory, this.round.signal)
@@ -82,6 +85,11 @@ export class AgentLoop implements AgentDriver {
     }
   }
 
+  /** The instruction that began a turn can be taken back while the model is waited for. */
+  private hasWork(): boolean {
+    return this.hasTask || this.context.hasUnread()
+  }
+
   /** After a failure, asking again at once would fail again, so only a newer instruction goes on. */
   private goesOnAfter(end: TaskEnd): boolean {
     return this.context.hasUnread() && (end !== "failed" || this.instructedThisRound)
@@ -91,9 +99,12 @@ export class AgentLoop implements AgentDriver {
     const { context, caller } = this
     context.working("Thinking")
     const tools = await this.setup.tools(signal, () => caller.window.pageBytes)
-    const reply = await caller.ask(memory, tools, signal)
+    const reply = await caller.ask(memory, tools, signal, () => this.hasWork())
     const { entry, reasoning = "", problem } = reply
-    if (reply.readInstructions) this.unattendedRounds = 0
+    if (reply.readInstructions) {
+      this.hasTask = true
+      this.unattendedRounds = 0
+    }
 
     context.draft("")
     const words = entry?.text.trim() ?? ""
@@ -101,9 +112,10 @@ export class AgentLoop implements AgentDriver {
     if (entry && (words || entry.calls.length > 0)) memory.save(entry)
     if (signal.aborted) return undefined
     if (problem) return failure(problem)
-    if (entry?.calls.length) return this.act(entry, memory, tools, signal)
+    if (!entry) return undefined
+    if (entry.calls.length > 0) return this.act(entry, memory, tools, signal)
     if (reply.cutShort) return failure("The model ran out of room before it finished its answer.")
-    if (!entry || !words) return failure("The model gave an empty answer.")
+    if (!words) return failure("The model gave an empty answer.")
     if (
       !holdsWrittenCall(
         words,

@@ -1,3 +1,4 @@
+import { LIMITS } from "@reins/protocol"
 import { jsonSchema, streamText, tool, type LanguageModel } from "ai"
 import { z } from "zod"
 import { causeOf } from "../../text/cause"
@@ -83,7 +84,7 @@ export async function askModel(prompt: Prompt): Promise<Answer> {
         case "text-delta":
           accept(part.text)
           entry.text += part.text
-          prompt.onDraft(draftOf(entry.text))
+          if (entry.text.length <= LIMITS.stepChars) prompt.onDraft(draftOf(entry.text))
           break
         case "tool-input-delta":
           accept(part.delta)

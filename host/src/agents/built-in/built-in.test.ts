@@ -32,8 +32,8 @@ test("an instruction sends the rest of a batch back, even when taken back meanwh
   ])
   run.whileAsked(() => run.tell("Wait"))
   const gate = run.gate.bind(run)
-  run.gate = async (action) => {
-    const answer = await gate(action)
+  run.gate = async (...given) => {
+    const answer = await gate(...given)
     if (answer.outcome === "returned") run.unread = []
     return answer
   }

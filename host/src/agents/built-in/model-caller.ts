@@ -44,10 +44,16 @@ export class ModelCaller {
     this.window = new ContextWindow(setup.contextTokens)
   }
 
-  async ask(memory: Memory, tools: GatedTool[], signal: AbortSignal): Promise<Reply> {
+  /** Gives an empty reply once `signal` aborts, or once `isWanted` says no. */
+  async ask(
+    memory: Memory,
+    tools: GatedTool[],
+    signal: AbortSignal,
+    isWanted: () => boolean,
+  ): Promise<Reply> {
     const { window } = this
     let withPictures = this.takesPictures
-    for (let retries = 0; !signal.aborted;) {
+    for (let retries = 0; !signal.aborted && isWanted();) {
       const attempt = await this.attempt(memory, tools, signal, withPictures)
       if (!attempt) {
         const problem = `The tools and standing instructions fill the model's window of ${window.tokens} tokens. Start its server with a larger one, and give that with --context-tokens.`

@@ -49,6 +49,15 @@ describe("a busy server", () => {
     expect(run.activities).toContainEqual(expect.stringMatching(/^Waiting .*Loading model/))
   })
 
+  test("is not asked again for an instruction that was taken back", async () => {
+    const { run, requests, tell } = await builtInAgent(() => {
+      run.unread = []
+      return { error: loading }
+    })
+    expect(await run.turn(() => tell("Task"))).toBe("Waiting for an instruction")
+    expect(requests).toHaveLength(1)
+  })
+
   test("that names no time is tried for about ten minutes", () => {
     const failure = { ...readFailure("busy"), status: 429 }
     const waits = Array.from({ length: 99 }, (_, retries) => retryDelay(failure, retries) ?? 0)

@@ -1,3 +1,4 @@
+import type { PlanEntry } from "@agentclientprotocol/sdk"
 import { LIMITS } from "@reins/protocol"
 import type { RunContext } from "../../driver/driver"
 
@@ -14,6 +15,15 @@ export class Narration {
     this.source = source
     this.text += chunk
     this.context.draft(this.text)
+  }
+
+  addPlan(entries: PlanEntry[]): void {
+    const mark = (status: string) => (status === "completed" ? "x" : " ")
+    this.flush()
+    this.add(
+      "plan",
+      entries.map(({ status, content }) => `- [${mark(status)}] ${content}`).join("\n"),
+    )
   }
 
   flush(): void {

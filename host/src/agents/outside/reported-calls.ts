@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto"
+import { EventEmitter, once } from "node:events"
 import type { ToolCallUpdate } from "@agentclientprotocol/sdk"
 import type { RunContext } from "../../driver/driver"
 import { tableOf } from "./presets/files"
@@ -12,6 +13,8 @@ export interface ReportedCall extends ToolCallUpdate {
   allowedAs?: string
   finished?: boolean
 }
+
+const REPORT_WAIT_MS = 5000
 
 const FIELDS = [
   "kind",
@@ -27,6 +30,7 @@ const FIELDS = [
 /** One turn's tool calls. Their fields come in pieces, before and after a permission request. */
 export class ReportedCalls {
   private readonly calls = new Map<string, ReportedCall>()
+  private readonly events = new EventEmitter().setMaxListeners(0)
 
   constructor(private readonly lentNames: string[]) {}
 
@@ -38,10 +42,23 @@ export class ReportedCalls {
     const call = this.calls.get(update.toolCallId) ?? { toolCallId: update.toolCallId }
     this.calls.set(update.toolCallId, call)
     const given = FIELDS.map((field) => [field, update[field] ?? call[field]])
-    return Object.assign(call, Object.fromEntries(given))
+    Object.assign(call, Object.fromEntries(given))
+    this.events.emit("report")
+    return call
   }
 
-  get lentCount(): number {
+  /** Waits a few seconds at most for that many calls of lent tools to be reported. */
+  async untilLent(count: number, signal: AbortSignal): Promise<void> {
+    const tooLong = new AbortController()
+    const timer = setTimeout(() => tooLong.abort(), REPORT_WAIT_MS)
+    const patience = AbortSignal.any([signal, tooLong.signal])
+    while (this.lentCount < count && !patience.aborted) {
+      await once(this.events, "report", { signal: patience }).catch(() => {})
+    }
+    clearTimeout(timer)
+  }
+
+  private get lentCount(): number {
     return [...this.calls.values()].filter((call) => this.isLent(call)).length
   }
 

@@ -15,11 +15,11 @@ import type { AgentNotification } from "./presets/preset"
 import type { Program } from "./program"
 import { Receipts } from "./receipts"
 import { ReportedCalls, showFinished } from "./reported-calls"
-import { callText, END_YOUR_TURN, paragraphs, steeringText } from "./wording"
+import { Steering } from "./steering"
+import { callText, END_YOUR_TURN, paragraphs } from "./wording"
 
 /** An agent that tries this many actions while it ought to be listening is cancelled. */
 const MOST_REFUSED = 10
-const REPORT_WAIT_MS = 5000
 
 /** One prompt, from sending it to its end. */
 export class Turn {
@@ -41,7 +41,7 @@ export class Turn {
   private readonly events = new EventEmitter().setMaxListeners(0)
   private readonly narration: Narration
   private readonly calls: ReportedCalls
-  private instructed = false
+  private readonly steering: Steering
   private cancelled = false
   private cancelledInCall = false
   private over = false
@@ -50,7 +50,6 @@ export class Turn {
   private asking = 0
   private refused = 0
   private resultsUnseen = false
-  private steering = Promise.resolve()
 
   constructor(
     private readonly context: RunContext,
@@ -59,6 +58,7 @@ export class Turn {
   ) {
     this.narration = new Narration(context)
     this.pictures = new Pictures(context, program)
+    this.steering = new Steering(context, program, this)
     this.calls = new ReportedCalls(program.tools.names)
   }
 
@@ -68,7 +68,7 @@ export class Turn {
   }
 
   instruct(): void {
-    this.instructed = true
+    this.steering.instructed = true
     this.question = undefined
     if (this.calls.ownRunning) void this.steer()
   }
@@ -131,12 +131,8 @@ export class Turn {
       case "usage_update":
         this.resultsUnseen = false
         return
-      case "plan": {
-        const mark = (status: string) => (status === "completed" ? "x" : " ")
-        const lines = update.entries.map(({ status, content }) => `- [${mark(status)}] ${content}`)
-        this.narration.flush()
-        return this.narration.add("plan", lines.join("\n"))
-      }
+      case "plan":
+        return this.narration.addPlan(update.entries)
       case "tool_call":
       case "tool_call_update":
         return this.report(update)
@@ -204,9 +200,7 @@ export class Turn {
       this.narration.flush()
       if (!this.signal.aborted) this.modelAnswered()
     }
-    const call = this.calls.merge(update)
-    this.events.emit("report")
-    return call
+    return this.calls.merge(update)
   }
 
   private report(update: ToolCallUpdate): void {
@@ -226,13 +220,7 @@ export class Turn {
   private async awaitReport(signal: AbortSignal): Promise<void> {
     const nth = ++this.lentCalls
     if (!this.program.preset) return void (signal.aborted || this.modelAnswered())
-    const tooLong = new AbortController()
-    const timer = setTimeout(() => tooLong.abort(), REPORT_WAIT_MS)
-    const patience = AbortSignal.any([signal, tooLong.signal])
-    while (this.calls.lentCount < nth && !patience.aborted) {
-      await once(this.events, "report", { signal: patience }).catch(() => {})
-    }
-    clearTimeout(timer)
+    await this.calls.untilLent(nth, signal)
   }
 
   private get waitsForOwner(): boolean {
@@ -240,7 +228,7 @@ export class Turn {
   }
 
   private mustEnd(): boolean {
-    return this.waitsForOwner || (this.instructed && this.context.hasUnread())
+    return this.waitsForOwner || (this.steering.instructed && this.context.hasUnread())
   }
 
   private cancelBetweenActions(): void {
@@ -260,32 +248,13 @@ export class Turn {
     return this.program.preset?.forgetsOnCancel === true
   }
 
+  private async steer(): Promise<void> {
+    // With a permission request open, an agent may hold a steered message to the turn's end.
+    if (await this.steering.send(() => this.asking > 0)) this.refused = 0
+  }
+
   private countRefusal(): void {
     const busy = this.lentRunning + this.asking > 0 || this.calls.ownRunning
     if (++this.refused >= MOST_REFUSED && !busy) this.cancel()
-  }
-
-  /** One at a time, so that instructions keep their order. */
-  private steer(): Promise<void> {
-    return (this.steering = this.steering.then(async () => {
-      // With a permission request open, an agent may hold a steered message to the turn's end.
-      if (!this.program.canSteer || !this.instructed || this.asking > 0 || this.signal.aborted)
-        return
-      const claim = this.context.claimInstructions()
-      this.instructed = false
-      if (claim.instructions.length === 0) return claim.release()
-      const text = steeringText(claim.instructions)
-      const ended = once(this.signal, "abort").then(() => false)
-      const accepted = await Promise.race([
-        this.pictures.of(claim.instructions).then((pictures) => this.program.steer(text, pictures)),
-        ended,
-      ])
-      if (accepted && !this.signal.aborted) {
-        this.refused = 0
-        return this.receipts.sent(claim, text, false)
-      }
-      claim.release()
-      this.instructed = true
-    }))
   }
 }
