@@ -1,11 +1,18 @@
+import { execFile } from "node:child_process"
 import { createHash } from "node:crypto"
-import { constants, readlinkSync } from "node:fs"
+import { closeSync, constants, openSync, read, readlinkSync } from "node:fs"
 import { open, type FileHandle } from "node:fs/promises"
+import { promisify } from "node:util"
 import type { Entry } from "./entry"
 import { onDisk } from "./names"
+import { inParallel } from "./pace"
 
 const CHUNK_BYTES = 2 ** 20
+/** For more files than this, waiting once for the whole disk is quicker than waiting for each. */
+const FLUSHED_ONE_BY_ONE = 100
 const READING = constants.O_RDONLY | constants.O_NOFOLLOW | constants.O_NONBLOCK
+
+const readInto = promisify(read)
 
 /** Fresh memory for each of thousands of files costs more than reading them. */
 const spareChunks: Buffer[] = []
@@ -14,13 +21,15 @@ async function reading<Result>(
   path: string,
   work: (next: () => Promise<Buffer>) => Promise<Result>,
 ): Promise<Result> {
-  const file = await open(onDisk(path), READING)
+  const file = openSync(onDisk(path), READING)
   const chunk = spareChunks.pop() ?? Buffer.allocUnsafeSlow(CHUNK_BYTES)
   try {
-    return await work(async () => chunk.subarray(0, (await file.read(chunk)).bytesRead))
+    return await work(async () =>
+      chunk.subarray(0, (await readInto(file, chunk, 0, CHUNK_BYTES, null)).bytesRead),
+    )
   } finally {
     spareChunks.push(chunk)
-    await file.close()
+    closeSync(file)
   }
 }
 
@@ -33,7 +42,7 @@ export async function sameContent(a: string, b: string, { type, size }: Entry): 
     return await reading(a, (nextOfA) =>
       reading(b, async (nextOfB) => {
         for (let left = size; left > 0;) {
-          const [ofA, ofB] = await Promise.all([nextOfA(), nextOfB()])
+          const [ofA, ofB] = [await nextOfA(), await nextOfB()]
           if (ofA.length === 0 || !ofA.equals(ofB)) return false
           left -= ofA.length
         }
@@ -72,4 +81,11 @@ export async function flush(path: string): Promise<void> {
   } finally {
     await file?.close()
   }
+}
+
+/** `disks` are a folder on each of the disks that the files are on. */
+export async function flushAll(paths: string[], disks: string[]): Promise<void> {
+  const oneByOne = () => inParallel(paths, flush)
+  if (paths.length <= FLUSHED_ONE_BY_ONE || process.platform !== "linux") return oneByOne()
+  await promisify(execFile)("/bin/sync", ["--file-system", ...disks]).catch(oneByOne)
 }

@@ -64,7 +64,11 @@ export class Lander {
           isTangled = false
           throw error
         }
-        await this.dropLeftovers(planned).catch(() => {})
+        // It has landed, and no failure after this may say otherwise.
+        await this.records
+          .flush()
+          .then(() => this.dropLeftovers(planned))
+          .catch(() => {})
       })
     } catch (error) {
       if (landing && !isTangled) await this.forget(landing).catch(() => {})

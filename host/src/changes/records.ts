@@ -2,6 +2,7 @@ import { join } from "node:path"
 import { openDatabase, scrub } from "@reins/disk"
 import type { ChangeScope, KeptFiles } from "@reins/protocol"
 import type { Database, Statement } from "better-sqlite3"
+import { flush } from "./content"
 import type { Step } from "./edit"
 import { breathe } from "./pace"
 import type { Landing } from "./stage"
@@ -75,23 +76,22 @@ export class Records {
       const json = JSON.stringify(steps.slice(start, start + STEPS_A_PIECE))
       this.sql("INSERT INTO steps VALUES (?, ?, ?)").run(id, start, json)
     }
-    this.durably(() =>
-      this.sql(
-        "UPDATE landings SET state = 'applying', seq = (SELECT max(seq) + 1 FROM landings) WHERE id = ?",
-      ).run(id),
-    )
+    this.sql(
+      "UPDATE landings SET state = 'applying', seq = (SELECT max(seq) + 1 FROM landings) WHERE id = ?",
+    ).run(id)
+    await this.flush()
   }
 
   /** `usage` is what each landing now keeps more or less: an undo takes from earlier ones. */
   landed(id: string, usage: Map<string, Usage>): void {
-    this.durably(() => {
+    this.database.transaction(() => {
       this.sql("UPDATE landings SET state = 'landed' WHERE id = ?").run(id)
       for (const [keeper, { files, bytes }] of usage) {
         this.sql(
           "UPDATE landings SET kept_files = kept_files + ?, kept_bytes = kept_bytes + ? WHERE id = ?",
         ).run(files, bytes, keeper)
       }
-    })
+    })()
   }
 
   /** Remembers where the agent has put files. */
@@ -117,11 +117,11 @@ export class Records {
   }
 
   eraseAgent(agentId: string): void {
-    this.durably(() => {
+    this.database.transaction(() => {
       for (const table of ["landings", "written", "early_expiries"]) {
         this.sql(`DELETE FROM ${table} WHERE agent_id = ?`).run(agentId)
       }
-    })
+    })()
     scrub(this.database)
   }
 
@@ -164,6 +164,11 @@ export class Records {
     this.sql("INSERT OR REPLACE INTO early_expiries VALUES (?, ?)").run(agentId, at)
   }
 
+  /** Makes every write so far outlast a power cut. SQLite would hold up the event loop to do that. */
+  flush(): Promise<void> {
+    return flush(`${this.database.name}-wal`)
+  }
+
   close(): void {
     this.database.close()
   }
@@ -171,16 +176,6 @@ export class Records {
   private ids(condition: string, ...values: unknown[]): string[] {
     const sql = `SELECT id FROM landings WHERE agent_id = ? AND state = 'landed' AND ${condition}`
     return this.sql(`${sql} ORDER BY +seq`).pluck().all(values) as string[]
-  }
-
-  /** Waits for the disk, and so makes every earlier write durable too. */
-  private durably(write: () => void): void {
-    this.database.pragma("synchronous = FULL")
-    try {
-      this.database.transaction(write)()
-    } finally {
-      this.database.pragma("synchronous = NORMAL")
-    }
   }
 
   private sql(text: string): Statement {

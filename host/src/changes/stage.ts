@@ -3,7 +3,7 @@ import { lchownSync, mkdirSync, readlinkSync, renameSync, symlinkSync } from "no
 import { copyFile } from "node:fs/promises"
 import { dirname } from "node:path"
 import { orNull } from "../paths/real-location"
-import { digestOf, flush } from "./content"
+import { digestOf, flushAll } from "./content"
 import { byPath, inTreeOrder, staysInPlace, type Edit, type Step } from "./edit"
 import { entryAt, isFolder, OWNER_ALL, setModeAndTime } from "./entry"
 import type { KeptAreas } from "./kept-areas"
@@ -47,7 +47,8 @@ export const isFresh = ({ staged }: Step) => !!staged?.endsWith(".new")
 /** Brings all new content onto the disk that it is bound for, so that only renames remain. */
 export async function stage({ folders, steps }: Landing): Promise<void> {
   for (const folder of folders) mkdirSync(onDisk(folder), { recursive: true, mode: OWNER_ALL })
-  await inParallel(steps.filter(isFresh), async (step) => {
+  const fresh = steps.filter(isFresh)
+  await inParallel(fresh, async (step) => {
     const [staged, after] = [step.staged!, step.after!]
     if (isFolder(after)) mkdirSync(onDisk(staged), OWNER_ALL)
     else await bring(step, staged, folders[0]!)
@@ -56,12 +57,13 @@ export async function stage({ folders, steps }: Landing): Promise<void> {
       orNull(() => lchownSync(onDisk(staged), after.uid, after.gid))
     }
     if (isFolder(after)) return
-    if (after.type === "file") await flush(staged)
     const digest = await digestOf(staged, after)
     // Some disks keep no modes, or only rough times: the record says what is really there.
     orNull(() => setModeAndTime(staged, entryAt(staged)!, after))
     step.after = { ...entryAt(staged)!, digest }
   })
+  const files = fresh.filter(({ after }) => after!.type === "file").map(({ staged }) => staged!)
+  await flushAll(files, folders)
 }
 
 async function bring(step: Step, staged: string, ownFolder: string): Promise<void> {

@@ -134,6 +134,19 @@ asEachUser(() => {
     ])
   })
 
+  it("lands and undoes hundreds of files of one size and time", async () => {
+    const { runAndLand, undo, folder } = await computerWith()
+    await runAndLand("for n in {100..399}; do echo $n > $n; done; touch -d @1 *")
+    const first = readTree(folder)
+    const call = await runAndLand(`perl -e 'rename $_, "x" . (499 - $_) for <*>'`)
+    expect(call.held.summary).toMatchObject({ counts: { moved: 300 }, total: 300 })
+    expect([call.held.summary.items.length, call.lines[0], read(folder, "x100")]).toEqual([
+      ...[100, "moved 399 > x100", "399\n"],
+    ])
+    await undo(call)
+    expect(readTree(folder)).toEqual(first)
+  })
+
   it("keeps an edit that the owner made between two calls of a run", async () => {
     const { runAndLand, undo, folder } = await computerWith(FILES)
     await runAndLand("echo 1 >> a")
