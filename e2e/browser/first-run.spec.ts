@@ -19,7 +19,16 @@ test("an allowed action changes a file, a denied one does not, and a rule answer
   const env = { PATH: process.env.PATH, HOME: home, REINS_HOME: join(home, "reins") }
   const terminal = new Terminal(launch(process.execPath, args, { env }))
   const backedUp = () => readdirSync(join(home, "reins/demo/photos/Backup"))
+  const downloads = () => readdirSync(join(home, "reins/demo/downloads"))
   const asking = (text) => cards(page).filter({ hasText: text })
+  /** A card ignores a tap as a toast comes or goes, so an owner taps again. */
+  async function tap(text, name) {
+    await expect(asking(text)).toBeVisible()
+    await expect(async () => {
+      if (await asking(text).count()) await button(asking(text), name).click({ timeout: 2000 })
+      await expect(asking(text)).toHaveCount(0, { timeout: 2000 })
+    }).toPass({ timeout: 30_000 })
+  }
   async function picture(name) {
     if (!process.env.SCREENSHOTS) return
     // Lets any toast pass.
@@ -34,13 +43,23 @@ test("an allowed action changes a file, a denied one does not, and a rule answer
     await page.getByLabel("One-time code").fill(await terminal.read(/code for \S+: (\d{6})/))
     await button(page, "Sign in").click()
     terminal.type((await page.getByTestId("pairing-code").innerText()).toLowerCase())
-    await expect(rows(page).filter({ hasText: "Wants to" })).toHaveCount(3)
-    // Cards ignore a tap as a toast leaves.
-    await expect(seen(page, /^Paired /)).toHaveCount(0)
+    await expect(rows(page).filter({ hasText: "waiting" })).toHaveCount(4)
     await picture("agents")
 
+    await openAgent(page, "downloads")
+    await tap("tidy.sh", "Review")
+    await button(page, "Try it first").click()
+    await expect(seen(page, "Moves 10 files into 3 folders and deletes 4").first()).toBeVisible()
+    await picture("changes")
+    expect(downloads()).toContain("hike (1).jpg")
+    await button(page, "Allow").click()
+    await expect(seen(page, "10 sorted, 4 copies removed.").first()).toBeVisible()
+    expect(downloads()).toEqual(["Notes", "Photos", "Tables", "tidy.sh"])
+    await picture("undo")
+    await button(page, "Back").click()
+
     await openAgent(page, "photos")
-    await button(asking("du -ck"), "Review").click()
+    await tap("du -ck", "Review")
     await button(page, "Always Allow").click()
     await expect(seen(page, "Covers this request")).toBeVisible()
     await picture("always-allow")
@@ -52,8 +71,8 @@ test("an allowed action changes a file, a denied one does not, and a rule answer
     await expect(seen(page, /read after you answer/)).toBeVisible()
     await picture("transcript")
     expect(backedUp()).toEqual(["about.txt"])
-    await button(asking("beach-1.jpg"), "Allow").click()
-    await button(asking("birthday-1.jpg"), "Deny").click()
+    await tap("beach-1.jpg", "Allow")
+    await tap("birthday-1.jpg", "Deny")
     await expect(asking("garden-1.jpg")).toBeVisible()
     expect(backedUp()).toEqual(["about.txt", "beach-1.jpg", "beach-2.jpg"])
   } finally {

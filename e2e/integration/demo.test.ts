@@ -35,7 +35,7 @@ test("a demo agent takes up its work after a Stop, and changes course on Interru
   )
 })
 
-test("a newcomer steers the three demo agents with rules, instructions and a denial", async () => {
+test("a newcomer steers the demo agents with rules, instructions and a denial", async () => {
   const { owner, scratch } = await startDemo()
 
   /** Sends an instruction at the first request, then takes Always Allow wherever it is offered. */
