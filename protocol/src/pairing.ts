@@ -42,9 +42,8 @@ export interface Host {
 export const newPairingSchema = z.object({ target: pairingTargetSchema })
 export const pairingPeekSchema = z.object({ code: pairingCodeSchema })
 export const renameSchema = z.object({ name: nameSchema })
-export const displayClaimSchema = renameSchema.extend({ code: pairingCodeSchema })
-export const deviceClaimSchema = displayClaimSchema
-export const hostClaimSchema = displayClaimSchema.extend({
+export const claimSchema = renameSchema.extend({ code: pairingCodeSchema })
+export const hostClaimSchema = claimSchema.extend({
   os: osSchema,
   /** Made once by the computer, so that pairing again finds the same host. */
   machineId: idSchema,

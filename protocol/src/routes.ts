@@ -30,8 +30,7 @@ import type { agentItemSchema, Display, DisplayContent, DisplayItem } from "./di
 import type { messageQuerySchema, OutboundMessage } from "./messages"
 import type { Done, Page, pageQuerySchema } from "./pages"
 import type {
-  deviceClaimSchema,
-  displayClaimSchema,
+  claimSchema,
   Host,
   hostClaimSchema,
   newPairingSchema,
@@ -70,7 +69,7 @@ export interface OpenRoutes {
     { token: string; host: Host; email: string }
   >
   /** Signs a further device in, with a code from Add a device. */
-  "POST /pairing/device": Route<Of<typeof deviceClaimSchema>, Session>
+  "POST /pairing/device": Route<Of<typeof claimSchema>, Session>
 }
 
 export interface OwnerRoutes {
@@ -101,7 +100,7 @@ export interface OwnerRoutes {
 
   "POST /pairing": Route<Of<typeof newPairingSchema>, PairingCode>
   /** Revokes the calling token, and answers with one that can only show items. */
-  "POST /pairing/display": Route<Of<typeof displayClaimSchema>, { token: string; display: Display }>
+  "POST /pairing/display": Route<Of<typeof claimSchema>, { token: string; display: Display }>
   "GET /hosts": Route<None, Page<Host>>
   "PATCH /hosts/:id": Route<Of<typeof renameSchema>, Host>
   /** Unpairs it. Its agents are hidden until the same computer is paired again. */

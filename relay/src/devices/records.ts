@@ -18,7 +18,7 @@ import { isoOrNull } from "../storage/columns"
 import { query, type Params, type Sql } from "../storage/query"
 import type { Tables } from "../storage/tables"
 
-export type DeviceRow = Tables["devices"]
+type DeviceRow = Tables["devices"]
 
 const ALL_ON: NoticeSwitches = { requests: true, questions: true, failures: true, finished: true }
 

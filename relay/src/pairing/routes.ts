@@ -1,10 +1,4 @@
-import {
-  deviceClaimSchema,
-  displayClaimSchema,
-  hostClaimSchema,
-  newPairingSchema,
-  pairingPeekSchema,
-} from "@reins/protocol"
+import { claimSchema, hostClaimSchema, newPairingSchema, pairingPeekSchema } from "@reins/protocol"
 import type { Handlers } from "../core/handlers"
 import { signOutDevice } from "../devices/records"
 import { pairDisplay } from "../displays/records"
@@ -29,7 +23,7 @@ export const claimRoutes = {
     })
   },
   "POST /pairing/device": async ({ relay, sql, input }) => {
-    const { code, name } = input(deviceClaimSchema)
+    const { code, name } = input(claimSchema)
     const { userId } = await findPairingCode(sql, code, relay.clock.now())
     return relay.write(userId, async (tx) => {
       await claimPairingCode(tx, code, "device")
@@ -45,7 +39,7 @@ export const pairingRoutes = {
     return write(async (tx) => ({ ...(await createPairingCode(tx, target)), caFingerprint }))
   },
   "POST /pairing/display": ({ write, input, caller }) => {
-    const { code, name } = input(displayClaimSchema)
+    const { code, name } = input(claimSchema)
     return write(async (tx) => {
       await claimPairingCode(tx, code, "display")
       await signOutDevice(tx, caller.subjectId)

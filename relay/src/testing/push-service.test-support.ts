@@ -10,7 +10,7 @@ const ece = createRequire(import.meta.url)("http_ece") as {
   decrypt(body: Buffer, options: object): Buffer
 }
 
-export interface Pushed {
+interface Pushed {
   notice: PushedNotice
   headers: IncomingHttpHeaders
   /** Whom the relay named as its contact. */

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod"
-import { displayClaimSchema } from "@reins/protocol"
+import { claimSchema } from "@reins/protocol"
 import Lock from "lucide-react-native/icons/lock"
 import { useForm } from "react-hook-form"
 import { Banner, Button, CodeScanner, FormField, Screen, Text } from "@/components"
@@ -10,7 +10,7 @@ import { becomeDisplay, useOnline } from "@/models"
 export function BecomeDisplayScreen() {
   const online = useOnline()
   const form = useForm({
-    resolver: zodResolver(displayClaimSchema),
+    resolver: zodResolver(claimSchema),
     defaultValues: { code: "", name: "" },
   })
   const { control, handleSubmit, setValue, formState } = form

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod"
-import { deviceClaimSchema } from "@reins/protocol"
+import { claimSchema } from "@reins/protocol"
 import { useEffect, useState } from "react"
 import { useForm } from "react-hook-form"
 import { View } from "react-native"
@@ -14,7 +14,7 @@ import { layout } from "@/theme"
 import { relayAddressSchema } from "./relayAddress"
 import { RelayField } from "./RelayField"
 
-const schema = deviceClaimSchema.extend({ address: relayAddressSchema })
+const schema = claimSchema.extend({ address: relayAddressSchema })
 
 /** Whose account a link's code joins, since anyone can send a link. */
 function useAccountOf(code: string | undefined) {
