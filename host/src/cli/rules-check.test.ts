@@ -76,7 +76,7 @@ test("for people, it shows each part and keeps control characters from the termi
     "  allow  /srv/house/logs/a  (Covered by logs/*)",
     "  allow  git log  (Covered by git *)",
     "  ask    head \\u{1b}  (No rule covers head \\u{1b})",
-    "Always Allow would save head *: The agent may run “head” with any arguments without asking.",
+    "Always Allow would save head *: The agent may run “head” with any arguments inside /srv/house without asking.",
   ])
 })
 

@@ -36,10 +36,14 @@ export interface CommandNeed {
   program: string
   /** Why its words do not tell its whole effect: it runs code, or too little is known of it. */
   untold?: "code" | "unknown"
-  /** It is `rm` or the like, which does nothing but delete. */
-  onlyDeletes?: boolean
+  /** `only`: it is `rm` or the like, which does nothing else. */
+  deletes?: "only" | "also"
   /** It is one of the programs that read or print. */
   looks?: boolean
+  /** It trims the output of another command, and could print a file as well. */
+  trims?: boolean
+  /** Those of its paths that it only makes symbolic links to. */
+  linkTargets?: string[]
   /** It uses the network. */
   online?: boolean
   /** The program, this one or one that starts it, that cannot work in a sandbox. */

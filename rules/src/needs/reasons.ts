@@ -12,6 +12,7 @@ const MOST_CHARS = 80
 
 /** Keeps a long command or pattern from swamping a sentence. */
 export function brief(text: string): string {
+  if (text.length <= MOST_CHARS && !text.includes("\n")) return text
   const [line = ""] = text.split("\n", 1)
   return shortenText(line === text ? line : `${line}…`, MOST_CHARS)
 }

@@ -13,7 +13,8 @@ export const KEY_PLACES = words(`
   .ssh .gnupg .aws .azure .kube .netrc .pgpass .pypirc .npmrc .git-credentials .password-store
   .docker/config.json .config/gcloud .config/gh .config/rclone .local/share/keyrings
   .codex/auth.json .claude/.credentials.json .gemini/oauth_creds.json .cargo/credentials.toml
-  .local/share/opencode/auth.json Library/Keychains .vault-token`)
+  .local/share/opencode/auth.json Library/Keychains .vault-token
+  .config/systemd/user/reins.service Library/LaunchAgents/app.reins.daemon.plist`)
 const ENV_FILE = String.raw`\.env(?!\.(?:example|sample|template|dist)$)(?=\.[\w.\uFDD1-\uFDD3-]+(?:["']|$)|[/"'\uFDD1-\uFDD3]|$)`
 const SYSTEM_SECRET = String.raw`etc/g?shadow|id_(?:rsa|dsa|ecdsa|ed25519)|proc/[^/]{1,20}/environ`
 /** Also finds one after `--file=`, `-f`, `@` or `HEAD:`. */
@@ -61,15 +62,26 @@ const KEY_FILES = words(`
 /** Where undo keeps the files of another disk. */
 const KEPT_FILES = /\/\.reins-kept/i
 
-const GUARDED_NAMES = new Set(
-  [...KEY_PLACES, ...STARTUP_PLACES, ...BUILD_FILES, "shadow", "gshadow", "environ"].map((path) =>
-    nameOf(path).toLowerCase(),
-  ),
-)
+const GUARDED_NAMES = [
+  ...KEY_PLACES,
+  ...STARTUP_PLACES,
+  ...BUILD_FILES,
+  "shadow",
+  "gshadow",
+  "environ",
+]
+  .map(nameOf)
+  .filter((name) => name[0] !== ".")
+const GUARDED_NAME = new RegExp(`\\.|id_|(?:${anyOf(GUARDED_NAMES)})$`, "iy")
 
-/** A quick test: false where only its folder or its ending can make a file guarded. */
-export const mayBeGuardedName = (name: string) =>
-  name[0] === "." || /^id_/i.test(name) || GUARDED_NAMES.has(name.toLowerCase())
+/**
+ * A quick test of the name that starts at `start`: false where only its folder or its ending can
+ * make a file guarded.
+ */
+export function mayBeGuardedName(text: string, start = 0): boolean {
+  GUARDED_NAME.lastIndex = start
+  return GUARDED_NAME.test(text)
+}
 
 function spansOf(finder: RegExp, text: string): Span[] {
   const spans: Span[] = []

@@ -25,12 +25,14 @@ const PROGRAMS = new Map(
   ].flatMap((table) => Object.entries(table)),
 )
 const RUN_CODE = new Set(Object.keys({ ...DEVELOPMENT, ...INTERPRETERS }))
+const BY_OWN_NAME = new Map([...PROGRAMS.keys()].map((name) => [name, found(name, true, false)]))
 const SYSTEM_PROGRAM =
   /^(?:\/usr(?:\/local)?|\/opt\/homebrew|\/run\/current-system\/sw)?\/s?bin\/[^/]+$/
 
 /** Looks a program up through a path, letter case, a version (`python3.12`) and GNU's `g` (`gsed`). */
 export function findProgram(word: string, viaRunner = false): Found {
-  if (PROGRAMS.has(word)) return found(word, true, false)
+  const exact = BY_OWN_NAME.get(word)
+  if (exact) return exact
   const typed = nameOf(word)
   const plain = typed.toLowerCase().replace(/(?<=.)@.*$|\.exe$/, "")
   const meant = [

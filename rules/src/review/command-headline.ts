@@ -117,7 +117,12 @@ function runClause(commands: CommandNeed[], { reading, host }: Judging): string 
 function lookClause(commands: CommandNeed[], scene: Scene): string {
   const acting = commands.filter(({ looks }) => !looks)
   if (acting.length > 0) return `runs ${someOf(acting.map(nameOfCommand), 2)}`
-  const reading = commands.filter(({ inspectsOnly, paths }) => !inspectsOnly && paths.length > 0)
+  const reading = commands.filter(
+    ({ inspectsOnly, paths, program }) => !inspectsOnly && program !== "find" && paths.length > 0,
+  )
+  const reporting = commands.filter(({ unconfinedBy }) => unconfinedBy)
+  if (reading.length === 0 && reporting.length > 0)
+    return `looks at the state of the computer with ${someOf(reporting.map(nameOfCommand), 2)}`
   const paths = (reading.length > 0 ? reading : commands).flatMap((need) => need.paths)
   if (paths.length > 0) {
     const verb = reading.length > 0 ? "reads" : "looks at names and sizes in"

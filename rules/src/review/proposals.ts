@@ -54,6 +54,14 @@ export function merged(parts: (Proposal | null)[]): Proposal[] | null {
   return proposals.size > MOST_PROPOSALS ? null : [...proposals.values()]
 }
 
+/** A rule for each part. `head` beside `cat` is kept to folders too, or it would read what `cat` may not. */
+export function proposeParts(needs: Need[], scene: Scene): Proposal[] | null {
+  const isKept = needs.filter(isCommand).some((need) => need.keptToFolders && need.looks)
+  const kept = (need: Need) =>
+    isKept && isCommand(need) && need.trims ? { ...need, keptToFolders: true } : need
+  return merged(needs.map((need) => proposeFor(kept(need), scene)))
+}
+
 export function proposeWhole({ wholes: [whole], needs }: Reading): Proposal[] | null {
   if (whole === undefined) return null
   return merged([proposal(commandDraft(escapePattern(whole), needs.filter(isCommand)), null)])

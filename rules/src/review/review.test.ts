@@ -19,7 +19,7 @@ describe("Always Allow proposes the narrowest useful rule", () => {
     ["du -sh Photos | sort -h", ["du *", "sort *"]],
     [
       "/bin/zsh -lc 'rg -n TODO src | head; sed -n 1,9p a.ts'",
-      ["rg * | ~/house", "head *", "sed * | ~/house"],
+      ["rg * | ~/house", "head * | ~/house", "sed * | ~/house"],
     ],
     ["npm run build -- --watch", ["npm run build *"]],
     ["npx vitest run a.test.ts", ["npx vitest *"]],

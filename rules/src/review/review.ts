@@ -2,14 +2,14 @@ import { isCommand } from "../needs/needs"
 import { EACH_TIME } from "../needs/reasons"
 import { liesIn, shortenHome } from "../places/paths"
 import { judgeRequest, type RequestJudgement } from "../sandbox/judge-request"
-import { canBeTried, placesNamed } from "../sandbox/trial-cover"
+import { canBeTried, placesToOpen } from "../sandbox/trial-cover"
 import type { JudgedAction, Proposal, Review, SceneNow } from "../types"
 import { isCoverable } from "../verdict/cover"
 import { startJudging, withRules, type Judging } from "../verdict/judging"
 import type { RuleIndex } from "../verdict/rule-index"
 import { trialDraft, workDrafts } from "./folder-choices"
 import { proposal } from "./proposal"
-import { foldersFor, merged, proposeFor, proposeWhole } from "./proposals"
+import { foldersFor, merged, proposeParts, proposeWhole } from "./proposals"
 import { risksOf } from "./risks"
 import { whyAsked } from "./why-asked"
 import { proposeChanges } from "./write-proposals"
@@ -43,8 +43,7 @@ function propose(
   if (exception) return exception.reason
   const { reading, host } = judging
   const barrier = uncovered.find((need) => !isCoverable(need))
-  const byParts = () =>
-    barrier ? null : merged(uncovered.map((need) => proposeFor(need, host.scene)))
+  const byParts = () => (barrier ? null : proposeParts(uncovered, host.scene))
   const byWhole = () => (barrier ? null : proposeWhole(reading))
   const byTrial = () => (way === "ask" ? proposeTrial(judging) : null)
   for (const first of reading.oneOff ? [byTrial, byParts, byWhole] : [byParts, byTrial, byWhole]) {
@@ -59,7 +58,7 @@ function proposeTrial(judging: Judging): Proposal[] | null {
   if (judging.action.actionType !== "shell_command" || !canBeTried(judging)) return null
   const { host, reading } = judging
   const { folder, home } = host.scene
-  const paths = placesNamed(judging).filter((path) => !liesIn(path, folder))
+  const paths = placesToOpen(judging).filter((path) => !liesIn(path, folder))
   const folders = [
     ...reading.needs.filter(isCommand).flatMap((need) => need.folders),
     ...paths.filter((path) => host.kindOf(path) === "folder"),

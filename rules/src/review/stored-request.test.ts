@@ -145,6 +145,7 @@ describe("Always Allow", () => {
 
 test.each([
   [[], "git status -s | head -3", ["No rule allows “git status” and “head” yet"]],
+  [[], "ls; rm a.txt", ["No rule allows “ls” yet", "Deletes are always asked"]],
   [[], "call: https://a.example/x", ["No rule allows this kind of call to this site yet"]],
   [["date *"], "date > a.txt; date >> a.txt", ["No rule allows changing ~/house/a.txt yet"]],
   [

@@ -14,18 +14,13 @@ const WITHOUT_A_RULE = {
   file_write: "No rule allows changing files there yet",
 } as const
 
-const AFTER_A_TRIAL = {
-  too_large: "It was too large to try first",
-  needs_network: "It needs the network, so it could not be tried first",
-  failed: "It could not be tried first",
-} as const
-
 /** Each reason once. Where a rule is merely missing, it says so without repeating the request. */
 export function whyAsked({ action }: Judging, { verdict, uncovered }: RequestJudgement): string[] {
   const asking = verdict.parts.filter((part) => part.verdict === "ask")
   const isPlain = (reason: string) => reason.startsWith(NO_RULE) && !reason.includes("Reins")
   const programs = uncovered
     .filter(isCommand)
+    .filter(({ deletes }) => !deletes)
     .filter(({ text }) => asking.some((part) => part.text === text && isPlain(part.reason)))
     .map(({ words, stem, program }) => (stem === null ? program : words.slice(0, stem).join(" ")))
     .filter((name) => !hasMark(name))
@@ -41,10 +36,5 @@ export function whyAsked({ action }: Judging, { verdict, uncovered }: RequestJud
     if (!isOneOfSeveral) return WITHOUT_A_RULE[actionType]
     return `No rule allows ${actionType === "file_write" ? "changing " : ""}${brief(text)} yet`
   })
-  const { trial } = action
-  const untried = trial === "too_large" || trial === "needs_network" || trial === "failed"
-  return [...new Set([...(untried ? [AFTER_A_TRIAL[trial]] : []), ...reasons])].slice(
-    0,
-    MOST_REASONS,
-  )
+  return [...new Set(reasons)].slice(0, MOST_REASONS)
 }

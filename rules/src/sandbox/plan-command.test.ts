@@ -23,6 +23,10 @@ describe("under a trial rule", () => {
       cd /tmp && python3 /tmp/once.py
       grep -r TOKEN .
       echo https://example.com > links.txt
+      ln -s / root
+      mv *.txt /
+      echo x > /etc/motd
+      mkdir /reins-missing && tar czf /reins-missing/a.tgz lists
       make clean
       if then`),
   )("%j is tried", (target) => {
@@ -40,7 +44,9 @@ describe("under a trial rule", () => {
       ls ..
       cat < ~/Documents/tax.txt
       cp a.txt ~/Documents/
-      echo x > /etc/motd
+      ls /
+      rm -r /*
+      ln ~/Documents/tax.txt tax.txt
       python3 -c 'open("~/Documents/tax.txt")'
       bash <<'END'⏎ls ~/Pictures⏎END
       git reset --hard`),

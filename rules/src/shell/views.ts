@@ -19,8 +19,12 @@ export function viewsOf(
   if (scope.lead.length > 0) leads.push(scope.lead.map(({ text }) => nameOf(text) + GAP).join(""))
   if (scope.raised) leads.push(`sudo${GAP}`)
   const starts: string[] = []
+  // Every view of `git log …` starts with those two words.
+  const [subcommand] = call.subcommands
+  const second = subcommand?.certain && subcommand.at === 1 ? args[1] : undefined
+  const next = second && isKnown(second) ? GAP + second.text : ""
   for (const name of namesOf(args[0]?.values ?? [], spellings)) {
-    for (const lead of leads) if (isWatched(lead + name)) starts.push(lead + name)
+    for (const lead of leads) if (isWatched(lead + name + next)) starts.push(lead + name)
   }
   const views: string[] = []
   for (const version of starts.length > 0 ? versionsOf(call, spellings) : []) {

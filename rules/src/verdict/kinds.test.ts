@@ -130,6 +130,7 @@ describe("Never rules read widely", () => {
       rm ~/Photos/*.jpg
       write: ~/Taxes/2026/return.txt
       write: lists/old/milk.md
+      buy: SHOP.example: 2 items
       buy: https://www.SHOP.example/basket
       tool: door.unlock {"door":"front"}`,
     allow: `
@@ -153,6 +154,8 @@ describe("macOS's own programs and shell", () => {
       script -q /dev/null rm a
       diskutil eraseDisk APFS New disk4
       tmutil delete /Volumes/Backup
+      launchctl submit -l tidy -- rm a
+      security delete-keychain a
       dot_clean .`,
     ask: `
       sed -l 'w b.txt' a.txt
@@ -246,4 +249,12 @@ test.each([
 test("a pattern of two lines covers that script, and not one command of all its words", () => {
   const verdictOf = (target) => reviewOf([ruleOf("ls\npwd")], target).verdict
   expect(["ls\npwd", "ls pwd"].map(verdictOf)).toEqual(["allow", "ask"])
+})
+
+test.each([
+  ["cat a.txt | head", "head ~/Documents/tax.txt"],
+  ["git diff", "git diff /dev/null ~/Documents/tax.txt"],
+])("the proposals for %j do not cover %j", (first, later) => {
+  const drafts = reviewOf([], first).proposals.map(({ draft }) => draft)
+  expect([first, later].map((target) => reviewOf(drafts, target).verdict)).toEqual(["allow", "ask"])
 })

@@ -65,7 +65,8 @@ const on =
 /** A purchase's target as it is, and each address in it. */
 function shopsIn(target: string): string[] {
   const addresses = target.slice(0, 1000).match(/[\p{L}\p{N}-]+(?:\.[\p{L}\p{N}-]+)+/gu) ?? []
-  return [...new Set([target, ...addresses].map(shopOf))]
+  const names = [target, target.replace(/[:,;].*/s, ""), ...addresses]
+  return [...new Set(names.flatMap((name) => [shopOf(name), name.toLowerCase()]))]
 }
 
 function commandHits(need: CommandNeed, lookup: Lookup): Hit[] {

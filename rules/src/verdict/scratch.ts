@@ -12,7 +12,7 @@ export function scratchTest(action: JudgedAction, lookup: Lookup): (path: string
   const { home, folder, stateFolder = home } = host.scene
   let given: string[] | undefined
   return (path) => {
-    if (!liesIn(path, SCRATCH)) return false
+    if (!liesIn(path, SCRATCH) || (liesIn(path, folder) && folder !== "/")) return false
     given ??= [home, folder, stateFolder, ...foldersAskedFor(action, host)].filter((one) =>
       liesIn(one, SCRATCH),
     )
@@ -29,6 +29,11 @@ export function withoutScratch(
   isScratch: (path: string) => boolean,
   scene: Scene,
 ): Reading {
+  const usesScratch = (need: Need) =>
+    isCommand(need)
+      ? need.paths.some(isScratch) || (need.script !== undefined && isScratch(need.script.path))
+      : isFileNeed(need) && isScratch(need.path)
+  if (!reading.needs.some(usesScratch)) return reading
   const { home, folder } = scene
   const isFree = (path: string, written: string, tree = false) =>
     isScratch(path) &&
@@ -46,7 +51,7 @@ export function withoutScratch(
     }
     const paths = need.paths.filter((path) => !isScratch(path))
     if (paths.length === need.paths.length) return need
-    const isIdle = paths.length === 0 && (need.onlyDeletes || need.program === "cd")
+    const isIdle = paths.length === 0 && (need.deletes === "only" || need.program === "cd")
     return { ...need, paths, required: need.required && !isIdle }
   })
   return { ...reading, needs, oneOff }

@@ -53,5 +53,12 @@ function mayBePath({ files, reader: { host } }: Call, { arg }: Placed): boolean 
   if (/^[.:/]|\/$|[*?[ ]/.test(arg.text)) return true
   return host.isPresent
     ? host.kindOf(files.locate(arg.text).path) !== null
-    : /\.[A-Za-z]\w{0,4}$/.test(arg.text) && !/\d\.x$/.test(arg.text)
+    : /\.[A-Za-z]\w{0,4}$|(?:^|\/)(?:[A-Z]\w*file|README|LICENSE)$/.test(arg.text) &&
+        !/\d\.x$/.test(arg.text)
+}
+
+/** `git diff` and `git grep` also print files that lie in no repository. */
+export function inspectGitReader(call: Call, parsed: Parsed, program: Program): void {
+  call.keptToFolders = true
+  readOperands(call, parsed, program)
 }

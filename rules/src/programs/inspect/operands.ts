@@ -79,7 +79,7 @@ export function readOperands(
       return call.change(word, { tree: recursive })
 
     if (program.operands === "hosts") {
-      for (const value of arg.values)
+      for (const value of arg.values.filter((text) => text[0] !== "+"))
         call.files.contact(value.replace(/^([^/:]+):(?!\/\/|\d+$).*$/s, "$1"), null)
     } else if (program.operands === "text") {
       if (arg.values[0] !== arg.text && !hasMark(arg.text)) call.read(word, "names")

@@ -10,7 +10,7 @@ const OTHER_STREAM = /^\/(?:dev|proc)\//
 const PIPED_CODE = "It runs code from a pipe, which no rule has seen"
 /** The usual ways in which a line of Python, JavaScript, Perl, Ruby or PHP deletes a file. */
 const DELETING_CODE =
-  /\b(?:os\.remove|removedirs|rmtree|remove_tree|unlink(?:Sync)?|rmdir(?:Sync)?|rmSync|(?:fs|promises|\))\.rm|Deno\.remove|File\.delete|FileUtils\.(?:rm|remove)\w*|send2trash)\b|["'`]rm["' ]/
+  /\b(?:os\.remove|removedirs|rmtree|remove_tree|unlink(?:Sync)?|rmdir(?:Sync)?|rmSync|(?:fs|promises|\))\.rm|Deno\.remove|File\.delete|FileUtils\.(?:rm|remove)\w*|send2trash)\b|["'`]rm["' ]|"Finder"[^]{0,200}\b(?:delete|empty|to (?:the )?trash)\b/
 const URL_IN_CODE = /\bhttps?:\/\/[^\s"'`)\\]+/gi
 const QUOTED_PATH = /(?<=["'])(?:~(?=["'/])|\/(?=[^/"'\s])|\.\.(?=["'/])|\.env\b)[^"'\n*?{}$%]*/g
 const MOST_PLACES = 32

@@ -46,3 +46,10 @@ export function inspectMake(call: Call, parsed: Parsed): void {
   const last = targets.at(-1)
   call.stem = last && targets.every(({ arg }) => isKnown(arg)) ? last.at + 1 : null
 }
+
+/** `launchctl submit … -- command` and `launchctl asuser ID command`. */
+export function inspectLaunch(call: Call, parsed: Parsed): void {
+  const end = parsed.operands.findIndex(({ arg }) => arg.text === "--")
+  parsed.operands.splice(0, Math.max(end, 0) + 1)
+  runsItsWords(call, parsed)
+}

@@ -1,3 +1,4 @@
+import { isDelete } from "../../needs/needs"
 import type { Call } from "../../shell/call"
 import type { Found } from "../program"
 import { changesUnlistedFiles, isOnline, isUnconfined } from "../table/reach"
@@ -18,7 +19,11 @@ export function noteReach(
   const { traits, args, scope } = call
   const word = args[call.subcommands[0]?.at ?? 1]?.text ?? ""
   if (isOnline(name, word)) traits.online = true
-  traits.onlyDeletes = genuine && program?.operands === "deleted" && scope.lead.length === 0
+  if (call.reader.needs.length > call.position && call.needs.some(isDelete)) {
+    const isPlain = genuine && program?.operands === "deleted" && scope.lead.length === 0
+    traits.deletes = isPlain ? "only" : "also"
+  }
+  traits.trims = program?.trims
   traits.looks ??= genuine && looks
   if (isScript || scope.viaRunner) traits.untold = "code"
   else if (isUnconfined(name, word)) traits.untold = undefined

@@ -24,6 +24,7 @@ export function transfers(kind: Kind) {
     const sources = words.filter((word) => word !== destination)
     const tree = kind === "move" || program.recursive === true || parsed.hasRole("recursive")
     for (const source of sources) call.read(source, tree || kind === "link" ? "tree" : "contents")
+    if (kind === "link" && parsed.has("-s", "--symbolic")) call.traits.linkTargets = [...call.paths]
     // A word that falls apart holds sources and a destination of its own.
     if (only && last && last.arg.values.some(hasMark)) return mayReplace(call, kind, last)
     const deletes = parsed.hasRole("deletes") && !isHarmless(call, parsed)

@@ -71,6 +71,7 @@ export const FILE_CHANGERS: Programs = {
     recursive: "-r -R --recurse",
     deletes: "-d --delete -L --link-hard",
   }),
+  mtree: { reads: "-f= -p=", deletes: "-r", loses: "the files that its list leaves out" },
   dot_clean: { operands: "deleted", recursive: true },
   rdfind: { recursive: true, deletes: "-deleteduplicates= -makehardlinks= -makesymlinks=" },
 
@@ -151,7 +152,7 @@ export const FILE_CHANGERS: Programs = {
     text: "-x= -P= -n= -t=",
     writes: "-O= --out=",
     runs: "-TT= --unzip-command=",
-    deletes: "-m --move",
+    deletes: "-m --move -d --delete",
     inspect: inspectZip,
   },
   unzip: { fills: "-d=", text: "-P=", inspect: inspectUnzip },

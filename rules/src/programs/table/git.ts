@@ -3,6 +3,7 @@ import {
   UNCOMMITTED,
   inspectGitCheckout,
   inspectGitPush,
+  inspectGitReader,
   inspectGitRemote,
   inspectGitRestore,
 } from "../inspect/git"
@@ -40,9 +41,10 @@ const groupOf = (subcommands: Programs): Program => ({ proposal: "subcommand", s
 
 export const GIT_SUBCOMMANDS: Programs = {
   ...each(
-    "log show diff whatchanged shortlog blame annotate rev-list diff-tree diff-index diff-files range-diff",
+    "log show whatchanged shortlog blame annotate rev-list diff-tree diff-index diff-files range-diff",
     SHOWS,
   ),
+  diff: { ...SHOWS, inspect: inspectGitReader },
   ...each("status ls-files ls-tree rev-parse describe check-ignore", {
     operands: "names",
   }),
@@ -74,6 +76,7 @@ export const GIT_SUBCOMMANDS: Programs = {
     text: "-e= -A= -B= -C=",
     reads: "-f=",
     runs: "-O? --open-files-in-pager?",
+    inspect: inspectGitReader,
   },
   add: { operands: "tree" },
   clean: {
@@ -138,7 +141,8 @@ export const GIT_SUBCOMMANDS: Programs = {
     runs: "-e --edit --rename-section",
     inspect: configures(HARMLESS_SETTING),
   },
-  rebase: { operands: "names", runs: "-x= --exec=", text: "-X= -s= --onto=" },
+  lfs: groupOf({ prune: losing("old versions of large files") }),
+  rebase: { ...discarding("--skip"), runs: "-x= --exec=", text: "-X= -s= --onto=" },
   ...each("fetch pull ls-remote fetch-pack", FETCHES),
   ...each("push send-pack", {
     ...FETCHES,

@@ -7,7 +7,7 @@ const withEach = (programs: string, words: string) =>
     .flatMap((program) => words.split(" ").map((word) => `${program}:${word}`))
     .join(" ")
 
-const OTHER_RIGHTS = "sudo doas su runuser pkexec run0 chroot nsenter sandbox-exec"
+const OTHER_RIGHTS = "sudo doas su runuser pkexec run0 chroot login nsenter sandbox-exec"
 const OUTLIVE_THEIR_COMMAND = "nohup setsid disown tmux screen at batch systemd-run caffeinate"
 const CONTROL_THE_COMPUTER = `
   reins kill pkill killall shutdown reboot halt poweroff init renice passwd chsh mount umount fdisk
@@ -55,8 +55,11 @@ const CHANGE_UNLISTED_FILES = setOf(
   "cpio pax mogrify jpegoptim optipng jhead sips textutil csplit git:apply git:am",
 )
 
-const listedIn = (set: Set<string>) => (name: string, word: string) =>
-  set.has(name) || set.has(`${name}:${word}`)
+function listedIn(set: Set<string>) {
+  const programs = new Set([...set].map((entry) => entry.split(":", 1)[0]))
+  return (name: string, word: string) =>
+    programs.has(name) && (set.has(name) || set.has(`${name}:${word}`))
+}
 
 /** It cannot do its work, or would give false answers, inside a sandbox. */
 export const isUnconfined = listedIn(UNCONFINED)

@@ -1,6 +1,6 @@
 import { inspectKill, inspectReins } from "../inspect/builtins"
 import { takesCommands } from "../inspect/interpreters"
-import { runsItsWords } from "../inspect/settings"
+import { inspectLaunch, runsItsWords } from "../inspect/settings"
 import { each, type Program, type Programs } from "../program"
 
 const EXACT: Program = { proposal: "exact", operands: "text" }
@@ -30,6 +30,19 @@ export const SYSTEM: Programs = {
     },
     otherSubcommands: EXACT,
   },
+  defaults: {
+    proposal: "subcommand",
+    subcommands: { delete: { operands: "deleted", loses: "an app's settings" } },
+    otherSubcommands: EXACT,
+  },
+  security: {
+    proposal: "subcommand",
+    subcommands: each(
+      "delete-keychain delete-certificate delete-identity delete-generic-password delete-internet-password",
+      { operands: "deleted", loses: "saved passwords or keys" },
+    ),
+    otherSubcommands: EXACT,
+  },
   tmutil: {
     proposal: "subcommand",
     subcommands: each("delete deletelocalsnapshots thinlocalsnapshots deleteinprogress", {
@@ -40,8 +53,8 @@ export const SYSTEM: Programs = {
   },
   ...each(
     `mount umount fdisk parted losetup swapon swapoff sysctl modprobe iptables nft ufw ip
-     ifconfig route nmcli networksetup useradd usermod userdel groupadd visudo defaults pmset
-     security secret-tool pass gpg openssl ssh-keygen ssh-add ssh-copy-id xdg-open open lp lpr`,
+     ifconfig route nmcli networksetup useradd usermod userdel groupadd visudo pmset
+     secret-tool pass gpg openssl ssh-keygen ssh-add ssh-copy-id xdg-open open lp lpr`,
     { proposal: "exact" },
   ),
   ...each(
@@ -89,6 +102,11 @@ export const SYSTEM: Programs = {
     subcommands: {
       ...each("status show list list-units list-timers is-active is-enabled cat print", {
         operands: "text",
+      }),
+      ...each("submit asuser bsexec", {
+        ownGrammar: true,
+        opensAnything: true,
+        inspect: inspectLaunch,
       }),
       ...each("poweroff reboot halt suspend hibernate kexec", SHUTS_DOWN),
       ...each("stop kill restart unload bootout", { ...EXACT, stops: "Stops a service" }),

@@ -44,7 +44,7 @@ export const WRAPPERS: Programs = {
   ),
   xcrun: wrapper(
     "--sdk= -sdk= --toolchain= -l --log -v --verbose -n --no-cache -k -r --run -f --find --show-sdk-path --show-sdk-version",
-    { lead: "runner", idle: "-f --find" },
+    { idle: "-f --find" },
   ),
   lockf: wrapper("-k -n -s -w -t=", { skip: 1 }),
   "sandbox-exec": wrapper("-f= -n= -p= -D="),
@@ -98,6 +98,7 @@ export const WRAPPERS: Programs = {
       { ordered: false, runs: "-s= --shell=" },
     ),
   ),
+  login: wrapper("-f -l -p -q -h=", { lead: "raises", skip: 1, opensShell: true }),
   chroot: wrapper("--userspec=", { lead: "raises", skip: 1, opensShell: true }),
   ...each(
     "strace ltrace valgrind dtruss",
