@@ -17,7 +17,7 @@ export interface ProcessInfo {
   tags: number[]
 }
 
-export const TAG_VARIABLE = "REINS_PROCESS_TAG"
+const TAG_VARIABLE = "REINS_PROCESS_TAG"
 
 export const OS = process.platform === "darwin" ? "mac" : "linux"
 

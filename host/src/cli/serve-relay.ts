@@ -12,7 +12,7 @@ export interface RelayOptions {
   lan?: boolean
 }
 
-export type OpenRelay = Awaited<ReturnType<typeof startRelay>>
+type OpenRelay = Awaited<ReturnType<typeof startRelay>>
 
 export async function openRelay(home: string, { port = DEFAULT_PORT, lan }: RelayOptions) {
   const relay = await startRelay({

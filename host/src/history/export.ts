@@ -4,7 +4,7 @@ import { stringify } from "csv-stringify"
 import { callRelay, type RelayAddress } from "../link/call-relay"
 
 export type HistoryFormat = "jsonl" | "csv"
-export type HistoryList = "steps" | "requests"
+type HistoryList = "steps" | "requests"
 
 const COLUMNS = {
   steps: ["seq", "at", "runId", "kind", "outcome", "text"] satisfies (keyof TranscriptStep)[],

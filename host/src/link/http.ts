@@ -2,7 +2,7 @@ import type { LookupFunction } from "node:net"
 import { DURATIONS } from "@reins/protocol"
 import type { Dispatcher } from "undici"
 
-export interface HttpOptions {
+interface HttpOptions {
   method?: string
   headers?: Record<string, string>
   body?: string

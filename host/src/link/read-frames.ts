@@ -3,7 +3,7 @@ import { z } from "zod"
 
 const holdsOrders = z.object({ orders: z.array(z.unknown()) })
 
-export type ReadFrames =
+type ReadFrames =
   | { frames: ToHost[] }
   /** None of the message may be acted on, except a Stop, which is safe to obey in any company. */
   | { problem: string; stops: HostOrder[] }

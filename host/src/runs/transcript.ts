@@ -5,7 +5,7 @@ import { withoutEscapes } from "../text/plain"
 import { Drafts } from "./drafts"
 import type { Services } from "./services"
 
-export type StepContent = Omit<UnsavedStep, "agentId" | "runId" | "at" | "truncated">
+type StepContent = Omit<UnsavedStep, "agentId" | "runId" | "at" | "truncated">
 
 /** Enough to fill a step even if most of it is escapes, without cleaning megabytes to drop them. */
 const CLEANED_CHARS = LIMITS.stepChars * 8

@@ -50,7 +50,7 @@ export function kindOf({ driver }: AgentDefinition): AgentReport["kind"] {
   return driver === "preset" || driver === "acp" ? "outside" : "household"
 }
 
-export function checkName(name: string): string {
+function checkName(name: string): string {
   const checked = nameSchema.safeParse(name.normalize())
   if (!checked.success) throw new Refusal("bad_input", describeIssue(checked.error))
   return checked.data
