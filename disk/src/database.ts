@@ -1,7 +1,7 @@
 import { existsSync } from "node:fs"
 import Sqlite, { type Database } from "better-sqlite3"
 import { ensurePrivateFile } from "./private-files"
-import { allowShrinking } from "./scrub"
+import { allowShrinking, rewriteIfDue } from "./scrub"
 
 /** Where a database keeps the number of its format. A new one has format 0. */
 export interface FormatMark {
@@ -61,6 +61,7 @@ export function openDatabase(path: string, { migrations, mark = USER_VERSION }: 
     database.pragma("journal_mode = WAL")
     database.pragma("synchronous = FULL")
     migrate(database, { migrations, mark })
+    rewriteIfDue(database)
     return database
   } catch (error) {
     database?.close()

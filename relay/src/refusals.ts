@@ -5,7 +5,7 @@ import { logFailure } from "./log"
 export const notFound = (what: string) => new Refusal("not_found", `No such ${what}`)
 export const signedOut = () => new Refusal("unauthorized", "Not signed in")
 
-export function refusalOfInput(error: z.ZodError): Refusal {
+function refusalOfInput(error: z.ZodError): Refusal {
   const message = describeIssue(error)
   const tooLarge = error.issues[0]?.code === "too_big" || message.includes(" is at most ")
   return new Refusal(tooLarge ? "over_limit" : "bad_input", message)

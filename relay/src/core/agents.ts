@@ -56,15 +56,16 @@ function statusOf(agent: AgentRow, { state, runId }: AgentReport): AgentStatus {
   return agent.pendingCount + agent.questionCount > 0 ? "waiting" : state
 }
 
+/** It adds to the parsed report in place, since a list of agents spends most of its time here. */
 export function agentOf(agent: AgentRow): Agent {
   const report = reportOf(agent)
-  const { state: _, attention, ...reported } = report
-  return {
-    ...reported,
+  const { attention } = report
+  return Object.assign(report, {
     hostId: agent.hostId,
     name: nameOf(agent, report),
-    attention: attention?.at === agent.dismissedAttention ? undefined : attention,
     status: statusOf(agent, report),
+    state: undefined,
+    attention: attention?.at === agent.dismissedAttention ? undefined : attention,
     pendingCount: agent.pendingCount,
     questionCount: agent.questionCount,
     archived: agent.archived === 1,
@@ -73,7 +74,7 @@ export function agentOf(agent: AgentRow): Agent {
     hostRulesVersion: agent.hostRulesVersion,
     askedCount: agent.askedCount,
     automaticCount: agent.automaticCount,
-  }
+  })
 }
 
 export async function listAgents(sql: Sql, userId: string): Promise<Agent[]> {

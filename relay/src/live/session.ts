@@ -27,7 +27,7 @@ const BACKLOG_BYTES = 2 ** 20
 const FRAMES_PER_MESSAGE = 50_000
 
 export type Ping = z.output<typeof pingSchema>
-export type About = Pick<ErrorFrame, "requestId" | "messageId" | "agentId">
+type About = Pick<ErrorFrame, "requestId" | "messageId" | "agentId">
 
 /** A field of a frame that has not been validated. */
 export const fieldOf = (frame: unknown, name: string): unknown =>

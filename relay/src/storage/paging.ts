@@ -10,7 +10,7 @@ export const PAGE_BYTES = 8 * 2 ** 20
 /** Both databases know a value's size without reading it. */
 export const bytesOf = (column: string) => sql<number>`octet_length(${sql.ref(column)})`
 
-export interface Sized {
+interface Sized {
   place: number
   size: number
 }

@@ -101,7 +101,7 @@ describe.each(STORES.filter((store) => store === "postgres"))("several relays on
     await site.query("drop schema public cascade")
     await site.query("create schema public")
     await Promise.all([site.startRelay(), site.startRelay(), site.startRelay()])
-    expect(await site.query("select version from format")).toEqual([{ version: 1 }])
+    expect(await site.query("select version from format")).toEqual([{ version: 3 }])
   })
 })
 

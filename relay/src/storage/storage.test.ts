@@ -1,7 +1,6 @@
 import { readdirSync, readFileSync, statSync, writeFileSync } from "node:fs"
 import { join } from "node:path"
 import { describe, expect, it } from "vitest"
-import { call } from "../testing/client.test-support"
 import { household, scratchFolder, Site, STORES } from "../testing/site.test-support"
 import { backupRelay } from "./backup"
 

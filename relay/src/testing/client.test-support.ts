@@ -4,7 +4,7 @@ import WebSocket from "ws"
 
 const PATIENCE_MS = 30_000
 
-export interface CallOptions {
+interface CallOptions {
   id?: string
   input?: unknown
   token?: string

@@ -10,7 +10,7 @@ import { startRelay, type RelayOptions, type RunningRelay } from "../start"
 import { Bearer, Owner } from "./actors.test-support"
 import { call } from "./client.test-support"
 
-export type Store = "sqlite" | "postgres"
+type Store = "sqlite" | "postgres"
 const POSTGRES = process.env.TEST_DATABASE_URL
 export const STORES: Store[] = POSTGRES ? ["sqlite", "postgres"] : ["sqlite"]
 
