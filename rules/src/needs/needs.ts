@@ -119,6 +119,8 @@ export interface Reading {
   oneOff?: boolean
   /** The places that exist among those that its code spells out. */
   mentioned?: string[]
+  /** Where the links lead that a walk through folders comes upon. */
+  stumbledOn?: string[]
   /** The hosts that it names to a program which may call them. */
   hosts?: string[]
 }

@@ -1,5 +1,5 @@
-import { describe, expect, test } from "vitest"
-import { reviewOf, under } from "../cases.test-support"
+import { describe } from "vitest"
+import { under } from "../cases.test-support"
 
 const { raw } = String
 

@@ -41,11 +41,11 @@ export function readShell(
   const moved =
     start === folder ? "" : `cd ${quoteInPattern(start).replace(home, shortenHome(home, home))} && `
   const wholes = hasMark(whole) ? [] : [whole, ...inner].map((text) => moved + text)
-  const { needs, risks, partial, oneOff, mentioned, hosts } = reader
+  const { needs, risks, partial, oneOff, mentioned, stumbledOn, hosts } = reader
   const unconfined = noteConfinement(reader, asksUnconfined)
   // A sandbox hides keys, so there a walk through folders cannot reach them.
   if (host.scene.sandbox !== "overlay" || unconfined) checkKeysInTrees(reader)
-  return { needs, wholes, risks, unconfined, partial, oneOff, mentioned, hosts }
+  return { needs, wholes, risks, unconfined, partial, oneOff, mentioned, stumbledOn, hosts }
 }
 
 function readOnce(

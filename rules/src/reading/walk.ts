@@ -5,13 +5,13 @@ import {
   type ParsedScript,
   type Pipeline,
   type Statement,
-  type TestExpression,
 } from "unbash"
 import { unknown, type Arg } from "../shell/arg"
 import { readAssignment, scopeAfter } from "../shell/assignments"
+import { readTest } from "../shell/conditions"
 import { runCommand } from "./command"
 import { ParsedRanges, checkBrackets } from "../shell/parsed-ranges"
-import { readArithmetic, readArithmeticWord, type Site } from "../shell/expansions"
+import { readArithmetic, type Site } from "../shell/expansions"
 import { bindLoop, repeat } from "../shell/loops"
 import {
   either,
@@ -22,29 +22,18 @@ import {
   type Reader,
   type Scope,
 } from "../shell/reader"
-import { readRedirects } from "../shell/redirects"
+import { readRedirects, writesNothing } from "../shell/redirects"
 import { setVariable } from "../shell/settings"
 import { readWord, readWords } from "../shell/words"
 
 type Folders = readonly string[]
 type Node = Statement["command"] | Extract<CommandNode, { type: "Function" }>["body"]
 
-const NUMERIC_TEST = /^-(?:eq|ne|lt|le|gt|ge)$/
 const PIPE: Input = { kind: "pipe", hints: [] }
 
 export function walkCode(reader: Reader, code: string, scope: Scope, folders: Folders): Flow {
   checkBrackets(code)
   return new Walker(reader, code).script(parse(code), scope, folders, 0, code.length)
-}
-
-const SILENT = /^(?:|:|true|cat \/dev\/null|echo -n ?|printf )$/
-
-/** `> file` after nothing, or after a command that prints nothing. */
-function writesNothing({ redirects }: Command, args: Arg[]): boolean {
-  const replaces = redirects.every(
-    (one) => one.type === "Redirect" && /^&?>[|&]?$/.test(one.operator),
-  )
-  return replaces && args.length < 3 && SILENT.test(args.map(({ text }) => text).join(" "))
 }
 
 /** Goes through one script, following the folders that the shell may be in. */
@@ -214,7 +203,7 @@ class Walker {
       }
       case "TestCommand":
         ranges.add(node)
-        this.test(node.expression, site)
+        readTest(node.expression, site)
         return stay(folders)
       case "ArithmeticCommand":
         ranges.add(node)
@@ -230,27 +219,6 @@ class Walker {
       default:
         ranges.reject()
         return stay(folders)
-    }
-  }
-
-  private test(expression: TestExpression, site: Site): void {
-    switch (expression.type) {
-      case "TestUnary":
-        if (expression.operator === "-v") readArithmeticWord(expression.operand, site)
-        else readWord(expression.operand, site)
-        return
-      case "TestBinary":
-        for (const side of [expression.left, expression.right]) {
-          if (NUMERIC_TEST.test(expression.operator)) readArithmeticWord(side, site)
-          else readWord(side, site)
-        }
-        return
-      case "TestLogical":
-        return expression.operands.forEach((operand) => this.test(operand, site))
-      case "TestNot":
-        return this.test(expression.operand, site)
-      case "TestGroup":
-        return this.test(expression.expression, site)
     }
   }
 

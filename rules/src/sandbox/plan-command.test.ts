@@ -89,6 +89,8 @@ describe("under a trial rule", () => {
   test("a link in the agent's folder opens nothing to it", () => {
     symlinkSync(`${home}/Documents`, `${folder}/papers`)
     expect(plan([LOOK], "ls papers/").way).toBe("ask")
+    for (const test of ["", "-type f"])
+      expect(plan([LOOK], `find . ${test} -exec cp {} Sorted/ \\;`).way).toBe("trial")
     expect(plan(["(trial) * (within papers Camera)"], "ls Camera").trialFolders).toEqual([
       `${folder}/Camera`,
     ])
@@ -179,6 +181,7 @@ test("a plan names the folders, keys and hosts of a command", () => {
     folder,
     `${home}/Pictures`,
   ])
+  expect(plan([], "find . -exec sed -i s/a/b/ {} +").namedKeys).toEqual([])
   expect(plan([], "cat .env ~/.ssh/config a.txt").namedKeys).toEqual([
     `${folder}/.env`,
     `${home}/.ssh/config`,

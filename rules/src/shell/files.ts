@@ -1,4 +1,4 @@
-import { UNKNOWN, firstMark, hasMark, showMarks } from "../patterns/marks"
+import { BELOW, UNKNOWN, firstMark, hasMark, showMarks } from "../patterns/marks"
 import { Glob } from "../patterns/glob"
 import {
   guardedSpans,
@@ -78,7 +78,9 @@ export class Files {
       const links = host.pickMatches("links among", one.path, (match, isLink) =>
         isLink ? match : null,
       )
-      return [one, ...links.map((link) => this.locate(link))]
+      const targets = links.map((link) => this.locate(link))
+      if (one.path.includes(BELOW)) this.reader.stumbledOn.push(...targets.map(({ path }) => path))
+      return [one, ...targets]
     })
   }
 

@@ -40,7 +40,7 @@ export interface Scope {
 }
 
 /** What a variable was seen to hold. */
-export interface Assigned {
+interface Assigned {
   hints: string[]
   tame: boolean
   /** Its value, while it has been given only one. */
@@ -102,6 +102,8 @@ export class Reader {
   /** The folders whose files it prints or packs, each with the names that it leaves out. */
   readonly trees: { folder: string; skipped: string[] }[] = []
   readonly mentioned: string[] = []
+  /** Where links lead that a walk through folders comes upon. No word names these places. */
+  readonly stumbledOn: string[] = []
   readonly hosts: string[] = []
   partial = false
   oneOff = false

@@ -1,4 +1,4 @@
-import type { Redirection } from "unbash"
+import type { Command, Redirection } from "unbash"
 import { UNKNOWN, showMarks } from "../patterns/marks"
 import { guardedReason } from "../needs/reasons"
 import { isKnown, literal, type Arg } from "./arg"
@@ -91,4 +91,14 @@ function readSocket(target: Arg, { reader }: Site): boolean {
   reader.doubt(showMarks(socket), "It opens a network connection")
   reader.risks.push({ kind: "sends_data", text: `Connects to ${showMarks(name)}` })
   return true
+}
+
+const SILENT = /^(?:|:|true|cat \/dev\/null|echo -n ?|printf )$/
+
+/** `> file` after nothing, or after a command that prints nothing. */
+export function writesNothing({ redirects }: Command, args: Arg[]): boolean {
+  const replaces = redirects.every(
+    (one) => one.type === "Redirect" && /^&?>[|&]?$/.test(one.operator),
+  )
+  return replaces && args.length < 3 && SILENT.test(args.map(({ text }) => text).join(" "))
 }
