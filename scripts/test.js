@@ -16,6 +16,11 @@ const playwrightCounts = ({ stats }) => [stats.expected, stats.unexpected]
 
 const stages = [
   { name: "lint", command: ["eslint", ".", "--max-warnings=0"] },
+  {
+    name: "lint",
+    command: ["depcruise", "protocol", "rules", "disk", "relay", "host", "phone/app"],
+  },
+  { name: "lint", command: ["knip", "--no-progress"] },
   { name: "format", command: ["prettier", "--check", "."] },
   ...["protocol", "rules", "disk", "relay", "host", "phone", "bench"].map((part) => ({
     name: "types",

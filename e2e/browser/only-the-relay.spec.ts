@@ -2,11 +2,9 @@ import { readFileSync } from "node:fs"
 import { expect, expectAccessible, signIn, test } from "../support/browser"
 import { startDisplayMode } from "./app.test-support"
 import { call } from "../support/owner"
+import { Worker } from "../support/worker"
 
-const routes = readFileSync(
-  new URL("../../phone/app/navigators/routes.ts", import.meta.url),
-  "utf8",
-)
+const routes = readFileSync(new URL("../../phone/app/routes/params.ts", import.meta.url), "utf8")
 const SCREENS = [...routes.matchAll(/^ {2}([A-Z]\w+):/gm)].map(([, name]) => name)
 
 test("every screen is accessible, and contacts no address but the relay", async ({
@@ -40,6 +38,15 @@ test("every screen is accessible, and contacts no address but the relay", async 
   })
   await owner.call("PUT /me/pro", "", { active: true })
 
+  const worker = await Worker.start(computer)
+  const picture = `![a picture](${elsewhere}/seen.png)`
+  const written = worker.use("write_file", { path: "plan.md", content: `# Plan\n${picture}` })
+  const callId = (await worker.pending()).id
+  await owner.decide(callId, { allow: true })
+  await written
+  await worker.finish()
+
+  const builtIn = `agents/${worker.id}`
   const at = `agents/${agent.id}`
   /** Each screen's address, and words that show it has loaded. */
   const tour = {
@@ -55,6 +62,14 @@ test("every screen is accessible, and contacts no address but the relay", async 
     AgentRules: [`${at}/rules`, "du *"],
     AgentOptions: [`${at}/options`, "Archive"],
     TranscriptSearch: [`${at}/search`, "Search"],
+    NewAgent: ["new-agent", "reins setup"],
+    Schedules: [`${builtIn}/schedules`, "Schedules"],
+    ScheduleEditor: [`${builtIn}/schedule-editor`, "Weekly"],
+    StandingInstructions: [`${builtIn}/standing-instructions`, "Standing instructions"],
+    Changes: [`${builtIn}/changes?callId=${callId}`, "plan.md"],
+    Undo: [`${builtIn}/undo?callId=${callId}`, "plan.md"],
+    Folder: [`${builtIn}/folder`, "plan.md"],
+    File: [`${builtIn}/file?path=${encodeURIComponent(`${worker.folder}/plan.md`)}`, "a picture"],
     RequestReview: [`requests/${request.id}`, "Always Allow"],
     RuleEditor: [`${at}/rule-editor?requestId=${request.id}`, "Pattern"],
     RuleDetail: [`${at}/rules/${rule.id}`, "du *"],
@@ -75,5 +90,6 @@ test("every screen is accessible, and contacts no address but the relay", async 
     })
   }
   await startDisplayMode(page, await newCode())
+  await worker.model.close()
   expect([...addresses]).toEqual([world.url])
 })

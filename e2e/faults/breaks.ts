@@ -36,7 +36,7 @@ export const BREAKS = {
   },
 }
 
-export function brokenSource(name: string): string {
+function brokenSource(name: string): string {
   const { file, from, to } = BREAKS[name]
   const source = readFileSync(join(root, file), "utf8")
   if (!source.includes(from)) throw new Error(`${file} no longer holds: ${from}`)

@@ -6,9 +6,6 @@ import { NOT_RUN, type Work } from "../driver/work"
 import { causeOf } from "../text/cause"
 import type { GatedTool, ToolResult } from "./tool"
 
-export { CUT_OFF } from "../driver/work"
-export { causeOf }
-
 export const notRun = (why: string): ToolResult => ({
   outcome: "returned",
   text: `${NOT_RUN} ${why}`,
