@@ -16,7 +16,7 @@ export const isGrave = ({ kind }: Risk) => !EVERYDAY.includes(kind)
 
 /** Where the words alone are alarming, seeing the changes is the next step, and Allow is not. */
 export const isBestTried = ({ trial }: ApprovalRequest, { risks }: Review) =>
-  trial === "offered" && risks.some(isGrave)
+  (trial === "offered" || trial === "running") && risks.some(isGrave)
 
 /** Only Reins' own file tools, and commands whose changes it holds back, put deleted files aside. */
 function keepsDeletes(request: ApprovalRequest, { actionType }: Review): boolean {

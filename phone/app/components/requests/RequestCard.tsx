@@ -55,6 +55,7 @@ export function RequestCard({ request, position, named }: Props) {
   const grave = review.risks.some((risk) => isGrave(risk) && headline.includes(risk.text))
   const tappable = { disabled: obstacle !== null, held: !steady || answering !== undefined }
 
+  const trialNote = <TrialNote request={request} primary={tryFirst} {...tappable} />
   const answerWith = (choice: "allow" | "deny") => ({
     ...tappable,
     label: t(`requests.${choice}`),
@@ -78,9 +79,10 @@ export function RequestCard({ request, position, named }: Props) {
       {summary !== "" && (
         <Text {...(actionType !== "purchase" && ASIDE)}>{t("requests.says", { summary })}</Text>
       )}
+      {tryFirst && trialNote}
       <ActionGlance request={request} headline={headline} />
       <Consequences request={request} review={review} said={headline} />
-      <TrialNote request={request} primary={tryFirst} {...tappable} />
+      {!tryFirst && trialNote}
       <View style={layout.row}>
         <Button grow {...answerWith("deny")} />
         <Button

@@ -14,7 +14,7 @@ export const requests = {
   says: "It says: “{{summary}}”",
   picture: "The photo that it would show",
   folders: "Also works in {{names}}",
-  kept: "Deleted files are kept for {{days, number}} days, so you can undo this",
+  kept: "Deleted files are kept for {{days, number}} days",
   trial: {
     offered: "Try it first",
     running: "Trying it…",

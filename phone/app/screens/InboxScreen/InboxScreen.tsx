@@ -24,7 +24,7 @@ import {
   useQuestions,
   useRules,
 } from "@/models"
-import { color, size, space } from "@/theme"
+import { space } from "@/theme"
 import { HaltedCard } from "./HaltedCard"
 import { inboxRows, type InboxRow } from "./inboxRows"
 import { MissedCard, MissedHeading } from "./MissedCard"
@@ -102,5 +102,5 @@ export function InboxScreen() {
 }
 
 const styles = StyleSheet.create({
-  section: { paddingTop: space.sm, borderTopWidth: size.line, borderColor: color.border },
+  section: { paddingTop: space.xs },
 })

@@ -13,6 +13,7 @@ import { useSteady } from "@/hooks/useSteady"
 import { t } from "@/i18n"
 import { dismissMissed, useOnline } from "@/models"
 import { duration, layout, size, space } from "@/theme"
+import { summaryOf } from "@/utils/actionText"
 import { agoText } from "@/utils/time"
 import { visibleLine } from "@/utils/visibleText"
 
@@ -64,6 +65,7 @@ export function MissedCard({ agent, request, position }: Props & { request: Appr
     await tryAgain(request, agent)
     setRetryingId(undefined)
   }
+  const summary = summaryOf(request)
   const notes = [
     noProposalReason && visibleLine(noProposalReason),
     !canTryAgain(agent) && t("inbox.cannotRestart"),
@@ -77,6 +79,11 @@ export function MissedCard({ agent, request, position }: Props & { request: Appr
           style={styles.what}
         >
           <Text numberOfLines={3}>{visibleLine(headlineOf(request))}</Text>
+          {summary !== "" && (
+            <Text preset="caption" numberOfLines={2}>
+              {t("requests.says", { summary })}
+            </Text>
+          )}
           <Text preset="caption">{agoText(expiresAt, now)}</Text>
         </Tappable>
         <IconButton

@@ -1,7 +1,7 @@
 import type { ApprovalRequest } from "@reins/protocol"
 import MessageSquare from "lucide-react-native/icons/message-square"
 import { useState } from "react"
-import { Button, Countdown, LoadingState, ProblemState, Screen } from "@/components"
+import { Countdown, IconButton, LoadingState, ProblemState, Screen } from "@/components"
 import { useObstacle } from "@/hooks/useObstacle"
 import { useOpenedRequest } from "@/hooks/useOpenedRequest"
 import { useReview } from "@/hooks/useReview"
@@ -52,20 +52,21 @@ function Review({ request }: { request: ApprovalRequest }) {
       <NoteSheet {...answers} name={name ?? ""} open={noting} onClose={() => setNoting(false)} />
     </>
   )
-  const denyWithNote = (
-    <Button
+  const onNote = () => setNoting(true)
+  const listed = listsChanges(request)
+  // Under 10,000 changes it could not be found, and above them it would push the deletes down.
+  const actions = listed && !closed && (
+    <IconButton
       {...tappable}
-      preset="link"
       icon={MessageSquare}
       label={t("review.denyWithNote")}
-      onPress={() => setNoting(true)}
+      onPress={onNote}
     />
   )
-  const listed = listsChanges(request)
   const Body = listed ? ChangesBody : WordsBody
   return (
-    <Screen preset={listed ? "fixed" : "scroll"} header={header} footer={footer}>
-      <Body {...{ request, review, closed, tappable, denyWithNote }} />
+    <Screen preset={listed ? "fixed" : "scroll"} header={{ ...header, actions }} footer={footer}>
+      <Body {...{ request, review, closed, tappable, onNote }} />
     </Screen>
   )
 }

@@ -2,13 +2,14 @@ import type { ApprovalRequest } from "@reins/protocol"
 import type { Review } from "@reins/rules"
 import ChevronDown from "lucide-react-native/icons/chevron-down"
 import ChevronRight from "lucide-react-native/icons/chevron-right"
-import { useState, type ReactNode } from "react"
+import MessageSquare from "lucide-react-native/icons/message-square"
+import { useState } from "react"
 import { StyleSheet, View } from "react-native"
 import { Button, ChangeList, ConfinementNote } from "@/components"
 import { Picture } from "@/components/Picture"
-import { isBestTried } from "@/components/requests/Consequences"
+import { Consequences, isBestTried } from "@/components/requests/Consequences"
 import { TrialNote } from "@/components/requests/TrialNote"
-import { ChoiceCard, ChoiceLink } from "@/components/rules/ChoiceOffer"
+import { ChoiceCard } from "@/components/rules/ChoiceOffer"
 import { t } from "@/i18n"
 import { useAgent } from "@/models"
 import { layout, space } from "@/theme"
@@ -24,7 +25,7 @@ interface Props {
   review: Review
   closed: boolean
   tappable: { disabled: boolean; held: boolean }
-  denyWithNote: ReactNode
+  onNote: () => void
 }
 
 /** A diff says more of one file than a list of one row does. */
@@ -32,7 +33,7 @@ export const listsChanges = ({ changes, preview }: ApprovalRequest) =>
   !!changes?.total && !(preview.kind === "diff" && changes.total <= 1)
 
 /** A request that stands on its words. The risk comes first, so that no length can hide it. */
-export function WordsBody({ request, review, closed, tappable, denyWithNote }: Props) {
+export function WordsBody({ request, review, closed, tappable, onNote }: Props) {
   const agent = useAgent(request.agentId)
   return (
     <>
@@ -47,7 +48,13 @@ export function WordsBody({ request, review, closed, tappable, denyWithNote }: P
       {!closed && (
         <>
           <WhyCard agentId={request.agentId} review={review} />
-          {denyWithNote}
+          <Button
+            {...tappable}
+            preset="link"
+            icon={MessageSquare}
+            label={t("review.denyWithNote")}
+            onPress={onNote}
+          />
           {agent && <ChoiceCard once agent={agent} />}
           {agent && <ConfinementNote agent={agent} />}
         </>
@@ -57,7 +64,7 @@ export function WordsBody({ request, review, closed, tappable, denyWithNote }: P
 }
 
 /** A request whose changes are known. They are the preview, and the command is a tap away. */
-export function ChangesBody({ request, review, closed, denyWithNote }: Props) {
+export function ChangesBody({ request, review, closed }: Props) {
   const { id, agentId, changes, revision } = request
   const agent = useAgent(agentId)
   const [unfolded, setUnfolded] = useState(false)
@@ -66,18 +73,17 @@ export function ChangesBody({ request, review, closed, denyWithNote }: Props) {
     <>
       {closed && <OutcomeCard request={request} />}
       <Lead request={request} />
-      <RiskCard request={request} review={review} />
-      <View style={styles.links}>
-        <Button
-          preset="link"
-          icon={unfolded ? ChevronDown : ChevronRight}
-          label={t(`review.${unfolded ? "hide" : "show"}${what}`)}
-          aria-expanded={unfolded}
-          onPress={() => setUnfolded(!unfolded)}
-        />
-        {!closed && denyWithNote}
-        {!closed && agent && !unfolded && <ChoiceLink agent={agent} />}
+      <View testID="risk" style={layout.tight}>
+        <Consequences request={request} review={review} />
       </View>
+      <Button
+        preset="link"
+        icon={unfolded ? ChevronDown : ChevronRight}
+        label={t(`review.${unfolded ? "hide" : "show"}${what}`)}
+        aria-expanded={unfolded}
+        onPress={() => setUnfolded(!unfolded)}
+        style={styles.toggle}
+      />
       {unfolded && <ActionInFull request={request} readAs={review.actionType} />}
       {unfolded && !closed && <WhyCard agentId={agentId} review={review} />}
     </>
@@ -92,10 +98,9 @@ export function ChangesBody({ request, review, closed, denyWithNote }: Props) {
       scope={kept ? { callId: id } : undefined}
       version={revision}
       header={header}
+      footer={!closed && agent && <ChoiceCard once agent={agent} />}
     />
   )
 }
 
-const styles = StyleSheet.create({
-  links: { ...layout.wrap, justifyContent: "space-between", rowGap: 0, marginVertical: -space.xs },
-})
+const styles = StyleSheet.create({ toggle: { marginVertical: -space.sm } })
