@@ -4,7 +4,7 @@ import typescript from "typescript-eslint"
 
 const forbid = (files, group, message) => ({
   files,
-  ignores: ["**/*.test.*"],
+  ignores: ["**/*.test.*", "**/*.test-support.*"],
   rules: { "no-restricted-imports": ["error", { patterns: [{ group, message }] }] },
 })
 const part = (name) => [

@@ -30,19 +30,21 @@ abstract class BusyAgent extends AgentRecord {
 
   protected nextName = () => `${this.name}-${++this.serial}-x`
 
-  /** Returns once a phone is told that it has stopped. */
-  async stop() {
+  /** Returns once a phone is told that it has stopped. `earlier` is a run that is not the one meant. */
+  async stop(earlier?: string): Promise<string> {
     const { dice, phones } = this.traffic
-    for (let runId; ; await dice.pause(200)) {
+    let agent
+    for (; ; await dice.pause(200)) {
       const phone = dice.pick(phones)
       const listed = await phone.call("GET /agents").catch(unanswered)
-      const agent = listed?.items.find(({ id }) => id === this.id)
-      if (agent && runId && agent.status === "stopped") break
-      runId = agent?.runId ?? runId
-      if (runId && phone.connected) await phone.send({ type: "stop", agentId: this.id, runId })
+      agent = listed?.items.find(({ id, runId }) => id === this.id && runId !== earlier)
+      if (agent?.status === "stopped") break
+      if (!agent || !phone.connected) continue
+      await phone.send({ type: "stop", agentId: this.id, runId: agent.runId })
     }
     this.stops++
     for (const attempt of this.attempts.slice(-3)) attempt.cutOff ||= !this.timesDone(attempt)
+    return agent.runId
   }
 }
 
@@ -135,16 +137,16 @@ export class BuiltInAgent extends BusyAgent {
 
   async work() {
     const { dice, owner } = this.traffic
-    while (this.traffic.running) {
+    for (let stoppedRun = null; this.traffic.running;) {
       const calls = this.attempts.length
-      while (this.traffic.running && this.attempts.length === calls) {
+      while (this.attempts.length === calls) {
         await owner.call("POST /agents/:id/start", this.id, { task: "Go" }).catch(unanswered)
         await dice.pause(1000)
       }
       for (let waits = dice.below(80); waits > 0 && this.traffic.running; waits--) {
         await dice.pause(500)
       }
-      await this.stop()
+      stoppedRun = await this.stop(stoppedRun)
     }
     await this.model.close()
   }
@@ -155,11 +157,12 @@ export class BuiltInAgent extends BusyAgent {
     const words = textsOf(request, "user").flatMap((text) => text.match(WORD) ?? [])
     if (new Set(words).size < words.length) this.violations.push(`Told twice: ${words}`)
     this.heard.push(...words.filter((word) => !this.heard.includes(word)))
+    const { stops } = this
     const heardCount = this.heard.length
     const last = this.attempts.at(-1)
     if (last) last.endedAt ??= now()
     await dice.pause(400)
-    if (request.cancelled) return {}
+    if (request.cancelled || stops !== this.stops) return {}
 
     const name = this.nextName()
     const tool = dice.below(5) === 0 ? null : dice.below(TOOLS)

@@ -37,8 +37,7 @@ function auditEvents(stateFolder: string) {
 it("reads each of 1,000 instructions once and in order, or says it did not, through faults", async () => {
   const world = await startWorld()
   const owner = await world.signIn()
-  // A sandboxed command's approval is recorded as it ends, which would hide the order audited here.
-  const computer = await world.computer(owner, "study-pc", { env: { REINS_SANDBOX: "off" } })
+  const computer = await world.computer(owner)
   await computer.daemon.kill("SIGTERM")
   const events = auditEvents(computer.stateFolder)
   await computer.daemon.start()
@@ -114,14 +113,16 @@ it("reads each of 1,000 instructions once and in order, or says it did not, thro
   expect(modelSaw).toEqual(read)
 
   const unread = new Set()
+  const unreadAtStart = new Map()
   let actions = 0
   for (const event of events()) {
     if (event.type === "message.receipt") {
       if (event.readAt || event.unreadCause) unread.delete(event.messageId)
       else unread.add(event.messageId)
     }
+    if (event.step?.kind === "tool_call") unreadAtStart.set(event.step.callId, [...unread])
     if (event.type !== "request") continue
-    expect([...unread]).toEqual([])
+    expect(unreadAtStart.get(event.request.id)).toEqual([])
     actions++
   }
   expect(actions).toBeGreaterThan(5)

@@ -22,7 +22,6 @@ export function bundle(entryPoints, outdir, plugins = []) {
     absWorkingDir: root,
     entryPoints,
     outdir,
-    plugins,
     bundle: true,
     splitting: true,
     metafile: true,
@@ -41,7 +40,7 @@ export function bundle(entryPoints, outdir, plugins = []) {
       "utf-8-validate",
       ...UNUSED_BY_FASTIFY,
     ],
-    plugins: [withoutZodLocales],
+    plugins: [withoutZodLocales, ...plugins],
     // Bundled CommonJS packages call require for Node's own modules.
     banner: {
       js: `import { createRequire as __createRequire } from "node:module"; const require = __createRequire(import.meta.url);`,
