@@ -1,9 +1,17 @@
 import { readFileSync } from "node:fs"
 import { join } from "node:path"
+import type { Plugin } from "esbuild"
 import { root } from "../../scripts/lib/steps.js"
 
+interface Break {
+  file: string
+  from: string
+  to: string
+  noticed: RegExp
+}
+
 /** Deliberate breaks of different promises. The fault test must fail for each, saying `noticed`. */
-export const BREAKS = {
+export const BREAKS: Record<string, Break> = {
   "deleted-rule": {
     file: "host/src/gate/rule-book.ts",
     from: "this.index.remove(id)",
@@ -37,17 +45,17 @@ export const BREAKS = {
 }
 
 function brokenSource(name: string): string {
-  const { file, from, to } = BREAKS[name]
+  const { file, from, to } = BREAKS[name]!
   const source = readFileSync(join(root, file), "utf8")
   if (!source.includes(from)) throw new Error(`${file} no longer holds: ${from}`)
   return source.replace(from, to)
 }
 
 /** An esbuild plugin, so that the source itself is never touched. */
-export const breaking = (name: string) => ({
+export const breaking = (name: string): Plugin => ({
   name: "break",
   setup: (build) =>
-    build.onLoad({ filter: new RegExp(BREAKS[name].file) }, () => ({
+    build.onLoad({ filter: new RegExp(BREAKS[name]!.file) }, () => ({
       contents: brokenSource(name),
       loader: "ts",
     })),
