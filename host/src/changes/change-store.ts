@@ -23,7 +23,7 @@ import { undoEdits } from "./undo"
 
 const EXPIRE_EVERY_MS = 10 * 60_000
 
-export interface ChangeStoreOptions {
+interface ChangeStoreOptions {
   stateFolder: string
   clock: Clock
   /** Lack of space removed some of the agent's kept files before their 30 days. */
@@ -31,7 +31,7 @@ export interface ChangeStoreOptions {
 }
 
 /** What a command left behind in the sandbox. */
-export interface Overlay {
+interface Overlay {
   layers: Layer[]
   scratch: Layer
   /** By the system's own clock, which is the one that stamps files. */

@@ -6,10 +6,7 @@ import { byText, onDisk, shownName } from "./names"
 import { breathe } from "./pace"
 import type { ChangeList } from "./types"
 
-export type SidesOf<Item> = (
-  edit: Item,
-  original: Item,
-) => Record<"before" | "after", string | null>
+type SidesOf<Item> = (edit: Item, original: Item) => Record<"before" | "after", string | null>
 
 /** Edits as the owner and the rules see them. `original` is the edit that a moved file came from. */
 export async function describe<Item extends Edit>(
@@ -75,7 +72,7 @@ function* changesOf(edit: Edit, original: Entry | null, movedAway: boolean): Gen
   else if (original.mtime !== after.mtime && !moved) yield change("changed", after, { how: "time" })
 }
 
-export function summarise(list: FileChange[]): Changes {
+function summarise(list: FileChange[]): Changes {
   const counts = { created: 0, changed: 0, moved: 0, deleted: 0 }
   const intoFolders = new Set<string>()
   let deletedBytes = 0

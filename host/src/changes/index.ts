@@ -1,3 +1,3 @@
 export { ChangeStore } from "./change-store"
 export { StaleChanges } from "./types"
-export type { Call, ChangeList, HeldChanges, Sides, UndoPlan } from "./types"
+export type { Call, ChangeList, HeldChanges } from "./types"

@@ -17,7 +17,7 @@ export class TooManyChanges extends Error {
   }
 }
 
-export interface LayerEdits {
+interface LayerEdits {
   edits: Edit[]
   /** Pipes and sockets that the command made, which never land. */
   dropped: string[]

@@ -6,7 +6,7 @@ import { breathe } from "./pace"
 import { removeTree } from "./remove-tree"
 
 /** A path in scratch, and what takes its place. */
-export interface ScratchEdit {
+interface ScratchEdit {
   path: string
   source: string | null
 }

@@ -17,7 +17,7 @@ import { entryAt, setTime } from "./entry"
 import { childOf, fromDisk, onDisk } from "./names"
 
 /** In microseconds. Sample files are stamped from here on, a second apart. */
-export const LONG_AGO = 1_500_000_000_000_000
+const LONG_AGO = 1_500_000_000_000_000
 
 export const newFolder = (parent = tmpdir()) => realpathSync(mkdtempSync(join(parent, "reins-")))
 

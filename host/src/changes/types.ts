@@ -1,7 +1,7 @@
 import type { Changes, FileChange } from "@reins/protocol"
 
 /** Where to read a change's content. A name that is not UTF-8 is a Buffer. Never a link. */
-export interface Sides {
+interface Sides {
   before: string | Buffer | null
   after: string | Buffer | null
 }

@@ -10,6 +10,7 @@ import {
   renameSync,
   rmSync,
   symlinkSync,
+  utimesSync,
   writeFileSync,
 } from "node:fs"
 import { createServer } from "node:net"
@@ -101,6 +102,8 @@ asEachUser(() => {
     const seen = async () => (await run(`chmod 700 locked 2>&-; grep -rls ${SECRET} .`)).output
     chmodSync(join(folder, "locked"), 0)
     expect(await seen()).toBe("./a/b/note\n")
+    const isRoot = process.getuid!() === 0
+    expect((await run("chmod 700 locked")).notes.join().includes("cannot unlock")).toBe(!isRoot)
     const steps = [
       () => renameSync(join(folder, "a/b/note"), join(folder, "a/b/.env")),
       () => renameSync(join(folder, "a"), join(folder, "z")),
@@ -110,7 +113,8 @@ asEachUser(() => {
       () => writeTree(folder, { "z/b/.env": SECRET }),
       // More events than the kernel queues.
       () => {
-        for (let n = 0; n < 9000; n++) writeFileSync(join(folder, `z/${n % 2}`), "..")
+        writeTree(folder, { "z/0": "", "z/1": "" })
+        for (let n = 0; n < 17_000; n++) utimesSync(join(folder, `z/${n % 2}`), n, n)
         writeTree(folder, { "z/b/.netrc": SECRET })
       },
     ]
