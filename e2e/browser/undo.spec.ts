@@ -51,6 +51,7 @@ test("a call's changes are listed, undone round the owner's own edit, and the un
   const tidied = treeOf(folder)
   await button(phone, "Undo this call").click()
   await expect(part(phone, "left-alone")).toContainText(/Leaves 1 file.*list\.txt/)
+  await expect(part(phone, "change-list")).toContainText("Brings back 1 file")
   await inspect(phone, "undo-plan")
   expect(treeOf(folder)).toEqual(tidied)
   await button(phone, "Undo now").click()

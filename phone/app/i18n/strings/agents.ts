@@ -15,7 +15,7 @@ export const agents = {
     offline: "offline",
   },
   result: { done: "done", failed: "failed", needs_you: "needs you" },
-  asks: "Asks: {{question}}",
+  asks: "Asks: {{what}}",
   away: {
     relay: "This needs its computer, so it waits until you are back online.",
     host: "{{host}} is offline. This works again when it is back.",
@@ -55,15 +55,6 @@ export const agents = {
   hostState: { online: "online", offline: "offline" },
   unknown: "Can't reach the relay, and nothing is saved on this device yet.",
   archivedCount: "Archived · {{count}}",
-  wants: {
-    shell_command: "Wants to run {{target}}",
-    file_write: "Wants to write {{target}}",
-    file_delete: "Wants to delete {{target}}",
-    network_call: "Wants to call {{target}}",
-    purchase: "Wants to buy: {{target}}",
-    message_send: "Wants to message {{target}}",
-    other: "Wants to use {{target}}",
-  },
   doing: {
     running: "Working",
     waiting: "Waiting for your answer",

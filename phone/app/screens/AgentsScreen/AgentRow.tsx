@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
 import type { Agent } from "@reins/protocol"
-import { memo } from "react"
+import { headlineOf } from "@reins/rules"
+import { memo, useMemo } from "react"
 import { View } from "react-native"
 import { Card, Chip, StatusChip, Text } from "@/components"
 import { useRelayNow } from "@/hooks/useRelayTime"
@@ -17,7 +18,6 @@ import {
   useStopWait,
 } from "@/models"
 import { duration, layout } from "@/theme"
-import { shortTarget } from "@/utils/actionText"
 import { nextStartOf, shortStartText } from "@/utils/scheduleTiming"
 import { agoText } from "@/utils/time"
 import { visibleLine } from "@/utils/visibleText"
@@ -28,6 +28,8 @@ function useActivity(agent: Agent): string {
   const stopWait = useStopWait(agent.id)
   const oldest = useRequests((state) => pendingOf(state, agent.id)[0])
   const [asked] = useOpenQuestions(agent.id)
+  const headline = useMemo(() => oldest && headlineOf(oldest), [oldest])
+  const asks = headline ?? asked?.question
   const now = useRelayNow(duration.slowTick)
   if (stopWait) {
     const what = stopWait === "host" && host ? host.name : t("agents.aConnection")
@@ -36,10 +38,7 @@ function useActivity(agent: Agent): string {
   if (status === "offline" && host) {
     return t("agents.lastSeen", { ago: agoText(host.lastSeenAt, now) })
   }
-  if (status === "waiting" && oldest) {
-    return t(`agents.wants.${oldest.actionType}`, { target: shortTarget(oldest) })
-  }
-  if (status === "waiting" && asked) return t("agents.asks", { question: asked.question })
+  if (status === "waiting" && asks) return t("agents.asks", { what: asks })
   return (status !== "stopping" && agent.activity) || t(`agents.doing.${status}`)
 }
 
