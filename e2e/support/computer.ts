@@ -2,7 +2,7 @@ import { once } from "node:events"
 import { mkdirSync } from "node:fs"
 import { createServer, type AddressInfo } from "node:net"
 import { join } from "node:path"
-import { launch, type Launched } from "./command"
+import { launch } from "./command"
 import type { Link } from "./link"
 import type { Owner } from "./owner"
 import { programs } from "./programs"
@@ -17,7 +17,7 @@ export class Computer {
   readonly daemon: Served
   hostId = ""
   owner!: Owner
-  private readonly launched: Launched[] = []
+  private readonly cleanUps: (() => unknown)[] = []
 
   constructor(
     readonly name: string,
@@ -42,7 +42,7 @@ export class Computer {
   async launch(args: string[], cwd = this.home) {
     const { reins } = await programs()
     const launched = launch(process.execPath, [reins, ...args], { cwd, env: this.daemon.env })
-    this.launched.push(launched)
+    this.closeWith(() => launched.child.kill("SIGKILL"))
     return launched
   }
 
@@ -96,8 +96,12 @@ export class Computer {
     return new Puppet(id, folder, run, socket)
   }
 
+  closeWith(cleanUp: () => unknown) {
+    this.cleanUps.push(cleanUp)
+  }
+
   async close() {
     await this.daemon.kill("SIGTERM")
-    for (const { child } of this.launched) child.kill("SIGKILL")
+    for (const cleanUp of this.cleanUps) await cleanUp()
   }
 }

@@ -1,20 +1,19 @@
 import { randomUUID } from "node:crypto"
 import pg from "pg"
 
-async function execute(server: string, statement: string) {
-  const client = new pg.Client(server)
+export async function onPostgres(url: string, statement: string): Promise<unknown[]> {
+  const client = new pg.Client(url)
   await client.connect()
-  await client.query(statement).finally(() => client.end())
+  return (await client.query(statement).finally(() => client.end())).rows
 }
 
-/** SQLite, or with `E2E_DATABASE_URL` a PostgreSQL database for this test alone. */
-export async function createDatabase() {
-  const server = process.env.E2E_DATABASE_URL
+/** A database for one test alone on this PostgreSQL server; without one, the relay's SQLite. */
+export async function createDatabase(server: string | undefined) {
   if (!server) return { env: {}, drop: () => {} }
   const name = `reins_${randomUUID().replaceAll("-", "")}`
-  await execute(server, `create database ${name}`)
+  await onPostgres(server, `create database ${name}`)
   return {
     env: { DATABASE_URL: Object.assign(new URL(server), { pathname: name }).href },
-    drop: () => execute(server, `drop database ${name} with (force)`),
+    drop: async () => void (await onPostgres(server, `drop database ${name} with (force)`)),
   }
 }

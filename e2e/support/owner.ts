@@ -1,60 +1,36 @@
-import { framesOf, type FromPhone, type Routes, type ToPhone } from "@reins/protocol"
-import WebSocket from "ws"
+import type { FromPhone, Routes, ToPhone } from "@reins/protocol"
+import { Bearer } from "./bearer"
+import { Client, socketTo, type FrameOf } from "./client"
 import { until } from "./until"
 
-type Frame<Type> = Extract<ToPhone, { type: Type }>
+export { call } from "./bearer"
 
-/** Calls a route. A refusal is thrown as an Error with its `status` and `code`. */
-export async function call<Name extends keyof Routes>(
-  url: string,
-  route: Name,
-  { id = "", input, token }: { id?: string; input?: Routes[Name]["input"]; token?: string } = {},
-): Promise<Routes[Name]["output"]> {
-  const [method, path] = route.replace(":id", id).split(" ")
-  const query = method === "GET" && input ? `?${new URLSearchParams(input as never)}` : ""
-  const body = method !== "GET" && input ? JSON.stringify(input) : undefined
-  const response = await fetch(url + path + query, {
-    method,
-    body,
-    headers: {
-      ...(token && { authorization: `Bearer ${token}` }),
-      ...(body && { "content-type": "application/json" }),
-    },
-  })
-  const answer = await response.json()
-  if (response.ok) return answer
-  throw Object.assign(new Error(answer.message), { status: response.status, code: answer.code })
-}
+type Frame<Type> = FrameOf<ToPhone, Type>
 
 /** A signed-in device without a screen. Its socket reconnects by itself. */
-export class Owner {
+export class Owner extends Bearer {
   /** Every frame received, over reconnects. */
   readonly frames: ToPhone[] = []
-  private socket!: WebSocket
+  protected override readonly keepAlive = true
+  private client!: Client<ToPhone>
   private closed = false
-  private readonly heartbeat = setInterval(() => {
-    if (this.connected) this.socket.send('{"type":"ping"}')
-  }, 5000)
 
   constructor(
-    readonly url: string,
+    url: string,
     readonly email: string,
-    readonly token: string,
+    token: string,
   ) {
-    this.connect()
+    super(url, token)
+    this.stayConnected()
   }
 
   get connected() {
-    return this.socket.readyState === WebSocket.OPEN
-  }
-
-  call<Name extends keyof Routes>(route: Name, id?: string, input?: Routes[Name]["input"]) {
-    return call(this.url, route, { id, input, token: this.token })
+    return this.client.isOpen
   }
 
   async send(frame: FromPhone | object) {
     await until(() => this.connected, "the owner's socket")
-    this.socket.send(JSON.stringify(frame))
+    this.client.send(frame)
   }
 
   /** The first frame of this type that passes `test`, already received or still to come. */
@@ -84,10 +60,6 @@ export class Owner {
       },
       `a pending request ${target ?? ""}`,
     )
-  }
-
-  decide(requestId: string, decision: { allow: boolean; ruleDraft?: object; note?: string }) {
-    return this.call("POST /requests/:id/decision", requestId, decision as never)
   }
 
   /** Saves a rule, and waits until the host has it. */
@@ -122,19 +94,12 @@ export class Owner {
 
   close() {
     this.closed = true
-    clearInterval(this.heartbeat)
-    this.socket.terminate()
+    this.client.socket.terminate()
   }
 
-  private connect() {
+  private stayConnected() {
     if (this.closed) return
-    this.socket = new WebSocket(`${this.url.replace("http", "ws")}/ws`, {
-      headers: { authorization: `Bearer ${this.token}` },
-    })
-    this.socket.on("message", (data) => {
-      for (const frame of framesOf<ToPhone>(String(data))) this.frames.push(frame)
-    })
-    this.socket.on("error", () => {})
-    this.socket.on("close", () => setTimeout(() => this.connect(), 100))
+    this.client = new Client(socketTo(this.url, "/ws", this.token), this.frames).keepPinging()
+    void this.client.closed.then(() => setTimeout(() => this.stayConnected(), 100))
   }
 }

@@ -1,5 +1,6 @@
+import { signInAt } from "./bearer"
 import type { Launched } from "./command"
-import { call, Owner } from "./owner"
+import { Owner } from "./owner"
 import { until } from "./until"
 
 /** What an owner reads and types where `reins start` or `reins relay` runs. */
@@ -26,9 +27,7 @@ export class Terminal {
 
   async signIn(url: string, email = "owner@home.example") {
     const from = this.command.output.stdout.length
-    await call(url, "POST /auth/code", { input: { email } })
-    const code = await this.read(/Sign-in code for \S+: (\d{6})/, from)
-    const { token } = await call(url, "POST /auth/verify", { input: { email, code } })
+    const token = await signInAt(url, email, () => this.read(/Sign-in code for \S+: (\d{6})/, from))
     return new Owner(url, email, token)
   }
 

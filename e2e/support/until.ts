@@ -1,7 +1,9 @@
 import { setTimeout as sleep } from "node:timers/promises"
 
+export const PATIENCE_MS = 30_000
+
 /** Polls until `look` gives something truthy, and returns it. */
-export async function until<T>(look: () => T | Promise<T>, what = String(look), ms = 30_000) {
+export async function until<T>(look: () => T | Promise<T>, what = String(look), ms = PATIENCE_MS) {
   const deadline = Date.now() + ms
   for (;;) {
     const seen = await look()

@@ -31,6 +31,7 @@ export class Worker {
   static async start(computer: Computer, name = "helper", folder = computer.folder("house")) {
     const worker = new Worker(computer, name, folder)
     worker.model = await startMockModel((request) => worker.hear(request))
+    computer.closeWith(() => worker.model.close())
     const model = ["--model", "mock", "--endpoint", worker.model.url, "--context-tokens", "16000"]
     for (const args of [
       ["agent", "add", name, "--folder", folder, ...model],

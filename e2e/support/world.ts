@@ -1,10 +1,11 @@
 import { existsSync, mkdtempSync, realpathSync, rmSync } from "node:fs"
 import { tmpdir } from "node:os"
 import { join } from "node:path"
+import { signInAt } from "./bearer"
 import { Computer } from "./computer"
 import { createDatabase } from "./database"
 import { Link } from "./link"
-import { call, Owner } from "./owner"
+import { Owner } from "./owner"
 import { webFolder } from "./programs"
 import { Served } from "./served"
 import { until } from "./until"
@@ -19,7 +20,7 @@ export class World {
 
   static async start(relayEnv: NodeJS.ProcessEnv = {}) {
     const world = new World()
-    const database = await createDatabase()
+    const database = await createDatabase(process.env.E2E_DATABASE_URL)
     world.cleanUps.push(database.drop)
     const options = {
       dataFolder: join(world.root, "relay"),
@@ -39,15 +40,12 @@ export class World {
   async printedCode(email: string, ask: () => Promise<unknown>) {
     const from = this.relay.output.length
     await ask()
-    const line = new RegExp(`code for ${email}: (\\d{6})`)
-    return until(() => line.exec(this.relay.output.slice(from))?.[1], "a printed code")
+    return this.codeSince(from, email)
   }
 
   async signIn(email = "owner@home.example") {
-    const code = await this.printedCode(email, () =>
-      call(this.url, "POST /auth/code", { input: { email } }),
-    )
-    const { token } = await call(this.url, "POST /auth/verify", { input: { email, code } })
+    const from = this.relay.output.length
+    const token = await signInAt(this.url, email, () => this.codeSince(from, email))
     const owner = new Owner(this.url, email, token)
     this.cleanUps.push(() => owner.close())
     await owner.frame("snapshot")
@@ -87,5 +85,10 @@ export class World {
     await this.relay.kill()
     for (const cleanUp of this.cleanUps.reverse()) await cleanUp()
     rmSync(this.root, { recursive: true, force: true, maxRetries: 5 })
+  }
+
+  private codeSince(from: number, email: string) {
+    const line = new RegExp(`code for ${email}: (\\d{6})`)
+    return until(() => line.exec(this.relay.output.slice(from))?.[1], "a printed code")
   }
 }
