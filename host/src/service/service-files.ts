@@ -1,14 +1,14 @@
 import { homedir } from "node:os"
 import { join } from "node:path"
 
-export interface Service {
+interface Service {
   command: string[]
   env: Record<string, string>
   /** Reins' state folder. */
   home: string
 }
 
-export interface ServiceManager {
+interface ServiceManager {
   path(): string
   text(service: Service): string
   /** What the owner runs next. */

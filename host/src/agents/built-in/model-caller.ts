@@ -28,7 +28,7 @@ interface Attempt extends Answer {
 }
 
 /** With `problem`, a sentence for the owner, the task cannot go on. */
-export type Reply = Partial<Attempt> & { problem?: string }
+type Reply = Partial<Attempt> & { problem?: string }
 
 const MINUTE_MS = 60_000
 

@@ -14,7 +14,7 @@ import { textOf, type ReportedCall } from "./reported-calls"
 
 type Scene = RunContext["scene"]
 /** `free`: a read inside the agent's folder, which needs no approval. */
-export type Asked = Action & { free?: boolean }
+type Asked = Action & { free?: boolean }
 type Reader = (call: ReportedCall, input: Table, scene: Scene) => Omit<Asked, "summary"> | undefined
 
 /** What an agent's permission request would do. Its title is the agent's claim, and only shown. */

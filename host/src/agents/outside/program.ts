@@ -39,7 +39,7 @@ const LAST_WORDS_CHARS = 600
 const NOT_FOUND = 127
 const SIGNED_OUT = RequestError.authRequired().code
 
-export const presetOf = (definition: OutsideDefinition): Preset | undefined =>
+const presetOf = (definition: OutsideDefinition): Preset | undefined =>
   definition.driver === "preset" ? PRESETS[definition.preset] : undefined
 
 export const isSignInError = (error: unknown) =>
