@@ -211,3 +211,24 @@ test("a photo for a display is seen before Allow", async ({ phone, owner, world,
   await expect(button(phone, "Always Allow")).toBeEnabled()
   await expect(picture).toHaveCount(1)
 })
+
+test("a trial that needs the network is thrown away, and says so", async ({
+  phone,
+  world,
+  modelAgent,
+}) => {
+  const files = {
+    "check.py": `import os, urllib.request
+os.environ["no_proxy"] = ""
+open("a.txt", "w").write("a")
+urllib.request.urlopen("${world.url}/health")`,
+  }
+  const agent = await modelAgent("Downloads", [runs("python3 check.py")], files)
+  await agent.start()
+  await openTab(phone, "Inbox")
+  await button(phone, "Try it first").click()
+  await expect(part(phone, "trial")).toContainText("It needs the network")
+  await expect(part(phone, "preview")).toHaveText("python3 check.py")
+  await expect(button(phone, "Allow")).toBeEnabled()
+  expect(existsSync(agent.path("a.txt"))).toBe(false)
+})

@@ -101,3 +101,20 @@ test("a failed agent stands in Inbox with the cause, and Continue resumes it", a
     .poll(() => textsOf(agent.model.requests[1], "user").join())
     .toContain("Continue where you left off")
 })
+
+test("an agent that denials have paused stands in Inbox until it is dismissed", async ({
+  phone,
+  modelAgent,
+}) => {
+  const names = ["One", "Two", "Three"]
+  const script = names.map((name) => runs(`mkdir ${name}`))
+  await (await modelAgent("Tidy", script)).start()
+  await openTab(phone, "Inbox")
+  for (const name of names) {
+    await button(cards(phone).filter({ hasText: `mkdir ${name}` }), "Deny").click()
+  }
+  await expect(part(phone, "halted")).toContainText("Tidy has paused")
+  await expect(button(phone, "Continue")).toBeEnabled()
+  await button(part(phone, "halted"), "Dismiss").click()
+  await expect(seen(phone, "Nothing waiting.")).toBeVisible()
+})
