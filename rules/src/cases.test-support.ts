@@ -1,6 +1,14 @@
-import type { ActionType, Effect } from "@reins/protocol"
+import type { ActionType, Effect, Scene } from "@reins/protocol"
 import { expect, test } from "vitest"
-import { RuleIndex, review, type JudgedAction, type RuleLike, type SceneNow } from "./index"
+import {
+  RuleIndex,
+  review,
+  ruleKey,
+  supersedingRuleId,
+  type JudgedAction,
+  type RuleLike,
+  type SceneNow,
+} from "./index"
 
 export const SCENE: SceneNow = { home: "/home/ada", folder: "/home/ada/house", now: 0 }
 
@@ -82,4 +90,20 @@ export function under(
       expect(reviewOf(saved, request, setting()).verdict).toBe("allow")
     })
   }
+}
+
+/** For each active rule that adds nothing, the rule that makes it redundant. */
+export function redundantRules(
+  rules: readonly RuleLike[],
+  scene: Scene,
+  now: number,
+): Map<string, string> {
+  const index = new RuleIndex(rules)
+  const redundant = new Map<string, string>()
+  for (const rule of rules) {
+    const id = rule.id ?? ruleKey(rule)
+    const by = supersedingRuleId(index, id, scene, now)
+    if (by !== undefined) redundant.set(id, by)
+  }
+  return redundant
 }

@@ -26,6 +26,7 @@ export type JudgedAction = Pick<Action, "actionType" | "target"> &
       | "changes"
       | "trial"
       | "preview"
+      | "picture"
     >
   >
 

@@ -1,13 +1,6 @@
 import { expect, test } from "vitest"
-import { SCENE, ruleOf } from "../cases.test-support"
-import {
-  describeRule,
-  protocolNeededBy,
-  redundantRules,
-  refusalOf,
-  retargetRule,
-  ruleKey,
-} from "../index"
+import { SCENE, ruleOf, redundantRules } from "../cases.test-support"
+import { describeRule, protocolNeededBy, refusalOf, retargetRule, ruleKey } from "../index"
 
 const LOOK = "(trial) * (within ~/house)"
 

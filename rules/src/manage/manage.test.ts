@@ -1,9 +1,8 @@
 import { describe, expect, test } from "vitest"
-import { SCENE, actionOf, reviewOf, ruleOf } from "../cases.test-support"
+import { SCENE, actionOf, reviewOf, ruleOf, redundantRules } from "../cases.test-support"
 import {
   describeRule,
   dryRun,
-  redundantRules,
   refusalOf,
   ruleKey,
   runsAnything,

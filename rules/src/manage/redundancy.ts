@@ -6,27 +6,10 @@ import { endpointOf, isPrivateHost } from "../places/hosts"
 import { liesIn } from "../places/paths"
 import { quoteInPattern } from "../patterns/shell-pattern"
 import { judge } from "../sandbox/judge-request"
-import type { RuleLike } from "../types"
-import { ruleKey, type CompiledRule } from "../verdict/compile-rule"
+import type { CompiledRule } from "../verdict/compile-rule"
 import { Lookup, bestOf } from "../verdict/lookup"
 import { RuleIndex } from "../verdict/rule-index"
 import { runsUnconfined } from "./drafts"
-
-/** For each active rule that adds nothing, the rule that makes it redundant. */
-export function redundantRules(
-  rules: readonly RuleLike[],
-  scene: Scene,
-  now: number,
-): Map<string, string> {
-  const index = new RuleIndex(rules)
-  const redundant = new Map<string, string>()
-  for (const rule of rules) {
-    const id = rule.id ?? ruleKey(rule)
-    const by = supersedingRuleId(index, id, scene, now)
-    if (by !== undefined) redundant.set(id, by)
-  }
-  return redundant
-}
 
 /** Another rule in the index that does all this one does, for at least as long. */
 export function supersedingRuleId(

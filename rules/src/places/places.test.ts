@@ -1,6 +1,7 @@
 import { describe, expect, test } from "vitest"
 import { SCENE, reviewOf, under } from "../cases.test-support"
-import { hostNamesOf, isGuardedForReading, isPrivateAddress, resolvePath } from "../index"
+import { hostNamesOf, isGuardedForReading, isPrivateAddress } from "../index"
+import { resolvePath } from "./paths"
 
 const { raw } = String
 

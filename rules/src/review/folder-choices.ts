@@ -5,7 +5,7 @@ import type { RuleLike } from "../types"
 import { compileRule, ruleKey } from "../verdict/compile-rule"
 import { writeDraft } from "./write-proposals"
 
-export interface FolderChoice {
+interface FolderChoice {
   /** Ask about everything; look freely, ask before changes; work here, ask before deletes. */
   id: "ask" | "look" | "work"
   drafts: RuleDraft[]

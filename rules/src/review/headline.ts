@@ -8,7 +8,7 @@ import { RuleIndex } from "../verdict/rule-index"
 import { commandHeadline } from "./command-headline"
 import { describeChanges } from "./describe-changes"
 import { purchaseHeadline } from "./purchase-headline"
-import { shownPath } from "./risks"
+import { messageSentence, shownPath } from "./risks"
 import { someOf } from "./wording"
 
 const MOST_CHARS = 200
@@ -50,17 +50,11 @@ function sentenceOf(judging: Judging): string {
       return `${verb} ${brief(showMarks(call.target + call.path))}`
     }
     case "message_send":
-      return `Sends a message to ${someOf(
-        target
-          .split(/\s*[,;]\s*/)
-          .filter(Boolean)
-          .map(brief),
-        2,
-      )}`
+      return messageSentence(action)
     case "purchase":
       return purchaseHeadline(action)
     case "other":
-      return `Uses the tool ${brief(target.replace(/\s*[{[][^]*$/, "") || target)}`
+      return `Uses the tool ${brief(target.split(/ ?[{[]/, 1)[0] || target)}`
   }
 }
 

@@ -6,9 +6,9 @@ import { showMarks } from "../patterns/marks"
 import { guardedSpans } from "../places/guarded"
 import { knownFolderOf, liesIn, showPath } from "../places/paths"
 import { groupsOfStored } from "../sandbox/change-groups"
-import type { Risk, RiskKind } from "../types"
+import type { JudgedAction, Risk, RiskKind } from "../types"
 import type { Judging } from "../verdict/judging"
-import { countOf } from "./wording"
+import { countOf, someOf } from "./wording"
 
 const GRAVEST_FIRST: RiskKind[] = [
   "unreadable",
@@ -37,6 +37,9 @@ export function risksOf(judging: Judging): Risk[] {
   const isOnline = reading.needs.filter(isCommand).some(({ online }) => online)
   const all = [
     ...(reading.unconfined ? [UNCONFINED] : []),
+    ...(action.actionType === "message_send"
+      ? [{ kind: "sends_data" as const, text: messageSentence(action) }]
+      : []),
     ...(changes ? risksOfChanges(changes, judging) : []),
     ...reading.risks.filter(({ kind }) => !changes || isOnline || kind !== "runs_unseen_code"),
     ...reading.needs.flatMap((need) => (isSettled(need) ? [] : risksOfNeed(need, host.scene))),
@@ -57,6 +60,14 @@ function risksOfChanges(changes: Changes, { host, isScratch }: Judging): Risk[] 
       .filter(({ act, path }) => act !== "delete" && path[0] === "/" && !isScratch(path))
       .flatMap(({ path }) => risksOfWrite(path, host.scene)),
   ]
+}
+
+/** A display is written to as the recipient `display:NAME`. */
+export function messageSentence({ target, picture }: JudgedAction): string {
+  const display = /^display:([^]+)/.exec(target)?.[1]
+  if (display) return `Shows ${picture ? "a photo" : "something"} on the display ${brief(display)}`
+  const recipients = target.split(/[,;]/).map((recipient) => brief(recipient.trim()))
+  return `Sends a message to ${someOf(recipients.filter(Boolean), 2)}`
 }
 
 /** A path as the owner reads it. */
@@ -99,8 +110,6 @@ function risksOfNeed(need: Need, scene: Scene): Risk[] {
       return need.method === null || READING_METHODS.includes(need.method)
         ? []
         : [{ kind: "sends_data", text: `Sends data to ${showMarks(need.target)}` }]
-    case "message_send":
-      return [{ kind: "sends_data", text: `Sends a message to ${brief(need.text)}` }]
     case "purchase":
       return [{ kind: "spends_money", text: "Spends money" }]
     default:

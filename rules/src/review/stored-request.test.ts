@@ -199,6 +199,7 @@ test.each([
   ["delete: a.txt", "Deletes ~/house/a.txt"],
   ["call: https://a.example/today?q=1", "Reads a.example/today"],
   ["send: ada@a.example, bob@a.example", "Sends a message to ada@a.example and bob@a.example"],
+  ["send: display:Kitchen", "Shows something on the display Kitchen"],
   ['tool: lights.dim {"room":"hall"}', "Uses the tool lights.dim"],
   [
     purchase("shop.example", "shop.example\n\nOat milk, £4.50"),

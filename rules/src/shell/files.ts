@@ -162,7 +162,9 @@ export class Files {
 
   delete(arg: Arg, tree: boolean): void {
     for (const value of new Set(guessesOf(arg))) {
-      this.reader.needs.push({ kind: "delete", ...this.locate(value), required: true, tree })
+      const located = this.locate(value)
+      const isTree = tree && this.reader.host.kindOf(located.path) !== "file"
+      this.reader.needs.push({ kind: "delete", ...located, required: true, tree: isTree })
     }
   }
 

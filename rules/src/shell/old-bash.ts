@@ -6,7 +6,8 @@ import type { Reader } from "./reader"
  */
 export function checkInOldBash(text: string, quoted: boolean, reader: Reader): void {
   // Elsewhere, only text that newer shells take as quoted or as a comment can turn into code.
-  if (text[1] !== "(" || !/<<|#|\bcase\b[^]*['\\]/.test(text)) return
+  const mayDiffer = /<<|#/.test(text) || (/\bcase\b/.test(text) && /['\\]/.test(text))
+  if (text[1] !== "(" || !mayDiffer) return
   const { end, openQuote } = endByCounting(text)
   if (end === text.length) return
   const count = (source: string) => source.split(openQuote ?? ")").length

@@ -46,7 +46,8 @@ function globsOf(rule: RuleLike, scene: Scene): Pick<CompiledRule, "glob" | "fur
       const resolved = resolvePath(markWildcards(pattern.trim(), "path"), scene)
       const path = resolved.replace(/(?:\/\uFDD3)+(?=\/|$)/g, `/${BELOW}`)
       const inside = `${path === "/" ? "" : path}/${BELOW}`
-      const further = restricts && !NAMES_FILES.test(path) ? new Glob(inside, "path") : undefined
+      const further =
+        restricts && !NAMES_FILES.test(path.slice(-256)) ? new Glob(inside, "path") : undefined
       return { glob: new Glob(path, "path"), further }
     }
     case "network_call": {

@@ -1,5 +1,5 @@
 import { BELOW, NAME, UNKNOWN, hasMark } from "../../patterns/marks"
-import { guardedSpans, startupSpans } from "../../places/guarded"
+import { codeSpans, guardedSpans, mayBeGuardedName, startupSpans } from "../../places/guarded"
 import { nameOf, parentOf, tidyPath } from "../../places/paths"
 import { literal } from "../../shell/arg"
 import type { Call } from "../../shell/call"
@@ -43,19 +43,18 @@ export function checkReplacing(call: Call, kind: Kind, landing: Landing, tree: b
     // One listing is far quicker than a look at each of thousands of names.
     const there = host.probe?.list(parentOf(path)) ?? []
     const taken = new Set(there.map(({ name }) => name.normalize("NFC").toLowerCase()))
+    const folder = parentOf(path).replace(/\/$/, "")
+    const inGuardedFolder = guardedSpans(`${folder}/${NAME}`).length > 0
     found = host.pickMatches(
       `landing in ${parentOf(path)} from`,
       source,
       (match, _isLink, probe) => {
-        const target = tidyPath(`${parentOf(path)}/${nameOf(match)}`)
-        return match === target
-          ? null
-          : pick(
-              match,
-              target,
-              taken.has(nameOf(match).toLowerCase()) && probe.kindOf(target) === "file",
-              guardedSpans(target).length > 0,
-            )
+        const name = nameOf(match)
+        const target = `${folder}/${name}`
+        if (match === target) return null
+        const exists = taken.has(name.toLowerCase()) && probe.kindOf(target) === "file"
+        const mayBeGuarded = inGuardedFolder || mayBeGuardedName(name) || codeSpans(name).length > 0
+        return pick(match, target, exists, mayBeGuarded && guardedSpans(target).length > 0)
       },
     )
   } else
