@@ -1,10 +1,10 @@
 import { join } from "node:path"
 import { formatJoinLink } from "@reins/protocol"
 import { backupRelay } from "@reins/relay"
-import WebSocket from "ws"
-import { expect, expectAccessible, signIn, test, until } from "../support/browser"
+import { expect, expectAccessible, signIn, test } from "../support/browser"
 import { call } from "../support/owner"
 import { webFolder } from "../support/programs"
+import { ScriptedHost } from "../support/scripted-host"
 import { Served } from "../support/served"
 import {
   button,
@@ -130,26 +130,20 @@ test("Settings says that a computer needs updating, or has no sandbox", async ({
   world,
   owner,
 }) => {
-  const { code } = await owner.call("POST /pairing", "", { target: "host" })
-  const input = { code, name: "old-pc", os: "linux", machineId: "old" } as const
-  const { token } = await call(world.url, "POST /pairing/host", { input })
-  const host = new WebSocket(`${world.url.replace("http", "ws")}/host/ws`, {
-    headers: { authorization: `Bearer ${token}` },
-  })
-  await until(() => host.readyState === WebSocket.OPEN, "the host's socket")
+  const host = await ScriptedHost.pair(owner)
   const sandbox = {
     mode: "none",
     cause: "bubblewrap is missing.",
     fix: "sudo apt install bubblewrap",
   }
-  host.send(JSON.stringify({ type: "hello", rulesVersions: {}, pendingIds: [], sandbox }))
+  const link = await host.open({ protocol: undefined, instanceId: undefined, sandbox })
+  link.keepPinging()
   await signIn(page, world)
   await openTab(page, "Settings")
   await expect(page.getByTestId("host-row")).toContainText(
     /Update Reins on this computer.*No sandbox.*bubblewrap is missing.*sudo apt install bubblewrap/,
   )
   await expectAccessible(page)
-  host.terminate()
 })
 
 test("after a restore, a banner leads to Rules and Devices until the owner has checked", async ({

@@ -1,8 +1,8 @@
 import { once } from "node:events"
 import { readFileSync } from "node:fs"
 import { expect, onTestFinished, test } from "vitest"
-import WebSocket from "ws"
 import { startWorld, until } from "../support"
+import { socketTo } from "../support/client"
 
 const CAPPED = { NODE_OPTIONS: "--max-old-space-size=96" }
 const MB = 1024 * 1024
@@ -49,9 +49,7 @@ test("input far past each limit is refused by name, within 96 MB of heap", async
 
 test("a phone that stops reading does not grow the relay's memory", async () => {
   const { world, owner, agent } = await cappedHousehold()
-  const slow = new WebSocket(`${world.url}/ws`, {
-    headers: { authorization: `Bearer ${owner.token}` },
-  })
+  const slow = socketTo(world.url, "/ws", owner.token)
   onTestFinished(() => slow.terminate())
   await once(
     slow.on("error", () => {}),

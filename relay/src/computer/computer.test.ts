@@ -1,7 +1,6 @@
 import { COMPUTER_INPUTS, DURATIONS, LIMITS } from "@reins/protocol"
 import { describe, expect, it } from "vitest"
-import { Owner } from "../testing/actors.test-support"
-import { household, STORES } from "../testing/site.test-support"
+import { household, Owner, STORES } from "../testing/site.test-support"
 
 const SCHEDULE = { cron: "0 9 * * 5", timeZone: "Europe/Paris", task: "Shop" }
 const PIECE = {

@@ -3,9 +3,8 @@ import { join } from "node:path"
 import { isoTime } from "@reins/protocol"
 import { describe, expect, it, onTestFinished } from "vitest"
 import { Keeper } from "../keeper/keeper"
-import { Owner } from "../testing/actors.test-support"
-import { call } from "../testing/client.test-support"
-import { household, MINUTE, scratchFolder, Site, STORES } from "../testing/site.test-support"
+import { call } from "../../../e2e/support/bearer"
+import { household, MINUTE, Owner, scratchFolder, Site, STORES } from "../testing/site.test-support"
 
 const SIGNED_OUT = { status: 401 }
 const listOf = async (owner) => (await owner.call("GET /devices")).items

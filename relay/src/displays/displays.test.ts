@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest"
-import { call } from "../testing/client.test-support"
+import { call } from "../../../e2e/support/bearer"
 import { household, STORES } from "../testing/site.test-support"
 
 const note = (text) => ({ kind: "note", payload: { text } })

@@ -3,7 +3,8 @@ import { fromHostSchema, fromPhoneSchema, isoTime } from "@reins/protocol"
 import { describe, expect, it } from "vitest"
 import WebSocket from "ws"
 import { ROUTES_BY_ROLE } from "../http/api"
-import { call, Client, socketTo } from "../testing/client.test-support"
+import { call } from "../../../e2e/support/bearer"
+import { Client, socketTo } from "../../../e2e/support/client"
 import { household, Site, STORES } from "../testing/site.test-support"
 
 const DRAFT = { actionType: "shell_command", pattern: "ls *" }

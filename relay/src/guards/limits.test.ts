@@ -1,7 +1,7 @@
 import { once } from "node:events"
 import { LIMITS } from "@reins/protocol"
 import { describe, expect, it } from "vitest"
-import { call } from "../testing/client.test-support"
+import { call } from "../../../e2e/support/bearer"
 import { household, Site, STORES } from "../testing/site.test-support"
 
 const text = (length) => "x".repeat(length)

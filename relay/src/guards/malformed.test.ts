@@ -3,7 +3,7 @@ import { isoTime } from "@reins/protocol"
 import fc from "fast-check"
 import { describe, expect, it, onTestFinished, vi } from "vitest"
 import { ROUTES_BY_ROLE } from "../http/api"
-import { Client, socketTo } from "../testing/client.test-support"
+import { Client, socketTo } from "../../../e2e/support/client"
 import { household, STORES } from "../testing/site.test-support"
 
 const ODD = [

@@ -1,7 +1,7 @@
 import { CLOSE_DUPLICATE_HOST, PROTOCOL_VERSION } from "@reins/protocol"
 import { describe, expect, it } from "vitest"
-import { ScriptedHost } from "../testing/actors.test-support"
-import { Client, socketTo } from "../testing/client.test-support"
+import { ScriptedHost } from "../../../e2e/support/scripted-host"
+import { Client, socketTo } from "../../../e2e/support/client"
 import { household, STORES } from "../testing/site.test-support"
 
 const closingOf = ({ socket }) =>

@@ -3,8 +3,7 @@ import { text } from "node:stream/consumers"
 import { SMTPServer } from "smtp-server"
 import { describe, expect, it, onTestFinished, vi } from "vitest"
 import { Keeper } from "../keeper/keeper"
-import { Owner } from "../testing/actors.test-support"
-import { Site, STORES } from "../testing/site.test-support"
+import { Owner, Site, STORES } from "../testing/site.test-support"
 
 const [OWNER, PARTNER, STRANGER] = ["owner", "partner", "stranger"].map((n) => `${n}@example.com`)
 

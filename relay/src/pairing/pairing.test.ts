@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest"
-import { call } from "../testing/client.test-support"
+import { call } from "../../../e2e/support/bearer"
 import { household, MINUTE, Site, STORES } from "../testing/site.test-support"
 
 const claim = (site, code, machineId = "m") =>

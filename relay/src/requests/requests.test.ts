@@ -42,7 +42,7 @@ describe.each(STORES)("requests on %s", (store) => {
     const { owner, host } = await household(store)
     await owner.decide((await host.ask("photos", "git status")).id, { allow: true, ruleDraft: GIT })
     await host.link.next("decision")
-    expect(host.link.messages.at(-1)).toMatchObject([
+    expect(host.link.latest).toMatchObject([
       { type: "rules", version: 1, replace: false, put: [GIT] },
       { type: "decision", status: "allowed" },
     ])

@@ -2,9 +2,8 @@ import { copyFileSync, readFileSync } from "node:fs"
 import { join } from "node:path"
 import { SkippingClock } from "@reins/protocol/testing"
 import { expect, it } from "vitest"
-import { Owner } from "../testing/actors.test-support"
-import { call } from "../testing/client.test-support"
-import { scratchFolder, Site } from "../testing/site.test-support"
+import { call } from "../../../e2e/support/bearer"
+import { Owner, scratchFolder, Site } from "../testing/site.test-support"
 
 const fixture = (name) => join(import.meta.dirname, "fixtures", name)
 

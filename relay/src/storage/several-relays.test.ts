@@ -2,8 +2,7 @@ import { once } from "node:events"
 import { connect, createServer } from "node:net"
 import { LIMITS } from "@reins/protocol"
 import { describe, expect, it, onTestFinished, vi } from "vitest"
-import { Owner } from "../testing/actors.test-support"
-import { household, MINUTE, Site, STORES } from "../testing/site.test-support"
+import { household, MINUTE, Owner, Site, STORES } from "../testing/site.test-support"
 
 /** A way to the database that can be cut, as it is for a relay that dies. */
 async function cuttable(databaseUrl) {

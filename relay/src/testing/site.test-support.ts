@@ -1,14 +1,14 @@
-import { randomUUID } from "node:crypto"
 import { mkdtempSync, rmSync } from "node:fs"
 import { tmpdir } from "node:os"
 import { join } from "node:path"
+import type { Clock } from "@reins/protocol"
 import { SkippingClock } from "@reins/protocol/testing"
 import Sqlite from "better-sqlite3"
-import pg from "pg"
 import { onTestFinished } from "vitest"
+import { Bearer, signInAt } from "../../../e2e/support/bearer"
+import { createDatabase, onPostgres } from "../../../e2e/support/database"
+import { ScriptedHost } from "../../../e2e/support/scripted-host"
 import { startRelay, type RelayOptions, type RunningRelay } from "../start"
-import { Bearer, Owner } from "./actors.test-support"
-import { call } from "./client.test-support"
 
 type Store = "sqlite" | "postgres"
 const POSTGRES = process.env.TEST_DATABASE_URL
@@ -23,19 +23,18 @@ export function scratchFolder(): string {
   return folder
 }
 
-async function onPostgres(url: string | undefined, statement: string): Promise<unknown[]> {
-  const client = new pg.Client(url)
-  await client.connect()
-  return (await client.query(statement).finally(() => client.end())).rows
-}
+export class Owner extends Bearer {
+  pairHost(clock: Clock, machineId?: string): Promise<ScriptedHost> {
+    return ScriptedHost.pair(this, clock, machineId)
+  }
 
-async function scratchDatabase(): Promise<string> {
-  const name = `reins_${randomUUID().replaceAll("-", "")}`
-  await onPostgres(POSTGRES, `create database ${name}`)
-  onTestFinished(
-    async () => void (await onPostgres(POSTGRES, `drop database ${name} with (force)`)),
-  )
-  return Object.assign(new URL(POSTGRES ?? ""), { pathname: name }).href
+  async agent(id: string) {
+    return (await this.call("GET /agents")).items.find((agent) => agent.id === id)
+  }
+
+  async rules(agentId: string) {
+    return (await this.call("GET /agents/:id/rules", agentId, { limit: 1000 })).items
+  }
 }
 
 /** A real relay on a database of its own, removed when the test ends. */
@@ -50,8 +49,9 @@ export class Site {
     store: Store,
     options: Partial<RelayOptions & { clock: SkippingClock }> = {},
   ): Promise<Site> {
-    const DATABASE_URL = store === "postgres" ? await scratchDatabase() : undefined
-    const env = { DATABASE_URL, REINS_SIGN_IN_RATE: "100000", ...options.env }
+    const database = await createDatabase(store === "postgres" ? POSTGRES : undefined)
+    onTestFinished(database.drop)
+    const env = { ...database.env, REINS_SIGN_IN_RATE: "100000", ...options.env }
     const dataFolder = options.dataFolder ?? scratchFolder()
     const site = new Site({ port: 0, clock: new SkippingClock(), ...options, dataFolder, env })
     site.relay = await site.startRelay()
@@ -87,11 +87,7 @@ export class Site {
   }
 
   async signIn(email = "owner@example.com"): Promise<Owner> {
-    await call(this.url, "POST /auth/code", { input: { email } })
-    const { token } = await call(this.url, "POST /auth/verify", {
-      input: { email, code: this.lastCode() },
-    })
-    return new Owner(this.url, token)
+    return new Owner(this.url, await signInAt(this.url, email, () => this.lastCode()))
   }
 
   async pairDisplay(email?: string, name = `Hall ${++this.displays}`) {
