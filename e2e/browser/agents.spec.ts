@@ -41,7 +41,9 @@ test("three agents on two hosts, answered from two devices", async ({
   await test.step("the agent that waits is first on both devices", async () => {
     for (const page of [phone, tablet]) {
       await expectOrder(rows(page), "kitchen-mini", "bills", "photos")
-      await expect(row(page, "kitchen-mini", "waiting · 1", /Asks: .*\bdu\b/)).toBeVisible()
+      await expect(
+        row(page, "kitchen-mini", "waiting · 1", "Asks: Looks at names and sizes"),
+      ).toBeVisible()
       await expectAccessible(page)
     }
   })
