@@ -53,7 +53,9 @@ export async function askModel(prompt: Prompt): Promise<Answer> {
     const { fullStream } = streamText({
       model: prompt.model,
       system: prompt.system,
-      messages: toMessages(prompt.conversation),
+      // Given here, the SDK does not check the whole conversation against its schema on every call.
+      prepareStep: () => ({ messages: toMessages(prompt.conversation) }),
+      prompt: "",
       tools: Object.fromEntries(
         prompt.tools.map(({ name, description, inputSchema }) => [
           name,
