@@ -34,6 +34,8 @@ interface ChangeStoreOptions {
 interface Overlay {
   layers: Layer[]
   scratch: Layer
+  /** Names in scratch that only carried real folders, and do not land. */
+  mountPoints: string[]
   /** By the system's own clock, which is the one that stamps files. */
   startedAt: number
   mostBytes: number
@@ -98,9 +100,10 @@ export class ChangeStore {
   }
 
   /** `dropped` are the pipes and sockets that the command made. Rejects with `TooManyChanges`. */
-  async holdOverlay({ layers, scratch, startedAt, mostBytes, signal, release }: Overlay) {
+  async holdOverlay(overlay: Overlay) {
+    const { layers, scratch, mountPoints, startedAt, mostBytes, signal, release } = overlay
     const { edits, dropped } = await readLayers(layers, mostBytes, signal)
-    const inScratch = await readScratch(scratch)
+    const inScratch = await readScratch(scratch, mountPoints)
     // A stamp in the future comes from another computer's clock, and says nothing.
     const [from, until] = [(startedAt + 1) * 1000, (Date.now() + 1) * 1000]
     const staleAt = edits.find(

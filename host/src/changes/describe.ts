@@ -2,6 +2,7 @@ import { basename, dirname } from "node:path"
 import { CHANGE_KINDS, LIMITS, type Changes, type FileChange } from "@reins/protocol"
 import { byPath, type Edit } from "./edit"
 import { isFolder, type Entry } from "./entry"
+import { movedFolders } from "./moved-folders"
 import { byText, onDisk, shownName } from "./names"
 import { breathe } from "./pace"
 import type { ChangeList } from "./types"
@@ -15,12 +16,17 @@ export async function describe<Item extends Edit>(
 ): Promise<ChangeList> {
   const all = byPath(edits)
   const movedAway = new Set(edits.map(({ from }) => from))
+  const leftFolders = await movedFolders(all)
+  const folderOrigins = new Map([...leftFolders].map(([from, to]) => [to, from]))
   const listed = new Map<string, Item>()
   const rows: { order: string; change: FileChange }[] = []
   for (const edit of edits) {
     await breathe()
     const original = all.get(edit.from ?? edit.path)!.before
+    if (leftFolders.has(edit.path)) continue
+    const origin = folderOrigins.get(edit.path)
     for (const change of changesOf(edit, original, movedAway.has(edit.path))) {
+      if (origin) Object.assign(change, { kind: "moved", from: shownName(origin) })
       const { kind, path } = change
       rows.push({
         order: `${CHANGE_KINDS.indexOf(kind)}${dirname(path)}\0${basename(path)}`,

@@ -1,6 +1,7 @@
 // The edits of a write, a delete or a move that is known in full beforehand.
 import { mkdir, writeFile } from "node:fs/promises"
 import { dirname, join } from "node:path"
+import { isKeyPath } from "@reins/rules"
 import { sameContent } from "./content"
 import { walk, type Edit } from "./edit"
 import { entryAt, isFolder, mayWrite, SET_ID, TreeReader, type Entry } from "./entry"
@@ -80,9 +81,12 @@ export async function moveEdits(moves: Move[]): Promise<Edit[]> {
     if (replaced && (isFolder(replaced) || isFolder(moving))) throw new Error(`${to} exists.`)
     await walk(from, moving, (path, entry) => {
       if (destinations.has(path)) throw new Error(`More than one move involves ${path}.`)
+      const destination = to + path.slice(from.length)
+      // Keys are known by name, and `mv .config settings` names none.
+      if (isKeyPath(path) && !isKeyPath(destination)) throw new Error(`${path} is a key.`)
       add({ path, before: entry, after: null })
       const before = path === from ? replaced : null
-      add({ path: to + path.slice(from.length), before, after: entry, from: path })
+      add({ path: destination, before, after: entry, from: path })
     })
   }
   return [...edits.values()]

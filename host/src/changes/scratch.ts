@@ -12,16 +12,21 @@ interface ScratchEdit {
 }
 
 /** Scratch is neither listed nor undone, so a new folder is one edit however much it holds. */
-export async function readScratch(layer: Layer, found: ScratchEdit[] = []): Promise<ScratchEdit[]> {
+export async function readScratch(
+  layer: Layer,
+  mountPoints: string[] = [],
+  found: ScratchEdit[] = [],
+): Promise<ScratchEdit[]> {
   unlock(layer, entryAt(layer.upper)!)
   const written = await namesIn(layer.upper)
   for (const name of [...written, ...(await namesSweptAway(layer, written))]) {
     await breathe()
+    if (mountPoints.includes(name)) continue
     const inside = layerInside(layer, name)
     const [before, after] = [entryAt(inside.folder), entryAt(inside.upper)]
     if (before && isFolder(before) && isFolder(after)) {
       chmodSync(onDisk(inside.folder), before.mode | OWNER_ALL)
-      await readScratch(inside, found)
+      await readScratch(inside, [], found)
       continue
     }
     if (after && isFolder(after)) unlock(inside, after)

@@ -39,7 +39,7 @@ asEachUser(() => {
       ],
       [
         () => changes.holdMoves([{ from: at("lists"), to: at("x/l") }]),
-        ["deleted lists/", "moved lists/c > x/l/c", "created x/l/"],
+        ["moved lists > x/l/", "moved lists/c > x/l/c"],
       ],
       [() => changes.holdDeletes([at("x/l"), at("x/l/c")]), ["deleted x/l/", "deleted x/l/c"]],
     ] as const

@@ -44,10 +44,9 @@ const SHOWN: Record<string, string[]> = {
   "ln -sf b.txt a.txt": ["deleted a.txt (replaced)", "created a.txt"],
   "rm -r lists; mkdir lists": ["deleted lists/c.txt", "deleted lists/d.txt"],
   "mv lists shop": [
-    "deleted lists/",
+    "moved lists > shop/",
     "moved lists/c.txt > shop/c.txt",
     "moved lists/d.txt > shop/d.txt",
-    "created shop/",
   ],
   "mkdir x; echo y > x/y; chmod 0 x/y x": ["created x/", "created x/y"],
   "touch $'caf\\xe9' $'two\\nlines' -- -rf": [

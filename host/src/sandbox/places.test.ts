@@ -72,3 +72,13 @@ it("leaves a key's name in scratch to the agent", async () => {
   const { output } = await run("echo a > /tmp/.env; cat /tmp/.env", { namedKeys: ["/tmp/.env"] })
   expect(output).toBe("a\n")
 })
+
+it("shows a trial its folder through a home folder that is a link", async () => {
+  const root = temporaryFolder()
+  writeTree(root, { "disk/owner/diary": "" })
+  symlinkSync("disk", join(root, "users"))
+  symlinkSync("users/owner", join(root, "home"))
+  const { run } = await computerWith({ a: "one\n" }, { root })
+  const { output } = await run("cat ~/house/a; ls ~/", { sees: "folders" })
+  expect(output).toBe("one\nhouse\n")
+})

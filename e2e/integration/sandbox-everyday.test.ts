@@ -1,0 +1,60 @@
+import { execFileSync } from "node:child_process"
+import { mkdtempSync, rmSync, symlinkSync } from "node:fs"
+import { join } from "node:path"
+import { expect, onTestFinished, test } from "vitest"
+import { filesIn, putFiles, workerWith } from "./sandbox.test-support"
+
+test("a rule for mv renames folders unasked, and takes no key out of hiding", async () => {
+  const first = { "Trip/Day 1/a.jpg": "a", "Bills/b.pdf": "bb", ".docker/config.json": "s3cret" }
+  const { worker, files, allowRule } = await workerWith(first)
+  for (const pattern of ["mv *", "ls *"]) await allowRule(pattern)
+  await worker.shell("mv Trip Holiday")
+  await worker.shell("mv Bills Paid && ls")
+  expect(await worker.shell("mv .docker open")).toContain("hides keys")
+  expect(files()).toEqual({
+    "Holiday/Day 1/a.jpg": "a",
+    "Paid/b.pdf": "bb",
+    ".docker/config.json": "s3cret",
+  })
+})
+
+test("a trial reaches a folder by the link that the owner knows it by", async () => {
+  const { worker, computer, allowRule } = await workerWith({ "peek.sh": 'ls "$HOME" "$HOME"/disk' })
+  const at = (name: string) => join(computer.home, name)
+  putFiles(at("disk"), { "photos/a": "photo", "tax/b": "" })
+  symlinkSync(at("disk/photos"), at("Pictures"))
+  symlinkSync(at("disk/tax"), at("Tax"))
+  await worker.choose("look")
+  await allowRule("*", { trial: true, within: [at("Pictures")] })
+  expect(await worker.shell("cat ~/Pictures/a")).toBe("photo")
+  expect(await worker.shell("bash peek.sh; ls ~/Pictures")).not.toMatch(/^tax$/im)
+})
+
+test("git is given no false picture of hidden keys, or of who the owner is", async () => {
+  const { worker, computer, answer } = await workerWith({ ".npmrc": "token", "a.txt": "a" })
+  putFiles(computer.home, { ".gitconfig": "[user]\nname = Owner\nemail = owner@home.example\n" })
+  const setUp = "git init && git config user.useConfigOnly true && git add . && git commit -m one"
+  const env = { PATH: process.env.PATH, HOME: computer.home }
+  execFileSync("sh", ["-c", setUp], { cwd: worker.folder, env, stdio: "ignore" })
+  await worker.choose("work")
+  expect(await worker.shell("git status --short")).toMatch(/look empty or changed.*\.npmrc/)
+
+  const commit = "git commit -q --allow-empty -m two && git log -1 --format=%an"
+  const settings = join(computer.home, ".gitconfig")
+  expect(await worker.shell(commit)).toContain(`${settings} in \`folders\``)
+  const again = worker.shell(commit, { folders: [settings] })
+  await answer(true)
+  expect(await again).toBe("Owner")
+})
+
+test("a real folder under /tmp leaves no empty twin in scratch", async () => {
+  const { worker, answer } = await workerWith({})
+  const shared = mkdtempSync("/tmp/reins-shared-")
+  onTestFinished(() => rmSync(shared, { recursive: true }))
+  await worker.choose("look")
+  const written = worker.shell(`echo a > ${shared}/a`, { folders: [shared] })
+  await answer(true)
+  await written
+  expect(filesIn(shared)).toEqual({ a: "a\n" })
+  expect(await worker.shell(`ls ${shared}`)).toContain(`did not show ${shared}`)
+})
