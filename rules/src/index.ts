@@ -11,7 +11,13 @@ export { supersedingRuleId } from "./manage/redundancy"
 export { retargetRule } from "./manage/retarget"
 export { starterRules } from "./manage/starter"
 export { quoteWord } from "./patterns/shell-pattern"
-export { KEY_PLACES, isGuardedForReading, isGuardedForWriting, isKeyPath } from "./places/guarded"
+export {
+  KEY_PLACES,
+  isGuardedForReading,
+  isGuardedForWriting,
+  isKeyPath,
+  isStatePath,
+} from "./places/guarded"
 export { MISSING_SCRIPT, recordFacts } from "./places/host-view"
 export { isPrivateAddress } from "./places/hosts"
 export { hostNamesOf } from "./reading/read-action"

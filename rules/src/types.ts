@@ -107,6 +107,8 @@ export interface CommandPlan {
   unconfined: boolean
   /** All that a trial sees. The folder that the command starts in may not be among them. */
   trialFolders: string[]
+  /** Once allowed it may read only `folders`, since its rules are kept to them. */
+  seesOnlyFolders?: true
   /** The folders to hold back once it is allowed. */
   folders: string[]
   /** The keys that it names outright. */

@@ -1,5 +1,6 @@
 import { basename } from "node:path"
 import { ALREADY_DECIDED, Refusal, type ChangeScope } from "@reins/protocol"
+import { isKeyPath } from "@reins/rules"
 import type { ChangeList } from "../changes"
 import type { Services } from "../runs/services"
 import type { Supervisor } from "../runs/supervisor"
@@ -35,8 +36,13 @@ export function changeHandlers(
     },
 
     async "GET /agents/:id/change"({ agent, input }) {
-      const sides = (await listOf(agent.id, input)).sides(input.path)
+      const changed = await listOf(agent.id, input)
+      const sides = changed.sides(input.path)
       if (!sides) throw new Refusal("not_found", "The computer no longer holds that change")
+      const from = changed.list.find(({ path, from }) => from && path === input.path)?.from
+      if (isKeyPath(input.path) || (from && isKeyPath(from))) {
+        return { kind: "none", reason: "This file holds keys, so it is not shown." }
+      }
       const { before, after } = sides
       if (Buffer.isBuffer(before) || Buffer.isBuffer(after)) {
         return { kind: "none", reason: "A file whose name is not valid text cannot be shown." }

@@ -1,14 +1,17 @@
 import { once } from "node:events"
 import { setImmediate, setTimeout } from "node:timers/promises"
+import { SCRATCH } from "@reins/protocol"
 import type { RunContext } from "../driver/driver"
 import { BASH_ENVIRONMENT, bashArguments } from "./bash"
 import type { CommandOutput } from "./command-output"
 import type { Execution, Job } from "./types"
 
 const LAST_OUTPUT_MS = 250
+const NO_SCRATCH =
+  "Unconfined, /tmp is the computer's and not yours. Put what it needs in your folder."
 
 export async function runUnconfined(
-  context: Pick<RunContext, "spawn">,
+  context: Pick<RunContext, "spawn" | "scene">,
   { target, signal }: Job,
   output: CommandOutput,
 ): Promise<Execution> {
@@ -27,6 +30,9 @@ export async function runUnconfined(
     const finished = await Promise.race([closed, lastOutput])
     const { exitCode, signalCode } = child
     const notes = finished ? [] : ["A background job is still running"]
+    if (context.scene.sandbox === "overlay" && exitCode !== 0 && target.includes(SCRATCH)) {
+      notes.push(NO_SCRATCH)
+    }
     return { result: output.resultOf({ exitCode, signalCode, notes }), irreversible: true }
   } catch (error) {
     if (!signal.aborted) throw error

@@ -124,7 +124,11 @@ function grantsOf(plan: CommandPlan, { sandbox }: Scene) {
     addresses: [],
   })
   if (unconfined || sandbox === "none") return { unconfined, grant: granted(null) }
-  const wide = { folders, namedKeys, sees: "everything" } as const
+  const wide = {
+    folders,
+    namedKeys,
+    sees: plan.seesOnlyFolders ? "folders" : "everything",
+  } as const
   const narrow = { folders: plan.trialFolders, sees: "folders" } as const
   const tried = plan.way === "trial" ? narrow : plan.way === "ask" && plan.mayTry && wide
   return {

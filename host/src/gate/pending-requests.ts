@@ -61,7 +61,8 @@ export class PendingRequests {
     const withdraw = () => close(entry, call.withdrawn!)
     this.pending.set(call.id, entry)
     call.signal.addEventListener("abort", withdraw)
-    await new Promise<void>((resolve) => (entry.wake = resolve))
+    if (call.withdrawn) withdraw()
+    else await new Promise<void>((resolve) => (entry.wake = resolve))
     cancelExpiry()
     // A computer that slept can get an old allow before its own timer fires.
     if (clock.now() >= expiresAt) close(entry, "timed_out")

@@ -4,13 +4,13 @@ import type { AgentDefinition } from "../driver/definition"
 import type { RunContext } from "../driver/driver"
 import type { Gate } from "../gate/gate"
 import { callRelay } from "../link/call-relay"
-import { realLocation } from "../paths/real-location"
 import { withoutSecrets } from "../processes/environment"
 import type { RunProcesses } from "../processes/run-processes"
 import type { Sandbox } from "../sandbox/types"
 import { memoryFolder } from "../state/agent-folders"
 import type { Roster } from "../store/roster"
 import { askQuestion } from "./ask-question"
+import { locateForTool } from "./locate"
 import type { Inbox } from "./inbox"
 import type { Services } from "./services"
 import type { Status } from "./status"
@@ -42,7 +42,7 @@ export function keyVariables(roster: Roster): string[] {
 
 /** What a driver may do with a run. */
 export function contextOf(services: Services, run: RunParts): RunContext {
-  const { journal, roster, link, env, stateFolder } = services
+  const { journal, roster, rules, clock, link, env, stateFolder } = services
   const keyVariable = keyVariableOf(run.definition)
   const requireLive = () => {
     if (!run.live) throw new Refusal("agent_stopped", AGENT_IS_STOPPED)
@@ -63,10 +63,7 @@ export function contextOf(services: Services, run: RunParts): RunContext {
 
     gate: (action, signal, work) => run.gate.pass(action, work, signal),
     locate: (path) =>
-      (run.scene.sandbox === "overlay" && run.sandbox()?.locate(path)) || {
-        path: realLocation(path),
-        inScratch: false,
-      },
+      locateForTool(path, run.scene, rules.indexOf(run.agentId), run.sandbox(), clock.now()),
 
     step(step) {
       if (run.live) run.transcript.add(step)

@@ -42,6 +42,7 @@ export function readFileTool(context: RunContext, pageBytes = () => OUTPUT_CHARS
       const title = `${isFolder ? "List" : "Read"} ${inScratch ? named : shownPath(real, scene)}`
       const read = async () => {
         if (context.locate(named).path !== real) throw changedSincePreview(named)
+        if (!entryAt(real)) throw noSuchFile(inScratch ? named : real)
         return readAt(real, offset, pageBytes())
       }
       if (inScratch || isFreeToRead(named, real, scene)) return call.free(title, read)
@@ -71,9 +72,7 @@ export function isFreeToRead(named: string, real: string, scene: RunContext["sce
 }
 
 async function readAt(real: string, offset: number, pageBytes: number): Promise<ToolResult> {
-  const entry = entryAt(real)
-  if (!entry) throw noSuchFile(real)
-  const content = entry.isDirectory()
+  const content = entryAt(real)?.isDirectory()
     ? { text: await listFolder(real) }
     : await readContent(real, offset + pageBytes)
   if ("picture" in content) return { ...done(`A picture: ${real}`), picture: content.picture }

@@ -2,6 +2,7 @@ import * as fs from "node:fs"
 import { dirname, join } from "node:path"
 import { isDeepStrictEqual } from "node:util"
 import { LIMITS, textOfBytes } from "@reins/protocol"
+import { isKeyPath } from "@reins/rules"
 import { z } from "zod"
 import type { RunContext } from "../driver/driver"
 import { decodeText, isText, type DecodedText } from "../files/decode-text"
@@ -48,9 +49,11 @@ export function writeFileTool(context: RunContext): GatedTool {
         throw new Error("`replace` works only on files that are free to read. Give the whole text.")
       }
       const before = currentBytes(real)
-      if (!before && replace) throw noSuchFile(real)
+      if (!before && replace) throw noSuchFile(inScratch ? named : real)
       if (!before && isReadable) refuseLookAlike(real)
       const { after, diff } = planEdit(shown, before, content, replace)
+      // The preview is stored on the relay, where the keys that it replaces do not belong.
+      const holdsKeys = isKeyPath(named) || isKeyPath(real)
       const report = `Wrote ${shown} (${after.length} bytes)`
       if (inScratch) {
         return call.free(`Write ${shown}`, async () => {
@@ -67,7 +70,7 @@ export function writeFileTool(context: RunContext): GatedTool {
           // A link's own name can be a guarded place, such as ~/.bashrc or .git/hooks.
           ...(isLinked ? { moreTargets: [named] } : {}),
           summary: summary || `${before ? "Change" : "Create"} ${shown}`,
-          preview: { kind: "diff", body: diff },
+          preview: { kind: "diff", body: holdsKeys ? unifiedDiff(shown, null, content) : diff },
         },
         {
           kind: "write",

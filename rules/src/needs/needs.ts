@@ -117,6 +117,8 @@ export interface Reading {
   partial?: boolean
   /** It holds code written for this once. */
   oneOff?: boolean
+  /** It names a path in scratch, where a link may lead anywhere. */
+  usesScratch?: boolean
   /** The places that exist among those that its code spells out. */
   mentioned?: string[]
   /** Where the links lead that a walk through folders comes upon. */

@@ -54,5 +54,5 @@ export function withoutScratch(
     const isIdle = paths.length === 0 && (need.deletes === "only" || need.program === "cd")
     return { ...need, paths, required: need.required && !isIdle }
   })
-  return { ...reading, needs, oneOff }
+  return { ...reading, needs, oneOff, usesScratch: true }
 }

@@ -21,6 +21,11 @@ export async function decide(passage: Passage, call: Call, judgement: Judgement)
     return
   }
   const answered = request.status === "pending" ? undefined : request
+  const stale = !answered && isStaleAlready(call)
+  if (stale && (await stale)) {
+    ledger.decide(call, CHANGED)
+    throw new StartOver(call.ownerAllowed !== undefined)
+  }
   const outcome = answered ?? (await ask(passage, call, request))
   denials.note(outcome)
   const decision = wordDecision(outcome, services.rules.named(run.agentId, outcome.ruleIds))
@@ -46,6 +51,12 @@ export async function decideChanges(passage: Passage, call: Call): Promise<void>
   if (request) ledger.continueApart(call)
   call.deferred = undefined
   await decide(passage, call, judgement)
+}
+
+/** The owner is not asked about changes that could no longer land. */
+function isStaleAlready({ work, execution, mayRunAgain }: Call): Promise<boolean> | undefined {
+  if (work?.kind !== "command" || !mayRunAgain || execution?.irreversible) return
+  return execution?.held?.isStale()
 }
 
 async function ask(
