@@ -1,18 +1,17 @@
 import { execFile } from "node:child_process"
 import { createHash } from "node:crypto"
-import { closeSync, constants, openSync, read, readlinkSync } from "node:fs"
+import { closeSync, constants, openSync, readlinkSync, readSync } from "node:fs"
 import { open, type FileHandle } from "node:fs/promises"
 import { promisify } from "node:util"
 import type { Entry } from "./entry"
 import { onDisk } from "./names"
-import { inParallel } from "./pace"
+import { breathe, inParallel } from "./pace"
 
-const CHUNK_BYTES = 2 ** 20
+/** Small enough to stay in the processor's cache, and to read without holding up the daemon. */
+const CHUNK_BYTES = 2 ** 17
 /** For more files than this, waiting once for the whole disk is quicker than waiting for each. */
 const FLUSHED_ONE_BY_ONE = 100
 const READING = constants.O_RDONLY | constants.O_NOFOLLOW | constants.O_NONBLOCK
-
-const readInto = promisify(read)
 
 /** Fresh memory for each of thousands of files costs more than reading them. */
 const spareChunks: Buffer[] = []
@@ -24,9 +23,10 @@ async function reading<Result>(
   const file = openSync(onDisk(path), READING)
   const chunk = spareChunks.pop() ?? Buffer.allocUnsafeSlow(CHUNK_BYTES)
   try {
-    return await work(async () =>
-      chunk.subarray(0, (await readInto(file, chunk, 0, CHUNK_BYTES, null)).bytesRead),
-    )
+    return await work(async () => {
+      await breathe()
+      return chunk.subarray(0, readSync(file, chunk))
+    })
   } finally {
     spareChunks.push(chunk)
     closeSync(file)
