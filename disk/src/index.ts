@@ -1,5 +1,5 @@
 export { copyDatabase } from "./backup"
 export { migrationsAfter, openDatabase, type FormatMark } from "./database"
 export { tryLock } from "./lock"
-export { ensurePrivateFile, ensurePrivateFolder, writePrivateFile } from "./private-files"
+export { ensurePrivateFolder, writePrivateFile } from "./private-files"
 export { scrub } from "./scrub"

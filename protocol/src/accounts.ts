@@ -29,7 +29,7 @@ export const emailSchema = z
   .max(254, "An email address is at most 254 characters")
   .pipe(z.email({ pattern: z.regexes.html5Email, error: "Enter a valid email address" }))
 
-export const signInCodeSchema = z
+const signInCodeSchema = z
   .string()
   .max(64, "The code is 6 digits")
   .transform((code) => code.replace(/[\s-]/g, ""))

@@ -30,7 +30,6 @@ const countsSchema = z.object({
   moved: countSchema,
   deleted: countSchema,
 })
-export type ChangeCounts = z.infer<typeof countsSchema>
 
 export const changesSchema = z.object({
   /** Of files, and always whole. */

@@ -11,7 +11,7 @@ const widgetSchema = z.discriminatedUnion("type", [
 ])
 export type DashboardWidget = z.infer<typeof widgetSchema>
 
-export const noteSchema = z.object({
+const noteSchema = z.object({
   text: z
     .string()
     .trim()
@@ -19,7 +19,7 @@ export const noteSchema = z.object({
     .max(LIMITS.noteChars, "A note is at most 2,000 characters"),
 })
 
-export const listSchema = z.object({
+const listSchema = z.object({
   title: line.optional(),
   items: z
     .array(line)
@@ -27,7 +27,7 @@ export const listSchema = z.object({
     .max(LIMITS.listItems, "A list holds at most 100 items"),
 })
 
-export const dashboardSchema = z.object({
+const dashboardSchema = z.object({
   title: line,
   widgets: z.array(widgetSchema).min(1, "Choose a widget").max(LIMITS.dashboardWidgets),
 })

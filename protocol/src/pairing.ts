@@ -18,7 +18,7 @@ export interface PairingCode {
 
 const CODE_SHAPE = "A pairing code is 8 letters and digits"
 
-export const pairingCodeSchema = z
+const pairingCodeSchema = z
   .string()
   .max(64, CODE_SHAPE)
   .transform((code) => code.replace(/[\s-]/g, "").toUpperCase())

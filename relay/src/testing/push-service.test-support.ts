@@ -18,7 +18,7 @@ interface Pushed {
 }
 
 /** One browser's subscription, and what has been pushed to it. */
-export class Subscriber {
+class Subscriber {
   readonly received: Pushed[] = []
   /** The status of the next answers, after which it takes messages again. */
   readonly refusals: number[] = []
