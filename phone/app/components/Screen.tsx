@@ -2,11 +2,11 @@ import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs"
 import { useIsFocused } from "@react-navigation/native"
 import { useContext, useState, type ReactNode } from "react"
 import { Platform, ScrollView, StyleSheet, View } from "react-native"
-import { KeyboardAvoidingView, KeyboardAwareScrollView } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { color, layout, space } from "@/theme"
 import { OfflineBanner } from "./Banner"
 import { Header, type HeaderProps } from "./Header"
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from "./keyboard"
 import { ToastHost } from "./Toast"
 
 interface Props {

@@ -9,11 +9,11 @@ import {
   View,
   type ModalProps,
 } from "react-native"
-import { KeyboardAvoidingView } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { t } from "@/i18n"
 import { color, duration, layout, radius, size, space } from "@/theme"
 import { IconButton } from "./Button"
+import { KeyboardAvoidingView } from "./keyboard"
 import { Text } from "./Text"
 
 interface Props {

@@ -23,6 +23,16 @@ export function TaskField<Values extends FieldValues, Parsed>(
   return <FormField multiline {...props} style={[styles.area, props.style]} />
 }
 
+/** For the code that another device shows. */
+export function PairingCodeField<Values extends FieldValues, Parsed>(
+  props: Pick<ComponentProps<typeof FormField<Values, Parsed>>, "control" | "name">,
+) {
+  const label = t("displays.become.code")
+  return (
+    <FormField {...props} label={label} verbatim autoCapitalize="characters" autoComplete="off" />
+  )
+}
+
 /** Above a form's button: why it cannot be sent now, or why it failed. */
 export function FormNotice({ away, failure }: { away?: string; failure?: string }) {
   if (away) return <Banner icon={CloudOff} text={away} />

@@ -3,7 +3,6 @@ import type { Rule } from "@reins/protocol"
 import Trash from "lucide-react-native/icons/trash"
 import { memo, useLayoutEffect, useRef } from "react"
 import { StyleSheet, View } from "react-native"
-import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable"
 import { t } from "@/i18n"
 import { useOnline } from "@/models"
 import { color, layout, radius, size, space } from "@/theme"
@@ -12,6 +11,7 @@ import { Glyph } from "../Glyph"
 import { Text } from "../Text"
 import { deleteWithUndo } from "./ruleCommands"
 import { RuleFacts, RuleSentence } from "./RuleFacts"
+import { Swipeable, type SwipeableMethods } from "./swipeable"
 
 const SWIPE_TO_DELETE = 2 * size.touch
 

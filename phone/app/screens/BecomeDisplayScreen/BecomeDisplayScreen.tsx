@@ -2,7 +2,15 @@ import { zodResolver } from "@hookform/resolvers/zod"
 import { claimSchema } from "@reins/protocol"
 import Lock from "lucide-react-native/icons/lock"
 import { useForm } from "react-hook-form"
-import { Banner, Button, CodeScanner, FormField, Screen, Text } from "@/components"
+import {
+  Banner,
+  Button,
+  CodeScanner,
+  FormField,
+  PairingCodeField,
+  Screen,
+  Text,
+} from "@/components"
 import { useFieldProblem } from "@/hooks/useRelayReturn"
 import { t } from "@/i18n"
 import { becomeDisplay, useOnline } from "@/models"
@@ -38,14 +46,7 @@ export function BecomeDisplayScreen() {
       <Text tone="dim">{t("displays.become.help")}</Text>
       {/* Only the code: a scanned link never chooses which relay gets this device's token. */}
       <CodeScanner onLink={({ code }) => setValue("code", code, { shouldValidate: true })} />
-      <FormField
-        control={control}
-        name="code"
-        label={t("displays.become.code")}
-        verbatim
-        autoCapitalize="characters"
-        autoComplete="off"
-      />
+      <PairingCodeField control={control} name="code" />
       <FormField
         control={control}
         name="name"

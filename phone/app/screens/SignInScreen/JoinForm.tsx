@@ -3,7 +3,7 @@ import { claimSchema } from "@reins/protocol"
 import { useEffect, useState } from "react"
 import { useForm } from "react-hook-form"
 import { View } from "react-native"
-import { Button, CodeScanner, FormField, Text } from "@/components"
+import { Button, CodeScanner, FormField, PairingCodeField, Text } from "@/components"
 import { buildSettings } from "@/config"
 import { useFieldProblem } from "@/hooks/useRelayReturn"
 import { t } from "@/i18n"
@@ -60,14 +60,7 @@ export function JoinForm(props: { linkedCode?: string; onLeave: () => void }) {
         />
       )}
       <RelayField control={form.control} />
-      <FormField
-        control={form.control}
-        name="code"
-        label={t("displays.become.code")}
-        verbatim
-        autoCapitalize="characters"
-        autoComplete="off"
-      />
+      <PairingCodeField control={form.control} name="code" />
       <FormField
         control={form.control}
         name="name"
