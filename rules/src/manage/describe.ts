@@ -3,7 +3,7 @@ import { brief } from "../needs/reasons"
 import { markWildcards } from "../patterns/glob"
 import { hasSeveralLines } from "../patterns/shell-pattern"
 import { pathOfPattern } from "../places/hosts"
-import { listOf } from "../review/wording"
+import { isDisplay, listOf, showRecipient } from "../review/wording"
 import type { RuleLike } from "../types"
 import { isRuleActive } from "../verdict/compile-rule"
 import { needsSandbox, neverAllows, runsUnconfined } from "./drafts"
@@ -93,6 +93,8 @@ function actionOf(rule: Described): string {
       if (pattern.startsWith("*@") && !hasWildcard(pattern.slice(2))) {
         return `send messages to anyone at ${plain(pattern.slice(2))}`
       }
+      if (isDisplay(pattern) && !hasWildcard(pattern))
+        return `show things on ${showRecipient(plain(pattern))}`
       return either("send messages to anyone", "send messages to", "send messages to recipients")
     case "purchase":
       return either("buy anything", "buy from", "make purchases")

@@ -79,6 +79,7 @@ test.each([
   ["(ask) write: lists/*", "Chores must always ask to write files anywhere under lists."],
   ["write: ~/house/**/*.py", "Chores may write .py files anywhere under ~/house without asking."],
   ["(deny) delete: ~/Photos/**", "Chores may never delete files anywhere under ~/Photos."],
+  ["send: display:Hall", "Chores may show things on the display Hall without asking."],
   [
     "send: *@family.example",
     "Chores may send messages to anyone at family.example without asking.",

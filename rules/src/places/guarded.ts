@@ -15,7 +15,7 @@ export const KEY_PLACES = words(`
   .codex/auth.json .claude/.credentials.json .gemini/oauth_creds.json .cargo/credentials.toml
   .local/share/opencode/auth.json Library/Keychains .vault-token
   .config/systemd/user/reins.service Library/LaunchAgents/app.reins.daemon.plist`)
-const ENV_FILE = String.raw`\.env(?!\.(?:example|sample|template|dist)$)(?=\.[\w.\uFDD1-\uFDD3-]+(?:["']|$)|[/"'\uFDD1-\uFDD3]|$)`
+const ENV_FILE = String.raw`\.env(?!\.(?:example|sample|template|dist)$)(?=\.[\w.*\uFDD1-\uFDD3-]+(?:["']|$)|[/"'*\uFDD1-\uFDD3]|$)`
 const SYSTEM_SECRET = String.raw`etc/g?shadow|id_(?:rsa|dsa|ecdsa|ed25519)|proc/[^/]{1,20}/environ`
 /** Also finds one after `--file=`, `-f`, `@` or `HEAD:`. */
 const SECRET = new RegExp(

@@ -2,7 +2,7 @@ import type { Scene } from "@reins/protocol"
 import { SCRATCH } from "./system"
 import { UNKNOWN, firstMark, showMarks } from "../patterns/marks"
 
-const UNTIDY = /\/\/|\/\.\.?(?:\/|$)|.\/$|[^ -~]/
+const UNTIDY = /\/\.{0,2}(?:\/|$)|[^ -~]/
 const SYSTEM_FOLDER =
   /^\/(?:private\/)?(?:bin|boot|dev|etc|lib\w*|opt|proc|root|run|sbin|sys|usr|var(?!\/(?:tmp|folders)\/)|Applications|Library|System)(?:\/|$)/
 const FOLDER_OF_HOMES_OR_DISKS = /^\/(?:(?:home|Users)(?:\/[^/]+)?|mnt|media|Volumes)$/
@@ -60,8 +60,10 @@ export function tidyScene({ home, folder, stateFolder, sandbox }: Scene): Scene 
 
 /** True for the folder itself too. */
 export function liesIn(path: string, folder: string): boolean {
-  if (!path.startsWith(folder) || path.includes(UNKNOWN)) return false
-  return path.length === folder.length || path[folder.length] === "/" || folder === "/"
+  const { length } = folder
+  const endsThere = path.length === length || path[length] === "/" || folder === "/"
+  // Quicker than `startsWith` for a long folder.
+  return endsThere && path.slice(0, length) === folder && !path.includes(UNKNOWN)
 }
 
 export const parentOf = (path: string) => path.slice(0, Math.max(path.lastIndexOf("/"), 1))

@@ -9,6 +9,10 @@ interface Known {
   roles: Role[]
 }
 
+/** Not a number or a separator. */
+const MAY_NAME_A_FILE = /[^\d\s,:;|/+-]/
+const STARTS_PATH = /^(?:\.\.)?\//
+
 const tables = new WeakMap<Program, Map<string, Known>>()
 
 function tableOf(program: Program): Map<string, Known> {
@@ -64,7 +68,8 @@ export function parseOptions(words: readonly Placed[], program: Program): Parsed
     parsed.options.push(...found)
     const last = found.at(-1)
     const following = words[next + 1]
-    if (last && !last.value && following && table.get(last.name)?.takes === "value") {
+    const takesNext = last && !last.value && following && table.get(last.name)?.takes === "value"
+    if (takesNext && !isFileOnBsd(following.arg, last, parsed, program)) {
       // An option in doubt must not swallow one that matters.
       const unsure = (afterUnlisted || last.abbreviated) && following.arg.text[0] === "-"
       last.value = following
@@ -76,6 +81,11 @@ export function parseOptions(words: readonly Placed[], program: Program): Parsed
     if (afterUnlisted) (parsed.afterUnlisted ??= new Set()).add(word.at + 1)
   }
   return parsed
+}
+
+function isFileOnBsd({ values }: Arg, option: Option, parsed: Parsed, program: Program): boolean {
+  const isLate = program.orderedOnBsd === true && parsed.operands.length > 0
+  return isLate && option.roles.includes("text") && values.some((one) => MAY_NAME_A_FILE.test(one))
 }
 
 function optionsIn({ arg, at }: Placed, table: Map<string, Known>): Option[] {
@@ -94,7 +104,7 @@ function optionsIn({ arg, at }: Placed, table: Map<string, Known>): Option[] {
   for (let letter = 1; letter < Math.min(text.length, 64); letter++) {
     const name = `-${text[letter]}`
     const known = table.get(name)
-    const takesRest = known !== undefined && known.takes !== "nothing"
+    const takesRest = known ? known.takes !== "nothing" : STARTS_PATH.test(text.slice(letter + 1))
     const value =
       takesRest && letter + 1 < text.length ? { arg: sliceArg(arg, letter + 1), at } : undefined
     options.push({ name, at, value, roles: known?.roles ?? [] })

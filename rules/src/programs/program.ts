@@ -62,6 +62,8 @@ export interface Program {
   otherSubcommands?: Program
   /** Options end at the first operand. */
   ordered?: boolean
+  /** They do so only in BSD's version, where a later option's value is one more file. */
+  orderedOnBsd?: boolean
   /** Options after which every word is an operand. */
   ends?: string
   /** With any arguments it runs anything. */

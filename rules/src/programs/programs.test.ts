@@ -1,5 +1,5 @@
-import { describe } from "vitest"
-import { under } from "../cases.test-support"
+import { describe, expect, test } from "vitest"
+import { reviewOf, under } from "../cases.test-support"
 
 const { raw } = String
 
@@ -413,5 +413,22 @@ describe("tar's list of files lies under the start of the find that prints it", 
     ask: `
       find lists | tar czf a.tgz -T -
       find ~/Taxes -print0 | tar czf a.tgz --null -T -`,
+  })
+})
+
+describe("a name filter that picks key files names them", () => {
+  under(["grep *", "find *", "cat *"], {
+    allow: "grep -r --exclude='.env*' TOKEN lists\ngrep '.env*' .gitignore",
+    ask: "grep -r --include='.env*' TOKEN .\nfind . -name '.env.*' -exec cat {} +",
+  })
+})
+
+describe("a reader that is kept to folders cannot be handed files from elsewhere", () => {
+  under(["sort * (within .)", "strings * (within .)"], {
+    allow: "sort a.txt\nstrings a.bin",
+    ask: "sort --files0-from=list\nstrings @list",
+  })
+  test("git blame is proposed within its folders, since --contents prints any file", () => {
+    expect(reviewOf([], "git blame a.txt").proposals[0]?.draft.within).toEqual(["~/house"])
   })
 })

@@ -31,6 +31,11 @@ export function purchaseHeadline({ target, preview }: JudgedAction): string {
     .map(withoutPrice)
     .filter(Boolean)
   const item = field("items?|product|name|title|description") ?? someOf(items, 2)
+  // A target with a price in it says what is bought, and names no shop.
+  if (PRICE.test(shop.slice(0, MOST_CHARS))) {
+    const details = [item, price].filter((detail) => detail && !shop.includes(detail)).join(", ")
+    return `Makes a purchase: ${brief(shop)}${details && ` (${brief(details)})`}`
+  }
   return `Buys ${brief(item || "something")}${price ? ` for ${brief(price)}` : ""} from ${brief(shop)}`
 }
 

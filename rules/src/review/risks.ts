@@ -8,7 +8,7 @@ import { knownFolderOf, liesIn, showPath } from "../places/paths"
 import { groupsOfStored } from "../sandbox/change-groups"
 import type { JudgedAction, Risk, RiskKind } from "../types"
 import type { Judging } from "../verdict/judging"
-import { countOf, someOf } from "./wording"
+import { countOf, isDisplay, showRecipient, someOf } from "./wording"
 
 const GRAVEST_FIRST: RiskKind[] = [
   "unreadable",
@@ -62,12 +62,18 @@ function risksOfChanges(changes: Changes, { host, isScratch }: Judging): Risk[] 
   ]
 }
 
-/** A display is written to as the recipient `display:NAME`. */
 export function messageSentence({ target, picture }: JudgedAction): string {
-  const display = /^display:([^]+)/.exec(target)?.[1]
-  if (display) return `Shows ${picture ? "a photo" : "something"} on the display ${brief(display)}`
-  const recipients = target.split(/[,;]/).map((recipient) => brief(recipient.trim()))
-  return `Sends a message to ${someOf(recipients.filter(Boolean), 2)}`
+  const recipients = target
+    .split(/[,;]/)
+    .map((recipient) => recipient.trim())
+    .filter(Boolean)
+  const named = someOf(
+    recipients.map((recipient) => brief(showRecipient(recipient))),
+    2,
+  )
+  return recipients.length > 0 && recipients.every(isDisplay)
+    ? `Shows ${picture ? "a photo" : "something"} on ${named}`
+    : `Sends a message to ${named}`
 }
 
 /** A path as the owner reads it. */

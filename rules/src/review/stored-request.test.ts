@@ -146,6 +146,9 @@ describe("Always Allow", () => {
 test.each([
   [[], "git status -s | head -3", ["No rule allows “git status” and “head” yet"]],
   [[], "ls; rm a.txt", ["No rule allows “ls” yet", "Deletes are always asked"]],
+  [[], "sudo rm a.txt", ["Deletes are always asked"]],
+  [[], "rm ~/.ssh/old", ["Deletes are always asked"]],
+  [[], "send: display:Kitchen", ["No rule allows showing things on this display yet"]],
   [[], "call: https://a.example/x", ["No rule allows this kind of call to this site yet"]],
   [["date *"], "date > a.txt; date >> a.txt", ["No rule allows changing ~/house/a.txt yet"]],
   [
@@ -200,6 +203,10 @@ test.each([
   ["call: https://a.example/today?q=1", "Reads a.example/today"],
   ["send: ada@a.example, bob@a.example", "Sends a message to ada@a.example and bob@a.example"],
   ["send: display:Kitchen", "Shows something on the display Kitchen"],
+  ["send: Display:Hall, display:Den", "Shows something on the display Hall and the display Den"],
+  ["send: ada@a.example, display:Hall", "Sends a message to ada@a.example and the display Hall"],
+  [purchase("Water bill, 38.00", "Water bill, 38.00"), "Makes a purchase: Water bill, 38.00"],
+  [purchase("Milk 1.20", "Milk 1.20\nTotal 91.20"), "Makes a purchase: Milk 1.20 (91.20)"],
   ['tool: lights.dim {"room":"hall"}', "Uses the tool lights.dim"],
   [
     purchase("shop.example", "shop.example\n\nOat milk, £4.50"),

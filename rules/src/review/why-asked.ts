@@ -3,7 +3,7 @@ import { EACH_TIME, NO_RULE, brief } from "../needs/reasons"
 import { hasMark } from "../patterns/marks"
 import type { RequestJudgement } from "../sandbox/judge-request"
 import type { Judging } from "../verdict/judging"
-import { someOf } from "./wording"
+import { isDisplay, showRecipient, someOf } from "./wording"
 
 const MOST_REASONS = 4
 
@@ -16,11 +16,20 @@ const WITHOUT_A_RULE = {
 
 /** Each reason once. Where a rule is merely missing, it says so without repeating the request. */
 export function whyAsked({ action }: Judging, { verdict, uncovered }: RequestJudgement): string[] {
-  const asking = verdict.parts.filter((part) => part.verdict === "ask")
+  // No rule could cover a command that deletes, so none is said to be missing.
+  const deleting = new Set(
+    uncovered
+      .filter(isCommand)
+      .filter(({ deletes }) => deletes)
+      .map(({ text }) => text),
+  )
+  const asking = verdict.parts.filter(
+    (part) =>
+      part.verdict === "ask" && !(part.actionType === "shell_command" && deleting.has(part.text)),
+  )
   const isPlain = (reason: string) => reason.startsWith(NO_RULE) && !reason.includes("Reins")
   const programs = uncovered
     .filter(isCommand)
-    .filter(({ deletes }) => !deletes)
     .filter(({ text }) => asking.some((part) => part.text === text && isPlain(part.reason)))
     .map(({ words, stem, program }) => (stem === null ? program : words.slice(0, stem).join(" ")))
     .filter((name) => !hasMark(name))
@@ -33,6 +42,8 @@ export function whyAsked({ action }: Judging, { verdict, uncovered }: RequestJud
       return programs.length > 0 ? `No rule allows ${someOf(programs, 3)} yet` : []
     if (actionType === "purchase" || actionType === "file_delete") return []
     const isOneOfSeveral = actionType !== action.actionType || verdict.parts.length > 1
+    if (actionType === "message_send" && isDisplay(text))
+      return `No rule allows showing things on ${isOneOfSeveral ? brief(showRecipient(text)) : "this display"} yet`
     if (!isOneOfSeveral) return WITHOUT_A_RULE[actionType]
     return `No rule allows ${actionType === "file_write" ? "changing " : ""}${brief(text)} yet`
   })

@@ -17,3 +17,9 @@ export const countOf = (count: number, thing: string) =>
   `${numberOf(count)} ${thing}${count === 1 ? "" : "s"}`
 
 export const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1)
+
+/** A display is written to as the recipient `display:NAME`. */
+const DISPLAY = /^display:(?=.)/i
+
+export const isDisplay = (recipient: string) => DISPLAY.test(recipient)
+export const showRecipient = (recipient: string) => recipient.replace(DISPLAY, "the display ")

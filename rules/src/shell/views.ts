@@ -26,7 +26,7 @@ export function viewsOf(
   for (const name of namesOf(args[0]?.values ?? [], spellings)) {
     for (const lead of leads) if (isWatched(lead + name + next)) starts.push(lead + name)
   }
-  const views: string[] = []
+  const views = asScript(call, spellings)
   for (const version of starts.length > 0 ? versionsOf(call, spellings) : []) {
     for (const words of [
       ...withoutLeadingOptions(version, call),
@@ -43,6 +43,13 @@ export function viewsOf(
     }
   }
   return views
+}
+
+/** `./pay.sh` is also meant for `bash pay.sh`. */
+function asScript({ script, anchored }: Call, spellings: string[][]): string[] {
+  if (!script || !anchored) return []
+  const positions = [...anchored.keys()].filter((at) => at > 0)
+  return positions.flatMap((at) => spellings.map((words) => words.slice(at).join(GAP)))
 }
 
 /** The program as it was typed, without its folder, and in small letters. */

@@ -15,6 +15,8 @@ export interface CompiledRule {
   further?: Glob
   /** The path that a network rule is narrowed to. */
   urlPath?: Glob
+  /** Where that path goes on into a query, the part before it. */
+  beforeQuery?: Glob
   /** What it is indexed by. */
   anchors: string[]
   /** The requests that it equals as a whole, when it is a shell pattern without wildcards. */
@@ -27,7 +29,9 @@ export interface CompiledRule {
 /** `*.jpg` names files, so nothing lies in what it matches. */
 const NAMES_FILES = /[\uFDD2-\uFDD4][^/]*\.\w+$|\uFDD3$/
 
-function globsOf(rule: RuleLike, scene: Scene): Pick<CompiledRule, "glob" | "further" | "urlPath"> {
+type Globs = Pick<CompiledRule, "glob" | "further" | "urlPath" | "beforeQuery">
+
+function globsOf(rule: RuleLike, scene: Scene): Globs {
   const { actionType, pattern, effect = "allow" } = rule
   const restricts = effect !== "allow"
   switch (actionType) {
@@ -54,7 +58,11 @@ function globsOf(rule: RuleLike, scene: Scene): Pick<CompiledRule, "glob" | "fur
       const glob = new Glob(markWildcards(tidyHostPattern(pattern), "text"))
       const path = markWildcards(pathOfPattern(pattern), "text")
       if (path === "") return { glob }
-      if (!restricts) return { glob, urlPath: new Glob(path) }
+      if (!restricts) {
+        const page = /^(.*?)\\?\?/s.exec(pathOfPattern(pattern))?.[1]
+        const beforeQuery = page ? new Glob(markWildcards(page, "text")) : undefined
+        return { glob, urlPath: new Glob(path), beforeQuery }
+      }
       // The path of a call is matched with a slash after it, so this takes in what lies below.
       return {
         glob,
@@ -84,7 +92,7 @@ export const shopOf = (text: string) =>
     .replace(/^https?:\/\/(?:www\.)?|^www\.|[./]$/g, "")
 
 export function compileRule(id: string, rule: RuleLike, scene: Scene): CompiledRule {
-  const { glob, further, urlPath } = globsOf(rule, scene)
+  const { glob, further, urlPath, beforeQuery } = globsOf(rule, scene)
   const isShell = rule.actionType === "shell_command"
   const typed = trimBlanks(rule.pattern)
   const indexed = urlPath ? new Glob(glob.marked + urlPath.marked.toLowerCase()) : glob
@@ -95,6 +103,7 @@ export function compileRule(id: string, rule: RuleLike, scene: Scene): CompiledR
     glob,
     further,
     urlPath,
+    beforeQuery,
     anchors: indexed.anchors,
     wholes: isShell && glob.isLiteral ? [...new Set([markWildcards(typed, "text"), typed])] : [],
     within: isShell ? foldersOf(rule, scene) : [],

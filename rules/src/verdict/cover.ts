@@ -62,10 +62,15 @@ export function writeRuleFor(
 
 function networkRuleFor(need: NetworkNeed, lookup: Lookup): CompiledRule | undefined {
   const { target, path, query, spelled, method } = need
-  const covers = ({ glob, methods, urlPath }: CompiledRule) =>
-    glob.matches(target, [[0, spelled]]) &&
-    (methods.length === 0 || methods.includes(method ?? "")) &&
-    (!urlPath || urlPath.matches(path) || urlPath.matches(path + query))
+  // The query must not stand in for the end of a path, as in `/checkout?x=/status`.
+  const coversPage = ({ urlPath, beforeQuery }: CompiledRule) =>
+    !urlPath ||
+    urlPath.matches(path) ||
+    (beforeQuery?.matches(path) && urlPath.matches(path + query))
+  const covers = (rule: CompiledRule) =>
+    rule.glob.matches(target, [[0, spelled]]) &&
+    (rule.methods.length === 0 || rule.methods.includes(method ?? "")) &&
+    coversPage(rule)
   const text = (target + path + query).toLowerCase()
   return bestOf(lookup.candidates("allow", "network_call", text).filter(covers))
 }

@@ -258,3 +258,21 @@ test.each([
   const drafts = reviewOf([], first).proposals.map(({ draft }) => draft)
   expect([first, later].map((target) => reviewOf(drafts, target).verdict)).toEqual(["allow", "ask"])
 })
+
+describe("a query does not stand in for the end of a rule's path", () => {
+  under(["call: shop.example/api/*/status", "call: shop.example/*/find?q=*"], {
+    allow: `
+      call: https://shop.example/api/1/status?full=1
+      call: https://shop.example/books/find?q=tea`,
+    ask: `
+      call: https://shop.example/api/checkout?x=/status
+      call: https://shop.example/checkout?x=/find&q=tea`,
+  })
+})
+
+describe("a Never rule for a script holds when an interpreter is handed it", () => {
+  under(["*", "(deny) ./pay.sh"], {
+    allow: "cat pay.sh\nbash other.sh pay.sh",
+    deny: "bash pay.sh now\nsh -e ./pay.sh\ncd lists && bash ../pay.sh\nsource pay.sh",
+  })
+})

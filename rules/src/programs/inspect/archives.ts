@@ -5,7 +5,7 @@ import { Files } from "../../shell/files"
 import type { Parsed } from "../parsed"
 import type { Program } from "../program"
 import { inspectWords } from "./inspect"
-import { fill, noteTrees, readOperands } from "./operands"
+import { fill, followLinks, noteTrees, readOperands } from "./operands"
 
 const OLD_STYLE_VALUES = "bCfFgHIKLNTVX"
 
@@ -46,7 +46,7 @@ export function inspectTar(call: Call, parsed: Parsed): void {
     else call.read(archive, "contents")
     if (parsed.has("--delete")) call.files.delete(archive.arg, false)
   }
-  if (extracts && parsed.has("-P", "--absolute-names"))
+  if (extracts && parsed.has("-P", "--absolute-names", "--absolute-paths", "--insecure"))
     call.change({ arg: unknown(), at: -1 }, { content: true, required: true })
   const listed = parsed
     .valuesOf("-T", "--files-from")
@@ -56,13 +56,7 @@ export function inspectTar(call: Call, parsed: Parsed): void {
     (one, other) => one.at - other.at,
   )) {
     if (folders.includes(word)) call.enter(word)
-    else if (creates)
-      noteTrees(
-        call,
-        parsed,
-        call.read(word.at < call.args.length ? word : { ...word, at: -1 }, "tree"),
-        true,
-      )
+    else if (creates) pack(call, parsed, word.at < call.args.length ? word : { ...word, at: -1 })
     else if (extracts) call.files.change(word.arg, { content: true })
     if (!folders.includes(word) && parsed.has("--remove-files")) call.files.delete(word.arg, true)
   }
@@ -72,6 +66,13 @@ export function inspectTar(call: Call, parsed: Parsed): void {
     (parsed.has("--remove-files") && parsed.operands.length === 0)
   if (deletesElsewhere) call.files.delete(literal("."), true)
   call.files = new Files(call.reader, call.folder)
+}
+
+function pack(call: Call, parsed: Parsed, word: Placed): void {
+  noteTrees(call, parsed, call.read(word, "tree"), true)
+  followLinks(call, parsed, word)
+  // BSD's tar copies in the entries of `@archive`.
+  if (word.arg.text[0] === "@") call.read({ ...word, arg: sliceArg(word.arg, 1) }, "contents")
 }
 
 /** Only after `--null` does tar take each name that `find -print0` lists as it is. */

@@ -1,5 +1,13 @@
 import { BELOW, NAME, UNKNOWN } from "../../patterns/marks"
-import { fillPlaceholder, guessesOf, isKnown, literal, unknown, type Arg } from "../../shell/arg"
+import {
+  fillPlaceholder,
+  guessesOf,
+  isKnown,
+  literal,
+  sliceArg,
+  unknown,
+  type Arg,
+} from "../../shell/arg"
 import type { Call, Placed } from "../../shell/call"
 import { anyOf } from "../../shell/loops"
 import { mayBeOption } from "../options"
@@ -8,9 +16,12 @@ import type { Program } from "../program"
 import { below, readOperands } from "./operands"
 
 const LEADING_OPTION = /^-(?:[HLPEXdsx]+|O\d|-)$/
+/** BSD's `-f path`, which may end a cluster. No primary has a slash or a dot in it. */
+const NAMES_START = /^-[HLPEXdsx]*f(?=$|.*[./])/
+const FOLLOWS = /^-(?:[HPEXdsx]*L[HLPEXdsx]*(?:f.*)?|follow)$/
 const STARTS_EXPRESSION = /^(?:-.|[(!),]$)/
 const TAKES_VALUE =
-  /^-(?:i?(?:name|path|wholename|regex|lname)|[acmB](?:min|time|newer)|newer\w*|x?type|size|perm|user|group|[ug]id|links|inum|samefile|used|fstype|(?:max|min)depth|regextype|printf|context|flags|D)$/
+  /^-(?:i?(?:name|path|wholename|regex|lname)|[acmB](?:min|time|newer)|newer\w*|x?type|size|perm|user|group|[ug]id|links|inum|samefile|used|fstype|(?:max|min)depth|regextype|printf|context|flags|xattrname|D)$/
 const RUNS = /^-(?:exec|ok)(dir)?$/
 const WRITES = /^-(?:fprint0?|fprintf|fls)$/
 const ACTS = /^-(?:delete|(?:exec|ok)(?:dir)?|fprint[0f]?|fls)$/
@@ -24,13 +35,15 @@ interface Expression {
 export function inspectFind(call: Call): void {
   const words = call.from(1)
   let next = 0
-  while (LEADING_OPTION.test(words[next]?.arg.text ?? "")) next++
-  const follows = call.args.some(({ text }) => text === "-L" || text === "-follow")
+  const follows = call.args.some(({ text }) => FOLLOWS.test(text))
   const starts: Placed[] = []
   for (let word = words[next]; word; word = words[next]) {
-    if (word.arg.text === "-f") next++
-    else if (STARTS_EXPRESSION.test(word.arg.text)) break
-    else starts.push(words[next++] as Placed)
+    const { text } = word.arg
+    const option = (LEADING_OPTION.exec(text) ?? NAMES_START.exec(text))?.[0]
+    if (!option && STARTS_EXPRESSION.test(text)) break
+    if (option !== text)
+      starts.push(option ? { ...word, arg: sliceArg(word.arg, option.length) } : word)
+    next++
   }
   for (const { arg } of starts) checkVague(call, arg)
   const { primaries, commands } = readExpression(call, words.slice(next))

@@ -28,6 +28,16 @@ export function inspectGitPush(call: Call, parsed: Parsed, program: Program): vo
   inspectGitRemote(call, parsed, program)
 }
 
+/** A forced fetch into a branch replaces that branch's commits. */
+export function inspectGitFetch(call: Call, parsed: Parsed, program: Program): void {
+  const forced = parsed.has("-f", "--force")
+  const replaces = (refspec: string) =>
+    (forced || refspec[0] === "+") && /:(?!refs\/remotes\/)./.test(refspec)
+  if (parsed.operands.slice(1).some(({ arg }) => guessesOf(arg).some(replaces)))
+    call.loses("the commits that only a branch held")
+  inspectGitRemote(call, parsed, program)
+}
+
 /** With `--staged` alone it leaves the files as they are. */
 export function inspectGitRestore(call: Call, parsed: Parsed, program: Program): void {
   if (!isHarmless(call, parsed) || parsed.has("-W", "--worktree")) call.loses(UNCOMMITTED)
@@ -57,7 +67,7 @@ function mayBePath({ files, reader: { host } }: Call, { arg }: Placed): boolean 
         !/\d\.x$/.test(arg.text)
 }
 
-/** `git diff` and `git grep` also print files that lie in no repository. */
+/** `git diff`, `git blame` and `git grep` also print files that lie in no repository. */
 export function inspectGitReader(call: Call, parsed: Parsed, program: Program): void {
   call.keptToFolders = true
   readOperands(call, parsed, program)

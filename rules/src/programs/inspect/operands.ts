@@ -75,8 +75,10 @@ export function readOperands(
     else if (position === program.outputOperand) return call.write(word)
     else if (program.operands === "written" || (parsed.hasRole("inPlace") && !harmless))
       call.write(word)
-    else if (program.operands === "changed" && !harmless)
+    else if (program.operands === "changed" && !harmless) {
+      if (recursive) followLinks(call, parsed, word)
       return call.change(word, { tree: recursive })
+    }
 
     if (program.operands === "hosts") {
       for (const value of arg.values.filter((text) => text[0] !== "+"))
@@ -86,7 +88,7 @@ export function readOperands(
     } else {
       const paths = call.read(operandPath(word, program), depthOf(program, recursive))
       if (prints && seesHidden(parsed, program)) noteTrees(call, parsed, paths, recursive)
-      if (recursive && parsed.hasRole("follows")) call.read({ ...word, arg: below(arg) }, "names")
+      if (recursive) followLinks(call, parsed, word)
     }
   })
   // Two files that a glob gives are an input and an output.
@@ -94,6 +96,11 @@ export function readOperands(
     .slice(0, program.outputOperand ?? 0)
     .find(({ arg }) => arg.values.some(hasMark) && !hasMark(arg.text))
   if (spilling) call.doubt(`${showMarks(spilling.arg.text)} may also name the file that it writes`)
+}
+
+/** Where it follows the links in a folder, it reaches their targets too. */
+export function followLinks(call: Call, parsed: Parsed, word: Placed): void {
+  if (parsed.hasRole("follows")) call.read({ ...word, arg: below(word.arg) }, "names")
 }
 
 function seesHidden(parsed: Parsed, { showsHidden }: Program): boolean {

@@ -1,5 +1,5 @@
 import { nameOf } from "../../places/paths"
-import { guessesOf, literal } from "../../shell/arg"
+import { guessesOf, literal, unknown } from "../../shell/arg"
 import type { Call } from "../../shell/call"
 import type { Parsed } from "../parsed"
 import type { Program } from "../program"
@@ -30,4 +30,27 @@ export function inspectFile(call: Call, parsed: Parsed, program: Program): void 
   const magic = parsed.valuesOf("-m", "--magic-file")[0]?.arg.text ?? "magic"
   if (parsed.has("-C", "--compile")) call.files.write(literal(`${nameOf(magic)}.mgc`))
   readOperands(call, parsed, program)
+}
+
+/** These options of jq take a name and then a value, which for two of them is a file. */
+export function inspectJq(call: Call, parsed: Parsed, program: Program): void {
+  const valuesAfter = (...names: string[]) =>
+    parsed.operands.filter(({ at }) => parsed.valuesOf(...names).some((name) => name.at + 1 === at))
+  const texts = valuesAfter("--arg", "--argjson")
+  const files = valuesAfter("--rawfile", "--slurpfile")
+  for (const { at } of texts) call.markText(at)
+  const rest = parsed.operands.filter((word) => !texts.includes(word) && !files.includes(word))
+  readOperands(call, parsed, program, [...rest, ...files])
+}
+
+/** It prints the files that another file lists, after `--files0-from` or as `@list`. */
+export function inspectListReader(call: Call, parsed: Parsed, program: Program): void {
+  const { operands } = parsed
+  const hasList = parsed.has("--files0-from") || operands.some(({ arg }) => arg.text[0] === "@")
+  readOperands(
+    call,
+    parsed,
+    program,
+    hasList ? [...operands, { arg: unknown(), at: -1 }] : operands,
+  )
 }

@@ -59,6 +59,8 @@ export function inspectSed(call: Call, parsed: Parsed, program: Program): void {
     call.doubt("It writes its backups to another folder")
   const backup = (ending ? first : inPlace?.value)?.arg.text
   const files = readTextProgram(call, parsed, parsed.operands.slice(ending ? 1 : 0), scanSed)
+  if (!ending && isScriptOnBsd(parsed, files[0]))
+    call.doubt("It means one thing on Linux and another on macOS")
   readOperands(call, parsed, program, files)
   for (const file of backup ? files : []) {
     call.files.change(
@@ -66,6 +68,21 @@ export function inspectSed(call: Call, parsed: Parsed, program: Program): void {
       { content: true },
     )
   }
+}
+
+/**
+ * Whether what GNU's sed takes for the first file is a script that reaches other files in BSD's,
+ * whose `-i` takes any next word and whose options end at the first operand. A plain name such as
+ * `week.txt` reads as a script too, so a path counts only after a blank or with its folder.
+ */
+function isScriptOnBsd(parsed: Parsed, file: Placed | undefined): boolean {
+  if (!file) return false
+  const scripts = parsed.named("-e", "-f")
+  const shifted = parsed.withRole("inPlace").some(({ at, value }) => !value && at + 2 === file.at)
+  if (scripts.length === 0 ? !shifted : scripts.some(({ at }) => at < file.at)) return false
+  const { runs, writes, reads } = scanSed(file.arg.text)
+  const standsOut = (path: string) => /^\.{0,2}\//.test(path) || file.arg.text.includes(` ${path}`)
+  return !runs && [...writes, ...reads].some(standsOut)
 }
 
 /** The position after the closing delimiter, or -1. */

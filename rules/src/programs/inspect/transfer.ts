@@ -3,9 +3,9 @@ import { liesIn, nameOf, parentOf, tidyPath } from "../../places/paths"
 import { guessesOf, literal, type Arg } from "../../shell/arg"
 import type { Call, Placed } from "../../shell/call"
 import { isStream } from "../../shell/files"
-import type { Parsed } from "../parsed"
+import type { Option, Parsed } from "../parsed"
 import type { Program } from "../program"
-import { isHarmless } from "./operands"
+import { followLinks, isHarmless } from "./operands"
 import { checkReplacing, type Kind, type Landing } from "./replacing"
 
 const REMOTE = /^(?:[^/:]+:|rsync:\/\/)/
@@ -24,6 +24,7 @@ export function transfers(kind: Kind) {
     const sources = words.filter((word) => word !== destination)
     const tree = kind === "move" || program.recursive === true || parsed.hasRole("recursive")
     for (const source of sources) call.read(source, tree || kind === "link" ? "tree" : "contents")
+    for (const source of tree ? sources : []) followLinks(call, parsed, source)
     if (kind === "link" && parsed.has("-s", "--symbolic")) call.traits.linkTargets = [...call.paths]
     // A word that falls apart holds sources and a destination of its own.
     if (only && last && last.arg.values.some(hasMark)) return mayReplace(call, kind, last)
@@ -42,11 +43,7 @@ export function transfers(kind: Kind) {
     }
     const remoteSources =
       parsed.operands.length > words.length ? [{ arg: literal(NAME), at: -1 }] : []
-    const keeps =
-      parsed.has("-n", "--no-clobber", "--ignore-existing") &&
-      kind !== "link" &&
-      !parsed.has("-f", "--force", "-i")
-    const replaces = kind === "link" ? parsed.has("-f", "--force") : !keeps
+    const replaces = kind === "link" ? parsed.has("-f", "-F", "--force") : !keeps(kind, parsed)
     const many = intoFolder !== undefined || sources.length > 1
     const made: string[] = []
     for (const source of [...sources, ...remoteSources]) {
@@ -74,6 +71,18 @@ export function transfers(kind: Kind) {
     }
   }
 }
+
+/** BSD's `cp` and `mv` take a `-n` among their files for one more file. */
+function keeps(kind: Kind, parsed: Parsed): boolean {
+  const counts = ({ at }: Option) => kind === "sync" || isAtAnEnd(at, parsed.operands)
+  return (
+    parsed.named("-n", "--no-clobber", "--ignore-existing").some(counts) &&
+    !parsed.has("-f", "--force", "-i")
+  )
+}
+
+const isAtAnEnd = (position: number, words: Placed[]) =>
+  words.every(({ at }) => at > position) || words.every(({ at }) => at < position)
 
 function readRemote(call: Call, { arg }: Placed): boolean {
   const remote = [...arg.values, arg.text].find((text) => REMOTE.test(text))

@@ -69,6 +69,23 @@ const GO_HAZARDS = {
   options: "-run= -count= -race -tags= -timeout= -cover -bench=",
 }
 
+const TOOL_OPTIONS: Program = { runs: "--config= --init-script=" }
+
+/** A tool with the usual names for its deleting subcommands. */
+const tool = (own: Programs = {}): Program => ({
+  ...TOOL_OPTIONS,
+  proposal: "subcommand",
+  subcommands: {
+    ...each("rm remove delete del purge destroy strip abandon", {
+      ...DELETES,
+      loses: "what that tool keeps",
+    }),
+    revert: { ...DELETES, loses: UNCOMMITTED },
+    ...own,
+  },
+  otherSubcommands: TOOL_OPTIONS,
+})
+
 /** Build tools, package managers and the like. */
 export const DEVELOPMENT: Programs = {
   ...each("npm pnpm yarn", NODE_PACKAGES),
@@ -118,20 +135,18 @@ export const DEVELOPMENT: Programs = {
     inspect: inspectMake,
   }),
   ...each(
-    "gem composer dotnet swift mvn gradle rake mix stack cabal flutter dart terraform helm task rustup ollama hg svn jj",
-    {
-      proposal: "subcommand",
-      runs: "--config= --init-script=",
-      subcommands: {
-        ...each("rm remove delete del purge destroy strip abandon", {
-          ...DELETES,
-          loses: "what that tool keeps",
-        }),
-        revert: { ...DELETES, loses: UNCOMMITTED },
-      },
-      otherSubcommands: { runs: "--config= --init-script=" },
-    },
+    "gem composer dotnet swift mvn gradle rake mix stack cabal flutter dart terraform helm task rustup ollama svn",
+    tool(),
   ),
+  hg: tool({
+    ...each("update up checkout co", {
+      ...TOOL_OPTIONS,
+      deletes: "-C --clean",
+      loses: UNCOMMITTED,
+    }),
+    ...each("rollback clean", { ...DELETES, loses: UNCOMMITTED }),
+  }),
+  jj: tool({ restore: { ...DELETES, loses: UNCOMMITTED } }),
   cmake: { proposal: "exact", runs: "-E -P=" },
   ...each("docker podman nerdctl", {
     proposal: "subcommand",

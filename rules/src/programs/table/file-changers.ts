@@ -21,9 +21,10 @@ const DESTINATION =
 const TAR: Program = {
   options: `-f= --file= -C= --directory= --cd= -b= -K= -N= -V= --format= --owner= --group=
     --mode= --mtime= --newer= --newer-mtime= --strip-components= --checkpoint? --extract --get
-    --create --append --update --concatenate --list --to-stdout --absolute-names --force-local
+    --create --append --update --concatenate --list --to-stdout --absolute-names --absolute-paths --insecure --force-local
     --recursion -c -x -t -z -j -J -v`,
-  differs: "-H= -L= -s",
+  differs: "-H= -L= -s -W",
+  follows: "-h --dereference",
   text: "--exclude= --transform= --xform=",
   reads: "-T= --files-from= -X= --exclude-from= --add-file=",
   writes: "-g= --listed-incremental= --index-file= --volno-file=",
@@ -45,8 +46,9 @@ const COMPRESSOR: Program = {
 
 /** Programs that change or delete files. */
 export const FILE_CHANGERS: Programs = {
+  unlink: { operands: "deleted" },
   rm: { operands: "deleted", recursive: "-r -R --recursive" },
-  ...each("unlink shred srm wipe", {
+  ...each("shred srm wipe", {
     operands: "deleted",
     text: "-n= -s= --iterations= --size=",
     recursive: "-r",
@@ -71,7 +73,12 @@ export const FILE_CHANGERS: Programs = {
     recursive: "-r -R --recurse",
     deletes: "-d --delete -L --link-hard",
   }),
-  mtree: { reads: "-f= -p=", deletes: "-r", loses: "the files that its list leaves out" },
+  mtree: {
+    proposal: "exact",
+    reads: "-f= -p=",
+    deletes: "-r",
+    loses: "the files that its list leaves out",
+  },
   dot_clean: { operands: "deleted", recursive: true },
   rdfind: { recursive: true, deletes: "-deleteduplicates= -makehardlinks= -makesymlinks=" },
 
@@ -79,11 +86,13 @@ export const FILE_CHANGERS: Programs = {
     options: `${DESTINATION} --parents --link --symbolic-link --preserve?`,
     differs: "-S=",
     recursive: "-r -R -a --recursive --archive",
+    // BSD's `-r` means `-RL`.
+    follows: "-r -L --dereference",
     inspect: transfers("copy"),
   },
   install: {
     options: `${DESTINATION} -m= -o= -g= --mode= --owner= --group= --strip -B= -h= -N=`,
-    differs: "-S=",
+    differs: "-S= -T",
     writes: "-M=",
     runs: "--strip-program=",
     inspect: transfers("copy"),
@@ -93,6 +102,7 @@ export const FILE_CHANGERS: Programs = {
   ...each("ln link", { options: `${DESTINATION} -S=`, inspect: transfers("link") }),
   rsync: {
     recursive: "-r -a --recursive --archive",
+    follows: "-L -k --copy-links --copy-dirlinks --copy-unsafe-links",
     text: "--exclude= --chmod= --chown= --bwlimit= --timeout= --max-size= --min-size= --suffix= --info= --port= --out-format=",
     options:
       "--include= -f= --filter= -B= --relative --ignore-existing --backup --partial -v -z -h -P",
@@ -108,28 +118,39 @@ export const FILE_CHANGERS: Programs = {
   },
   ...each("rename prename mmv", { proposal: "exact", opensAnything: true, inspect: runsItsWords }),
 
-  mkdir: { operands: "changed", makesFolders: true, text: "-m= --mode=" },
-  mkfifo: { operands: "changed", text: "-m= --mode=" },
-  touch: { operands: "changed", text: "-d= -t= -A= --date=", reads: "-r= --reference=" },
+  mkdir: { operands: "changed", orderedOnBsd: true, makesFolders: true, text: "-m= --mode=" },
+  mkfifo: { operands: "changed", orderedOnBsd: true, text: "-m= --mode=" },
+  touch: {
+    operands: "changed",
+    orderedOnBsd: true,
+    text: "-d= -t= -A= --date=",
+    reads: "-r= --reference=",
+  },
   mktemp: { operands: "changed", fills: "-p= --tmpdir?" },
   chmod: {
     operands: "changed",
-    textFirst: "--reference= -r -w -x -X -s -t -u -g -o -a -0 -1 -2 -3 -4 -5 -6 -7",
+    textFirst: "--reference= -r -w -x -X -s -t -u -g -o -a -0 -1 -2 -3 -4 -5 -6 -7 -C -E -I -N -i",
     recursive: "-R --recursive",
+    follows: "-L",
   },
   ...each("chown chgrp chflags", {
     operands: "changed",
     textFirst: "--reference=",
     recursive: "-R --recursive",
+    follows: "-L",
   }),
-  ...each("chattr setfacl xattr", {
+  ...each("chattr setfacl", {
     operands: "changed",
     recursive: "-R -r --recursive",
     text: "-m= -x=",
   }),
+  xattr: { operands: "changed", recursive: "-r" },
+  mkfile: { operands: "written", textFirst: "" },
+  ...each("uudecode b64decode", { proposal: "exact", writes: "-o= --output-file=" }),
   ...each("tee sponge", { operands: "written" }),
   ...each("truncate fallocate", {
     operands: "written",
+    orderedOnBsd: true,
     text: "-s= --size= -l= --length=",
     reads: "-r= --reference=",
     inspect: inspectTruncate,
@@ -137,7 +158,9 @@ export const FILE_CHANGERS: Programs = {
   ...each("dos2unix unix2dos", { operands: "written" }),
   dd: { proposal: "exact", ownGrammar: true, inspect: inspectDd },
   ...each("patch apply_patch applypatch", {
-    options: "-p= --strip= -F= -z= -B=",
+    options: "-p= --strip= -F= -z= -D= -V= -g= -x=",
+    fills: "-B= -Y= --prefix= --basename-prefix=",
+    runs: "-e --ed",
     reads: "-i= --input=",
     writes: "-o= --output= -r= --reject-file=",
     enters: "-d= --directory=",
@@ -149,6 +172,7 @@ export const FILE_CHANGERS: Programs = {
   zip: {
     operands: "contents",
     recursive: "-r -R --recurse-paths",
+    follows: "-r -R --recurse-paths",
     text: "-x= -P= -n= -t=",
     writes: "-O= --out=",
     runs: "-TT= --unzip-command=",

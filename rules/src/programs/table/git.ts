@@ -2,6 +2,7 @@ import {
   COMMITS_ELSEWHERE,
   UNCOMMITTED,
   inspectGitCheckout,
+  inspectGitFetch,
   inspectGitPush,
   inspectGitReader,
   inspectGitRemote,
@@ -41,10 +42,10 @@ const groupOf = (subcommands: Programs): Program => ({ proposal: "subcommand", s
 
 export const GIT_SUBCOMMANDS: Programs = {
   ...each(
-    "log show whatchanged shortlog blame annotate rev-list diff-tree diff-index diff-files range-diff",
+    "log show whatchanged shortlog rev-list diff-tree diff-index diff-files range-diff",
     SHOWS,
   ),
-  diff: { ...SHOWS, inspect: inspectGitReader },
+  ...each("diff blame annotate", { ...SHOWS, inspect: inspectGitReader }),
   ...each("status ls-files ls-tree rev-parse describe check-ignore", {
     operands: "names",
   }),
@@ -141,9 +142,11 @@ export const GIT_SUBCOMMANDS: Programs = {
     runs: "-e --edit --rename-section",
     inspect: configures(HARMLESS_SETTING),
   },
+  "sparse-checkout": groupOf({ clean: losing(UNCOMMITTED) }),
   lfs: groupOf({ prune: losing("old versions of large files") }),
   rebase: { ...discarding("--skip"), runs: "-x= --exec=", text: "-X= -s= --onto=" },
-  ...each("fetch pull ls-remote fetch-pack", FETCHES),
+  ...each("fetch pull", { ...FETCHES, options: "--force", inspect: inspectGitFetch }),
+  ...each("ls-remote fetch-pack", FETCHES),
   ...each("push send-pack", {
     ...FETCHES,
     sends: true,

@@ -61,6 +61,7 @@ export const NETWORK: Programs = {
     runs: "-o= -F= -S= -D=",
     options: "-P= -l= -J= -c=",
     recursive: "-r",
+    follows: "-r",
     inspect: transfers("sync"),
   },
   ...each("sftp ftp lftp telnet", {

@@ -52,13 +52,14 @@ const ONLINE = setOf(`
 
 /** They unpack or rewrite files that their words do not list. */
 const CHANGE_UNLISTED_FILES = setOf(
-  "cpio pax mogrify jpegoptim optipng jhead sips textutil csplit git:apply git:am",
+  "cpio pax mogrify jpegoptim optipng jhead sips textutil csplit uudecode b64decode git:apply git:am",
 )
 
 function listedIn(set: Set<string>) {
-  const programs = new Set([...set].map((entry) => entry.split(":", 1)[0]))
-  return (name: string, word: string) =>
-    programs.has(name) && (set.has(name) || set.has(`${name}:${word}`))
+  const wordsOf = new Map<string, string[]>()
+  for (const [name = "", word] of [...set].map((entry) => entry.split(":")))
+    if (word) wordsOf.set(name, [...(wordsOf.get(name) ?? []), word])
+  return (name: string, word: string) => set.has(name) || wordsOf.get(name)?.includes(word) === true
 }
 
 /** It cannot do its work, or would give false answers, inside a sandbox. */

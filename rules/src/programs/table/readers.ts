@@ -1,8 +1,11 @@
 import { inspectAwk } from "../inspect/awk"
 import { inspectFd, inspectFind } from "../inspect/find"
-import { inspectFile, inspectPager } from "../inspect/readers"
+import { inspectFile, inspectJq, inspectListReader, inspectPager } from "../inspect/readers"
 import { inspectSed } from "../inspect/sed"
 import { each, type Programs } from "../program"
+
+const GREPS = `grep egrep fgrep zgrep zegrep zfgrep bzgrep bzegrep bzfgrep xzgrep xzegrep xzfgrep
+  lzgrep zstdgrep pcregrep pdfgrep`
 
 /** Programs that read or print, and the options with which they do more. */
 export const READERS: Programs = {
@@ -62,10 +65,13 @@ export const READERS: Programs = {
   }),
 
   ...each(
-    `cat tac rev zcat bzcat xzcat zstdcat cmp comm strings hexdump expand unexpand tsort look pr
-     col colrm nm objdump readelf bc gzcat lam rs vis unvis`,
+    `cat tac rev bsdcat bzcat xzcat zstdcat cmp comm hexdump expand unexpand tsort look pr
+     col colrm bc lam rs vis unvis ul what zdiff zcmp`,
     { operands: "contents" },
   ),
+  ...each("strings nm objdump readelf", { operands: "contents", inspect: inspectListReader }),
+  ...each("zcat gzcat", { operands: "contents", recursive: "-r --recursive" }),
+  ...each("uuencode b64encode shar", { operands: "contents", recursive: "-r", writes: "-o=" }),
   ...each(
     `md5 md5sum sha1sum sha224sum sha256sum sha384sum sha512sum shasum b2sum cksum sum pdfinfo identify
      ffprobe mediainfo zipinfo size mdls afinfo`,
@@ -83,23 +89,29 @@ export const READERS: Programs = {
   ...each("head tail", {
     operands: "contents",
     trims: true,
+    orderedOnBsd: true,
     text: "-n= -c= --lines= --bytes= -s= --pid=",
   }),
   cut: {
+    orderedOnBsd: true,
     trims: true,
     operands: "contents",
     text: "-d= -f= -c= -b= --delimiter= --fields= --characters= --bytes= --output-delimiter=",
   },
-  paste: { operands: "contents", text: "-d= --delimiters=" },
+  paste: { orderedOnBsd: true, operands: "contents", text: "-d= --delimiters=" },
   join: { operands: "contents", text: "-t= -1= -2= -j= -a= -v= -e= -o=" },
-  column: { operands: "contents", text: "-s= -o= -c= -N= --separator= --output-separator=" },
+  column: {
+    orderedOnBsd: true,
+    operands: "contents",
+    text: "-s= -o= -c= -N= --separator= --output-separator=",
+  },
   nl: { operands: "contents", text: "-b= -n= -s= -w= -v= -i=" },
-  ...each("fold fmt", { operands: "contents", text: "-w= --width=" }),
-  od: { operands: "contents", text: "-A= -t= -j= -N= -w?" },
+  ...each("fold fmt", { orderedOnBsd: true, operands: "contents", text: "-w= --width=" }),
+  od: { orderedOnBsd: true, operands: "contents", text: "-A= -t= -j= -N= -w?" },
   ...each("base64 base32", {
     operands: "contents",
     text: "-w= --wrap= -b= --break=",
-    reads: "--input=",
+    reads: "-i? --input=",
     writes: "-o= --output=",
   }),
   iconv: { operands: "contents", text: "-f= -t= --from-code= --to-code=", writes: "-o= --output=" },
@@ -115,6 +127,7 @@ export const READERS: Programs = {
     reads: "--files0-from= --random-source= -T= --temporary-directory=",
     writes: "-o= --output=",
     runs: "--compress-program=",
+    inspect: inspectListReader,
   },
   uniq: {
     trims: true,
@@ -134,13 +147,15 @@ export const READERS: Programs = {
     text: "-f= -l= -enc=",
     options: "-layout -raw",
   },
-  ...each("diff colordiff diff3", {
+  ...each("diff colordiff", {
     operands: "contents",
-    recursive: "-r --recursive",
+    // With `-N` it prints every file of a folder that the other one lacks.
+    recursive: "-r --recursive -N --new-file -P --unidirectional-new-file",
+    follows: "-r --recursive",
     text: "-x= --exclude= -I= -U= -C= -W= -L= --label= --width=",
     reads: "-X= --exclude-from= --from-file= --to-file=",
-    runs: "--diff-program=",
   }),
+  diff3: { operands: "contents", text: "-L= --label=", runs: "--diff-program=" },
   sdiff: { operands: "contents", writes: "-o= --output=", runs: "--diff-program=", text: "-w=" },
   ...each("less more most zless zmore", {
     options: "-p= --pattern= --cmd=",
@@ -156,17 +171,23 @@ export const READERS: Programs = {
   }),
   man: { operands: "text", runs: "-P= --pager= -H? --html? -C= --config-file=" },
 
-  ...each("grep egrep fgrep zgrep zegrep bzgrep xzgrep pcregrep pdfgrep", {
+  ...each(GREPS, {
     operands: "contents",
     prints: "below",
     textFirst: "-e= --regexp= -f= --file=",
-    text: "-e= --regexp= -A= -B= -C= -m= --max-count= --context= --after-context= --before-context= --exclude= --exclude-dir= --label=",
+    text: "-e= --regexp= -A= -B= -C= -m= --max-count= --context? --after-context= --before-context= --exclude= --exclude-dir= --label=",
     options: "--include= -D= --color? --colour?",
     reads: "-f= --file= --exclude-from=",
     recursive: "-r -R --recursive --dereference-recursive -d= --directories=",
     follows: "-R -S --dereference-recursive",
   }),
-  rgrep: { operands: "contents", textFirst: "-e= -f=", recursive: true },
+  rgrep: {
+    operands: "contents",
+    textFirst: "-e= -f=",
+    reads: "-f=",
+    recursive: true,
+    follows: "-R -S",
+  },
   ...each("rg ripgrep", {
     operands: "contents",
     prints: "below",
@@ -194,6 +215,7 @@ export const READERS: Programs = {
     textFirst: "-f --from-file",
     text: "--arg= --argjson= --indent=",
     options: "--slurpfile= --rawfile=",
+    inspect: inspectJq,
   }),
   yq: {
     operands: "contents",

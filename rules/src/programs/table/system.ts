@@ -77,8 +77,11 @@ export const SYSTEM: Programs = {
     proposal: "exact",
     opensAnything: true,
     runs: "-f=",
-    inspect: takesCommands("-l"),
+    deletes: "-r",
+    loses: "scheduled jobs",
+    inspect: takesCommands("-l -r"),
   }),
+  atrm: { operands: "deleted", loses: "scheduled jobs" },
   ...each("ed ex vi vim nvim nano emacs", {
     proposal: "exact",
     operands: "written",

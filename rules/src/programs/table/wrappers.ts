@@ -1,3 +1,4 @@
+import { inspectLockf, inspectScript } from "../inspect/wrapper-files"
 import { inspectParallel, inspectXargs, wraps, type Wrapping } from "../inspect/wrappers"
 import { each, type Program, type Programs } from "../program"
 
@@ -46,7 +47,7 @@ export const WRAPPERS: Programs = {
     "--sdk= -sdk= --toolchain= -l --log -v --verbose -n --no-cache -k -r --run -f --find --show-sdk-path --show-sdk-version",
     { idle: "-f --find" },
   ),
-  lockf: wrapper("-k -n -s -w -t=", { skip: 1 }),
+  lockf: wrapper("-k -n -s -w -t=", {}, { inspect: inspectLockf }),
   "sandbox-exec": wrapper("-f= -n= -p= -D="),
   taskpolicy: wrapper("-b -B -x -X -a -s -d= -g= -c= -t= -l= -S= -p=", { idle: "-p" }),
   ...each("setarch linux32 linux64 prlimit numactl", wrapper("", { lead: "runner" })),
@@ -66,7 +67,7 @@ export const WRAPPERS: Programs = {
   ),
   xargs: {
     ordered: true,
-    options: `-0 --null -r --no-run-if-empty -t --verbose -p -x -o -n= --max-args= -L= -l? --max-lines?
+    options: `-0 --null -r --no-run-if-empty -t --verbose -p -x --exit -o -n= --max-args= -L= -l? --max-lines?
       -P= --max-procs= -s= --max-chars= -d= --delimiter= -E= -e? -I= -J= -R= -S= -i? --replace?`,
     reads: "-a= --arg-file=",
     inspect: inspectXargs,
@@ -111,7 +112,7 @@ export const WRAPPERS: Programs = {
   sshpass: wrapper("-p= -f= -e", { lead: "runner" }),
   script: wrapper(
     "-q -e -a -f -F -k -r -d -c= --command=",
-    { lead: "runner", code: "-c --command", skip: 1, opensShell: true },
-    { ordered: false },
+    {},
+    { ordered: false, opensAnything: true, inspect: inspectScript },
   ),
 }
