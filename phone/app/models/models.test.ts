@@ -25,7 +25,7 @@ test("the token goes in a header, and reconnection backs off to 30 s", async () 
 })
 
 test("a decision is made only when the relay confirms it", async () => {
-  const decision = decide("q1", { allow: true })
+  const decision = decide(aRequest(), { allow: true })
   await standIn.pass(500)
   expect(useRequests.getState().pending.q1).toBeDefined()
   await standIn.replay({ type: "request.updated", request: aRequest({ status: "allowed" }) })
@@ -34,14 +34,14 @@ test("a decision is made only when the relay confirms it", async () => {
 })
 
 test("an answer that another device beat is already decided", async () => {
-  const decision = decide("q1", { allow: true })
+  const decision = decide(aRequest(), { allow: true })
   await standIn.replay({ type: "request.updated", request: aRequest({ status: "denied" }) })
   expect(await decision).toMatchObject({ problem: { message: "Already decided" } })
 })
 
 test("offline, a Stop is kept for its run and a decision is not", async () => {
   standIn.socket.close()
-  expect(await decide("q1", { allow: true })).toMatchObject({ ok: false })
+  expect(await decide(aRequest(), { allow: true })).toMatchObject({ ok: false })
   stopAgent("a1")
   await standIn.pass(1000)
   await standIn.connect()
