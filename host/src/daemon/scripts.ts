@@ -11,6 +11,8 @@ import type { Supervisor } from "../runs/supervisor"
 import { refuseInsideRun } from "./inside-run"
 
 const TERMINAL_GONE = "Its terminal was closed, or reins run was killed"
+/** Many scripts that print at once share one commit this often, which leaves time for requests. */
+const OUTPUT_EVERY_MS = 25
 const DROPPED_OUTPUT_PAUSE_MS = 10
 /** The statuses of a script that a hang-up, Ctrl-C or `kill` ended, which was the owner's doing. */
 const ENDED_BY_OWNER = [129, 130, 143]
@@ -19,6 +21,7 @@ const ENDED_BY_OWNER = [129, 130, 143]
 export class Scripts {
   /** By credential, which lets a script ask in its run's name and in no other. */
   private readonly running = new Map<string, { run: Run; driver: ScriptDriver }>()
+  private outputPause?: Promise<void>
 
   constructor(
     private readonly services: Services,
@@ -52,6 +55,7 @@ export class Scripts {
       },
 
       "script.output": async ({ credential, texts }) => {
+        await this.outputTurn()
         const { run, driver } = this.scriptOf(credential)
         if (!texts.every((text) => driver.transcribe(text))) return sleep(DROPPED_OUTPUT_PAUSE_MS)
         // Stored by the next turn. Printing no faster than the relay takes it keeps the agent's own
@@ -62,6 +66,8 @@ export class Scripts {
 
       "script.exited": async ({ credential, activity, status }) => {
         group?.leaderExited()
+        // Behind its last words.
+        await this.outputTurn()
         const { run } = this.scriptOf(credential)
         const result = status === 0 ? "done" : "failed"
         await endScript(run, activity, result, ENDED_BY_OWNER.includes(status))
@@ -85,6 +91,12 @@ export class Scripts {
     this.running.set(credential, { run, driver })
     void run.ended.then(() => this.running.delete(credential))
     return credential
+  }
+
+  /** At once, unless other output was taken a moment ago. */
+  private async outputTurn(): Promise<void> {
+    await this.outputPause
+    this.outputPause ??= sleep(OUTPUT_EVERY_MS).then(() => void (this.outputPause = undefined))
   }
 
   private scriptOf(credential: string) {
