@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from "node:fs"
 import { join } from "node:path"
+import { gzipSync } from "node:zlib"
 import { beforeAll, describe, expect, test } from "vitest"
 import { expo, phone, root, scratchFolder } from "./expo.test-support"
 
@@ -70,4 +71,12 @@ describe.each(["ios", "android"])("the %s release bundle", (platform) => {
 
 test('the built web app has no stand-in and no "000000" sign-in', () => {
   expect(tracesIn(textOf(join(root, "dist/web/_expo/static/js/web"), ".js"))).toEqual([])
+})
+
+test("the web app's first load is under 1 MB of script, even without brotli", () => {
+  const read = (path: string) => readFileSync(join(root, "dist/web", path))
+  const scripts = [...String(read("index.html")).matchAll(/src="([^"]+\.js)"/g)]
+  expect(scripts).not.toEqual([])
+  const sizes = scripts.map(([, path]) => gzipSync(read(path), { level: 9 }).length)
+  expect(sizes.reduce((sum, size) => sum + size)).toBeLessThan(1_000_000)
 })
