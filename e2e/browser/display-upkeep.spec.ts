@@ -3,13 +3,18 @@ import { expect, expectAccessible } from "../support/browser"
 import { button, seen } from "./app.test-support"
 import { choose, expectFitsScreen, pickFile, test } from "./displays.test-support"
 
-test("the exit sheet stays when the finger lifts, and goes when it is left alone", async ({ tablet }) => {
+test("the exit sheet stays when the finger lifts, and goes when it is left alone", async ({
+  tablet,
+}) => {
   await tablet.clock.install()
   await tablet.reload()
   await expect(seen(tablet, "Nothing to show yet")).toBeVisible()
   const devtools = await tablet.context().newCDPSession(tablet)
   await devtools.send("Emulation.setTouchEmulationEnabled", { enabled: true })
-  await devtools.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: [{ x: 500, y: 200 }] })
+  await devtools.send("Input.dispatchTouchEvent", {
+    type: "touchStart",
+    touchPoints: [{ x: 500, y: 200 }],
+  })
   await expect(button(tablet, "Send code")).toBeVisible()
   await devtools.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] })
   await tablet.clock.runFor(2000)
@@ -54,7 +59,9 @@ test("the page stays above a keyboard that only pans it", async ({ phone }) => {
 /** How bright the screen is at each of these shares of its width, half way down. */
 async function brightness(page: Page, shares: number[]) {
   const read = async ({ png, shares }) => {
-    const image = await createImageBitmap(await (await fetch(`data:image/png;base64,${png}`)).blob())
+    const image = await createImageBitmap(
+      await (await fetch(`data:image/png;base64,${png}`)).blob(),
+    )
     const canvas = new OffscreenCanvas(image.width, image.height).getContext("2d")
     canvas.drawImage(image, 0, 0)
     return shares.map((at) => canvas.getImageData(at * image.width, image.height / 2, 1, 1).data[0])
@@ -62,7 +69,10 @@ async function brightness(page: Page, shares: number[]) {
   return page.evaluate(read, { png: (await page.screenshot()).toString("base64"), shares })
 }
 
-test("dark and light lines on a transparent ground both show, also after Undo", async ({ phone, tablet }) => {
+test("dark and light lines on a transparent ground both show, also after Undo", async ({
+  phone,
+  tablet,
+}) => {
   const png = await phone.evaluate(() => {
     const canvas = Object.assign(document.createElement("canvas"), { width: 300, height: 100 })
     const pen = canvas.getContext("2d")
@@ -75,7 +85,8 @@ test("dark and light lines on a transparent ground both show, also after Undo", 
   await pickFile(phone, Buffer.from(png, "base64"), "image/png")
   await expect(phone.getByRole("img", { name: "The chosen photo" })).toBeAttached()
   await button(phone, "Send").click()
-  const stripes = () => expect.poll(() => brightness(tablet, [0.2, 0.5, 0.8])).toEqual([0, 161, 255])
+  const stripes = () =>
+    expect.poll(() => brightness(tablet, [0.2, 0.5, 0.8])).toEqual([0, 161, 255])
   await stripes()
   await button(phone, "Clear").click()
   await expect(seen(tablet, "Nothing to show yet")).toBeVisible()
@@ -83,7 +94,10 @@ test("dark and light lines on a transparent ground both show, also after Undo", 
   await stripes()
 })
 
-test("a list is edited, and what is typed during a slow send is kept", async ({ phone, tablet }) => {
+test("a list is edited, and what is typed during a slow send is kept", async ({
+  phone,
+  tablet,
+}) => {
   const items = phone.getByLabel("Items")
   await choose(phone, "List")
   await phone.getByLabel("Title").fill("Shopping")

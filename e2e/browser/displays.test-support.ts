@@ -1,6 +1,12 @@
 import type { Page } from "@playwright/test"
 import { test as base, expect } from "../support/browser"
-import { button, openBecomeDisplay, showPairingCode, startDisplayMode, TABLET } from "./app.test-support"
+import {
+  button,
+  openBecomeDisplay,
+  showPairingCode,
+  startDisplayMode,
+  TABLET,
+} from "./app.test-support"
 
 /** `tablet` is in display mode, and `phone` is on Send to display for it. */
 export const test = base.extend<{ tablet: Page }>({
@@ -26,4 +32,3 @@ export async function pickFile(phone: Page, buffer: Buffer, mimeType = "image/jp
   await button(phone, "Library").click()
   await (await chooser).setFiles({ name: "photo", mimeType, buffer })
 }
-

@@ -119,7 +119,10 @@ test("this device's own switches say what notifies it", async () => {
   const notify = { requests: true, questions: true, failures: true, finished: true }
   const device = { id: "d1", name: "Phone", current: true, notify }
   standIn.routes["GET /devices"] = () => ({ items: [device], next: null })
-  standIn.routes["PATCH /devices/d1"] = (patch) => ({ ...device, notify: { ...notify, ...patch.notify } })
+  standIn.routes["PATCH /devices/d1"] = (patch) => ({
+    ...device,
+    notify: { ...notify, ...patch.notify },
+  })
   await start(pro())
   await standIn.connect({ user: pro(), deviceId: "d1" })
   fireEvent.press(screen.getByRole("switch", { name: "New requests" }))
@@ -140,7 +143,9 @@ test("in the background, where Android freezes timers, a request notifies at onc
   await start(pro())
   relayLink.setLooking(false)
   for (const id of ["q1", "q2"]) {
-    await act(async () => standIn.socket.replay([{ type: "request.new", request: aRequest({ id }) }]))
+    await act(async () =>
+      standIn.socket.replay([{ type: "request.new", request: aRequest({ id }) }]),
+    )
   }
   expect(tray.shown.size).toBe(2)
   relayLink.setLooking(true)

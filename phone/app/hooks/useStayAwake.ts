@@ -13,7 +13,9 @@ export function useStayAwake(wanted = true) {
   useEffect(() => {
     if (!wanted) return
     const hold = () =>
-      void activateKeepAwakeAsync(tag).catch((error: Error) => setNeedsTouch(error.name === "NotAllowedError"))
+      void activateKeepAwakeAsync(tag).catch((error: Error) =>
+        setNeedsTouch(error.name === "NotAllowedError"),
+      )
     hold()
     const returns = AppState.addEventListener("change", (state) => state === "active" && hold())
     return () => {

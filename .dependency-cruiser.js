@@ -1,8 +1,10 @@
 // Each package lists its floors in floors.json, lowest first. A name may import only lower floors.
+import { readFileSync } from "node:fs"
+
 const ROOTS = ["protocol/src", "rules/src", "disk/src", "relay/src", "host/src", "phone/app"]
 
 function floorRules(root) {
-  const floors = require(`./${root.split("/")[0]}/floors.json`)
+  const floors = JSON.parse(readFileSync(`${root.split("/")[0]}/floors.json`, "utf8"))
   const among = (names) => `^${root}/(${names.join("|")})(/|\\.)`
   const placed = floors.flatMap((floor, level) =>
     floor.map((name) => ({
@@ -21,7 +23,7 @@ function floorRules(root) {
   return [...placed, unplaced]
 }
 
-module.exports = {
+export default {
   forbidden: [
     { name: "cycle", severity: "error", from: {}, to: { circular: true } },
     ...["rules/src", "relay/src", "host/src", "phone/app"].flatMap(floorRules),
