@@ -76,7 +76,7 @@ test("a question stands in the transcript until it is answered", async ({ phone,
 
 test("a Start that a sleeping computer never got keeps its task, and Retry starts it once", async ({
   phone,
-  world,
+  owner,
   computer,
   builtIn,
 }) => {
@@ -94,10 +94,14 @@ test("a Start that a sleeping computer never got keeps its task, and Retry start
     await expect(task).toContainText("Task · Sending")
     await expect(task).toContainText("Didn't reach post", { timeout: 30_000 })
     await inspect(phone, "start-failed")
+    await owner.frame("message.ack", ({ message }) => message.state === "failed")
+    // A link this silent is about to be dropped. Cutting it now leaves no doubt which one Retry takes.
+    computer.link.cut()
+    await computer.online(false)
+    computer.link.restore()
   } finally {
     process.kill(computer.daemon.pid, "SIGCONT")
   }
-  await world.skip(30_000)
   await computer.online()
   await expect(button(phone, "Start")).toBeVisible()
   await button(task, "Retry").click()
