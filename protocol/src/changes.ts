@@ -17,10 +17,12 @@ export const fileChangeSchema = z.object({
   /** Absent for a file. A link counts as a file, and a folder is listed and not counted. */
   entry: z.enum(["folder", "link"]).optional(),
   /**
-   * `replaced` and `emptied`: a delete whose name stays. `mode` and `time`: a change that leaves the
-   * content alone.
+   * `replaced` and `emptied`: a delete whose name stays. `rewritten`: a change that throws away
+   * most of what the file held. `mode` and `time`: a change that leaves the content alone.
    */
-  how: z.enum(["replaced", "emptied", "mode", "time"]).optional(),
+  how: z.enum(["replaced", "emptied", "rewritten", "mode", "time"]).optional(),
+  /** On a deleted file: an identical file that stays, or null if Reins knows of none. */
+  copy: pathSchema.nullable().optional(),
 })
 export type FileChange = z.infer<typeof fileChangeSchema>
 
@@ -34,21 +36,47 @@ const countsSchema = z.object({
 export const changesSchema = z.object({
   /** Of files, and always whole. */
   counts: countsSchema,
-  /** The start of the whole list, which is ordered by `CHANGE_KINDS` and then by folder. */
+  /**
+   * The start of the whole list, which is ordered by `CHANGE_KINDS` and then by folder. Within
+   * their kinds, deletes without a copy and rewrites come first.
+   */
   items: z.array(fileChangeSchema).max(LIMITS.listedChanges),
   /** The length of the whole list, folders included. */
   total: countSchema,
   /** How many folders the moved files go into. */
   intoFolders: countSchema,
   deletedBytes: countSchema,
+  /** How many of the changed files are rewrites. Absent for none. */
+  rewritten: countSchema.optional(),
+  /** How many of the deleted files have a `copy`. Absent for none. */
+  copied: countSchema.optional(),
 })
 export type Changes = z.infer<typeof changesSchema>
 
-/** One call, which for a request is the request's id, or every call of one run. */
-export const changeScopeSchema = z
-  .object({ callId: idSchema.optional(), runId: idSchema.optional() })
-  .refine(({ callId, runId }) => !callId !== !runId, "Give a callId or a runId")
+/** One call, which for a request is the request's id, or every call of one task or run. */
+const changeScopeSchema = z
+  .object({
+    callId: idSchema.optional(),
+    taskId: idSchema.optional(),
+    runId: idSchema.optional(),
+    /** Stands for the changes that this previewed undo of the scope would make. */
+    planId: idSchema.optional(),
+  })
+  .refine(
+    ({ callId, taskId, runId }) => [callId, taskId, runId].filter(Boolean).length === 1,
+    "Give one of callId, taskId and runId",
+  )
 export type ChangeScope = z.infer<typeof changeScopeSchema>
+
+/** A query gives one path as text, and several by repeating the name. */
+const pathsSchema = z.preprocess(
+  (given) => (typeof given === "string" ? [given] : given),
+  z.array(pathSchema).min(1).max(LIMITS.pageItems),
+)
+
+/** With `paths`, only those files and folders. With `planId`, only if the plan is still that one. */
+export const undoScopeSchema = changeScopeSchema.and(z.object({ paths: pathsSchema.optional() }))
+export type UndoScope = z.infer<typeof undoScopeSchema>
 
 export const changePageQuerySchema = changeScopeSchema.and(pageQuerySchema)
 export const changeQuerySchema = changeScopeSchema.and(z.object({ path: pathSchema }))
@@ -62,6 +90,8 @@ export type ChangeDetail =
 
 /** What an undo will do, or has done. */
 export interface UndoReport {
+  /** The same for as long as the undo would do the same. */
+  planId: string
   /** The changes that the undo itself makes. */
   changes: Changes
   /** The first of what it leaves alone. */

@@ -2,7 +2,7 @@ import { z } from "zod"
 import {
   changePageQuerySchema,
   changeQuerySchema,
-  changeScopeSchema,
+  undoScopeSchema,
   type ChangeDetail,
   type FileChange,
   type KeptFiles,
@@ -38,8 +38,8 @@ export const COMPUTER_INPUTS = {
   "GET /agents/:id/changes": changePageQuerySchema,
   "GET /agents/:id/change": changeQuerySchema,
   /** What `POST` would do. */
-  "GET /agents/:id/undo": changeScopeSchema,
-  "POST /agents/:id/undo": changeScopeSchema,
+  "GET /agents/:id/undo": undoScopeSchema,
+  "POST /agents/:id/undo": undoScopeSchema,
   "GET /agents/:id/kept": none,
   "DELETE /agents/:id/kept": none,
 

@@ -1,4 +1,4 @@
-import { randomUUID } from "node:crypto"
+import { createHash, randomUUID } from "node:crypto"
 import { realpathSync } from "node:fs"
 import { dirname, join } from "node:path"
 import { ensurePrivateFolder } from "@reins/disk"
@@ -18,7 +18,7 @@ import { readLayers } from "./read-layers"
 import { Records, type LandingRecord } from "./records"
 import { removeTree } from "./remove-tree"
 import { landScratch, readScratch } from "./scratch"
-import type { Call, ChangeList, HeldChanges, UndoPlan } from "./types"
+import type { Author, ChangeList, HeldChanges, UndoPlan } from "./types"
 import { undoEdits } from "./undo"
 
 const EXPIRE_EVERY_MS = 10 * 60_000
@@ -137,8 +137,10 @@ export class ChangeStore {
     const { edits, left } = await this.inTurn(() =>
       undoEdits(this.records, agentId, this.records.inScope(agentId, scope)),
     )
+    const held = await this.hold({ edits }, true)
     return {
-      held: await this.hold({ edits }, true),
+      id: createHash("sha256").update(JSON.stringify(held.list)).digest("hex").slice(0, 32),
+      held,
       left: [...left].map(([path, reason]) => ({ path: shownName(path), reason })),
     }
   }
@@ -198,15 +200,15 @@ export class ChangeStore {
     const { edits } = holding
     const reinsOwn = edits.find((edit) => this.touchesOwnFiles(edit))
     if (reinsOwn) throw new Error(`${reinsOwn.path} belongs to Reins, and cannot be changed.`)
-    const land = async (call: Call) => {
-      if (held.list.length > 0) await this.lander.land(edits, call, isUndo)
+    const land = async (author: Author) => {
+      if (held.list.length > 0) await this.lander.land(edits, author, isUndo)
       // The owner's files have landed, and no failure after this may say otherwise.
       const written = held.list.filter(({ kind, entry }) => kind !== "deleted" && !entry)
       const paths = written.map(({ path }) => path)
-      await this.records.wrote(call.agentId, paths).catch(() => {})
+      await this.records.wrote(author.agentId, paths).catch(() => {})
       await landScratchToo?.().catch(() => {})
     }
-    const held = await hold({ ...holding, land: (call) => this.track(land(call)) })
+    const held = await hold({ ...holding, land: (author) => this.track(land(author)) })
     return held
   }
 

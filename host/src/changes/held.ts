@@ -1,13 +1,13 @@
 import { describe } from "./describe"
 import type { Edit } from "./edit"
 import { firstStale } from "./staleness"
-import { StaleChanges, type Call, type HeldChanges } from "./types"
+import { StaleChanges, type Author, type HeldChanges } from "./types"
 
 export interface Holding {
   edits: Edit[]
   /** A path that changed while the command ran, so that the command may have seen either version. */
   staleAt?: string
-  land(call: Call): Promise<void>
+  land(author: Author): Promise<void>
   /** Frees what they waited in, whether or not they landed. */
   release?(): Promise<void>
 }
@@ -26,12 +26,13 @@ export async function hold({ edits, staleAt, land, release }: Holding): Promise<
   return {
     ...described,
     isStale: async () => !!(staleAt ?? (await firstStale(edits))),
-    async land(call) {
+    async land(author, signal) {
       if (!isOpen) throw new Error("These changes have already landed or been thrown away.")
       isOpen = false
       try {
+        signal?.throwIfAborted()
         if (staleAt) throw new StaleChanges(staleAt)
-        await land(call)
+        await land(author)
       } finally {
         void end()
       }

@@ -1,3 +1,3 @@
 export { ChangeStore } from "./change-store"
 export { StaleChanges } from "./types"
-export type { Call, ChangeList, HeldChanges } from "./types"
+export type { Author, ChangeList, HeldChanges } from "./types"

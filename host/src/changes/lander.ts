@@ -13,7 +13,7 @@ import type { LandingRecord, Records, Usage } from "./records"
 import { removeTree } from "./remove-tree"
 import { planLanding, stage, type Landing } from "./stage"
 import { firstStale } from "./staleness"
-import { StaleChanges, type Call } from "./types"
+import { StaleChanges, type Author } from "./types"
 
 const CAUSES: Record<string, string> = {
   ENOSPC: "the disk is full",
@@ -39,14 +39,14 @@ export class Lander {
     for (const { folders } of records.withFolders()) this.noteAreas(folders)
   }
 
-  async land(edits: Edit[], call: Call, isUndo: boolean): Promise<void> {
+  async land(edits: Edit[], author: Author, isUndo: boolean): Promise<void> {
     let landing: Landing | undefined
     let isTangled = false
     try {
       landing = await planLanding(randomUUID(), edits, new KeptAreas(this.ownArea))
       const planned = landing
       this.noteAreas(planned.folders)
-      this.records.begin(planned, call, isUndo, this.clock.now())
+      this.records.begin(planned, author, isUndo, this.clock.now())
       await stage(planned).catch(async (error) => {
         await requireFresh(edits)
         throw error

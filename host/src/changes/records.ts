@@ -6,7 +6,7 @@ import { flush } from "./content"
 import type { Step } from "./edit"
 import { breathe } from "./pace"
 import type { Landing } from "./stage"
-import type { Call } from "./types"
+import type { Author } from "./types"
 
 const MIGRATIONS = [
   `CREATE TABLE landings (
@@ -62,11 +62,19 @@ export class Records {
     this.database.pragma("synchronous = NORMAL")
   }
 
-  begin({ id, folders }: Landing, call: Call, isUndo: boolean, at: number): void {
+  begin({ id, folders }: Landing, author: Author, isUndo: boolean, at: number): void {
     this.sql(
       `INSERT INTO landings (id, agent_id, run_id, call_id, at, state, is_undo, folders)
        VALUES (?, ?, ?, ?, ?, 'staging', ?, ?)`,
-    ).run(id, call.agentId, call.runId ?? null, call.callId, at, +isUndo, JSON.stringify(folders))
+    ).run(
+      id,
+      author.agentId,
+      author.runId ?? null,
+      author.callId,
+      at,
+      +isUndo,
+      JSON.stringify(folders),
+    )
   }
 
   /** From here on a crash is rolled back. A landing's place in history is fixed here too. */

@@ -15,9 +15,10 @@ export interface ChangeList {
 }
 
 /** Whose changes they are. An undo belongs to no run. */
-export interface Call {
+export interface Author {
   agentId: string
   runId?: string
+  taskId?: string
   callId: string
 }
 
@@ -25,13 +26,17 @@ export interface Call {
 export interface HeldChanges extends ChangeList {
   /** Whether a file that they touch has changed meanwhile. */
   isStale(): Promise<boolean>
-  /** All or nothing, and once. Rejects with `StaleChanges`, or with the cause in plain words. */
-  land(call: Call): Promise<void>
+  /**
+   * All or nothing, and once. Rejects with `StaleChanges`, or with the cause in plain words.
+   * `signal` ends it until the first of the owner's files is touched.
+   */
+  land(author: Author, signal?: AbortSignal): Promise<void>
   /** Never rejects, and does nothing after `land`. */
   discard(): Promise<void>
 }
 
 export interface UndoPlan {
+  id: string
   held: HeldChanges
   left: { path: string; reason: string }[]
 }

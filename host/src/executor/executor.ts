@@ -1,5 +1,5 @@
 import type { Clock } from "@reins/protocol"
-import type { Call, ChangeStore } from "../changes"
+import type { Author, ChangeStore } from "../changes"
 import type { RunContext } from "../driver/driver"
 import { CUT_OFF, type Work } from "../driver/work"
 import { requireFolder } from "../files/missing"
@@ -46,9 +46,9 @@ export class Executor {
   }
 
   /** All or nothing. Rejects with the cause. */
-  async land(work: Work, { held }: Execution, call: Call): Promise<void> {
+  async land(work: Work, { held }: Execution, author: Author, signal?: AbortSignal): Promise<void> {
     if ("check" in work) work.check()
-    await held?.land(call)
+    await held?.land(author, signal)
   }
 
   private async perform(job: Job): Promise<Execution> {

@@ -49,8 +49,9 @@ export class Undo {
     return { ...report, callId }
   }
 
-  private reportOf(agentId: string, scope: ChangeScope, { held, left }: UndoPlan): UndoReport {
+  private reportOf(agentId: string, scope: ChangeScope, { id, held, left }: UndoPlan): UndoReport {
     return {
+      planId: id,
       changes: held.summary,
       left: left.slice(0, LIMITS.listedChanges),
       leftCount: left.length,

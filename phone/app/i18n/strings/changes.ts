@@ -35,6 +35,7 @@ export const changes = {
   entry: { folder: "folder", link: "link" },
   how: {
     replaced: "replaced by another file",
+    rewritten: "most of its content is replaced",
     emptied: "emptied",
     mode: "only its permissions",
     time: "only its date",

@@ -39,6 +39,9 @@ export function setCaller(next: Caller): void {
   caller = next
 }
 
+/** A list goes into a query as `paths=a&paths=b`. */
+const REPEATED_NAMES = { indexes: null }
+
 /** Calls one of the relay's routes. It never throws. */
 export async function callRelay<Name extends RouteName>(
   route: Name,
@@ -54,7 +57,9 @@ export async function callRelay<Name extends RouteName>(
     timeout: SLOW_ROUTES[route] ?? DURATIONS.restTimeout,
     signal: call?.signal,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
-    ...(method === "GET" ? { params: call?.input } : { data: call?.input ?? {} }),
+    ...(method === "GET"
+      ? { params: call?.input, paramsSerializer: REPEATED_NAMES }
+      : { data: call?.input ?? {} }),
   })
   // An answer to a session that has ended must not reach the next one's stores.
   if (caller.token !== token) return noAnswer("unconfirmed")
