@@ -38,6 +38,8 @@ interface Overlay {
   mountPoints: string[]
   /** By the system's own clock, which is the one that stamps files. */
   startedAt: number
+  /** A real path that is known to have changed since the command was shown it. */
+  staleAt?: string
   mostBytes: number
   signal: AbortSignal
   release(): Promise<void>
@@ -106,9 +108,11 @@ export class ChangeStore {
     const inScratch = await readScratch(scratch, mountPoints)
     // A stamp in the future comes from another computer's clock, and says nothing.
     const [from, until] = [(startedAt + 1) * 1000, (Date.now() + 1) * 1000]
-    const staleAt = edits.find(
-      ({ before }) => before && !isFolder(before) && before.ctime > from && before.ctime <= until,
-    )?.path
+    const staleAt =
+      overlay.staleAt ??
+      edits.find(
+        ({ before }) => before && !isFolder(before) && before.ctime > from && before.ctime <= until,
+      )?.path
     const held = await this.hold({ edits, staleAt, release }, false, () => {
       const tree = new TreeReader()
       return landScratch(inScratch, (path) => tree.isFolder(dirname(path)))

@@ -4,6 +4,7 @@ import type { Edit } from "./edit"
 import { isFolder, TreeReader, type Entry } from "./entry"
 import { childOf, namesIn } from "./names"
 import { breathe } from "./pace"
+import { findsOtherSpelling } from "./spelling"
 
 /** A file or folder in the draft. A file's content is now at `at`, which `keptBy` may be keeping. */
 export interface Item {
@@ -14,6 +15,8 @@ export interface Item {
 
 /** The owner's folders as they would be after some changes, none of which has been made. */
 export class DraftTree {
+  /** Paths that are known under two spellings, of which only the listed one is there. */
+  readonly respelled = new Set<string>()
   private readonly real = new TreeReader()
   private readonly found = new Map<string, Entry | null>()
   private readonly drafted = new Map<string, Item | null>()
@@ -60,7 +63,7 @@ export class DraftTree {
     if (!this.found.has(path))
       this.found.set(
         path,
-        orNull(() => this.real.at(path)),
+        orNull(() => (findsOtherSpelling(path, this.respelled) ? null : this.real.at(path))),
       )
     return this.found.get(path)!
   }

@@ -10,9 +10,12 @@ export interface Layer {
   upper: string
   /** The two as the command saw them. */
   merged: string
+  /** A mirror has no such marks and no merged view: it lists the removed names, by real folder. */
+  removed?: ReadonlyMap<string, string[]>
 }
 
-export const layerInside = ({ folder, upper, merged }: Layer, name: string): Layer => ({
+export const layerInside = ({ folder, upper, merged, removed }: Layer, name: string): Layer => ({
+  removed,
   folder: childOf(folder, name),
   upper: childOf(upper, name),
   merged: childOf(merged, name),
@@ -28,6 +31,7 @@ export function unlock({ merged }: Layer, { mode }: Entry): void {
  * is an attribute which Node cannot read, so the merged view is asked: it shows all of them or none.
  */
 export async function namesSweptAway(layer: Layer, upperNames: string[]): Promise<string[]> {
+  if (layer.removed) return layer.removed.get(layer.folder) ?? []
   const written = new Set(upperNames)
   const isGone = (name: string) => !entryAt(childOf(layer.merged, name))
   const listing = opendirSync(onDisk(layer.folder), { encoding: "latin1" })

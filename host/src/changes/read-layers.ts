@@ -4,8 +4,9 @@ import { walk, type Edit } from "./edit"
 import { entryAt, isFolder, SET_ID, type Entry } from "./entry"
 import { findMoves, keepOriginal } from "./find-moves"
 import { layerInside, namesSweptAway, unlock, type Layer } from "./layer"
-import { namesIn, onDisk } from "./names"
+import { childOf, namesIn, onDisk } from "./names"
 import { breathe, inParallel } from "./pace"
+import { caseless, isSpelled } from "./spelling"
 
 /** A list of more would take too much of the daemon's memory. */
 export const MOST_EDITS = 250_000
@@ -58,10 +59,9 @@ class LayerReader {
 
   constructor(private bytesLeft: number) {}
 
-  async read(layer: Layer, before: Entry | null): Promise<void> {
+  async read(layer: Layer, before: Entry | null, after = entryAt(layer.upper)): Promise<void> {
     await breathe()
     const path = layer.folder
-    const after = entryAt(layer.upper)
     if (after?.type === "folder") return this.readFolder(layer, before, after)
     if (after?.type === "special") {
       if (before?.type === "special") return
@@ -90,9 +90,20 @@ class LayerReader {
     this.add({ path: layer.folder, before, after })
     const written = await namesIn(layer.upper)
     const swept = isFolder(before) ? await namesSweptAway(layer, written) : []
-    for (const name of [...written, ...swept]) {
+    // On a disk that ignores case, each of a name's two spellings would find the other's file.
+    const sweptNames = new Set(swept.map(caseless))
+    const isRespelled = (name: string) =>
+      sweptNames.has(caseless(name)) && !isSpelled(childOf(layer.folder, name))
+    for (const name of written) {
       const inside = layerInside(layer, name)
-      await this.read(inside, isFolder(before) ? entryAt(inside.folder) : null)
+      await this.read(
+        inside,
+        isFolder(before) && !isRespelled(name) ? entryAt(inside.folder) : null,
+      )
+    }
+    for (const name of swept) {
+      const inside = layerInside(layer, name)
+      await this.read(inside, entryAt(inside.folder), null)
     }
   }
 

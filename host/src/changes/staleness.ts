@@ -3,14 +3,17 @@ import { byPath, staysInPlace, type Edit } from "./edit"
 import { alike, entryAt, isFolder, TreeReader } from "./entry"
 import { childOf, namesIn } from "./names"
 import { breathe } from "./pace"
+import { findsOtherSpelling, respelledIn } from "./spelling"
 
 /** The first path that is no longer as the edits found it. */
 export async function firstStale(edits: Edit[]): Promise<string | undefined> {
   const all = byPath(edits)
   const tree = new TreeReader()
+  let respelled: Set<string> | undefined
   const isAsFound = async (edit: Edit) => {
     const { path, before, source, keptBy } = edit
-    const now = tree.at(path)
+    let now = tree.at(path)
+    if (now && !before && findsOtherSpelling(path, (respelled ??= respelledIn(edits)))) now = null
     if (!alike(now, before)) return false
     if (!all.has(dirname(path)) && !tree.isFolder(dirname(path))) return false
     if (keptBy && !entryAt(source!)) return false

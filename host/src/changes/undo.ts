@@ -6,6 +6,7 @@ import { alike, isFolder, type Entry } from "./entry"
 import { KeptFinder } from "./kept-finder"
 import { breathe } from "./pace"
 import type { Records } from "./records"
+import { respelledIn } from "./spelling"
 
 const REASONS = {
   changed: "It has changed since",
@@ -24,6 +25,7 @@ export async function undoEdits(records: Records, agentId: string, landingIds: s
   const left = new Map<string, string>()
   for (const id of landingIds.toReversed()) {
     const steps = await records.stepsOf(id)
+    for (const path of respelledIn(steps)) draft.respelled.add(path)
     await new Reversal(draft, steps, left).draw((step) => kept.take(id, step))
   }
   return { edits: await draft.edits(), left }
