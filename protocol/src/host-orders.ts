@@ -18,16 +18,23 @@ const rulesUpdateSchema = z.object({
 })
 export type RulesUpdate = z.infer<typeof rulesUpdateSchema>
 
+/** All of the owner's words to an agent travel as this, and get the same receipts. */
 const instructionSchema = z.object({
   id: idSchema,
   agentId: idSchema,
   text: z.string(),
   interrupt: z.boolean(),
+  sentAt: timeSchema,
   /** Past this the owner has been told it failed, so the host drops it. */
   deliverBy: timeSchema,
   device: deviceRefSchema.optional(),
   attachments: attachmentsSchema.optional(),
+  /** The question that it answers. */
   questionId: idSchema.optional(),
+  /** The request whose denial it is the note of. That `decision` follows it. */
+  requestId: idSchema.optional(),
+  /** It begins a run, whose `startedAt` is `sentAt`. A repeat starts nothing. */
+  starts: z.boolean().optional(),
 })
 export type Instruction = z.infer<typeof instructionSchema>
 
@@ -47,17 +54,6 @@ export const hostOrderSchema = z.discriminatedUnion("type", [
     stopId: idSchema,
     runId: idSchema.nullable(),
     at: timeSchema,
-  }),
-  /**
-   * The run's `startedAt` is `at`, and the host drops it after 15 s. `messageId` gets an
-   * instruction's receipts, and a repeat of it starts nothing.
-   */
-  aboutAgent.extend({
-    type: z.literal("start"),
-    task: z.string(),
-    at: timeSchema,
-    messageId: idSchema.optional(),
-    device: deviceRefSchema.optional(),
   }),
   /** The owner deleted the agent: stop it, and erase its definition, rules, memory and kept files. */
   aboutAgent.extend({ type: z.literal("forget") }),

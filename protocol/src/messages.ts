@@ -35,6 +35,8 @@ export interface OutboundMessage {
   attachments?: Attachment[]
   /** The question that it answers. */
   questionId?: string
+  /** The request whose denial it is the note of. It waits for the host as long as that would have. */
+  requestId?: string
   /** It is the task of a Start. */
   starts?: boolean
 }

@@ -5,12 +5,17 @@ import type { Deadline } from "./core/deadline"
 import type { Relay } from "./core/relay"
 import { releaseDeadLinks } from "./live/presence"
 import { logFailure } from "./log"
-import { messageDeadline } from "./messages/receipts"
+import { instructionDeadline } from "./instructions/receipts"
 import { requestDeadline } from "./requests/closing"
 import { missAgain } from "./requests/missed"
 import { ruleDeadline } from "./rules/expiry"
 
-const DEADLINES = [requestDeadline, messageDeadline(missAgain), ruleDeadline, ...ACCOUNT_DEADLINES]
+const DEADLINES = [
+  requestDeadline,
+  instructionDeadline(missAgain),
+  ruleDeadline,
+  ...ACCOUNT_DEADLINES,
+]
 
 /** This also catches what another relay left behind, and what fell due while the computer slept. */
 const ROUND_MS = 2000

@@ -32,7 +32,7 @@ export function linkHandlers(parts: () => DaemonParts, log: (line: string) => vo
         sandbox: services.sandboxes.report,
         rulesVersions: services.rules.versions(),
         pendingIds: supervisor.all().flatMap((run) => run.gate.requests.ids),
-        unreadIds: supervisor.all().flatMap((run) => run.inbox.messageIds),
+        unreadIds: supervisor.all().flatMap((run) => run.inbox.ownersIds),
         questionIds: openQuestions(services.journal).map(({ id }) => id),
       }
     },
@@ -43,7 +43,7 @@ export function linkHandlers(parts: () => DaemonParts, log: (line: string) => vo
       const older = (welcome.protocol ?? 1) < PROTOCOL_VERSION
       if (older && !warnedOfOlder) log(OLDER_RELAY)
       warnedOfOlder = older
-      dropWhatMayHaveBeenRead(parts(), welcome, older)
+      dropWhatMayHaveBeenRead(parts(), welcome)
       // After either side is restored from a backup, the relay's picture of them is stale.
       journal.later(() => {
         for (const { id } of roster.list()) roster.update(id)
@@ -66,13 +66,13 @@ export function linkHandlers(parts: () => DaemonParts, log: (line: string) => vo
 
 /**
  * An agent whose transcript went on without this store was restored from a backup. The relay says
- * which of its messages are settled, but knows nothing of notes, and an older one says nothing.
+ * which of its instructions are settled, but knows nothing of notices.
  */
-function dropWhatMayHaveBeenRead(parts: DaemonParts, { lastSeqs }: Welcome, older: boolean): void {
+function dropWhatMayHaveBeenRead(parts: DaemonParts, { lastSeqs }: Welcome): void {
   const { journal, outbox } = parts.services
   journal.flush()
   for (const { agentId, inbox } of parts.supervisor.all()) {
     if (!inbox.hasUnread || outbox.stepsMissed(agentId, lastSeqs[agentId] ?? 0) === 0) continue
-    inbox.dropSettled(({ kind }) => older || kind !== undefined)
+    inbox.dropSettled(({ kind }) => kind === "notice")
   }
 }

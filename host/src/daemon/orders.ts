@@ -1,4 +1,4 @@
-import { DURATIONS, isoTime, Refusal, stopApplies, type HostOrder } from "@reins/protocol"
+import { Refusal, stopApplies, type HostOrder, type Instruction } from "@reins/protocol"
 import { stoppedBy } from "../runs/ending"
 import { declineInstruction, isNewInstruction } from "../runs/receive-instruction"
 import type { Services } from "../runs/services"
@@ -42,9 +42,9 @@ export class Orders {
       case "rules":
         return services.rules.apply(order)
       case "decision":
-        return supervisor.all().forEach((run) => run.answer(order.requestId, order))
+        return supervisor.all().forEach((run) => run.gate.requests.answer(order.requestId, order))
       case "instruction":
-        return this.instruct(order)
+        return this.receive(order.instruction)
       case "instruction.interrupt":
         return supervisor.runOf(order.agentId)?.interrupt(order.id)
       case "instruction.takeBack":
@@ -53,10 +53,6 @@ export class Orders {
         return supervisor.all().forEach((run) => run.inbox.dropSettled(({ id }) => id === order.id))
       case "stop":
         return void this.stop(order)
-      case "start":
-        return void this.start(order).catch(({ message }: Error) =>
-          this.log(`A start from the phone was refused: ${message}`),
-        )
       case "forget":
         return void this.forget(order)
       case "call":
@@ -64,7 +60,14 @@ export class Orders {
     }
   }
 
-  private instruct({ instruction }: Pick<Order<"instruction">, "instruction">): void {
+  private receive(instruction: Instruction): void {
+    if (!instruction.starts) return this.instruct(instruction)
+    this.start(instruction).catch(({ message }: Error) =>
+      this.log(`A start from the phone was refused: ${message}`),
+    )
+  }
+
+  private instruct(instruction: Instruction): void {
     const run = this.supervisor.runOf(instruction.agentId)
     if (run && (run.live || run.ending?.suspend)) run.deliver(instruction)
     else declineInstruction(this.services, instruction)
@@ -82,23 +85,17 @@ export class Orders {
     journal.later(() => journal.record(agentId, { type: "stop.done", agentId, stopId }))
   }
 
-  private async start({ agentId, task, at, messageId, device }: Order<"start">): Promise<void> {
-    const deliverBy = isoTime(Date.parse(at) + DURATIONS.messageAck)
-    const tappedBeforeStop = Date.parse(at) <= (this.stoppedAt.get(agentId) ?? 0)
-    if (!messageId) {
-      // An older relay, which takes no receipts for a start.
-      if (tappedBeforeStop || this.services.clock.now() > Date.parse(deliverBy)) return
-      return void (await this.supervisor.start(agentId, task, { startedAt: at }))
-    }
-    const instruction = { id: messageId, agentId, text: task, interrupt: false, deliverBy, device }
+  private async start(instruction: Instruction): Promise<void> {
+    const { agentId, sentAt } = instruction
+    const tappedBeforeStop = Date.parse(sentAt) <= (this.stoppedAt.get(agentId) ?? 0)
     if (!isNewInstruction(this.services, instruction)) return
     if (tappedBeforeStop) return declineInstruction(this.services, instruction)
     try {
-      await this.supervisor.startFromPhone(instruction, at)
+      await this.supervisor.startFromPhone(instruction, sentAt)
     } catch (error) {
       // Something else started it a moment before, and the task is still the owner's word to it.
       if (!(error instanceof Refusal) || error.code !== "already_running") throw error
-      this.instruct({ instruction })
+      this.instruct(instruction)
     }
   }
 

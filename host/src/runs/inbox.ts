@@ -42,9 +42,8 @@ export class Inbox extends EventEmitter<{ unread: []; read: [] }> {
     return this.entries.some(fromOwner)
   }
 
-  /** Those that the relay holds as messages. */
-  get messageIds(): string[] {
-    return this.entries.filter(({ kind }) => !kind).map(({ id }) => id)
+  get ownersIds(): string[] {
+    return this.entries.filter(fromOwner).map(({ id }) => id)
   }
 
   /** Unread, and not already on its way into the model. */
@@ -114,10 +113,9 @@ export class Inbox extends EventEmitter<{ unread: []; read: [] }> {
       const json = JSON.stringify(memory)
       journal.later(() => roster.saveMemory(this.agentId, json))
     }
-    for (const { id, text, kind, device, files, questionId } of entries.filter(fromOwner)) {
-      // A note has the id of the request that it denied.
-      const source = kind ? { callId: id } : { messageId: id }
-      this.transcript.add({ kind: "user_message", text, ...source, device, files, questionId })
+    for (const { id, text, device, files, questionId, requestId } of entries.filter(fromOwner)) {
+      const about = { messageId: id, callId: requestId, questionId }
+      this.transcript.add({ kind: "user_message", text, device, files, ...about })
     }
     this.close(entries, null)
     if (entries.some(fromOwner)) this.emit("read")

@@ -27,9 +27,10 @@ export function acceptInstruction(
   files?: string[],
 ): StoredInstruction {
   const { journal, clock } = services
-  const { id, agentId, text, device, questionId } = instruction
+  const { id, agentId, text, device, questionId, requestId } = instruction
   const asked = openQuestions(journal, agentId).find((question) => question.id === questionId)
-  const stored = { id, text, device, files, questionId, question: asked?.question }
+  const kind = requestId === undefined ? undefined : ("note" as const)
+  const stored = { id, text, kind, device, files, requestId, questionId, question: asked?.question }
   journal.commit(() => {
     saveInstruction(journal, agentId, stored, isoTime(clock.now()))
     recordReceipt(journal, agentId, id)

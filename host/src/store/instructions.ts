@@ -5,6 +5,8 @@ import type { Journal } from "./journal"
 export interface StoredInstruction extends UnreadInstruction {
   device?: DeviceRef
   questionId?: string
+  /** On a note: the request that it denied. */
+  requestId?: string
 }
 
 interface Receipt {
@@ -38,12 +40,12 @@ export function saveInstruction(
     .run(id, text, kind ?? null, JSON.stringify(details), ackAt, agentId)
 }
 
-/** Inside a write: reports it as it is stored. The relay has no message for a note or a notice. */
+/** Inside a write: reports it as it is stored. The relay knows nothing of a notice. */
 export function recordReceipt(journal: Journal, agentId: string, id: string): void {
   const receipt = journal
     .sql<Receipt>(
       `select id as messageId, ack_at as ackAt, read_at as readAt, unread_cause as unreadCause
-       from instructions where agent_id = ? and id = ? and kind is null`,
+       from instructions where agent_id = ? and id = ? and kind is not 'notice'`,
     )
     .get(agentId, id)
   if (receipt) journal.record(agentId, { type: "message.receipt", ...receipt })

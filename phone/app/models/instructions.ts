@@ -161,8 +161,11 @@ export async function loadInstructions(id: string): Promise<void> {
   useInstructions.setState(({ byId }) => ({ byId: keepWhere(byId, current) }))
 }
 
+/** Not a note, which waits for its computer as its denial does. */
 const onTheirWay = () =>
-  Object.values(useInstructions.getState().byId).filter(({ state }) => state === "sending")
+  Object.values(useInstructions.getState().byId).filter(
+    ({ state, requestId }) => state === "sending" && !requestId,
+  )
 
 let deadline: ReturnType<typeof setTimeout> | undefined
 

@@ -122,11 +122,12 @@ describe.each(STORES)("agents on %s", (store) => {
     await expect(start("photos")).rejects.toMatchObject({ code: "already_running" })
     await host.report("photos", { state: "stopped" })
     await start("photos")
-    expect(await host.link.next("start")).toMatchObject({ agentId: "photos", task: "Sort them" })
+    const order = { instruction: { agentId: "photos", text: "Sort them", starts: true } }
+    expect(await host.link.next("instruction")).toMatchObject(order)
     await host.link.close()
     await phone.next("host.updated")
     await expect(start("photos")).rejects.toMatchObject({ code: "host_offline" })
-    expect((await host.hello()).orders).toMatchObject([{ type: "start", task: "Sort them" }])
+    expect((await host.hello()).orders).toMatchObject([order])
   })
 
   it("keeps a new name over reports, and brings an archived agent back when it runs", async () => {

@@ -47,7 +47,7 @@ export async function deleteAgent(tx: Transaction, agent: AgentRow): Promise<voi
   // Before the Stop, so that the computer says that it was deleted.
   tx.toHost(agent.hostId, { type: "forget", agentId: agent.id })
   await stopAgent(tx, agent)
-  for (const table of ["rules", "messages"] as const) {
+  for (const table of ["rules", "instructions"] as const) {
     await tx.sql.once((db) => db.deleteFrom(table).where("agentKey", "=", agent.key))
   }
   await queueErasure(tx, agent)

@@ -1,7 +1,6 @@
 import { isoTime, Refusal, stopApplies, type AgentReport } from "@reins/protocol"
-import { isOutdated, reportOf, type AgentRow } from "../core/agents"
+import { reportOf, type AgentRow } from "../core/agents"
 import type { Transaction } from "../core/transaction"
-import { confirmStart } from "../messages/sending"
 import { columns, query, type Params } from "../storage/query"
 import { settleName } from "./names"
 
@@ -41,8 +40,6 @@ export async function recordReport(tx: Transaction, hostId: string, report: Agen
     agent.stoppedRunId = report.runId
   }
   agent.report = JSON.stringify(report)
-  if (report.runId !== before.runId && isOutdated(agent))
-    await confirmStart(tx, agent, report.startedAt)
   if (report.attention?.at !== before.attention?.at) await noteAttention(tx, agent, report)
 }
 

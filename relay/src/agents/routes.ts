@@ -1,7 +1,7 @@
 import { agentPatchSchema, agentStartSchema } from "@reins/protocol"
 import { agentOf, listAgents, reportOf } from "../core/agents"
 import { DONE, wholeList, type Handlers } from "../core/handlers"
-import { sendMessage } from "../messages/sending"
+import { sendInstruction } from "../instructions/sending"
 import { flag } from "../storage/columns"
 import { deleteAgent, eraseHistories } from "./erasure"
 import { renameAgent } from "./names"
@@ -24,7 +24,7 @@ export const agentRoutes = {
   "POST /agents/:id/start": async ({ withAgent, input }) => {
     const { task, id } = input(agentStartSchema)
     const message = await withAgent((tx, agent) =>
-      sendMessage(tx, agent, { id, text: task, starts: true }),
+      sendInstruction(tx, agent, { id, text: task, starts: true }),
     )
     return { ...DONE, message }
   },

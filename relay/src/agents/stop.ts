@@ -3,7 +3,7 @@ import { isoTime, stopApplies, type HostOrder, type StopAim } from "@reins/proto
 import { readAgent, reportOf, type AgentRow } from "../core/agents"
 import type { Relay } from "../core/relay"
 import type { Transaction } from "../core/transaction"
-import { cancelStarts } from "../messages/sending"
+import { cancelUnsent } from "../instructions/sending"
 import { closeQuestions } from "../questions/records"
 import { closePending } from "../requests/closing"
 
@@ -36,7 +36,7 @@ export async function stopAgent(
   tx.toHost(agent.hostId, stopOrder(agent)!)
   await closePending(tx, agent, "stopped")
   await closeQuestions(tx, agent)
-  await cancelStarts(tx, agent)
+  await cancelUnsent(tx, agent)
 }
 
 /** A Stop that cannot be stored, as on a full disk, still goes to a connected host. */

@@ -18,7 +18,7 @@ import type { Relay } from "../core/relay"
 import { noteUse } from "../devices/last-use"
 import { hostRoutes, leaveAccount } from "../hosts/routes"
 import { authenticate, bearerOf, isValid } from "../identity/tokens"
-import { getMessages } from "../messages/history"
+import { getInstructions } from "../instructions/history"
 import { questionRoutes } from "../questions/routes"
 import { notFound, parse, signedOut } from "../refusals"
 import { getRequests, requestRoutes } from "../requests/routes"
@@ -50,7 +50,7 @@ export const ROUTES_BY_ROLE: {
     ...computerRoutes,
     ...ruleRoutes,
     "GET /agents/:id/steps": getSteps,
-    "GET /agents/:id/messages": getMessages,
+    "GET /agents/:id/messages": getInstructions,
     "DELETE /me/restored": ({ write }) => write(acceptRestore),
   },
   display: ACCOUNT_ROUTES.display,

@@ -12,8 +12,8 @@ import { noteUse } from "../devices/last-use"
 import { listDisplays } from "../displays/records"
 import { listHosts } from "../hosts/records"
 import { readUser } from "../identity/users"
-import { sendMessage } from "../messages/sending"
-import { interruptFor, takeBack } from "../messages/unread"
+import { sendInstruction } from "../instructions/sending"
+import { interruptFor, takeBack } from "../instructions/unread"
 import { listQuestions } from "../questions/records"
 import { parse, signedOut } from "../refusals"
 import { decide } from "../requests/decisions"
@@ -114,7 +114,7 @@ export class PhoneSession extends Session {
         return this.write((tx) => decide(tx, frame.requestId, frame))
       case "message":
         return this.write(async (tx) =>
-          sendMessage(tx, await tx.agents.require(frame.agentId), frame),
+          sendInstruction(tx, await tx.agents.require(frame.agentId), frame),
         )
       case "message.interrupt":
         return this.write((tx) => interruptFor(tx, frame.id))

@@ -4,7 +4,7 @@ import { stopOrder } from "../agents/stop"
 import { isOutdated, type AgentRow } from "../core/agents"
 import type { Transaction } from "../core/transaction"
 import type { Hello, HostRow } from "../hosts/records"
-import { missedMessages, missedTakeBacks, settledMessages } from "../messages/orders"
+import { missedInstructions, missedTakeBacks, settledInstructions } from "../instructions/orders"
 import { closeQuestions } from "../questions/records"
 import { missedDecisions } from "../requests/closing"
 import { noteRestore, showsRestore } from "../restore/records"
@@ -49,17 +49,16 @@ export async function welcome(tx: Transaction, before: HostRow, hello: Hello): P
     await closeQuestions(tx, agent, hello.questionIds)
   }
   const decisions = await missedDecisions(tx, agents, new Set(hello.pendingIds))
-  const words = [...(await missedMessages(tx, agents)), ...decisions.withNotes]
   const forgotten = known.filter(({ id, deleted }) => deleted && held.has(id))
   const orders: HostOrder[] = [
     ...forgotten.map(({ id }) => ({ type: "forget", agentId: id }) as const),
     ...agents.flatMap((agent) => stopOrder(agent) ?? []),
-    ...(await settledMessages(tx, agents, hello.unreadIds ?? [])),
-    ...words.sort((a, b) => a.position - b.position).map(({ order }) => order),
+    ...(await settledInstructions(tx, agents, hello.unreadIds ?? [])),
+    ...(await missedInstructions(tx, agents)),
     ...(await missedTakeBacks(tx, agents)),
     ...(await rulesFor(tx, before, agents, held)),
     ...clearUnknownRules(known, held),
-    ...decisions.plain,
+    ...decisions,
   ]
   const lastSeqs = Object.fromEntries(agents.map(({ id, lastSeq }) => [id, lastSeq]))
   return { type: "welcome", now: isoTime(tx.now), protocol: PROTOCOL_VERSION, lastSeqs, orders }

@@ -2,14 +2,14 @@ import { answerSchema, Refusal, type OutboundMessage } from "@reins/protocol"
 import type { z } from "zod"
 import { wholeList, type Handlers } from "../core/handlers"
 import type { Transaction } from "../core/transaction"
-import { findMessage, messageOf } from "../messages/records"
-import { sendMessage } from "../messages/sending"
+import { findInstruction, instructionOf } from "../instructions/records"
+import { sendInstruction } from "../instructions/sending"
 import { notFound } from "../refusals"
 import { findQuestion, listQuestions, saveQuestion } from "./records"
 
-async function messageWith(tx: Transaction, id: string | null | undefined) {
-  const row = id ? await findMessage(tx, id) : undefined
-  return row && messageOf(row)
+async function instructionWith(tx: Transaction, id: string | null | undefined) {
+  const row = id ? await findInstruction(tx, id) : undefined
+  return row && instructionOf(row)
 }
 
 /** The first answer wins, unless it fails to arrive. */
@@ -18,7 +18,10 @@ async function answer(
   questionId: string,
   given: z.output<typeof answerSchema>,
 ): Promise<OutboundMessage> {
-  const [question, repeated] = [await findQuestion(tx, questionId), await messageWith(tx, given.id)]
+  const [question, repeated] = [
+    await findQuestion(tx, questionId),
+    await instructionWith(tx, given.id),
+  ]
   if (repeated && repeated.questionId !== questionId) {
     throw new Refusal("bad_input", "id: Another message has that id")
   }
@@ -27,13 +30,13 @@ async function answer(
     throw notFound("question: it has been answered, or its agent was stopped")
   }
   const agent = await tx.agents.owning(question, "question")
-  const rival = await messageWith(tx, question.answerId)
+  const rival = await instructionWith(tx, question.answerId)
   if (rival && rival.id !== given.id && rival.state !== "failed" && !rival.unreadCause) {
     throw new Refusal("already_decided", "Already answered")
   }
-  const message = await sendMessage(tx, agent, { ...given, questionId })
-  await saveQuestion(tx, { ...question, answerId: message.id })
-  return message
+  const instruction = await sendInstruction(tx, agent, { ...given, questionId })
+  await saveQuestion(tx, { ...question, answerId: instruction.id })
+  return instruction
 }
 
 export const questionRoutes = {

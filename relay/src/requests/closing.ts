@@ -10,7 +10,6 @@ import {
 import { isStopped, type AgentRow } from "../core/agents"
 import type { Deadline } from "../core/deadline"
 import type { Transaction } from "../core/transaction"
-import type { PlacedOrder } from "../messages/orders"
 import { countHits, rulesStillAnswer, uncountHits } from "../rules/hits"
 import { nameRules } from "../rules/wording"
 import { flag } from "../storage/columns"
@@ -130,7 +129,7 @@ export async function coverByRules(
 /** Answers what a returning host still waits on, and closes what it does not. */
 export async function missedDecisions(tx: Transaction, agents: AgentRow[], awaited: Set<string>) {
   for (const agent of agents) await closePending(tx, agent, "run_ended", awaited)
-  const [plain, withNotes]: [HostOrder[], PlacedOrder[]] = [[], []]
+  const orders: HostOrder[] = []
   for (const requestId of awaited) {
     const request = await findRequestState(tx.sql, tx.userId, requestId)
     const agent = agents.find(({ key }) => key === request?.agentKey)
@@ -143,12 +142,9 @@ export async function missedDecisions(tx: Transaction, agents: AgentRow[], await
       await closeForHost(tx, agent.hostId, requestId, cause)
       outcome = closedBy(cause)
     }
-    if (outcome.status === "pending") continue
-    const order = { type: "decision", requestId, ...outcome } as const
-    if (request.notePosition === null) plain.push(order)
-    else withNotes.push({ position: request.notePosition, order })
+    if (outcome.status !== "pending") orders.push({ type: "decision", requestId, ...outcome })
   }
-  return { plain, withNotes }
+  return orders
 }
 
 export const requestDeadline: Deadline = {

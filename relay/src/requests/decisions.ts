@@ -6,8 +6,10 @@ import {
 } from "@reins/protocol"
 import type { z } from "zod"
 import type { Transaction } from "../core/transaction"
+import { sendInstruction } from "../instructions/sending"
 import { ruleEngine } from "../rules/engine"
 import { saveDrafts } from "../rules/saving"
+import { sha256 } from "../sha256"
 import { columns, query, type Params } from "../storage/query"
 import { announceOutcome, NO_ANSWER } from "./closing"
 import { findRequestState, requestOf, storedOutcome, type RequestRow } from "./records"
@@ -25,12 +27,6 @@ const claim = query((db, param: Params<Claim>) =>
     .where("status", "=", "pending")
     .where("expiresAt", ">", param("now"))
     .returningAll(),
-)
-const placeNote = query((db, param: Params<Pick<RequestRow, "key" | "notePosition">>) =>
-  db
-    .updateTable("requests")
-    .set({ notePosition: param("notePosition") })
-    .where("key", "=", param("key")),
 )
 
 /** A refusal undoes all of it, so a rule is saved only with the answer that won. */
@@ -51,7 +47,11 @@ export async function decide(
   if (allow && (revision ?? row.revision) !== row.revision) {
     throw new Refusal("changed", "This request now shows more than you saw. Look at it again.")
   }
-  if (note) await sql.run(placeNote, { key: row.key, notePosition: ++agent.sendCount })
+  if (note) {
+    // Ahead of the denial, and as patient as it, so that the agent never gets that without the note.
+    const words = { id: `note:${sha256(id)}`, text: note, requestId: id }
+    await sendInstruction(tx, agent, { ...words, waitsUntil: row.expiresAt })
+  }
 
   if (ruleDraft) {
     const [request, { withScriptPins }] = [requestOf(row), await ruleEngine()]

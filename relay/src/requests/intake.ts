@@ -38,7 +38,7 @@ const FIELDS = [
   "revision",
 ] as const
 
-const insert = query((db, param: Params<Omit<RequestRow, "key" | "notePosition">>) =>
+const insert = query((db, param: Params<Omit<RequestRow, "key">>) =>
   db
     .insertInto("requests")
     .values(columns(param, FIELDS))

@@ -53,7 +53,9 @@ describe.each(STORES)("missed requests on %s", (store) => {
 
     await host.report("photos", { state: "stopped" })
     const message = await retry()
-    expect(await host.link.next("start")).toMatchObject({ messageId: message.id })
+    expect(await host.link.next("instruction")).toMatchObject({
+      instruction: { id: message.id, starts: true },
+    })
     site.clock.skip(DURATIONS.messageAck)
     await phone.next("message.ack", (frame) => frame.message.state === "failed")
     expect(await missed()).toMatchObject([{ id }])

@@ -2,8 +2,8 @@ import { Refusal, shortenText, type ApprovalRequest, type Page } from "@reins/pr
 import { sql } from "kysely"
 import { reportOf, requireOnline } from "../core/agents"
 import type { Transaction } from "../core/transaction"
-import { findMessage, type MessageRow } from "../messages/records"
-import { sendMessage } from "../messages/sending"
+import { findInstruction, type InstructionRow } from "../instructions/records"
+import { sendInstruction } from "../instructions/sending"
 import { sha256 } from "../sha256"
 import type { Flag } from "../storage/columns"
 import { bytesOf, inSpan, readPage, spanOf, type PageQuery, type Span } from "../storage/paging"
@@ -82,17 +82,17 @@ const retryText = ({ target }: ApprovalRequest) =>
 export async function retryRequest(tx: Transaction, id: string) {
   const { row, agent } = await requireRequest(tx, id)
   const messageId = `retry:${sha256(id)}`
-  if (!row.missed && !(await findMessage(tx, messageId))) {
+  if (!row.missed && !(await findInstruction(tx, messageId))) {
     throw new Refusal("already_decided", "That request is not among the missed ones")
   }
   requireOnline(agent)
   const text = retryText(await setMissed(tx, row, 0))
   const starts = reportOf(agent).state === "stopped"
-  return sendMessage(tx, agent, { id: messageId, text, starts, retries: id })
+  return sendInstruction(tx, agent, { id: messageId, text, starts, retries: id })
 }
 
 /** A Try again that did not reach the computer leaves the request waiting. */
-export async function missAgain(tx: Transaction, { retries }: MessageRow): Promise<void> {
+export async function missAgain(tx: Transaction, { retries }: InstructionRow): Promise<void> {
   const row = retries && (await findRequest(tx.sql, tx.userId, retries))
   if (row) await setMissed(tx, row, 1)
 }

@@ -74,7 +74,6 @@ const state = query((db, param: Params<{ userId: string; id: string }>) =>
     "expiresAt",
     "outcome",
     "revision",
-    "notePosition",
   ]),
 )
 const pending = query((db, param: Params<{ userId: string }>) =>

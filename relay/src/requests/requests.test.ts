@@ -227,6 +227,7 @@ describe.each(STORES)("requests on %s", (store) => {
       (await owner.call("GET /agents/:id/steps", "photos", { search: "a\u0000b" })).items,
     ).toMatchObject([{ text: odd }])
     expect((await owner.call("GET /agents/:id/messages", "photos")).items).toMatchObject([
+      { text: odd, requestId: expect.any(String) },
       { text: odd },
     ])
   })

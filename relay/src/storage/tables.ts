@@ -68,8 +68,6 @@ export interface Tables extends AccountTables {
     preview: string
     missed: Flag
     revision: number
-    /** The place of a denial's note among the agent's messages. */
-    notePosition: number | null
   }
   rules: {
     key: Generated<number>
@@ -91,11 +89,11 @@ export interface Tables extends AccountTables {
     formerBody: Generated<string | null>
   }
   ruleHits: { agentKey: number; ruleId: string; requestKey: number }
-  messages: {
+  instructions: {
     userId: string
     id: string
     agentKey: number
-    /** The place of its latest attempt among the agent's messages. */
+    /** The place of its latest attempt among the agent's instructions. */
     position: number
     /** Set while it is on its way. */
     deliverBy: number | null
@@ -111,7 +109,7 @@ export interface Tables extends AccountTables {
     id: string
     agentKey: number
     createdAt: number
-    /** The message that last set out to answer it. */
+    /** The instruction that last set out to answer it. */
     answerId: string | null
     body: string
   }

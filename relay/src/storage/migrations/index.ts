@@ -2,9 +2,10 @@ import { builders, type Dialect } from "../query"
 import { firstFormat } from "./001-first-format"
 import { secondProtocol } from "./002-second-protocol"
 import { devices } from "./003-devices"
+import { instructions } from "./004-instructions"
 
 /** Migration N makes format N. Add to the end; never change one that has been released. */
-const MIGRATIONS = [firstFormat, secondProtocol, devices]
+const MIGRATIONS = [firstFormat, secondProtocol, devices, instructions]
 
 /** Each gives one migration as SQL text, so its statements can have no bound values. */
 export const migrationsFor = (dialect: Dialect) =>

@@ -1,19 +1,19 @@
 import { setImmediate as nextTurn } from "node:timers/promises"
 import { messageQuerySchema, type OutboundMessage, type Page } from "@reins/protocol"
-import { nameOf, type AgentRow } from "../core/agents"
+import type { AgentRow } from "../core/agents"
 import type { Call } from "../core/handlers"
 import { folded } from "../search-text"
 import { beyond, bytesOf, inSpan, readPage, spanOf, type Span } from "../storage/paging"
 import type { Builder, Sql } from "../storage/query"
-import { messageOf } from "./records"
+import { instructionOf } from "./records"
 
-/** A search reads this many messages, then lets other work have a turn. */
+/** A search reads this many instructions, then lets other work have a turn. */
 const SEARCH_WINDOW = 500
 
-function readMessages(sql: Sql, agent: AgentRow, wanted: Span) {
+function readInstructions(sql: Sql, agent: AgentRow, wanted: Span) {
   const sent = (db: Builder, span: Span) =>
     db
-      .selectFrom("messages")
+      .selectFrom("instructions")
       .where("agentKey", "=", agent.key)
       .where(inSpan("position", span))
       .orderBy("position", span.order)
@@ -26,24 +26,17 @@ function readMessages(sql: Sql, agent: AgentRow, wanted: Span) {
   )
 }
 
-/** What the transcript says under a message that the agent never read. */
-function receiptOf({ state, unreadCause }: OutboundMessage, agentName: string): string {
-  if (unreadCause === "run_ended") return "Not read · the run ended first"
-  if (unreadCause === "taken_back") return "Taken back"
-  return state === "failed" ? `Didn't reach ${agentName}` : ""
-}
-
 async function search(sql: Sql, agent: AgentRow, start: Span, text: string) {
-  const [needle, agentName] = [folded(text), nameOf(agent)]
+  const needle = folded(text)
   const items: OutboundMessage[] = []
   let last = 0
   for (let span = { ...start, limit: SEARCH_WINDOW }; ; await nextTurn()) {
-    const { rows, next } = await readMessages(sql, agent, span)
+    const { rows, next } = await readInstructions(sql, agent, span)
     for (const row of rows) {
-      const message = messageOf(row)
-      if (!folded(`${message.text}\n${receiptOf(message, agentName)}`).includes(needle)) continue
+      const instruction = instructionOf(row)
+      if (!folded(instruction.text).includes(needle)) continue
       if (items.length === start.limit) return { items, next: String(last) }
-      items.push(message)
+      items.push(instruction)
       last = row.position
     }
     if (!next) return { items, next }
@@ -51,11 +44,15 @@ async function search(sql: Sql, agent: AgentRow, start: Span, text: string) {
   }
 }
 
-export async function getMessages({ sql, readAgent, input }: Call): Promise<Page<OutboundMessage>> {
+export async function getInstructions({
+  sql,
+  readAgent,
+  input,
+}: Call): Promise<Page<OutboundMessage>> {
   const agent = await readAgent()
   const filter = input(messageQuerySchema)
   const span = spanOf(filter, "desc")
   if (filter.search) return search(sql, agent, span, filter.search)
-  const { rows, next } = await readMessages(sql, agent, span)
-  return { items: rows.map(messageOf), next }
+  const { rows, next } = await readInstructions(sql, agent, span)
+  return { items: rows.map(instructionOf), next }
 }

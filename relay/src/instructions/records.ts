@@ -3,19 +3,19 @@ import type { Transaction } from "../core/transaction"
 import { columns, query, type Params } from "../storage/query"
 import type { Tables } from "../storage/tables"
 
-export type MessageRow = Tables["messages"]
+export type InstructionRow = Tables["instructions"]
 const MUTABLE = ["position", "deliverBy", "takingBack", "retries", "body"] as const
 
 const byId = query((db, param: Params<{ userId: string; id: string }>) =>
   db
-    .selectFrom("messages")
+    .selectFrom("instructions")
     .selectAll()
     .where("userId", "=", param("userId"))
     .where("id", "=", param("id")),
 )
-const store = query((db, param: Params<MessageRow>) =>
+const store = query((db, param: Params<InstructionRow>) =>
   db
-    .insertInto("messages")
+    .insertInto("instructions")
     .values(columns(param, ["userId", "id", "agentKey", ...MUTABLE]))
     .onConflict((conflict) =>
       conflict.columns(["userId", "id"]).doUpdateSet(columns(param, MUTABLE)),
@@ -25,7 +25,7 @@ const store = query((db, param: Params<MessageRow>) =>
 // Few are on their way at any moment, so these are found by deadline and not by account.
 const sending = query((db) =>
   db
-    .selectFrom("messages")
+    .selectFrom("instructions")
     .selectAll()
     .where("deliverBy", "is not", null)
     .$narrowType<{ deliverBy: number }>(),
@@ -35,24 +35,25 @@ export async function listSending({ sql, userId }: Transaction) {
   return (await sql.all(sending, undefined)).filter((row) => row.userId === userId)
 }
 
-export const messageOf = ({ body }: Pick<MessageRow, "body">) => JSON.parse(body) as OutboundMessage
+export const instructionOf = ({ body }: Pick<InstructionRow, "body">) =>
+  JSON.parse(body) as OutboundMessage
 
-export const findMessage = ({ sql, userId }: Transaction, id: string) =>
+export const findInstruction = ({ sql, userId }: Transaction, id: string) =>
   sql.first(byId, { userId, id })
 
-export function announceMessage(tx: Transaction, message: OutboundMessage): void {
+export function announceInstruction(tx: Transaction, instruction: OutboundMessage): void {
   tx.toOwners({
-    type: message.state === "sending" ? "message.sending" : "message.ack",
-    message,
+    type: instruction.state === "sending" ? "message.sending" : "message.ack",
+    message: instruction,
   })
 }
 
-export async function saveMessage(
+export async function saveInstruction(
   tx: Transaction,
-  row: Omit<MessageRow, "body">,
-  message: OutboundMessage,
+  row: Omit<InstructionRow, "body">,
+  instruction: OutboundMessage,
 ) {
-  const deliverBy = message.state === "sending" ? row.deliverBy : null
-  await tx.sql.run(store, { ...row, deliverBy, body: JSON.stringify(message) })
-  announceMessage(tx, message)
+  const deliverBy = instruction.state === "sending" ? row.deliverBy : null
+  await tx.sql.run(store, { ...row, deliverBy, body: JSON.stringify(instruction) })
+  announceInstruction(tx, instruction)
 }

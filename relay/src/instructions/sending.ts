@@ -6,29 +6,31 @@ import {
   Refusal,
   type OutboundMessage,
 } from "@reins/protocol"
-import {
-  isStopped,
-  nameOf,
-  reportOf,
-  requireOnline,
-  requireUpToDate,
-  type AgentRow,
-} from "../core/agents"
+import { isStopped, nameOf, reportOf, requireOnline, type AgentRow } from "../core/agents"
 import type { Transaction } from "../core/transaction"
 import { orderFor } from "./orders"
-import { announceMessage, findMessage, listSending, messageOf, saveMessage } from "./records"
+import {
+  announceInstruction,
+  findInstruction,
+  listSending,
+  instructionOf,
+  saveInstruction,
+} from "./records"
 
-type Optional = "id" | "source" | "interrupt" | "sentAt" | "attachments" | "questionId" | "starts"
+type Optional =
+  "id" | "source" | "interrupt" | "sentAt" | "attachments" | "questionId" | "requestId" | "starts"
 
 interface Draft extends Partial<Pick<OutboundMessage, Optional>> {
   text: string
   /** The id of the missed request that it tries again. */
   retries?: string
+  /** It waits for an offline host until then, if that is past its 15 seconds. */
+  waitsUntil?: number
 }
 
 async function startsOnTheirWay(tx: Transaction, agent: AgentRow) {
   return (await listSending(tx)).filter(
-    (row) => row.agentKey === agent.key && messageOf(row).starts,
+    (row) => row.agentKey === agent.key && instructionOf(row).starts,
   )
 }
 
@@ -43,8 +45,7 @@ async function requireStartable(tx: Transaction, agent: AgentRow): Promise<void>
   }
 }
 
-function requireListening(agent: AgentRow, { questionId, attachments }: OutboundMessage): void {
-  if (attachments) requireUpToDate(agent)
+function requireListening(agent: AgentRow, { questionId }: OutboundMessage): void {
   // The answer to an open question wakes an agent whose run has ended.
   if (questionId && agent.questionCount > 0) return
   const { state, runId } = reportOf(agent)
@@ -54,34 +55,34 @@ function requireListening(agent: AgentRow, { questionId, attachments }: Outbound
 }
 
 function contentOf(agent: AgentRow, id: string, draft: Draft) {
-  const { text, source = "typed", interrupt = false, questionId } = draft
+  const { text, source = "typed", interrupt = false, questionId, requestId } = draft
   const attachments = draft.attachments?.length ? draft.attachments : undefined
-  return { id, agentId: agent.id, text, source, interrupt, attachments, questionId }
+  return { id, agentId: agent.id, text, source, interrupt, attachments, questionId, requestId }
 }
 
-/** An instruction, an answer or the task of a Start. Sending an id again retries it if it failed. */
-export async function sendMessage(
+/** The one way for the owner's words to an agent. Sending an id again retries it if it failed. */
+export async function sendInstruction(
   tx: Transaction,
   agent: AgentRow,
   draft: Draft,
 ): Promise<OutboundMessage> {
   const { userId, now, device } = tx
   const { id = randomUUID() } = draft
-  const earlier = await findMessage(tx, id)
+  const earlier = await findInstruction(tx, id)
   if (earlier && earlier.agentKey !== agent.key) {
     throw new Refusal("bad_input", "id: A message to another agent has that id")
   }
-  const before = earlier && messageOf(earlier)
+  const before = earlier && instructionOf(earlier)
   const failed = before?.state === "failed" || now >= (earlier?.deliverBy ?? Infinity)
   if (before && !failed) {
-    announceMessage(tx, before)
+    announceInstruction(tx, before)
     return before
   }
 
   const sentAt = draft.sentAt === undefined ? now : Math.min(now, Date.parse(draft.sentAt))
-  const deliverBy = sentAt + DURATIONS.messageAck
+  const deliverBy = Math.max(sentAt + DURATIONS.messageAck, draft.waitsUntil ?? 0)
   const starts = draft.starts ?? (before?.starts && reportOf(agent).state === "stopped")
-  const message: OutboundMessage = {
+  const instruction: OutboundMessage = {
     // A retry keeps its words: the host may have stored the first attempt under this id.
     ...(before ?? contentOf(agent, id, draft)),
     starts: starts || undefined,
@@ -93,7 +94,8 @@ export async function sendMessage(
     unreadCause: null,
   }
   if (starts) await requireStartable(tx, agent)
-  else requireListening(agent, message)
+  // A denial stands even if its run has just ended, and the note then gets that receipt.
+  else if (!draft.requestId) requireListening(agent, instruction)
 
   const retries = draft.retries ?? null
   const position = ++agent.sendCount
@@ -106,25 +108,18 @@ export async function sendMessage(
     takingBack: 0,
     retries,
   } as const
-  await saveMessage(tx, row, message)
-  if (message.state === "failed") return message
-  tx.toHost(agent.hostId, orderFor(message, deliverBy))
+  await saveInstruction(tx, row, instruction)
+  if (instruction.state === "failed") return instruction
+  tx.toHost(agent.hostId, orderFor(instruction, deliverBy))
   tx.wakeAt(deliverBy)
-  return message
+  return instruction
 }
 
-/** After a Stop, a Start that may not have arrived is not sent again. */
-export async function cancelStarts(tx: Transaction, agent: AgentRow): Promise<void> {
-  for (const row of await startsOnTheirWay(tx, agent)) {
-    await saveMessage(tx, row, { ...messageOf(row), state: "failed" })
-  }
-}
-
-/** An outdated host sends no receipt for a Start, but its new run bears the Start's time. */
-export async function confirmStart(tx: Transaction, agent: AgentRow, startedAt: string) {
-  for (const row of await startsOnTheirWay(tx, agent)) {
-    const [message, at] = [messageOf(row), isoTime(tx.now)]
-    if (Date.parse(message.sentAt) !== Date.parse(startedAt)) continue
-    await saveMessage(tx, row, { ...message, state: "delivered", ackAt: at, readAt: at })
+/** After a Stop, a Start or a note that may not have arrived is not sent again. */
+export async function cancelUnsent(tx: Transaction, agent: AgentRow): Promise<void> {
+  for (const row of await listSending(tx)) {
+    const instruction = instructionOf(row)
+    if (row.agentKey !== agent.key || !(instruction.starts || instruction.requestId)) continue
+    await saveInstruction(tx, row, { ...instruction, state: "failed" })
   }
 }
