@@ -8,7 +8,7 @@ import { causeOf } from "../text/cause"
 import { CommandOutput, NO_OUTPUT } from "./command-output"
 import { runConfined } from "./run-confined"
 import { runUnconfined } from "./run-unconfined"
-import type { Execution, Grant, Job } from "./types"
+import type { Execution, Grant, Assignment } from "./types"
 
 export interface ExecutorParts {
   context: Pick<RunContext, "scene" | "spawn" | "draft" | "markSilent">
@@ -32,14 +32,15 @@ export class Executor {
   }
 
   /** Never rejects: what goes wrong is the result. */
-  async execute(job: Job): Promise<Execution> {
+  async execute(assignment: Assignment): Promise<Execution> {
     const began = performance.now()
-    const execution = await this.perform(job).catch((error): Execution => {
-      const text = job.signal.aborted ? `${CUT_OFF} the owner interrupted.` : causeOf(error)
-      const thrownAway = job.grant.confinement?.trial && !job.signal.aborted ? "failed" : undefined
+    const execution = await this.perform(assignment).catch((error): Execution => {
+      const text = assignment.signal.aborted ? `${CUT_OFF} the owner interrupted.` : causeOf(error)
+      const thrownAway =
+        assignment.grant.confinement?.trial && !assignment.signal.aborted ? "failed" : undefined
       return { result: { outcome: "failed", text }, thrownAway }
     })
-    const { work } = job
+    const { work } = assignment
     const irreversible =
       execution.irreversible || (work.kind === "call" && !work.reads) || undefined
     return { ...execution, irreversible, ms: Math.round(performance.now() - began) }
@@ -51,12 +52,12 @@ export class Executor {
     await held?.land(author, signal)
   }
 
-  private async perform(job: Job): Promise<Execution> {
-    const { work, grant, signal } = job
+  private async perform(assignment: Assignment): Promise<Execution> {
+    const { work, grant, signal } = assignment
     signal.throwIfAborted()
     if (work.kind === "call") return { result: await work.perform(grant.addresses) }
     requireFolder(this.parts.context.scene.folder)
-    return (await this.holdPlain(grant)) ?? this.runCommand(job)
+    return (await this.holdPlain(grant)) ?? this.runCommand(assignment)
   }
 
   /** Null where `mv` or `rm` would fail, so that the program itself says why. */
@@ -69,15 +70,15 @@ export class Executor {
     return held && { result: { outcome: "done", text: NO_OUTPUT }, held }
   }
 
-  private async runCommand(job: Job): Promise<Execution> {
+  private async runCommand(assignment: Assignment): Promise<Execution> {
     const { context, clock } = this.parts
-    const { confinement } = job.grant
-    const output = new CommandOutput(context, clock, job.callId, job.target)
+    const { confinement } = assignment.grant
+    const output = new CommandOutput(context, clock, assignment.callId, assignment.target)
     try {
-      if (!confinement) return await runUnconfined(context, job, output)
+      if (!confinement) return await runUnconfined(context, assignment, output)
       const sandbox = this.parts.sandbox()
       if (!sandbox) throw new Error("The sandbox is not available")
-      return await runConfined(context, sandbox, job, confinement, output)
+      return await runConfined(context, sandbox, assignment, confinement, output)
     } finally {
       output.close()
     }

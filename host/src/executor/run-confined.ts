@@ -2,12 +2,12 @@ import type { RunContext } from "../driver/driver"
 import type { Sandbox, SandboxResult } from "../sandbox/types"
 import { BASH_ENVIRONMENT, bashArguments } from "./bash"
 import type { CommandOutput } from "./command-output"
-import type { Execution, Grant, Job } from "./types"
+import type { Execution, Grant, Assignment } from "./types"
 
 export async function runConfined(
   context: Pick<RunContext, "spawn" | "scene">,
   sandbox: Sandbox,
-  { target, signal, connect }: Job,
+  { target, signal, connect }: Assignment,
   confinement: NonNullable<Grant["confinement"]>,
   output: CommandOutput,
 ): Promise<Execution> {

@@ -4,7 +4,7 @@ import { SCRATCH } from "@reins/protocol"
 import type { RunContext } from "../driver/driver"
 import { BASH_ENVIRONMENT, bashArguments } from "./bash"
 import type { CommandOutput } from "./command-output"
-import type { Execution, Job } from "./types"
+import type { Execution, Assignment } from "./types"
 
 const LAST_OUTPUT_MS = 250
 const NO_SCRATCH =
@@ -12,7 +12,7 @@ const NO_SCRATCH =
 
 export async function runUnconfined(
   context: Pick<RunContext, "spawn" | "scene">,
-  { target, signal }: Job,
+  { target, signal }: Assignment,
   output: CommandOutput,
 ): Promise<Execution> {
   const options = { env: BASH_ENVIRONMENT, realPipes: true }

@@ -16,7 +16,7 @@ export interface Grant {
   addresses: string[]
 }
 
-export interface Job {
+export interface Assignment {
   callId: string
   /** The command, for work of that kind. */
   target: string

@@ -8,7 +8,7 @@ const SWEEP_MS = 250
 const UNSENT = "agent_id = :agentId and position > :after and body ->> 'type' = 'step'"
 
 /** One agent's events on the present connection. */
-interface Lane {
+interface AgentQueue {
   sentThrough: number
   charsInFlight: number
   /** Set while it has rows that are not on the wire yet. */
@@ -28,7 +28,7 @@ interface Flight {
  */
 export class Outbox {
   private send: ((message: string) => void) | null = null
-  private readonly lanes = new Map<string, Lane>()
+  private readonly queues = new Map<string, AgentQueue>()
   private flights: Flight[] = []
   private lastNumber = 0
   private readonly acknowledged = new Map<string, number>()
@@ -54,7 +54,7 @@ export class Outbox {
 
   /** Resolves once this agent's events are all on the wire; null if they are, or cannot be. */
   backlogOf(agentId: string): Promise<void> | null {
-    return this.lanes.get(agentId)?.behind?.caughtUp ?? null
+    return this.queues.get(agentId)?.behind?.caughtUp ?? null
   }
 
   connect(send: (message: string) => void, lastSeqs: Record<string, number>): void {
@@ -72,8 +72,8 @@ export class Outbox {
   disconnect(): void {
     if (!this.send) return
     this.send = null
-    for (const lane of this.lanes.values()) lane.behind?.resolve()
-    this.lanes.clear()
+    for (const queue of this.queues.values()) queue.behind?.resolve()
+    this.queues.clear()
     this.flights = []
     this.markUnsent()
     this.sweep()
@@ -83,7 +83,7 @@ export class Outbox {
     const waiting = this.flights.findIndex(({ n }) => n > through)
     const landed = this.flights.splice(0, waiting < 0 ? Infinity : waiting)
     for (const { agentId, position, chars } of landed) {
-      this.lanes.get(agentId)!.charsInFlight -= chars
+      this.queues.get(agentId)!.charsInFlight -= chars
       this.acknowledged.set(agentId, position)
     }
     this.sweeper ??= setTimeout(() => this.sweep(), SWEEP_MS)
@@ -93,19 +93,19 @@ export class Outbox {
   private wake(agentIds: string[]): void {
     if (!this.send) return
     for (const agentId of agentIds) {
-      const lane = this.lanes.get(agentId) ?? { sentThrough: 0, charsInFlight: 0, behind: null }
-      this.lanes.set(agentId, lane)
-      if (lane.behind) continue
+      const queue = this.queues.get(agentId) ?? { sentThrough: 0, charsInFlight: 0, behind: null }
+      this.queues.set(agentId, queue)
+      if (queue.behind) continue
       let resolve!: () => void
-      lane.behind = { caughtUp: new Promise((done) => (resolve = done)), resolve }
+      queue.behind = { caughtUp: new Promise((done) => (resolve = done)), resolve }
     }
     this.pump()
   }
 
   private pump(): void {
     let message = ""
-    for (const [agentId, lane] of this.lanes) {
-      if (lane.behind && lane.charsInFlight < WINDOW_CHARS) message += this.take(agentId, lane)
+    for (const [agentId, queue] of this.queues) {
+      if (queue.behind && queue.charsInFlight < WINDOW_CHARS) message += this.take(agentId, queue)
       if (message.length < MESSAGE_CHARS) continue
       this.send?.(`[${message.slice(1)}]`)
       message = ""
@@ -113,24 +113,24 @@ export class Outbox {
     if (message) this.send?.(`[${message.slice(1)}]`)
   }
 
-  /** Fills the lane's window. Each frame comes with a comma before it. */
-  private take(agentId: string, lane: Lane): string {
+  /** Fills the queue's window. Each frame comes with a comma before it. */
+  private take(agentId: string, queue: AgentQueue): string {
     const rows = this.journal
       .sql<{ position: number; body: string }>(
         "select position, body from outbox where agent_id = ? and position > ? order by position",
       )
-      .iterate(agentId, lane.sentThrough)
+      .iterate(agentId, queue.sentThrough)
     let frames = ""
     for (const { position, body } of rows) {
       const n = ++this.lastNumber
       frames += `,{"n":${n},${body.slice(1)}`
       this.flights.push({ n, agentId, position, chars: body.length })
-      lane.sentThrough = position
-      lane.charsInFlight += body.length
-      if (lane.charsInFlight >= WINDOW_CHARS) return frames
+      queue.sentThrough = position
+      queue.charsInFlight += body.length
+      if (queue.charsInFlight >= WINDOW_CHARS) return frames
     }
-    lane.behind?.resolve()
-    lane.behind = null
+    queue.behind?.resolve()
+    queue.behind = null
     return frames
   }
 

@@ -64,14 +64,14 @@ asEachUser(() => {
       fix: "sudo dnf install -y bubblewrap",
     })
     expect((await reportWith({ nsenter: null })).fix).toContain("util-linux")
-    expect((await reportWith({ bwrap: "echo bubblewrap 0.9.0" })).cause).toContain(
-      "0.9.0 is too old",
+    expect((await reportWith({ bwrap: "echo bubblewrap 0.6.1" })).cause).toContain(
+      "0.6.1 is too old",
     )
     expect((await reportWith({ mount: "echo wrong fs type; exit 32" })).cause).toMatch(
       /disk of .*state cannot hold changes back.*wrong fs type/,
     )
     const refusing =
-      'test "$1" = --version && echo bubblewrap 0.11.0 || { echo No permissions >&2; exit 1; }'
+      'test "$1" = --version && echo bubblewrap 0.8.0 || { echo No permissions >&2; exit 1; }'
     expect(await reportWith({ bwrap: refusing })).toMatchObject({
       mode: "none",
       fix: expect.any(String),
