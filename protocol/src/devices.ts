@@ -1,6 +1,7 @@
 import { z } from "zod"
-import { nameSchema, type DeviceRef } from "./fields"
+import { idSchema, nameSchema, type DeviceRef } from "./fields"
 import { noticeSwitchesSchema, type NoticeSwitches } from "./notices"
+import type { Action } from "./requests"
 
 /** The name of a device that has given none. The app replaces it with its own. */
 export const UNNAMED_DEVICE = "Unnamed device"
@@ -11,13 +12,34 @@ export interface PushFailure {
   cause: string
 }
 
-/** A phone, tablet or browser that is signed in as the owner. */
+/** All that a limited device may do. A device with none is an owner's, and may do everything. */
+export const deviceAccessSchema = z.strictObject({
+  agentIds: z
+    .array(idSchema)
+    .max(500)
+    .transform((ids) => [...new Set(ids)]),
+  /** It may answer its agents' requests, but not allow one that `needsOwner`. */
+  approve: z.boolean().default(false),
+})
+export type DeviceAccess = z.infer<typeof deviceAccessSchema>
+
+export const seesAgent = (access: DeviceAccess | null | undefined, agentId: string) =>
+  !access || access.agentIds.includes(agentId)
+
+/** No limited device allows it. `risks` are the engine's reading, which finds `sudo` and its like. */
+export const needsOwner = (action: Action, risks: { kind: string }[]) =>
+  action.actionType === "purchase" ||
+  action.unconfined === true ||
+  risks.some(({ kind }) => kind === "unconfined" || kind === "spends_money")
+
+/** A phone, tablet or browser that is signed in to the account. */
 export interface Device extends DeviceRef {
   /** Both are null for one that signed in before devices were listed, until it is used. */
   createdAt: string | null
   lastUsedAt: string | null
   /** It is the one that asks. */
   current: boolean
+  access: DeviceAccess | null
   notify: NoticeSwitches
   /** The relay holds a Web Push subscription for it. */
   subscribed: boolean
@@ -25,7 +47,11 @@ export interface Device extends DeviceRef {
 }
 
 export const devicePatchSchema = z
-  .object({ name: nameSchema, notify: noticeSwitchesSchema.partial() })
+  .object({
+    name: nameSchema,
+    notify: noticeSwitchesSchema.partial(),
+    access: deviceAccessSchema.nullable(),
+  })
   .partial()
 
 const keyOfBytes = (bytes: number) =>

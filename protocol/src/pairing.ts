@@ -1,4 +1,5 @@
 import { z } from "zod"
+import { deviceAccessSchema } from "./devices"
 import { idSchema, nameSchema } from "./fields"
 import type { SandboxReport } from "./sandbox"
 
@@ -39,7 +40,12 @@ export interface Host {
   sandbox?: SandboxReport
 }
 
-export const newPairingSchema = z.object({ target: pairingTargetSchema })
+export const newPairingSchema = z
+  .object({ target: pairingTargetSchema, access: deviceAccessSchema.nullish() })
+  .refine(({ target, access }) => !access || target === "device", {
+    path: ["access"],
+    error: "Only a device's code takes it",
+  })
 export const pairingPeekSchema = z.object({ code: pairingCodeSchema })
 export const renameSchema = z.object({ name: nameSchema })
 export const claimSchema = renameSchema.extend({ code: pairingCodeSchema })

@@ -1,6 +1,7 @@
 import { z } from "zod"
 import type { User } from "./accounts"
 import type { Agent } from "./agents"
+import type { DeviceAccess } from "./devices"
 import type { Display, DisplayItem } from "./displays"
 import type { ErrorBody } from "./errors"
 import { countSchema, idSchema, timeSchema, type DeviceRef } from "./fields"
@@ -72,7 +73,7 @@ export type FromPhone = z.infer<typeof fromPhoneSchema>
 export type DashboardAgent = Pick<Agent, "id" | "name" | "status">
 
 export type ToPhone =
-  /** First on every owner's socket. A `request.new` follows for each of `pendingIds`. */
+  /** First on a device's socket, and again when its access changes. A `request.new` follows for each of `pendingIds`. */
   | {
       type: "snapshot"
       now: string
@@ -85,6 +86,8 @@ export type ToPhone =
       protocol?: number
       /** This device. */
       deviceId?: string
+      /** Absent on an owner's device. */
+      access?: DeviceAccess
     }
   /** Only for a request that waits for the owner. */
   | { type: "request.new"; request: ApprovalRequest }

@@ -11,6 +11,7 @@ import {
 import { z } from "zod"
 import { eraseAgentsOfAccount, eraseHistories } from "../agents/erasure"
 import { stopAgent } from "../agents/stop"
+import { visibleTo } from "../core/access"
 import { isVisible } from "../core/agents"
 import { DONE, type Call, type Handlers } from "../core/handlers"
 import type { Transaction } from "../core/transaction"
@@ -65,7 +66,7 @@ export const accountRoutes = {
   "POST /auth/signout": ({ write, caller, input }) => {
     const stops = input(signOutSchema)?.stops ?? []
     return write(async (tx) => {
-      for (const stop of stops) {
+      for (const stop of visibleTo(caller.access, stops)) {
         const agent = await tx.agents.find(stop.agentId)
         if (isVisible(agent)) await stopAgent(tx, agent, stop)
       }

@@ -1,4 +1,4 @@
-import { agentPatchSchema, agentStartSchema } from "@reins/protocol"
+import { agentPatchSchema, agentStartSchema, seesAgent } from "@reins/protocol"
 import { agentOf, listAgents, reportOf } from "../core/agents"
 import { DONE, wholeList, type Handlers } from "../core/handlers"
 import { sendInstruction } from "../instructions/sending"
@@ -7,7 +7,8 @@ import { deleteAgent, eraseHistories } from "./erasure"
 import { renameAgent } from "./names"
 
 export const agentRoutes = {
-  "GET /agents": async ({ sql, caller }) => wholeList(await listAgents(sql, caller.userId)),
+  "GET /agents": async ({ sql, caller: { userId, access } }) =>
+    wholeList((await listAgents(sql, userId)).filter(({ id }) => seesAgent(access, id))),
   "PATCH /agents/:id": ({ withAgent, input }) => {
     const { name, archived } = input(agentPatchSchema)
     return withAgent(async (tx, agent) => {

@@ -1,10 +1,12 @@
-import type { DeviceRef } from "@reins/protocol"
+import type { DeviceAccess, DeviceRef } from "@reins/protocol"
 import type { Tables } from "../storage/tables"
 
 /** Whoever holds a valid token. */
 export interface Caller extends Pick<Tables["tokens"], "hash" | "userId" | "role" | "subjectId"> {
-  /** For an owner's token. */
+  /** For a device's token, whose role is `owner`. */
   device?: DeviceRef
+  /** Set when that device is limited. */
+  access?: DeviceAccess
   /** That device's last use, as far as it is stored. */
   lastUsedAt?: number | null
 }

@@ -6,6 +6,7 @@ const REMEMBERED_MS = 3 * DURATIONS.silence
 
 interface Look {
   deviceId: string
+  limited?: boolean
   /** The real time of its last ping from the foreground. Pings do not follow a moved clock. */
   at: number
   ended: boolean
@@ -16,7 +17,7 @@ export class Looking {
   /** By account and socket. */
   private readonly accounts = new Map<string, Map<string, Look>>()
 
-  /** With null, whether any device is. A phone that has just lost its network still counts. */
+  /** With null, whether any owner's device is. A phone that has just lost its network still counts. */
   isLooking(userId: string, deviceId: string | null): boolean {
     const lapsed = Date.now() - DURATIONS.silence
     return this.looksOf(userId, deviceId).some(({ at, ended }) => !ended && at > lapsed)
@@ -26,10 +27,11 @@ export class Looking {
     return this.looksOf(userId, deviceId).some(({ at }) => at > time)
   }
 
-  note(userId: string, { link, deviceId, looking }: Extract<LiveEvent, { type: "looking" }>): void {
+  note(userId: string, event: Extract<LiveEvent, { type: "looking" }>): void {
+    const { link, deviceId, looking, limited } = event
     const looks = this.accounts.get(userId) ?? new Map<string, Look>()
     const at = looking ? Date.now() : (looks.get(link)?.at ?? 0)
-    this.accounts.set(userId, looks.set(link, { deviceId, at, ended: !looking }))
+    this.accounts.set(userId, looks.set(link, { deviceId, limited, at, ended: !looking }))
   }
 
   dropLapsed(): void {
@@ -41,6 +43,6 @@ export class Looking {
 
   private looksOf(userId: string, deviceId: string | null): Look[] {
     const looks = [...(this.accounts.get(userId)?.values() ?? [])]
-    return looks.filter((look) => deviceId === null || look.deviceId === deviceId)
+    return looks.filter((look) => (deviceId === null ? !look.limited : look.deviceId === deviceId))
   }
 }

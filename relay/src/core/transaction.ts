@@ -3,6 +3,7 @@ import type { Settings } from "../settings"
 import type { Announcement, Database } from "../storage/database"
 import type { LiveEvent } from "../storage/events"
 import type { Sql } from "../storage/query"
+import { audienceOf } from "./access"
 import type { Alarm } from "./alarm"
 import type { Hub } from "./hub"
 import { LoadedAgents } from "./loaded-agents"
@@ -37,7 +38,7 @@ export class Transaction {
     readonly relay: Services,
     readonly sql: Sql,
     readonly userId: string,
-    /** The owner's device that asked for it, if one did. */
+    /** The device that asked for it, if one did. */
     readonly device?: DeviceRef,
   ) {
     this.now = relay.clock.now()
@@ -47,9 +48,15 @@ export class Transaction {
     this.events.push(event)
   }
 
+  /** Also to the limited devices that it concerns. */
   toOwners(frame: ToPhone): void {
     const requestId = "request" in frame ? frame.request.id : undefined
-    this.emit({ type: "owners", frame: JSON.stringify(frame), requestId })
+    this.emit({
+      type: "owners",
+      frame: JSON.stringify(frame),
+      requestId,
+      audience: audienceOf(frame),
+    })
   }
 
   /** Lost on a host that is offline; its next `welcome` is made from what is stored. */

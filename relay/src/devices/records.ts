@@ -6,11 +6,13 @@ import {
   Refusal,
   UNNAMED_DEVICE,
   type Device,
+  type DeviceAccess,
   type devicePatchSchema,
   type NoticeSwitches,
   type PushFailure,
 } from "@reins/protocol"
 import type { z } from "zod"
+import { accessOf } from "../core/access"
 import type { Transaction } from "../core/transaction"
 import { issueToken, revokeTokens } from "../identity/tokens"
 import { notFound } from "../refusals"
@@ -44,6 +46,7 @@ export function deviceOf(row: DeviceRow, askerId?: string): Device {
     createdAt: isoOrNull(row.createdAt),
     lastUsedAt: isoOrNull(row.lastUsedAt),
     current: row.id === askerId,
+    access: accessOf(row) ?? null,
     notify: switchesOf(row),
     subscribed: row.subscription !== null,
     lastFailure: failureOf(row),
@@ -75,11 +78,15 @@ function freeName(wanted: string, others: DeviceRow[]): string {
   return name
 }
 
-export async function addDevice(tx: Transaction, wantedName = UNNAMED_DEVICE) {
+export async function addDevice(
+  tx: Transaction,
+  wantedName = UNNAMED_DEVICE,
+  access?: string | null,
+) {
   const { sql, userId, now } = tx
   const device = { id: randomUUID(), name: freeName(wantedName, await listDevices(sql, userId)) }
   const row = { ...device, userId, createdAt: now, lastUsedAt: now, notify: JSON.stringify(ALL_ON) }
-  await sql.once((db) => db.insertInto("devices").values(row))
+  await sql.once((db) => db.insertInto("devices").values({ ...row, access }))
   tx.toOwners({ type: "devices.changed", joined: device })
   return { device, token: await issueToken(sql, { userId, role: "owner", subjectId: device.id }) }
 }
@@ -92,6 +99,23 @@ async function nameFor(tx: Transaction, row: DeviceRow, wanted: string): Promise
   throw new Refusal("name_taken", `Another device is called ${wanted}`)
 }
 
+/** As it is stored. Every agent named must be one of the account's. */
+export async function storedAccess(tx: Transaction, access?: DeviceAccess | null) {
+  if (!access) return null
+  for (const id of access.agentIds) if (!(await tx.agents.find(id))) throw notFound("agent")
+  return JSON.stringify(access)
+}
+
+async function changeAccess(tx: Transaction, row: DeviceRow, wanted: DeviceAccess | null) {
+  const access = await storedAccess(tx, wanted)
+  if (access === row.access) return access
+  // So that an account always keeps an owner's device.
+  if (row.id === tx.device?.id) throw new Refusal("bad_input", "Limit this device from another one")
+  await tx.sql.once((db) => db.deleteFrom("pairingCodes").where("deviceId", "=", row.id))
+  tx.emit({ type: "device.access", deviceId: row.id, access: wanted ?? undefined })
+  return access
+}
+
 export async function changeDevice(
   tx: Transaction,
   id: string,
@@ -101,7 +125,8 @@ export async function changeDevice(
   const name = patch.name === undefined ? row.name : await nameFor(tx, row, patch.name)
   if (name !== row.name) tx.emit({ type: "device.renamed", device: { id, name } })
   const notify = JSON.stringify({ ...switchesOf(row), ...patch.notify })
-  return saveDevice(tx, row, { name, notify })
+  const access = patch.access === undefined ? row.access : await changeAccess(tx, row, patch.access)
+  return saveDevice(tx, row, { name, notify, access })
 }
 
 /** Its sockets close, and its subscription, notices and pairing codes go with its row. */

@@ -1,4 +1,5 @@
 import { devicePatchSchema } from "@reins/protocol"
+import { ownersOnly } from "../core/access"
 import type { Deadline } from "../core/deadline"
 import { DONE, wholeList, type Handlers } from "../core/handlers"
 import { query } from "../storage/query"
@@ -6,12 +7,18 @@ import { changeDevice, deviceOf, listDevices, requireDevice, signOutDevice } fro
 
 export const deviceRoutes = {
   "GET /devices": async ({ sql, caller }) => {
-    const rows = await listDevices(sql, caller.userId)
+    const all = await listDevices(sql, caller.userId)
+    const rows = all.filter(({ id }) => !caller.access || id === caller.subjectId)
     return wholeList(rows.map((row) => deviceOf(row, caller.subjectId)))
   },
-  "PATCH /devices/:id": ({ write, id, input }) => {
+  "PATCH /devices/:id": ({ write, id, input, caller }) => {
     const patch = input(devicePatchSchema)
-    return write((tx) => changeDevice(tx, id, patch))
+    const ownSwitches =
+      id === caller.subjectId && Object.keys(patch).every((key) => key === "notify")
+    return write((tx) => {
+      if (caller.access && !ownSwitches) throw ownersOnly()
+      return changeDevice(tx, id, patch)
+    })
   },
   "DELETE /devices/:id": ({ write, id }) =>
     write(async (tx) => {

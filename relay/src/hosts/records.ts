@@ -22,6 +22,7 @@ export type Hello = Extract<FromHost, { type: "hello" }>
 
 const MUTABLE = [
   "name",
+  "claimedName",
   "os",
   "paired",
   "pairedAt",
@@ -113,6 +114,8 @@ export async function pairHost(tx: Transaction, claim: z.output<typeof hostClaim
   const { sql, userId, now } = tx
   const { machineId, os } = claim
   const earlier = await sql.first(byMachine, { userId, machineId })
+  // A name given on the phone stays, unless the computer now asks for another than before.
+  const keepsName = earlier && (earlier.claimedName ?? claim.name) === claim.name
   const host = await saveHost(tx, {
     ...(earlier ?? {
       id: randomUUID(),
@@ -123,7 +126,8 @@ export async function pairHost(tx: Transaction, claim: z.output<typeof hostClaim
       sandbox: null,
     }),
     ...OFFLINE,
-    name: freeName(claim.name, await otherNames(tx, earlier?.id)),
+    name: freeName(keepsName ? earlier.name : claim.name, await otherNames(tx, earlier?.id)),
+    claimedName: claim.name,
     os,
     paired: 1,
     pairedAt: now,

@@ -1,10 +1,14 @@
 import { renameSchema } from "@reins/protocol"
 import { DONE, wholeList, type Call, type Handlers } from "../core/handlers"
+import { agentsIn } from "../devices/admit"
 import { listHosts, renameHost, unpairHost } from "./records"
 
 export const hostRoutes = {
-  "GET /hosts": async ({ relay, sql, caller }) =>
-    wholeList(await listHosts(sql, caller.userId, relay.clock.now())),
+  "GET /hosts": async ({ relay, sql, caller: { userId, access } }) => {
+    const hosts = await listHosts(sql, userId, relay.clock.now())
+    const own = access && (await agentsIn(sql, userId, access))
+    return wholeList(hosts.filter(({ id }) => !own || own.some(({ hostId }) => hostId === id)))
+  },
   "PATCH /hosts/:id": ({ write, id, input }) => {
     const { name } = input(renameSchema)
     return write((tx) => renameHost(tx, id, name))

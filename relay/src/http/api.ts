@@ -11,10 +11,12 @@ import {
 import type { FastifyInstance, FastifyRequest } from "fastify"
 import { agentRoutes } from "../agents/routes"
 import { computerRoutes } from "../computer/routes"
+import { ROUTE_ACCESS, type Who } from "../core/access"
 import { readAgent } from "../core/agents"
 import type { Caller, Role } from "../core/caller"
 import { DONE, type AllHandlers, type Call, type OpenCall } from "../core/handlers"
 import type { Relay } from "../core/relay"
+import { admit, subjectOfRoute } from "../devices/admit"
 import { noteUse } from "../devices/last-use"
 import { hostRoutes, leaveAccount } from "../hosts/routes"
 import { authenticate, bearerOf, isValid } from "../identity/tokens"
@@ -25,6 +27,7 @@ import { getRequests, requestRoutes } from "../requests/routes"
 import { acceptRestore } from "../restore/records"
 import { ruleRoutes } from "../rules/routes"
 import { getSteps } from "../steps/history"
+import type { Sql } from "../storage/query"
 import { ACCOUNT_ROUTES, RATE_LIMITED } from "./account-routes"
 import { isNavigation, sendApp } from "./web-app"
 
@@ -80,17 +83,29 @@ const openCall = (relay: Relay, request: FastifyRequest): OpenCall => ({
   input: (schema) => parse(schema, inputOf(request)),
 })
 
-function callBy(caller: Caller, relay: Relay, request: FastifyRequest): Call {
+async function callBy(
+  caller: Caller,
+  route: string,
+  relay: Relay,
+  request: FastifyRequest,
+): Promise<Call> {
   const { id = "-" } = request.params as { id?: string }
   if (!idSchema.safeParse(id).success) throw notFound("record")
+  // It may have been revoked or limited while its body was on the way.
+  async function check(sql: Sql): Promise<void> {
+    if (!(await isValid(sql, caller))) throw signedOut()
+    if (caller.role !== "owner") return
+    const who = (ROUTE_ACCESS as Record<string, Who | undefined>)[route]
+    await admit(sql, caller, who, subjectOfRoute(route, id))
+  }
+  await check(relay.db.reader)
   noteUse(relay, caller)
   const hostId = caller.role === "host" ? caller.subjectId : undefined
   const write: Call["write"] = (work) =>
     relay.write(
       caller.userId,
       async (tx) => {
-        // It may have been revoked while its body was on the way.
-        if (!(await isValid(tx.sql, caller))) throw signedOut()
+        await check(tx.sql)
         return work(tx)
       },
       caller.device,
@@ -132,7 +147,8 @@ export function addApi(app: FastifyInstance, relay: Relay): void {
             await authenticate(relay.db.reader, bearerOf(request.raw), [role as Role]),
           )
         },
-        handler: (request) => handle(callBy(callers.get(request)!, relay, request)),
+        handler: async (request) =>
+          handle(await callBy(callers.get(request)!, name, relay, request)),
       })
     }
   }

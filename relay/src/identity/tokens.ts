@@ -1,6 +1,7 @@
 import { randomBytes } from "node:crypto"
 import type { IncomingMessage } from "node:http"
 import { Refusal } from "@reins/protocol"
+import { accessOf } from "../core/access"
 import type { Caller, Role } from "../core/caller"
 import type { Transaction } from "../core/transaction"
 import { signedOut } from "../refusals"
@@ -18,7 +19,7 @@ const byHash = query((db, param: Params<{ hash: string }>) =>
     .selectFrom("tokens")
     .leftJoin("devices", "devices.id", "tokens.subjectId")
     .selectAll("tokens")
-    .select(["devices.name", "devices.lastUsedAt"])
+    .select(["devices.name", "devices.lastUsedAt", "devices.access"])
     .where("hash", "=", param("hash"))
     .where("devices.signedOutAt", "is", null),
 )
@@ -76,11 +77,17 @@ export async function authenticate(
 ): Promise<Caller> {
   const row = token && (await sql.first(byHash, { hash: sha256(token) }))
   if (!row) throw signedOut()
-  const { name, ...caller } = row
+  const { name, access, ...caller } = row
   if (!roles.includes(caller.role)) {
     throw new Refusal("forbidden", `The ${caller.role}'s token cannot do this`)
   }
-  return name === null ? caller : { ...caller, device: { id: caller.subjectId, name } }
+  if (name === null) return caller
+  return { ...caller, device: { id: caller.subjectId, name }, access: accessOf({ access }) }
 }
 
-export const isValid = async (sql: Sql, caller: Caller) => !!(await sql.first(byHash, caller))
+/** Whether its token still holds. It also brings the caller's `access` up to date. */
+export async function isValid(sql: Sql, caller: Caller): Promise<boolean> {
+  const row = await sql.first(byHash, caller)
+  if (row) caller.access = accessOf(row)
+  return !!row
+}

@@ -1,4 +1,5 @@
-import { Refusal } from "@reins/protocol"
+import { Refusal, type DeviceAccess } from "@reins/protocol"
+import { ownersOnly } from "../core/access"
 import { requireOnline } from "../core/agents"
 import type { Transaction } from "../core/transaction"
 import { announceInstruction, findInstruction, instructionOf, saveInstruction } from "./records"
@@ -23,8 +24,10 @@ export async function interruptFor(tx: Transaction, id: string): Promise<void> {
 }
 
 /** Once an instruction is delivered, only the host's receipt says whether this came in time. */
-export async function takeBack(tx: Transaction, id: string): Promise<void> {
+export async function takeBack(tx: Transaction, id: string, access?: DeviceAccess): Promise<void> {
   const { row, agent, instruction } = await requireUnread(tx, id)
+  if (access && instruction.device?.id !== tx.device?.id)
+    throw ownersOnly("take back another's message")
   if (instruction.unreadCause) return announceInstruction(tx, instruction)
   const undelivered =
     instruction.state === "failed" || (instruction.state === "sending" && !agent.link)

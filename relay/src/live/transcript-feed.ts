@@ -67,6 +67,11 @@ export class TranscriptFeed {
     this.follows.delete(agentId)
   }
 
+  keepOnly(agentIds: string[]): void {
+    for (const agentId of this.follows.keys())
+      if (!agentIds.includes(agentId)) this.unfollow(agentId)
+  }
+
   framesFor(event: Extract<LiveEvent, { type: "steps" | "draft" }>): string | undefined {
     const follow = this.follows.get(event.agentId)
     if (!follow) return undefined

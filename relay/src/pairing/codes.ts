@@ -18,7 +18,7 @@ const REMEMBERED_MS = 24 * 60 * 60_000
 const insert = query((db, param: Params<Tables["pairingCodes"]>) =>
   db
     .insertInto("pairingCodes")
-    .values(columns(param, ["hash", "userId", "deviceId", "target", "expiresAt"])),
+    .values(columns(param, ["hash", "userId", "deviceId", "target", "access", "expiresAt"])),
 )
 const byHash = query((db, param: Params<{ hash: string }>) =>
   db.selectFrom("pairingCodes").selectAll().where("hash", "=", param("hash")),
@@ -38,6 +38,7 @@ const unknownCode = () => new Refusal("wrong_code", "That pairing code is wrong,
 export async function createPairingCode(
   { sql, userId, now, device }: Pick<Transaction, "sql" | "userId" | "now" | "device">,
   target: PairingTarget,
+  access: string | null = null,
 ): Promise<Omit<PairingCode, "caFingerprint">> {
   const code = Array.from(
     { length: 8 },
@@ -50,6 +51,7 @@ export async function createPairingCode(
     userId,
     deviceId: device?.id ?? null,
     target,
+    access,
     expiresAt,
   })
   return { code, target, expiresAt: isoTime(expiresAt) }
@@ -68,4 +70,5 @@ export async function claimPairingCode(tx: Transaction, code: string, target: Pa
   if (row.target !== target)
     throw new Refusal("wrong_code", `That code is for pairing a ${row.target}`)
   await tx.sql.run(remove, row)
+  return row
 }

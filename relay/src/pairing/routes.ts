@@ -1,6 +1,6 @@
 import { claimSchema, hostClaimSchema, newPairingSchema, pairingPeekSchema } from "@reins/protocol"
 import type { Handlers } from "../core/handlers"
-import { signOutDevice } from "../devices/records"
+import { signOutDevice, storedAccess } from "../devices/records"
 import { pairDisplay } from "../displays/records"
 import { pairHost } from "../hosts/records"
 import { readUser } from "../identity/users"
@@ -26,17 +26,20 @@ export const claimRoutes = {
     const { code, name } = input(claimSchema)
     const { userId } = await findPairingCode(sql, code, relay.clock.now())
     return relay.write(userId, async (tx) => {
-      await claimPairingCode(tx, code, "device")
-      return openSession(tx, name)
+      const { access } = await claimPairingCode(tx, code, "device")
+      return openSession(tx, name, access)
     })
   },
 } satisfies Handlers
 
 export const pairingRoutes = {
   "POST /pairing": ({ relay, write, input }) => {
-    const { target } = input(newPairingSchema)
+    const { target, access } = input(newPairingSchema)
     const caFingerprint = relay.authority?.fingerprint ?? null
-    return write(async (tx) => ({ ...(await createPairingCode(tx, target)), caFingerprint }))
+    return write(async (tx) => {
+      const code = await createPairingCode(tx, target, await storedAccess(tx, access))
+      return { ...code, caFingerprint }
+    })
   },
   "POST /pairing/display": ({ write, input, caller }) => {
     const { code, name } = input(claimSchema)

@@ -2,11 +2,14 @@ import {
   isoTime,
   needsAnswer,
   NOTICE_KINDS,
+  seesAgent,
+  type DeviceAccess,
   type Notice,
   type NoticeSwitches,
   type User,
   type WebPushSubscription,
 } from "@reins/protocol"
+import { accessOf } from "../core/access"
 import type { Relay } from "../core/relay"
 import type { Transaction } from "../core/transaction"
 import { listDevices, saveDevice, switchesOf } from "../devices/records"
@@ -21,6 +24,7 @@ export interface Recipient {
   deviceId: string | null
   subscription: WebPushSubscription | null
   switches: NoticeSwitches
+  access?: DeviceAccess
 }
 
 /** Those that can be sent notices. Without Pro there are none. */
@@ -30,13 +34,29 @@ export async function recipientsOf(tx: Transaction): Promise<Recipient[]> {
   const browsers = (await listDevices(tx.sql, tx.userId)).flatMap((device): Recipient[] => {
     if (device.subscription === null) return []
     const subscription = JSON.parse(device.subscription) as WebPushSubscription
-    return [{ user, deviceId: device.id, subscription, switches: switchesOf(device) }]
+    return [
+      {
+        user,
+        deviceId: device.id,
+        subscription,
+        switches: switchesOf(device),
+        access: accessOf(device),
+      },
+    ]
   })
   if (!tx.relay.settings.REINS_PUSH_URL) return browsers
   return [...browsers, { user, deviceId: null, subscription: null, switches: user.notify }]
 }
 
-export function wants({ switches, subscription }: Recipient, { kind }: Notice): boolean {
+/** A limited device hears only of its agents, and of requests only if it may answer them. */
+function concerns(access: DeviceAccess, { kind, agentId }: Notice): boolean {
+  if (kind === "closed") return true
+  return !!agentId && seesAgent(access, agentId) && (kind !== "requests" || access.approve)
+}
+
+export function wants({ switches, subscription, access }: Recipient, notice: Notice): boolean {
+  const { kind } = notice
+  if (access && !concerns(access, notice)) return false
   const switched = NOTICE_KINDS.find((one) => one === kind)
   if (switched) return switches[switched]
   return kind === "joined" ? subscription !== null : !!subscription?.withdraws

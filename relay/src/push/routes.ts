@@ -8,6 +8,7 @@ import {
   type PushAddress,
   type WebPushSubscription,
 } from "@reins/protocol"
+import { ownersOnly } from "../core/access"
 import { DONE, type Call, type Handlers } from "../core/handlers"
 import { deviceOf, failureOf, listDevices, requireDevice, saveDevice } from "../devices/records"
 import { readUser } from "../identity/users"
@@ -16,7 +17,7 @@ import { causeOf, noteOutcome, recipientsOf, send } from "./recipients"
 import { pushKeys } from "./web-push"
 
 async function addressOf({ relay, sql, caller }: Call): Promise<PushAddress | null> {
-  if (!relay.settings.REINS_PUSH_URL) return null
+  if (!relay.settings.REINS_PUSH_URL || caller.access) return null
   const [user] = await sql.once((db) =>
     db.selectFrom("users").select("pushFailure").where("id", "=", caller.userId),
   )
@@ -61,6 +62,7 @@ export const pushRoutes = {
   "POST /push/test": async (call) => {
     const { relay, caller, write, input } = call
     const deviceId = input(pushTestSchema).to === "device" ? caller.subjectId : null
+    if (!deviceId && caller.access) throw ownersOnly()
     await requirePro(call)
     const recipient = (await write(recipientsOf)).find((one) => one.deviceId === deviceId)
     if (!recipient) {

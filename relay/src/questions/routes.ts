@@ -1,5 +1,6 @@
 import { answerSchema, Refusal, type OutboundMessage } from "@reins/protocol"
 import type { z } from "zod"
+import { visibleTo } from "../core/access"
 import { wholeList, type Handlers } from "../core/handlers"
 import type { Transaction } from "../core/transaction"
 import { findInstruction, instructionOf } from "../instructions/records"
@@ -40,7 +41,8 @@ async function answer(
 }
 
 export const questionRoutes = {
-  "GET /questions": async ({ sql, caller }) => wholeList(await listQuestions(sql, caller.userId)),
+  "GET /questions": async ({ sql, caller }) =>
+    wholeList(visibleTo(caller.access, await listQuestions(sql, caller.userId))),
   "POST /questions/:id/answer": ({ write, id, input }) => {
     const given = input(answerSchema)
     return write((tx) => answer(tx, id, given))

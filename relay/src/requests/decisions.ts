@@ -1,10 +1,13 @@
 import {
   ALREADY_DECIDED,
+  needsOwner,
   Refusal,
   type ApprovalRequest,
   type decisionSchema,
+  type DeviceAccess,
 } from "@reins/protocol"
 import type { z } from "zod"
+import { ownersOnly } from "../core/access"
 import type { Transaction } from "../core/transaction"
 import { sendInstruction } from "../instructions/sending"
 import { ruleEngine } from "../rules/engine"
@@ -29,15 +32,25 @@ const claim = query((db, param: Params<Claim>) =>
     .returningAll(),
 )
 
+async function refuseOwnersRequest(request: ApprovalRequest, now: number): Promise<void> {
+  const { review, RuleIndex } = await ruleEngine()
+  const { risks } = review(new RuleIndex(), request, { ...request.scene, now })
+  if (needsOwner(request, risks)) {
+    throw ownersOnly("allow a purchase, or a command that runs outside the sandbox")
+  }
+}
+
 /** A refusal undoes all of it, so a rule is saved only with the answer that won. */
 export async function decide(
   tx: Transaction,
   id: string,
   decision: z.output<typeof decisionSchema>,
+  access: DeviceAccess | undefined,
 ): Promise<ApprovalRequest> {
   const { sql, userId, now, device } = tx
   const { allow, ruleDraft, note = null, revision } = decision
   if (allow && note) throw new Refusal("bad_input", "note: Only a denial takes a note")
+  if (access && ruleDraft) throw ownersOnly("save a rule")
   const status = allow ? "allowed" : "denied"
   const outcome = storedOutcome({ ...NO_ANSWER, status, decidedBy: "user", note, device }, now)
 
@@ -47,6 +60,7 @@ export async function decide(
   if (allow && (revision ?? row.revision) !== row.revision) {
     throw new Refusal("changed", "This request now shows more than you saw. Look at it again.")
   }
+  if (access && allow) await refuseOwnersRequest(requestOf(row), now)
   if (note) {
     // Ahead of the denial, and as patient as it, so that the agent never gets that without the note.
     const words = { id: `note:${sha256(id)}`, text: note, requestId: id }

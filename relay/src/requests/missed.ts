@@ -1,6 +1,7 @@
 import { Refusal, shortenText, type ApprovalRequest, type Page } from "@reins/protocol"
 import { sql } from "kysely"
 import { reportOf, requireOnline } from "../core/agents"
+import type { Caller } from "../core/caller"
 import type { Transaction } from "../core/transaction"
 import { findInstruction, type InstructionRow } from "../instructions/records"
 import { sendInstruction } from "../instructions/sending"
@@ -21,9 +22,10 @@ const update = query((db, param: Params<Pick<RequestRow, "key" | "missed">>) =>
 
 export async function listMissed(
   on: Sql,
-  userId: string,
+  { userId, access }: Caller,
   page: PageQuery,
 ): Promise<Page<ApprovalRequest>> {
+  if (access?.agentIds.length === 0) return { items: [], next: null }
   const missed = (db: Builder, span: Span) =>
     db
       .selectFrom("requests")
@@ -39,7 +41,8 @@ export async function listMissed(
             .select("agents.key")
             .whereRef("agents.key", "=", "requests.agentKey")
             .where("agents.deleted", "=", 0)
-            .where("hosts.paired", "=", 1),
+            .where("hosts.paired", "=", 1)
+            .$if(!!access, (agents) => agents.where("agents.id", "in", access!.agentIds)),
         ),
       )
       .orderBy("key", span.order)

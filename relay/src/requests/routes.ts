@@ -25,11 +25,11 @@ export const requestRoutes = {
     await requireAgentOf(sql, userId, row)
     return (await addFormerRules(sql, userId, [requestOf(row!)]))[0]!
   },
-  "POST /requests/:id/decision": ({ write, id, input }) => {
+  "POST /requests/:id/decision": ({ write, id, input, caller }) => {
     const decision = input(decisionSchema)
-    return write((tx) => decide(tx, id, decision))
+    return write((tx) => decide(tx, id, decision, caller.access))
   },
-  "GET /missed": ({ sql, caller, input }) => listMissed(sql, caller.userId, input(pageQuerySchema)),
+  "GET /missed": ({ sql, caller, input }) => listMissed(sql, caller, input(pageQuerySchema)),
   "POST /requests/:id/dismiss": ({ write, id }) => write((tx) => dismissRequest(tx, id)),
   "POST /requests/:id/retry": ({ write, id }) => write((tx) => retryRequest(tx, id)),
 } satisfies Handlers

@@ -45,6 +45,8 @@ export interface AccountTables {
     lastUsedAt: number | null
     /** Set from the command line. Its token is void at once, and the relay does the rest. */
     signedOutAt: number | null
+    /** Its DeviceAccess, or null on an owner's. */
+    access: string | null
     /** Its NoticeSwitches, WebPushSubscription and PushFailure. */
     notify: string
     subscription: string | null
@@ -78,6 +80,8 @@ export interface AccountTables {
     /** It ends when the device that asked for it is signed out. */
     deviceId: string | null
     target: PairingTarget
+    /** The DeviceAccess of the device that joins with it. */
+    access: string | null
     expiresAt: number
   }
   displays: Presence & {

@@ -1,4 +1,4 @@
-import type { DeviceRef, ErrorBody, REVOKED } from "@reins/protocol"
+import type { DeviceAccess, DeviceRef, ErrorBody, REVOKED } from "@reins/protocol"
 
 export type RevokeReason = (typeof REVOKED)[keyof typeof REVOKED]
 
@@ -9,9 +9,12 @@ interface Inquiry {
   relayId: string
 }
 
+/** Which limited devices hear a frame too: all, or those with this agent, or an agent on this host. */
+export type Audience = "all" | { agentId: string } | { hostId: string }
+
 /** What one account's sockets are told, on every relay. Frames travel as finished JSON. */
 export type LiveEvent =
-  | { type: "owners"; frame: string; requestId?: string }
+  | { type: "owners"; frame: string; requestId?: string; audience?: Audience }
   | { type: "host"; hostId: string; frame: string }
   | { type: "display"; displayId: string; frame: string; showsAgents: boolean }
   /** `frames` holds, comma-separated, every step after `after` up to `through`. */
@@ -19,6 +22,7 @@ export type LiveEvent =
   | { type: "draft"; agentId: string; frame: string }
   | { type: "agents.changed" }
   | { type: "device.renamed"; device: DeviceRef }
+  | { type: "device.access"; deviceId: string; access: DeviceAccess | undefined }
   /** `frame` is the host's order. A `large` one carries a piece of a file, there or back. */
   | (Inquiry & { type: "call"; frame: string; large: boolean; deliverBy: number })
   /** Whether the daemon on that socket still answers. */
@@ -27,4 +31,4 @@ export type LiveEvent =
   /** The socket that now stands for a host or display, if any. */
   | { type: "linked"; subjectId: string; link: string | null }
   | { type: "revoked"; tokenHash: string; reason?: RevokeReason }
-  | { type: "looking"; link: string; deviceId: string; looking: boolean }
+  | { type: "looking"; link: string; deviceId: string; looking: boolean; limited?: boolean }

@@ -10,6 +10,8 @@ export interface Tables extends AccountTables {
     userId: string
     machineId: string
     name: string
+    /** The name that it gave itself when it last paired. */
+    claimedName: string | null
     os: "mac" | "linux"
     paired: Flag
     pairedAt: number

@@ -3,9 +3,10 @@ import { firstFormat } from "./001-first-format"
 import { secondProtocol } from "./002-second-protocol"
 import { devices } from "./003-devices"
 import { instructions } from "./004-instructions"
+import { limitedDevices } from "./005-limited-devices"
 
 /** Migration N makes format N. Add to the end; never change one that has been released. */
-const MIGRATIONS = [firstFormat, secondProtocol, devices, instructions]
+const MIGRATIONS = [firstFormat, secondProtocol, devices, instructions, limitedDevices]
 
 /** Each gives one migration as SQL text, so its statements can have no bound values. */
 export const migrationsFor = (dialect: Dialect) =>

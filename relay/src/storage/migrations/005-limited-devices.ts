@@ -1,0 +1,8 @@
+import type { Compilable } from "kysely"
+import type { Builder } from "../query"
+
+export const limitedDevices = (db: Builder): Compilable[] => [
+  db.schema.alterTable("devices").addColumn("access", "text"),
+  db.schema.alterTable("pairingCodes").addColumn("access", "text"),
+  db.schema.alterTable("hosts").addColumn("claimedName", "text"),
+]
