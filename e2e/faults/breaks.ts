@@ -25,8 +25,8 @@ export const BREAKS: Record<string, Break> = {
     noticed: /ran although it was denied/,
   },
   "unread-instruction": {
-    file: "host/src/gate/steps/admit.ts",
-    from: "if (passage.run.inbox.hasUnread) halt(passage, call, RETURNED)",
+    file: "host/src/gate/steps/arrive.ts",
+    from: "if (passage.run.inbox.hasUnread) return halt(passage, call, RETURNED)",
     to: "",
     noticed: /ran before instruction-\d+ was read/,
   },

@@ -42,7 +42,7 @@ export async function workerWith(files: Record<string, string>, env = {}) {
     /** Answers the next request, and returns it as it was shown. */
     async answer(allow: boolean) {
       const request = await worker.pending()
-      await owner.decide(request.id, { allow })
+      await owner.decide(request.id, { allow, revision: request.revision })
       return request
     },
   }

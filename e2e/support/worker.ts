@@ -90,7 +90,8 @@ export class Worker {
     const index = new RuleIndex(await this.owner.all("rules", this.id))
     const { proposals } = review(index, request, { ...request.scene, now: Date.now() })
     const drafts = proposals.map(({ draft }) => draft)
-    await this.owner.decide(request.id, { allow: true, ruleDraft: drafts[0] && drafts })
+    const { id, revision } = request
+    await this.owner.decide(id, { allow: true, revision, ruleDraft: drafts[0] && drafts })
     return drafts
   }
 

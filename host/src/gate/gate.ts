@@ -3,31 +3,32 @@ import type { HeldChanges } from "../changes"
 import type { GateAnswer } from "../driver/driver"
 import type { Work } from "../driver/work"
 import type { Executor } from "../executor/executor"
-import type { Grant } from "../executor/types"
 import { causeOf } from "../text/cause"
 import { Call } from "./call"
 import { DenialCount } from "./denial-count"
-import { resolveNames } from "./host-probe"
 import { Ledger } from "./ledger"
 import type { GatedRun, GateServices } from "./parts"
 import { PendingRequests } from "./pending-requests"
 import { checkAction } from "./request"
-import { admit, admitAfterTrial, catchUp } from "./steps/admit"
-import { decide, decideChanges, judge } from "./steps/decide"
-import { execute } from "./steps/execute"
+import { heldIn, type CallState } from "./states"
+import { admit, arrive } from "./steps/arrive"
+import { ask, wait, wake } from "./steps/ask"
+import { judge } from "./steps/judge"
 import { land } from "./steps/land"
-import { Halt, StartOver, type Passage } from "./steps/passage"
+import type { Passage } from "./steps/passage"
+import { finish, run } from "./steps/run"
 
 /**
- * Every action of a run passes here, and `attempt` is its whole way. Whatever goes wrong, the answer
- * is no. An allow is on disk before anything comes of it.
+ * Every action of a run passes here, and `move` is its whole way. Whatever goes wrong, the answer is
+ * no. An allow is on disk before anything comes of it.
  */
 export class Gate implements Passage {
   readonly ledger: Ledger
   readonly denials: DenialCount
   readonly requests: PendingRequests
   shut?: Promise<unknown>
-  private readonly calls = new Set<Call>()
+  private readonly calls = new Map<Call, CallState>()
+  private readonly landings = new Set<Promise<unknown>>()
 
   constructor(
     readonly services: GateServices,
@@ -37,57 +38,75 @@ export class Gate implements Passage {
   ) {
     this.ledger = new Ledger(services, run)
     this.denials = new DenialCount(services, run, denials)
-    this.requests = new PendingRequests(services, run, this.ledger, this.execute)
-    run.inbox.on("unread", () => this.calls.forEach((call) => (call.overtaken = true)))
+    this.requests = new PendingRequests(services, this.ledger)
+    run.inbox.on("unread", () => this.calls.forEach((_, call) => (call.overtaken = true)))
   }
 
   /** Without `work`, an allow is only a permission, and the agent acts by itself. */
-  async pass(given: Action, work?: Work, signal?: AbortSignal): Promise<GateAnswer> {
-    const action = checkAction(given)
-    for (let attempt = 1, tryFirst = false; ; attempt++) {
-      const call = new Call(action, work, attempt, signal)
-      call.execution = await this.executor.prepare(work)
-      this.calls.add(call)
-      try {
-        return await this.attempt(call, tryFirst)
-      } catch (error) {
-        if (!(error instanceof StartOver)) return this.answerTo(error, call)
-        tryFirst = error.tryFirst
-      } finally {
-        this.calls.delete(call)
-        call.end()
+  async pass(action: Action, work?: Work, signal?: AbortSignal): Promise<GateAnswer> {
+    let call = new Call(checkAction(action), work)
+    let state: CallState = { at: "arriving" }
+    const giveUp = () => call.withdraw("run_ended")
+    signal?.addEventListener("abort", giveUp)
+    if (signal?.aborted) giveUp()
+    try {
+      while (state.at !== "ended") {
+        if (state.at === "handedOn") {
+          this.calls.delete(call)
+          call = call.successor({ afresh: state.next.at === "arriving" })
+          state = state.next
+          continue
+        }
+        this.calls.set(call, state)
+        const moved = this.move(call, state)
+        // Not awaited needlessly: no Stop or instruction comes between a check and what rests on it.
+        const next: CallState = moved instanceof Promise ? await moved : moved
+        if (heldIn(next) !== heldIn(state)) void heldIn(state)?.discard()
+        state = next
+      }
+      return state.answer
+    } catch (error) {
+      void heldIn(state)?.discard()
+      return this.failClosed(call, error)
+    } finally {
+      signal?.removeEventListener("abort", giveUp)
+      this.requests.abandon(call)
+      this.calls.delete(call)
+    }
+  }
+
+  private move(
+    call: Call,
+    state: Exclude<CallState, { at: "ended" | "handedOn" }>,
+  ): CallState | Promise<CallState> {
+    switch (state.at) {
+      case "arriving":
+        return arrive(this, call, state)
+      case "admitting":
+        return admit(this, call, state)
+      case "judging":
+        return judge(this, call, state)
+      case "running":
+        return run(this, call, state)
+      case "finished":
+        return finish(this, call, state)
+      case "asking":
+        return ask(this, call, state)
+      case "waiting":
+        return wait(call, state)
+      case "woken":
+        return wake(this, call, state)
+      case "landing": {
+        const landing = land(this, call, state).finally(() => this.landings.delete(landing))
+        this.landings.add(landing)
+        return landing
       }
     }
   }
 
-  private async attempt(call: Call, tryFirst: boolean): Promise<GateAnswer> {
-    call.addresses = await resolveNames(call.action)
-    await catchUp(this)
-    admit(this, call)
-    let judgement = judge(this, call)
-
-    if (judgement.trialGrant && (judgement.triedByRule || tryFirst)) {
-      await this.execute(call, judgement.trialGrant)
-      await catchUp(this)
-      admitAfterTrial(this, call)
-      judgement = judge(this, call)
-    }
-
-    await decide(this, call, judgement)
-    const { addresses } = judgement.grant
-    if (!call.work) return { outcome: "allowed", callId: call.id, addresses }
-
-    const changesAreDecided = call.execution && call.ownerAllowed !== "words"
-    if (!call.execution) await this.execute(call, judgement.grant)
-    if (!changesAreDecided) await decideChanges(this, call)
-
-    call.landing = land(this, call)
-    return { outcome: "allowed", callId: call.id, addresses, result: await call.landing }
-  }
-
   /** Closes every pending request, and ends every command. Changes that have begun to land, land. */
   withdrawAll(cause: CloseCause): void {
-    for (const call of this.calls) call.withdraw(cause)
+    for (const call of this.calls.keys()) call.withdraw(cause)
   }
 
   /** Interrupts whatever is under way, and lets nothing pass until `work` is done. */
@@ -99,20 +118,17 @@ export class Gate implements Passage {
   }
 
   async landed(): Promise<void> {
-    await Promise.allSettled([...this.calls].map(({ landing }) => landing))
+    await Promise.allSettled(this.landings)
   }
 
   /** A call's changes, while they are held back. */
   heldBy(callId: string): HeldChanges | undefined {
-    return [...this.calls].find(({ id }) => id === callId)?.execution?.held
+    for (const [{ id }, state] of this.calls) if (id === callId) return heldIn(state)
   }
 
-  private readonly execute = (call: Call, grant: Grant, signal?: AbortSignal) =>
-    execute(this, call, grant, (action, ended) => this.pass(action, undefined, ended), signal)
-
-  private answerTo(error: unknown, call: Call): GateAnswer {
-    if (error instanceof Halt) return error.answer
-    if (error instanceof Refusal) throw error
+  private failClosed(call: Call, error: unknown): GateAnswer {
+    // Before it has a card, the tool that made the call reports the cause.
+    if (error instanceof Refusal || this.calls.get(call)?.at === "arriving") throw error
     const reason = `Denied: Reins could not judge or record this (${causeOf(error)})`
     this.ledger.output(call, { text: reason, failed: true })
     return { outcome: "denied", callId: call.id, reason, pause: true }

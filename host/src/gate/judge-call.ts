@@ -1,4 +1,4 @@
-import type { Effect, HostFacts, NamedRules, Scene } from "@reins/protocol"
+import type { Effect, HostFacts, NamedRules, Scene, TrialState } from "@reins/protocol"
 import {
   judge,
   judgeChanges,
@@ -16,8 +16,9 @@ import { isInside } from "../paths/agent-paths"
 import type { Call } from "./call"
 import { probeHost } from "./host-probe"
 import type { GatedRun, GateServices } from "./parts"
+import type { Ran } from "./states"
 
-/** What the rules say of a call as it now stands: of its words, or once it has run, its changes. */
+/** What the rules say of a call as it now stands: of its words, together with any changes it holds. */
 export interface Judgement {
   verdict: Effect
   ruleIds: string[]
@@ -29,38 +30,53 @@ export interface Judgement {
   grant: Grant
   /** What it may be tried under before that. */
   trialGrant?: Grant
-  /** A trial rule has it tried at once. Its changes then decide. */
+  /** A trial rule, named in `ruleIds`, has it tried at once. Its changes then decide. */
   triedByRule?: boolean
+  /** Rules let it begin under this with no question, since all that it changes is held back. */
+  startsUnder?: Grant
+  trial?: TrialState
 }
 
 type Ruling = Pick<Verdict, "verdict" | "ruleIds"> &
-  Partial<Pick<Judgement, "unconfined" | "grant" | "trialGrant" | "triedByRule">>
+  Partial<Pick<Judgement, "unconfined" | "grant" | "trialGrant" | "triedByRule" | "startsUnder">>
 
 const NO_RULES = new RuleIndex()
 const ASK: Ruling = { verdict: "ask", ruleIds: [] }
 
-export function judgeCall({ rules, clock }: GateServices, run: GatedRun, call: Call): Judgement {
+export function judgeCall(
+  { rules, clock }: GateServices,
+  run: GatedRun,
+  call: Call,
+  ran: Ran | undefined,
+): Judgement {
   const index = rules.indexOf(run.agentId)
   const { probe, facts } = recordFacts(probeHost(call.addresses))
   const scene = sceneOf(run, call)
   const sceneNow = { ...scene, now: clock.now(), probe }
-  const action = { ...call.action, agentId: run.agentId, trial: call.thrownAway }
+  const action = { ...call.action, agentId: run.agentId, trial: ran?.thrownAway }
+  const isCommand = call.work?.kind === "command"
   const ruling =
-    call.work?.kind === "command" && scene.sandbox
-      ? ruleOnCommand(index, action, sceneNow, call)
-      : ruleOnWords(index, action, sceneNow, call)
+    isCommand && scene.sandbox
+      ? ruleOnCommand(index, action, sceneNow, ran)
+      : ruleOnTool(index, action, sceneNow, call, ran)
+  const trial = isCommand ? trialStateOf(ruling, ran) : undefined
   // The review screen's risks and proposals rest on facts that the verdict does not need.
-  if (ruling.verdict === "ask") {
-    const changes = call.execution?.held?.summary
-    review(index, { ...action, trial: call.trial, changes }, sceneNow)
+  if (ruling.verdict === "ask" && !ruling.triedByRule) {
+    review(index, { ...action, trial, changes: ran?.held?.summary }, sceneNow)
   }
   const [addresses = []] = action.actionType === "network_call" ? call.addresses.values() : []
   return {
     grant: { confinement: null, addresses },
     ...ruling,
+    trial,
     rules: rules.named(run.agentId, ruling.ruleIds),
     scene: { ...scene, facts },
   }
+}
+
+function trialStateOf({ trialGrant }: Ruling, ran: Ran | undefined): TrialState | undefined {
+  if (ran) return ran.held ? "done" : ran.thrownAway
+  return trialGrant && "offered"
 }
 
 /** All that the disk and DNS say about a call's words, whatever the rules are. */
@@ -74,9 +90,26 @@ export function factsAbout(run: GatedRun, call: Call): HostFacts {
 const sceneOf = ({ scene }: GatedRun, { work }: Call): Scene =>
   work ? scene : { ...scene, sandbox: undefined }
 
-function ruleOnWords(index: RuleIndex, action: JudgedAction, scene: SceneNow, call: Call): Ruling {
+/** Work that is no command, or that the agent does by itself. */
+function ruleOnTool(
+  index: RuleIndex,
+  action: JudgedAction,
+  scene: SceneNow,
+  call: Call,
+  ran: Ran | undefined,
+): Ruling {
   // This work is done on real paths, where nothing is scratch.
-  const { verdict, ruleIds } = judge(index, action, { ...scene, sandbox: undefined })
+  const real = { ...scene, sandbox: undefined }
+  const { verdict, ruleIds } = judge(index, action, real)
+  if (ran?.held && verdict !== "deny") {
+    // The folders that a file needs come with it.
+    const files = ran.held.list.filter(
+      ({ entry, kind }) => entry !== "folder" || kind !== "created",
+    )
+    const changes = judgeChanges(index, action, files, real, "trial")
+    if (changes.verdict === "allow") return { verdict, ruleIds }
+    return { verdict: changes.verdict, ruleIds: changes.ruleIds }
+  }
   const reads = call.work?.kind === "call" && call.work.reads
   if (verdict !== "ask" || !reads || !scene.sandbox) return { verdict, ruleIds }
   const plan = planCommand(index, action, scene)
@@ -89,25 +122,28 @@ function ruleOnCommand(
   index: RuleIndex,
   action: JudgedAction,
   scene: SceneNow,
-  call: Call,
+  ran: Ran | undefined,
 ): Ruling {
   const plan = planCommand(index, action, scene)
-  const held = call.execution?.held
   const { verdict, ruleIds } = plan.verdict
-  if (!held || verdict === "deny") {
-    const triedByRule = plan.way === "trial"
-    const words = triedByRule ? { ...ASK, triedByRule } : { verdict, ruleIds }
-    return { ...words, ...grantsOf(plan, scene) }
+  if (!ran?.held || verdict === "deny") {
+    const grants = grantsOf(plan, scene)
+    if (plan.way === "trial") {
+      return { ...ASK, ruleIds, ...grants, triedByRule: true, startsUnder: grants.trialGrant }
+    }
+    const isHeldBack = grants.grant.confinement && scene.sandbox === "overlay"
+    const startsUnder = verdict === "allow" && isHeldBack ? grants.grant : undefined
+    return { verdict, ruleIds, ...grants, startsUnder }
   }
-  const basis = basisOf(plan, call)
-  const changes = judgeChanges(index, action, held.list, scene, basis ?? "trial")
+  const basis = basisOf(plan, ran)
+  const changes = judgeChanges(index, action, ran.held.list, scene, basis ?? "trial")
   if (!basis && changes.verdict === "allow") return ASK
   return { verdict: changes.verdict, ruleIds: changes.ruleIds }
 }
 
 /** What lets a command's changes land. Null: only the owner's answer to them. */
-function basisOf(plan: CommandPlan, { ownerAllowed, grant }: Call) {
-  if (ownerAllowed) return "allowed_unseen"
+function basisOf(plan: CommandPlan, { allowedUnseen, grant }: Ran) {
+  if (allowedUnseen) return "allowed_unseen"
   if (plan.way === "words" && plan.verdict.verdict === "allow") return "words"
   // A trial rule does not vouch for a run that saw more than its folders.
   const { sees, folders = [] } = grant?.confinement ?? {}
@@ -115,7 +151,10 @@ function basisOf(plan: CommandPlan, { ownerAllowed, grant }: Call) {
   return plan.way === "trial" && sees === "folders" && kept ? "trial" : null
 }
 
-function grantsOf(plan: CommandPlan, { sandbox }: Scene) {
+function grantsOf(
+  plan: CommandPlan,
+  { sandbox }: Scene,
+): Pick<Judgement, "unconfined" | "grant" | "trialGrant"> {
   const { folders, namedKeys, plain, unconfined } = plan
   const granted = (confinement: Grant["confinement"]): Grant => ({
     confinement,

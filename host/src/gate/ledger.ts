@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto"
 import { isoTime, type ApprovalRequest, type CloseCause } from "@reins/protocol"
 import { saveIrreversibleCall } from "../store/irreversible-calls"
 import type { OutboxEvent } from "../store/journal"
@@ -9,10 +8,13 @@ import {
 } from "../store/pending-requests"
 import type { Call } from "./call"
 import type { GatedRun, GateServices, GateStep } from "./parts"
-import { CLOSINGS, HELD_BACK, wordDecision, type DecisionText } from "./wording"
+import { CLOSINGS, type DecisionText } from "./wording"
 
 /** Writes a run's calls into its transcript, and puts their requests before the relay. */
 export class Ledger {
+  /** The calls whose card is in the transcript. */
+  private readonly opened = new WeakSet<Call>()
+
   constructor(
     private readonly services: GateServices,
     private readonly run: GatedRun,
@@ -20,7 +22,7 @@ export class Ledger {
 
   /** Shows a call that runs before it is decided. */
   open(call: Call): void {
-    if (!call.opened) this.services.journal.later(this.opening(call))
+    if (!this.opened.has(call)) this.services.journal.later(this.opening(call))
   }
 
   /** On disk when this returns. */
@@ -55,19 +57,6 @@ export class Ledger {
     })
   }
 
-  /** Records the rules' answer to a call's words, if that was put off. */
-  recordDeferred(call: Call): void {
-    const request = call.deferred
-    call.deferred = undefined
-    if (request) this.decide(call, wordDecision(request, request.rules ?? []), request)
-  }
-
-  /** Ends the card of a call whose words were answered, so that its changes get one of their own. */
-  continueApart(call: Call): void {
-    this.output(call, { text: HELD_BACK })
-    Object.assign(call, { id: randomUUID(), opened: false, request: undefined })
-  }
-
   output({ id }: Call, step: Omit<GateStep, "kind">): void {
     this.services.journal.later(this.run.transcript.writer({ ...step, kind: "output", callId: id }))
   }
@@ -87,9 +76,8 @@ export class Ledger {
     const { actionType, target, moreTargets = [] } = call.action
     const text = [target, ...moreTargets].join("\n")
     const step = { kind: "tool_call", callId: call.id, actionType, text } as const
-    const card = call.opened ? undefined : this.run.transcript.writer(step)
-    call.opened = true
-    if (request) Object.assign(call, { request, ruleIds: request.ruleIds })
+    const card = this.opened.has(call) ? undefined : this.run.transcript.writer(step)
+    this.opened.add(call)
     return () => {
       card?.()
       if (request) this.services.journal.record(request.agentId, { type: "request", request })

@@ -16,6 +16,7 @@ import { oneLine } from "../text/plain"
 import type { Call } from "./call"
 import type { Judgement } from "./judge-call"
 import type { GatedRun } from "./parts"
+import type { Ran } from "./states"
 
 const STATUS_OF = { ask: "pending", allow: "auto_allowed", deny: "denied" } as const
 
@@ -34,21 +35,21 @@ export function checkAction(action: Action): Action {
 }
 
 /** The part of a request that a trial can change. */
-export function findingsOf(call: Call, judgement: Judgement): Omit<Amendment, "revision"> {
-  const changes = call.execution?.held?.summary
-  const offered = judgement.verdict === "ask" && judgement.trialGrant ? "offered" : undefined
-  return {
-    actionType: changes?.counts.deleted ? "file_delete" : call.action.actionType,
-    scene: judgement.scene,
-    changes,
-    trial: call.trial ?? offered,
-  }
+export function findingsOf(
+  { action }: Call,
+  { scene, trial }: Judgement,
+  ran: Ran | undefined,
+): Omit<Amendment, "revision"> {
+  const changes = ran?.held?.summary
+  const actionType = changes?.counts.deleted ? "file_delete" : action.actionType
+  return { actionType, scene, changes, trial }
 }
 
 /** Pending, or already answered by the rules that `judgement` names. */
 export function requestFor(
   call: Call,
   judgement: Judgement,
+  ran: Ran | undefined,
   run: GatedRun,
   now: number,
 ): ApprovalRequest {
@@ -56,7 +57,8 @@ export function requestFor(
   const ruleIds = asks ? [] : judgement.ruleIds
   return {
     ...call.action,
-    ...findingsOf(call, judgement),
+    ...findingsOf(call, judgement, ran),
+    ...(!asks && !ran?.held && { trial: undefined }),
     unconfined: judgement.unconfined || undefined,
     id: call.id,
     agentId: run.agentId,

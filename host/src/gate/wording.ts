@@ -34,10 +34,11 @@ export const HELD_BACK = "It has run, and its changes are held back until they a
 export const NETWORK_WAS_USED =
   "It had already used the network, and that cannot be taken back. Its file changes were dropped."
 
-export const DROPPED: WorkResult = {
+/** For a call that was withdrawn just before its changes landed. */
+export const droppedResult = (printed: string): WorkResult => ({
   outcome: "failed",
-  text: `${CUT_OFF} the owner interrupted. It changed no file.`,
-}
+  text: `${CUT_OFF} the owner interrupted. It changed no file.\n${printed}`.trimEnd(),
+})
 
 export const triedAgain = (path: string) =>
   `Nothing landed, because ${path} changed meanwhile. The command is tried again.`

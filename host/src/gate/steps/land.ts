@@ -1,25 +1,33 @@
 import { StaleChanges } from "../../changes"
-import type { WorkResult } from "../../driver/work"
 import { causeOf } from "../../text/cause"
 import type { Call } from "../call"
-import { notLanded, triedAgain } from "../wording"
-import { StartOver, type Passage } from "./passage"
+import { startOver, type At, type CallState } from "../states"
+import { droppedResult, notLanded, triedAgain } from "../wording"
+import type { Passage } from "./passage"
 
 /** Applies what was held back, all or nothing, and records what came of the call. */
-export async function land({ executor, ledger, run }: Passage, call: Call): Promise<WorkResult> {
+export async function land(
+  { executor, ledger, run }: Passage,
+  call: Call,
+  { ran, byOwner }: At<"landing">,
+): Promise<CallState> {
   const { id: callId, work } = call
-  const { held, irreversible, ms } = call.execution!
-  let { result } = call.execution!
+  const { held, irreversible, ms } = ran
+  let { result } = ran
   let changes = held?.list.length ? held.summary : undefined
   try {
-    await executor.land(work!, call.execution!, { agentId: run.agentId, runId: run.id, callId })
+    const author = { agentId: run.agentId, runId: run.id, callId }
+    await executor.land(work!, ran, author, changes && call.signal)
   } catch (error) {
     const isStale = error instanceof StaleChanges && work?.kind === "command"
-    if (isStale && !irreversible && call.mayRunAgain) {
+    if (isStale && !irreversible && call.mayRunAgain && !call.withdrawn) {
       ledger.output(call, { text: triedAgain(error.path), failed: true })
-      throw new StartOver(call.ownerAllowed !== undefined)
+      return startOver(byOwner || ran.allowedUnseen)
     }
-    result = { outcome: "failed", text: notLanded(causeOf(error), irreversible) }
+    const wasCutOff = call.withdrawn && error === call.signal.reason
+    result = wasCutOff
+      ? droppedResult(work?.kind === "command" ? result.text : "")
+      : { outcome: "failed", text: notLanded(causeOf(error), irreversible) }
     changes = undefined
   }
   if (changes) run.changes.isOutdated = true
@@ -28,5 +36,6 @@ export async function land({ executor, ledger, run }: Passage, call: Call): Prom
     const flags = { failed: result.outcome === "failed" || undefined }
     ledger.output(call, { text: result.text, changes, ms, irreversible, ...flags })
   }
-  return result
+  const addresses = ran.grant?.addresses ?? []
+  return { at: "ended", answer: { outcome: "allowed", callId, addresses, result } }
 }
