@@ -4,7 +4,7 @@ import { LIMITS } from "./limits"
 import { messageTextSchema } from "./messages"
 import { sandboxModeSchema } from "./sandbox"
 import { scheduleSchema } from "./schedules"
-import { taskResultSchema } from "./steps"
+import { taskFactsSchema, taskResultSchema, usageSchema } from "./tasks"
 
 export type AgentStatus = "running" | "waiting" | "idle" | "stopping" | "stopped" | "offline"
 
@@ -32,12 +32,23 @@ export const agentReportSchema = z.object({
   usesMcp: z.boolean().optional(),
   /** How its latest task ended. Absent while it works, and after a Stop. */
   result: taskResultSchema.optional(),
-  /** It stands in Inbox until it works again. `silent`: a command has printed nothing for long. */
+  /** The current or latest task. */
+  taskId: idSchema.optional(),
+  /** Beside `result`: what Reins saw of that task. */
+  facts: taskFactsSchema.optional(),
+  /** The latest month, as YYYY-MM, in which it used a model. */
+  month: z.object({ month: z.string().regex(/^\d{4}-\d\d$/), usage: usageSchema }).optional(),
+  /**
+   * It stands in Inbox until the owner dismisses it or gives the agent work. `silent`: a command has
+   * printed nothing for long.
+   */
   attention: z
     .object({
-      kind: z.enum(["paused", "failed", "silent"]),
+      kind: z.enum(["paused", "failed", "unfinished", "silent"]),
       cause: z.string().max(LIMITS.messageChars),
       at: timeSchema,
+      /** The owner's words for the task, so that it can be taken up again. */
+      task: z.string().max(LIMITS.messageChars).optional(),
     })
     .optional(),
   schedules: z.array(scheduleSchema).optional(),

@@ -2,6 +2,7 @@ import { z } from "zod"
 import type { DeviceRef } from "./fields"
 import type { Question } from "./questions"
 import type { ApprovalRequest } from "./requests"
+import { factsText, type TaskFacts } from "./tasks"
 import { shortenText } from "./text"
 
 export const NOTICE_KINDS = ["requests", "questions", "failures", "finished"] as const
@@ -107,6 +108,7 @@ export function questionNotice({ id, agentId, question }: Question, agentName: s
 
 const OUTCOMES = {
   done: "has finished",
+  unfinished: "did not finish",
   paused: "has paused",
   failed: "has failed",
   silent: "may be stuck",
@@ -117,12 +119,15 @@ export function outcomeNotice(
   agent: { id: string; name: string },
   outcome: keyof typeof OUTCOMES,
   detail: string,
+  facts?: TaskFacts,
 ): Notice {
+  // Reins' facts come first, where a phone does not cut them off.
+  const lead = facts ? `${factsText(facts)}\n` : ""
   return {
     kind: outcome === "done" ? "finished" : "failures",
     tag: `agent:${agent.id}`,
     title: `${agent.name} ${OUTCOMES[outcome]}`,
-    body: oneLine(detail, ROOM.bodyChars),
+    body: (lead + oneLine(detail, ROOM.bodyChars - lead.length)).trim(),
     path: `agents/${agent.id}/transcript`,
     agentId: agent.id,
   }

@@ -4,12 +4,10 @@ import { countSchema, deviceRefSchema, idSchema, pathSchema, timeSchema } from "
 import { LIMITS } from "./limits"
 import { pageQuerySchema } from "./pages"
 import { actionTypeSchema, namedRulesSchema } from "./rules"
+import { taskFactsSchema, taskResultSchema, usageSchema } from "./tasks"
 
 export const stepKindSchema = z.enum(["thought", "tool_call", "output", "user_message", "decision"])
 export type StepKind = z.infer<typeof stepKindSchema>
-
-export const taskResultSchema = z.enum(["done", "failed", "needs_you"])
-export type TaskResult = z.infer<typeof taskResultSchema>
 
 export const stepSchema = z.object({
   id: idSchema,
@@ -20,6 +18,8 @@ export const stepSchema = z.object({
   kind: stepKindSchema,
   text: z.string().max(LIMITS.stepChars),
   runId: idSchema,
+  /** Absent on an undo and on Reins' own lines between tasks. A task lasts over its `needs_you`. */
+  taskId: idSchema.optional(),
   /** Shared by a tool call, its decision and its output. For a gated call, the request's id. */
   callId: idSchema.optional(),
   /** On a tool call that passed the gate. */
@@ -40,7 +40,7 @@ export const stepSchema = z.object({
   files: z.array(pathSchema).optional(),
   /** On the tool call that asks a question, and on the user_message that answers it. */
   questionId: idSchema.optional(),
-  /** On a call's output, what landed. Beside `result`, all that has landed in the run. */
+  /** On a call's output, what landed. Beside `result`, all that has landed in the task. */
   changes: changesSchema.optional(),
   /** On a call's output: it did something that no undo reaches. */
   irreversible: z.boolean().optional(),
@@ -48,6 +48,13 @@ export const stepSchema = z.object({
   ms: countSchema.optional(),
   /** On the output that ends a task. */
   result: taskResultSchema.optional(),
+  /** On the output that ends or stops a task, as are the next three. They cover all of it so far. */
+  facts: taskFactsSchema.optional(),
+  usage: usageSchema.optional(),
+  /** The start of the owner's words that began it. */
+  task: z.string().max(LIMITS.activityChars).optional(),
+  /** The agent's closing line. Shown, never trusted. */
+  said: z.string().max(LIMITS.activityChars).optional(),
   /** On the output that marks a Stop, and on that of a call which it cut off. */
   stopped: z.boolean().optional(),
   /** On the output of an undo, which has a `callId` and `changes` of its own: what it undid. */

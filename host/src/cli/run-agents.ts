@@ -1,10 +1,11 @@
+import { factsText } from "@reins/protocol"
 import { NOT_PAIRED, needsPairing } from "../link/link-state"
 import { thisCaller } from "../local/caller"
 import { withDaemon } from "../local/client"
 import { reinsHome } from "../state/home"
 
-const EXIT_STATUS = { done: 0, failed: 1, needs_you: 3, stopped: 4 }
-const HEADING = { done: "Done", failed: "Failed", needs_you: "Needs you", stopped: "Ended" }
+const EXIT_STATUS = { done: 0, unfinished: 1, failed: 1, needs_you: 3, stopped: 4 }
+const HEADING = { done: "Done", unfinished: "Unfinished", failed: "Failed", needs_you: "Needs you", stopped: "Ended" }
 
 /** `given` is all that follows the name: a task, or `--` and a command. `--wait` may be among it. */
 export function runAgent(name: string, given: string[], waitGiven: boolean): Promise<void> {
@@ -30,8 +31,9 @@ export function runAgent(name: string, given: string[], waitGiven: boolean): Pro
     const where = paired ? "on your phone, or with reins status" : "with reins status"
     console.log(`Started "${agent.name}". Follow it ${where}.`)
     if (!wait) return
-    const { result, activity } = await daemon.call("result", {})
+    const { result, activity, facts } = await daemon.call("result", {})
     console.log(`${HEADING[result]}: ${activity}`)
+    if (facts) console.log(factsText(facts))
     process.exitCode = EXIT_STATUS[result]
   })
 }

@@ -50,7 +50,7 @@ export interface UnreadInstruction {
 }
 
 /** `paused`: it gave up for now, and stands in Inbox as a failed one does. */
-export type TaskEnd = TaskResult | "paused"
+export type TaskEnd = Exclude<TaskResult, "unfinished"> | "paused"
 
 /** Instructions on their way into the model. They cannot be taken back, and still hold the gate. */
 export interface InstructionClaim {
@@ -116,7 +116,7 @@ export interface RunContext {
   idle(activity: string): void
   /**
    * The task is over: writes `text` as the output that carries the result, and goes idle. `done`
-   * with a question open counts as `needs_you`. The status line is `activity`, or else `text`.
+   * is only a claim: it may be read as `needs_you` or `unfinished`. The status line is `activity`, or else `text`.
    */
   endTask(end: TaskEnd, text: string, activity?: string): void
   /** The run cannot go on. Leaves a failed step with the cause, and ends it. */

@@ -7,6 +7,7 @@ import type {
   SandboxReport,
   Schedule,
   ScheduleDraft,
+  TaskFacts,
   TaskResult,
   UndoReport,
 } from "@reins/protocol"
@@ -64,7 +65,7 @@ export interface OwnerCalls {
   remove(input: Named): void
   start(input: Named & { task?: string }): AgentSummary
   /** Answers when the task that this connection started has ended. */
-  result(input: object): { result: TaskResult | "stopped"; activity: string }
+  result(input: object): { result: TaskResult | "stopped"; activity: string; facts?: TaskFacts }
   "schedule.add"(input: Named & { draft: ScheduleDraft }): Schedule
   "schedule.remove"(input: Named & { id: string }): void
   /** Of the agent's latest run. */

@@ -29,6 +29,8 @@ export function recordOpening(
     }
     schedule?.advance()
     roster.saveDenials(id, 0)
+    // Only a start by the owner shows that they have seen how the last task ended.
+    const { attention } = roster.known(id)
     roster.update(id, {
       ...shown,
       state: "running",
@@ -36,7 +38,9 @@ export function recordOpening(
       startedAt,
       bySchedule: schedule !== undefined,
       result: undefined,
-      attention: undefined,
+      taskId: undefined,
+      facts: undefined,
+      attention: schedule && attention?.kind !== "silent" ? attention : undefined,
     })
   })
   return roster.known(id)

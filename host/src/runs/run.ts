@@ -16,10 +16,11 @@ import { failedWith, type Ending } from "./ending"
 import { Inbox } from "./inbox"
 import { loadDriver } from "./load-driver"
 import { acceptInstruction, isNewInstruction } from "./receive-instruction"
-import { RunChanges } from "./run-changes"
 import { contextOf } from "./run-context"
 import type { Services } from "./services"
-import { resultOf, Status } from "./status"
+import { Status } from "./status"
+import { recordStop, recordTaskEnd } from "./task-end"
+import { Tasks } from "./tasks"
 import { Transcript } from "./transcript"
 
 /** How long a driver may take to wind down. Its processes are ended meanwhile either way. */
@@ -39,7 +40,7 @@ export class Run {
   readonly status: Status
   readonly inbox: Inbox
   readonly gate: Gate
-  readonly changes: RunChanges
+  readonly tasks: Tasks
   readonly processes: RunProcesses
   readonly context: RunContext
   /** Resolves when no process of the run is left. */
@@ -61,10 +62,11 @@ export class Run {
     const { home, stateFolder, clock, changes, sandboxes } = services
     const sandbox = isConfined(agent) ? sandboxes.report.mode : undefined
     this.scene = { home, folder: agent.folder, stateFolder, sandbox }
-    this.transcript = new Transcript(services, agent.id, this.id)
-    this.status = new Status(services, agent)
+    this.tasks = new Tasks(services, agent)
+    this.transcript = new Transcript(services, agent.id, this.id, this.tasks)
+    this.status = new Status(services, agent, this.tasks)
     this.inbox = new Inbox(services, agent.id, this.transcript)
-    this.changes = new RunChanges(changes, agent.id, this.id)
+    this.inbox.on("read", () => this.status.markSeen())
     this.processes = new RunProcesses(runTag(stateFolder, this.id))
     this.context = contextOf(services, this)
     const executor = new Executor({ context: this.context, clock, changes, sandbox: this.sandbox })
@@ -74,6 +76,15 @@ export class Run {
 
   get live(): boolean {
     return this.ending === null
+  }
+
+  /** What the gate puts on a request or a landing. */
+  get taskId(): string {
+    return this.tasks.current.id
+  }
+
+  get changes(): { isOutdated: boolean } {
+    return this.tasks
   }
 
   get state(): AgentReport["state"] {
@@ -138,10 +149,10 @@ export class Run {
 
   endTask(given: TaskEnd, text: string, activity = text): void {
     if (!this.live) return
-    if (this.changes.isOutdated) {
+    if (this.tasks.isOutdated) {
       const { driver } = this
       // The driver's next instruction waits behind this.
-      const ended = this.changes.refresh().then(() => this.endTask(given, text, activity))
+      const ended = this.tasks.refresh().then(() => this.endTask(given, text, activity))
       this.driver = ended.then(() => driver)
       return
     }
@@ -149,8 +160,7 @@ export class Run {
     const asking = given === "done" && questions.some(({ runId }) => runId === this.id)
     const end = asking ? "needs_you" : given
     this.transcript.endTurn()
-    this.writeResult(end, text)
-    this.status.save({ state: "idle", activity, ...this.status.afterTask(end, text) })
+    this.status.save({ state: "idle", activity, ...recordTaskEnd(this, { end, text, activity }) })
   }
 
   crash(cause: string): void {
@@ -202,7 +212,7 @@ export class Run {
     await driverStopped
     clearTimeout(timer)
     await this.gate.landed()
-    await this.changes.refresh()
+    await this.tasks.refresh()
     this.recordEnd(this.ending!, problem || undefined)
     this.services.journal.flush()
     this.announceEnd(this.ending!)
@@ -211,26 +221,18 @@ export class Run {
   private recordEnd({ cause, activity, task, suspend }: Ending, problem?: string): void {
     const { transcript, status } = this
     const stopped = cause === "stopped"
-    const changes = this.changes.summary
     // Reins does not run a script's actions, so it cannot know which were under way.
     if (this.definition) transcript.cutOffCalls(activity, stopped ? { stopped } : { failed: true })
     transcript.endTurn()
     if (problem) transcript.add({ kind: "output", text: problem, failed: true })
-    if (stopped) transcript.add({ kind: "output", text: activity, stopped, changes })
-    if (task) this.writeResult(task.result, task.text)
+    if (stopped) recordStop(this, activity)
     status.save({
       state: suspend ? "idle" : "stopped",
       activity: problem ?? activity,
-      ...(task && status.afterTask(task.result, task.text)),
-      ...(!task && !suspend && { result: undefined, attention: undefined }),
-      ...(task?.quiet && { attention: undefined }),
+      ...(task && recordTaskEnd(this, { ...task, end: task.result, activity })),
+      ...(!task && !suspend && { result: undefined, facts: undefined }),
+      ...(stopped && { attention: undefined }),
     })
-  }
-
-  private writeResult(end: TaskEnd, text: string): void {
-    const failed = end === "failed" || undefined
-    const changes = this.changes.summary
-    this.transcript.add({ kind: "output", text, result: resultOf(end), failed, changes })
   }
 
   private instruct(interrupt: boolean): void {

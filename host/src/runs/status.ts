@@ -1,15 +1,13 @@
 import { EventEmitter } from "node:events"
 import { cutText, isoTime, LIMITS, type AgentReport } from "@reins/protocol"
-import type { TaskEnd } from "../driver/driver"
 import type { RunStatus, StoredAgent } from "../store/roster"
 import { oneLine, withoutEscapes } from "../text/plain"
 import type { Services } from "./services"
+import type { Tasks } from "./tasks"
 
 type Attention = NonNullable<AgentReport["attention"]>
 
 const ACTIVITY_EVERY_MS = 500
-
-export const resultOf = (end: TaskEnd) => (end === "paused" ? "needs_you" : end)
 
 /** What the phone is told of a run. A change of activity alone is throttled. */
 export class Status extends EventEmitter<{ changed: [] }> {
@@ -20,18 +18,20 @@ export class Status extends EventEmitter<{ changed: [] }> {
 
   constructor(
     private readonly services: Pick<Services, "journal" | "roster" | "clock">,
-    { id, state, activity, result, attention }: StoredAgent,
+    { id, state, activity, result, attention, taskId, facts }: StoredAgent,
+    private readonly tasks: Tasks,
   ) {
     super()
     this.agentId = id
-    this.current = { state, activity, result, attention }
+    this.current = { state, activity, result, attention, taskId, facts }
   }
 
   report(state: "running" | "idle", text: string): void {
     const activity = oneLine(text, LIMITS.activityChars)
     if (this.frozen) return
-    if (state !== this.current.state) {
-      return this.save({ state, activity, result: undefined, attention: undefined })
+    const taskId = state === "running" ? this.tasks.current.id : this.current.taskId
+    if (state !== this.current.state || taskId !== this.current.taskId) {
+      return this.save({ state, activity, taskId, result: undefined, facts: undefined })
     }
     if (activity === this.current.activity) return
     this.current = { ...this.current, activity }
@@ -40,19 +40,17 @@ export class Status extends EventEmitter<{ changed: [] }> {
 
   markSilent(cause: string): () => void {
     const attention = this.attention("silent", cause)
+    const unseen = this.current.attention?.kind === "silent" ? undefined : this.current.attention
     if (!this.frozen) this.save({ attention })
     return () => {
-      if (!this.frozen && this.current.attention === attention) this.save({ attention: undefined })
+      if (!this.frozen && this.current.attention === attention) this.save({ attention: unseen })
     }
   }
 
-  /** How a task's end reads in the report. */
-  afterTask(end: TaskEnd, cause: string): Pick<RunStatus, "result" | "attention"> {
-    const needsAttention = end === "paused" || end === "failed"
-    return {
-      result: resultOf(end),
-      attention: needsAttention ? this.attention(end, cause) : undefined,
-    }
+  /** The owner has given it work, so they have seen what stood in Inbox. */
+  markSeen(): void {
+    const { attention } = this.current
+    if (!this.frozen && attention && attention.kind !== "silent") this.save({ attention: undefined })
   }
 
   /** The run is ending, so its driver has no more say. */
@@ -70,7 +68,7 @@ export class Status extends EventEmitter<{ changed: [] }> {
     this.emit("changed")
   }
 
-  private attention(kind: Attention["kind"], cause: string): Attention {
+  attention(kind: Attention["kind"], cause: string): Attention {
     const at = isoTime(this.services.clock.now())
     return { kind, cause: withoutEscapes(cutText(cause, LIMITS.messageChars)), at }
   }

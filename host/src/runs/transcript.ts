@@ -4,8 +4,9 @@ import { bounded } from "../text/bounded-text"
 import { withoutEscapes } from "../text/plain"
 import { Drafts } from "./drafts"
 import type { Services } from "./services"
+import type { Tasks } from "./tasks"
 
-type StepContent = Omit<UnsavedStep, "agentId" | "runId" | "at" | "truncated">
+type StepContent = Omit<UnsavedStep, "agentId" | "runId" | "taskId" | "at" | "truncated">
 
 /** Enough to fill a step even if most of it is escapes, without cleaning megabytes to drop them. */
 const CLEANED_CHARS = LIMITS.stepChars * 8
@@ -20,6 +21,7 @@ export class Transcript {
     private readonly services: Pick<Services, "journal" | "clock" | "link">,
     private readonly agentId: string,
     private readonly runId: string,
+    private readonly tasks: Tasks,
   ) {
     this.drafts = new Drafts(services, agentId)
   }
@@ -42,6 +44,7 @@ export class Transcript {
       ...content,
       agentId,
       runId,
+      taskId: this.tasks.follow(content),
       at: isoTime(this.services.clock.now()),
       text: cutText(whole, LIMITS.stepChars),
       ...(truncated && { truncated }),

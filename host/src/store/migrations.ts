@@ -90,4 +90,16 @@ export const MIGRATIONS = [
     last text
   ) strict;
   `,
+  `
+  alter table agents add column task_id text;
+  alter table agents add column facts text;
+  alter table agents add column month text;
+
+  create table tasks (
+    id text primary key,
+    agent_id text not null references agents on delete cascade,
+    body text not null
+  ) strict;
+  create index tasks_by_agent on tasks (agent_id);
+  `,
 ]

@@ -15,6 +15,7 @@ import { closeInstruction, unreadInstructions } from "./instructions"
 import type { Journal } from "./journal"
 import { closeQuestions } from "./questions"
 import { eraseSchedules, schedulesOf } from "./schedules"
+import { eraseTasks, latestMonth } from "./tasks"
 
 export interface StoredAgent extends AgentReport {
   /** Null for a name that only scripts have run under. */
@@ -26,20 +27,22 @@ export interface StoredAgent extends AgentReport {
   bySchedule: boolean
 }
 
-export type RunStatus = Pick<StoredAgent, "state" | "activity" | "result" | "attention">
+export type RunStatus = Pick<StoredAgent, "state" | "activity" | "result" | "attention" | "taskId" | "facts">
 type RunFields = RunStatus &
   Pick<StoredAgent, "kind" | "folder" | "runId" | "startedAt" | "bySchedule">
-type Row = Omit<RunFields, "result" | "attention" | "bySchedule"> &
+type Row = Omit<RunFields, "result" | "attention" | "taskId" | "facts" | "bySchedule"> &
   Pick<StoredAgent, "id" | "handle" | "home" | "denials"> & {
     definition: string | null
     retired: number
     bySchedule: number
     result: StoredAgent["result"] | null
     attention: string | null
+    taskId: string | null
+    facts: string | null
   }
 
 const SELECT = `select id, handle, definition, retired, kind, folder, home, state, run_id as runId,
-  started_at as startedAt, activity, denials, result, attention,
+  started_at as startedAt, activity, denials, result, attention, task_id as taskId, facts,
   by_schedule as bySchedule from agents`
 
 /** Scripts and `--acp` programs are the owner's own, and run as they are. */
@@ -155,19 +158,24 @@ export class Roster extends EventEmitter<{ discarded: [] }> {
       .sql(
         `update agents set kind = :kind, folder = :folder, home = :home, state = :state,
          run_id = :runId, started_at = :startedAt, activity = :activity, result = :result,
-         attention = :attention, by_schedule = :bySchedule where id = :id`,
+         attention = :attention, task_id = :taskId, facts = :facts,
+         by_schedule = :bySchedule where id = :id`,
       )
       .run({
         ...agent,
         bySchedule: Number(bySchedule),
         result: agent.result ?? null,
         attention: agent.attention ? JSON.stringify(agent.attention) : null,
+        taskId: agent.taskId ?? null,
+        facts: agent.facts ? JSON.stringify(agent.facts) : null,
       })
+    const latest = latestMonth(this.journal, id)
     const mcpServers = definition?.driver === "household" && definition.mcpServers
     const report: AgentReport = {
       ...agent,
       ...(isConfined({ kind: agent.kind, definition }) && { sandbox: this.sandbox }),
       ...(Object.keys(mcpServers || {}).length > 0 && { usesMcp: true }),
+      ...(latest && { month: { month: latest.month, usage: latest.usage } }),
       schedules: schedulesOf(this.journal, id),
     }
     this.journal.record(id, { type: "agent", agent: report })
@@ -221,7 +229,7 @@ export class Roster extends EventEmitter<{ discarded: [] }> {
 
   eraseMemory(id: string): void {
     const erased = this.journal.sql("delete from memories where agent_id = ?").run(id)
-    if (erased.changes > 0) this.journal.markErased()
+    if (eraseTasks(this.journal, id) || erased.changes > 0) this.journal.markErased()
     this.discard(memoryFolder(this.stateFolder, id))
   }
 
@@ -251,6 +259,8 @@ function fromRow(row: Row): StoredAgent {
     definition,
     result: row.result ?? undefined,
     attention: row.attention ? (JSON.parse(row.attention) as AgentReport["attention"]) : undefined,
+    taskId: row.taskId ?? undefined,
+    facts: row.facts ? (JSON.parse(row.facts) as AgentReport["facts"]) : undefined,
     retired: row.retired === 1,
     bySchedule: row.bySchedule === 1,
     demo: definition?.driver === "demo" && row.kind !== "script",

@@ -105,11 +105,12 @@ class NoticeWatch {
     const before = this.agents.get(agent.id)
     this.agents.set(agent.id, agent)
     if (!before) return
-    const { attention, result, activity } = agent
-    if (attention && attention.at !== before.attention?.at) {
-      announce(outcomeNotice(agent, attention.kind, attention.cause))
-    } else if (result === "done" && (before.result !== "done" || before.runId !== agent.runId)) {
-      announce(outcomeNotice(agent, result, activity))
+    const { attention, result, activity, facts } = agent
+    const hasEnded = result !== before.result || agent.taskId !== before.taskId
+    if (attention && attention.at !== before.attention?.at && attention.kind !== "unfinished") {
+      announce(outcomeNotice(agent, attention.kind, attention.cause, facts))
+    } else if (hasEnded && (result === "done" || result === "unfinished")) {
+      announce(outcomeNotice(agent, result, activity, facts))
     }
   }
 }

@@ -1,5 +1,6 @@
 import type { Agent, AgentStatus } from "@reins/protocol"
 import Check from "lucide-react-native/icons/check"
+import CircleDashed from "lucide-react-native/icons/circle-dashed"
 import CloudOff from "lucide-react-native/icons/cloud-off"
 import Hand from "lucide-react-native/icons/hand"
 import Hourglass from "lucide-react-native/icons/hourglass"
@@ -19,7 +20,7 @@ const GLYPHS = {
   offline: CloudOff,
 }
 
-export const RESULT_GLYPHS = { done: Check, failed: TriangleAlert, needs_you: Hand }
+export const RESULT_GLYPHS = { done: Check, unfinished: CircleDashed, failed: TriangleAlert, needs_you: Hand }
 
 export function StatusChip({ agent, status }: { agent: Agent; status: AgentStatus }) {
   const result = status === "idle" || status === "stopped" ? agent.result : undefined
@@ -29,7 +30,7 @@ export function StatusChip({ agent, status }: { agent: Agent; status: AgentStatu
     <Chip
       icon={result ? RESULT_GLYPHS[result] : GLYPHS[status]}
       label={words.filter(Boolean).join(" · ")}
-      tone={result === "failed" ? "danger" : "dim"}
+      tone={result === "failed" || result === "unfinished" ? "danger" : "dim"}
       selected={status === "waiting" || result === "needs_you"}
     />
   )

@@ -1,4 +1,4 @@
-import type { AgentReport, ApprovalRequest, Question, TaskResult } from "@reins/protocol"
+import type { AgentReport, ApprovalRequest, Question, TranscriptStep } from "@reins/protocol"
 import type { AgentRow } from "./agents"
 
 /** What the owner may want a notification of, or to have one withdrawn for. Each comes once. */
@@ -11,5 +11,5 @@ export type Milestone = { agent: AgentRow } & (
   /** It has paused or failed, or its command is silent. */
   | { type: "attention"; attention: NonNullable<AgentReport["attention"]> }
   | { type: "agent.deleted" }
-  | { type: "task.ended"; result: TaskResult; stepId: string; text: string }
+  | { type: "task.ended"; step: TranscriptStep }
 )

@@ -76,12 +76,16 @@ export async function noticeFor(tx: Transaction, milestone: Milestone): Promise<
       return withdraw(tx, closedNotice(questionTag(milestone.questionId)), tomorrow)
     case "attention": {
       const { kind, cause } = milestone.attention
-      return notify(tx, () => outcomeNotice(agent(), kind, cause), tomorrow)
+      if (kind === "unfinished") return
+      const facts = kind === "silent" ? undefined : agent().facts
+      return notify(tx, () => outcomeNotice(agent(), kind, cause, facts), tomorrow)
     }
-    case "task.ended":
-      // A failure comes as `attention` too, with its cause.
-      if (milestone.result !== "done") return
-      return notify(tx, () => outcomeNotice(agent(), "done", milestone.text), tomorrow)
+    case "task.ended": {
+      const { result, text, said, facts } = milestone.step
+      // A failure or a pause comes as `attention` too, with its cause.
+      if (result !== "done" && result !== "unfinished") return
+      return notify(tx, () => outcomeNotice(agent(), result, said ?? text, facts), tomorrow)
+    }
     case "agent.deleted":
       return withdrawAllOf(tx, milestone.agent.id)
   }

@@ -48,14 +48,7 @@ export class StepBatch {
       body: JSON.stringify(step),
     })
     agent.lastSeq = step.seq
-    if (step.result)
-      this.milestones.push({
-        type: "task.ended",
-        agent,
-        result: step.result,
-        stepId: step.id,
-        text: step.text,
-      })
+    if (step.result) this.milestones.push({ type: "task.ended", agent, step })
     if (this.drafts.size === 0) return
     if (step.kind === "thought") this.drafts.delete(draftKey(agent))
     if (step.kind === "output" && step.callId) this.drafts.delete(draftKey(agent, step.callId))

@@ -14,7 +14,7 @@ export const agents = {
     stopped: "stopped",
     offline: "offline",
   },
-  result: { done: "done", failed: "failed", needs_you: "needs you" },
+  result: { done: "done", unfinished: "unfinished", failed: "failed", needs_you: "needs you" },
   asks: "Asks: {{what}}",
   away: {
     relay: "This needs its computer, so it waits until you are back online.",

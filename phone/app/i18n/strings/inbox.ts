@@ -8,6 +8,7 @@ export const inbox = {
   attention: {
     paused: "{{name}} has paused",
     failed: "{{name}} failed",
+    unfinished: "{{name}} did not finish",
     silent: "{{name}}'s command has gone quiet",
   },
   continue: "Continue",

@@ -33,7 +33,7 @@ export const transcript = {
   minutes: "{{minutes, number}} min {{seconds, number}} s",
   running: "{{time}} so far",
   cutOff: "Stopped before it finished",
-  result: { done: "Done", failed: "Failed", needs_you: "Needs you" },
+  result: { done: "Done", unfinished: "Unfinished", failed: "Failed", needs_you: "Needs you" },
   you: "you",
   youSend: "you send",
   byRule: { allowed: "Allowed by rule", denied: "Denied by rule" },

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
 import type { Agent } from "@reins/protocol"
+import CircleDashed from "lucide-react-native/icons/circle-dashed"
 import CirclePause from "lucide-react-native/icons/circle-pause"
 import Hourglass from "lucide-react-native/icons/hourglass"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
@@ -16,7 +17,7 @@ import { duration, layout } from "@/theme"
 import { agoText } from "@/utils/time"
 import { visibleText } from "@/utils/visibleText"
 
-const GLYPHS = { paused: CirclePause, failed: TriangleAlert, silent: Hourglass }
+const GLYPHS = { paused: CirclePause, failed: TriangleAlert, unfinished: CircleDashed, silent: Hourglass }
 
 /** An agent that has paused, failed or gone quiet, with the cause. */
 export function HaltedCard({ agent, position }: { agent: Agent; position: string }) {

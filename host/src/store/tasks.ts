@@ -1,0 +1,81 @@
+import { addUsage, type TaskFacts, type TaskResult, type Usage } from "@reins/protocol"
+import type { Journal } from "./journal"
+
+const KEPT_TASKS = 20
+
+export interface StoredTask {
+  id: string
+  runId: string
+  startedAt: string
+  /** The owner's words that began it, and those that came during it. */
+  asked: string[]
+  facts: TaskFacts
+  /** Its missed requests' actions. */
+  missed: string[]
+  usage?: Usage
+  /** What it had used when the owner last let it go on past its limit. */
+  excused?: Usage
+  /** Set once it is over. A task that waits for the owner is not. */
+  ended?: { result: TaskResult | "stopped"; said: string }
+}
+
+/** Newest first. */
+export function recentTasks(journal: Journal, agentId: string, most = KEPT_TASKS): StoredTask[] {
+  return journal
+    .sql<{ body: string }>("select body from tasks where agent_id = ? order by rowid desc limit ?")
+    .all(agentId, most)
+    .map(({ body }) => JSON.parse(body) as StoredTask)
+}
+
+/** Inside a write. */
+export function saveTask(journal: Journal, agentId: string, task: StoredTask): void {
+  journal
+    .sql(
+      `insert into tasks (id, agent_id, body) select ?, id, ? from agents where id = ?
+       on conflict (id) do update set body = excluded.body`,
+    )
+    .run(task.id, JSON.stringify(task), agentId)
+  if (!task.ended) return
+  journal
+    .sql(
+      `delete from tasks where rowid in
+       (select rowid from tasks where agent_id = ? order by rowid desc limit -1 offset ?)`,
+    )
+    .run(agentId, KEPT_TASKS)
+}
+
+/** Inside a write. Whether there were any. */
+export const eraseTasks = (journal: Journal, agentId: string): boolean =>
+  journal.sql("delete from tasks where agent_id = ?").run(agentId).changes > 0
+
+/** YYYY-MM on this computer's calendar. */
+export function monthOf(now: number): string {
+  const date = new Date(now)
+  return `${date.getFullYear()}-${String(date.getMonth() + 1).padStart(2, "0")}`
+}
+
+export interface StoredMonth {
+  month: string
+  usage: Usage
+  /** What it had used when the owner last let it go on past its limit. */
+  excused?: Usage
+}
+
+/** The latest month in which the agent used anything. */
+export function latestMonth(journal: Journal, agentId: string): StoredMonth | undefined {
+  const row = journal
+    .sql<{ month: string | null }>("select month from agents where id = ?")
+    .get(agentId)
+  return row?.month ? (JSON.parse(row.month) as StoredMonth) : undefined
+}
+
+/** Inside a write. */
+export function saveMonth(journal: Journal, agentId: string, month: StoredMonth): void {
+  journal.sql("update agents set month = ? where id = ?").run(JSON.stringify(month), agentId)
+}
+
+export function addToMonth(before: StoredMonth | undefined, now: number, used: Usage): StoredMonth {
+  const month = monthOf(now)
+  const same = before?.month === month ? before : undefined
+  return { ...same, month, usage: addUsage(same?.usage, used) }
+}

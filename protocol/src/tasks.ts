@@ -1,0 +1,90 @@
+import { z } from "zod"
+import { changesSchema } from "./changes"
+import { countSchema } from "./fields"
+
+/** `unfinished`: its last call failed or was denied, or a missed request was not made good. */
+export const taskResultSchema = z.enum(["done", "unfinished", "failed", "needs_you"])
+export type TaskResult = z.infer<typeof taskResultSchema>
+
+/** What Reins saw of a task, whatever its agent says. */
+export const taskFactsSchema = z.object({
+  calls: countSchema,
+  /** Absent when no file changed. */
+  files: changesSchema.shape.counts.optional(),
+  /** Only folders were made, moved or removed. */
+  foldersOnly: z.boolean().optional(),
+  /** Something ran where Reins does not see file changes. */
+  untracked: z.boolean().optional(),
+  denied: countSchema,
+  /** Requests that ran out of time, and whose action was not done afterwards. */
+  missed: countSchema,
+  /** How the last call ended, unless it went well. */
+  last: z.enum(["failed", "denied"]).optional(),
+})
+export type TaskFacts = z.infer<typeof taskFactsSchema>
+
+export const currencySchema = z.string().regex(/^[A-Z]{3}$/, "Give a currency as in USD or EUR")
+
+export const usageSchema = z.object({
+  inputTokens: countSchema,
+  outputTokens: countSchema,
+  /** Only where prices were given, or an outside agent reports it. */
+  cost: z.object({ amount: z.number().min(0), currency: currencySchema }).optional(),
+  /** The server did not report all of it, so Reins counted for itself. */
+  estimated: z.boolean().optional(),
+})
+export type Usage = z.infer<typeof usageSchema>
+
+export const tokensOf = ({ inputTokens, outputTokens }: Usage) => inputTokens + outputTokens
+
+/** Money in two currencies is not added: the later currency is kept. */
+export function addUsage(sum: Usage | undefined, more: Usage): Usage {
+  if (!sum) return more
+  const earlier = sum.cost?.currency === more.cost?.currency ? (sum.cost?.amount ?? 0) : 0
+  const cost = more.cost ? { ...more.cost, amount: more.cost.amount + earlier } : sum.cost
+  return {
+    inputTokens: sum.inputTokens + more.inputTokens,
+    outputTokens: sum.outputTokens + more.outputTokens,
+    ...(cost && { cost }),
+    ...((sum.estimated || more.estimated) && { estimated: true }),
+  }
+}
+
+const number = (value: number) => value.toLocaleString("en-US")
+const counted = (count: number, noun: string) => `${number(count)} ${noun}${count === 1 ? "" : "s"}`
+
+export function moneyText({ amount, currency }: NonNullable<Usage["cost"]>): string {
+  const money = new Intl.NumberFormat("en-US", { style: "currency", currency })
+  return amount > 0 && amount < 0.005 ? `under ${money.format(0.01)}` : money.format(amount)
+}
+
+/** As in "12,400 tokens · $0.03". */
+export function usageText(usage: Usage): string {
+  const tokens = `${usage.estimated ? "about " : ""}${counted(tokensOf(usage), "token")}`
+  const parts = [(tokensOf(usage) > 0 || !usage.cost) && tokens, usage.cost && moneyText(usage.cost)]
+  return parts.filter(Boolean).join(" · ")
+}
+
+function filesText({ files, foldersOnly, untracked }: TaskFacts): string {
+  const kinds = (["deleted", "changed", "moved", "created"] as const).filter((kind) => files?.[kind])
+  const [first, ...rest] = kinds
+  if (files && first) {
+    const more = rest.map((kind) => `${number(files[kind])} ${kind}`)
+    return [`${counted(files[first], "file")} ${first}`, ...more].join(", ")
+  }
+  if (untracked) return "File changes not tracked"
+  return foldersOnly ? "No file changed, only folders" : "No file changed"
+}
+
+/** As in "No file changed · 1 request missed". The same on a card, a row, a notice and the terminal. */
+export function factsText(facts: TaskFacts): string {
+  const { calls, missed, denied, last, untracked } = facts
+  const parts = [
+    filesText(facts),
+    calls === 0 && !untracked && "No action taken",
+    missed > 0 && `${counted(missed, "request")} missed`,
+    denied > 0 && `${counted(denied, "request")} denied`,
+    last === "failed" && "Last step failed",
+  ]
+  return parts.filter(Boolean).join(" · ")
+}
