@@ -77,7 +77,7 @@ export class Tasks {
     const { isOutdated } = this
     this.isOutdated = false
     if (!isOutdated || !task) return
-    const scope = { runId: this.runId }
+    const scope = { taskId: task.id }
     const landed = await this.services.changes.landed(this.agentId, scope).catch(() => null)
     if (!landed) task.facts.untracked = true
     this.changes = landed?.list.length ? landed.summary : undefined
