@@ -35,7 +35,7 @@ export const agentReportSchema = z.object({
   /** The current or latest task. */
   taskId: idSchema.optional(),
   /** Beside `result`: what Reins saw of that task. */
-  facts: taskFactsSchema.optional(),
+  taskFacts: taskFactsSchema.optional(),
   /** The latest month, as YYYY-MM, in which it used a model. */
   month: z.object({ month: z.string().regex(/^\d{4}-\d\d$/), usage: usageSchema }).optional(),
   /**

@@ -42,7 +42,7 @@ export function ownerCalls(
     async result() {
       if (!started) throw new Refusal("bad_input", "Nothing was started.")
       while (started.state === "running") await once(started.status, "changed")
-      const { result, activity, facts } = started.status.current
+      const { result, activity, taskFacts: facts } = started.status.current
       return { result: result ?? (started.live ? "done" : "stopped"), activity, facts }
     },
     stop: fromOwner(async ({ name }) => {

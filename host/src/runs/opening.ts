@@ -39,7 +39,7 @@ export function recordOpening(
       bySchedule: schedule !== undefined,
       result: undefined,
       taskId: undefined,
-      facts: undefined,
+      taskFacts: undefined,
       attention: schedule && attention?.kind !== "silent" ? attention : undefined,
     })
   })

@@ -230,7 +230,7 @@ export class Run {
       state: suspend ? "idle" : "stopped",
       activity: problem ?? activity,
       ...(task && recordTaskEnd(this, { ...task, end: task.result, activity })),
-      ...(!task && !suspend && { result: undefined, facts: undefined }),
+      ...(!task && !suspend && { result: undefined, taskFacts: undefined }),
       ...(stopped && { attention: undefined }),
     })
   }

@@ -18,12 +18,12 @@ export class Status extends EventEmitter<{ changed: [] }> {
 
   constructor(
     private readonly services: Pick<Services, "journal" | "roster" | "clock">,
-    { id, state, activity, result, attention, taskId, facts }: StoredAgent,
+    { id, state, activity, result, attention, taskId, taskFacts }: StoredAgent,
     private readonly tasks: Tasks,
   ) {
     super()
     this.agentId = id
-    this.current = { state, activity, result, attention, taskId, facts }
+    this.current = { state, activity, result, attention, taskId, taskFacts }
   }
 
   report(state: "running" | "idle", text: string): void {
@@ -31,7 +31,7 @@ export class Status extends EventEmitter<{ changed: [] }> {
     if (this.frozen) return
     const taskId = state === "running" ? this.tasks.current.id : this.current.taskId
     if (state !== this.current.state || taskId !== this.current.taskId) {
-      return this.save({ state, activity, taskId, result: undefined, facts: undefined })
+      return this.save({ state, activity, taskId, result: undefined, taskFacts: undefined })
     }
     if (activity === this.current.activity) return
     this.current = { ...this.current, activity }

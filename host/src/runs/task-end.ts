@@ -50,9 +50,9 @@ export function recordTaskEnd(
   // A missed request has its own card in Inbox, and the owner knows what they denied.
   const endedOnError = unfinished && facts.last === "failed" && facts.missed === 0
   const kind = end === "paused" || end === "failed" ? end : endedOnError ? "unfinished" : undefined
-  if (!kind || quiet) return { result, taskId, facts }
+  if (!kind || quiet) return { result, taskId, taskFacts: facts }
   const task = cutText(asked.join("\n"), LIMITS.messageChars) || undefined
-  return { result, taskId, facts, attention: { ...status.attention(kind, text), task } }
+  return { result, taskId, taskFacts: facts, attention: { ...status.attention(kind, text), task } }
 }
 
 export function recordStop({ tasks, transcript }: RunParts, text: string): void {

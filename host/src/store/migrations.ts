@@ -92,7 +92,7 @@ export const MIGRATIONS = [
   `,
   `
   alter table agents add column task_id text;
-  alter table agents add column facts text;
+  alter table agents add column task_facts text;
   alter table agents add column month text;
 
   create table tasks (

@@ -27,10 +27,10 @@ export interface StoredAgent extends AgentReport {
   bySchedule: boolean
 }
 
-export type RunStatus = Pick<StoredAgent, "state" | "activity" | "result" | "attention" | "taskId" | "facts">
+export type RunStatus = Pick<StoredAgent, "state" | "activity" | "result" | "attention" | "taskId" | "taskFacts">
 type RunFields = RunStatus &
   Pick<StoredAgent, "kind" | "folder" | "runId" | "startedAt" | "bySchedule">
-type Row = Omit<RunFields, "result" | "attention" | "taskId" | "facts" | "bySchedule"> &
+type Row = Omit<RunFields, "result" | "attention" | "taskId" | "taskFacts" | "bySchedule"> &
   Pick<StoredAgent, "id" | "handle" | "home" | "denials"> & {
     definition: string | null
     retired: number
@@ -38,11 +38,11 @@ type Row = Omit<RunFields, "result" | "attention" | "taskId" | "facts" | "bySche
     result: StoredAgent["result"] | null
     attention: string | null
     taskId: string | null
-    facts: string | null
+    taskFacts: string | null
   }
 
 const SELECT = `select id, handle, definition, retired, kind, folder, home, state, run_id as runId,
-  started_at as startedAt, activity, denials, result, attention, task_id as taskId, facts,
+  started_at as startedAt, activity, denials, result, attention, task_id as taskId, task_facts as taskFacts,
   by_schedule as bySchedule from agents`
 
 /** Scripts and `--acp` programs are the owner's own, and run as they are. */
@@ -158,7 +158,7 @@ export class Roster extends EventEmitter<{ discarded: [] }> {
       .sql(
         `update agents set kind = :kind, folder = :folder, home = :home, state = :state,
          run_id = :runId, started_at = :startedAt, activity = :activity, result = :result,
-         attention = :attention, task_id = :taskId, facts = :facts,
+         attention = :attention, task_id = :taskId, task_facts = :taskFacts,
          by_schedule = :bySchedule where id = :id`,
       )
       .run({
@@ -167,7 +167,7 @@ export class Roster extends EventEmitter<{ discarded: [] }> {
         result: agent.result ?? null,
         attention: agent.attention ? JSON.stringify(agent.attention) : null,
         taskId: agent.taskId ?? null,
-        facts: agent.facts ? JSON.stringify(agent.facts) : null,
+        taskFacts: agent.taskFacts ? JSON.stringify(agent.taskFacts) : null,
       })
     const latest = latestMonth(this.journal, id)
     const mcpServers = definition?.driver === "household" && definition.mcpServers
@@ -260,7 +260,7 @@ function fromRow(row: Row): StoredAgent {
     result: row.result ?? undefined,
     attention: row.attention ? (JSON.parse(row.attention) as AgentReport["attention"]) : undefined,
     taskId: row.taskId ?? undefined,
-    facts: row.facts ? (JSON.parse(row.facts) as AgentReport["facts"]) : undefined,
+    taskFacts: row.taskFacts ? (JSON.parse(row.taskFacts) as AgentReport["taskFacts"]) : undefined,
     retired: row.retired === 1,
     bySchedule: row.bySchedule === 1,
     demo: definition?.driver === "demo" && row.kind !== "script",

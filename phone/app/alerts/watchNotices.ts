@@ -105,7 +105,7 @@ class NoticeWatch {
     const before = this.agents.get(agent.id)
     this.agents.set(agent.id, agent)
     if (!before) return
-    const { attention, result, activity, facts } = agent
+    const { attention, result, activity, taskFacts: facts } = agent
     const hasEnded = result !== before.result || agent.taskId !== before.taskId
     if (attention && attention.at !== before.attention?.at && attention.kind !== "unfinished") {
       announce(outcomeNotice(agent, attention.kind, attention.cause, facts))

@@ -77,7 +77,7 @@ export async function noticeFor(tx: Transaction, milestone: Milestone): Promise<
     case "attention": {
       const { kind, cause } = milestone.attention
       if (kind === "unfinished") return
-      const facts = kind === "silent" ? undefined : agent().facts
+      const facts = kind === "silent" ? undefined : agent().taskFacts
       return notify(tx, () => outcomeNotice(agent(), kind, cause, facts), tomorrow)
     }
     case "task.ended": {
