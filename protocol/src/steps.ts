@@ -78,3 +78,4 @@ export const stepDraftSchema = z.object({
   callId: idSchema.optional(),
 })
 export type StepDraftFrame = z.infer<typeof stepDraftSchema>
+export * from "./tasks"

@@ -61,12 +61,17 @@ export function moneyText({ amount, currency }: NonNullable<Usage["cost"]>): str
 /** As in "12,400 tokens · $0.03". */
 export function usageText(usage: Usage): string {
   const tokens = `${usage.estimated ? "about " : ""}${counted(tokensOf(usage), "token")}`
-  const parts = [(tokensOf(usage) > 0 || !usage.cost) && tokens, usage.cost && moneyText(usage.cost)]
+  const parts = [
+    (tokensOf(usage) > 0 || !usage.cost) && tokens,
+    usage.cost && moneyText(usage.cost),
+  ]
   return parts.filter(Boolean).join(" · ")
 }
 
 function filesText({ files, foldersOnly, untracked }: TaskFacts): string {
-  const kinds = (["deleted", "changed", "moved", "created"] as const).filter((kind) => files?.[kind])
+  const kinds = (["deleted", "changed", "moved", "created"] as const).filter(
+    (kind) => files?.[kind],
+  )
   const [first, ...rest] = kinds
   if (files && first) {
     const more = rest.map((kind) => `${number(files[kind])} ${kind}`)

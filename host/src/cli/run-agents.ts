@@ -5,7 +5,13 @@ import { withDaemon } from "../local/client"
 import { reinsHome } from "../state/home"
 
 const EXIT_STATUS = { done: 0, unfinished: 1, failed: 1, needs_you: 3, stopped: 4 }
-const HEADING = { done: "Done", unfinished: "Unfinished", failed: "Failed", needs_you: "Needs you", stopped: "Ended" }
+const HEADING = {
+  done: "Done",
+  unfinished: "Unfinished",
+  failed: "Failed",
+  needs_you: "Needs you",
+  stopped: "Ended",
+}
 
 /** `given` is all that follows the name: a task, or `--` and a command. `--wait` may be among it. */
 export function runAgent(name: string, given: string[], waitGiven: boolean): Promise<void> {

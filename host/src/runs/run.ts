@@ -1,4 +1,4 @@
-import { isoTime, type AgentReport, type Instruction, type RequestOutcome } from "@reins/protocol"
+import { isoTime, type AgentReport, type Instruction } from "@reins/protocol"
 import type { AgentDefinition } from "../driver/definition"
 import type { AgentDriver, RunContext, TaskEnd } from "../driver/driver"
 import { landAttachments } from "../files/uploads"
@@ -119,18 +119,6 @@ export class Run {
     const isNew = isNewInstruction(this.services, instruction) && this.accept(instruction)
     if (instruction.interrupt) this.interrupt(instruction.id)
     else if (isNew) this.instruct(false)
-  }
-
-  /** The relay's answer to a request. A note on a denial takes its place among the instructions. */
-  answer(requestId: string, outcome: RequestOutcome): void {
-    const { status, decidedBy, note, device } = outcome
-    const noted = note && status === "denied" && decidedBy === "user"
-    if (!noted || !this.gate.requests.ids.includes(requestId)) {
-      return this.gate.requests.answer(requestId, outcome)
-    }
-    this.enqueue({ id: requestId, kind: "note", text: note, device })
-    this.gate.requests.answer(requestId, outcome)
-    this.instruct(false)
   }
 
   /** For a note or a notice, which the relay has no message for. */

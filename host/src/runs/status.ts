@@ -50,7 +50,8 @@ export class Status extends EventEmitter<{ changed: [] }> {
   /** The owner has given it work, so they have seen what stood in Inbox. */
   markSeen(): void {
     const { attention } = this.current
-    if (!this.frozen && attention && attention.kind !== "silent") this.save({ attention: undefined })
+    if (!this.frozen && attention && attention.kind !== "silent")
+      this.save({ attention: undefined })
   }
 
   /** The run is ending, so its driver has no more say. */

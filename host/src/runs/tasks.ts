@@ -123,7 +123,8 @@ export class Tasks {
       if (step.questionId) return
       facts.calls++
       this.calls.set(callId, { actionType, text })
-      if (this.calls.size > LIMITS.pendingPerAgent) this.calls.delete(this.calls.keys().next().value!)
+      if (this.calls.size > LIMITS.pendingPerAgent)
+        this.calls.delete(this.calls.keys().next().value!)
     } else if (outcome === "denied") {
       facts.denied++
       facts.last = "denied"

@@ -27,7 +27,10 @@ export interface StoredAgent extends AgentReport {
   bySchedule: boolean
 }
 
-export type RunStatus = Pick<StoredAgent, "state" | "activity" | "result" | "attention" | "taskId" | "taskFacts">
+export type RunStatus = Pick<
+  StoredAgent,
+  "state" | "activity" | "result" | "attention" | "taskId" | "taskFacts"
+>
 type RunFields = RunStatus &
   Pick<StoredAgent, "kind" | "folder" | "runId" | "startedAt" | "bySchedule">
 type Row = Omit<RunFields, "result" | "attention" | "taskId" | "taskFacts" | "bySchedule"> &

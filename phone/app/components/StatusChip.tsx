@@ -20,7 +20,12 @@ const GLYPHS = {
   offline: CloudOff,
 }
 
-export const RESULT_GLYPHS = { done: Check, unfinished: CircleDashed, failed: TriangleAlert, needs_you: Hand }
+export const RESULT_GLYPHS = {
+  done: Check,
+  unfinished: CircleDashed,
+  failed: TriangleAlert,
+  needs_you: Hand,
+}
 
 export function StatusChip({ agent, status }: { agent: Agent; status: AgentStatus }) {
   const result = status === "idle" || status === "stopped" ? agent.result : undefined

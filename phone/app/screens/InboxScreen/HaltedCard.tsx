@@ -17,7 +17,12 @@ import { duration, layout } from "@/theme"
 import { agoText } from "@/utils/time"
 import { visibleText } from "@/utils/visibleText"
 
-const GLYPHS = { paused: CirclePause, failed: TriangleAlert, unfinished: CircleDashed, silent: Hourglass }
+const GLYPHS = {
+  paused: CirclePause,
+  failed: TriangleAlert,
+  unfinished: CircleDashed,
+  silent: Hourglass,
+}
 
 /** An agent that has paused, failed or gone quiet, with the cause. */
 export function HaltedCard({ agent, position }: { agent: Agent; position: string }) {
