@@ -116,7 +116,7 @@ export async function coverByRules(
   const request = await findRequestState(tx.sql, tx.userId, event.requestId)
   const agent = await tx.agents.owning(request, "request", hostId)
   if (request?.status !== "pending" || tx.now >= request.expiresAt) return
-  if ((event.revision ?? request.revision) !== request.revision) return
+  if ((event.revision ?? 0) !== request.revision) return
   const ruleIds = [...new Set(event.ruleIds)]
   if (!(await rulesStillAnswer(tx, agent, ruleIds, { ...event, actionType: request.actionType })))
     return

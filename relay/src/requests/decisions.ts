@@ -48,7 +48,7 @@ export async function decide(
   access: DeviceAccess | undefined,
 ): Promise<ApprovalRequest> {
   const { sql, userId, now, device } = tx
-  const { allow, ruleDraft, note = null, revision } = decision
+  const { allow, ruleDraft, note = null, revision = 0 } = decision
   if (allow && note) throw new Refusal("bad_input", "note: Only a denial takes a note")
   if (access && ruleDraft) throw ownersOnly("save a rule")
   const status = allow ? "allowed" : "denied"
@@ -57,7 +57,7 @@ export async function decide(
   const row = await sql.first(claim, { userId, id, now, status, outcome })
   const agent = await tx.agents.owning(row ?? (await findRequestState(sql, userId, id)), "request")
   if (!row) throw new Refusal("already_decided", ALREADY_DECIDED)
-  if (allow && (revision ?? row.revision) !== row.revision) {
+  if (allow && revision !== row.revision) {
     throw new Refusal("changed", "This request now shows more than you saw. Look at it again.")
   }
   if (access && allow) await refuseOwnersRequest(requestOf(row), now)

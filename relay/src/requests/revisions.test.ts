@@ -43,6 +43,7 @@ describe.each(STORES)("a request that a trial amends, on %s", (store) => {
     await expect(
       owner.decide(id, { allow: true, revision: 0, ruleDraft: DRAFT }),
     ).rejects.toMatchObject({ code: "changed" })
+    await expect(owner.decide(id, { allow: true })).rejects.toMatchObject({ code: "changed" })
     expect(await owner.agent("photos")).toMatchObject({ pendingCount: 1, rulesVersion: 0 })
     await owner.decide(id, { allow: true, revision: 1 })
     const order = { type: "decision", status: "allowed", revision: 1 }
