@@ -1,4 +1,9 @@
-import { UNNAMED_DEVICE, type Device, type NoticeSwitches } from "@reins/protocol"
+import {
+  UNNAMED_DEVICE,
+  type Device,
+  type DeviceAccess,
+  type NoticeSwitches,
+} from "@reins/protocol"
 import { create } from "zustand"
 import { callRelay, type Outcome } from "@/services/api"
 import { ownDeviceName } from "@/services/deviceName"
@@ -6,8 +11,19 @@ import { relayLink } from "@/services/socket"
 import { keepOffline } from "@/services/storage/offlineCache"
 import { indexById, type ById } from "@/utils/records"
 
-/** The account's signed-in devices. `thisId` names the one that the app runs on. */
-export const useDevices = create<{ byId: ById<Device>; thisId?: string }>(() => ({ byId: {} }))
+interface DevicesState {
+  /** The account's signed-in devices. A limited one knows only itself. */
+  byId: ById<Device>
+  /** The one that the app runs on. */
+  thisId?: string
+  /** Set when that one is limited. */
+  access?: DeviceAccess
+}
+
+export const useDevices = create<DevicesState>(() => ({ byId: {} }))
+
+/** False on a limited device, which is shown no control that the relay would refuse it. */
+export const useIsOwner = () => useDevices((state) => !state.access)
 
 export const useThisDeviceId = () => useDevices((state) => state.thisId)
 export const useThisDevice = () => useDevices(({ byId, thisId = "" }) => byId[thisId])
@@ -26,7 +42,7 @@ export async function adoptDevice(call: Promise<Outcome<Device>>): Promise<Outco
 
 export const changeDevice = (
   id: string,
-  input: { name?: string; notify?: Partial<NoticeSwitches> },
+  input: { name?: string; notify?: Partial<NoticeSwitches>; access?: DeviceAccess | null },
 ) => adoptDevice(callRelay("PATCH /devices/:id", { id, input }))
 
 let latestLoad = 0
@@ -49,7 +65,7 @@ relayLink.onBatch((frames) => {
   for (const frame of frames) {
     if (frame.type === "devices.changed") void loadDevices()
     if (frame.type !== "snapshot" || !frame.deviceId) continue
-    useDevices.setState({ thisId: frame.deviceId })
+    useDevices.setState({ thisId: frame.deviceId, access: frame.access })
     void loadAndNameSelf()
   }
 })

@@ -60,6 +60,7 @@ describe.each(STORES)("a limited device on %s", (store) => {
     const parent = (await owner.call("GET /devices")).items.find(({ current }) => current)
     await owner.call("PATCH /devices/:id", parent.id, { name: "private phone" })
     const shared = { hosts: host.id, displays: display.id, devices: parent.id }
+    await owner.call("GET /push")
     const before = await site.dump()
 
     const [found, expected] = [{}, {}]
