@@ -10,6 +10,7 @@ import {
 } from "./fields"
 import { LIMITS } from "./limits"
 import { messageTextSchema } from "./messages"
+import { amountSchema, currencySchema, spendingSchema } from "./money"
 import { pageQuerySchema } from "./pages"
 import { actionTypeSchema, methodSchema, namedRulesSchema, ruleDraftsSchema } from "./rules"
 import { sandboxModeSchema } from "./sandbox"
@@ -29,7 +30,22 @@ export const actionSchema = z.object({
   /** The agent's own words. Shown, never trusted. */
   summary: z.string().max(LIMITS.summaryChars),
   preview: previewSchema,
+  /** An `http` preview is the request line, the headers, an empty line and the body. */
   method: methodSchema.optional(),
+  /** It has a body, which makes even a GET a send. */
+  hasBody: z.boolean().optional(),
+  /** What a page sends, in plain rows. */
+  fields: z
+    .array(z.object({ name: z.string().max(1000), value: z.string().max(LIMITS.stepChars) }))
+    .max(LIMITS.pageItems)
+    .optional(),
+  /** The words on the button or link whose press makes the request. */
+  control: z.string().max(LIMITS.summaryChars).optional(),
+  /** What it costs, where that is known. A network call with an amount is a purchase. */
+  amount: amountSchema.optional(),
+  currency: currencySchema.optional(),
+  /** Whose figure that is. The model's own is shown as such. */
+  amountFrom: z.enum(["script", "tool", "agent"]).optional(),
   /** Where a command starts, when that is not the agent's folder. */
   cwd: z.string().max(4096).optional(),
   /** The real action could not be read, so no allow rule covers it. */
@@ -38,7 +54,7 @@ export const actionSchema = z.object({
   folders: z.array(pathSchema).max(16).optional(),
   /** It runs outside the sandbox, so it can do anything and cannot be undone. */
   unconfined: z.boolean().optional(),
-  /** A small JPEG, as a data URI, of the photo that it would show. */
+  /** A small JPEG, as a data URI, of the photo that it would show or the page that it is on. */
   picture: z.string().max(300_000).startsWith("data:image/jpeg;base64,").optional(),
 })
 export type Action = z.infer<typeof actionSchema>
@@ -60,6 +76,8 @@ export const sceneSchema = z.object({
   stateFolder: z.string().max(4096).optional(),
   /** Absent where Reins does not perform the action, as for a script: the words alone decide. */
   sandbox: sandboxModeSchema.optional(),
+  /** The sites where the agent has bought. */
+  shops: z.array(z.string().max(4096)).optional(),
   facts: hostFactsSchema.optional(),
 })
 export type Scene = z.infer<typeof sceneSchema>
@@ -114,6 +132,8 @@ export const approvalRequestSchema = actionSchema.extend({
   /** What it will do to files. It has landed once the request is allowed and acted on. */
   changes: changesSchema.optional(),
   trial: trialStateSchema.optional(),
+  /** On a purchase by an agent that has a monthly limit. */
+  spending: spendingSchema.optional(),
   /** Grows when a trial adds to what the request shows. Absent means 0. */
   revision: countSchema.optional(),
   /** It ran out of time unanswered, and has been neither dismissed nor tried again. */
