@@ -10,11 +10,11 @@ import { Computer } from "../support/computer"
 import { linkIs, shellRule } from "./host.test-support"
 
 /** A real daemon on a stand-in for a relay of another release, which sends what the test says. */
-async function withOtherRelay(protocol?: number) {
+async function withOtherRelay() {
   const server = new WebSocketServer({ host: "127.0.0.1", port: 0 })
   await once(server, "listening")
   const heard = []
-  const relay = { heard, missed: [], send: (_frame: object) => {} }
+  const relay = { heard, protocol: PROTOCOL_VERSION, missed: [], send: (_frame: object) => {} }
   server.on("connection", (socket) => {
     relay.send = (frame) => socket.send(JSON.stringify(frame))
     socket.on("message", (data) => {
@@ -23,7 +23,13 @@ async function withOtherRelay(protocol?: number) {
         if (frame.n) relay.send({ type: "ack", through: frame.n })
         if (frame.type !== "hello") continue
         const now = new Date().toISOString()
-        relay.send({ type: "welcome", protocol, now, lastSeqs: {}, orders: relay.missed })
+        relay.send({
+          type: "welcome",
+          protocol: relay.protocol,
+          now,
+          lastSeqs: {},
+          orders: relay.missed,
+        })
       }
     })
   })
@@ -49,7 +55,7 @@ function rulesOrder(agentId: string, version: number, more = {}) {
 }
 
 it("has a handler for every route that the protocol gives a computer", async () => {
-  const { relay } = await withOtherRelay(PROTOCOL_VERSION)
+  const { relay } = await withOtherRelay()
   const routes = Object.keys(COMPUTER_INPUTS)
   const deliverBy = new Date(Date.now() + 60_000).toISOString()
   routes.forEach((route, at) =>
@@ -57,13 +63,33 @@ it("has a handler for every route that the protocol gives a computer", async () 
   )
   const replies = () => relay.heard.filter(({ type }) => type === "reply")
   await until(() => replies().length === routes.length)
-  const unhandled = replies().filter(({ error }) => error?.code === "host_outdated")
+  const unhandled = replies().filter(({ error }) => /no such call/.test(error?.message))
   expect(unhandled.map(({ callId }) => routes[callId])).toEqual([])
 })
 
 describe("a relay of another release", () => {
+  it.each([
+    [-1, "Update the relay"],
+    [1, "Update Reins on this computer"],
+  ])("%i from this one is named, while rules and Stop still hold", async (offset, advice) => {
+    const { relay, computer, reported } = await withOtherRelay()
+    const script = await computer.puppet("chores", "unlisted")
+    const { id: agentId, runId } = await reported()
+    relay.send(rulesOrder(agentId, 1))
+    await until(() => relay.heard.some(({ type }) => type === "rules.applied"))
+
+    relay.protocol += offset
+    relay.send({ type: "welcome", protocol: relay.protocol, orders: [] })
+    await until(async () => (await computer.reins("status")).stdout.includes(advice))
+    expect((await script.ask("ls")).code).toBe(0)
+    expect(computer.daemon.output.split(advice)).toHaveLength(2)
+
+    relay.missed.push({ type: "stop", agentId, runId, stopId: "s", at: new Date().toISOString() })
+    expect((await script.run.finished).stderr).toContain("Stopped from the phone")
+  })
+
   it("gets nothing approved while it cannot be read, and still has its Stop obeyed", async () => {
-    const { relay, computer, reported } = await withOtherRelay(PROTOCOL_VERSION + 1)
+    const { relay, computer, reported } = await withOtherRelay()
     const script = await computer.puppet("chores", "unlisted")
     const { id: agentId, runId } = await reported()
     relay.send(rulesOrder(agentId, 1))
@@ -89,7 +115,7 @@ describe("a relay of another release", () => {
   })
 
   it("is told of a call that is unknown or malformed, and gets no late one done", async () => {
-    const { relay } = await withOtherRelay(PROTOCOL_VERSION + 1)
+    const { relay } = await withOtherRelay()
     const call = (callId: string, route: string, dueInMs = 60_000) => {
       const deliverBy = new Date(Date.now() + dueInMs).toISOString()
       relay.send({ type: "call", callId, route, id: "h", agentId: "gone", deliverBy })
@@ -103,8 +129,8 @@ describe("a relay of another release", () => {
     await until(() => replies().length >= 4)
     expect(Object.fromEntries(replies().map(({ callId, error }) => [callId, error?.code]))).toEqual(
       {
-        unknown: "host_outdated",
-        inherited: "host_outdated",
+        unknown: "bad_input",
+        inherited: "bad_input",
         malformed: "bad_input",
         stranger: "not_found",
       },

@@ -20,7 +20,6 @@ export const ERROR_STATUS = {
   changed: 409,
   name_taken: 409,
   /** The computer's Reins is too old for this. */
-  host_outdated: 409,
   over_limit: 413,
   rate_limited: 429,
   internal: 500,
@@ -62,3 +61,6 @@ export const REVOKED = {
 
 /** Another daemon is already connected as this computer. The reason says so. */
 export const CLOSE_DUPLICATE_HOST = 4409
+
+/** The computer speaks another version of the protocol. The reason says which side to update. */
+export const CLOSE_OTHER_PROTOCOL = 4426

@@ -1,5 +1,6 @@
 import { ensurePrivateFolder } from "@reins/disk"
 import { systemClock, type Clock } from "@reins/protocol"
+import { convertStored } from "./conversions"
 import { Alarm } from "./core/alarm"
 import { Hub } from "./core/hub"
 import { createRelay, type Relay } from "./core/relay"
@@ -69,6 +70,7 @@ export async function startRelay(options: RelayOptions): Promise<RunningRelay> {
     : openSqlite(dataFolder, hub)
 
   try {
+    await convertStored(db)
     const certificates = lan ? await certificatesFor(dataFolder, settings) : undefined
     const authority = certificates?.authority ?? null
     const relay: Relay = createRelay({

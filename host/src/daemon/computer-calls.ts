@@ -55,7 +55,7 @@ export async function answerCall(
 function handle({ roster }: Services, handlers: ComputerHandlers, order: CallOrder): unknown {
   const route = order.route as ComputerRoute
   const handler = Object.hasOwn(COMPUTER_INPUTS, route) && handlers[route]
-  if (!handler) throw new Refusal("host_outdated", "Update Reins on the computer to do this.")
+  if (!handler) throw new Refusal("bad_input", "The computer knows no such call")
   const input = COMPUTER_INPUTS[route].safeParse(order.input ?? {})
   if (!input.success) throw new Refusal("bad_input", describeIssue(input.error))
   const agent = route.includes(" /hosts/") ? undefined : roster.known(order.agentId ?? "")

@@ -1,4 +1,3 @@
-import { PROTOCOL_VERSION } from "@reins/protocol"
 import type { LinkHandlers, Welcome } from "../link/relay-link"
 import { failedWith } from "../runs/ending"
 import type { Services } from "../runs/services"
@@ -18,12 +17,8 @@ export interface DaemonParts {
   follower: PairingFollower
 }
 
-const OLDER_RELAY =
-  "The relay runs an older Reins. Update it for questions, files, undo and schedules in the app."
-
 /** What the daemon tells the relay, and does at its word. The link is made before the `parts`. */
 export function linkHandlers(parts: () => DaemonParts, log: (line: string) => void): LinkHandlers {
-  let warnedOfOlder = false
   return {
     log,
     hello() {
@@ -40,9 +35,6 @@ export function linkHandlers(parts: () => DaemonParts, log: (line: string) => vo
     welcomed(welcome) {
       const { services, supervisor, scheduler, orders } = parts()
       const { journal, roster, clock } = services
-      const older = (welcome.protocol ?? 1) < PROTOCOL_VERSION
-      if (older && !warnedOfOlder) log(OLDER_RELAY)
-      warnedOfOlder = older
       dropWhatMayHaveBeenRead(parts(), welcome)
       // After either side is restored from a backup, the relay's picture of them is stale.
       journal.later(() => {

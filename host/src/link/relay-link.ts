@@ -1,11 +1,13 @@
 import { randomUUID } from "node:crypto"
 import {
   CLOSE_DUPLICATE_HOST,
+  CLOSE_OTHER_PROTOCOL,
   CLOSE_UNAUTHORIZED,
   DURATIONS,
   PROTOCOL_VERSION,
   reconnectDelay,
   REVOKED,
+  updateNeeded,
   type FromHost,
   type HostOrder,
   type StepDraftFrame,
@@ -26,7 +28,7 @@ export interface LinkHandlers {
   obey(orders: HostOrder[]): void
   /** In place of `obey` for a welcome's orders. The outbox starts to send once it returns. */
   welcomed(welcome: Welcome): void
-  /** `reason` is one of `REVOKED`, or anything from an older relay. */
+  /** `reason` is one of `REVOKED`. */
   revoked(reason: string): void
   duplicated(): void
   log(line: string): void
@@ -134,6 +136,7 @@ export class RelayLink {
       this.block("duplicate", DUPLICATE)
       return this.handlers.duplicated()
     }
+    if (code === CLOSE_OTHER_PROTOCOL) return this.awaitUpdate(reason)
     if (code !== CLOSE_UNAUTHORIZED) return this.drop("The connection closed")
     if (reason !== REVOKED.replaced) return this.revoke(reason)
     // `reins pair` is about to store the new token, unless it ran on a copy of this state folder.
@@ -169,13 +172,17 @@ export class RelayLink {
     this.heardAt = Date.now()
     const read = readFrames(message)
     if ("problem" in read) return this.distrust(read.problem, read.stops)
+    if ("otherProtocol" in read) {
+      this.awaitUpdate(updateNeeded({ computer: PROTOCOL_VERSION, relay: read.otherProtocol }))
+      return this.handlers.obey(read.stops)
+    }
     try {
       const orders: HostOrder[] = []
       for (const frame of read.frames) {
         if (frame.type === "welcome") this.welcome(frame)
         else if (frame.type === "ack") this.outbox.acknowledge(frame.through)
         else if (frame.type === "pong") this.clock.sync(frame.now, frame.askedAt ?? this.helloAt)
-        else if (frame.type === "error") this.refused(frame.message)
+        else if (frame.type === "error") this.handlers.log(`The relay refused: ${frame.message}`)
         else orders.push(frame)
       }
       if (orders.length > 0) this.handlers.obey(orders)
@@ -184,9 +191,10 @@ export class RelayLink {
     }
   }
 
-  private refused(message: string): void {
-    // An older relay refuses each kind of event that it does not know, and is named as older once.
-    if (!message.startsWith("type:")) this.handlers.log(`The relay refused: ${message}`)
+  /** Meanwhile it is as if the relay were unreachable. */
+  private awaitUpdate(problem: string): void {
+    if (this.problem !== problem) this.problem = null
+    this.drop(problem, reconnectDelay(this.attempts))
   }
 
   private welcome(welcome: Welcome): void {
@@ -205,12 +213,12 @@ export class RelayLink {
     this.socket?.send(JSON.stringify(frame))
   }
 
-  private drop(problem: string): void {
+  private drop(problem: string, longestDelay = LONGEST_RETRY_MS): void {
     this.hangUp()
     if (!this.problem) this.handlers.log(`No link to the relay (${problem}). Rules still apply.`)
     this.problem = problem
     this.settle("offline")
-    const delay = Math.min(FIRST_RETRY_MS * 2 ** this.attempts++, LONGEST_RETRY_MS)
+    const delay = Math.min(FIRST_RETRY_MS * 2 ** this.attempts++, longestDelay)
     this.timer = setTimeout(() => this.connect(this.pairing!), delay * (0.5 + Math.random() / 2))
   }
 

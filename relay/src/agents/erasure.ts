@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn, setTimeout as sleep } from "node:timers/promises"
 import { sql } from "kysely"
-import { isOutdated, type AgentRow } from "../core/agents"
+import type { AgentRow } from "../core/agents"
 import type { Relay } from "../core/relay"
 import type { Transaction } from "../core/transaction"
 import { PENDING } from "../requests/records"
@@ -55,12 +55,10 @@ export async function deleteAgent(tx: Transaction, agent: AgentRow): Promise<voi
   Object.assign(agent, { deleted: 1, report: "{}", name: null })
 }
 
-/** A computer stops and erases its agents on the close reason, which an outdated one does not read. */
+/** A computer stops and erases its agents on the close reason. */
 export async function eraseAgentsOfAccount(tx: Transaction): Promise<void> {
   for (const agent of await tx.agents.ofAccount()) {
-    if (agent.deleted) continue
-    if (isOutdated(agent)) await deleteAgent(tx, agent)
-    else await queueErasure(tx, agent)
+    if (!agent.deleted) await queueErasure(tx, agent)
   }
   // These go at once, since nothing is left to settle them when they fall due.
   await tx.sql.once((db) =>

@@ -1,5 +1,4 @@
 import { DURATIONS, isoTime, Refusal, type ComputerRoute, type HostOrder } from "@reins/protocol"
-import { requireUpToDate } from "../core/agents"
 import { DONE, type Call } from "../core/handlers"
 import { inquire, sendToRelay } from "../core/inquiries"
 import { readHost } from "../hosts/records"
@@ -34,7 +33,6 @@ export async function callComputer(
     if (!(await isValid(sql, caller))) throw signedOut()
     const host = await readHost(sql, userId, hostId)
     if (!host.link) throw new Refusal("host_offline", `${host.name} is offline`)
-    requireUpToDate(host)
     const order: HostOrder = {
       type: "call",
       callId,

@@ -1,10 +1,4 @@
-import {
-  PROTOCOL_VERSION,
-  Refusal,
-  type Agent,
-  type AgentReport,
-  type AgentStatus,
-} from "@reins/protocol"
+import { Refusal, type Agent, type AgentReport, type AgentStatus } from "@reins/protocol"
 import type { Selectable } from "kysely"
 import { notFound } from "../refusals"
 import { isoOrNull, type Flag } from "../storage/columns"
@@ -15,7 +9,6 @@ import type { Tables } from "../storage/tables"
 export type AgentRow = Selectable<Tables["agents"]> & {
   paired: Flag
   link: string | null
-  protocol: number | null
   restoredAt: number | null
 }
 
@@ -25,7 +18,7 @@ const agentsOf = (db: Builder, userId: Operand<string>) =>
     .innerJoin("hosts", "hosts.id", "agents.hostId")
     .innerJoin("users", "users.id", "agents.userId")
     .selectAll("agents")
-    .select(["hosts.paired", "hosts.link", "hosts.protocol", "users.restoredAt"])
+    .select(["hosts.paired", "hosts.link", "users.restoredAt"])
     .where("agents.userId", "=", userId)
 
 export const agentById = query((db, param: Params<{ userId: string; id: string }>) =>
@@ -91,14 +84,6 @@ export async function readAgent(sql: Sql, userId: string, id: string, hostId?: s
 export function requireOnline(agent: AgentRow): void {
   if (agent.link !== null) return
   throw new Refusal("host_offline", `${nameOf(agent)}'s computer is offline`)
-}
-
-export const isOutdated = ({ protocol }: { protocol: number | null }) =>
-  (protocol ?? 1) < PROTOCOL_VERSION
-
-export function requireUpToDate(host: { protocol: number | null }): void {
-  if (!isOutdated(host)) return
-  throw new Refusal("host_outdated", "Update Reins on that computer to do this")
 }
 
 /** Whether the owner has stopped the run that a request came from. */

@@ -166,11 +166,23 @@ export async function linkHost(tx: Transaction, id: string, link: string, hello:
     link,
     relayId: tx.relay.db.relayId,
     lastSeenAt: tx.now,
-    protocol: Math.min(hello.protocol || 1, PROTOCOL_VERSION),
+    protocol: PROTOCOL_VERSION,
     instanceId: hello.instanceId ?? null,
     sandbox: hello.sandbox ? JSON.stringify(hello.sandbox) : null,
   })
   return before
+}
+
+/** So that the owner is told which side to update. False if this daemon was turned away before. */
+export async function noteTurnedAway(
+  tx: Transaction,
+  id: string,
+  daemon: Pick<HostRow, "protocol" | "instanceId">,
+): Promise<boolean> {
+  const host = await readHost(tx.sql, tx.userId, id)
+  if (host.protocol === daemon.protocol && host.instanceId === daemon.instanceId) return false
+  if (!host.link) await saveHost(tx, { ...host, ...daemon })
+  return true
 }
 
 /** Does nothing when a newer socket has taken over. */

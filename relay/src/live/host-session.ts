@@ -1,7 +1,16 @@
-import { CLOSE_DUPLICATE_HOST, fromHostSchema, Refusal } from "@reins/protocol"
+import {
+  CLOSE_DUPLICATE_HOST,
+  CLOSE_OTHER_PROTOCOL,
+  fromHostSchema,
+  PROTOCOL_VERSION,
+  protocolOf,
+  Refusal,
+  updateNeeded,
+} from "@reins/protocol"
 import { isDuplicate } from "../hosts/duplicates"
-import { isLinked, linkHost, noteSeen, unlinkHost } from "../hosts/records"
+import { isLinked, linkHost, noteSeen, noteTurnedAway, unlinkHost } from "../hosts/records"
 import { parse } from "../refusals"
+import { sha256 } from "../sha256"
 import type { LiveEvent } from "../storage/events"
 import { applyBurst } from "./host-burst"
 import { HostCalls, type Reply } from "./host-calls"
@@ -74,7 +83,19 @@ export class HostSession extends Session {
     }
   }
 
+  private async turnAway(protocol: number, hello: unknown): Promise<void> {
+    const { userId, subjectId } = this.caller
+    const daemon = { protocol, instanceId: sha256(String(fieldOf(hello, "instanceId"))) }
+    const isNews = await this.relay.write(userId, (tx) => noteTurnedAway(tx, subjectId, daemon))
+    const message = updateNeeded({ computer: protocol, relay: PROTOCOL_VERSION })
+    // A daemon of any release logs a refusal, so it gets one and not one for each try.
+    if (isNews) this.refuse(new Refusal("forbidden", message))
+    this.wire.close(CLOSE_OTHER_PROTOCOL, message)
+  }
+
   private async greet(frame: unknown): Promise<void> {
+    const protocol = fieldOf(frame, "type") === "hello" ? protocolOf(frame) : PROTOCOL_VERSION
+    if (protocol !== PROTOCOL_VERSION) return this.turnAway(protocol, frame)
     let hello
     try {
       hello = parse(fromHostSchema, frame)

@@ -1,7 +1,7 @@
 import { isoTime, PROTOCOL_VERSION, type HostOrder, type ToHost } from "@reins/protocol"
 import { markGone } from "../agents/reports"
 import { stopOrder } from "../agents/stop"
-import { isOutdated, type AgentRow } from "../core/agents"
+import type { AgentRow } from "../core/agents"
 import type { Transaction } from "../core/transaction"
 import type { Hello, HostRow } from "../hosts/records"
 import { missedInstructions, missedTakeBacks, settledInstructions } from "../instructions/orders"
@@ -17,9 +17,9 @@ async function rulesFor(tx: Transaction, before: HostRow, agents: AgentRow[], he
   const orders: HostOrder[] = []
   for (const agent of agents) {
     // Such a host will never answer with the rules that it kept.
-    if (isOutdated(agent) || !held.has(agent.id)) agent.awaitsKeptRules = 0
-    // An update or a downgrade changes which of them it may be given.
-    if (agent.protocol !== before.protocol && agent.rulesVersion > 0) agent.rulesVersion++
+    if (!held.has(agent.id)) agent.awaitsKeptRules = 0
+    // A computer that has been updated gets them all anew.
+    if (before.protocol !== PROTOCOL_VERSION && agent.rulesVersion > 0) agent.rulesVersion++
     const update = await missedRules(tx, agent, held.get(agent.id) ?? 0)
     if (update) orders.push({ type: "rules", ...update })
   }

@@ -9,7 +9,6 @@ import {
 import { sql } from "kysely"
 import type { z } from "zod"
 import type { AgentRow } from "../core/agents"
-import { addFormerRules } from "../rules/wording"
 import { bytesOf, inSpan, readPage, spanOf, type Span } from "../storage/paging"
 import { query, type Builder, type Params, type Sql } from "../storage/query"
 import { NO_PREVIEW, requestOf } from "./records"
@@ -49,7 +48,7 @@ export async function listRequests(
         matching(db, span).select(["status", "outcome", "body", "missed", preview.as("preview")]),
       ),
   )
-  return { items: await addFormerRules(on, agent.userId, rows.map(requestOf)), next }
+  return { items: rows.map(requestOf), next }
 }
 
 const countsByDay = query((db, param: Params<{ agentKey: number; start: number }>) =>

@@ -5,7 +5,6 @@ import {
   requestQuerySchema,
 } from "@reins/protocol"
 import { wholeList, type Call, type Handlers } from "../core/handlers"
-import { addFormerRules } from "../rules/wording"
 import { decide } from "./decisions"
 import { countDays, listRequests } from "./history"
 import { dismissRequest, listMissed, retryRequest } from "./missed"
@@ -23,7 +22,7 @@ export const requestRoutes = {
   "GET /requests/:id": async ({ sql, caller: { userId }, id }) => {
     const row = await findRequest(sql, userId, id)
     await requireAgentOf(sql, userId, row)
-    return (await addFormerRules(sql, userId, [requestOf(row!)]))[0]!
+    return requestOf(row!)
   },
   "POST /requests/:id/decision": ({ write, id, input, caller }) => {
     const decision = input(decisionSchema)

@@ -1,5 +1,5 @@
 import type { User } from "@reins/protocol"
-import { isOutdated, type AgentRow } from "../core/agents"
+import type { AgentRow } from "../core/agents"
 import type { Relay } from "../core/relay"
 import type { Transaction } from "../core/transaction"
 import { signOutEveryDevice } from "../identity/tokens"
@@ -10,7 +10,7 @@ async function setRestoredAt(tx: Transaction, restoredAt: number | null): Promis
   for (const agent of await tx.agents.ofAccount()) {
     if (agent.deleted || (agent.restoredAt === null && restoredAt === null)) continue
     agent.restoredAt = restoredAt
-    if (restoredAt !== null && !isOutdated(agent)) agent.awaitsKeptRules = 1
+    if (restoredAt !== null) agent.awaitsKeptRules = 1
     await resendRules(tx, agent)
   }
   return updateUser(tx, () => ({ restoredAt }))
@@ -46,10 +46,7 @@ export function showsRestore(known: AgentRow[], held: Map<string, number>): bool
   const noted = known.some(
     (agent) => agent.restoredAt !== null || (agent.awaitsKeptRules && !agent.deleted),
   )
-  const [any] = known
-  if (!any || noted) return false
+  if (known.length === 0 || noted) return false
   const sent = new Map(known.map(({ id, sentRulesVersion }) => [id, sentRulesVersion]))
-  // An outdated host keeps the rules of an account that it has left.
-  const unknown = isOutdated(any) ? Infinity : 0
-  return [...held].some(([id, version]) => version > (sent.get(id) ?? unknown))
+  return [...held].some(([id, version]) => version > (sent.get(id) ?? 0))
 }

@@ -4,7 +4,7 @@ import type { AgentRow } from "../core/agents"
 import type { Transaction } from "../core/transaction"
 import { bytesOf } from "../storage/paging"
 import { columns, query, type Params } from "../storage/query"
-import { identityOf, keptUntil, listedRules, ruleOf, termsOf, type RuleRow } from "./records"
+import { keptUntil, listedRules, ruleOf, type RuleRow } from "./records"
 import { rulesToGive } from "./withholding"
 
 /** A host takes an agent's whole set in one socket message, which has to fit. */
@@ -19,13 +19,6 @@ const store = query((db, param: Params<RuleRow>) =>
     .values(columns(param, [...FIXED, ...MUTABLE]))
     .onConflict((conflict) => conflict.column("id").doUpdateSet(columns(param, MUTABLE))),
 )
-const withoutIdentity = query((db, param: Params<{ key: number }>) =>
-  db
-    .selectFrom("rules")
-    .selectAll()
-    .where("agentKey", "=", param("key"))
-    .where("identity", "=", ""),
-)
 const totals = query((db, param: Params<{ agentKey: number }>) =>
   listedRules(db, param("agentKey")).select([
     sql<number>`count(*)`.as("count"),
@@ -39,18 +32,11 @@ export class RulesEdit {
   private readonly changed = new Map<string, Rule>()
   private readonly removed: string[] = []
 
-  private constructor(
+  constructor(
     readonly tx: Transaction,
     readonly agent: AgentRow,
   ) {
     this.version = agent.rulesVersion + 1
-  }
-
-  static async begin(tx: Transaction, agent: AgentRow): Promise<RulesEdit> {
-    for (const row of await tx.sql.all(withoutIdentity, agent)) {
-      await tx.sql.run(store, { ...row, identity: await identityOf(termsOf(row)) })
-    }
-    return new RulesEdit(tx, agent)
   }
 
   async put(row: RuleRow): Promise<Rule> {
@@ -75,19 +61,19 @@ export class RulesEdit {
       throw new Refusal("over_limit", "An agent's rules are at most 8 MB together")
   }
 
-  async announce(): Promise<void> {
+  announce(): void {
     const { tx, agent, removed } = this
     const put = [...this.changed.values()]
     if (put.length === 0 && removed.length === 0) return
     agent.rulesVersion = this.version
-    if (agent.link) await this.tellHost(put)
+    if (agent.link) this.tellHost(put)
     if (agent.paired) tx.toOwners({ type: "rules.changed", agentId: agent.id, put, removed })
   }
 
-  private async tellHost(changed: Rule[]): Promise<void> {
+  private tellHost(changed: Rule[]): void {
     const { tx, agent, version } = this
     agent.sentRulesVersion = version
-    const put = await rulesToGive(agent, changed)
+    const put = rulesToGive(agent, changed)
     const given = new Set(put)
     // The host may hold an earlier wording of a rule that it cannot be given now.
     const withheld = changed.filter((rule) => !given.has(rule))
@@ -115,9 +101,9 @@ export async function editRules<Result>(
   agent: AgentRow,
   work: (edit: RulesEdit) => Promise<Result>,
 ) {
-  const edit = await RulesEdit.begin(tx, agent)
+  const edit = new RulesEdit(tx, agent)
   const result = await work(edit)
   await edit.checkLimits()
-  await edit.announce()
+  edit.announce()
   return result
 }

@@ -41,7 +41,7 @@ async function editEach(
   for (const row of rows) {
     const agent = await tx.agents.byKey(row.agentKey)
     if (!agent) continue
-    const edit = edits.get(agent.key) ?? (await RulesEdit.begin(tx, agent))
+    const edit = edits.get(agent.key) ?? new RulesEdit(tx, agent)
     edits.set(agent.key, edit)
     await apply(edit, row)
   }

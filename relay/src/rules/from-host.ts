@@ -41,7 +41,7 @@ export async function recordPins(
 export async function recordKeptRules(tx: Transaction, agent: AgentRow, rules: Rule[]) {
   const newerThanBackup = agent.rulesVersion === 0
   if (!agent.awaitsKeptRules && !newerThanBackup) return
-  const edit = await RulesEdit.begin(tx, agent)
+  const edit = new RulesEdit(tx, agent)
   for (const rule of rules) {
     const expiresAt = rule.expiresAt === null ? null : Date.parse(rule.expiresAt)
     if (rule.effect === "allow" || tx.now >= (expiresAt ?? Infinity)) continue

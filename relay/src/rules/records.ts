@@ -16,7 +16,7 @@ import { query, type Builder, type Operand, type Params, type Sql } from "../sto
 import type { Tables } from "../storage/tables"
 import { ruleEngine } from "./engine"
 
-export type RuleRow = Omit<Selectable<Tables["rules"]>, "key" | "formerBody">
+export type RuleRow = Omit<Selectable<Tables["rules"]>, "key">
 /** What a rule says, apart from how long it lasts. */
 export type Terms = Omit<RuleDraft, "minutes"> & Pick<Rule, "effect">
 

@@ -18,7 +18,6 @@ import { editRules, type RulesEdit } from "./edit"
 import { ruleEngine } from "./engine"
 import {
   findRule,
-  identityOf,
   isActive,
   listedRules,
   ruleOf,
@@ -156,10 +155,7 @@ export async function editRule(tx: Transaction, id: string, patch: RulePatch): P
   const expiresAt = minutes === undefined ? row.expiresAt : await expiryAfter(tx, minutes)
   const edited = { ...row, ...(await storedTerms(terms, tx.device)), expiresAt }
   return editRules(tx, agent, async (edit) => {
-    if (
-      edited.identity !== (await identityOf(termsOf(row))) &&
-      (await hasActiveEqual(tx, edited))
-    ) {
+    if (edited.identity !== row.identity && (await hasActiveEqual(tx, edited))) {
       throw new Refusal("bad_input", "This agent already has that rule")
     }
     return edit.put(edited)
@@ -174,10 +170,9 @@ export async function deleteRule(tx: Transaction, id: string): Promise<void> {
 export async function restoreRule(tx: Transaction, id: string): Promise<Rule> {
   const { row, agent } = await requireRule(tx, id, { evenDeleted: true })
   if (!row.deleted) return ruleOf(agent, row)
-  const restored = { ...row, identity: await identityOf(termsOf(row)) }
   return editRules(tx, agent, async (edit) =>
-    (await hasActiveEqual(tx, restored))
+    (await hasActiveEqual(tx, row))
       ? save(edit, { ...termsOf(row), scriptPins: undefined }, row.expiresAt)
-      : edit.put(restored),
+      : edit.put(row),
   )
 }

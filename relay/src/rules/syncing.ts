@@ -1,13 +1,13 @@
 import type { RulesUpdate } from "@reins/protocol"
-import { isOutdated, type AgentRow } from "../core/agents"
+import type { AgentRow } from "../core/agents"
 import type { Transaction } from "../core/transaction"
 import { allRulesOf } from "./records"
 import { rulesToGive, withholdsAllows } from "./withholding"
 
 async function wholeSet(tx: Transaction, agent: AgentRow): Promise<RulesUpdate> {
-  const put = await rulesToGive(agent, await allRulesOf(tx, agent))
+  const put = rulesToGive(agent, await allRulesOf(tx, agent))
   agent.sentRulesVersion = agent.rulesVersion
-  const restored = agent.awaitsKeptRules && !isOutdated(agent) ? true : undefined
+  const restored = agent.awaitsKeptRules ? true : undefined
   return {
     agentId: agent.id,
     version: agent.rulesVersion,

@@ -2,8 +2,6 @@ import { describe, expect, it } from "vitest"
 import { household, MINUTE, STORES } from "../testing/site.test-support"
 
 const shell = (pattern, fields) => ({ actionType: "shell_command", pattern, ...fields })
-const patternsOf = ({ put }) => put.map(({ pattern }) => pattern)
-const OUTDATED = { protocol: undefined }
 
 describe.each(STORES)("rules over time on %s", (store) => {
   async function setUp() {
@@ -14,23 +12,6 @@ describe.each(STORES)("rules over time on %s", (store) => {
       edit: ({ id }, patch) => home.owner.call("PATCH /rules/:id", id, patch),
     }
   }
-
-  it("never reach a computer too old for them, after a downgrade too", async () => {
-    const { owner, host, add, edit } = await setUp()
-    const plain = await add(shell("ls *"))
-    await add(shell("*", { trial: true, within: ["/home/owner/house"] }))
-    async function returnAs(daemon) {
-      const version = (await owner.agent("photos")).rulesVersion
-      await host.emit({ type: "rules.applied", agentId: "photos", version })
-      return (await host.hello({ ...daemon, rulesVersions: { photos: version } })).orders
-    }
-    expect((await returnAs(OUTDATED)).map(patternsOf)).toEqual([["ls *"]])
-    expect(await returnAs(OUTDATED)).toEqual([])
-
-    await edit(plain, { trial: true, pattern: "*", within: ["/home/owner/other"] })
-    expect(await host.link.next("rules")).toMatchObject({ put: [], removed: [plain.id] })
-    expect((await returnAs({}))[0].put).toMatchObject([{ trial: true }, { trial: true }])
-  })
 
   it("refuse an edit from a form that another device has overtaken", async () => {
     const { owner, host, add, edit } = await setUp()

@@ -87,8 +87,6 @@ export interface Tables extends AccountTables {
     /** When a deleted or expired rule goes for good. */
     purgeAt: number | null
     body: string
-    /** As it stood in format 1, whose requests name their rules by id alone. */
-    formerBody: Generated<string | null>
   }
   ruleHits: { agentKey: number; ruleId: string; requestKey: number }
   instructions: {
@@ -119,6 +117,8 @@ export interface Tables extends AccountTables {
   endedTokens: { hash: string; userId: string | null; reason: RevokeReason }
   /** A row here says that this database is a backup, not yet started on. */
   backups: { madeAt: number }
+  /** What a migration has left for `conversions.ts` to do. */
+  conversions: { name: "ruleIdentities" | "answeringRules" }
   /** Agents whose history is still to be erased. */
   erasures: { agentKey: number }
 }

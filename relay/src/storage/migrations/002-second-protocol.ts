@@ -36,7 +36,7 @@ export function secondProtocol(db: Builder): Compilable[] {
     alter("rules").addColumn("formerBody", "text"),
     db
       .updateTable("rules")
-      .set({ formerBody: sql.ref("body") })
+      .set(sql.ref("formerBody"), sql.ref("body"))
       .where("hitCount", ">", sql.lit(0)),
     // What makes two rules equal has changed, so this is worked out again at the next edit.
     db.updateTable("rules").set({ identity: sql.lit("") }),

@@ -4,9 +4,10 @@ import { secondProtocol } from "./002-second-protocol"
 import { devices } from "./003-devices"
 import { instructions } from "./004-instructions"
 import { limitedDevices } from "./005-limited-devices"
+import { conversions } from "./006-conversions"
 
 /** Migration N makes format N. Add to the end; never change one that has been released. */
-const MIGRATIONS = [firstFormat, secondProtocol, devices, instructions, limitedDevices]
+const MIGRATIONS = [firstFormat, secondProtocol, devices, instructions, limitedDevices, conversions]
 
 /** Each gives one migration as SQL text, so its statements can have no bound values. */
 export const migrationsFor = (dialect: Dialect) =>
