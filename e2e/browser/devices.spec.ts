@@ -6,6 +6,7 @@ import { call } from "../support/owner"
 import { webFolder } from "../support/programs"
 import { ScriptedHost } from "../support/scripted-host"
 import { Served } from "../support/served"
+import { until } from "../support/until"
 import {
   button,
   OFFLINE,
@@ -136,12 +137,15 @@ test("Settings says that a computer needs updating, or has no sandbox", async ({
     cause: "bubblewrap is missing.",
     fix: "sudo apt install bubblewrap",
   }
-  const link = await host.open({ protocol: undefined, instanceId: undefined, sandbox })
-  link.keepPinging()
+  await host.hello({ sandbox })
+  await host.link.close()
+  await until(async () => !(await owner.call("GET /hosts")).items[0].online)
+  await host.open({ protocol: 2 })
   await signIn(page, world)
   await openTab(page, "Settings")
+  await expect(page.getByText(/Update Reins on Desk/).last()).toBeVisible()
   await expect(page.getByTestId("host-row")).toContainText(
-    /Update Reins on this computer.*No sandbox.*bubblewrap is missing.*sudo apt install bubblewrap/,
+    /No sandbox.*bubblewrap is missing.*sudo apt install bubblewrap/,
   )
   await expectAccessible(page)
 })

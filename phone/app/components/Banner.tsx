@@ -1,8 +1,11 @@
+import { PROTOCOL_VERSION } from "@reins/protocol"
+import CircleArrowUp from "lucide-react-native/icons/circle-arrow-up"
 import WifiOff from "lucide-react-native/icons/wifi-off"
 import type { ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import { t } from "@/i18n"
 import { useConnection } from "@/models/connection"
+import { useHosts } from "@/models/hosts"
 import { color, layout, radius, space } from "@/theme"
 import { Glyph, type LucideIcon } from "./Glyph"
 import { Text } from "./Text"
@@ -28,9 +31,26 @@ export function Banner({ icon, text, tone = "plain", action, inset }: Props) {
   )
 }
 
+/** Which part has to be updated before the others work with it, if any. */
+function useUpdateText(): string | undefined {
+  const relay = useConnection((state) => state.protocol)
+  const host = useHosts(({ byId }) =>
+    Object.values(byId).find(({ protocol = PROTOCOL_VERSION }) => protocol !== PROTOCOL_VERSION),
+  )
+  if (relay !== PROTOCOL_VERSION) {
+    return t(relay < PROTOCOL_VERSION ? "common.update.relay" : "common.update.app")
+  }
+  if (!host) return undefined
+  const isOlder = host.protocol! < PROTOCOL_VERSION
+  return t(isOlder ? "common.update.host" : "common.update.relayForHost", { host: host.name })
+}
+
+/** Says what is out of reach, and why. */
 export function OfflineBanner() {
   const offline = useConnection((state) => state.link === "offline")
-  return offline ? <Banner inset icon={WifiOff} text={t("common.offline")} /> : null
+  const update = useUpdateText()
+  if (offline) return <Banner inset icon={WifiOff} text={t("common.offline")} />
+  return update ? <Banner inset icon={CircleArrowUp} text={update} /> : null
 }
 
 const styles = StyleSheet.create({

@@ -6,11 +6,10 @@ import { ConfinementNote } from "./ConfinementNote"
 const missing = { mode: "none", cause: "bubblewrap is missing", fix: "sudo apt install bubblewrap" }
 
 test.each([
-  [{ sandbox: "none" }, { protocol: 2, sandbox: missing }, [missing.cause, missing.fix]],
-  [{ kind: "script" }, { protocol: 2 }, [/program of your own/]],
-  [{}, {}, [/too old to have a sandbox/]],
-  [{ sandbox: "overlay", usesMcp: true }, { protocol: 2 }, ["Its MCP tools are not confined"]],
-  [{ sandbox: "overlay" }, { protocol: 2 }, []],
+  [{ sandbox: "none" }, { sandbox: missing }, [missing.cause, missing.fix]],
+  [{ kind: "script" }, {}, [/program of your own/]],
+  [{ sandbox: "overlay", usesMcp: true }, {}, ["Its MCP tools are not confined"]],
+  [{ sandbox: "overlay" }, {}, []],
 ])("an agent %j on a computer %j", async (agent, host, texts) => {
   await standIn.signIn({ hosts: [aHost(host)] })
   render(<ConfinementNote agent={anAgent(agent)} />)

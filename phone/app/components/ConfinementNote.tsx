@@ -1,4 +1,4 @@
-import type { Agent, Host } from "@reins/protocol"
+import type { Agent } from "@reins/protocol"
 import ShieldOff from "lucide-react-native/icons/shield-off"
 import { t } from "@/i18n"
 import { useHost } from "@/models"
@@ -7,8 +7,8 @@ import { Card } from "./Card"
 import { CommandLine } from "./CommandLine"
 import { Text } from "./Text"
 
-function gapOf({ kind, sandbox, usesMcp }: Agent, { protocol = 1 }: Host) {
-  if (!sandbox) return kind !== "script" && protocol < 2 ? "outdated" : "ownProgram"
+function gapOf({ sandbox, usesMcp }: Agent) {
+  if (!sandbox) return "ownProgram"
   if (sandbox === "none") return "noSandbox"
   return usesMcp ? "mcp" : undefined
 }
@@ -16,7 +16,7 @@ function gapOf({ kind, sandbox, usesMcp }: Agent, { protocol = 1 }: Host) {
 /** Says that an agent is not confined, why, and what mends it. Nothing for one that is. */
 export function ConfinementNote({ agent }: { agent: Agent }) {
   const host = useHost(agent.hostId)
-  const gap = host && gapOf(agent, host)
+  const gap = host && gapOf(agent)
   if (!gap) return null
   const names = { name: agent.name, host: host.name }
   const { cause, fix } = (gap === "noSandbox" && host.sandbox) || {}

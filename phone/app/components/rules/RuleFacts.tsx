@@ -1,5 +1,5 @@
 import type { Rule } from "@reins/protocol"
-import { protocolNeededBy, supersedingRuleId } from "@reins/rules"
+import { supersedingRuleId } from "@reins/rules"
 import { millisecondsInMinute } from "date-fns/constants"
 import Ban from "lucide-react-native/icons/ban"
 import Hand from "lucide-react-native/icons/hand"
@@ -13,7 +13,6 @@ import { color, layout, radius, space } from "@/theme"
 import { agoText } from "@/utils/time"
 import { Chip } from "../Chip"
 import { Countdown } from "../Countdown"
-import { FactLine } from "../FactLine"
 import { Text } from "../Text"
 import { leavesSandbox, lineOf, ruleName, sentenceOf } from "./ruleText"
 
@@ -56,9 +55,7 @@ export function RuleFacts({ rule }: { rule: Rule }) {
   const now = useRelayNow(millisecondsInMinute)
   const expired = useHasPassed(expiresAt)
   const used = lastHitAt && t("rules.used", { ago: agoText(lastHitAt, now) })
-  const outdated = !expired && host && protocolNeededBy(rule) > (host.protocol ?? 1)
-  const unconfirmed =
-    !expired && !outdated && agent && host && rule.version > agent.hostRulesVersion
+  const unconfirmed = !expired && agent && host && rule.version > agent.hostRulesVersion
   const wider =
     !expired && agent && book?.byId[supersedingRuleId(book.index, rule.id, agent, now) ?? ""]
   return (
@@ -74,13 +71,6 @@ export function RuleFacts({ rule }: { rule: Rule }) {
         </View>
         {!!used && <Text preset="caption">{used}</Text>}
       </View>
-      {outdated && (
-        <FactLine
-          icon={RefreshCw}
-          tone="danger"
-          text={t("rules.hostOutdated", { host: host.name })}
-        />
-      )}
       {(unconfirmed || wider) && (
         <View style={layout.wrap}>
           {unconfirmed && (

@@ -14,6 +14,12 @@ export const common = {
   loading: "Loading",
   pro: "Pro",
   offline: "Offline — showing last known state",
+  update: {
+    app: "The relay runs a newer Reins. Update this app to answer and instruct again.",
+    relay: "The relay runs an older Reins. Update the relay to answer and instruct again.",
+    host: "Update Reins on {{host}}. Until then it is offline, and obeys the rules that it has.",
+    relayForHost: "{{host}} runs a newer Reins. Update the relay. Until then it is offline.",
+  },
   timeout: "The relay took more than 10 seconds to answer. Try again.",
   slow: "The computer took too long to answer. It may still be working on it.",
   unreachable: "Can't reach the relay. Check your connection and try again.",

@@ -24,8 +24,6 @@ export const rules = {
   added_other: "Added {{count}} rules for {{name}}",
   trialName: "“look freely”",
   deletedMany: "Deleted {{count}} rules",
-  hostOutdated: "Not in force: update Reins on {{host}}",
-  needsUpdate: "Reins on {{host}} is too old for this. Update it there, or it will not apply.",
   choice: {
     title: "What should {{name}} ask about?",
     group: "What it asks about",
@@ -51,10 +49,6 @@ export const rules = {
     ownProgram: {
       title: "{{name}} is not confined",
       help: "It is a program of your own. Reins sees only what it chooses to ask, and cannot undo what it does.",
-    },
-    outdated: {
-      title: "{{name}} is not confined",
-      help: "Reins on {{host}} is too old to have a sandbox. Update it there.",
     },
     noSandbox: {
       title: "{{host}} has no sandbox",

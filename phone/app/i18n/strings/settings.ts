@@ -33,7 +33,6 @@ export const settings = {
     unpairHelp: "Its agents are stopped, and it can't connect until you pair it again.",
     unpairOfflineHelp:
       "It is offline, so its agents go on working under the rules it has. They stop when it next reaches the relay. To stop them now, quit Reins on that computer.",
-    outdated: "Update Reins on this computer. Until then it is not given newer kinds of rule.",
     noSandbox: "No sandbox: commands here can do all that you can, and are judged by their words.",
     fix: "To mend it, run this on the computer",
   },

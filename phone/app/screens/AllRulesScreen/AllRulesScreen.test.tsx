@@ -1,7 +1,7 @@
 import { NavigationContainer } from "@react-navigation/native"
 import { isoTime, Refusal } from "@reins/protocol"
 import { fireEvent, render, screen } from "@testing-library/react-native"
-import { aHost, anAgent, aRule } from "@/standIns/records.test-support"
+import { anAgent, aRule } from "@/standIns/records.test-support"
 import { standIn } from "@/standIns/relay.test-support"
 import { AllRulesScreen } from "./AllRulesScreen"
 
@@ -38,11 +38,8 @@ test("rules that failed to load are not shown as none, and Retry brings them", a
   expect(screen.getByText("git *")).toBeOnTheScreen()
 })
 
-test("a rule that its computer is too old for says to update it", async () => {
+test("a trial rule says that it needs a sandbox", async () => {
   const rule = aRule({ pattern: "*", trial: true, within: ["~/Pictures"] })
   await show(() => ({ items: [rule], next: null }))
-  expect(screen.getByText("Not in force: update Reins on study-pc")).toBeOnTheScreen()
-  await standIn.replay({ type: "host.updated", host: aHost({ protocol: 2 }) })
-  expect(screen.queryByText(/update Reins/)).toBeNull()
   expect(screen.getByText(/because it has no sandbox/)).toBeOnTheScreen()
 })

@@ -1,8 +1,7 @@
 import type { ApprovalRequest, RuleDraft } from "@reins/protocol"
-import { judge, protocolNeededBy, RuleIndex, runsAnything, withScriptPins } from "@reins/rules"
+import { judge, RuleIndex, runsAnything, withScriptPins } from "@reins/rules"
 import Check from "lucide-react-native/icons/check"
 import Hand from "lucide-react-native/icons/hand"
-import RefreshCw from "lucide-react-native/icons/refresh-cw"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import { useMemo } from "react"
 import { View } from "react-native"
@@ -10,7 +9,7 @@ import { Card, Text } from "@/components"
 import { FactLine } from "@/components/FactLine"
 import { leavesSandbox, lineOf, pinNoteOf, sentenceOf } from "@/components/rules/ruleText"
 import { t } from "@/i18n"
-import { rulesInPlay, useHost, type RuleBook } from "@/models"
+import { rulesInPlay, type RuleBook } from "@/models"
 import { relayClock } from "@/services/socket"
 import { homePath, visibleLine } from "@/utils/visibleText"
 import type { Subject } from "./ruleForm"
@@ -59,8 +58,6 @@ export function MeaningCard({ subject, drafts }: { subject: Subject; drafts: Rul
   const warning = drafts.some(leavesSandbox)
     ? "unconfined"
     : drafts.some(runsAnything) && "anything"
-  const host = useHost(agent.hostId)
-  const outdated = host && drafts.some((draft) => protocolNeededBy(draft) > (host.protocol ?? 1))
   return (
     <Card testID="meaning">
       {drafts.map((draft, place) => (
@@ -74,7 +71,6 @@ export function MeaningCard({ subject, drafts }: { subject: Subject; drafts: Rul
           text={t(`rules.${warning}.warning`, { name })}
         />
       )}
-      {outdated && <FactLine icon={RefreshCw} text={t("rules.needsUpdate", { host: host.name })} />}
       {request && <Coverage book={book} request={request} drafts={pinned} />}
     </Card>
   )

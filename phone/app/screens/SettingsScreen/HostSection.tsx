@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native"
-import { PROTOCOL_VERSION, type Host } from "@reins/protocol"
-import CircleArrowUp from "lucide-react-native/icons/circle-arrow-up"
+import type { Host } from "@reins/protocol"
 import Computer from "lucide-react-native/icons/computer"
 import ShieldOff from "lucide-react-native/icons/shield-off"
 import Unlink from "lucide-react-native/icons/unlink"
@@ -51,7 +50,7 @@ function NoSandbox({ cause, fix }: { cause?: string; fix?: string }) {
 }
 
 function HostRow({ host, disabled }: { host: Host; disabled: boolean }) {
-  const { id, name, sandbox, protocol = PROTOCOL_VERSION } = host
+  const { id, name, sandbox } = host
   const when = agoText(host.lastSeenAt, useRelayNow())
   const os = t(`settings.hosts.os.${host.os}`)
   return (
@@ -75,9 +74,6 @@ function HostRow({ host, disabled }: { host: Host; disabled: boolean }) {
           onPress={() => unpair(host)}
         />
       </View>
-      {protocol < PROTOCOL_VERSION && (
-        <Banner icon={CircleArrowUp} text={t("settings.hosts.outdated")} />
-      )}
       {sandbox?.mode === "none" && <NoSandbox {...sandbox} />}
     </View>
   )
