@@ -23,6 +23,8 @@ export const fileChangeSchema = z.object({
   how: z.enum(["replaced", "emptied", "rewritten", "mode", "time"]).optional(),
   /** On a deleted file: an identical file that stays, or null if Reins knows of none. */
   copy: pathSchema.nullable().optional(),
+  /** On a deleted file without a copy: the new file that it seems to have gone into. */
+  into: z.object({ how: z.enum(["converted", "packed"]), path: pathSchema }).optional(),
 })
 export type FileChange = z.infer<typeof fileChangeSchema>
 
@@ -50,6 +52,9 @@ export const changesSchema = z.object({
   rewritten: countSchema.optional(),
   /** How many of the deleted files have a `copy`. Absent for none. */
   copied: countSchema.optional(),
+  /** How many of the deleted files have an `into` of each kind. Absent for none. */
+  converted: countSchema.optional(),
+  packed: countSchema.optional(),
 })
 export type Changes = z.infer<typeof changesSchema>
 
@@ -84,7 +89,10 @@ export const changeQuerySchema = changeScopeSchema.and(z.object({ path: pathSche
 /** What one change looks like, held back or landed. */
 export type ChangeDetail =
   | { kind: "diff"; body: string }
-  | { kind: "picture"; dataUri: string }
+  /** Of a workbook, such as "Budget, C4: 60.10 → 67.15". A label is the cell's row and column heading. */
+  | { kind: "cells"; cells: { text: string; label?: string }[]; more: number }
+  /** `before` is the other picture that it takes the place of. */
+  | { kind: "picture"; dataUri: string; before?: string }
   /** Says why there is nothing to show. */
   | { kind: "none"; reason: string }
 
@@ -101,6 +109,19 @@ export interface UndoReport {
   irreversible: string[]
   /** Once done, and if it changed anything: undo this call to undo the undo. */
   callId?: string
+}
+
+/** `search` is a part of a name or folder, in any case. */
+export const keptQuerySchema = pageQuerySchema.extend({
+  search: z.string().max(LIMITS.searchChars).optional(),
+})
+
+/** A file as it was before a call deleted or changed it. */
+export interface KeptFile {
+  path: string
+  callId: string
+  bytes: number
+  at: string
 }
 
 /** Deleted and replaced files that the computer keeps for undo. */

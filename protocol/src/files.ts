@@ -16,15 +16,29 @@ export interface FolderEntry {
 
 export const fileQuerySchema = z.object({
   path: pathSchema,
-  /** `bytes` gives one piece from `offset`; `text` decodes the start; `picture` makes a JPEG to view. */
-  as: z.enum(["bytes", "text", "picture"]).default("bytes"),
+  /** The kept version, from before this call deleted or changed the file. */
+  before: idSchema.optional(),
+  /**
+   * `bytes` gives one piece from `offset`. `text` gives the start of a text or a document, `picture` a
+   * JPEG of a picture or of a PDF's `page`, and `sheets` a workbook's tables.
+   */
+  as: z.enum(["bytes", "text", "picture", "sheets"]).default("bytes"),
+  page: z.coerce.number().int().min(1).optional(),
   offset: z.coerce.number().int().min(0).default(0),
 })
+
+export interface Sheet {
+  name: string
+  /** Empty rows are left out. */
+  rows: { number: number; cells: string[] }[]
+  truncated: boolean
+}
 
 export type FileContent = { name: string; bytes: number; modifiedAt: string } & (
   | { as: "bytes"; base64: string; /** The next piece's offset. */ next: number | null }
   | { as: "text"; text: string; truncated: boolean }
-  | { as: "picture"; dataUri: string }
+  | { as: "picture"; dataUri: string; /** Of a PDF. */ pages?: number }
+  | { as: "sheets"; sheets: Sheet[] }
 )
 
 const TOO_LARGE = `An attachment is at most ${LIMITS.attachmentBytes / 2 ** 20} MB`

@@ -29,6 +29,8 @@ export const LIMITS = {
   choices: 10,
   attachments: 10,
   attachmentBytes: 25 * MB,
+  /** Of a table that the phone shows. */
+  tableColumns: 40,
   filePieceBytes: 512 * KB,
   /** One socket message. A full preview can grow sixfold when written as JSON. */
   socketMessageBytes: 16 * MB,

@@ -9,6 +9,8 @@ const UNUSED_BY_FASTIFY = [
   "light-my-request",
 ]
 
+const STARTED_BY_THE_HOST = { "document-reader": "host/src/files/documents/document-reader.ts" }
+
 /** Every start would read zod's messages in fifty languages. It imports English by itself. */
 const withoutZodLocales = {
   name: "without-zod-locales",
@@ -20,7 +22,7 @@ const withoutZodLocales = {
 export function bundle(entryPoints, outdir, plugins = []) {
   return build({
     absWorkingDir: root,
-    entryPoints,
+    entryPoints: { ...entryPoints, ...STARTED_BY_THE_HOST },
     outdir,
     bundle: true,
     splitting: true,
@@ -35,6 +37,9 @@ export function bundle(entryPoints, outdir, plugins = []) {
     external: [
       "better-sqlite3",
       "sharp",
+      "@embedpdf/pdfium",
+      "heic-decode",
+      "playwright-core",
       "pg-native",
       "bufferutil",
       "utf-8-validate",

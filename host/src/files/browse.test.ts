@@ -9,7 +9,7 @@ import { expect, onTestFinished, test } from "vitest"
 import { fileContent, listFolder } from "./browse"
 import { detailOf } from "./change-detail"
 import { withFile } from "./open-file"
-import { bytesOfUri, pdfOf, pngOf, SVG } from "./samples.test-support"
+import { bytesOfUri, pngOf, SVG } from "./samples.test-support"
 
 function house() {
   const home = realpathSync(mkdtempSync(join(tmpdir(), "reins-files-")))
@@ -124,6 +124,6 @@ test("a change is a diff, a thumbnail, or the reason for neither", async () => {
   expect(await detailOf(put("3", await pngOf()), null, "f")).toMatchObject({ kind: "picture" })
   expect(await reasonFor(before, before)).toBe("Its content is the same.")
   expect(await reasonFor(before, put("4", "a\nb\n"))).toMatch(/line ends/)
-  expect(await reasonFor(null, put("5", pdfOf("x")))).toMatch(/neither text nor a picture/)
+  expect(await reasonFor(null, put("5", "\0\0\0"))).toMatch(/not text, a document or a picture/)
   expect(await reasonFor(null, path("key"))).toMatch(/link/)
 })

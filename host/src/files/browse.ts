@@ -1,9 +1,10 @@
 import { statSync } from "node:fs"
-import { readdir } from "node:fs/promises"
+import { readdir, type FileHandle } from "node:fs/promises"
 import { basename, join } from "node:path"
 import {
   LIMITS,
   Refusal,
+  shortenText,
   type ComputerInput,
   type ComputerOutputs,
   type FileContent,
@@ -14,9 +15,10 @@ import type { RunContext } from "../driver/driver"
 import { absolutePath, isInside } from "../paths/agent-paths"
 import { orNull, realLocation } from "../paths/real-location"
 import { decodeText, isText } from "./decode-text"
+import { documentText, readApart, readDocument } from "./documents"
+import { isPdf, mayBeDocument } from "./formats"
 import { requireFolder } from "./missing"
 import { readPiece, withFile } from "./open-file"
-import { isPdf } from "./pdf-text"
 import { pictureOf } from "./picture"
 
 /** What the phone may see of one agent. */
@@ -57,28 +59,62 @@ export function listFolder(
   })
 }
 
+type FileQuery = ComputerInput<"GET /agents/:id/file">
+
+const PAGE_EDGE = 1800
+const TALL_EDGE = 4 * LIMITS.photoEdgePixels
+
 /** `GET /agents/:id/file` */
-export function fileContent(
-  places: VisiblePlaces,
-  { path, as, offset }: ComputerInput<"GET /agents/:id/file">,
-): Promise<FileContent> {
-  return withRefusals(() =>
-    withFile(locate(places, path), async (file, { size, mtime }): Promise<FileContent> => {
-      const about = { name: basename(path), bytes: size, modifiedAt: mtime.toISOString() }
-      if (as === "picture") {
-        return { ...about, as, dataUri: await pictureOf(file, LIMITS.photoEdgePixels) }
-      }
-      const piece = await readPiece(file, as === "text" ? 0 : offset, LIMITS.filePieceBytes)
-      if (as === "bytes") {
-        const end = offset + piece.length
-        return { ...about, as, base64: piece.toString("base64"), next: end < size ? end : null }
-      }
-      const decoded = decodeText(piece)
-      if (!isText(decoded) || isPdf(piece)) throw new Error(`${about.name} is not text`)
-      return { ...about, as, text: decoded.text, truncated: piece.length < size }
-    }),
-  )
+export const fileContent = (places: VisiblePlaces, query: FileQuery): Promise<FileContent> =>
+  withRefusals(() => contentAt(locate(places, query.path), query))
+
+/** The same, for the version of a file that is kept at `kept`. */
+export const keptContent = (scene: VisiblePlaces["scene"], kept: string, query: FileQuery) =>
+  withRefusals(() => {
+    if (isGuardedForReading(query.path, scene) || isGuardedForReading(query.path, realOf(scene))) {
+      throw new Refusal("forbidden", "That file is guarded, so it is not shown. It can be restored")
+    }
+    return contentAt(realLocation(kept), query)
+  })
+
+function contentAt(real: string, { path, as, offset, page = 1 }: FileQuery): Promise<FileContent> {
+  return withFile(real, async (file, { size, mtime }): Promise<FileContent> => {
+    const about = { name: basename(path), bytes: size, modifiedAt: mtime.toISOString() }
+    if (as === "picture") return { ...about, as, ...(await viewOf(file, page)) }
+    if (as === "sheets") {
+      const sheets = await readApart("sheets", await readDocument(file))
+      if (!sheets) throw new Error(`${about.name} is not a workbook`)
+      return { ...about, as, sheets }
+    }
+    const piece = await readPiece(file, as === "text" ? 0 : offset, LIMITS.filePieceBytes)
+    if (as === "bytes") {
+      const end = offset + piece.length
+      return { ...about, as, base64: piece.toString("base64"), next: end < size ? end : null }
+    }
+    const said = mayBeDocument(piece) ? await documentText(await readDocument(file)) : null
+    if (said !== null) {
+      const text = shortenText(said, LIMITS.filePieceBytes)
+      return { ...about, as, text, truncated: text !== said }
+    }
+    const decoded = decodeText(piece)
+    if (!isText(decoded)) throw new Error(`${about.name} is not text`)
+    return { ...about, as, text: decoded.text, truncated: piece.length < size }
+  })
 }
+
+async function viewOf(file: FileHandle, page: number) {
+  if (!isPdf(await readPiece(file, 0, 8))) {
+    return { dataUri: await pictureOf(file, LIMITS.photoEdgePixels, TALL_EDGE) }
+  }
+  const { pictures, count } = await readApart("pages", await readDocument(file), [page], PAGE_EDGE)
+  return { dataUri: pictures[0]!, pages: count }
+}
+
+const realOf = ({ home, folder, stateFolder }: VisiblePlaces["scene"]) => ({
+  home: realLocation(home),
+  folder: realLocation(folder),
+  stateFolder: realLocation(stateFolder),
+})
 
 function locate(places: VisiblePlaces, path: string): string {
   const { scene } = places
@@ -93,11 +129,7 @@ function locate(places: VisiblePlaces, path: string): string {
 
 function visibilityIn({ scene, folders, extraPaths }: VisiblePlaces) {
   const realFolders = folders.map(realLocation)
-  const realScene = {
-    home: realLocation(scene.home),
-    folder: realLocation(scene.folder),
-    stateFolder: realLocation(scene.stateFolder),
-  }
+  const realScene = realOf(scene)
   return (named: string, real: string) =>
     (extraPaths.includes(real) || realFolders.some((folder) => isInside(folder, real))) &&
     !isGuardedForReading(named, scene) &&

@@ -1,4 +1,8 @@
+import { readFileSync } from "node:fs"
 import sharp from "sharp"
+
+/** Written by openpyxl, python-docx, odfpy, ReportLab, pypdf, msoffcrypto and Pillow. */
+export const fixture = (name: string) => readFileSync(new URL(`fixtures/${name}`, import.meta.url))
 
 /** A PDF with one line of text on each page. Readers rebuild the index that it lacks. */
 export function pdfOf(...pages: string[]): Buffer {

@@ -3,7 +3,7 @@ import { isGuardedForReading, quoteWord } from "@reins/rules"
 import { z } from "zod"
 import type { RunContext } from "../driver/driver"
 import { noSuchFile, requireFolder } from "../files/missing"
-import { readContent } from "../files/read-content"
+import { readContent, type TextContent } from "../files/read-content"
 import { OUTPUT_CHARS } from "../text/bounded-text"
 import { defineTool, done, summarySchema } from "./define-tool"
 import {
@@ -18,12 +18,20 @@ import {
 import { commandAction } from "./shell"
 import type { GatedTool, ToolResult } from "./tool"
 
+const SCANS_AT_ONCE = 3
+
+const namedEncodings = new WeakMap<RunContext, Record<string, string>>()
+
+/** The encoding that the model has named for a file in this run. An edit must use the same. */
+export const encodingOf = (context: RunContext, real: string) => namedEncodings.get(context)?.[real]
+
 /** `pageBytes` is the most that the model has room for now. */
 export function readFileTool(context: RunContext, pageBytes = () => OUTPUT_CHARS): GatedTool {
   const { scene } = context
   return defineTool(context, {
     name: "read_file",
-    description: "Read a text file, PDF or picture, or list a folder. Free inside your folder.",
+    description:
+      "Read a text file, PDF, workbook, letter or picture, or list a folder. Free inside your folder.",
     input: z.object({
       path: pathSchema,
       offset: z
@@ -32,9 +40,10 @@ export function readFileTool(context: RunContext, pageBytes = () => OUTPUT_CHARS
         .min(0)
         .optional()
         .describe("Where to go on, when a result gives one"),
+      encoding: z.string().max(40).optional().describe("Only if letters came out wrong"),
       summary: summarySchema,
     }),
-    run({ path, offset = 0, summary }, call) {
+    run({ path, offset = 0, encoding, summary }, call) {
       const named = absolutePath(path, scene)
       const { path: real, inScratch } = context.locate(named)
       if (isInside(scene.folder, named)) requireFolder(scene.folder)
@@ -43,7 +52,15 @@ export function readFileTool(context: RunContext, pageBytes = () => OUTPUT_CHARS
       const read = async () => {
         if (context.locate(named).path !== real) throw changedSincePreview(named)
         if (!entryAt(real)) throw noSuchFile(inScratch ? named : real)
-        return readAt(real, offset, pageBytes())
+        const result = await readAt(
+          real,
+          offset,
+          pageBytes(),
+          encoding || encodingOf(context, real),
+        )
+        if (encoding)
+          namedEncodings.set(context, { ...namedEncodings.get(context), [real]: encoding })
+        return result
       }
       if (inScratch || isFreeToRead(named, real, scene)) return call.free(title, read)
       // Asked as the command that does the same, so one set of rules governs both ways to read.
@@ -71,12 +88,30 @@ export function isFreeToRead(named: string, real: string, scene: RunContext["sce
   )
 }
 
-async function readAt(real: string, offset: number, pageBytes: number): Promise<ToolResult> {
-  const content = entryAt(real)?.isDirectory()
+async function readAt(
+  real: string,
+  offset: number,
+  pageBytes: number,
+  encoding?: string,
+): Promise<ToolResult> {
+  const content: Awaited<ReturnType<typeof readContent>> = entryAt(real)?.isDirectory()
     ? { text: await listFolder(real) }
-    : await readContent(real, offset + pageBytes)
-  if ("picture" in content) return { ...done(`A picture: ${real}`), picture: content.picture }
-  return { ...done(pageOf(content.text, offset, pageBytes)), isPage: true }
+    : await readContent(real, encoding)
+  if ("picture" in content) return { ...done(`A picture: ${real}`), pictures: [content.picture] }
+  const { text, scans = [], drawPages } = content
+  const end = pageEnd(content, offset, pageBytes)
+  const pictured = scans.filter((scan) => scan.end > offset && scan.end <= end)
+  const page = [
+    content.encoding &&
+      `[Read as ${content.encoding}, which is a guess. If letters look wrong, read it again with another \`encoding\`, such as windows-1252 or windows-1250, before you edit it.]`,
+    text.slice(offset, end) || "[No text]",
+    end < text.length && `[There is more: read on with offset ${end}]`,
+  ]
+  return {
+    ...done(page.filter(Boolean).join("\n")),
+    ...(pictured.length > 0 && { pictures: await drawPages?.(pictured.map(({ page }) => page)) }),
+    isPage: true,
+  }
 }
 
 async function listFolder(folder: string): Promise<string> {
@@ -85,12 +120,15 @@ async function listFolder(folder: string): Promise<string> {
   return names.sort().join("\n") || "[Empty folder]"
 }
 
-function pageOf(text: string, offset: number, pageBytes: number): string {
-  const rest = text.slice(offset)
+function pageEnd({ text, scans = [] }: TextContent, offset: number, pageBytes: number): number {
+  const ahead = scans.filter(({ end }) => end > offset)
+  const rest = text.slice(
+    offset,
+    ahead.length > SCANS_AT_ONCE ? ahead[SCANS_AT_ONCE - 1]?.end : undefined,
+  )
   const { read } = new TextEncoder().encodeInto(rest, new Uint8Array(pageBytes))
-  if (read === rest.length) return rest || "[No text]"
+  if (read === rest.length) return offset + read
   // A row or an amount is not split, unless the line is very long.
   const lineEnd = rest.lastIndexOf("\n", read - 1) + 1
-  const length = lineEnd > read / 2 ? lineEnd : read
-  return `${rest.slice(0, length)}\n[There is more: read on with offset ${offset + length}]`
+  return offset + (lineEnd > read / 2 ? lineEnd : read)
 }

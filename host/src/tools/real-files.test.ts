@@ -1,7 +1,8 @@
 import { existsSync, readFileSync, rmSync } from "node:fs"
 import { encode } from "iconv-lite"
 import { describe, expect, test } from "vitest"
-import { pdfOf, pngOf } from "../files/samples.test-support"
+import { encodeLike } from "../files/edit-text"
+import { fixture, pdfOf, pngOf } from "../files/samples.test-support"
 import { readFileTool } from "./read-file"
 import { StandInRun } from "./run-context.test-support"
 
@@ -26,7 +27,8 @@ describe.each(FORMS)("a statement in %s, BOM %s", (encoding, addBOM) => {
   const edited = STATEMENT.replace("3,20", "4,00")
 
   test("is read as its text", async () => {
-    expect((await read(saved(STATEMENT))).text).toBe(STATEMENT)
+    const { text } = await read(saved(STATEMENT))
+    expect(text.replace(/^\[Read as .*\n/, "")).toBe(STATEMENT)
   })
 
   test.each([
@@ -83,10 +85,42 @@ test("a name in another Unicode form is found, or spelled out", async () => {
   expect((await run.use("read_file", { path: "Caf\u00e9.txt" })).text).toMatch(/Cafe\\u0301|^menu$/)
 })
 
-test("a PDF is read as its text, and a scan or a damaged one says so", async () => {
+test.each([
+  ["windows-1252", "Dato;Beløb;Køb\r\n€ 12,50;1\r\n", "Blåbær"],
+  ["windows-1250", "Miasto;Kwota\r\nŁódź;1\r\n", "Gdańsk"],
+])("%s can be named, and no edit damages what it leaves", async (encoding, text, word) => {
+  const run = new StandInRun()
+  const path = run.put("bank.csv", encode(text, encoding))
+  expect((await run.use("read_file", { path })).text).toMatch(/^\[Read as [\w-]+, which is a guess/)
+  await run.use("write_file", { path, replace: ";1", content: ";2" })
+  const edited = text.replace(";1", ";2")
+  expect(readFileSync(path)).toEqual(encode(edited, encoding))
+  expect((await run.use("read_file", { path, encoding })).text).toBe(edited)
+  await run.use("write_file", { path, content: edited + word })
+  expect(readFileSync(path)).toEqual(encode(edited + word, encoding))
+  expect((await run.use("read_file", { path, encoding: "Polish" })).text).toMatch(/not an encoding/)
+})
+
+test("a misread letter is not 'corrected' into other bytes", () => {
+  const misread = { text: "Belųb", encoding: "windows-1257", hasBom: false, isGuessed: true }
+  expect(() => encodeLike(misread, "Beløb")).toThrow("the right `encoding`")
+  expect(encodeLike(misread, "Belųb €")).toEqual(encode("Beløb €", "windows-1252"))
+})
+
+test("a scan comes as pictures of its pages, a few at a time", async () => {
+  const run = new StandInRun()
+  const path = run.put("scan.pdf", fixture("scan.pdf"))
+  const first = await run.use("read_file", { path })
+  const offset = Number(/offset (\d+)/.exec(first.text)?.[1])
+  const second = await run.use("read_file", { path, offset })
+  expect([first.pictures?.length, second.pictures?.length]).toEqual([3, 3])
+  expect(second.text).toMatch(/^\[Page 4 of 6\].*\[Page 6 of 6\]\n\[This page is a scan.*\]\n$/s)
+})
+
+test("a PDF is read as its text, and a blank page or a damaged one says so", async () => {
   expect((await read(pdfOf("Total due £38.20"))).text).toBe("Total due £38.20")
   expect((await read(pdfOf("One", ""))).text).toBe(
-    "[Page 1 of 2]\nOne\n[Page 2 of 2]\n[No text on this page: it may be a scan]\n",
+    "[Page 1 of 2]\nOne\n[Page 2 of 2]\n[This page is blank]\n",
   )
   expect(await read("%PDF-1.4 junk")).toMatchObject({
     outcome: "failed",
@@ -95,7 +129,7 @@ test("a PDF is read as its text, and a scan or a damaged one says so", async () 
 })
 
 test("a picture is read as a picture", async () => {
-  expect((await read(await pngOf())).picture).toMatch(/^data:image\/jpeg;base64,/)
+  expect((await read(await pngOf())).pictures?.[0]).toMatch(/^data:image\/jpeg;base64,/)
 })
 
 test("pages fit the room given, end with a line and join up", async () => {

@@ -2,8 +2,8 @@ export interface ToolResult {
   /** For the model. It says why when the call did not run. */
   text: string
   outcome: "done" | "failed" | "denied" | "returned"
-  /** A JPEG, as a data URI, for a model that takes pictures. */
-  picture?: string
+  /** JPEGs, as data URIs, for a model that takes pictures. */
+  pictures?: string[]
   /** The model gets it whole or not at all, since reading on from a cut page would skip text. */
   isPage?: boolean
   /** The turn ends here and waits for an instruction. */

@@ -8,7 +8,7 @@ import type { RunContext } from "../driver/driver"
 import { decodeText, isText, type DecodedText } from "../files/decode-text"
 import { encodeLike, withPlainLineEnds } from "../files/edit-text"
 import { exactSpelling, lookAlikeOf, noSuchFile, requireFolder } from "../files/missing"
-import { isPdf } from "../files/pdf-text"
+import { isPdf } from "../files/formats"
 import { unifiedDiff } from "../files/unified-diff"
 import { defineTool, done, summarySchema } from "./define-tool"
 import {
@@ -20,7 +20,7 @@ import {
   shownPath,
 } from "../paths/agent-paths"
 import { orNull } from "../paths/real-location"
-import { isFreeToRead } from "./read-file"
+import { encodingOf, isFreeToRead } from "./read-file"
 import type { GatedTool } from "./tool"
 
 export function writeFileTool(context: RunContext): GatedTool {
@@ -51,7 +51,7 @@ export function writeFileTool(context: RunContext): GatedTool {
       const before = currentBytes(real)
       if (!before && replace) throw noSuchFile(inScratch ? named : real)
       if (!before && isReadable) refuseLookAlike(real)
-      const { after, diff } = planEdit(shown, before, content, replace)
+      const { after, diff } = planEdit(shown, before, content, replace, encodingOf(context, real))
       // The preview is stored on the relay, where the keys that it replaces do not belong.
       const holdsKeys = isKeyPath(named) || isKeyPath(real)
       const report = `Wrote ${shown} (${after.length} bytes)`
@@ -103,13 +103,19 @@ function refuseLookAlike(path: string): void {
     throw new Error(`A file has nearly that name. ${exactSpelling(alike)}`)
 }
 
-function planEdit(name: string, before: Buffer | null, content: string, replace?: string) {
+function planEdit(
+  name: string,
+  before: Buffer | null,
+  content: string,
+  replace?: string,
+  encoding?: string,
+) {
   // The round trip turns half a surrogate pair into what the disk will hold.
   const given = Buffer.from(content).toString()
   if (!before?.length && !replace) {
     return { after: Buffer.from(given), diff: unifiedDiff(name, before && "", given) }
   }
-  const original = editableText(name, before ?? Buffer.alloc(0))
+  const original = editableText(name, before ?? Buffer.alloc(0), encoding)
   const oldText = withPlainLineEnds(original.text)
   const written = withPlainLineEnds(given).replace(/^\ufeff/, "")
   const newText = replace ? replaceOnce(oldText, withPlainLineEnds(replace), written) : written
@@ -117,8 +123,8 @@ function planEdit(name: string, before: Buffer | null, content: string, replace?
 }
 
 /** Text that would be written back byte for byte, so that the diff is the whole change. */
-function editableText(name: string, bytes: Buffer): DecodedText {
-  const decoded = decodeText(bytes)
+function editableText(name: string, bytes: Buffer, encoding?: string): DecodedText {
+  const decoded = decodeText(bytes, encoding)
   const isExact = () => encodeLike(decoded, decoded.text).equals(bytes)
   if (isText(decoded) && !isPdf(bytes) && orNull(isExact)) return decoded
   throw new Error(`${name} is not plain text, so no diff can show the change`)

@@ -32,7 +32,7 @@ export interface RecordedCall {
   /** What a provider wants sent back with the call, such as a signature. */
   providerOptions?: ToolCallPart["providerOptions"]
   started?: boolean
-  result?: Pick<ToolResult, "outcome" | "text" | "picture" | "isPage">
+  result?: Pick<ToolResult, "outcome" | "text" | "pictures" | "isPage">
 }
 
 interface StoredMemory {
@@ -56,7 +56,7 @@ export const fromOwner = (text: string): OwnerEntry => ({ from: "owner", text })
 export const picturesIn = (entry: Entry): string[] =>
   entry.from === "owner"
     ? (entry.pictures ?? [])
-    : entry.calls.flatMap(({ result }) => result?.picture ?? [])
+    : entry.calls.flatMap(({ result }) => result?.pictures ?? [])
 
 export function withLatestPictures(conversation: Entry[], most: number): Entry[] {
   let excess = conversation.flatMap(picturesIn).length - most
@@ -66,8 +66,9 @@ export function withLatestPictures(conversation: Entry[], most: number): Entry[]
       return { ...entry, pictures: picturesIn(entry).filter(() => excess-- <= 0) }
     }
     const calls = entry.calls.map((call) => {
-      if (!call.result?.picture || excess-- <= 0) return call
-      const { outcome, text } = call.result
+      if (!call.result?.pictures || excess <= 0) return call
+      const { outcome, text, pictures } = call.result
+      excess -= pictures.length
       return { ...call, result: { outcome, text: `${text}\n${PICTURE_NOT_SHOWN}` } }
     })
     return { ...entry, calls }

@@ -36,8 +36,8 @@ export async function runCalls(
     const ended = await Promise.all(
       group.map(async (call) => {
         const result = sentBack ?? (await tool.run(call.input, signal))
-        const { outcome, text, picture, isPage } = result
-        call.result = { outcome, text, picture, isPage }
+        const { outcome, text, pictures, isPage } = result
+        call.result = { outcome, text, pictures, isPage }
         return result
       }),
     )

@@ -19,7 +19,7 @@ export class Pictures {
   }
 
   inResult(result: ToolResult): ToolResult {
-    if (!result.picture || this.maySend()) return result
+    if (!result.pictures || this.maySend()) return result
     return { outcome: result.outcome, text: `${result.text}\n${PICTURE_NOT_SHOWN}` }
   }
 

@@ -108,10 +108,10 @@ function mcpServer(tools: GatedTool[], instructions: string): Server {
   return server
 }
 
-const reply = ({ text, picture, outcome }: ToolResult) => ({
+const reply = ({ text, pictures = [], outcome }: ToolResult) => ({
   content: [
     { type: "text" as const, text },
-    ...(picture ? [{ type: "image" as const, ...jpegPart(picture) }] : []),
+    ...pictures.map((picture) => ({ type: "image" as const, ...jpegPart(picture) })),
   ],
   isError: outcome !== "done",
 })

@@ -1,0 +1,16 @@
+// The program that `readApart` starts.
+import type { Answer, Order } from "."
+import { JOBS } from "./jobs"
+import { Unreadable } from "./unreadable"
+
+process.on("disconnect", () => process.exit())
+process.on("message", async ({ job, input }: Order) => {
+  let answer: Answer
+  try {
+    answer = { output: await (JOBS[job] as (...input: unknown[]) => unknown)(...input) }
+  } catch (error) {
+    const what = job === "picture" ? "picture" : "file"
+    answer = { error: error instanceof Unreadable ? error.message : `The ${what} is damaged` }
+  }
+  process.send?.(answer)
+})
