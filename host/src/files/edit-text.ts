@@ -33,7 +33,11 @@ function unsureLetter(original: DecodedText, text: string): string | undefined {
   return [...new Set(text)].find((letter) => {
     const western = encode(letter, "windows-1252")
     const isWestern = decode(western, "windows-1252") === letter
-    return !known.has(letter) && isWestern && !western.equals(encode(letter, original.encoding))
+    return (
+      !known.has(letter) &&
+      isWestern &&
+      Buffer.compare(western, encode(letter, original.encoding)) !== 0
+    )
   })
 }
 

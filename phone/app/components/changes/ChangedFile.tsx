@@ -74,6 +74,7 @@ export function ChangedFile({ change, source, expanded, onToggle, onOpen }: Prop
     if (data?.kind === "diff") {
       return <PreviewBlock preview={{ kind: "diff", body: withoutFileLines(data.body) }} />
     }
+    if (data?.kind === "cells") return data.cells.map(({ text }) => <Text key={text}>{text}</Text>)
     if (data?.kind === "picture") {
       return <Picture dataUri={data.dataUri} label={t("changes.picture", { name })} />
     }
