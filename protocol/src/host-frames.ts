@@ -36,6 +36,8 @@ export const hostEventSchema = z.discriminatedUnion("type", [
     requestId: idSchema,
     cause: closeCauseSchema,
   }),
+  /** The action of a missed request has since been done. */
+  numbered.extend({ type: z.literal("request.madeGood"), requestId: idSchema }),
   /** Newer rules answer a pending request. The host acts only on the relay's `decision`. */
   numbered.extend({
     type: z.literal("request.covered"),

@@ -1,6 +1,7 @@
 import { z } from "zod"
 import { idSchema, nameSchema, pathSchema } from "./fields"
 import { LIMITS } from "./limits"
+import { spendingLimitsSchema, type SpendingLimits } from "./tasks"
 
 /** What `reins setup` has made available on a computer. The phone never names a program or a key. */
 export interface ComputerSetup {
@@ -24,12 +25,22 @@ export const newAgentSchema = z.object({
   standingInstructions: standingInstructionsSchema.optional(),
 })
 
-export const agentSettingsPatchSchema = z.object({
-  standingInstructions: standingInstructionsSchema,
-})
+export const agentSettingsPatchSchema = z
+  .object({
+    standingInstructions: standingInstructionsSchema,
+    notes: z.string().trim().max(LIMITS.noteChars, "Notes are at most 2,000 characters"),
+    limits: spendingLimitsSchema.partial(),
+  })
+  .partial()
+  .refine((patch) => Object.keys(patch).length > 0, "Give standingInstructions, notes or limits")
 
 export interface AgentSettings {
   standingInstructions: string
+  /** What the agent has written down for its later tasks. */
+  notes: string
+  limits: SpendingLimits
+  /** Of its cost, where that is known. */
+  currency?: string
   /** The model's or the outside agent's name, for display. */
   model: string
 }

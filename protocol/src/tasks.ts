@@ -1,6 +1,8 @@
 import { z } from "zod"
 import { changesSchema } from "./changes"
 import { countSchema } from "./fields"
+import { LIMITS } from "./limits"
+import { shortenText } from "./text"
 
 /** `unfinished`: its last call failed or was denied, or a missed request was not made good. */
 export const taskResultSchema = z.enum(["done", "unfinished", "failed", "needs_you"])
@@ -92,4 +94,55 @@ export function factsText(facts: TaskFacts): string {
     last === "failed" && "Last step failed",
   ]
   return parts.filter(Boolean).join(" · ")
+}
+
+const tokenLimitSchema = z.number("Enter a number").int("Enter a whole number").min(1, "A limit is at least 1")
+const costLimitSchema = z.number("Enter a number").positive("A limit is more than 0")
+
+/** Reaching one pauses the agent. Those on money count only where a cost is known. */
+export const spendingLimitsSchema = z.object({
+  taskTokens: tokenLimitSchema,
+  monthTokens: tokenLimitSchema,
+  taskCost: costLimitSchema,
+  monthCost: costLimitSchema,
+})
+export type SpendingLimits = z.infer<typeof spendingLimitsSchema>
+
+export const USUAL_SPENDING_LIMITS: SpendingLimits = {
+  taskTokens: 3_000_000,
+  monthTokens: 30_000_000,
+  taskCost: 2,
+  monthCost: 20,
+}
+
+/** YYYY-MM on this device's calendar. */
+export function monthOf(now: number): string {
+  const date = new Date(now)
+  return `${date.getFullYear()}-${String(date.getMonth() + 1).padStart(2, "0")}`
+}
+
+const CONTINUE = "Continue where you left off."
+const MISSED = "I was away when you asked, and your request ran out of time."
+const TASK_MARK = "\nThe task was: "
+const QUOTED_CHARS = 300
+
+const withTask = (opening: string, task: string | undefined) =>
+  task ? shortenText(opening + TASK_MARK + task, LIMITS.messageChars) : opening
+
+/** It names the task, since the agent may have forgotten it, or done others since. */
+export const continueText = (task?: string) => withTask(CONTINUE, task)
+
+/** The agent's own words come back in quotes, on one line, so that they do not pass for the owner's. */
+export function tryAgainText(target: string, task?: string): string {
+  const quoted = JSON.stringify(shortenText(target, QUOTED_CHARS))
+  const ask = "Go on with that task, and ask again for what it still needs."
+  return withTask(`${MISSED} ${ask} The request was: ${quoted}`, task)
+}
+
+/** The task that `continueText` or `tryAgainText` carries, which may be empty. Null for other words. */
+export function taskTakenUp(text: string): string | null {
+  const [opening = ""] = text.split("\n", 1)
+  if (opening !== CONTINUE && !opening.startsWith(MISSED)) return null
+  const rest = text.slice(opening.length)
+  return rest.startsWith(TASK_MARK) ? rest.slice(TASK_MARK.length) : rest ? null : ""
 }

@@ -6,7 +6,7 @@ import { subfolders } from "../setup/offered-folders"
 import {
   addAgent,
   describeSetup,
-  saveStandingInstructions,
+  saveSettings,
   settingsOf,
 } from "../setup/phone-agents"
 import { uploadsFolder } from "../state/agent-folders"
@@ -46,9 +46,9 @@ export function computerHandlers(
       return DONE
     },
 
-    "GET /agents/:id/settings": ({ agent }) => settingsOf(agent),
+    "GET /agents/:id/settings": ({ agent }) => settingsOf(services, agent),
     "PATCH /agents/:id/settings": ({ agent, input }) =>
-      saveStandingInstructions(supervisor, agent, input.standingInstructions),
+      saveSettings(services, supervisor, agent, input),
     async "DELETE /agents/:id/memory"({ agent }) {
       await supervisor.clearMemory(agent.id)
       return DONE

@@ -1,4 +1,4 @@
-import { actionTypeSchema } from "@reins/protocol"
+import { actionTypeSchema, currencySchema, spendingLimitsSchema } from "@reins/protocol"
 import { z } from "zod"
 
 const toolMappingSchema = z.object({
@@ -33,6 +33,7 @@ export type DemoName = (typeof DEMO_NAMES)[number]
 const common = z.object({
   folder: z.string(),
   standingInstructions: z.string().optional(),
+  limits: spendingLimitsSchema.partial().optional(),
 })
 
 /** `household` is the built-in agent's name in the store and on the wire. */
@@ -52,9 +53,28 @@ const presetModel = z.object({
 })
 const acpModel = z.object({ driver: z.literal("acp"), command: z.string() })
 
+const price = z.number().min(0)
+/** For a million tokens. `cached`: input that the server had seen before. */
+const priced = {
+  prices: z
+    .object({ input: price, output: price, cached: price.optional(), currency: currencySchema })
+    .optional(),
+}
+
 /** What an agent runs on. */
-export const modelSchema = z.discriminatedUnion("driver", [builtInModel, presetModel, acpModel])
+export const modelSchema = z.discriminatedUnion("driver", [
+  builtInModel.extend(priced),
+  presetModel.extend(priced),
+  acpModel.extend(priced),
+])
 export type Model = z.infer<typeof modelSchema>
+
+/** What stays the same over a change of key, window, prices or MCP servers. */
+export function identityOf(model: Model | AgentDefinition): unknown[] {
+  if (model.driver === "household") return [model.endpoint, model.model]
+  if (model.driver === "preset") return [model.preset, model.model]
+  return model.driver === "acp" ? [model.command] : []
+}
 
 export const agentDefinitionSchema = z.discriminatedUnion("driver", [
   common.extend(builtInModel.shape),

@@ -6,6 +6,7 @@ import type {
   Scene,
   TaskResult,
   TranscriptStep,
+  Usage,
 } from "@reins/protocol"
 import type { Work, WorkResult } from "./work"
 
@@ -70,11 +71,36 @@ export interface SpawnedProcess {
 export type NewStep = Pick<
   TranscriptStep,
   "text" | "callId" | "failed" | "changes" | "irreversible" | "ms" | "stopped"
-> & { kind: "thought" | "tool_call" | "output" }
+> & {
+  kind: "thought" | "tool_call" | "output"
+  /** It reports a call that failed before it came to the gate, and so has no card. */
+  refusedCall?: boolean
+}
+
+/** `cachedTokens` are among the input. Without a `cost`, the owner's prices give one. */
+export type Spent = Usage & { cachedTokens?: number }
+
+/** The task at hand, and what lasts from one task to the next. */
+export interface TaskContext {
+  readonly id: string
+  /** A schedule began it, so it starts from `recap` and not from the earlier conversation. */
+  readonly bySchedule: boolean
+  spend(spent: Spent): void
+  /** Says which limit has been reached. The task then pauses, until the owner writes to it. */
+  overLimit(): string | undefined
+  /** The owner's earlier words, in at most `room` characters, and a line for each recent task. */
+  recap(room: number): string
+  /** For a conversation that was stored before Reins kept the owner's words by themselves. */
+  rememberWords(texts: string[]): void
+  notes(): string
+  /** Throws a `Refusal` past the limit. */
+  saveNotes(notes: string): void
+}
 
 /** All that the daemon lends a run. After the run ends its writes are ignored and its gate denies. */
 export interface RunContext {
   readonly agentName: string
+  readonly task: TaskContext
   readonly scene: Omit<Scene, "facts"> & { stateFolder: string }
   /** A private folder for this agent's own files, inside the state folder. */
   readonly privateFolder: string

@@ -15,19 +15,20 @@ export interface GateServices {
   link: Pick<RelayLink, "refresh" | "catchingUp">
 }
 
-export type GateStep = Omit<TranscriptStep, "id" | "seq" | "agentId" | "runId" | "at" | "truncated">
+export type GateStep = Omit<TranscriptStep, "id" | "seq" | "agentId" | "runId" | "taskId" | "at" | "truncated">
 
 /** What the gate uses of its run. */
 export interface GatedRun {
   readonly id: string
   readonly agentId: string
+  readonly taskId: string
   readonly scene: RunContext["scene"]
   /** Null for a script. */
   readonly definition: object | null
   readonly live: boolean
   readonly ended: Promise<unknown>
   readonly context: Pick<RunContext, "working">
-  readonly changes: { isOutdated: boolean }
+  readonly tasks: { isOutdated: boolean }
   readonly inbox: {
     readonly hasUnread: boolean
     on(event: "read" | "unread", listener: () => void): unknown

@@ -14,16 +14,13 @@ import { locateForTool } from "./locate"
 import type { Inbox } from "./inbox"
 import type { Services } from "./services"
 import type { Status } from "./status"
-import type { Transcript } from "./transcript"
+import { followMissed, taskContextOf, type TaskParts } from "./task-context"
 
 /** The parts of a run that its context is made from. */
-interface RunParts extends Pick<RunContext, "scene" | "endTask"> {
+interface RunParts extends TaskParts, Pick<RunContext, "scene" | "endTask"> {
   id: string
-  agentId: string
   name: string
-  live: boolean
   definition: AgentDefinition | null
-  transcript: Transcript
   status: Status
   inbox: Inbox
   gate: Gate
@@ -55,18 +52,25 @@ export function contextOf(services: Services, run: RunParts): RunContext {
   return {
     agentName: run.name,
     scene: run.scene,
+    task: taskContextOf(services, run),
     get privateFolder() {
       return ensurePrivateFolder(memoryFolder(stateFolder, run.agentId))
     },
     modelKey: keyVariable && env[keyVariable],
     variable: (name) => env[name],
 
-    gate: (action, signal, work) => run.gate.pass(action, work, signal),
+    async gate(action, signal, work) {
+      const answer = await run.gate.pass(action, work, signal)
+      followMissed(services, run, action, answer)
+      return answer
+    },
     locate: (path) =>
       locateForTool(path, run.scene, rules.indexOf(run.agentId), run.sandbox(), clock.now()),
 
-    step(step) {
-      if (run.live) run.transcript.add(step)
+    step({ refusedCall, ...step }) {
+      if (!run.live) return
+      if (refusedCall) run.tasks.noteRefusedCall()
+      run.transcript.add(step)
     },
     draft(text, callId) {
       if (run.live) run.transcript.draft(text, callId)

@@ -18,6 +18,7 @@ import { loadDriver } from "./load-driver"
 import { acceptInstruction, isNewInstruction } from "./receive-instruction"
 import { contextOf } from "./run-context"
 import type { Services } from "./services"
+import { Spending } from "./spending"
 import { Status } from "./status"
 import { recordStop, recordTaskEnd } from "./task-end"
 import { Tasks } from "./tasks"
@@ -41,6 +42,7 @@ export class Run {
   readonly inbox: Inbox
   readonly gate: Gate
   readonly tasks: Tasks
+  readonly spending: Spending
   readonly processes: RunProcesses
   readonly context: RunContext
   /** Resolves when no process of the run is left. */
@@ -63,6 +65,7 @@ export class Run {
     const sandbox = isConfined(agent) ? sandboxes.report.mode : undefined
     this.scene = { home, folder: agent.folder, stateFolder, sandbox }
     this.tasks = new Tasks(services, agent)
+    this.spending = new Spending(services, agent.id, this.tasks)
     this.transcript = new Transcript(services, agent.id, this.id, this.tasks)
     this.status = new Status(services, agent, this.tasks)
     this.inbox = new Inbox(services, agent.id, this.transcript)
@@ -81,10 +84,6 @@ export class Run {
   /** What the gate puts on a request or a landing. */
   get taskId(): string {
     return this.tasks.current.id
-  }
-
-  get changes(): { isOutdated: boolean } {
-    return this.tasks
   }
 
   get state(): AgentReport["state"] {
@@ -117,6 +116,7 @@ export class Run {
 
   deliver(instruction: Instruction): void {
     const isNew = isNewInstruction(this.services, instruction) && this.accept(instruction)
+    if (isNew) this.spending.excuse()
     if (instruction.interrupt) this.interrupt(instruction.id)
     else if (isNew) this.instruct(false)
   }

@@ -51,7 +51,7 @@ export function recordTaskEnd(
   const endedOnError = unfinished && facts.last === "failed" && facts.missed === 0
   const kind = end === "paused" || end === "failed" ? end : endedOnError ? "unfinished" : undefined
   if (!kind || quiet) return { result, taskId, taskFacts: facts }
-  const task = cutText(asked.join("\n"), LIMITS.messageChars) || undefined
+  const task = cutText([...new Set(asked)].join("\n"), LIMITS.messageChars) || undefined
   return { result, taskId, taskFacts: facts, attention: { ...status.attention(kind, text), task } }
 }
 

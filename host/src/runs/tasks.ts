@@ -1,8 +1,10 @@
 import { randomUUID } from "node:crypto"
-import { isoTime, LIMITS, type Changes, type TaskFacts, type TranscriptStep } from "@reins/protocol"
+import { isoTime, LIMITS, taskTakenUp, type Changes, type TaskFacts, type TranscriptStep } from "@reins/protocol"
 import { NOT_RUN } from "../driver/work"
+import { saveOwnersWords } from "../store/memory"
 import { isConfined, type StoredAgent } from "../store/roster"
 import { recentTasks, saveTask, type StoredTask } from "../store/tasks"
+import { oneLine } from "../text/plain"
 import type { Services } from "./services"
 
 type Step = Omit<TranscriptStep, "id" | "seq" | "agentId" | "runId" | "at">
@@ -20,6 +22,8 @@ export class Tasks {
   changes?: Changes
   /** Summing the changes takes time, so that is done only when they are shown. */
   isOutdated = false
+  /** Requests that have just run out of time, until the gate has answered for them. */
+  readonly missedIds = new Set<string>()
   private readonly agentId: string
   private readonly runId: string
   private readonly untracked: boolean
@@ -38,7 +42,7 @@ export class Tasks {
     if (latest?.runId === this.runId && !latest.ended) {
       this.open = latest
       this.isOutdated = true
-    } else if (agent.state === "running") this.begin()
+    } else if (agent.state === "running") this.begin(agent.bySchedule)
   }
 
   /** Begins one if none is open. */
@@ -60,8 +64,13 @@ export class Tasks {
     const task = isWork ? this.current : this.open
     if (!task) return undefined
     if (step.kind === "user_message") this.noteWords(task, step)
-    else if (step.callId || (step.failed && !step.result)) this.noteCall(task, step)
+    else if (step.callId) this.noteCall(task, step)
     return task.id
+  }
+
+  noteRefusedCall(): void {
+    this.current.facts.last = "failed"
+    this.save(this.current)
   }
 
   close(ended: NonNullable<StoredTask["ended"]>): void {
@@ -69,6 +78,7 @@ export class Tasks {
     this.open = this.changes = undefined
     this.isOutdated = false
     this.calls.clear()
+    this.missedIds.clear()
   }
 
   /** Never rejects: a task still ends if its changes cannot be read. */
@@ -92,11 +102,12 @@ export class Tasks {
     })
   }
 
-  private begin(): StoredTask {
+  private begin(bySchedule = false): StoredTask {
     this.open = {
       id: randomUUID(),
       runId: this.runId,
       startedAt: isoTime(this.services.clock.now()),
+      bySchedule,
       asked: [],
       facts: { calls: 0, denied: 0, missed: 0, ...(this.untracked && { untracked: true }) },
       missed: [],
@@ -105,9 +116,18 @@ export class Tasks {
     return this.open
   }
 
-  private noteWords(task: StoredTask, { text }: Step): void {
-    if (task.asked.push(text) > MOST_ASKED) task.asked.splice(1, 1)
+  private noteWords(task: StoredTask, { text, questionId, callId }: Step): void {
+    const takenUp = taskTakenUp(text)
+    if (takenUp === "" || (takenUp && task.asked.length > 0)) return
+    const isScheduled = task.bySchedule && task.asked.length === 0
+    if (task.asked.push(takenUp ?? text) > MOST_ASKED) task.asked.splice(1, 1)
     this.save(task)
+    if (takenUp || isScheduled || this.agent.kind === "script") return
+    // An answer, or a note on a denial, means little without what it was about.
+    const about = this.calls.get(questionId ?? callId ?? "")?.text
+    const words = about ? `(On ${JSON.stringify(oneLine(about, LIMITS.activityChars))}) ${text}` : text
+    const { journal } = this.services
+    journal.later(() => saveOwnersWords(journal, this.agentId, words))
   }
 
   private noteCall(task: StoredTask, step: Step): void {
@@ -120,8 +140,7 @@ export class Tasks {
       task.missed = task.missed.filter((missed) => missed !== action)
     }
     if (kind === "tool_call") {
-      if (step.questionId) return
-      facts.calls++
+      if (!step.questionId) facts.calls++
       this.calls.set(callId, { actionType, text })
       if (this.calls.size > LIMITS.pendingPerAgent)
         this.calls.delete(this.calls.keys().next().value!)
@@ -130,6 +149,7 @@ export class Tasks {
       facts.last = "denied"
     } else if (outcome === "expired" && !text.startsWith(NOT_RUN)) {
       facts.last = "denied"
+      this.missedIds.add(callId)
       if (action && !task.missed.includes(action)) task.missed.push(action)
     } else if (outcome === "allowed" || outcome === "auto_allowed") {
       // Reins hears no more of what a script does with its permission.

@@ -1,5 +1,6 @@
 import {
   Refusal,
+  USUAL_SPENDING_LIMITS,
   type AgentSettings,
   type ComputerInput,
   type ComputerSetup,
@@ -7,8 +8,10 @@ import {
 import type { AgentDefinition } from "../driver/definition"
 import type { Services } from "../runs/services"
 import type { Supervisor } from "../runs/supervisor"
-import { readSetup } from "../state/setup-file"
+import { pricesOf, readSetup } from "../state/setup-file"
+import { notesOf, saveNotes } from "../store/memory"
 import type { StoredAgent } from "../store/roster"
+import { latestMonth } from "../store/tasks"
 import { offeredFolders, requireOffered, type Places } from "./offered-folders"
 import { describeModels, modelId, modelLabel } from "./offered-models"
 
@@ -47,22 +50,33 @@ export function addAgent(services: Services, given: ComputerInput<"POST /hosts/:
   return { agentId }
 }
 
-export function settingsOf(agent: StoredAgent): AgentSettings {
+export function settingsOf({ journal, stateFolder }: Services, agent: StoredAgent): AgentSettings {
   const definition = definitionOf(agent)
+  const reported = latestMonth(journal, agent.id)?.usage.cost
   return {
     standingInstructions: definition.standingInstructions ?? "",
+    notes: notesOf(journal, agent.id),
+    limits: { ...USUAL_SPENDING_LIMITS, ...definition.limits },
+    currency: (reported ?? pricesOf(stateFolder, definition))?.currency,
     model: modelLabel(definition),
   }
 }
 
-export async function saveStandingInstructions(
+export async function saveSettings(
+  services: Services,
   supervisor: Supervisor,
   agent: StoredAgent,
-  text: string,
+  { standingInstructions, limits, notes }: ComputerInput<"PATCH /agents/:id/settings">,
 ): Promise<AgentSettings> {
-  const definition = { ...definitionOf(agent), standingInstructions: text || undefined }
+  const { journal } = services
+  const definition = { ...definitionOf(agent) }
+  if (standingInstructions !== undefined) {
+    definition.standingInstructions = standingInstructions || undefined
+  }
+  if (limits) definition.limits = { ...definition.limits, ...limits }
   await supervisor.define(agent.handle, definition)
-  return settingsOf({ ...agent, definition })
+  if (notes !== undefined) journal.commit(() => saveNotes(journal, agent.id, notes))
+  return settingsOf(services, { ...agent, definition })
 }
 
 function definitionOf({ definition, handle }: StoredAgent): AgentDefinition {

@@ -1,6 +1,7 @@
 import { join } from "node:path"
+import { isDeepStrictEqual } from "node:util"
 import { z } from "zod"
-import { modelSchema } from "../driver/definition"
+import { identityOf, modelSchema, type AgentDefinition } from "../driver/definition"
 import { readJsonFile, writeJsonFile } from "./json-file"
 
 /** What the owner has offered to agents that are made on the phone. */
@@ -13,5 +14,9 @@ export function readSetup(home: string): Setup {
   const remedy = "delete it and run reins setup"
   return readJsonFile(setupPath(home), setupSchema, remedy) ?? { models: [], folders: [] }
 }
+
+/** They hold for every agent on that model, wherever and whenever it was defined. */
+export const pricesOf = (home: string, definition: AgentDefinition) =>
+  readSetup(home).models.find((model) => isDeepStrictEqual(identityOf(model), identityOf(definition)))?.prices
 
 export const writeSetup = (home: string, setup: Setup) => writeJsonFile(setupPath(home), setup)

@@ -94,6 +94,7 @@ export const MIGRATIONS = [
   alter table agents add column task_id text;
   alter table agents add column task_facts text;
   alter table agents add column month text;
+  alter table agents add column notes text not null default '';
 
   create table tasks (
     id text primary key,
@@ -101,5 +102,20 @@ export const MIGRATIONS = [
     body text not null
   ) strict;
   create index tasks_by_agent on tasks (agent_id);
+
+  create table owners_words (
+    agent_id text not null references agents on delete cascade,
+    text text not null,
+    primary key (agent_id, text)
+  ) strict;
+
+  create table missed_requests (
+    id text primary key,
+    agent_id text not null references agents on delete cascade,
+    task_id text not null,
+    aim text not null,
+    content text not null
+  ) strict;
+  create index missed_by_agent on missed_requests (agent_id);
   `,
 ]

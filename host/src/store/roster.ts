@@ -13,9 +13,10 @@ import { agentDefinitionSchema, type AgentDefinition } from "../driver/definitio
 import { discardFolder, memoryFolder, workFolder } from "../state/agent-folders"
 import { closeInstruction, unreadInstructions } from "./instructions"
 import type { Journal } from "./journal"
+import { forgetAll } from "./memory"
 import { closeQuestions } from "./questions"
 import { eraseSchedules, schedulesOf } from "./schedules"
-import { eraseTasks, latestMonth } from "./tasks"
+import { latestMonth } from "./tasks"
 
 export interface StoredAgent extends AgentReport {
   /** Null for a name that only scripts have run under. */
@@ -172,13 +173,12 @@ export class Roster extends EventEmitter<{ discarded: [] }> {
         taskId: agent.taskId ?? null,
         taskFacts: agent.taskFacts ? JSON.stringify(agent.taskFacts) : null,
       })
-    const latest = latestMonth(this.journal, id)
     const mcpServers = definition?.driver === "household" && definition.mcpServers
     const report: AgentReport = {
       ...agent,
       ...(isConfined({ kind: agent.kind, definition }) && { sandbox: this.sandbox }),
       ...(Object.keys(mcpServers || {}).length > 0 && { usesMcp: true }),
-      ...(latest && { month: { month: latest.month, usage: latest.usage } }),
+      month: latestMonth(this.journal, id),
       schedules: schedulesOf(this.journal, id),
     }
     this.journal.record(id, { type: "agent", agent: report })
@@ -231,8 +231,7 @@ export class Roster extends EventEmitter<{ discarded: [] }> {
   }
 
   eraseMemory(id: string): void {
-    const erased = this.journal.sql("delete from memories where agent_id = ?").run(id)
-    if (eraseTasks(this.journal, id) || erased.changes > 0) this.journal.markErased()
+    if (forgetAll(this.journal, id)) this.journal.markErased()
     this.discard(memoryFolder(this.stateFolder, id))
   }
 

@@ -1,4 +1,4 @@
-import { addUsage, type TaskFacts, type TaskResult, type Usage } from "@reins/protocol"
+import type { AgentReport, TaskFacts, TaskResult, Usage } from "@reins/protocol"
 import type { Journal } from "./journal"
 
 const KEPT_TASKS = 20
@@ -7,14 +7,17 @@ export interface StoredTask {
   id: string
   runId: string
   startedAt: string
+  bySchedule?: boolean
   /** The owner's words that began it, and those that came during it. */
   asked: string[]
   facts: TaskFacts
   /** Its missed requests' actions. */
   missed: string[]
   usage?: Usage
-  /** What it had used when the owner last let it go on past its limit. */
-  excused?: Usage
+  /** The limit that has paused it. */
+  heldBy?: "task" | "month"
+  /** What it had used when the owner last let it go on, and whether past the month's limit too. */
+  excused?: { usage?: Usage; month?: boolean }
   /** Set once it is over. A task that waits for the owner is not. */
   ended?: { result: TaskResult | "stopped"; said: string }
 }
@@ -44,22 +47,7 @@ export function saveTask(journal: Journal, agentId: string, task: StoredTask): v
     .run(agentId, KEPT_TASKS)
 }
 
-/** Inside a write. Whether there were any. */
-export const eraseTasks = (journal: Journal, agentId: string): boolean =>
-  journal.sql("delete from tasks where agent_id = ?").run(agentId).changes > 0
-
-/** YYYY-MM on this computer's calendar. */
-export function monthOf(now: number): string {
-  const date = new Date(now)
-  return `${date.getFullYear()}-${String(date.getMonth() + 1).padStart(2, "0")}`
-}
-
-export interface StoredMonth {
-  month: string
-  usage: Usage
-  /** What it had used when the owner last let it go on past its limit. */
-  excused?: Usage
-}
+type StoredMonth = NonNullable<AgentReport["month"]>
 
 /** The latest month in which the agent used anything. */
 export function latestMonth(journal: Journal, agentId: string): StoredMonth | undefined {
@@ -72,10 +60,4 @@ export function latestMonth(journal: Journal, agentId: string): StoredMonth | un
 /** Inside a write. */
 export function saveMonth(journal: Journal, agentId: string, month: StoredMonth): void {
   journal.sql("update agents set month = ? where id = ?").run(JSON.stringify(month), agentId)
-}
-
-export function addToMonth(before: StoredMonth | undefined, now: number, used: Usage): StoredMonth {
-  const month = monthOf(now)
-  const same = before?.month === month ? before : undefined
-  return { ...same, month, usage: addUsage(same?.usage, used) }
 }

@@ -62,7 +62,7 @@ export function defineTool<Input>(context: RunContext, spec: ToolSpec<Input>): G
         if (signal.aborted) return notRun("the owner interrupted.")
         const cause = error instanceof z.ZodError ? describeIssue(error) : causeOf(error)
         const text = `${spec.name} did not run: ${cause}`
-        context.step({ kind: "output", text, failed: true })
+        context.step({ kind: "output", text, failed: true, refusedCall: true })
         return failed(text)
       }
     },

@@ -5,7 +5,7 @@ import { dirname, join } from "node:path"
 import { actionSchema, systemClock, type Action, type DisplayContent } from "@reins/protocol"
 import { onTestFinished } from "vitest"
 import { ChangeStore } from "../changes"
-import type { GateAnswer, NewStep, RunContext, TaskEnd, UnreadInstruction } from "../driver/driver"
+import type { GateAnswer, NewStep, RunContext, Spent, TaskEnd, UnreadInstruction } from "../driver/driver"
 import type { Work } from "../driver/work"
 import { Executor } from "../executor/executor"
 import { realLocation } from "../paths/real-location"
@@ -43,6 +43,18 @@ export class StandInRun implements RunContext {
   readonly endings: { end: TaskEnd; text: string }[] = []
   readonly questions: { question: string; choices?: string[] }[] = []
   readonly silences: string[] = []
+  readonly spent: Spent[] = []
+  notes = ""
+  readonly task = {
+    id: "task",
+    bySchedule: false,
+    spend: (spent: Spent) => void this.spent.push(spent),
+    overLimit: () => undefined,
+    recap: () => "",
+    rememberWords() {},
+    notes: () => this.notes,
+    saveNotes: (notes: string) => void (this.notes = notes),
+  }
   displayOnline = true
   unread: UnreadInstruction[] = []
   private readonly changes = new ChangeStore({

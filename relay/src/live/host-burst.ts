@@ -9,6 +9,7 @@ import { parse } from "../refusals"
 import { amendRequest } from "../requests/amending"
 import { closeForHost, coverByRules } from "../requests/closing"
 import { recordRequest } from "../requests/intake"
+import { makeGood } from "../requests/missed"
 import { recordKeptRules, recordPins } from "../rules/from-host"
 import { confirmRules } from "../rules/syncing"
 import { StepBatch } from "../steps/batch"
@@ -57,6 +58,8 @@ async function apply(tx: Transaction, hostId: string, event: FromHost, steps: St
       return amendRequest(tx, hostId, event)
     case "request.closed":
       return closeForHost(tx, hostId, event.requestId, event.cause)
+    case "request.madeGood":
+      return makeGood(tx, hostId, event.requestId)
     case "request.covered":
       return coverByRules(tx, hostId, event)
     case "question":

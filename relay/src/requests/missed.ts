@@ -1,4 +1,4 @@
-import { Refusal, shortenText, type ApprovalRequest, type Page } from "@reins/protocol"
+import { Refusal, tryAgainText, type ApprovalRequest, type Page } from "@reins/protocol"
 import { sql } from "kysely"
 import { reportOf, requireOnline } from "../core/agents"
 import type { Caller } from "../core/caller"
@@ -6,12 +6,11 @@ import type { Transaction } from "../core/transaction"
 import { findInstruction, type InstructionRow } from "../instructions/records"
 import { sendInstruction } from "../instructions/sending"
 import { sha256 } from "../sha256"
+import { taskWords } from "../steps/task-words"
 import type { Flag } from "../storage/columns"
 import { bytesOf, inSpan, readPage, spanOf, type PageQuery, type Span } from "../storage/paging"
 import { query, type Builder, type Params, type Sql } from "../storage/query"
 import { findRequest, NO_PREVIEW, requestOf, type RequestRow } from "./records"
-
-const QUOTED_CHARS = 300
 
 const update = query((db, param: Params<Pick<RequestRow, "key" | "missed">>) =>
   db
@@ -76,10 +75,11 @@ export async function dismissRequest(tx: Transaction, id: string): Promise<Appro
   return setMissed(tx, (await requireRequest(tx, id)).row, 0)
 }
 
-/** The agent's own words come back in quotes, on one line, so that they do not pass for the owner's. */
-const retryText = ({ target }: ApprovalRequest) =>
-  "I was away when you asked, and your request ran out of time. Go on with that task, and ask " +
-  `again for what it still needs. The request was: ${JSON.stringify(shortenText(target, QUOTED_CHARS))}`
+export async function makeGood(tx: Transaction, hostId: string, id: string): Promise<void> {
+  const row = await findRequest(tx.sql, tx.userId, id)
+  await tx.agents.owning(row, "request", hostId)
+  await setMissed(tx, row!, 0)
+}
 
 /** It approves nothing. One request has one message, so a second tap or device sends no other. */
 export async function retryRequest(tx: Transaction, id: string) {
@@ -89,7 +89,8 @@ export async function retryRequest(tx: Transaction, id: string) {
     throw new Refusal("already_decided", "That request is not among the missed ones")
   }
   requireOnline(agent)
-  const text = retryText(await setMissed(tx, row, 0))
+  const request = await setMissed(tx, row, 0)
+  const text = tryAgainText(request.target, await taskWords(tx.sql, agent.key, request))
   const starts = reportOf(agent).state === "stopped"
   return sendInstruction(tx, agent, { id: messageId, text, starts, retries: id })
 }

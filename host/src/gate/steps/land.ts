@@ -16,7 +16,7 @@ export async function land(
   let { result } = ran
   let changes = held?.list.length ? held.summary : undefined
   try {
-    const author = { agentId: run.agentId, runId: run.id, callId }
+    const author = { agentId: run.agentId, runId: run.id, taskId: run.taskId, callId }
     await executor.land(work!, ran, author, changes && call.signal)
   } catch (error) {
     const isStale = error instanceof StaleChanges && work?.kind === "command"
@@ -30,7 +30,7 @@ export async function land(
       : { outcome: "failed", text: notLanded(causeOf(error), irreversible) }
     changes = undefined
   }
-  if (changes) run.changes.isOutdated = true
+  if (changes) run.tasks.isOutdated = true
   // A run that is ending says itself which calls it cut off.
   if (run.live || changes) {
     const flags = { failed: result.outcome === "failed" || undefined }
