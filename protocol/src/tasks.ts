@@ -2,6 +2,7 @@ import { z } from "zod"
 import { changesSchema } from "./changes"
 import { countSchema } from "./fields"
 import { LIMITS } from "./limits"
+import { moneySchema } from "./money"
 import { shortenText } from "./text"
 
 /** `unfinished`: its last call failed or was denied, or a missed request was not made good. */
@@ -25,13 +26,11 @@ export const taskFactsSchema = z.object({
 })
 export type TaskFacts = z.infer<typeof taskFactsSchema>
 
-export const currencySchema = z.string().regex(/^[A-Z]{3}$/, "Give a currency as in USD or EUR")
-
 export const usageSchema = z.object({
   inputTokens: countSchema,
   outputTokens: countSchema,
   /** Only where prices were given, or an outside agent reports it. */
-  cost: z.object({ amount: z.number().min(0), currency: currencySchema }).optional(),
+  cost: moneySchema.optional(),
   /** The server did not report all of it, so Reins counted for itself. */
   estimated: z.boolean().optional(),
 })
