@@ -95,7 +95,10 @@ export function factsText(facts: TaskFacts): string {
   return parts.filter(Boolean).join(" · ")
 }
 
-const tokenLimitSchema = z.number("Enter a number").int("Enter a whole number").min(1, "A limit is at least 1")
+const tokenLimitSchema = z
+  .number("Enter a number")
+  .int("Enter a whole number")
+  .min(1, "A limit is at least 1")
 const costLimitSchema = z.number("Enter a number").positive("A limit is more than 0")
 
 /** Reaching one pauses the agent. Those on money count only where a cost is known. */

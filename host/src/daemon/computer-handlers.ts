@@ -3,12 +3,7 @@ import type { Services } from "../runs/services"
 import type { Supervisor } from "../runs/supervisor"
 import type { Scheduler } from "../schedules/scheduler"
 import { subfolders } from "../setup/offered-folders"
-import {
-  addAgent,
-  describeSetup,
-  saveSettings,
-  settingsOf,
-} from "../setup/phone-agents"
+import { addAgent, describeSetup, saveSettings, settingsOf } from "../setup/phone-agents"
 import { uploadsFolder } from "../state/agent-folders"
 import type { StoredAgent } from "../store/roster"
 import type { ComputerHandlers } from "./computer-calls"

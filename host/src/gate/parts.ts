@@ -15,7 +15,10 @@ export interface GateServices {
   link: Pick<RelayLink, "refresh" | "catchingUp">
 }
 
-export type GateStep = Omit<TranscriptStep, "id" | "seq" | "agentId" | "runId" | "taskId" | "at" | "truncated">
+export type GateStep = Omit<
+  TranscriptStep,
+  "id" | "seq" | "agentId" | "runId" | "taskId" | "at" | "truncated"
+>
 
 /** What the gate uses of its run. */
 export interface GatedRun {

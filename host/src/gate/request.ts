@@ -63,7 +63,6 @@ export function requestFor(
     id: call.id,
     agentId: run.agentId,
     runId: run.id,
-    taskId: run.taskId,
     createdAt: isoTime(now),
     expiresAt: isoTime(now + DURATIONS.request),
     status: STATUS_OF[judgement.verdict],

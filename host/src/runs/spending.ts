@@ -60,7 +60,9 @@ export class Spending {
     const task = this.tasks.open
     if (!task?.heldBy) return
     const month = task.heldBy === "month" || task.excused?.month
-    this.tasks.save(Object.assign(task, { heldBy: undefined, excused: { usage: task.usage, month } }))
+    this.tasks.save(
+      Object.assign(task, { heldBy: undefined, excused: { usage: task.usage, month } }),
+    )
   }
 
   private thisMonth(): Usage | undefined {
@@ -81,7 +83,12 @@ export class Spending {
 }
 
 /** The limit, in words, that what was used since `before` has reached. */
-function reached(used: Usage | undefined, before: Usage | undefined, tokens: number, amount: number) {
+function reached(
+  used: Usage | undefined,
+  before: Usage | undefined,
+  tokens: number,
+  amount: number,
+) {
   if (!used) return undefined
   if (used.cost && used.cost.amount - (before?.cost?.amount ?? 0) >= amount) {
     return moneyText({ ...used.cost, amount })

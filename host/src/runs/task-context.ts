@@ -33,7 +33,9 @@ export function taskContextOf({ journal }: Services, run: TaskParts): TaskContex
       const { id, asked } = run.tasks.current
       journal.flush()
       const words = ownersWords(journal, agentId).filter((text) => !asked.includes(text))
-      const tasks = recentTasks(journal, agentId, RECAPPED_TASKS + 1).filter((task) => task.id !== id)
+      const tasks = recentTasks(journal, agentId, RECAPPED_TASKS + 1).filter(
+        (task) => task.id !== id,
+      )
       const { text, leftOut } = recapOf(words, tasks, room)
       if (leftOut > 0) {
         const notice = `The model had no room for ${leftOut} of your earlier messages. Put what must always hold in its standing instructions.`
@@ -55,7 +57,12 @@ export function taskContextOf({ journal }: Services, run: TaskParts): TaskContex
 }
 
 /** Keeps a missed request in mind, and takes its card out of Inbox once its action has been done. */
-export function followMissed({ journal }: Services, run: TaskParts, action: Action, answer: GateAnswer) {
+export function followMissed(
+  { journal }: Services,
+  run: TaskParts,
+  action: Action,
+  answer: GateAnswer,
+) {
   const { agentId, tasks } = run
   if (!tasks.open) return
   const attempt = { agentId, taskId: tasks.open.id, action }

@@ -1,5 +1,12 @@
 import { randomUUID } from "node:crypto"
-import { isoTime, LIMITS, taskTakenUp, type Changes, type TaskFacts, type TranscriptStep } from "@reins/protocol"
+import {
+  isoTime,
+  LIMITS,
+  taskTakenUp,
+  type Changes,
+  type TaskFacts,
+  type TranscriptStep,
+} from "@reins/protocol"
 import { NOT_RUN } from "../driver/work"
 import { saveOwnersWords } from "../store/memory"
 import { isConfined, type StoredAgent } from "../store/roster"
@@ -125,7 +132,9 @@ export class Tasks {
     if (takenUp || isScheduled || this.agent.kind === "script") return
     // An answer, or a note on a denial, means little without what it was about.
     const about = this.calls.get(questionId ?? callId ?? "")?.text
-    const words = about ? `(On ${JSON.stringify(oneLine(about, LIMITS.activityChars))}) ${text}` : text
+    const words = about
+      ? `(On ${JSON.stringify(oneLine(about, LIMITS.activityChars))}) ${text}`
+      : text
     const { journal } = this.services
     journal.later(() => saveOwnersWords(journal, this.agentId, words))
   }

@@ -17,6 +17,8 @@ export function readSetup(home: string): Setup {
 
 /** They hold for every agent on that model, wherever and whenever it was defined. */
 export const pricesOf = (home: string, definition: AgentDefinition) =>
-  readSetup(home).models.find((model) => isDeepStrictEqual(identityOf(model), identityOf(definition)))?.prices
+  readSetup(home).models.find((model) =>
+    isDeepStrictEqual(identityOf(model), identityOf(definition)),
+  )?.prices
 
 export const writeSetup = (home: string, setup: Setup) => writeJsonFile(setupPath(home), setup)

@@ -10,17 +10,26 @@ interface Attempt {
   action: Action
 }
 
-const digest = (...parts: unknown[]) => createHash("sha256").update(JSON.stringify(parts)).digest("hex")
+const digest = (...parts: unknown[]) =>
+  createHash("sha256").update(JSON.stringify(parts)).digest("hex")
 
 function keysOf({ agentId, taskId, action }: Attempt) {
-  const aim = digest(action.actionType, action.target, action.moreTargets, action.method, action.cwd)
+  const aim = digest(
+    action.actionType,
+    action.target,
+    action.moreTargets,
+    action.method,
+    action.cwd,
+  )
   return { agentId, taskId, aim, content: digest(action.preview.body) }
 }
 
 /** Inside a write. */
 export function saveMissedRequest(journal: Journal, id: string, attempt: Attempt): void {
   journal
-    .sql("replace into missed_requests select :id, id, :taskId, :aim, :content from agents where id = :agentId")
+    .sql(
+      "replace into missed_requests select :id, id, :taskId, :aim, :content from agents where id = :agentId",
+    )
     .run({ id, ...keysOf(attempt) })
   journal
     .sql(

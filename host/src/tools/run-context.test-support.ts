@@ -5,7 +5,14 @@ import { dirname, join } from "node:path"
 import { actionSchema, systemClock, type Action, type DisplayContent } from "@reins/protocol"
 import { onTestFinished } from "vitest"
 import { ChangeStore } from "../changes"
-import type { GateAnswer, NewStep, RunContext, Spent, TaskEnd, UnreadInstruction } from "../driver/driver"
+import type {
+  GateAnswer,
+  NewStep,
+  RunContext,
+  Spent,
+  TaskEnd,
+  UnreadInstruction,
+} from "../driver/driver"
 import type { Work } from "../driver/work"
 import { Executor } from "../executor/executor"
 import { realLocation } from "../paths/real-location"
