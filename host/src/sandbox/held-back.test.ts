@@ -96,7 +96,7 @@ asEachUser(() => {
     expect([exitCode, held.list, read(folder, "a.txt")]).toEqual([null, [], "apples"])
     await (await run("test ! -e /tmp/x && rm b.txt")).held.discard()
     const left = () => readdirSync(join(stateFolder, "sandbox"), { recursive: true }).join()
-    await vi.waitFor(() => expect(left()).not.toContain("job-"), 20_000)
+    await vi.waitFor(() => expect(left()).not.toContain("command-"), 20_000)
   })
 
   it("refuses to land once a touched file has changed, even while the command ran", async () => {
