@@ -10,11 +10,12 @@ import {
   symlinkSync,
   writeFileSync,
 } from "node:fs"
-import { join } from "node:path"
+import { join, relative } from "node:path"
 import { expect, it, vi } from "vitest"
 import { StaleChanges } from "../changes"
 import { readTree, writeTree } from "../changes/tree.test-support"
 import { asEachUser } from "../changes/users.test-support"
+import { ON_MIRROR } from "./computer.test-support"
 import { computerWith, OTHER_DISK, temporaryFolder } from "./fixtures.test-support"
 import { NOTES } from "./notes"
 
@@ -115,7 +116,8 @@ asEachUser(() => {
       await expect(land(held)).rejects.toThrow(StaleChanges)
       expect(readTree(folder)).toEqual(changed)
     }
-    const during = await run("echo 1 >> a.txt; echo go; until test -s ../go; do sleep .01; done", {
+    const untilGo = `until test -s ${join(folder, "../go")}; do sleep .01; done`
+    const during = await run(`echo 1 >> a.txt; echo go; ${untilGo}`, {
       onOutput: () => writeTree(join(folder, ".."), { "house/a.txt": "mine", go: "go" }),
     })
     await expect(land(during.held)).rejects.toThrow(StaleChanges)
@@ -184,7 +186,7 @@ asEachUser(() => {
     const trees = () => [folder, disk, odd].map((path) => readTree(path))
     const first = trees()
     const { lines, callId } = await runAndLand(
-      `mv a.txt ${disk}; mv ${disk}/back.jpg lists; rm ${disk}/old.jpg; cp b.txt ../a,*/`,
+      `d=${relative(folder, disk)}; mv a.txt $d; mv $d/back.jpg lists; rm $d/old.jpg; cp b.txt ../a,*/`,
       { folders: [join(folder, "lists"), folder, disk, odd] },
     )
     expect(lines).toHaveLength(4)
@@ -197,10 +199,12 @@ asEachUser(() => {
     expect(trees()).toEqual(first)
   })
 
-  it("says why a folder could not be renamed", async () => {
+  it("renames a folder in a mirror, and says why an overlay cannot", async () => {
     const { run } = await computerWith(FILES)
     const { notes, lines } = await run("perl -e 'rename q(lists), q(shop) or die $!'")
-    expect([notes, lines]).toEqual([[NOTES.folderRename], []])
+    expect([notes, lines]).toEqual(
+      ON_MIRROR ? [[], SHOWN["mv lists shop"]] : [[NOTES.folderRename], []],
+    )
   })
 
   it("keeps nothing of a tree too deep to read, and clears it away", async () => {
