@@ -1,7 +1,7 @@
 import { mkdirSync, realpathSync, rmSync, writeFileSync } from "node:fs"
 import { dirname } from "node:path"
 import { ensurePrivateFolder } from "@reins/disk"
-import { SERVICE_MANAGERS } from "../service/service-files"
+import { lastingPath, SERVICE_MANAGERS } from "../service/service-files"
 import { reinsHome } from "../state/home"
 import { readSetup } from "../state/setup-file"
 import { OS } from "../platform"
@@ -18,7 +18,7 @@ export function installService({ only, port, lan }: ServiceOptions): void {
     throw new Error("--port and --lan are for the relay, which --only host leaves out.")
   }
   const home = ensurePrivateFolder(reinsHome())
-  const command = [process.execPath, realpathSync(process.argv[1]!), only ?? "start"]
+  const command = [...[process.execPath, realpathSync(process.argv[1]!)].map(lastingPath), only ?? "start"]
   if (port !== undefined) command.push("--port", String(port))
   if (lan) command.push("--lan")
   const definitions = readAgents(home).flatMap(({ definition }) => definition ?? [])

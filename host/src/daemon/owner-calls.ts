@@ -2,6 +2,7 @@ import { once } from "node:events"
 import { describeIssue, Refusal, scheduleDraftSchema } from "@reins/protocol"
 import type { Caller, DaemonStatus, Handlers, OwnerCalls } from "../local/calls"
 import type { Run } from "../runs/run"
+import { checkAgent } from "../setup/check-agent"
 import { schedulesOf } from "../store/schedules"
 import { refuseInsideRun } from "./inside-run"
 import type { DaemonParts } from "./link-handlers"
@@ -31,6 +32,11 @@ export function ownerCalls(
     link: () => link.state,
     paired: follower.follow,
     checkCaller: fromOwner(() => {}),
+    checkAgent: fromOwner(({ name }) => {
+      const { definition } = roster.named(name)
+      if (!definition) throw new Refusal("bad_input", `${name} is a script.`)
+      return checkAgent(definition)
+    }),
     define: fromOwner(async ({ name, definition }) =>
       summaryOf(await supervisor.define(name, definition)),
     ),

@@ -1,13 +1,18 @@
-import { existsSync, statSync } from "node:fs"
-import type { AgentDefinition, DefinitionOf } from "../driver/definition"
+import { existsSync, realpathSync, statSync } from "node:fs"
+import type { AgentDefinition } from "../driver/definition"
 import { callRelay } from "../link/call-relay"
-import { fetchText } from "../link/http"
-import { daemonStatus } from "../local/client"
+import { thisCaller } from "../local/caller"
+import { daemonStatus, withDaemon } from "../local/client"
+import { withNetworkAdvice } from "../service/mac-privacy"
+import { checkAgent } from "../setup/check-agent"
 import { readPairing } from "../state/pairing-file"
 import { readAgents } from "../store"
 import { describeSandbox } from "./describe-sandbox"
 import type { Finding } from "./finding"
 import { noticeFinding } from "./notices"
+
+/** Where `reins doctor` used to have the state folder moved, if its disk carried no overlay. */
+const FORMER_ADVICE = "/var/tmp/reins"
 
 /** A check answers with what is well, and throws what is not. */
 async function run(check: string, look: () => string | Promise<string>): Promise<Finding> {
@@ -24,6 +29,11 @@ export async function diagnose(home: string): Promise<Finding[]> {
     if (!existsSync(home)) return `${home} will be made at the first start.`
     if (statSync(home).mode & 0o077) throw new Error(`Others can open it. Run: chmod 700 ${home}`)
     agents = readAgents(home)
+    if (realpathSync(home) === FORMER_ADVICE) {
+      throw new Error(
+        `${FORMER_ADVICE} gets emptied, and is not encrypted with your home folder. Stop Reins, and move it back in place of the link at ${home}.`,
+      )
+    }
     return home
   })
   const rest = await Promise.all([
@@ -32,7 +42,7 @@ export async function diagnose(home: string): Promise<Finding[]> {
     sandboxFinding(home),
     noticeFinding(home),
     ...agents.flatMap(({ handle, definition }) =>
-      definition ? [run(`agent ${handle}`, () => checkAgent(definition))] : [],
+      definition ? [run(`agent ${handle}`, () => askAboutAgent(home, handle, definition))] : [],
     ),
   ])
   return [state, ...rest.flat()]
@@ -65,30 +75,16 @@ async function checkRelay(home: string): Promise<string> {
     if (error.code !== "unauthorized") throw error
     throw new Error("This computer was unpaired. Get a code in the app, then run reins pair CODE.")
   })
+  const daemon = await daemonStatus(home).catch(() => null)
+  if (daemon?.link === "offline" && daemon.linkProblem) {
+    const problem = `This terminal reaches ${pairing.relayUrl}, but the running Reins does not: ${daemon.linkProblem}`
+    throw new Error(withNetworkAdvice(problem))
+  }
   return `${pairing.relayUrl}, paired with ${pairing.email}.`
 }
 
-async function checkAgent(definition: AgentDefinition): Promise<string> {
-  if (!existsSync(definition.folder)) throw new Error(`Its folder ${definition.folder} is missing.`)
-  if (definition.driver === "demo") return "A demo, with a scripted model."
-  if (definition.driver === "household") return checkEndpoint(definition)
-  const { diagnoseOutsideAgent } = await import("../agents/outside")
-  const { ok, message } = await diagnoseOutsideAgent(definition)
-  if (!ok) throw new Error(message)
-  return message
-}
-
-async function checkEndpoint({ endpoint, model, keyVariable }: DefinitionOf<"household">) {
-  const key = keyVariable && process.env[keyVariable]
-  if (keyVariable && !key) throw new Error(`${keyVariable} is not set. The daemon needs it too.`)
-  const headers = key ? { authorization: `Bearer ${key}` } : undefined
-  const response = await fetchText("the model", endpoint, "/models", { headers })
-  if ([401, 403].includes(response.status)) {
-    throw new Error(`${endpoint} refused the key. Name its variable with --key-env.`)
-  }
-  if (response.status === 404) {
-    const withVersion = await fetchText("the model", endpoint, "/v1/models", { headers })
-    if (withVersion.status === 200) throw new Error(`Add /v1 to the end of --endpoint ${endpoint}`)
-  }
-  return `${model} at ${endpoint}, which answers.`
+/** A running daemon looks for itself: a service has other settings and rights than a terminal. */
+async function askAboutAgent(home: string, name: string, definition: AgentDefinition) {
+  if (!(await daemonStatus(home).catch(() => null))) return checkAgent(definition)
+  return withDaemon(home, (daemon) => daemon.call("checkAgent", { caller: thisCaller(), name }))
 }

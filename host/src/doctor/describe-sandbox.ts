@@ -1,9 +1,8 @@
 import type { SandboxReport } from "@reins/protocol"
 
-export function describeSandbox({ mode, cause, fix }: SandboxReport): string {
-  if (mode === "overlay") return "Commands run in a sandbox, which holds their changes back."
-  if (mode === "read_only") {
-    return "Commands run in a sandbox, which cannot hold their changes back on this system."
+export function describeSandbox({ mode, mirror, cause, fix }: SandboxReport): string {
+  if (mode === "overlay") {
+    return `Commands run in a sandbox, which holds their changes back${mirror ? " in a copy of each folder" : ""}.`
   }
   return [
     "There is no sandbox, so rules approve less, and an allowed command can do all that you can.",

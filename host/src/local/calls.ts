@@ -61,6 +61,8 @@ export interface OwnerCalls {
   paired(input: object): void
   /** Fails for a process of a run. */
   checkCaller(input: { caller: Caller }): void
+  /** What the daemon finds well about an agent. Fails with what it cannot reach. */
+  checkAgent(input: Named): string
   define(input: Named & { definition: AgentDefinition }): AgentSummary
   remove(input: Named): void
   start(input: Named & { task?: string }): AgentSummary

@@ -1,3 +1,4 @@
+import { existsSync } from "node:fs"
 import { homedir } from "node:os"
 import { join } from "node:path"
 
@@ -14,6 +15,12 @@ interface ServiceManager {
   /** What the owner runs next. */
   turnOn(service: Service): string[]
   turnOff: string
+}
+
+/** Homebrew removes a version's folder at the next upgrade, and points `opt` at the new one. */
+export function lastingPath(path: string): string {
+  const lasting = path.replace(/\/Cellar\/([^/]+)\/[^/]+\//, "/opt/$1/")
+  return existsSync(lasting) ? lasting : path
 }
 
 const LABEL = "app.reins.daemon"
@@ -67,6 +74,7 @@ ${Object.entries(env)
   .map(([name, value]) => `    <key>${xml(name)}</key><string>${xml(value)}</string>`)
   .join("\n")}
   </dict>
+  <key>MaterializeDatalessFiles</key><true/>
   <key>RunAtLoad</key><true/>
   <key>KeepAlive</key><dict><key>SuccessfulExit</key><false/></dict>
   <key>StandardOutPath</key><string>${xml(logPath(home))}</string>

@@ -14,7 +14,8 @@ export function beginSaving(name: string) {
   const folder = new Directory(Paths.cache, "shared")
   if (folder.exists) folder.delete()
   folder.create()
-  const file = new File(folder, name)
+  // Joined by Expo, a name keeps its brackets, which Android refuses in a URI.
+  const file = new File(`${folder.uri.replace(/\/$/, "")}/${encodeURIComponent(name)}`)
   file.create()
   return {
     add: (base64: string) => file.write(base64, { encoding: "base64", append: true }),
