@@ -28,7 +28,8 @@ export class Computer {
     this.home = join(root, name, "home")
     this.stateFolder = join(root, name, "state")
     mkdirSync(this.home, { recursive: true })
-    const base = { PATH: process.env.PATH, HOME: this.home, REINS_HOME: this.stateFolder }
+    const { PATH, REINS_SANDBOX } = process.env
+    const base = { PATH, REINS_SANDBOX, HOME: this.home, REINS_HOME: this.stateFolder }
     this.daemon = new Served("host", { home: this.stateFolder }, { ...base, ...env }, skewMs)
   }
 

@@ -18,7 +18,10 @@ export function installService({ only, port, lan }: ServiceOptions): void {
     throw new Error("--port and --lan are for the relay, which --only host leaves out.")
   }
   const home = ensurePrivateFolder(reinsHome())
-  const command = [...[process.execPath, realpathSync(process.argv[1]!)].map(lastingPath), only ?? "start"]
+  const command = [
+    ...[process.execPath, realpathSync(process.argv[1]!)].map(lastingPath),
+    only ?? "start",
+  ]
   if (port !== undefined) command.push("--port", String(port))
   if (lan) command.push("--lan")
   const definitions = readAgents(home).flatMap(({ definition }) => definition ?? [])

@@ -6,6 +6,8 @@ import { BoundedText } from "../text/bounded-text"
 /** Told only that there was none, a small model runs the command again. */
 export const NO_OUTPUT = "[Succeeded, with no output]"
 
+const FAILURE_LINES = 3
+const FAILURE_CHARS = 400
 const SILENCE_MS = 10 * 60_000
 
 export interface CommandEnd {
@@ -58,6 +60,14 @@ export class CommandOutput {
       outcome: exitCode === 0 ? "done" : "failed",
       text: text || (exitCode === 0 ? NO_OUTPUT : "[Ended]"),
     }
+  }
+
+  /** For the owner. Errors come last as a rule. */
+  failureOf({ exitCode }: CommandEnd): string | undefined {
+    if (!exitCode) return
+    const lines = this.latest.split("\n").filter((line) => line.trim())
+    const end = lines.slice(-FAILURE_LINES).join("\n").slice(-FAILURE_CHARS)
+    return end.replace(/^\p{Surrogate}/u, "") || `Exit status ${exitCode}`
   }
 
   cutOff(aftermath = ""): WorkResult {

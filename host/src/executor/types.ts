@@ -32,6 +32,8 @@ export interface Execution {
   held?: HeldChanges
   /** It did something that no undo reaches, so it is never run a second time. */
   irreversible?: boolean
+  /** The end of a failed command's output. Its changes may be half a job. */
+  failure?: string
   /** Why a trial does not count. */
   thrownAway?: Extract<TrialState, "too_large" | "needs_network" | "failed">
   ms?: number

@@ -26,7 +26,9 @@ test("a program of Homebrew's is named by the path that outlasts an upgrade", ()
   const brew = scratchFolder()
   mkdirSync(`${brew}/opt/node@22/bin`, { recursive: true })
   writeFileSync(`${brew}/opt/node@22/bin/node`, "")
-  expect(lastingPath(`${brew}/Cellar/node@22/22.1.0_1/bin/node`)).toBe(`${brew}/opt/node@22/bin/node`)
+  expect(lastingPath(`${brew}/Cellar/node@22/22.1.0_1/bin/node`)).toBe(
+    `${brew}/opt/node@22/bin/node`,
+  )
   expect(lastingPath(`${brew}/Cellar/wine/1/node`)).toBe(`${brew}/Cellar/wine/1/node`)
 })
 

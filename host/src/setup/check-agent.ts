@@ -29,9 +29,11 @@ async function checkEndpoint({ endpoint, model, keyVariable }: DefinitionOf<"hou
   const key = keyVariable && process.env[keyVariable]
   if (keyVariable && !key) throw new Error(`${keyVariable} is not set. The daemon needs it too.`)
   const headers = key ? { authorization: `Bearer ${key}` } : undefined
-  const response = await fetchText("the model", endpoint, "/models", { headers }).catch((error: Error) => {
-    throw new Error(withNetworkAdvice(error.message))
-  })
+  const response = await fetchText("the model", endpoint, "/models", { headers }).catch(
+    (error: Error) => {
+      throw new Error(withNetworkAdvice(error.message))
+    },
+  )
   if ([401, 403].includes(response.status)) {
     throw new Error(`${endpoint} refused the key. Name its variable with --key-env.`)
   }
