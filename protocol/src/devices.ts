@@ -1,5 +1,5 @@
 import { z } from "zod"
-import { idSchema, nameSchema, type DeviceRef } from "./fields"
+import { HAND_OFF_TO, idSchema, nameSchema, type DeviceRef } from "./fields"
 import { noticeSwitchesSchema, type NoticeSwitches } from "./notices"
 import type { Action } from "./requests"
 
@@ -26,10 +26,14 @@ export type DeviceAccess = z.infer<typeof deviceAccessSchema>
 export const seesAgent = (access: DeviceAccess | null | undefined, agentId: string) =>
   !access || access.agentIds.includes(agentId)
 
-/** No limited device allows it. `risks` are the engine's reading, which finds `sudo` and its like. */
+/**
+ * No limited device allows it. `risks` are the engine's reading, which finds `sudo` and its like.
+ * A hand-off would instruct an agent that may not be the device's.
+ */
 export const needsOwner = (action: Action, risks: { kind: string }[]) =>
   action.actionType === "purchase" ||
   action.unconfined === true ||
+  (action.actionType === "message_send" && action.target.toLowerCase().includes(HAND_OFF_TO)) ||
   risks.some(({ kind }) => kind === "unconfined" || kind === "spends_money")
 
 /** A phone, tablet or browser that is signed in to the account. */

@@ -11,8 +11,27 @@ export const countSchema = z.number().int().min(0)
 export const pathSchema = z.string().min(1).max(4096)
 
 /** The signed-in device that decided, saved or sent something, by its name at that time. */
-export const deviceRefSchema = z.object({ id: idSchema, name: z.string() })
+export const deviceRefSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  limited: z.boolean().optional(),
+})
 export type DeviceRef = z.infer<typeof deviceRefSchema>
+
+/** Where the words that set a task came from. `computer`: they were typed at its terminal. */
+export const sourceSchema = z.object({
+  kind: z.enum(["device", "computer", "schedule", "agent"]),
+  /** These are the device's or the agent's. */
+  id: idSchema.optional(),
+  name: z.string().optional(),
+  limited: z.boolean().optional(),
+  /** The agents that have passed this work on since a person last had a say, in order. */
+  chain: z.array(idSchema).optional(),
+})
+export type Source = z.infer<typeof sourceSchema>
+
+/** Another agent is written to as the recipient `agent:NAME`. */
+export const HAND_OFF_TO = "agent:"
 
 export const nameSchema = z
   .string()

@@ -52,6 +52,8 @@ export const hostOrderSchema = z.discriminatedUnion("type", [
   aboutAgent.extend({
     type: z.literal("stop"),
     stopId: idSchema,
+    /** It is a limited device's, which may not pause them. */
+    keepsSchedules: z.boolean().optional(),
     runId: idSchema.nullable(),
     at: timeSchema,
   }),

@@ -53,7 +53,10 @@ export const hostClaimSchema = claimSchema.extend({
   os: osSchema,
   /** Made once by the computer, so that pairing again finds the same host. */
   machineId: idSchema,
+  /** Without it, a computer that pairs again keeps the name that it has. */
+  rename: z.boolean().optional(),
 })
+export const farewellSchema = z.object({ token: z.string().max(128) })
 
 export interface PairingLink {
   code: string

@@ -5,6 +5,7 @@ import {
   deviceRefSchema,
   idSchema,
   pathSchema,
+  sourceSchema,
   textOfBytes,
   timeSchema,
 } from "./fields"
@@ -50,6 +51,8 @@ export const actionSchema = z.object({
   cwd: z.string().max(4096).optional(),
   /** The real action could not be read, so no allow rule covers it. */
   unreadable: z.boolean().optional(),
+  /** Why it must be asked even if a rule allows it. */
+  askAnyway: z.string().max(LIMITS.summaryChars).optional(),
   /** Further folders that a command asks to work in. */
   folders: z.array(pathSchema).max(16).optional(),
   /** It runs outside the sandbox, so it can do anything and cannot be undone. */
@@ -127,6 +130,8 @@ export const approvalRequestSchema = actionSchema.extend({
   /** The owner's note on a denial. */
   note: z.string().nullable(),
   rules: namedRulesSchema.optional(),
+  /** Who set its task, and who has added to that since. */
+  setBy: z.array(sourceSchema).optional(),
   /** Who answered it. */
   device: deviceRefSchema.optional(),
   /** What it will do to files. It has landed once the request is allowed and acted on. */

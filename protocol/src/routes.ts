@@ -31,6 +31,7 @@ import type { messageQuerySchema, OutboundMessage } from "./messages"
 import type { Done, Page, pageQuerySchema } from "./pages"
 import type {
   claimSchema,
+  farewellSchema,
   Host,
   hostClaimSchema,
   newPairingSchema,
@@ -68,6 +69,8 @@ export interface OpenRoutes {
     Of<typeof hostClaimSchema>,
     { token: string; host: Host; email: string }
   >
+  /** The agents that a computer must erase before it leaves. Its token may have been revoked. */
+  "POST /pairing/farewell": Route<Of<typeof farewellSchema>, { deletedAgentIds: string[] }>
   /** Signs a further device in, with a code from Add a device. */
   "POST /pairing/device": Route<Of<typeof claimSchema>, Session>
 }

@@ -1,6 +1,13 @@
 import { z } from "zod"
 import { changesSchema } from "./changes"
-import { countSchema, deviceRefSchema, idSchema, pathSchema, timeSchema } from "./fields"
+import {
+  countSchema,
+  deviceRefSchema,
+  idSchema,
+  pathSchema,
+  sourceSchema,
+  timeSchema,
+} from "./fields"
 import { LIMITS } from "./limits"
 import { pageQuerySchema } from "./pages"
 import { actionTypeSchema, namedRulesSchema } from "./rules"
@@ -36,7 +43,9 @@ export const stepSchema = z.object({
   truncated: z.boolean().optional(),
   /** On a decision or a user_message: who gave it. */
   device: deviceRefSchema.optional(),
-  /** On a user_message: where its attachments landed. */
+  /** On a user_message from a schedule, and on the output that holds another agent's hand-off. */
+  from: sourceSchema.optional(),
+  /** On a user_message or a hand-off: where its attachments landed. */
   files: z.array(pathSchema).optional(),
   /** On the tool call that asks a question, and on the user_message that answers it. */
   questionId: idSchema.optional(),

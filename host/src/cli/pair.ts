@@ -29,7 +29,7 @@ export async function pair(given: string, options: PairOptions): Promise<void> {
   console.log("That account will approve, instruct and stop the agents on this computer.")
   if (before && before.email !== email) {
     console.log(
-      `It replaces ${before.email}: running agents stop, and lose their rules, memory and schedules.`,
+      `It replaces ${before.email}: running agents stop, and lose their rules, memory, standing instructions and schedules.`,
     )
   }
   if (!options.yes && !(await confirm("Pair this computer? [y/N] "))) {
@@ -39,7 +39,7 @@ export async function pair(given: string, options: PairOptions): Promise<void> {
   }
 
   const name = options.name ?? before?.hostName ?? defaultHostName()
-  const { hostName } = await joinAccount(home, relay, link.code, name)
+  const { hostName } = await joinAccount(home, relay, link.code, name, options.name !== undefined)
   console.log(`Paired as "${hostName}".`)
   if (!(await daemonStatus(home))) console.log("Start the daemon with: reins host")
 }

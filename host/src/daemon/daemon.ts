@@ -134,7 +134,7 @@ async function assemble(
     ...changeHandlers(services, supervisor, undo),
   }
   const orders = new Orders(services, supervisor, handlers, log)
-  const follower = new PairingFollower(services, supervisor, log)
+  const follower = new PairingFollower(services, supervisor, orders, log)
   const scripts = new Scripts(services, supervisor)
   const parts: DaemonParts = { services, supervisor, scheduler, undo, orders, follower }
 

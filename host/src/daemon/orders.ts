@@ -80,7 +80,7 @@ export class Orders {
     const latest = roster.byId(agentId)
     // Had this Stop come at once, no schedule would have started anything since.
     if (latest && (latest.bySchedule || stopApplies(order, latest))) {
-      await this.supervisor.stop(agentId, "Stopped from the phone")
+      await this.supervisor.stop(agentId, "Stopped from the phone", order.keepsSchedules)
     }
     journal.later(() => journal.record(agentId, { type: "stop.done", agentId, stopId }))
   }
@@ -99,7 +99,8 @@ export class Orders {
     }
   }
 
-  private async forget({ agentId }: Order<"forget">): Promise<void> {
+  /** The owner has deleted it. */
+  async forget({ agentId }: Pick<Order<"forget">, "agentId">): Promise<void> {
     const { journal, roster, rules } = this.services
     const agent = roster.byId(agentId)
     if (!agent) return

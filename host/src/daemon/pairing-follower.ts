@@ -1,10 +1,12 @@
 import { rmSync, unwatchFile, watchFile } from "node:fs"
 import { isDeepStrictEqual } from "node:util"
 import { REVOKED } from "@reins/protocol"
+import { deletedAgentsOf } from "../pairing/farewell"
 import { earlierPairing } from "../pairing/join"
 import { pairingPath, readPairing, type Pairing } from "../state/pairing-file"
 import type { Services } from "../runs/services"
 import type { Supervisor } from "../runs/supervisor"
+import type { Orders } from "./orders"
 
 const LOOK_EVERY_MS = 200
 const PAIRED_ELSEWHERE = "A copy of this computer's state folder was paired in its place"
@@ -20,6 +22,7 @@ export class PairingFollower {
   constructor(
     private readonly services: Services,
     private readonly supervisor: Supervisor,
+    private readonly orders: Orders,
     private readonly log: (line: string) => void,
   ) {}
 
@@ -43,9 +46,11 @@ export class PairingFollower {
       if (reason !== REVOKED.accountDeleted) {
         const why = reason === REVOKED.replaced ? PAIRED_ELSEWHERE : "This computer was unpaired"
         this.log(`${why}. Its agents are stopped; run reins pair to pair it again.`)
-        return this.disown(why)
+        await this.disown(why)
+        return this.forget(refused ? await deletedAgentsOf(refused) : [])
       }
       await this.disown("Deleted from the phone")
+      await this.forget(refused ? await deletedAgentsOf(refused) : [])
       await this.eraseChanges()
       journal.commit(() => {
         roster.startAfresh(clock.now(), { standingInstructions: undefined })
@@ -95,14 +100,20 @@ export class PairingFollower {
       const why = owner ? "was paired with another account" : "was unpaired"
       if (before) await this.disown(`This computer ${why}`)
       if (owner) {
+        await this.forget(pairing.deletedAgentIds ?? [])
         if (before) await this.eraseChanges()
         journal.commit(() => {
-          if (before) roster.startAfresh(clock.now())
+          if (before) roster.startAfresh(clock.now(), { standingInstructions: undefined })
           journal.saveSetting("owner", owner)
         })
       }
     }
     link.use(pairing)
+  }
+
+  /** These were deleted while this computer was offline, and no welcome will say so now. */
+  private async forget(agentIds: string[]): Promise<void> {
+    for (const agentId of agentIds) await this.orders.forget({ agentId })
   }
 
   private async eraseChanges(): Promise<void> {

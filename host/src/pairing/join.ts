@@ -8,6 +8,7 @@ import { callRelay, type RelayAddress } from "../link/call-relay"
 import { withDaemon } from "../local/client"
 import { OS } from "../platform"
 import { readPairing, writePairing, type Pairing } from "../state/pairing-file"
+import { deletedAgentsOf } from "./farewell"
 
 export const machineIdPath = (home: string) => join(home, "machine-id")
 
@@ -34,10 +35,12 @@ export async function joinAccount(
   relay: RelayAddress,
   code: string,
   name: string,
+  rename = false,
 ): Promise<Pairing> {
   const before = earlierPairing(home)
-  const input = { code, name, os: OS, machineId: machineId(home) } as const
+  const input = { code, name, rename, os: OS, machineId: machineId(home) } as const
   const { token, host, email } = await callRelay(relay, "POST /pairing/host", { input })
+  const leaves = before !== null && before.hostId !== host.id
   const pairing = {
     ...relay,
     token,
@@ -45,11 +48,15 @@ export async function joinAccount(
     hostId: host.id,
     hostName: host.name,
     userId: host.userId,
+    // The daemon may not have run since the account before that one, either.
+    ...(leaves && {
+      deletedAgentIds: [...(before.deletedAgentIds ?? []), ...(await deletedAgentsOf(before))],
+    }),
   }
   writePairing(home, pairing)
   // First, so that the daemon says why its agents stop. It also watches the file, so this may fail.
   await withDaemon(home, (daemon) => daemon.call("paired", {})).catch(() => {})
-  if (before && before.hostId !== pairing.hostId) {
+  if (leaves) {
     // Its relay may be gone for good, which is no reason to stay.
     await callRelay(before, "DELETE /host").catch(() => {})
   }

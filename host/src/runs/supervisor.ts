@@ -140,11 +140,11 @@ export class Supervisor extends EventEmitter<{ changed: [] }> {
     await this.services.changes.eraseAgent(agentId)
   }
 
-  /** The owner's Stop, which also pauses the agent's schedules until it is started again. */
-  async stop(agentId: string, why: string): Promise<void> {
+  /** An owner's Stop also pauses the agent's schedules, until they start it or resume those. */
+  async stop(agentId: string, why: string, keepsSchedules = false): Promise<void> {
     const { journal, roster } = this.services
     journal.later(() => {
-      if (schedulesOf(journal, agentId).length === 0) return
+      if (keepsSchedules || schedulesOf(journal, agentId).length === 0) return
       setSchedulesPaused(journal, agentId, true)
       roster.update(agentId)
     })

@@ -11,6 +11,8 @@ const pairingSchema = z.object({
   email: z.string(),
   /** The relay's own authority, in PEM, checked against the QR code's fingerprint. */
   ca: z.string().optional(),
+  /** Agents that the account before this one had deleted. */
+  deletedAgentIds: z.array(z.string()).optional(),
 })
 export type Pairing = z.infer<typeof pairingSchema>
 

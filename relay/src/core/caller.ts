@@ -11,3 +11,7 @@ export interface Caller extends Pick<Tables["tokens"], "hash" | "userId" | "role
   lastUsedAt?: number | null
 }
 export type Role = Caller["role"]
+
+/** Its device, as that is named on what it decides and sends. */
+export const signatureOf = ({ device, access }: Caller): DeviceRef | undefined =>
+  device && access ? { ...device, limited: true } : device

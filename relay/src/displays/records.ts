@@ -3,6 +3,7 @@ import { nameKey, Refusal, type Display } from "@reins/protocol"
 import type { Transaction } from "../core/transaction"
 import { issueToken, revokeTokens } from "../identity/tokens"
 import { notFound } from "../refusals"
+import { renameRecipient } from "../rules/recipients"
 import { columns, query, type Params, type Sql } from "../storage/query"
 import type { Tables } from "../storage/tables"
 
@@ -65,6 +66,7 @@ async function refuseTakenName({ sql, userId }: Transaction, name: string, ownId
 export async function renameDisplay(tx: Transaction, id: string, name: string): Promise<Display> {
   const row = await requireDisplay(tx.sql, tx.userId, id)
   await refuseTakenName(tx, name, id)
+  if (name !== row.name) await renameRecipient(tx, `display:${row.name}`, `display:${name}`)
   return saveDisplay(tx, { ...row, name })
 }
 

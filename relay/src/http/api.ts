@@ -13,7 +13,7 @@ import { agentRoutes } from "../agents/routes"
 import { computerRoutes } from "../computer/routes"
 import { ROUTE_ACCESS, type Who } from "../core/access"
 import { readAgent } from "../core/agents"
-import type { Caller, Role } from "../core/caller"
+import { signatureOf, type Caller, type Role } from "../core/caller"
 import { DONE, type AllHandlers, type Call, type OpenCall } from "../core/handlers"
 import type { Relay } from "../core/relay"
 import { admit, subjectOfRoute } from "../devices/admit"
@@ -108,7 +108,7 @@ async function callBy(
         await check(tx.sql)
         return work(tx)
       },
-      caller.device,
+      signatureOf(caller),
     )
   return {
     ...openCall(relay, request),

@@ -1,4 +1,5 @@
 import { REVOKED } from "@reins/protocol"
+import { agentsOfHost } from "../core/agents"
 import type { Transaction } from "../core/transaction"
 import { sha256 } from "../sha256"
 import type { RevokeReason } from "../storage/events"
@@ -25,4 +26,13 @@ export async function whyTokenEnded(sql: Sql, token: string): Promise<RevokeReas
     db.selectFrom("endedTokens").select("reason").where("hash", "=", sha256(token)),
   )
   return ended?.reason
+}
+
+export async function agentsToErase(sql: Sql, token: string): Promise<string[]> {
+  const hash = sha256(token)
+  const [held] = await sql.once((db) =>
+    db.selectFrom("tokens").selectAll().where("hash", "=", hash),
+  )
+  const agents = held && (await sql.all(agentsOfHost, { ...held, hostId: held.subjectId }))
+  return agents?.filter(({ deleted }) => deleted).map(({ id }) => id) ?? []
 }

@@ -19,6 +19,11 @@ function whatItDoes({ purpose }: CodeKey): string {
   return purpose.startsWith("exit:") ? "ends display mode, and signs you in there" : "signs you in"
 }
 
+function labelOf({ purpose }: CodeKey): string {
+  if (purpose === "delete") return "Account deletion code"
+  return purpose.startsWith("exit:") ? "Display exit code" : "Sign-in code"
+}
+
 const HOUR = 60 * 60_000
 const STATE = ["hash", "expiresAt", "tries", "hourEndsAt", "sentThisHour"] as const
 
@@ -78,7 +83,7 @@ export async function sendCode(relay: Relay, key: CodeKey, welcome = true): Prom
 
   const { SMTP_URL, SMTP_FROM } = relay.settings
   if (!SMTP_URL) {
-    relay.print(`Sign-in code for ${key.email}: ${code}`)
+    relay.print(`${labelOf(key)} for ${key.email}: ${code}`)
     return { sentBy: "terminal" }
   }
   try {

@@ -10,6 +10,7 @@ import {
 import { passOnUnstored, stopAgent } from "../agents/stop"
 import { FRAME_ACCESS, visibleTo } from "../core/access"
 import { listAgents } from "../core/agents"
+import { signatureOf } from "../core/caller"
 import type { Transaction } from "../core/transaction"
 import { admit, agentsIn, type Subject } from "../devices/admit"
 import { noteUse } from "../devices/last-use"
@@ -170,7 +171,7 @@ export class PhoneSession extends Session {
           await check(tx.sql)
           return work(tx)
         },
-        this.caller.device,
+        signatureOf(this.caller),
       )
     await check(this.relay.db.reader)
     switch (frame.type) {

@@ -1,8 +1,15 @@
-import { claimSchema, hostClaimSchema, newPairingSchema, pairingPeekSchema } from "@reins/protocol"
+import {
+  claimSchema,
+  farewellSchema,
+  hostClaimSchema,
+  newPairingSchema,
+  pairingPeekSchema,
+} from "@reins/protocol"
 import type { Handlers } from "../core/handlers"
 import { signOutDevice, storedAccess } from "../devices/records"
 import { pairDisplay } from "../displays/records"
 import { pairHost } from "../hosts/records"
+import { agentsToErase } from "../identity/ended-tokens"
 import { readUser } from "../identity/users"
 import { openSession } from "../sessions/open-session"
 import { claimPairingCode, createPairingCode, findPairingCode } from "./codes"
@@ -22,6 +29,9 @@ export const claimRoutes = {
       return { ...(await pairHost(tx, claim)), email }
     })
   },
+  "POST /pairing/farewell": async ({ sql, input }) => ({
+    deletedAgentIds: await agentsToErase(sql, input(farewellSchema).token),
+  }),
   "POST /pairing/device": async ({ relay, sql, input }) => {
     const { code, name } = input(claimSchema)
     const { userId } = await findPairingCode(sql, code, relay.clock.now())

@@ -36,7 +36,7 @@ async function refuseOwnersRequest(request: ApprovalRequest, now: number): Promi
   const { review, RuleIndex } = await ruleEngine()
   const { risks } = review(new RuleIndex(), request, { ...request.scene, now })
   if (needsOwner(request, risks)) {
-    throw ownersOnly("allow a purchase, or a command that runs outside the sandbox")
+    throw ownersOnly("allow a purchase, a hand-off, or a command that runs outside the sandbox")
   }
 }
 
