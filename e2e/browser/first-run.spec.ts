@@ -21,13 +21,9 @@ test("an allowed action changes a file, a denied one does not, and a rule answer
   const backedUp = () => readdirSync(join(home, "reins/demo/photos/Backup"))
   const downloads = () => readdirSync(join(home, "reins/demo/downloads"))
   const asking = (text) => cards(page).filter({ hasText: text })
-  /** A card ignores a tap as a toast comes or goes, so an owner taps again. */
   async function tap(text, name) {
-    await expect(asking(text)).toBeVisible()
-    await expect(async () => {
-      if (await asking(text).count()) await button(asking(text), name).click({ timeout: 2000 })
-      await expect(asking(text)).toHaveCount(0, { timeout: 2000 })
-    }).toPass({ timeout: 30_000 })
+    await button(asking(text), name).click()
+    await expect(asking(text)).toHaveCount(0)
   }
   async function picture(name) {
     if (!process.env.SCREENSHOTS) return

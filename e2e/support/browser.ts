@@ -2,7 +2,6 @@ import AxeBuilder from "@axe-core/playwright"
 import { test as base, expect, type Page } from "@playwright/test"
 import type { Computer } from "./computer"
 import type { Owner } from "./owner"
-import { repeatMissedTaps } from "./taps"
 import { World } from "./world"
 
 export { expect }
@@ -14,7 +13,6 @@ export async function signIn(
   world: World,
   { email = "owner@home.example", url = world.url } = {},
 ) {
-  await repeatMissedTaps(page)
   await page.goto(url)
   await page.getByLabel("Email").fill(email)
   const code = await world.printedCode(email, () =>

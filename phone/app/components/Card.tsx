@@ -5,10 +5,7 @@ import { Glyph, type LucideIcon } from "./Glyph"
 import { Tappable, type TappableProps } from "./Tappable"
 import { Text } from "./Text"
 
-interface Props extends Pick<
-  TappableProps,
-  "onPress" | "held" | "style" | "testID" | "aria-label"
-> {
+interface Props extends Pick<TappableProps, "onPress" | "style" | "testID" | "aria-label"> {
   title?: string
   /** In place of a title: a caption, for a card whose first line of content leads. */
   eyebrow?: string
@@ -23,8 +20,7 @@ interface Props extends Pick<
 
 /** With `onPress` the whole card is one button, and must hold no other. */
 export function Card(props: Props) {
-  const { title, eyebrow, icon, tone, aside, attention, children, style, onPress, held, ...rest } =
-    props
+  const { title, eyebrow, icon, tone, aside, attention, children, style, onPress, ...rest } = props
   const frame = [styles.card, attention && styles.attention, style]
   const content = (
     <>
@@ -46,7 +42,7 @@ export function Card(props: Props) {
     </>
   )
   return onPress ? (
-    <Tappable {...rest} onPress={onPress} held={held} style={frame}>
+    <Tappable {...rest} onPress={onPress} style={frame}>
       {content}
     </Tappable>
   ) : (

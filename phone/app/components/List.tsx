@@ -1,6 +1,12 @@
-import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list"
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+  type ListRenderItemInfo,
+} from "@shopify/flash-list"
 import {
   createContext,
+  useCallback,
   useContext,
   useLayoutEffect,
   useRef,
@@ -8,7 +14,9 @@ import {
   type Ref,
 } from "react"
 import { StyleSheet, View, type ViewProps } from "react-native"
+import { layoutChanged, lookForMoves, scrolled } from "@/hooks/useStandsStill"
 import { space } from "@/theme"
+import { RowKey } from "./Tappable"
 
 interface Props<Item> extends FlashListProps<Item> {
   /** Fills the screen in place of a list with no rows and no header. */
@@ -27,12 +35,22 @@ function Cell({ index, onLayout, ...rest }: ViewProps & { index: number }) {
 }
 
 /** Rows are recycled: a row must not keep state of its own that belongs to its item. */
-export function List<Item>({ empty, ...rest }: Props<Item>) {
-  const length = rest.data?.length ?? 0
+export function List<Item>({ empty, renderItem, ...rest }: Props<Item>) {
+  const { data, keyExtractor } = rest
+  const length = data?.length ?? 0
   const count = useRef(length)
   useLayoutEffect(() => {
     count.current = length
   }, [length])
+  useLayoutEffect(layoutChanged, [data])
+  const renderRow = useCallback(
+    (info: ListRenderItemInfo<Item>) => (
+      <RowKey value={keyExtractor?.(info.item, info.index) ?? String(info.index)}>
+        {renderItem?.(info)}
+      </RowKey>
+    ),
+    [renderItem, keyExtractor],
+  )
   if (empty && length === 0 && !rest.ListHeaderComponent) return empty
   return (
     <RowCount value={count}>
@@ -44,6 +62,23 @@ export function List<Item>({ empty, ...rest }: Props<Item>) {
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         {...rest}
+        renderItem={renderRow}
+        onLayout={(event) => {
+          rest.onLayout?.(event)
+          layoutChanged()
+        }}
+        onContentSizeChange={(width, height) => {
+          rest.onContentSizeChange?.(width, height)
+          layoutChanged()
+        }}
+        onCommitLayoutEffect={() => {
+          rest.onCommitLayoutEffect?.()
+          lookForMoves()
+        }}
+        onScroll={(event) => {
+          rest.onScroll?.(event)
+          scrolled()
+        }}
       />
     </RowCount>
   )

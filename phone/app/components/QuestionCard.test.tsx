@@ -15,7 +15,7 @@ test("an answer that did not arrive says so, and Retry sends the same one again"
     return aMessage({ ...input, state: "sending" })
   }
   await standIn.signIn({ questions: [question] })
-  render(<QuestionCard question={question} position={0} />)
+  render(<QuestionCard question={question} />)
   await standIn.pass(600)
   fireEvent.press(button("This"))
   await standIn.pass(50)

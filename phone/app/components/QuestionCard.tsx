@@ -8,7 +8,6 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import { StyleSheet, View } from "react-native"
 import { useLinkObstacle } from "@/hooks/useObstacle"
 import { useRelayNow } from "@/hooks/useRelayTime"
-import { useSteady } from "@/hooks/useSteady"
 import { t } from "@/i18n"
 import { answerQuestion, typeAnswer, useAgent, useInstructions, useQuestions } from "@/models"
 import { haptic } from "@/services/haptics"
@@ -20,14 +19,11 @@ import { Card } from "./Card"
 import { FactLine } from "./FactLine"
 import { Field } from "./Field"
 import { Text } from "./Text"
-import { useToasting } from "./Toast"
 
 const RECEIPT_GLYPHS = { sending: Clock, delivered: Check, failed: TriangleAlert }
 
 interface Props {
   question: Question
-  /** Anything that changes when the card moves. It then ignores taps briefly. */
-  position: string | number
   /** Names the agent, for a list across agents. */
   named?: boolean
 }
@@ -40,16 +36,15 @@ function useAnswerTo({ id }: Question) {
   return { ...given, state }
 }
 
-export function QuestionCard({ question, position, named }: Props) {
+export function QuestionCard({ question, named }: Props) {
   const { id, agentId, choices, createdAt } = question
   const name = useAgent(agentId)?.name ?? ""
   const typed = useQuestions((state) => state.typed[id] ?? "")
   const answer = useAnswerTo(question)
   const obstacle = useLinkObstacle(agentId)
-  const steady = useSteady(`${id} ${position} ${obstacle} ${useToasting()}`)
   const now = useRelayNow(duration.slowTick)
   const underWay = !!answer && answer.state !== "failed"
-  const tappable = { disabled: !!obstacle || underWay, held: !steady }
+  const tappable = { disabled: !!obstacle || underWay }
   const fieldLabel = t(choices.length > 0 ? "questions.otherAnswer" : "questions.answer")
 
   const send = (text: string) => {

@@ -3,6 +3,7 @@ import { useIsFocused } from "@react-navigation/native"
 import { useContext, useState, type ReactNode } from "react"
 import { Platform, ScrollView, StyleSheet, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { layoutChanged, scrolled } from "@/hooks/useStandsStill"
 import { color, layout, space } from "@/theme"
 import { OfflineBanner } from "./Banner"
 import { Header, type HeaderProps } from "./Header"
@@ -24,6 +25,10 @@ function Page({ footerHeight, children }: { footerHeight: number; children: Reac
   const props = {
     keyboardShouldPersistTaps: "handled",
     contentContainerStyle: styles.content,
+    onLayout: layoutChanged,
+    onContentSizeChange: layoutChanged,
+    onScroll: scrolled,
+    scrollEventThrottle: 16,
     children,
   } as const
   if (Platform.OS !== "ios") return <ScrollView {...props} />

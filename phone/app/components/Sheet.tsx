@@ -10,10 +10,12 @@ import {
   type ModalProps,
 } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { layoutChanged, scrolled } from "@/hooks/useStandsStill"
 import { t } from "@/i18n"
 import { color, duration, layout, radius, size, space } from "@/theme"
 import { IconButton } from "./Button"
 import { KeyboardAvoidingView } from "./keyboard"
+import { RowKey } from "./Tappable"
 import { Text } from "./Text"
 
 interface Props {
@@ -45,7 +47,12 @@ function useTurn(): boolean {
 
 /** iOS shows one at a time: close a sheet before opening another or calling `askToConfirm`. */
 export function Sheet({ open, ...props }: Props) {
-  return open ? <OpenSheet {...props} /> : null
+  // A row may open it, but it is no part of that row's list.
+  return open ? (
+    <RowKey value={undefined}>
+      <OpenSheet {...props} />
+    </RowKey>
+  ) : null
 }
 
 function OpenSheet({ title, onClose, children }: Omit<Props, "open">) {
@@ -70,7 +77,13 @@ function OpenSheet({ title, onClose, children }: Omit<Props, "open">) {
             </Text>
             <IconButton icon={X} label={t("common.close")} tone="dim" onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+            onContentSizeChange={layoutChanged}
+            onScroll={scrolled}
+            scrollEventThrottle={16}
+          >
             {children}
           </ScrollView>
         </View>

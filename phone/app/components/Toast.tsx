@@ -1,6 +1,7 @@
 import X from "lucide-react-native/icons/x"
 import { AccessibilityInfo, StyleSheet, View } from "react-native"
 import { create } from "zustand"
+import { holdRows } from "@/hooks/useStandsStill"
 import { t } from "@/i18n"
 import type { Problem } from "@/services/api"
 import { haptic } from "@/services/haptics"
@@ -45,14 +46,13 @@ export function showProblem(problem: Problem, retry?: () => void): void {
   showToast({ text: problem.message, tone: "danger", action })
 }
 
-export const useToasting = () => useToast((state) => current(state) !== undefined)
-
 let timer: ReturnType<typeof setTimeout> | undefined
 useToast.subscribe((state, before) => {
   const toast = current(state)
   if (toast === current(before)) return
   clearTimeout(timer)
-  if (!toast) return
+  // A tap meant for it would land on the rows that take its room.
+  if (!toast) return holdRows()
   AccessibilityInfo.announceForAccessibility(toast.text)
   timer = setTimeout(dismiss, duration.toast)
 })

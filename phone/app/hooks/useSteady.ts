@@ -1,13 +1,13 @@
 import { useEffect, useState } from "react"
 import { duration } from "@/theme"
 
-/** False for a moment after `place` changes, so a tap meant for one row cannot land on another. */
-export function useSteady(place: string): boolean {
-  const [seen, setSeen] = useState({ place, steady: false })
-  if (seen.place !== place) setSeen({ place, steady: false })
+/** False for a moment after `subject` changes, so that a tap cannot answer what was not yet read. */
+export function useSteady(subject: string): boolean {
+  const [seen, setSeen] = useState({ subject, steady: false })
+  if (seen.subject !== subject) setSeen({ subject, steady: false })
   useEffect(() => {
-    const timer = setTimeout(() => setSeen({ place, steady: true }), duration.steady)
+    const timer = setTimeout(() => setSeen({ subject, steady: true }), duration.steady)
     return () => clearTimeout(timer)
-  }, [place])
-  return seen.place === place && seen.steady
+  }, [subject])
+  return seen.subject === subject && seen.steady
 }

@@ -7,7 +7,7 @@ import { RequestCard } from "./RequestCard"
 async function show(body) {
   const request = aRequest({ target: body, preview: { kind: "command", body } })
   await standIn.signIn({}, [request])
-  render(<RequestCard request={request} position={0} />, { wrapper: NavigationContainer })
+  render(<RequestCard request={request} />, { wrapper: NavigationContainer })
 }
 const allow = () => screen.queryByRole("button", { name: "Allow" })
 
@@ -48,7 +48,7 @@ function tried(names, fields = {}) {
     ...fields,
   })
 }
-const card = (request) => <RequestCard request={request} position={0} />
+const card = (request) => <RequestCard request={request} />
 
 test("a finger that came down before a trial ended allows nothing", async () => {
   await show("git status")

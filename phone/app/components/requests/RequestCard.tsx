@@ -18,7 +18,6 @@ import { Card } from "../Card"
 import { Countdown } from "../Countdown"
 import { ChoiceLink } from "../rules/ChoiceOffer"
 import { Text } from "../Text"
-import { useToasting } from "../Toast"
 import { ActionGlance, showsEnough } from "./ActionGlance"
 import { Consequences, isBestTried, isGrave } from "./Consequences"
 import { sendAnswer } from "./sendAnswer"
@@ -29,13 +28,11 @@ const ASIDE = { preset: "caption", numberOfLines: 2 } as const
 
 interface Props {
   request: ApprovalRequest
-  /** Anything that changes when the card moves, such as its index. It then ignores taps briefly. */
-  position: string | number
   /** Names the agent and its host, for a list across agents. */
   named?: boolean
 }
 
-export function RequestCard({ request, position, named }: Props) {
+export function RequestCard({ request, named }: Props) {
   const { id, actionType, trial } = request
   const navigation = useNavigation()
   const agent = useAgent(request.agentId)
@@ -44,9 +41,7 @@ export function RequestCard({ request, position, named }: Props) {
   const review = useReview(request)
   const headline = useMemo(() => headlineOf(request), [request])
   const answering = useRequests((state) => state.answering[id])
-  // A tap meant for a toast that has just gone would land here.
-  const toasting = useToasting()
-  const steady = useSteady(`${editionOf(request)} ${position} ${obstacle} ${toasting}`)
+  const steady = useSteady(`${editionOf(request)} ${obstacle}`)
   const enough = showsEnough(request)
   const tryFirst = isBestTried(request, review)
   const summary = summaryOf(request)
@@ -89,7 +84,6 @@ export function RequestCard({ request, position, named }: Props) {
           grow
           label={t("requests.review")}
           preset={enough || tryFirst ? "outline" : "primary"}
-          held={!steady}
           onPress={() => navigation.navigate("RequestReview", { requestId: id })}
         />
         {enough && (
@@ -102,7 +96,7 @@ export function RequestCard({ request, position, named }: Props) {
         )}
       </View>
       {obstacle && <Text preset="caption">{t(`requests.obstacle.${obstacle}`)}</Text>}
-      {agent && !obstacle && <ChoiceLink agent={agent} held={!steady} />}
+      {agent && !obstacle && <ChoiceLink agent={agent} />}
     </Card>
   )
 }

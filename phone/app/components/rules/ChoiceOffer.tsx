@@ -85,7 +85,7 @@ export function ChoiceCard({ agent, once }: { agent: Agent; once?: boolean }) {
 }
 
 /** One line that opens them, on a new agent's request. */
-export function ChoiceLink({ agent, held }: { agent: Agent; held?: boolean }) {
+export function ChoiceLink({ agent }: { agent: Agent }) {
   const choice = useFolderChoice(agent)
   // By agent, since a list may hand this row to another.
   const [openFor, setOpenFor] = useState<string>()
@@ -96,7 +96,6 @@ export function ChoiceLink({ agent, held }: { agent: Agent; held?: boolean }) {
           preset="link"
           icon={SlidersHorizontal}
           label={t("rules.choice.open")}
-          held={held}
           onPress={() => setOpenFor(agent.id)}
         />
       )}

@@ -56,6 +56,7 @@ interface CopyableProps {
 export function Copyable({ text, holdsLinks, children }: CopyableProps) {
   return (
     <Tappable
+      harmless
       role={undefined}
       tabIndex={-1}
       accessible={!holdsLinks}

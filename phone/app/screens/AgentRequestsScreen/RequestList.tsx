@@ -4,7 +4,6 @@ import Hand from "lucide-react-native/icons/hand"
 import WifiOff from "lucide-react-native/icons/wifi-off"
 import { useMemo, useState } from "react"
 import { EmptyState, List, LoadingState, ProblemState, RequestCard } from "@/components"
-import { useDepartures } from "@/hooks/useDepartures"
 import { passes, usePastRequests, type RequestFilter } from "@/hooks/usePastRequests"
 import { t } from "@/i18n"
 import { useConnection, usePendingRequests } from "@/models"
@@ -21,9 +20,6 @@ interface Props {
 /** Pending requests oldest first, then the past ones newest first. */
 export function RequestList({ agentId, filter, onClear }: Props) {
   const pending = usePendingRequests(agentId)
-  const departures = useDepartures(
-    useMemo(() => pending.map((one) => ({ id: editionOf(one) })), [pending]),
-  )
   const { rows: past, complete, problem, loadMore, reload } = usePastRequests(agentId, filter)
   const offline = useConnection((state) => state.link === "offline")
   // While the owner reads further down, newer rows wait, and do not push the list about.
@@ -62,9 +58,9 @@ export function RequestList({ agentId, filter, onClear }: Props) {
       // A request can be both pending and past for the moment between two stores' updates.
       keyExtractor={({ id, status }) => `${id} ${status}`}
       getItemType={({ status }) => (status === "pending" ? "pending" : "past")}
-      renderItem={({ item, index }) =>
+      renderItem={({ item }) =>
         item.status === "pending" ? (
-          <RequestCard request={item} position={`${index} ${departures}`} />
+          <RequestCard request={item} />
         ) : (
           <PastRequestRow request={item} />
         )

@@ -5,13 +5,11 @@ import { memo, useMemo } from "react"
 import { View } from "react-native"
 import { Card, Chip, StatusChip, Text } from "@/components"
 import { useRelayNow } from "@/hooks/useRelayTime"
-import { useSteady } from "@/hooks/useSteady"
 import { t } from "@/i18n"
 import {
   pendingOf,
   useAgent,
   useAgentStatus,
-  useConnection,
   useHost,
   useOpenQuestions,
   useRequests,
@@ -84,20 +82,15 @@ function Lines({ agent }: { agent: Agent }) {
   )
 }
 
-export const AgentRow = memo(function AgentRow(props: { agentId: string; position: number }) {
-  const { agentId, position } = props
+export const AgentRow = memo(function AgentRow({ agentId }: { agentId: string }) {
   const navigation = useNavigation()
   const agent = useAgent(agentId)
   const status = useAgentStatus(agentId)
-  // The Offline banner moves every row as it comes and goes.
-  const offline = useConnection((state) => state.link === "offline")
-  const steady = useSteady(`${agentId} ${position} ${offline}`)
   if (!agent) return null
   return (
     <Card
       testID="agent-row"
       attention={status === "waiting"}
-      held={!steady}
       onPress={() => navigation.navigate("Agent", { agentId })}
     >
       <Lines agent={agent} />

@@ -46,14 +46,6 @@ test("a script's row says what it will do to files, and not its words", async ()
   expect(screen.getByText("Asks: Moves 170 files into 6 folders and deletes 30")).toBeOnTheScreen()
 })
 
-test("a row that has just moved ignores taps", async () => {
-  await show([agent("bills", "running"), agent("photos", "running")])
-  await standIn.replay({ type: "agent.status", agent: agent("photos", "waiting") })
-  for (const row of screen.getAllByTestId("agent-row")) expect(row).toBeDisabled()
-  await standIn.pass(600)
-  for (const row of screen.getAllByTestId("agent-row")) expect(row).toBeEnabled()
-})
-
 test("Stop all reaches every agent that may be running, and no other", async () => {
   const hosts = [aHost(), aHost({ id: "h2", online: false })]
   await show(

@@ -54,9 +54,7 @@ export function AgentsScreen() {
           data={rows}
           keyExtractor={(id) => id}
           getItemType={(id) => (id === FOLD ? "fold" : "agent")}
-          renderItem={({ item, index }) =>
-            item === FOLD ? fold : <AgentRow agentId={item} position={index} />
-          }
+          renderItem={({ item }) => (item === FOLD ? fold : <AgentRow agentId={item} />)}
           onScroll={onScroll}
           empty={
             <WhenKnown>

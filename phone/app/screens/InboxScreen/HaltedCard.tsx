@@ -10,7 +10,6 @@ import { Button, Card, showProblem, Text } from "@/components"
 import { useReachable } from "@/hooks/useReachable"
 import { useRelayAction } from "@/hooks/useRelayQuery"
 import { useRelayNow } from "@/hooks/useRelayTime"
-import { useSteady } from "@/hooks/useSteady"
 import { t } from "@/i18n"
 import { sendInstruction, startAgent, useInstructions, useOnline } from "@/models"
 import { duration, layout } from "@/theme"
@@ -25,12 +24,11 @@ const GLYPHS = {
 }
 
 /** An agent that has paused, failed or gone quiet, with the cause. */
-export function HaltedCard({ agent, position }: { agent: Agent; position: string }) {
+export function HaltedCard({ agent }: { agent: Agent }) {
   const { id, name, status, canStart, attention } = agent
   const navigation = useNavigation()
   const online = useOnline()
   const reachable = useReachable(id)
-  const held = !useSteady(`${id} ${position}`)
   const now = useRelayNow(duration.slowTick)
   const dismissal = useRelayAction("DELETE /agents/:id/attention")
   const [startingId, setStartingId] = useState<string>()
@@ -72,7 +70,6 @@ export function HaltedCard({ agent, position }: { agent: Agent; position: string
           preset={silent ? "outline" : "primary"}
           label={t(silent ? "inbox.interrupt" : "inbox.continue")}
           disabled={!reachable}
-          held={held}
           busy={sending || startingId === id}
           onPress={goOn}
         />
@@ -82,7 +79,6 @@ export function HaltedCard({ agent, position }: { agent: Agent; position: string
           grow
           label={t(silent ? "inbox.keepWaiting" : "common.dismiss")}
           disabled={!online}
-          held={held}
           busy={dismissal.busy}
           onPress={dismiss}
         />

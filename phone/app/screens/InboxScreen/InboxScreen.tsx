@@ -11,18 +11,14 @@ import {
   Text,
   WhenKnown,
 } from "@/components"
-import { useDepartures } from "@/hooks/useDepartures"
 import { t } from "@/i18n"
 import {
   loadMissed,
   useAgents,
-  useHosts,
   useMissed,
   useOnline,
   useOpenQuestions,
   usePendingRequests,
-  useQuestions,
-  useRules,
 } from "@/models"
 import { space } from "@/theme"
 import { HaltedCard } from "./HaltedCard"
@@ -30,18 +26,18 @@ import { inboxRows, type InboxRow } from "./inboxRows"
 import { MissedCard, MissedHeading } from "./MissedCard"
 import { useAnswerReceipts } from "./useAnswerReceipts"
 
-function Row({ row, position }: { row: InboxRow; position: string }) {
+function Row({ row }: { row: InboxRow }) {
   switch (row.type) {
     case "request":
-      return <RequestCard named request={row.request} position={position} />
+      return <RequestCard named request={row.request} />
     case "question":
-      return <QuestionCard named question={row.question} position={position} />
+      return <QuestionCard named question={row.question} />
     case "halted":
-      return <HaltedCard agent={row.agent} position={position} />
+      return <HaltedCard agent={row.agent} />
     case "agent":
-      return <MissedHeading agent={row.agent} missed={row.missed} position={position} />
+      return <MissedHeading agent={row.agent} missed={row.missed} />
     case "missed":
-      return <MissedCard agent={row.agent} request={row.request} position={position} />
+      return <MissedCard agent={row.agent} request={row.request} />
     case "section":
       return (
         <View style={styles.section}>
@@ -64,11 +60,6 @@ export function InboxScreen() {
     () => inboxRows({ requests, questions, agents, missed }),
     [requests, questions, agents, missed],
   )
-  const departures = useDepartures(rows)
-  // A card grows for an offline computer, a receipt or the folder choices, and moves those under it.
-  const hostsAway = useHosts(({ byId }) => Object.values(byId).filter((h) => !h.online).length)
-  const answers = useQuestions((state) => Object.keys(state.answers).length)
-  const bare = useRules(({ byAgent }) => Object.values(byAgent).filter((all) => !all.length).length)
   useAnswerReceipts()
 
   const count = requests.length
@@ -85,9 +76,7 @@ export function InboxScreen() {
         data={rows}
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
-        renderItem={({ item, index }) => (
-          <Row row={item} position={`${index} ${departures} ${hostsAway} ${answers} ${bare}`} />
-        )}
+        renderItem={({ item }) => <Row row={item} />}
         ListFooterComponent={missedProblem || null}
         empty={
           missedProblem || (

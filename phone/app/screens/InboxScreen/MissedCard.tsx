@@ -9,7 +9,6 @@ import { canTryAgain, tryAgain } from "@/components/requests/tryAgain"
 import { useReachable } from "@/hooks/useReachable"
 import { useRelayNow } from "@/hooks/useRelayTime"
 import { useReview } from "@/hooks/useReview"
-import { useSteady } from "@/hooks/useSteady"
 import { t } from "@/i18n"
 import { dismissMissed, useOnline } from "@/models"
 import { duration, layout, size, space } from "@/theme"
@@ -26,12 +25,10 @@ async function dismissAll(requests: ApprovalRequest[]): Promise<void> {
 
 interface Props {
   agent: Agent
-  position: string
 }
 
-export function MissedHeading({ agent, missed, position }: Props & { missed: ApprovalRequest[] }) {
+export function MissedHeading({ agent, missed }: Props & { missed: ApprovalRequest[] }) {
   const online = useOnline()
-  const steady = useSteady(`${agent.id} ${position}`)
   return (
     <View style={layout.row}>
       <Text preset="strong" role="heading" numberOfLines={1} style={layout.fill}>
@@ -42,7 +39,6 @@ export function MissedHeading({ agent, missed, position }: Props & { missed: App
           preset="quiet"
           label={t("inbox.dismissAll")}
           disabled={!online}
-          held={!steady}
           onPress={() => dismissAll(missed)}
           style={styles.end}
         />
@@ -51,12 +47,11 @@ export function MissedHeading({ agent, missed, position }: Props & { missed: App
   )
 }
 
-export function MissedCard({ agent, request, position }: Props & { request: ApprovalRequest }) {
+export function MissedCard({ agent, request }: Props & { request: ApprovalRequest }) {
   const { id: requestId, agentId, expiresAt } = request
   const navigation = useNavigation()
   const online = useOnline()
   const reachable = useReachable(agentId)
-  const held = !useSteady(`${requestId} ${position}`)
   const now = useRelayNow(duration.slowTick)
   const { proposals, noProposalReason } = useReview(request)
   const [retryingId, setRetryingId] = useState<string>()
@@ -91,7 +86,6 @@ export function MissedCard({ agent, request, position }: Props & { request: Appr
           tone="dim"
           label={t("common.dismiss")}
           disabled={!online}
-          held={held}
           onPress={() => dismissAll([request])}
           style={styles.end}
         />
@@ -102,7 +96,6 @@ export function MissedCard({ agent, request, position }: Props & { request: Appr
             grow
             label={t("review.alwaysAllow")}
             disabled={!online}
-            held={held}
             onPress={() => navigation.navigate("RuleEditor", { agentId, requestId })}
           />
         )}
@@ -111,7 +104,6 @@ export function MissedCard({ agent, request, position }: Props & { request: Appr
             grow
             label={t("inbox.tryAgain")}
             disabled={!reachable}
-            held={held}
             busy={retryingId === requestId}
             onPress={retry}
           />

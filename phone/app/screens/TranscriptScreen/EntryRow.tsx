@@ -75,9 +75,9 @@ function content(entry: Entry) {
     case "instruction":
       return <InstructionRow message={entry.message} />
     case "request":
-      return <RequestCard request={entry.request} position={entry.place} />
+      return <RequestCard request={entry.request} />
     case "question":
-      return <QuestionCard question={entry.question} position={entry.place} />
+      return <QuestionCard question={entry.question} />
     case "burst":
       return <BurstRow steps={entry.steps} />
     case "end":

@@ -1,6 +1,5 @@
 import type { ApprovalRequest, Question, TranscriptStep } from "@reins/protocol"
 import { isOpen, type SentInstruction, type TranscriptWindow } from "@/models"
-import { editionOf } from "@/utils/actionText"
 
 /** Loose output joins into one block, broken at fixed seqs so that paging never regroups it. */
 const BLOCK_STEPS = 25
@@ -26,8 +25,8 @@ export type Entry = { key: string; steps?: TranscriptStep[] } & (
   | { type: "thought" | "output" | "said" | "ending"; steps: Steps }
   | CallEntry
   | { type: "draft" | "activity"; text: string }
-  | { type: "request"; request: ApprovalRequest; place: string }
-  | { type: "question"; question: Question; place: string }
+  | { type: "request"; request: ApprovalRequest }
+  | { type: "question"; question: Question }
   | { type: "instruction"; message: SentInstruction }
   | { type: "burst"; steps: TranscriptStep[] }
   | { type: "end" }
@@ -141,16 +140,11 @@ export function entriesOf(sources: Sources): Entry[] {
     if (draft) entries.push({ type: "draft", key: "draft", text: draft })
     else if (activity && !inCall)
       entries.push({ type: "activity", key: "activity", text: activity })
-    const below = unplaced.map(({ id, state, interrupt }) => [id, state, interrupt]).join()
-    const editions = pending.map(editionOf).join()
-    let cards = pending.length + questions.length
-    // A full list rests on its end, and a short one on its start.
-    const nextPlace = () => [Math.min(entries.length, 8), cards--, below, editions].join()
     for (const question of questions) {
-      entries.push({ type: "question", key: question.id, question, place: nextPlace() })
+      entries.push({ type: "question", key: question.id, question })
     }
     for (const request of pending) {
-      entries.push({ type: "request", key: request.id, request, place: nextPlace() })
+      entries.push({ type: "request", key: request.id, request })
     }
     entries.push(...unplaced.map(entryOf))
   }
