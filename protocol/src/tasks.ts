@@ -3,7 +3,7 @@ import { changesSchema } from "./changes"
 import { countSchema } from "./fields"
 import { LIMITS } from "./limits"
 import { moneySchema } from "./money"
-import { shortenText } from "./text"
+import { moneyText, shortenText } from "./text"
 
 /** `unfinished`: its last call failed or was denied, or a missed request was not made good. */
 export const taskResultSchema = z.enum(["done", "unfinished", "failed", "needs_you"])
@@ -53,11 +53,6 @@ export function addUsage(sum: Usage | undefined, more: Usage): Usage {
 
 const number = (value: number) => value.toLocaleString("en-US")
 const counted = (count: number, noun: string) => `${number(count)} ${noun}${count === 1 ? "" : "s"}`
-
-export function moneyText({ amount, currency }: NonNullable<Usage["cost"]>): string {
-  const money = new Intl.NumberFormat("en-US", { style: "currency", currency })
-  return amount > 0 && amount < 0.005 ? `under ${money.format(0.01)}` : money.format(amount)
-}
 
 /** As in "12,400 tokens · $0.03". */
 export function usageText(usage: Usage): string {

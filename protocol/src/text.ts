@@ -9,3 +9,10 @@ export function cutText(text: string, limit: number): string {
 export function shortenText(text: string, limit: number): string {
   return text.length > limit ? `${cutText(text, limit - 1)}…` : text
 }
+
+/** As in "$84.20". Without a currency, only the figure. */
+export function moneyText({ amount, currency }: { amount: number; currency?: string }): string {
+  const style = currency ? ({ style: "currency", currency } as const) : { minimumFractionDigits: 2 }
+  const money = new Intl.NumberFormat("en-US", style)
+  return amount > 0 && amount < 0.005 ? `under ${money.format(0.01)}` : money.format(amount)
+}

@@ -1,6 +1,6 @@
 export { describeRule } from "./manage/describe"
 export {
-  protocolNeededBy,
+  couldSpend,
   refusalOf,
   runsAnything,
   scriptsNamedBy,
@@ -20,7 +20,7 @@ export {
 } from "./places/guarded"
 export { MISSING_SCRIPT, recordFacts } from "./places/host-view"
 export { isPrivateAddress } from "./places/hosts"
-export { hostNamesOf } from "./reading/read-action"
+export { hostNamesOf, looksLikePaying } from "./reading/read-action"
 export { describeChanges } from "./review/describe-changes"
 export { currentChoice, folderChoices } from "./review/folder-choices"
 export { headlineOf, irreversibleReason } from "./review/headline"
@@ -31,4 +31,5 @@ export { planCommand } from "./sandbox/plan-command"
 export type * from "./types"
 export { isRuleActive, ruleKey } from "./verdict/compile-rule"
 export { isScratch } from "./verdict/judging"
+export { ridesAlong } from "./verdict/ride-along"
 export { RuleIndex } from "./verdict/rule-index"

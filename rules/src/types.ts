@@ -34,7 +34,7 @@ export type JudgedAction = Pick<Action, "actionType" | "target"> &
       | "preview"
       | "picture"
     >
-  >
+  > & { askAnyway?: string }
 
 /** A request with the scene that the host judged it in. */
 export type JudgedRequest = JudgedAction & { scene: Scene }
@@ -52,8 +52,10 @@ export interface VerdictPart {
 
 export type RiskKind =
   | "deletes"
+  | "rewrites"
   | "spends_money"
   | "runs_as_root"
+  | "changes_access"
   | "touches_guarded"
   | "writes_outside"
   | "sends_data"
@@ -77,7 +79,7 @@ export interface Proposal {
 
 export interface Verdict {
   verdict: Effect
-  /** `file_delete` for a command that deletes, whatever it was sent as. */
+  /** `file_delete` for what deletes and `purchase` for what pays, whatever it was sent as. */
   actionType: ActionType
   /** The rules that made the verdict, each once. */
   ruleIds: string[]
@@ -91,6 +93,8 @@ export interface Review extends Verdict {
   proposals: Proposal[]
   /** Why nothing is proposed for a request that asks. */
   noProposalReason: string | null
+  /** What the proposals leave to be asked next time, where that is not known yet. */
+  stillAsks: string | null
   /** Why it asks, in sentences that do not merely repeat the command. */
   why: string[]
   /** It is a one-off script, so the proposals are the least of `folderChoices` that covers it. */
@@ -113,7 +117,7 @@ export interface CommandPlan {
   unconfined: boolean
   /** All that a trial sees. The folder that the command starts in may not be among them. */
   trialFolders: string[]
-  /** Once allowed it may read only `folders`, since its rules are kept to them. */
+  /** Once allowed it may read only `folders`, since it runs code or its rules are kept to them. */
   seesOnlyFolders?: true
   /** The folders to hold back once it is allowed. */
   folders: string[]

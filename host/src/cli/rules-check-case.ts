@@ -6,6 +6,7 @@ import {
   ruleDraftSchema,
   countSchema,
   sandboxModeSchema,
+  sceneSchema,
   type ChangeKind,
 } from "@reins/protocol"
 import { RuleIndex, review, type Review } from "@reins/rules"
@@ -46,7 +47,16 @@ const listedChangesSchema = changesSchema
       moved: count("moved"),
       deleted: count("deleted"),
     }
-    return { counts, total: items.length, intoFolders: 0, deletedBytes: 0, ...given, items }
+    const rewritten = items.filter(({ how }) => how === "rewritten").length
+    return {
+      counts,
+      rewritten,
+      total: items.length,
+      intoFolders: 0,
+      deletedBytes: 0,
+      ...given,
+      items,
+    }
   })
 
 const requestSchema = approvalRequestSchema
@@ -54,6 +64,11 @@ const requestSchema = approvalRequestSchema
     actionType: true,
     moreTargets: true,
     method: true,
+    hasBody: true,
+    fields: true,
+    control: true,
+    amount: true,
+    currency: true,
     cwd: true,
     unreadable: true,
     folders: true,
@@ -65,8 +80,14 @@ const requestSchema = approvalRequestSchema
     agentId: idSchema,
     changes: listedChangesSchema.optional(),
     preview: actionSchema.shape.preview.optional().catch(undefined),
-    scene: z.object({ sandbox: sandboxModeSchema.optional() }).optional(),
+    body: z.string().optional(),
+    scene: sceneSchema.pick({ sandbox: true, shops: true }).optional(),
   })
+  .transform(({ body, ...request }) =>
+    body
+      ? { ...request, hasBody: true, preview: { kind: "http" as const, body: `\n\n${body}` } }
+      : request,
+  )
 
 const caseSchema = z.preprocess(
   withoutNulls,

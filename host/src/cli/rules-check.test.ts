@@ -19,7 +19,7 @@ test("a case gets its verdict, and proposals that work as rules", async () => {
     actionType: "shell_command",
     ruleIds: [],
     reason: "No rule covers head",
-    proposed: [{ actionType: "shell_command", pattern: "head *" }],
+    proposed: [{ actionType: "shell_command", pattern: "head *", within: ["~/house"] }],
   })
   const [second] = await answers(
     line("git log | head", { rules: [{ ...git, id: "mine" }, ...first.proposed] }),

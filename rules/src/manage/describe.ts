@@ -3,9 +3,9 @@ import { brief } from "../needs/reasons"
 import { markWildcards } from "../patterns/glob"
 import { hasSeveralLines } from "../patterns/shell-pattern"
 import { pathOfPattern } from "../places/hosts"
-import { isDisplay, listOf, showRecipient } from "../review/wording"
+import { isAgent, isDisplay, listOf, showRecipient } from "../review/wording"
 import type { RuleLike } from "../types"
-import { isRuleActive } from "../verdict/compile-rule"
+import { isRuleActive, namesFrontPage } from "../verdict/compile-rule"
 import { needsSandbox, neverAllows, runsUnconfined } from "./drafts"
 
 type Described = RuleLike & Pick<RuleDraft, "minutes">
@@ -80,7 +80,7 @@ function actionOf(rule: Described): string {
     case "network_call": {
       const verb = methods.length > 0 ? `send ${listOf(methods, "or")} requests to` : "call"
       const subdomains = pattern.startsWith("*.") && !/[*?/]/.test(pattern.slice(2))
-      if (pathOfPattern(pattern) && !hasWildcard(pattern))
+      if ((pathOfPattern(pattern) || namesFrontPage(rule)) && !hasWildcard(pattern))
         return `${verb} ${readsWidely ? "pages under" : "the page"} ${plain(pattern)}`
       if (subdomains) return `${verb} any subdomain of ${plain(pattern.slice(2))}`
       return either(
@@ -93,10 +93,13 @@ function actionOf(rule: Described): string {
       if (pattern.startsWith("*@") && !hasWildcard(pattern.slice(2))) {
         return `send messages to anyone at ${plain(pattern.slice(2))}`
       }
+      if (isAgent(pattern) && !hasWildcard(pattern))
+        return `hand work to ${showRecipient(plain(pattern))}`
       if (isDisplay(pattern) && !hasWildcard(pattern))
         return `show things on ${showRecipient(plain(pattern))}`
       return either("send messages to anyone", "send messages to", "send messages to recipients")
     case "purchase":
+      if (methods.length > 0) return `pay through ${plain(pattern)}`
       return either("buy anything", "buy from", "make purchases")
     case "other":
       return either("use any other tool", readsWidely ? "use" : "use exactly", "use tools")

@@ -1,21 +1,30 @@
 import type { RuleDraft, Scene } from "@reins/protocol"
-import { isCommand, isDelete, type CommandNeed, type Need, type Script } from "../needs/needs"
+import {
+  isCommand,
+  isDelete,
+  isSending,
+  type CommandNeed,
+  type Need,
+  type Script,
+} from "../needs/needs"
 import { EACH_TIME } from "../needs/reasons"
 import { markWildcards } from "../patterns/glob"
 import { UNKNOWN } from "../patterns/marks"
 import { hasSeveralLines, patternWords } from "../patterns/shell-pattern"
 import { HostView } from "../places/host-view"
-import { pathOfPattern } from "../places/hosts"
 import { opensAnyProgram } from "../programs/opens-any-program"
-import { asSent, readAction } from "../reading/read-action"
+import { asSent, looksLikePaying, readAction } from "../reading/read-action"
 import { pinsOf } from "../review/proposals"
 import type { JudgedAction, RuleLike } from "../types"
-import { foldersOf } from "../verdict/compile-rule"
+import { compileRule, foldersOf } from "../verdict/compile-rule"
+import { namesPath } from "../verdict/cover"
 
 type Draft = Omit<RuleDraft, "minutes">
 
 /** Stands in where a rule is looked at apart from any agent. */
 const ANY_SCENE: Scene = { home: "/home/owner", folder: "/home/owner/house" }
+
+const SENDERS = ["curl", "wget", "http", "https", "xh"]
 
 const allows = ({ effect = "allow" }: Draft) => effect === "allow"
 const isCommandRule = (draft: Draft) => draft.actionType === "shell_command"
@@ -36,8 +45,27 @@ export function neverAllows(draft: Draft): boolean {
   return (
     actionType === "purchase" ||
     actionType === "file_delete" ||
-    needsOfExample(draft).some(isDelete)
+    needsOfExample(draft).some(isDelete) ||
+    onlyPays(draft)
   )
+}
+
+function onlyPays(draft: Draft): boolean {
+  const { actionType, pattern, methods = [] } = draft
+  if (actionType !== "network_call")
+    return needsOfExample(draft).some((need) => need.kind === "network" && need.pays)
+  const paysBy = (method: string) => looksLikePaying({ actionType, target: pattern, method })
+  return methods.length > 0 && !hasWildcard(draft) && methods.every(paysBy)
+}
+
+/** Whether the rule covers sends to pages that it does not name, one of which may be a checkout. */
+export function couldSpend(draft: Draft): boolean {
+  if (!allows(draft) || draft.trial) return false
+  if (isCommandRule(draft))
+    return hasWildcard(draft) && commandsOf(draft).some(({ program }) => SENDERS.includes(program))
+  const { actionType, methods = [] } = draft
+  const sends = methods.length === 0 || methods.some(isSending)
+  return actionType === "network_call" && sends && !namesPath(compileRule("", draft, ANY_SCENE))
 }
 
 export const runsUnconfined = (draft: Draft) => commandsOf(draft).some((need) => need.unconfinedBy)
@@ -49,6 +77,7 @@ export const needsSandbox = (draft: Draft) =>
 /** Why this rule may not be saved, or null. */
 export function refusalOf(draft: Draft): string | null {
   if (draft.trial) return refusalOfTrial(draft)
+  if (allows(draft) && onlyPays(draft)) return `This looks like paying. ${EACH_TIME}`
   if (allows(draft) && neverAllows(draft))
     return isCommandRule(draft) ? `This command deletes. ${EACH_TIME}` : EACH_TIME
   if (draft.unconfined && !(isCommandRule(draft) && allows(draft)))
@@ -74,12 +103,6 @@ function refusalOfTrial(draft: Draft): string | null {
 export function runsAnything(draft: Draft): boolean {
   if (!isCommandRule(draft) || !allows(draft) || draft.trial) return false
   return draft.unconfined === true || opensAnyProgram(patternWords(draft.pattern, "/home"))
-}
-
-/** 2 where a computer that knows only version 1 would drop a field, and so obey a wider rule. */
-export function protocolNeededBy(rule: Draft): 1 | 2 {
-  const hasPath = rule.actionType === "network_call" && pathOfPattern(rule.pattern) !== ""
-  return allows(rule) && (rule.trial || rule.unconfined || hasPath) ? 2 : 1
 }
 
 function scriptsOf(action: JudgedAction, scene: Scene): Script[] {

@@ -40,8 +40,6 @@ export interface CommandNeed {
   deletes?: "only" | "also"
   /** It is one of the programs that read or print. */
   looks?: boolean
-  /** It trims the output of another command, and could print a file as well. */
-  trims?: boolean
   /** Those of its paths that it only makes symbolic links to. */
   linkTargets?: string[]
   /** It uses the network. */
@@ -87,6 +85,12 @@ export interface NetworkNeed {
   /** Null when it is not known. */
   method: string | null
   required: boolean
+  /** It is anything but a GET or HEAD without a body. */
+  sends: boolean
+  /** It looks like paying. */
+  pays?: boolean
+  /** It sends to a site where purchases are watched, so only a rule that names its path covers it. */
+  atShop?: boolean
 }
 
 export interface NameNeed {
@@ -139,3 +143,5 @@ export const refusal = (text: string, reason: string): Doubt => ({
   reason,
   coverable: false,
 })
+
+export const isSending = (method: string | null) => method !== "GET" && method !== "HEAD"

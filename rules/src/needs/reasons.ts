@@ -5,6 +5,7 @@ export const EACH_TIME = "Must be approved each time"
 export const NO_RULE = "No rule covers"
 export const STATE_FOLDER_REASON = "No rule covers Reins' own state"
 
+export const REWRITE_REASON = "Rewriting a file is asked, unless a rule names that one file"
 export const MAY_DELETE = "A word that is not known yet could make it a delete"
 export const UNKNOWN_CODE = "The code it runs is not known until it runs"
 

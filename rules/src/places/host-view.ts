@@ -44,6 +44,8 @@ function listingOnce(probe: HostProbe): HostProbe {
 /** The disk and DNS during one decision: asked live, replayed from facts, or absent. */
 export class HostView {
   readonly scene: Scene
+  /** The sites where the agent has bought. */
+  readonly shops: string[]
   /** False when paths are only text. */
   readonly isPresent: boolean
   /** Absent when facts are replayed. What is learned straight from it is not recorded. */
@@ -55,6 +57,7 @@ export class HostView {
 
   constructor(scene: Omit<SceneNow, "now">) {
     this.scene = tidyScene(scene)
+    this.shops = scene.shops ?? []
     this.probe = scene.probe && listingOnce(scene.probe)
     this.facts = scene.probe ? recordings.get(scene.probe) : scene.facts
     this.isPresent = Boolean(this.probe ?? this.facts)

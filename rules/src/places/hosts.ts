@@ -97,3 +97,13 @@ export const isAddress = (name: string) => /^\[|^[\d.]+$/.test(name)
 export function isPrivateHost(name: string): boolean {
   return isAddress(name) ? isPrivateAddress(name) : LOCAL_NAME.test(name)
 }
+
+/** What the hosts of one owner share: `pay.shop.example` and `www.shop.example` are one site. */
+export function siteOf(target: string): string {
+  if (isAddress(target.replace(/:\d+$/, ""))) return target
+  const labels = target.split(".")
+  const isUnderCountry = /^(?:com?|org|net|gov|edu|ac|ne|or)\.\w\w$/.test(
+    labels.slice(-2).join("."),
+  )
+  return labels.slice(isUnderCountry ? -3 : -2).join(".")
+}

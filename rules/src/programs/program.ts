@@ -19,8 +19,6 @@ export interface Program {
   makesFolders?: boolean
   /** It reads files, and prints only figures about them. */
   summarises?: boolean
-  /** It mostly trims another command's output, so its proposal needs no folders when it names none. */
-  trims?: boolean
   /** It skips hidden files, unless given one of these options. */
   showsHidden?: string
   /** What it stops, as a sentence for the owner. */

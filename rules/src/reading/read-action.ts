@@ -1,4 +1,6 @@
 import { LIMITS, fitsBytes } from "@reins/protocol/limits"
+import { pays } from "../money/paying"
+import { bodyOf } from "../money/payload"
 import { UNKNOWN, withoutForgedMarks } from "../patterns/marks"
 import { isStatePath } from "../places/guarded"
 import type { HostView } from "../places/host-view"
@@ -6,18 +8,40 @@ import { endpointOf, isAddress, isPrivateHost, type Endpoint } from "../places/h
 import { expandHome, joinPath, resolvePath, tidyPath } from "../places/paths"
 import { readShell } from "./read-shell"
 import type { JudgedAction } from "../types"
-import { refusal, type Need, type Reading } from "../needs/needs"
+import { isSending, refusal, type Need, type Reading } from "../needs/needs"
 import { STATE_FOLDER_REASON } from "../needs/reasons"
 
 const MOST_RECIPIENTS = 1000
-const IN_A_TUNNEL = { method: null, path: UNKNOWN, query: "" }
+const IN_A_TUNNEL = { method: null, path: UNKNOWN, query: "", sends: true }
 
 const targetsOf = (action: JudgedAction) => [action.target, ...(action.moreTargets ?? [])]
 
-/** A command that deletes is stored as a `file_delete`, with the command as its target. */
+/** A command that deletes or pays is stored as that, and so is a call that pays. */
 export function asSent(action: JudgedAction): JudgedAction {
-  const wasCommand = action.actionType === "file_delete" && action.preview?.kind === "command"
-  return wasCommand ? { ...action, actionType: "shell_command" } : action
+  const { actionType, preview } = action
+  if (actionType !== "file_delete" && actionType !== "purchase") return action
+  if (preview?.kind === "command") return { ...action, actionType: "shell_command" }
+  const wasCall = actionType === "purchase" && preview?.kind === "http"
+  return wasCall ? { ...action, actionType: "network_call" } : action
+}
+
+function sendingOf(action: JudgedAction, { path, query }: Endpoint) {
+  const { hasBody, fields, control, preview, amount } = action
+  const method = (action.method ?? "GET").trim().toUpperCase()
+  const sends = isSending(method) || hasBody === true
+  const body = sends && preview ? bodyOf(preview.body) : undefined
+  // Cancelling an order, or asking what a server permits, buys nothing.
+  const mayBuy = sends && method !== "DELETE" && method !== "OPTIONS"
+  const paying = amount !== undefined || pays({ sends: mayBuy, path, query, body, fields, control })
+  return method === "CONNECT" ? IN_A_TUNNEL : { method, path, query, sends, pays: paying }
+}
+
+/** Whether a network call is a purchase by what it shows, whatever the owner has marked. */
+export function looksLikePaying(action: JudgedAction): boolean {
+  return targetsOf(action)
+    .flatMap((target) => endpointOf(target) ?? [])
+    .map((endpoint) => sendingOf(action, endpoint))
+    .some((sending) => "pays" in sending && sending.pays)
 }
 
 /** The folder that relative paths start at. */
@@ -60,6 +84,7 @@ export function readAction(action: JudgedAction, host: HostView): Reading {
       need.folders.push(folder)
     }
   }
+  if (action.askAnyway) reading.needs.push(refusal(action.target, action.askAnyway))
   if (action.unreadable) {
     const reason = "The real action could not be read"
     reading.needs.push(refusal(action.target, reason))
@@ -78,10 +103,9 @@ function needsOf(action: JudgedAction, raw: string, start: string, host: HostVie
     case "network_call": {
       const endpoint = endpointOf(target)
       if (!endpoint) return [refusal(raw, "The address names no host")]
-      const method = (action.method ?? "GET").trim().toUpperCase()
-      const { name, path, query } = endpoint
+      const { name } = endpoint
       const spelled = isPrivateHost(name) || host.resolvesPrivately(name) ? name.length : 0
-      const seen = method === "CONNECT" ? IN_A_TUNNEL : { method, path, query }
+      const seen = sendingOf(action, endpoint)
       return [{ kind: "network", target: endpoint.target, spelled, required: true, ...seen }]
     }
     case "message_send":

@@ -5,11 +5,14 @@ const VERBS = [
   ["moved", "moves"],
   ["changed", "changes"],
   ["created", "creates"],
+  ["rewritten", "rewrites"],
   ["deleted", "deletes"],
 ] as const
 
 /** "Moves 170 files into 6 folders and deletes 30". */
-export function describeChanges({ counts, intoFolders, total, items }: Changes): string {
+export function describeChanges(changes: Changes): string {
+  const { intoFolders, total, items, rewritten = 0 } = changes
+  const counts = { ...changes.counts, changed: changes.counts.changed - rewritten, rewritten }
   const clauses = VERBS.filter(([kind]) => counts[kind] > 0).map(([kind, verb], at) => {
     const amount = at === 0 ? countOf(counts[kind], "file") : numberOf(counts[kind])
     const into =

@@ -7,8 +7,9 @@ import { startJudging, type Judging } from "../verdict/judging"
 import { RuleIndex } from "../verdict/rule-index"
 import { commandHeadline } from "./command-headline"
 import { describeChanges } from "./describe-changes"
-import { purchaseHeadline } from "./purchase-headline"
-import { messageSentence, shownPath } from "./risks"
+import { installSentence } from "./installs"
+import { priceOf, purchaseHeadline } from "./purchase-headline"
+import { messageSentence, rewriteSentence, shownPath } from "./risks"
 import { someOf } from "./wording"
 
 const MOST_CHARS = 200
@@ -30,23 +31,34 @@ function sentenceOf(judging: Judging): string {
   const paths = reading.needs.filter(isFileNeed).map(({ path }) => shownPath(path, host.scene))
   const files =
     paths.length > 2 ? `${new Set(paths).size} files` : someOf(paths, 2) || brief(target)
+  const pays = reading.needs.some(({ kind }) => kind === "purchase")
+  const call = reading.needs.find((need) => need.kind === "network")
+  const site = call && brief(showMarks(call.target))
+  if (changes?.rewritten === changes?.total && changes?.rewritten)
+    return rewriteSentence(changes, host.scene)
   switch (actionType) {
     case "shell_command": {
+      if (pays) return purchaseHeadline(action, site)
+      const installs = installSentence(reading, changes)
+      if (installs) return installs
       const lost = reading.needs.filter(isFileNeed).find((need) => need.lost)?.lost
       if (!changes) return commandHeadline(judging)
       return lost ? `${describeChanges(changes)}, losing ${lost}` : describeChanges(changes)
     }
     case "file_write":
+      if (changes?.rewritten) return describeChanges(changes)
       return `${changes && changes.counts.created === changes.total ? "Creates" : "Writes to"} ${files}`
     case "file_delete":
       return changes && changes.counts.deleted > paths.length
         ? `${describeChanges(changes)} in ${files}`
         : `Deletes ${files}`
     case "network_call": {
-      const call = reading.needs.find((need) => need.kind === "network")
       if (!call) return `Calls ${brief(target)}`
+      const [control, price] = [action.control?.trim().replace(/\s+/g, " "), priceOf(action)]
+      if (control) return `Presses ${brief(control)} on ${site}${price ? `, for ${price}` : ""}`
+      if (pays) return purchaseHeadline(action, site)
       if (call.method === null) return `Opens a connection to ${call.target}`
-      const verb = ["GET", "HEAD", "OPTIONS"].includes(call.method) ? "Reads" : "Sends data to"
+      const verb = call.sends && call.method !== "OPTIONS" ? "Sends data to" : "Reads"
       return `${verb} ${brief(showMarks(call.target + call.path))}`
     }
     case "message_send":
@@ -62,9 +74,8 @@ function sentenceOf(judging: Judging): string {
 export function irreversibleReason(request: JudgedRequest): string | null {
   const { action, reading } = read(request)
   const { sandbox } = request.scene
+  if (reading.needs.some(({ kind }) => kind === "purchase")) return "A purchase cannot be undone"
   switch (action.actionType) {
-    case "purchase":
-      return "A purchase cannot be undone"
     case "message_send":
       return "A message cannot be taken back"
     case "network_call":

@@ -54,13 +54,8 @@ export function merged(parts: (Proposal | null)[]): Proposal[] | null {
   return proposals.size > MOST_PROPOSALS ? null : [...proposals.values()]
 }
 
-/** A rule for each part. `head` beside `cat` is kept to folders too, or it would read what `cat` may not. */
-export function proposeParts(needs: Need[], scene: Scene): Proposal[] | null {
-  const isKept = needs.filter(isCommand).some((need) => need.keptToFolders && need.looks)
-  const kept = (need: Need) =>
-    isKept && isCommand(need) && need.trims ? { ...need, keptToFolders: true } : need
-  return merged(needs.map((need) => proposeFor(kept(need), scene)))
-}
+export const proposeParts = (needs: Need[], scene: Scene) =>
+  merged(needs.map((need) => proposeFor(need, scene)))
 
 export function proposeWhole({ wholes: [whole], needs }: Reading): Proposal[] | null {
   if (whole === undefined) return null
@@ -136,11 +131,15 @@ export function foldersFor(
   return within.length > 0 ? within.map((folder) => shortenHome(folder, scene.home)) : null
 }
 
-function proposeCall({ target, method, spelled }: NetworkNeed): Proposal | null {
+function proposeCall({ target, path, method, spelled, sends }: NetworkNeed): Proposal | null {
   if (hasMark(target)) return null
   const anyMethod: RuleDraft = { actionType: "network_call", pattern: escapePattern(target) }
   // A tunnel hides its method.
   const draft = method === null ? anyMethod : { ...anyMethod, methods: [method] }
+  if (sends && method !== null) {
+    if (hasMark(path)) return null
+    return proposal({ ...draft, pattern: escapePattern(target + (path || "/")) }, null, [draft])
+  }
   const labels = target.split(".")
   // `*.co.uk` would be a whole country's sites.
   const hasSiblings = labels.length > 2 && (labels[1]?.length ?? 0) > 3

@@ -16,7 +16,7 @@ describe("Always Allow proposes the narrowest useful rule", () => {
     ["git stash pop", ["git stash pop *"]],
     ["git", ["git"]],
     ["git $(cat verb)x", []],
-    ["du -sh Photos | sort -h", ["du *", "sort *"]],
+    ["du -sh Photos | sort -h", ["du *", "sort * | ~/house"]],
     [
       "/bin/zsh -lc 'rg -n TODO src | head; sed -n 1,9p a.ts'",
       ["rg * | ~/house", "head * | ~/house", "sed * | ~/house"],
@@ -54,7 +54,9 @@ describe("Always Allow proposes the narrowest useful rule", () => {
   ])("%j", (request, patterns) => expect(proposed(request)).toEqual(patterns))
 
   test("only for the parts that are not covered, and each once", () => {
-    expect(proposed("git log | head -1; git diff | head -2", ["git *"])).toEqual(["head *"])
+    expect(proposed("git log | head -1; git diff | head -2", ["git *"])).toEqual([
+      "head * | ~/house",
+    ])
   })
 
   test("never within the home folder, even when that is the agent's folder", () => {

@@ -1,27 +1,33 @@
 import type { Changes, Scene } from "@reins/protocol"
 import prettyBytes from "pretty-bytes"
-import { isCommand, isFileNeed, type FileNeed, type Need } from "../needs/needs"
+import { isCommand, isFileNeed, type CommandNeed, type FileNeed, type Need } from "../needs/needs"
 import { brief } from "../needs/reasons"
-import { showMarks } from "../patterns/marks"
+import { BELOW, showMarks } from "../patterns/marks"
 import { guardedSpans } from "../places/guarded"
 import { knownFolderOf, liesIn, showPath } from "../places/paths"
 import { groupsOfStored } from "../sandbox/change-groups"
 import type { JudgedAction, Risk, RiskKind } from "../types"
 import type { Judging } from "../verdict/judging"
-import { countOf, isDisplay, showRecipient, someOf } from "./wording"
+import { installSentence, isInPackages } from "./installs"
+import { countOf, isAgent, isDisplay, showRecipient, someOf } from "./wording"
 
 const GRAVEST_FIRST: RiskKind[] = [
   "unreadable",
   "unconfined",
   "deletes",
+  "rewrites",
   "spends_money",
   "runs_as_root",
+  "changes_access",
   "stops_programs",
   "touches_guarded",
   "runs_unseen_code",
   "sends_data",
   "writes_outside",
 ]
+const AT_ANY_DEPTH = new RegExp(`^([^${BELOW}]+)/${BELOW}(\\.\\w+)?$`)
+const SETS_ACCESS = ["chmod", "chown", "chgrp", "setfacl"]
+const OPEN_TO_ALL = /^[0-7]?[0-7]{2}[2367]$|(?:^|,)[ug]*[oa][ugoa]*[+=][rxX]*w/
 const READING_METHODS = ["GET", "HEAD", "OPTIONS"]
 const UNCONFINED: Risk = {
   kind: "unconfined",
@@ -40,6 +46,7 @@ export function risksOf(judging: Judging): Risk[] {
     ...(action.actionType === "message_send"
       ? [{ kind: "sends_data" as const, text: messageSentence(action) }]
       : []),
+    ...(action.changes?.rewritten ? [riskOfRewrites(action.changes, host.scene)] : []),
     ...(changes ? risksOfChanges(changes, judging) : []),
     ...reading.risks.filter(({ kind }) => !changes || isOnline || kind !== "runs_unseen_code"),
     ...reading.needs.flatMap((need) => (isSettled(need) ? [] : risksOfNeed(need, host.scene))),
@@ -51,15 +58,27 @@ export function risksOf(judging: Judging): Risk[] {
   })
 }
 
-function risksOfChanges(changes: Changes, { host, isScratch }: Judging): Risk[] {
+function risksOfChanges(changes: Changes, { host, isScratch, reading }: Judging): Risk[] {
+  const installs = installSentence(reading, changes) !== undefined
   const { deleted } = changes.counts
   const text = `Deletes ${countOf(deleted, "file")} (${prettyBytes(changes.deletedBytes)})`
   return [
     ...(deleted > 0 ? [{ kind: "deletes" as const, text }] : []),
     ...groupsOfStored(changes, host)
       .filter(({ act, path }) => act !== "delete" && path[0] === "/" && !isScratch(path))
+      .filter(({ path }) => !(installs && isInPackages(path)))
       .flatMap(({ path }) => risksOfWrite(path, host.scene)),
   ]
+}
+
+function riskOfRewrites(changes: Changes, scene: Scene): Risk {
+  return { kind: "rewrites", text: rewriteSentence(changes, scene) }
+}
+
+export function rewriteSentence({ rewritten = 0, items }: Changes, scene: Scene): string {
+  const first = items.find(({ how }) => how === "rewritten")
+  const what = rewritten === 1 && first ? shownPath(first.path, scene) : countOf(rewritten, "file")
+  return `Rewrites ${what}, losing most of what ${rewritten === 1 ? "it" : "they"} held`
 }
 
 export function messageSentence({ target, picture }: JudgedAction): string {
@@ -71,14 +90,19 @@ export function messageSentence({ target, picture }: JudgedAction): string {
     recipients.map((recipient) => brief(showRecipient(recipient))),
     2,
   )
+  if (recipients.length > 0 && recipients.every(isAgent)) return `Hands work to ${named}`
   return recipients.length > 0 && recipients.every(isDisplay)
     ? `Shows ${picture ? "a photo" : "something"} on ${named}`
     : `Sends a message to ${named}`
 }
 
 /** A path as the owner reads it. */
-export const shownPath = (path: string, scene: Scene) =>
-  path[0] === "/" ? brief(showPath(path, scene)) : "files that it does not name"
+export function shownPath(path: string, scene: Scene): string {
+  if (path[0] !== "/") return "files that it does not name"
+  const [, folder, ending] = AT_ANY_DEPTH.exec(path) ?? []
+  if (!folder) return brief(showPath(path, scene))
+  return `${ending ? `${ending} files` : "things"} in ${brief(showPath(folder, scene))} and all its subfolders`
+}
 
 function risksOfWrite(path: string, scene: Scene): Risk[] {
   const shown = shownPath(path, scene)
@@ -105,14 +129,37 @@ function risksOfFile(need: FileNeed, scene: Scene): Risk[] {
   return [...emptied, ...risksOfWrite(need.path, scene)]
 }
 
+function risksOfAccess({ program, words, paths }: CommandNeed, scene: Scene): Risk[] {
+  if (!SETS_ACCESS.includes(program)) return []
+  const isDeep = words.some((word) => /^-[a-zA-Z]*R|^--recursive$/.test(word))
+  const opens = program === "chmod" && words.slice(1).some((word) => OPEN_TO_ALL.test(word))
+  if (!opens && !isDeep && program === "chmod") return []
+  const places = someOf(
+    paths.map((path) => shownPath(path, scene)),
+    1,
+  )
+  const what = isDeep ? `everything in ${places}` : places
+  const text = opens
+    ? `Lets everyone who uses this computer change ${what}`
+    : `Changes who may open ${what}`
+  return [{ kind: "changes_access", text }]
+}
+
 function risksOfNeed(need: Need, scene: Scene): Risk[] {
   switch (need.kind) {
+    case "command":
+      return risksOfAccess(need, scene)
     case "delete":
     case "write":
       return risksOfFile(need, scene)
     case "network":
       if (need.method === null && need.required)
-        return [{ kind: "sends_data", text: `Can send anything to ${need.target}` }]
+        return [
+          {
+            kind: "sends_data",
+            text: `Can send anything to ${need.target}, even an order: Reins cannot see inside an encrypted connection`,
+          },
+        ]
       return need.method === null || READING_METHODS.includes(need.method)
         ? []
         : [{ kind: "sends_data", text: `Sends data to ${showMarks(need.target)}` }]

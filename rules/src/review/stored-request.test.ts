@@ -62,7 +62,7 @@ describe("Always Allow", () => {
     ],
     [[LOOK], "mv a.txt Sorted/", ["> a.txt Sorted/a.txt"], ["~/house/**"]],
     [[LOOK], "make", ["+ Makefile", "+ lists/a.md"], ["~/house/Makefile", "~/house/lists/*"]],
-    [[], "./tidy.py", ["+ c.txt"], ["./tidy.py *"]],
+    [[], "./tidy.py", ["+ c.txt"], ["./tidy.py *", "~/house/c.txt"]],
     [[], "./tidy.py", ["~ a.txt"], ["./tidy.py *", "~/house/*"]],
     [[], "rm -f nothing", [], ["trial | * | ~/house"]],
     [[], ONE_OFF, undefined, ["trial | * | ~/house"]],
@@ -107,7 +107,7 @@ describe("Always Allow", () => {
     const { proposals, risks } = reviewed([], "python3 tidy.py | head", undefined, "none")
     expect(proposals.map(({ draft }) => shown(draft))).toEqual([
       "unconfined | python3 tidy.py *",
-      "head *",
+      "head * | ~/house",
     ])
     expect(risks[0].kind).toBe("unconfined")
   })
@@ -190,6 +190,14 @@ test.each([
   ["du -sh ~/Pictures | sort -h", "Looks at names and sizes in ~/Pictures"],
   ["grep milk lists/milk.md", "Reads ~/house/lists/milk.md"],
   ["mkdir -p New && mv Camera/*.jpg New/", "Moves ~/house/Camera/*.jpg to ~/house/New"],
+  ['find . -name "*.pdf" -delete', "Deletes .pdf files in ~/house and all its subfolders"],
+  ["python3 -m pip install -q openpyxl==3.1 | tail -1", "Installs openpyxl"],
+  ["npm i left-pad @a/b@2", "Installs left-pad and @a/b"],
+  [
+    "pip install openpyxl; rm a.txt",
+    "Deletes ~/house/a.txt, runs pip install and uses the network",
+  ],
+  ["send: agent:Bills", "Hands work to the agent Bills"],
   ["date > c.txt", "Writes ~/house/c.txt"],
   [": > a.txt", "Empties ~/house/a.txt"],
   ["python3 tidy.py", "Runs the script ~/house/tidy.py"],
@@ -206,22 +214,19 @@ test.each([
   ["send: Display:Hall, display:Den", "Shows something on the display Hall and the display Den"],
   ["send: ada@a.example, display:Hall", "Sends a message to ada@a.example and the display Hall"],
   [purchase("Water bill, 38.00", "Water bill, 38.00"), "Makes a purchase: Water bill, 38.00"],
-  [purchase("Milk 1.20", "Milk 1.20\nTotal 91.20"), "Makes a purchase: Milk 1.20 (91.20)"],
+  [purchase("Milk 1.20", "Milk 1.20\nTotal 91.20"), "Makes a purchase: Milk 1.20"],
   ['tool: lights.dim {"room":"hall"}', "Uses the tool lights.dim"],
-  [
-    purchase("shop.example", "shop.example\n\nOat milk, £4.50"),
-    "Buys Oat milk for £4.50 from shop.example",
-  ],
+  [purchase("shop.example", "shop.example\n\nOat milk, £4.50"), "Buys from shop.example"],
   [
     purchase("shop.example", "ORDER\nOn Friday.\n\nMilk   1.20\nEggs   2.10\nTotal  3.30"),
-    "Buys Milk and Eggs for 3.30 from shop.example",
+    "Buys from shop.example",
   ],
   [
     purchase(
       'shop.buy {"a":1}',
       'shop.buy\n{\n  "item": "Red kettle",\n  "price": 24.99,\n  "n": 1\n}',
     ),
-    "Buys Red kettle for 24.99 from shop.buy",
+    "Makes a purchase with shop.buy",
   ],
 ])("%j reads %j", (action, headline) => {
   expect(headlineOf(stored([], action))).toBe(headline)
@@ -252,4 +257,30 @@ test.each([
   expect(irreversibleReason(stored([], action, undefined, sandbox))).toEqual(
     reason && expect.stringMatching(reason),
   )
+})
+
+test("a rewrite leads its request, and Always Allow proposes that one file", () => {
+  const changes = carried([changeOf("! lists/milk.md")])
+  const sentence = "Rewrites ~/house/lists/milk.md, losing most of what it held"
+  const byTool = { ...stored(WORK, "write: lists/milk.md"), changes }
+  for (const request of [stored(WORK, ONE_OFF, ["! lists/milk.md"]), byTool]) {
+    const { risks, proposals } = review(indexOf(WORK), request, request.scene)
+    expect(headlineOf(request)).toBe(sentence)
+    expect(risks).toContainEqual({ kind: "rewrites", text: sentence })
+    expect(proposals.map(({ draft }) => draft.pattern)).toEqual(["~/house/lists/milk.md"])
+  }
+})
+
+test("a rule for a script says what it leaves to be asked, and opens only its folders", () => {
+  expect(reviewed([], "./tidy.py").stillAsks).toContain("will still be asked")
+  expect(reviewed([], "./tidy.py", ["+ c.txt"]).stillAsks).toBeNull()
+  const plan = planCommand(indexOf(["python3 tidy.py *"]), actionOf("python3 tidy.py"), scene)
+  expect(plan).toMatchObject({ way: "words", seesOnlyFolders: true, folders: [scene.folder] })
+})
+
+test("opening files to everyone is a risk", () => {
+  expect(reviewed([], "chmod -R 777 .").risks.map(({ text }) => text)).toEqual([
+    "Lets everyone who uses this computer change everything in ~/house",
+  ])
+  expect(reviewed([], "chmod +x a.txt").risks).toEqual([])
 })

@@ -1,7 +1,7 @@
 import { isCommand } from "../needs/needs"
 import { EACH_TIME, NO_RULE, brief } from "../needs/reasons"
 import { hasMark } from "../patterns/marks"
-import type { RequestJudgement } from "../sandbox/judge-request"
+import type { RequestVerdict } from "../sandbox/judge-request"
 import type { Judging } from "../verdict/judging"
 import { isDisplay, showRecipient, someOf } from "./wording"
 
@@ -15,7 +15,7 @@ const WITHOUT_A_RULE = {
 } as const
 
 /** Each reason once. Where a rule is merely missing, it says so without repeating the request. */
-export function whyAsked({ action }: Judging, { verdict, uncovered }: RequestJudgement): string[] {
+export function whyAsked({ action }: Judging, { verdict, uncovered }: RequestVerdict): string[] {
   // No rule could cover a command that deletes, so none is said to be missing.
   const deleting = new Set(
     uncovered

@@ -21,5 +21,10 @@ export const capitalised = (text: string) => text.charAt(0).toUpperCase() + text
 /** A display is written to as the recipient `display:NAME`. */
 const DISPLAY = /^display:(?=.)/i
 
+/** And another agent as `agent:NAME`. */
+const AGENT = /^agent:(?=.)/i
+
+export const isAgent = (recipient: string) => AGENT.test(recipient)
 export const isDisplay = (recipient: string) => DISPLAY.test(recipient)
-export const showRecipient = (recipient: string) => recipient.replace(DISPLAY, "the display ")
+export const showRecipient = (recipient: string) =>
+  recipient.replace(DISPLAY, "the display ").replace(AGENT, "the agent ")

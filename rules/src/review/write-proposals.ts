@@ -46,13 +46,15 @@ export function proposeWrite(path: string, scene: Scene): Proposal | null {
   return proposal(exact, null, kinds.map(draftOf))
 }
 
-/** One rule for each tree that a command's changes lie in, and one for each guarded place. */
+/** One rule for each tree that a command's changes lie in, and one for each guarded place or rewrite. */
 export function proposeChanges(writes: UncoveredWrite[], scene: Scene): (Proposal | null)[] {
   const proposals: (Proposal | null)[] = []
   const trees = new Map<string, Set<string>>()
-  for (const { path, newContent } of writes) {
+  for (const { path, newContent, rewrites } of writes) {
     const tree = path[0] === "/" ? treeAround(path, scene) : undefined
-    if (tree === undefined || guardedSpans(path, newContent).length > 0) {
+    if (rewrites) {
+      proposals.push(hasMark(path) ? null : proposal(writeDraft(path, scene), null))
+    } else if (tree === undefined || guardedSpans(path, newContent).length > 0) {
       proposals.push(proposeWrite(path, scene))
     } else {
       const folder = path.endsWith(BELOW) ? path : parentOf(path)

@@ -110,7 +110,10 @@ test.each([
   ["rm a.txt; ./tidy.py", "- a.txt, - b.txt", "delete"],
   ["rm a.txt b.txt", "- a.txt, - b.txt", "allow"],
   ["rm -r Camera", "- Camera/a.jpg, - Camera/b.jpg, - Camera/", "allow"],
-  ["rm *.txt", "- a.txt, - b.txt", "allow"],
+  ["rm *.txt", "- a.txt, - b.txt", "delete"],
+  ['find . -name "*.txt" -delete', "- a.txt, - lists/b.txt", "delete"],
+  ["cp b.txt a.txt", "! a.txt", "ask"],
+  ["rm a.txt; cp b.txt a.txt", "! a.txt", "allow"],
   ["rm *.txt; ./tidy.py", "- a.txt, - b.txt", "delete"],
   ['rm "$f"', "- a.txt", "delete"],
   ["find . -size 0 -delete", "- a.txt", "delete"],
@@ -158,4 +161,18 @@ test("a list of changes fares as the worst of them does alone", () => {
     ),
     { seed: 2027, numRuns: 200 },
   )
+})
+
+test.each([
+  [WORK, "! a.txt", "trial", "ask"],
+  [["echo *", "write: **"], "! a.txt", "words", "ask"],
+  [[LOOK, "write: a.tx?"], "! a.txt", "trial", "ask"],
+  [[LOOK, "write: a.txt"], "! a.txt", "trial", "allow"],
+  [[...WORK, "write: a.txt"], "! a.txt, ! b.txt", "trial", "ask"],
+  [[LOOK, "write: a.txt", "write: b.txt"], "! a.txt, ! b.txt", "trial", "allow"],
+  [[LOOK, "write: a.txt", "(ask) delete: *.txt"], "! a.txt", "trial", "ask"],
+  [[...WORK, "(deny) delete: Camera"], "! Camera/a.jpg, ! Camera/b.jpg", "trial", "deny"],
+  [[...WORK, "(deny) delete: Camera"], "~ Camera/a.jpg", "trial", "allow"],
+])("under %j, %j on the basis %s gives %s", (rules, changes, basis, outcome) => {
+  expect(outcomeOf(rules, "echo milk > a.txt", listed(changes), basis)).toBe(outcome)
 })

@@ -36,7 +36,7 @@ export class Call {
   /** What its need says of its program. */
   readonly traits: Pick<
     CommandNeed,
-    "program" | "untold" | "deletes" | "looks" | "trims" | "linkTargets" | "online" | "unconfinedBy"
+    "program" | "untold" | "deletes" | "looks" | "linkTargets" | "online" | "unconfinedBy"
   >
   /** Set by a command that changes the shell's folder, or ends it. */
   flow: Flow | undefined

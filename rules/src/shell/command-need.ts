@@ -63,7 +63,6 @@ export function commandNeed(call: Call, alsoSpelled?: number): CommandNeed {
     program: traits.program,
     untold: call.script || scope.lead.some(setsVariable) ? "code" : traits.untold,
     deletes: traits.deletes,
-    trims: traits.trims,
     linkTargets: traits.linkTargets,
     looks: traits.looks,
     online: traits.online,

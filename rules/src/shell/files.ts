@@ -10,7 +10,8 @@ import {
 } from "../places/guarded"
 import { endpointOf } from "../places/hosts"
 import { joinPath, liesIn, nameOf, tidyPath } from "../places/paths"
-import type { FileNeed } from "../needs/needs"
+import { pays } from "../money/paying"
+import { isSending, type FileNeed } from "../needs/needs"
 import { STATE_FOLDER_REASON } from "../needs/reasons"
 import { guessesOf, type Arg } from "./arg"
 import type { Reader } from "./reader"
@@ -169,7 +170,7 @@ export class Files {
   }
 
   /** An address that ask and deny rules for network calls apply to. */
-  contact(address: string, method: string | null): string {
+  contact(address: string, method: string | null, body?: string): string {
     const mark = firstMark(address)
     const known =
       mark < 0
@@ -181,7 +182,11 @@ export class Files {
     const path = endpoint && mark < 0 && (method ?? endpoint.path) ? endpoint.path : UNKNOWN
     const query = endpoint?.query ?? ""
     if (target) {
-      const need = { target, path, query, method, spelled: 0, required: false }
+      const sends = method !== null && (isSending(method) || body !== undefined)
+      const seen = { sends, path: endpoint?.path ?? "", query, body }
+      // An address that is only mentioned may never be called.
+      const paying = (method !== null || body !== undefined) && pays(seen)
+      const need = { target, path, query, method, spelled: 0, required: false, sends, pays: paying }
       this.reader.needs.push({ kind: "network", ...need })
     }
     return target ?? address

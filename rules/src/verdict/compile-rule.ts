@@ -1,4 +1,5 @@
 import type { ActionType, Effect, RuleDraft, Scene } from "@reins/protocol"
+import { isSending } from "../needs/needs"
 import { Glob, markWildcards } from "../patterns/glob"
 import { BELOW, GAP, UNKNOWN } from "../patterns/marks"
 import { hasSeveralLines, patternWords, trimBlanks } from "../patterns/shell-pattern"
@@ -31,6 +32,12 @@ const NAMES_FILES = /[\uFDD2-\uFDD4][^/]*\.\w+$|\uFDD3$/
 
 type Globs = Pick<CompiledRule, "glob" | "further" | "urlPath" | "beforeQuery">
 
+/** `shop.example/` is the whole site, but in an allow rule for sends it is the one page. */
+export function namesFrontPage({ pattern, methods, effect = "allow" }: RuleLike): boolean {
+  const isRoot = pathOfPattern(pattern) === "" && pattern.trim().endsWith("/")
+  return isRoot && effect === "allow" && tidyMethods(methods).some(isSending)
+}
+
 function globsOf(rule: RuleLike, scene: Scene): Globs {
   const { actionType, pattern, effect = "allow" } = rule
   const restricts = effect !== "allow"
@@ -57,7 +64,7 @@ function globsOf(rule: RuleLike, scene: Scene): Globs {
     case "network_call": {
       const glob = new Glob(markWildcards(tidyHostPattern(pattern), "text"))
       const path = markWildcards(pathOfPattern(pattern), "text")
-      if (path === "") return { glob }
+      if (path === "") return namesFrontPage(rule) ? { glob, urlPath: new Glob("") } : { glob }
       if (!restricts) {
         const page = /^(.*?)\\?\?/s.exec(pathOfPattern(pattern))?.[1]
         const beforeQuery = page ? new Glob(markWildcards(page, "text")) : undefined
@@ -137,6 +144,7 @@ export function ruleKey(draft: Omit<RuleDraft, "minutes">): string {
     plainWords ? tidy.replace(/[ \t]+/g, " ") : tidy,
     sortedOnce(within.map((folder) => folder.trim().replace(/(.)\/$/, "$1"))),
     sortedOnce(tidyMethods(methods)),
+    ...(actionType === "network_call" && namesFrontPage(draft) ? ["front page"] : []),
     ...(draft.trial ? ["trial"] : []),
     ...(draft.unconfined ? ["unconfined"] : []),
   ])

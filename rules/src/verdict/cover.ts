@@ -60,6 +60,19 @@ export function writeRuleFor(
   return bestOf(lookup.allowingAt(path, matching))
 }
 
+/** Whether a network rule spells out one path, whatever it says of the query. */
+export const namesPath = ({ glob, urlPath, beforeQuery }: CompiledRule) =>
+  glob.isLiteral && (beforeQuery ?? urlPath)?.isLiteral === true
+
+/** No wildcard covers a rewrite. */
+export function rewriteRuleFor(path: string, lookup: Lookup): CompiledRule | undefined {
+  const naming = (name: string) =>
+    lookup
+      .candidates("allow", "file_write", name)
+      .filter(({ glob }) => glob.isLiteral && glob.matches(name))
+  return bestOf(lookup.allowingAt(path, naming))
+}
+
 function networkRuleFor(need: NetworkNeed, lookup: Lookup): CompiledRule | undefined {
   const { target, path, query, spelled, method } = need
   // The query must not stand in for the end of a path, as in `/checkout?x=/status`.
@@ -70,6 +83,7 @@ function networkRuleFor(need: NetworkNeed, lookup: Lookup): CompiledRule | undef
   const covers = (rule: CompiledRule) =>
     rule.glob.matches(target, [[0, spelled]]) &&
     (rule.methods.length === 0 || rule.methods.includes(method ?? "")) &&
+    (!need.atShop || namesPath(rule)) &&
     coversPage(rule)
   const text = (target + path + query).toLowerCase()
   return bestOf(lookup.candidates("allow", "network_call", text).filter(covers))

@@ -9,7 +9,7 @@ import { allowedPart, askedPart, restrictedPart, sumUp } from "./parts"
 import { hitsOf } from "./restrict"
 import { whyUncovered } from "./why-uncovered"
 
-export interface Judgement {
+export interface WordsVerdict {
   verdict: Verdict
   /** The parts that ask for want of an allow rule. */
   uncovered: Need[]
@@ -28,7 +28,7 @@ const TYPE_OF_NEED = {
 } as const satisfies Record<string, ActionType>
 
 /** Allows a request only when everything that its words say it will do is covered. */
-export function judgeWords({ action, reading, lookup, host }: Judging): Judgement {
+export function judgeWords({ action, reading, lookup, host }: Judging): WordsVerdict {
   const parts: VerdictPart[] = []
   const uncovered: Need[] = []
   const equal = lookup.equalling(reading.wholes)
@@ -63,11 +63,17 @@ export function judgeWords({ action, reading, lookup, host }: Judging): Judgemen
     .map((rule) => ({ rule, certain: true }))
   if (wholeHits.length > 0) parts.push(restrictedPart(action.target, action.actionType, wholeHits))
 
-  const verdict = sumUp(parts, reading.needs.some(isDelete) ? "file_delete" : action.actionType)
+  const verdict = sumUp(parts, gravestType(reading.needs) ?? action.actionType)
   return { verdict, uncovered, restricted: restricted || wholeHits.length > 0 }
+}
+
+function gravestType(needs: Need[]): ActionType | undefined {
+  if (needs.some(({ kind }) => kind === "purchase")) return "purchase"
+  return needs.some(isDelete) ? "file_delete" : undefined
 }
 
 function textOf(need: Need, scene: Scene): string {
   if (isFileNeed(need)) return need.lost ?? showPath(need.path, scene)
-  return need.kind === "network" ? showMarks(need.target) : need.text
+  if (need.kind === "network") return showMarks(need.target)
+  return need.kind === "purchase" ? showMarks(need.text) : need.text
 }

@@ -5,6 +5,7 @@ import { asSent, readAction } from "../reading/read-action"
 import type { JudgedAction, RuleLike, SceneNow } from "../types"
 import { writeRuleFor } from "./cover"
 import { Lookup } from "./lookup"
+import { findPurchases } from "./purchases"
 import { RuleIndex } from "./rule-index"
 import { scratchTest, withoutScratch } from "./scratch"
 
@@ -28,6 +29,8 @@ export function startJudging(index: RuleIndex, given: JudgedAction, scene: Scene
   const lookup = lookupFor(index, action.agentId, scene)
   const { host } = lookup
   const whole = readAction(action, host)
+  // A list of requests has no previews, so what made one a purchase may be out of sight.
+  findPurchases(whole, lookup, given.actionType === "purchase")
   if (whole.unconfined) distrustWritableCode(whole, lookup)
   if (scene.sandbox !== "overlay" || whole.unconfined) {
     return { action, reading: whole, host, lookup, isScratch: () => false }

@@ -2,6 +2,7 @@ import type { ActionType } from "@reins/protocol"
 import type { CommandNeed, FileNeed, Need, NetworkNeed } from "../needs/needs"
 import { Glob } from "../patterns/glob"
 import { BELOW, UNKNOWN, hasMark } from "../patterns/marks"
+import { siteOf } from "../places/hosts"
 import { liesIn, parentOf } from "../places/paths"
 import { shopOf, type CompiledRule } from "./compile-rule"
 import { MOST_GUESSES, startsIn, type Lookup } from "./lookup"
@@ -62,10 +63,16 @@ const on =
     return hasMark(text) && (further ?? glob).mayMatch(text) ? false : undefined
   }
 
-/** A purchase's target as it is, and each address in it. */
+/** A purchase's target as it is, and each address in it with the site that it belongs to. */
 function shopsIn(target: string): string[] {
   const addresses = target.slice(0, 1000).match(/[\p{L}\p{N}-]+(?:\.[\p{L}\p{N}-]+)+/gu) ?? []
-  const names = [target, target.replace(/[:,;].*/s, ""), ...addresses]
+  const names = [
+    target,
+    target.replace(/[:,;].*/s, ""),
+    target.replace(/\/.*/s, ""),
+    ...addresses,
+    ...addresses.map(siteOf),
+  ]
   return [...new Set(names.flatMap((name) => [shopOf(name), name.toLowerCase()]))]
 }
 

@@ -37,7 +37,12 @@ export function whyWriteAsks(path: string, newContent: boolean, scene: Scene): s
     : `${NO_RULE} writing ${shown}`
 }
 
-function whyCallAsks({ target, spelled, method, path }: NetworkNeed): string {
+function whyCallAsks({ target, spelled, method, path, atShop }: NetworkNeed): string {
+  const site = showMarks(target)
+  if (atShop && method === null)
+    return `Reins cannot see whether an encrypted connection to ${site} buys something`
+  if (atShop)
+    return `Purchases from ${site} are watched, so a rule must name the page that it sends to`
   if (spelled > 0) return `${target} is on this computer or its network, so a rule must name it`
   if (method === null) return `${NO_RULE} all that a private connection to ${target} could do`
   return `${NO_RULE} ${method} to ${brief(showMarks(target + path))}`

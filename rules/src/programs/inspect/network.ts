@@ -7,6 +7,7 @@ import type { Parsed } from "../parsed"
 import { isHarmless } from "./operands"
 
 const POSTS = /^(?:-d|-F|--data.*|--form.*|--json|--post-(?:data|file)|--body-(?:data|file))$/
+const isData = (name: string, isCurl: boolean) => POSTS.test(name) && (isCurl || name[1] === "-")
 
 function methodOf(parsed: Parsed, isCurl: boolean): string | null {
   const stated = parsed.valuesOf("--request", "--method", ...(isCurl ? ["-X"] : [])).at(-1)?.arg
@@ -14,7 +15,7 @@ function methodOf(parsed: Parsed, isCurl: boolean): string | null {
   if (parsed.vague.length > 0 || parsed.has("--next")) return null
   if (isCurl && parsed.has("-T", "--upload-file")) return "PUT"
   if (isCurl && parsed.has("-I", "--head")) return "HEAD"
-  const posts = parsed.options.some(({ name }) => POSTS.test(name) && (isCurl || name[1] === "-"))
+  const posts = parsed.options.some(({ name }) => isData(name, isCurl))
   return posts && !parsed.has("-G", "--get") ? "POST" : "GET"
 }
 
@@ -23,6 +24,8 @@ export function fetches(isCurl: boolean) {
   return (call: Call, parsed: Parsed): void => {
     const method = methodOf(parsed, isCurl)
     const addresses = [...parsed.operands, ...parsed.valuesOf("--url")]
+    const data = parsed.options.filter(({ name }) => isData(name, isCurl))
+    const body = data.length > 0 ? data.map(({ value }) => value?.arg.text).join("&") : undefined
     call.namesItsHosts = true
     for (const { arg, at } of addresses) {
       if (/^file:/i.test(arg.text)) {
@@ -32,7 +35,7 @@ export function fetches(isCurl: boolean) {
       }
       for (const value of guessesOf(arg)) {
         // curl expands braces in an address itself.
-        const host = call.files.contact(value.replace(/\{.*/s, UNKNOWN), method)
+        const host = call.files.contact(value.replace(/\{.*/s, UNKNOWN), method, body)
         if (method === null) call.risk("sends_data", `May send data to ${showMarks(host)}`)
       }
     }

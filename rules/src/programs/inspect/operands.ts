@@ -59,8 +59,7 @@ export function readOperands(
     operands = [{ arg: { text: UNKNOWN, values: [UNKNOWN] }, at: -1 }]
   call.inspectsOnly = program.operands === "names" || program.operands === "text"
   const prints = program.operands === "contents" && !program.summarises
-  if (prints && call.subcommands.length === 0)
-    call.keptToFolders ||= !program.trims || operands.length > 0 || kind === "file"
+  if (prints && call.subcommands.length === 0) call.keptToFolders = true
 
   operands.forEach((word, position) => {
     const { arg } = word

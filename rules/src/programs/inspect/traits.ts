@@ -3,12 +3,20 @@ import type { Call } from "../../shell/call"
 import type { Found } from "../program"
 import { changesUnlistedFiles, isOnline, isUnconfined } from "../table/reach"
 
+const TAKES_VALUE = /^-[txB]$/
 const ASKS_FOR_HELP = /^--(?:version|help)$/
 
 /** Comes before a command is read, so that the commands which it starts inherit this. */
 export function noteProgram({ traits, args }: Call, { name, isScript }: Found): void {
   traits.program = name
-  if (!isScript && isUnconfined(name, args[1]?.text ?? "")) traits.unconfinedBy ??= name
+  // The sandbox tells the truth about the disk of a folder that it was given.
+  const asksOfFolder =
+    name === "df" &&
+    args.some(
+      ({ text }, at) => at > 0 && !text.startsWith("-") && !TAKES_VALUE.test(args[at - 1]!.text),
+    )
+  if (!isScript && !asksOfFolder && isUnconfined(name, args[1]?.text ?? ""))
+    traits.unconfinedBy ??= name
 }
 
 /** How far a command reaches, and whether its words tell its whole effect. */
@@ -23,7 +31,6 @@ export function noteReach(
     const isPlain = genuine && program?.operands === "deleted" && scope.lead.length === 0
     traits.deletes = isPlain ? "only" : "also"
   }
-  traits.trims = program?.trims
   traits.looks ??= genuine && looks
   if (isScript || scope.viaRunner) traits.untold = "code"
   else if (isUnconfined(name, word)) traits.untold = undefined

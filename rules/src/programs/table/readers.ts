@@ -88,13 +88,11 @@ export const READERS: Programs = {
   },
   ...each("head tail", {
     operands: "contents",
-    trims: true,
     orderedOnBsd: true,
     text: "-n= -c= --lines= --bytes= -s= --pid=",
   }),
   cut: {
     orderedOnBsd: true,
-    trims: true,
     operands: "contents",
     text: "-d= -f= -c= -b= --delimiter= --fields= --characters= --bytes= --output-delimiter=",
   },
@@ -121,7 +119,6 @@ export const READERS: Programs = {
     writes: "-o= --output=",
   },
   sort: {
-    trims: true,
     operands: "contents",
     text: "-k= -t= -S= --key= --field-separator= --buffer-size= --parallel= --sort=",
     reads: "--files0-from= --random-source= -T= --temporary-directory=",
@@ -130,7 +127,6 @@ export const READERS: Programs = {
     inspect: inspectListReader,
   },
   uniq: {
-    trims: true,
     operands: "contents",
     outputOperand: 1,
     text: "-f= -s= -w= --skip-fields= --skip-chars= --check-chars=",
