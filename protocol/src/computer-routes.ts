@@ -17,7 +17,7 @@ import {
   type FolderEntry,
 } from "./files"
 import type { Done, Page } from "./pages"
-import { scheduleDraftSchema, type Schedule } from "./schedules"
+import { scheduleDraftSchema, scheduleEditSchema, type Schedule } from "./schedules"
 import {
   agentSettingsPatchSchema,
   newAgentSchema,
@@ -48,7 +48,9 @@ export const COMPUTER_INPUTS = {
   "PUT /agents/:id/upload": uploadPieceSchema,
 
   "POST /agents/:id/schedules": scheduleDraftSchema,
-  "PUT /agents/:id/schedules/:scheduleId": scheduleDraftSchema.extend({ scheduleId: idSchema }),
+  /** Ends the pause that a Stop began. */
+  "POST /agents/:id/schedules/resume": none,
+  "PUT /agents/:id/schedules/:scheduleId": scheduleEditSchema,
   "DELETE /agents/:id/schedules/:scheduleId": z.object({ scheduleId: idSchema }),
 
   "GET /agents/:id/settings": none,
@@ -75,6 +77,7 @@ export interface ComputerOutputs extends Record<ComputerRoute, unknown> {
   "GET /agents/:id/file": FileContent
   "PUT /agents/:id/upload": Done
   "POST /agents/:id/schedules": Schedule
+  "POST /agents/:id/schedules/resume": Done
   "PUT /agents/:id/schedules/:scheduleId": Schedule
   "DELETE /agents/:id/schedules/:scheduleId": Done
   "GET /agents/:id/settings": AgentSettings

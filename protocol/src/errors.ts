@@ -59,6 +59,14 @@ export const REVOKED = {
   accountDeleted: "account_deleted",
 } as const
 
+/** Why a device was signed out, by close reason. The words are also the message of its 401. */
+export const SIGNED_OUT = {
+  from_afar: "This device was signed out from another device.",
+  by_keeper: "This device was signed out on the computer that runs the relay.",
+  restored: "This device was signed out because the relay was restored from a backup.",
+  account_deleted: "This device was signed out because its account was deleted.",
+} as const
+
 /** Another daemon is already connected as this computer. The reason says so. */
 export const CLOSE_DUPLICATE_HOST = 4409
 

@@ -30,6 +30,8 @@ export const agentSettingsPatchSchema = z
     standingInstructions: standingInstructionsSchema,
     notes: z.string().trim().max(LIMITS.noteChars, "Notes are at most 2,000 characters"),
     limits: spendingLimitsSchema.partial(),
+    /** The standing instructions that the edit began from. If they are others now: `changed`. */
+    ifUnchangedFrom: standingInstructionsSchema,
   })
   .partial()
   .refine((patch) => Object.keys(patch).length > 0, "Give standingInstructions, notes or limits")

@@ -55,6 +55,8 @@ export function stopAgents(name: string | undefined, all: boolean): Promise<void
     if (stopped.length === 0)
       console.log(all ? "No agent is running." : `"${name}" is not running.`)
     for (const each of paused)
-      console.log(`The schedules of "${each}" wait until you start it again.`)
+      console.log(
+        `The schedules of "${each}" wait until you start it, or run reins schedule resume.`,
+      )
   })
 }

@@ -1,3 +1,4 @@
+import { resolve } from "node:path"
 import type { ScheduleDraft } from "@reins/protocol"
 
 const TIME = String.raw`([01]?\d|2[0-3]):([0-5]\d)`
@@ -9,6 +10,7 @@ const FORMS = {
     '"2027-03-05 18:00"',
     (day, hour, minute) => `${day}T${hour.padStart(2, "0")}:${minute}`,
   ],
+  hourly: [":?([0-5]?\\d)", "15", (minute) => `${+minute} * * * *`],
   daily: [`()${TIME}`, "07:30", (_, hour, minute) => `${+minute} ${+hour} * * *`],
   weekly: [
     `(sun|mon|tue|wed|thu|fri|sat)[a-z]* +${TIME}`,
@@ -26,16 +28,24 @@ const FORMS = {
 const WEEKDAYS = ["sun", "mon", "tue", "wed", "thu", "fri", "sat"]
 
 type Form = keyof typeof FORMS
-export type TimingOptions = Partial<Record<Form | "timeZone", string>>
+export type TimingOptions = Partial<Record<Form | "onFile" | "after" | "timeZone", string | true>>
 
+/** Its `after` is the agent's name. */
 export function timingFrom(options: TimingOptions): Omit<ScheduleDraft, "task"> {
-  const [form, another] = (Object.keys(FORMS) as Form[]).filter((name) => name in options)
-  if (!form || another)
-    throw new Error("Give one of --once, --daily, --weekly, --monthly or --cron.")
+  const forms = [...(Object.keys(FORMS) as Form[]), "onFile", "after"] as const
+  const [form, another] = forms.filter((name) => name in options)
+  if (!form || another) {
+    throw new Error(
+      "Give one of --once, --hourly, --daily, --weekly, --monthly, --cron, --on-file or --after.",
+    )
+  }
+  const given = options[form] === true ? "0" : options[form]!
+  if (form === "onFile") return { onFile: resolve(given) }
+  if (form === "after") return { after: given }
   const [shape, example, build] = FORMS[form]
-  const parts = new RegExp(`^${shape}$`, "i").exec(options[form]!.trim())
+  const parts = new RegExp(`^${shape}$`, "i").exec(given.trim())
   if (!parts) throw new Error(`--${form} takes a value such as ${example}.`)
   const [, day = "", hour = "", minute = ""] = parts
-  const timeZone = options.timeZone ?? Intl.DateTimeFormat().resolvedOptions().timeZone
+  const timeZone = String(options.timeZone ?? Intl.DateTimeFormat().resolvedOptions().timeZone)
   return { cron: build(day, hour, minute), timeZone }
 }

@@ -1,4 +1,4 @@
-import type { Schedule } from "@reins/protocol"
+import { hasFuture, type Schedule } from "@reins/protocol"
 import { thisCaller } from "../local/caller"
 import { withDaemon } from "../local/client"
 import { localTime } from "../schedules/next-start"
@@ -13,11 +13,23 @@ const SHOWN_TASK_CHARS = 60
 
 export async function addSchedule(name: string, task: string, options: TimingOptions) {
   const draft = { ...timingFrom(options), task }
-  const { nextAt, timeZone, paused } = await withDaemon(reinsHome(), (daemon) =>
+  const { nextAt, timeZone, onFile, paused } = await withDaemon(reinsHome(), (daemon) =>
     daemon.call("schedule.add", { caller: thisCaller(), name, draft }),
   )
-  console.log(`Added. It is next due on ${localTime(nextAt!, timeZone)} (${timeZone}).`)
-  if (paused) console.log("Stop has paused this agent's schedules, until you start it again.")
+  if (nextAt) console.log(`Added. It is next due on ${localTime(nextAt, timeZone)} (${timeZone}).`)
+  else
+    console.log(
+      `Added. It starts when ${onFile ? `a file arrives in ${onFile}` : `"${draft.after}" finishes`}.`,
+    )
+  if (paused)
+    console.log("Stop has paused this agent's schedules, until you start it or resume them.")
+}
+
+export async function resumeSchedules(name: string): Promise<void> {
+  await withDaemon(reinsHome(), (daemon) =>
+    daemon.call("schedule.resume", { caller: thisCaller(), name }),
+  )
+  console.log(`The schedules of "${name}" are not paused now.`)
 }
 
 export function listSchedules(name: string | undefined, json: boolean): void {
@@ -28,7 +40,7 @@ export function listSchedules(name: string | undefined, json: boolean): void {
     schedules.map((schedule) => [
       shortId(schedule.id),
       schedule.agent,
-      `${schedule.cron} (${schedule.timeZone})`,
+      whenOf(schedule),
       nextOf(schedule),
       schedule.last?.outcome ?? "-",
       oneLine(schedule.task, SHOWN_TASK_CHARS),
@@ -50,13 +62,23 @@ export async function removeSchedule(given: string): Promise<void> {
 function storedSchedules(name?: string) {
   const found = readStore(reinsHome(), ({ journal, roster }) =>
     (name === undefined ? roster.list() : [roster.named(name)]).flatMap(({ id, handle }) =>
-      schedulesOf(journal, id).map((schedule) => ({ ...schedule, agent: handle })),
+      schedulesOf(journal, id).map((schedule) => ({
+        ...schedule,
+        agent: handle,
+        afterAgent: schedule.after && roster.byId(schedule.after)?.handle,
+      })),
     ),
   )
   return found ?? []
 }
 
-function nextOf({ paused, nextAt, timeZone }: Schedule): string {
-  if (!nextAt) return "-"
-  return paused ? "paused by Stop" : localTime(nextAt, timeZone)
+function whenOf({ cron, timeZone, onFile, afterAgent = "?" }: Schedule & { afterAgent?: string }) {
+  if (cron) return `${cron} (${timeZone})`
+  return onFile ? `a file in ${onFile}` : `after ${afterAgent}`
+}
+
+function nextOf(schedule: Schedule): string {
+  const { paused, nextAt, timeZone, problem = "-" } = schedule
+  if (paused && hasFuture(schedule)) return "paused by Stop"
+  return nextAt ? localTime(nextAt, timeZone) : problem
 }

@@ -34,8 +34,11 @@ export function computerHandlers(
       storePiece(uploadsFolder(stateFolder, agent.id), input),
 
     "POST /agents/:id/schedules": ({ agent, input }) => scheduler.save(agent, input),
-    "PUT /agents/:id/schedules/:scheduleId": ({ agent, input }) =>
-      scheduler.save(agent, input, input.scheduleId),
+    "PUT /agents/:id/schedules/:scheduleId": ({ agent, input }) => scheduler.save(agent, input),
+    "POST /agents/:id/schedules/resume"({ agent }) {
+      scheduler.resume(agent)
+      return DONE
+    },
     "DELETE /agents/:id/schedules/:scheduleId"({ agent, input }) {
       scheduler.remove(agent, input.scheduleId)
       return DONE

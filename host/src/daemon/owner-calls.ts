@@ -1,5 +1,5 @@
 import { once } from "node:events"
-import { describeIssue, Refusal, scheduleDraftSchema } from "@reins/protocol"
+import { describeIssue, hasFuture, Refusal, scheduleDraftSchema } from "@reins/protocol"
 import type { Caller, DaemonStatus, Handlers, OwnerCalls } from "../local/calls"
 import type { Run } from "../runs/run"
 import { checkAgent } from "../setup/check-agent"
@@ -56,7 +56,7 @@ export function ownerCalls(
       const runs = supervisor.all().filter((run) => agentId === null || run.agentId === agentId)
       await (agentId === null ? supervisor.stopAll(STOPPED) : supervisor.stop(agentId, STOPPED))
       journal.flush()
-      const scheduled = schedulesOf(journal, agentId ?? undefined).filter(({ nextAt }) => nextAt)
+      const scheduled = schedulesOf(journal, agentId ?? undefined).filter(hasFuture)
       const paused = new Set(scheduled.map((schedule) => roster.known(schedule.agentId).handle))
       return { stopped: runs.map((run) => run.name), paused: [...paused] }
     }),
@@ -67,10 +67,12 @@ export function ownerCalls(
     }),
     undo: fromOwner(({ name, runId }) => undo.perform(roster.named(name).id, { runId })),
     "schedule.add": fromOwner(({ name, draft }) => {
-      const checked = scheduleDraftSchema.safeParse(draft)
+      const after = draft.after && roster.named(draft.after).id
+      const checked = scheduleDraftSchema.safeParse({ ...draft, after })
       if (!checked.success) throw new Refusal("bad_input", describeIssue(checked.error))
-      return scheduler.save(roster.named(name), checked.data)
+      return scheduler.save(roster.named(name), { ...checked.data, anyFolder: true })
     }),
+    "schedule.resume": fromOwner(({ name }) => scheduler.resume(roster.named(name))),
     "schedule.remove": fromOwner(({ name, id }) => scheduler.remove(roster.named(name), id)),
   }
 }

@@ -53,7 +53,7 @@ export class PairingFollower {
       await this.forget(refused ? await deletedAgentsOf(refused) : [])
       await this.eraseChanges()
       journal.commit(() => {
-        roster.startAfresh(clock.now(), { standingInstructions: undefined })
+        roster.startAfresh(clock.now())
         journal.saveSetting("owner", null)
       })
       rmSync(pairingPath(stateFolder), { force: true })
@@ -103,7 +103,7 @@ export class PairingFollower {
         await this.forget(pairing.deletedAgentIds ?? [])
         if (before) await this.eraseChanges()
         journal.commit(() => {
-          if (before) roster.startAfresh(clock.now(), { standingInstructions: undefined })
+          if (before) roster.startAfresh(clock.now())
           journal.saveSetting("owner", owner)
         })
       }

@@ -1,6 +1,7 @@
 import type { ChildProcessWithoutNullStreams } from "node:child_process"
 import type {
   Action,
+  DeviceRef,
   Display,
   DisplayContent,
   Scene,
@@ -8,6 +9,7 @@ import type {
   TranscriptStep,
   Usage,
 } from "@reins/protocol"
+import type { HandOffs } from "./hand-offs"
 import type { Work, WorkResult } from "./work"
 
 /** One run of one agent, of any kind. */
@@ -48,6 +50,7 @@ export interface UnreadInstruction {
   files?: string[]
   /** The agent's question that it answers. */
   question?: string
+  device?: DeviceRef
 }
 
 /** `paused`: it gave up for now, and stands in Inbox as a failed one does. */
@@ -164,6 +167,7 @@ export interface RunContext {
     },
   ): SpawnedProcess
 
+  readonly handOffs: HandOffs
   displays(): Promise<Display[]>
   /** Does not pass the gate by itself. */
   sendToDisplay(displayId: string, content: DisplayContent): Promise<void>

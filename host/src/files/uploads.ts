@@ -67,6 +67,13 @@ export function landAttachments(
   })
 }
 
+/** Where the attachments of the last day or so have landed. */
+export function attachedPaths(uploads: string): string[] {
+  return (orNull(() => fs.readdirSync(uploads)) ?? []).flatMap(
+    (name) => orNull(() => fs.readFileSync(join(uploads, name, LANDED_AS), "utf8")) ?? [],
+  )
+}
+
 export function clearAbandonedUploads(uploads: string): void {
   for (const name of orNull(() => fs.readdirSync(uploads)) ?? []) {
     const folder = join(uploads, name)

@@ -1,4 +1,4 @@
-import type { TranscriptStep } from "@reins/protocol"
+import type { Source, TranscriptStep } from "@reins/protocol"
 import type { RunContext } from "../driver/driver"
 import type { HostClock } from "../link/host-clock"
 import type { RelayLink } from "../link/relay-link"
@@ -28,6 +28,7 @@ export interface GatedRun {
   readonly scene: RunContext["scene"]
   /** Null for a script. */
   readonly definition: object | null
+  readonly setBy: Source[] | undefined
   readonly live: boolean
   readonly ended: Promise<unknown>
   readonly context: Pick<RunContext, "working">

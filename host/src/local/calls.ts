@@ -68,7 +68,9 @@ export interface OwnerCalls {
   start(input: Named & { task?: string }): AgentSummary
   /** Answers when the task that this connection started has ended. */
   result(input: object): { result: TaskResult | "stopped"; activity: string; facts?: TaskFacts }
+  /** Its `after` is an agent's name. */
   "schedule.add"(input: Named & { draft: ScheduleDraft }): Schedule
+  "schedule.resume"(input: Named): void
   "schedule.remove"(input: Named & { id: string }): void
   /** Of the agent's latest run. */
   "undo.preview"(input: Named): { runId: string; folder: string; report: UndoReport }

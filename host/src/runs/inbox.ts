@@ -77,12 +77,13 @@ export class Inbox extends EventEmitter<{ unread: []; read: [] }> {
     let open = true
     const stillUnread = () => claimed.filter((entry) => this.entries.includes(entry))
     return {
-      instructions: claimed.map(({ id, text, kind, files, question }) => ({
+      instructions: claimed.map(({ id, text, kind, files, question, device }) => ({
         id,
         text,
         kind,
         files,
         question,
+        device,
       })),
       confirm: (memory) => {
         if (!open) return

@@ -1,15 +1,25 @@
 import { randomUUID } from "node:crypto"
-import { isoTime, Refusal } from "@reins/protocol"
+import { isoTime, Refusal, type Source } from "@reins/protocol"
 import type { StoredAgent } from "../store/roster"
 import { schedulesOf, setSchedulesPaused } from "../store/schedules"
 import type { Services } from "./services"
 
-/** With neither field, the owner started it at the terminal. */
+/** With no field, the owner started it at the terminal. */
 export interface StartedBy {
   /** When the owner tapped Start. */
   startedAt?: string
-  /** `line` opens the transcript, and `advance` is part of the write that begins the run. */
-  schedule?: { line: string; advance(): void }
+  /** That was on a limited device, which does not resume paused schedules. */
+  limited?: boolean
+  /** Nobody started it: a schedule or a hand-off fell due. */
+  schedule?: {
+    /** The output that opens the transcript. */
+    opening: { text: string; from?: Source; files?: string[] }
+    /** Where the task came from, and what Reins adds to it. */
+    from?: Source
+    more?: string
+    /** Part of the write that begins the run. */
+    advance(): void
+  }
 }
 
 export type Opening = Pick<StoredAgent, "kind" | "folder" | "activity"> & StartedBy
@@ -18,13 +28,13 @@ export type Opening = Pick<StoredAgent, "kind" | "folder" | "activity"> & Starte
 export function recordOpening(
   { journal, roster, clock }: Services,
   enrol: () => string,
-  { schedule, startedAt = isoTime(clock.now()), ...shown }: Opening,
+  { schedule, limited, startedAt = isoTime(clock.now()), ...shown }: Opening,
 ): StoredAgent {
   let id = ""
   journal.commit(() => {
     id = roster.known(enrol()).id
-    if (!schedule) setSchedulesPaused(journal, id, false)
-    else if (schedulesOf(journal, id).every(({ paused }) => paused)) {
+    if (!schedule && !limited) setSchedulesPaused(journal, id, false)
+    if (schedule && schedulesOf(journal, id).some(({ paused }) => paused)) {
       throw new Refusal("agent_stopped", "It was stopped just as it was due.")
     }
     schedule?.advance()

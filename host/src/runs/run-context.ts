@@ -10,6 +10,7 @@ import type { Sandbox } from "../sandbox/types"
 import { memoryFolder } from "../state/agent-folders"
 import type { Roster } from "../store/roster"
 import { askQuestion } from "./ask-question"
+import { handOffsOf } from "./hand-off"
 import { locateForTool } from "./locate"
 import type { Inbox } from "./inbox"
 import type { Services } from "./services"
@@ -120,6 +121,7 @@ export function contextOf(services: Services, run: RunParts): RunContext {
       return run.processes.spawn(command, args, cwd, { ...inherited, ...options.env }, pipeFolder)
     },
 
+    handOffs: handOffsOf(services, run),
     displays: async () => (await callRelay(pairing(), "GET /host/displays")).items,
     async sendToDisplay(id, content) {
       requireLive()

@@ -1,4 +1,4 @@
-import { isoTime, type AgentReport, type Instruction } from "@reins/protocol"
+import { isoTime, type AgentReport, type Instruction, type Source } from "@reins/protocol"
 import type { AgentDefinition } from "../driver/definition"
 import type { AgentDriver, RunContext, TaskEnd } from "../driver/driver"
 import { landAttachments } from "../files/uploads"
@@ -88,6 +88,10 @@ export class Run {
 
   get state(): AgentReport["state"] {
     return this.status.current.state
+  }
+
+  get setBy(): Source[] | undefined {
+    return this.tasks.current.setBy
   }
 
   readonly sandbox = (): Sandbox | null => {

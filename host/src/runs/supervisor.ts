@@ -73,15 +73,17 @@ export class Supervisor extends EventEmitter<{ changed: [] }> {
     const checked = messageTextSchema.optional().safeParse(task)
     if (!checked.success) throw new Refusal("bad_input", describeIssue(checked.error))
     const run = await this.openDefined(agentId, by)
-    if (by.schedule) run.transcript.add({ kind: "output", text: by.schedule.line })
-    if (checked.data) run.transcript.add({ kind: "user_message", text: checked.data })
-    run.begin(checked.data)
+    const { opening, from, more } = by.schedule ?? {}
+    const text = more ? `${checked.data}\n\n${more}` : checked.data
+    if (opening) run.transcript.add({ kind: "output", ...opening })
+    if (text) run.transcript.add({ kind: "user_message", text, from })
+    run.begin(text)
     return run
   }
 
   /** The task is the run's first instruction, and has its receipts. */
   async startFromPhone(task: Instruction, startedAt: string): Promise<void> {
-    const run = await this.openDefined(task.agentId, { startedAt })
+    const run = await this.openDefined(task.agentId, { startedAt, limited: task.device?.limited })
     try {
       run.deliver(task)
     } finally {

@@ -4,6 +4,7 @@ import {
   LIMITS,
   taskTakenUp,
   type Changes,
+  type Source,
   type TaskFacts,
   type TranscriptStep,
 } from "@reins/protocol"
@@ -67,10 +68,10 @@ export class Tasks {
 
   /** The id of the task that a step belongs to. Reins' own lines between tasks belong to none. */
   follow(step: Step): string | undefined {
-    const isWork = step.kind !== "output" && step.kind !== "decision"
+    const isWork = !!step.from || (step.kind !== "output" && step.kind !== "decision")
     const task = isWork ? this.current : this.open
     if (!task) return undefined
-    if (step.kind === "user_message") this.noteWords(task, step)
+    if (step.kind === "user_message" || step.from) this.noteWords(task, step)
     else if (step.callId) this.noteCall(task, step)
     return task.id
   }
@@ -123,7 +124,11 @@ export class Tasks {
     return this.open
   }
 
-  private noteWords(task: StoredTask, { text, questionId, callId }: Step): void {
+  private noteWords(task: StoredTask, { text, questionId, callId, from, device }: Step): void {
+    const { chain, ...source }: Source = from ?? { kind: device ? "device" : "computer", ...device }
+    const { setBy = [] } = task
+    const named = setBy.some(({ kind, id }) => kind === source.kind && id === source.id)
+    Object.assign(task, { chain, setBy: named ? setBy : [...setBy, source] })
     const takenUp = taskTakenUp(text)
     if (takenUp === "" || (takenUp && task.asked.length > 0)) return
     const isScheduled = task.bySchedule && task.asked.length === 0
@@ -142,6 +147,7 @@ export class Tasks {
   private noteCall(task: StoredTask, step: Step): void {
     const { kind, callId = "", outcome, actionType, text } = step
     const { facts } = task
+    task.activeAt = isoTime(this.services.clock.now())
     const call = this.calls.get(callId)
     const action = call?.actionType && `${call.actionType} ${call.text}`
     const succeed = () => {

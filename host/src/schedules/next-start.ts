@@ -1,7 +1,10 @@
-import { isoTime, Refusal, type ScheduleDraft } from "@reins/protocol"
+import { isoTime, Refusal } from "@reins/protocol"
 import { Cron } from "croner"
 
-type Timing = Pick<ScheduleDraft, "cron" | "timeZone">
+interface Timing {
+  cron: string
+  timeZone?: string
+}
 
 /**
  * The first start after `now`, or null. A time that the clocks skip in spring starts as they
@@ -32,7 +35,7 @@ export function firstStart(timing: Timing, now: number): string {
   return first
 }
 
-export function localTime(at: number | string, timeZone: string): string {
+export function localTime(at: number | string, timeZone: string | undefined): string {
   return new Date(at).toLocaleString("en-GB", {
     timeZone,
     weekday: "short",

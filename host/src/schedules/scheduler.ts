@@ -1,24 +1,42 @@
-import { randomUUID } from "node:crypto"
-import { Refusal, type Schedule, type ScheduleDraft } from "@reins/protocol"
+import { isoTime, type Schedule } from "@reins/protocol"
 import { needsPairing } from "../link/link-state"
 import type { Services } from "../runs/services"
 import type { Supervisor } from "../runs/supervisor"
+import { waitingHandOffs } from "../store/hand-offs"
 import type { StoredAgent } from "../store/roster"
-import { eraseSchedules, saveSchedule, schedulesOf } from "../store/schedules"
-import { firstStart, localTime, nextStart } from "./next-start"
+import {
+  eraseSchedules,
+  saveSchedule,
+  schedulesOf,
+  setSchedulesPaused,
+  watchOf,
+} from "../store/schedules"
+import { deliverHandOffs } from "./deliver-hand-offs"
+import { arrivalText } from "./file-starts"
+import { findSchedule, scheduleFrom, type ScheduleEdit } from "./new-schedule"
+import { localTime, nextStart } from "./next-start"
+import { Triggers } from "./triggers"
 
 type Due = Schedule & { nextAt: string }
-type Outcome = NonNullable<Schedule["last"]>["outcome"]
+type Last = Omit<NonNullable<Schedule["last"]>, "dueAt">
 
 const LATE_AFTER_MS = 2 * 60_000
 /** The longest wait, so that a corrected clock or a failed attempt is noticed. */
 const LOOK_EVERY_MS = 30_000
+const WATCH_EVERY_MS = 1000
+const WENT_ROUND =
+  "Agents keep starting each other in a circle, so its schedules are paused. Resume them to let that go on."
 
-/** Starts agents when their schedules are due. A start and its schedule's advance are one write. */
+/**
+ * Starts agents that are due by a schedule or a hand-off, each when it is free. A start and its
+ * schedule's advance are one write.
+ */
 export class Scheduler {
-  private work: Promise<void> = Promise.resolve()
+  private work: Promise<unknown> = Promise.resolve()
+  private readonly triggers: Triggers
   private cancelAlarm = () => {}
   private someWait = false
+  private queued = false
   private closed = false
 
   constructor(
@@ -26,106 +44,163 @@ export class Scheduler {
     private readonly supervisor: Supervisor,
     private readonly log: (line: string) => void,
   ) {
+    this.triggers = new Triggers(services)
     supervisor.on("changed", () => this.someWait && this.look())
+    services.roster.on("handedOff", () => this.look())
   }
 
-  /** Adds one, or with `id` replaces that one. */
-  save(agent: StoredAgent, { cron, timeZone, task }: ScheduleDraft, id?: string): Schedule {
-    if (!agent.definition) {
-      const why = `"${agent.handle}" is a script, which only its own command can start.`
-      throw new Refusal("cannot_start", why)
-    }
-    const before = id === undefined ? undefined : this.find(agent, id)
-    const schedule: Schedule = {
-      ...(before ?? { id: randomUUID(), agentId: agent.id, paused: false, last: null }),
-      ...{ cron, timeZone, task },
-      nextAt: firstStart({ cron, timeZone }, this.services.clock.now()),
-    }
-    this.change(agent.id, () => saveSchedule(this.services.journal, schedule))
-    this.look()
-    return this.find(agent, schedule.id)
+  /** Adds one, or replaces the one that the edit names. */
+  save(agent: StoredAgent, edit: ScheduleEdit): Promise<Schedule> {
+    return this.inTurn(async () => {
+      const { schedule, watch } = await scheduleFrom(this.services, agent, edit)
+      this.change(agent.id, () => saveSchedule(this.services.journal, schedule, watch))
+      if (watch) this.triggers.files.forget(schedule.id)
+      this.look()
+      return findSchedule(this.services, agent, schedule.id)
+    })
   }
 
   remove(agent: StoredAgent, id: string): void {
-    this.find(agent, id)
+    findSchedule(this.services, agent, id)
     this.change(agent.id, () => eraseSchedules(this.services.journal, agent.id, id))
+    this.triggers.files.forget(id)
+  }
+
+  resume(agent: StoredAgent): void {
+    this.change(agent.id, () => setSchedulesPaused(this.services.journal, agent.id, false))
+    this.look()
   }
 
   /** Starts what is due, and sets the alarm for the next. */
   look(): void {
-    this.someWait = false
-    this.work = this.work.then(async () => {
-      const failed = await this.startDue().catch((error: Error) => {
-        if (!this.services.link.blocked) this.log(`A schedule could not start: ${error.message}`)
-        return true
-      })
-      this.setAlarm(failed === true)
+    if (this.queued) return
+    this.queued = true
+    void this.inTurn(async () => {
+      this.queued = this.someWait = false
+      if (this.closed) return
+      const lookedAt = this.services.clock.now()
+      let watching = false
+      try {
+        this.services.journal.flush()
+        watching = await this.triggers.look()
+        await this.startDue()
+      } catch (error) {
+        if (!this.services.link.blocked)
+          this.log(`A schedule could not start: ${(error as Error).message}`)
+        watching = false
+      }
+      this.setAlarm(watching, lookedAt)
     })
   }
 
-  close(): Promise<void> {
+  async close(): Promise<void> {
     this.closed = true
     this.cancelAlarm()
-    return this.work
+    await this.work
+  }
+
+  private inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
+    const result = this.work.then(job)
+    this.work = result.catch(() => {})
+    return result
   }
 
   private async startDue(): Promise<void> {
-    const { link } = this.services
-    if (this.closed || this.due().length === 0) return
+    const { link, journal } = this.services
+    const ready = this.due().filter((schedule) => !this.waits(schedule))
+    const handed = waitingHandOffs(journal).map(({ agentId }) => agentId)
+    this.someWait = handed.length > 0 || this.due().length > 0
+    if (ready.length === 0 && handed.every((agentId) => this.supervisor.isBusy(agentId))) return
     // A Stop that was tapped while the computer slept pauses its schedules first.
     link.refresh()
     for (let hold; !this.closed && (hold = link.catchingUp());) await hold
-    for (const { id } of this.due()) {
+    for (const { id } of ready) {
       const schedule = this.due().find((still) => still.id === id)
-      if (schedule && !this.closed) await this.fire(schedule)
+      if (schedule && !this.waits(schedule) && !this.closed) await this.fire(schedule)
     }
+    journal.flush()
+    if (!this.closed) await deliverHandOffs(this.services, this.supervisor)
+  }
+
+  private hindrance({ paused }: Due): Last["cause"] {
+    if (needsPairing(this.services.link.state)) return "unpaired"
+    return paused ? "paused" : undefined
+  }
+
+  /** A start that will come again is skipped during a pause. One that never would, waits it out. */
+  private waits(schedule: Due): boolean {
+    if (!this.hindrance(schedule)) return this.supervisor.isBusy(schedule.agentId)
+    return !schedule.after && this.nextOf(schedule) === null
   }
 
   private async fire(schedule: Due): Promise<void> {
-    const { supervisor, services } = this
-    const { agentId, nextAt, task, timeZone } = schedule
-    const dueAt = localTime(nextAt, timeZone)
-    const run = supervisor.runOf(agentId)
-    if (schedule.paused || needsPairing(services.link.state)) return this.skip(schedule)
-    if (run && supervisor.isBusy(agentId)) {
-      // Of several that fell due together, as after a sleep, each waits for the one before.
-      const itsTurnComes = run.bySchedule && Date.parse(nextAt) <= Date.parse(run.startedAt)
-      if (itsTurnComes) return void (this.someWait = true)
-      this.skip(schedule)
-      const text = `Skipped the start that was due on ${dueAt}, because it was still working: ${task}`
-      return run.transcript.add({ kind: "output", text })
-    }
-    const late = services.clock.now() - Date.parse(nextAt) > LATE_AFTER_MS
-    await supervisor.start(agentId, task, {
+    const { journal, roster, clock } = this.services
+    const { id, agentId, nextAt, task, timeZone, onFile, after } = schedule
+    const cause = this.hindrance(schedule)
+    if (cause)
+      return this.change(agentId, () => this.advance(schedule, { outcome: "skipped", cause }))
+
+    const [batch, watch] = [this.triggers.batches.get(id), watchOf(journal, id)]
+    if (onFile && !batch?.files.length) return
+    const chain = watch.wentRound ? [] : (batch?.chain ?? watch.chain ?? [])
+    if (chain.filter((one) => one === agentId).length > 1) return this.pauseCircle(schedule)
+
+    const late = clock.now() - Date.parse(nextAt) > LATE_AFTER_MS
+    const why = after
+      ? `because "${roster.byId(after)?.handle}" finished`
+      : onFile
+        ? "by a new file"
+        : "by its schedule"
+    const text = late
+      ? `Started late ${why}. It was due on ${localTime(nextAt, timeZone)}.`
+      : `Started ${why}.`
+    await this.supervisor.start(agentId, task, {
       schedule: {
-        line: late
-          ? `Started late by its schedule. It was due on ${dueAt}.`
-          : "Started by its schedule.",
-        advance: () => this.advance(schedule, late ? "late" : "started"),
+        opening: { text },
+        from: { kind: "schedule", chain },
+        more: onFile && batch && arrivalText(onFile, batch.files),
+        advance: () => {
+          this.advance(schedule, { outcome: late ? "late" : "started" })
+          if (batch) this.triggers.files.settle(id, batch.files)
+        },
       },
     })
   }
 
-  private skip(schedule: Due): void {
-    this.change(schedule.agentId, () => this.advance(schedule, "skipped"))
+  private pauseCircle(schedule: Due): void {
+    const { journal, roster, clock } = this.services
+    const { id, agentId } = schedule
+    const attention = { kind: "paused", cause: WENT_ROUND, at: isoTime(clock.now()) } as const
+    journal.commit(() => {
+      saveSchedule(journal, schedule, { ...watchOf(journal, id), wentRound: true })
+      setSchedulesPaused(journal, agentId, true)
+      roster.update(agentId, { attention })
+    })
+    this.supervisor.runOf(agentId)?.status.save({ attention })
+  }
+
+  private nextOf({ cron, timeZone }: Schedule): string | null {
+    return cron ? nextStart({ cron, timeZone }, this.services.clock.now()) : null
   }
 
   /** Inside a write. However many starts were missed, the next is still to come. */
-  private advance(schedule: Due, outcome: Outcome): void {
-    const { journal, clock } = this.services
-    const nextAt = nextStart(schedule, clock.now())
-    saveSchedule(journal, { ...schedule, nextAt, last: { dueAt: schedule.nextAt, outcome } })
+  private advance(schedule: Due, last: Last): void {
+    const { journal } = this.services
+    const next = { nextAt: this.nextOf(schedule), last: { dueAt: schedule.nextAt, ...last } }
+    const { known, wentRound } = watchOf(journal, schedule.id)
+    saveSchedule(journal, { ...schedule, ...next }, { known, wentRound: wentRound && !!last.cause })
   }
 
-  private setAlarm(afterFailure: boolean): void {
+  private setAlarm(watching: boolean, lookedAt: number): void {
     this.cancelAlarm()
     if (this.closed) return
-    const { clock } = this.services
+    const { clock, journal } = this.services
     const waits = this.upcoming().map(({ nextAt }) => Date.parse(nextAt) - clock.now())
-    if (waits.length === 0) return
-    const heldUp = afterFailure || this.someWait
-    const wait = Math.min(LOOK_EVERY_MS, ...waits.filter((ms) => ms > 0 || !heldUp))
-    this.cancelAlarm = clock.after(wait, () => this.look())
+    if (schedulesOf(journal).length + waitingHandOffs(journal).length === 0) return
+    const longest = watching ? WATCH_EVERY_MS : LOOK_EVERY_MS
+    // One that fell due during this look has not been seen to wait.
+    const coming = waits.filter((ms) => clock.now() + ms > lookedAt)
+    this.cancelAlarm = clock.after(Math.min(longest, ...coming), () => this.look())
   }
 
   /** Soonest first. */
@@ -138,12 +213,6 @@ export class Scheduler {
 
   private due(): Due[] {
     return this.upcoming().filter(({ nextAt }) => Date.parse(nextAt) <= this.services.clock.now())
-  }
-
-  private find(agent: StoredAgent, id: string): Schedule {
-    const found = schedulesOf(this.services.journal, agent.id).find((each) => each.id === id)
-    if (!found) throw new Refusal("not_found", `"${agent.handle}" has no such schedule.`)
-    return found
   }
 
   private change(agentId: string, write: () => void): void {

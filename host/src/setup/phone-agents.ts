@@ -66,10 +66,19 @@ export async function saveSettings(
   services: Services,
   supervisor: Supervisor,
   agent: StoredAgent,
-  { standingInstructions, limits, notes }: ComputerInput<"PATCH /agents/:id/settings">,
+  {
+    standingInstructions,
+    ifUnchangedFrom,
+    limits,
+    notes,
+  }: ComputerInput<"PATCH /agents/:id/settings">,
 ): Promise<AgentSettings> {
   const { journal } = services
   const definition = { ...definitionOf(agent) }
+  const stored = (definition.standingInstructions ?? "").trim()
+  if (ifUnchangedFrom !== undefined && ![ifUnchangedFrom, standingInstructions].includes(stored)) {
+    throw new Refusal("changed", "These were changed on another device after you opened them.")
+  }
   if (standingInstructions !== undefined) {
     definition.standingInstructions = standingInstructions || undefined
   }

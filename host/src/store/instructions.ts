@@ -1,9 +1,8 @@
-import type { DeviceRef, UnreadCause } from "@reins/protocol"
+import type { UnreadCause } from "@reins/protocol"
 import type { UnreadInstruction } from "../driver/driver"
 import type { Journal } from "./journal"
 
 export interface StoredInstruction extends UnreadInstruction {
-  device?: DeviceRef
   questionId?: string
   /** On a note: the request that it denied. */
   requestId?: string

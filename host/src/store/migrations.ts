@@ -118,4 +118,17 @@ export const MIGRATIONS = [
   ) strict;
   create index missed_by_agent on missed_requests (agent_id);
   `,
+  `
+  alter table schedules add column on_file text;
+  alter table schedules add column after_id text;
+  alter table schedules add column version integer not null default 0;
+  alter table schedules add column problem text;
+  alter table schedules add column watch text;
+
+  create table hand_offs (
+    position integer primary key,
+    agent_id text not null references agents on delete cascade,
+    body text not null
+  ) strict;
+  `,
 ]

@@ -65,9 +65,9 @@ function checkName(name: string): string {
 
 /**
  * The agents of this computer. Methods that change them run inside a journal write.
- * `discarded`: a folder waits to be erased.
+ * `discarded`: a folder waits to be erased. `handedOff`: a hand-off waits for its receiver.
  */
-export class Roster extends EventEmitter<{ discarded: [] }> {
+export class Roster extends EventEmitter<{ discarded: []; handedOff: [] }> {
   /** How this computer runs commands, for the reports. Only a daemon knows. */
   sandbox?: SandboxMode
 
@@ -220,13 +220,13 @@ export class Roster extends EventEmitter<{ discarded: [] }> {
     this.eraseBelongings(id)
   }
 
-  /** For another account, or none: the definitions stay, with `change`, as agents with no past. */
-  startAfresh(now: number, change: { standingInstructions?: undefined } = {}): void {
+  /** For another account, or none: the definitions stay, as agents with no past or instructions. */
+  startAfresh(now: number): void {
     const defined = this.list()
     const all = this.journal.sql<{ id: string }>("select id from agents").all()
     for (const { id } of all) this.erase(id)
     for (const { handle, definition } of defined) {
-      if (definition) this.define(handle, { ...definition, ...change }, now)
+      if (definition) this.define(handle, { ...definition, standingInstructions: undefined }, now)
     }
   }
 

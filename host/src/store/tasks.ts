@@ -1,4 +1,4 @@
-import type { AgentReport, TaskFacts, TaskResult, Usage } from "@reins/protocol"
+import type { Source, AgentReport, TaskFacts, TaskResult, Usage } from "@reins/protocol"
 import type { Journal } from "./journal"
 
 const KEPT_TASKS = 20
@@ -10,6 +10,12 @@ export interface StoredTask {
   bySchedule?: boolean
   /** The owner's words that began it, and those that came during it. */
   asked: string[]
+  /** Who those came from, each once. */
+  setBy?: Source[]
+  /** The agents that have passed this work on since a person last had a say. */
+  chain?: string[]
+  /** When its latest call began or ended. */
+  activeAt?: string
   facts: TaskFacts
   /** Its missed requests' actions. */
   missed: string[]

@@ -183,6 +183,12 @@ export class StandInRun implements RunContext {
   }
   idle = (activity: string) => this.turnEnd.resolve(activity)
   crashed = (cause: string) => this.turnEnd.reject(new Error(cause))
+  readonly handOffs = {
+    find(): never {
+      throw new Error("No other agent is on this computer.")
+    },
+    send() {},
+  }
   displays = async () => [
     { id: "hall", userId: "owner", name: "Hall", online: this.displayOnline, currentItemId: null },
   ]

@@ -81,7 +81,10 @@ export const weekdayName = (day: number) =>
   t("schedules.weekdays", { returnObjects: true })[day] ?? ""
 
 /** "Every Mon, Fri at 18:00", with the time zone if it is not this device's. */
-export function timingText({ cron, timeZone: zone }: Pick<Schedule, "cron" | "timeZone">): string {
+export function timingText({
+  cron = "",
+  timeZone: zone = "",
+}: Pick<Schedule, "cron" | "timeZone">): string {
   const { repeat, time, date, days, dayOfMonth: day } = timingOf(cron)
   const names = WEEK.filter((one) => days.includes(one)).map(weekdayName)
   const text = t(`schedules.text.${repeat}`, { time, date, day, cron, days: names.join(", ") })

@@ -60,6 +60,7 @@ export const ROUTE_ACCESS: Record<keyof OwnerRoutes | ComputerRoute, Who> = {
 
   "GET /agents/:id/schedules": "agent",
   "POST /agents/:id/schedules": "owner",
+  "POST /agents/:id/schedules/resume": "owner",
   "PUT /agents/:id/schedules/:scheduleId": "owner",
   "DELETE /agents/:id/schedules/:scheduleId": "owner",
 

@@ -32,6 +32,7 @@ const MUTABLE = [
   ...SHOWN,
   "deleted",
   "lastSeq",
+  "stopKeepsSchedules",
   "sendCount",
   "sentRulesVersion",
   "awaitsKeptRules",

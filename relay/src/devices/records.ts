@@ -17,6 +17,7 @@ import type { Transaction } from "../core/transaction"
 import { issueToken, revokeTokens } from "../identity/tokens"
 import { notFound } from "../refusals"
 import { isoOrNull } from "../storage/columns"
+import type { RevokeReason } from "../storage/events"
 import { query, type Params, type Sql } from "../storage/query"
 import type { Tables } from "../storage/tables"
 
@@ -130,8 +131,12 @@ export async function changeDevice(
 }
 
 /** Its sockets close, and its subscription, notices and pairing codes go with its row. */
-export async function signOutDevice(tx: Transaction, id: string): Promise<void> {
-  await revokeTokens(tx, "subjectId", id)
+export async function signOutDevice(
+  tx: Transaction,
+  id: string,
+  reason?: RevokeReason,
+): Promise<void> {
+  await revokeTokens(tx, "subjectId", id, reason)
   await tx.sql.once((db) => db.deleteFrom("devices").where("id", "=", id))
   tx.toOwners({ type: "devices.changed" })
 }

@@ -20,16 +20,16 @@ export const deviceRoutes = {
       return changeDevice(tx, id, patch)
     })
   },
-  "DELETE /devices/:id": ({ write, id }) =>
+  "DELETE /devices/:id": ({ write, id, caller }) =>
     write(async (tx) => {
       await requireDevice(tx.sql, tx.userId, id)
-      await signOutDevice(tx, id)
+      await signOutDevice(tx, id, id === caller.subjectId ? undefined : "from_afar")
       return DONE
     }),
   "DELETE /devices": ({ write, caller }) =>
     write(async (tx) => {
       for (const { id } of await listDevices(tx.sql, tx.userId)) {
-        if (id !== caller.subjectId) await signOutDevice(tx, id)
+        if (id !== caller.subjectId) await signOutDevice(tx, id, "from_afar")
       }
       return DONE
     }),
@@ -52,6 +52,6 @@ export const signOutDeadline: Deadline = {
         .where("userId", "=", tx.userId)
         .where("signedOutAt", "is not", null),
     )
-    for (const { id } of due) await signOutDevice(tx, id)
+    for (const { id } of due) await signOutDevice(tx, id, "by_keeper")
   },
 }

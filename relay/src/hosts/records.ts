@@ -22,7 +22,6 @@ export type Hello = Extract<FromHost, { type: "hello" }>
 
 const MUTABLE = [
   "name",
-  "claimedName",
   "os",
   "paired",
   "pairedAt",
@@ -114,8 +113,7 @@ export async function pairHost(tx: Transaction, claim: z.output<typeof hostClaim
   const { sql, userId, now } = tx
   const { machineId, os } = claim
   const earlier = await sql.first(byMachine, { userId, machineId })
-  // A name given on the phone stays, unless the computer now asks for another than before.
-  const keepsName = earlier && (earlier.claimedName ?? claim.name) === claim.name
+  const keepsName = earlier && !claim.rename
   const host = await saveHost(tx, {
     ...(earlier ?? {
       id: randomUUID(),
@@ -127,7 +125,6 @@ export async function pairHost(tx: Transaction, claim: z.output<typeof hostClaim
     }),
     ...OFFLINE,
     name: freeName(keepsName ? earlier.name : claim.name, await otherNames(tx, earlier?.id)),
-    claimedName: claim.name,
     os,
     paired: 1,
     pairedAt: now,

@@ -65,7 +65,8 @@ export function acceptSockets(relay: Relay) {
       const refusal = asRefusal("Opening a socket", error)
       if (refusal.code !== "unauthorized" || !token) return turnAway(socket, refusal)
       const reason = await whyTokenEnded(relay.db.reader, token)
-      if (!reason && !offered) return turnAway(socket, refusal)
+      const isComputer = request.url?.startsWith("/host/")
+      if (!offered && !(reason && isComputer)) return turnAway(socket, refusal)
       // A browser cannot see a handshake's status, only a close code. A computer needs the reason.
       restricted.handleUpgrade(request, socket, head, (opened) => new Wire(opened).revoke(reason))
     }

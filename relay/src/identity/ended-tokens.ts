@@ -5,10 +5,34 @@ import { sha256 } from "../sha256"
 import type { RevokeReason } from "../storage/events"
 import type { Sql } from "../storage/query"
 
-export async function noteEndedToken(tx: Transaction, hash: string, reason: RevokeReason) {
-  await tx.sql.once((db) =>
-    db.insertInto("endedTokens").values({ hash, userId: tx.userId, reason }),
+async function deletedAgentsOf(sql: Sql, userId: string, hostId: string): Promise<string[]> {
+  const agents = await sql.all(agentsOfHost, { userId, hostId })
+  return agents.filter(({ deleted }) => deleted).map(({ id }) => id)
+}
+
+/** A computer that is offline has yet to hear of the agents that were deleted. */
+export async function noteEndedToken(
+  { sql, userId }: Transaction,
+  { hash, subjectId }: { hash: string; subjectId: string },
+  reason: RevokeReason,
+) {
+  const deletedAgentIds = JSON.stringify(await deletedAgentsOf(sql, userId, subjectId))
+  await sql.once((db) =>
+    db.insertInto("endedTokens").values({ hash, userId, reason, deletedAgentIds }),
   )
+}
+
+/** For a computer's token, whether it still holds or has ended. */
+export async function agentsToErase(sql: Sql, token: string): Promise<string[]> {
+  const hash = sha256(token)
+  const [held] = await sql.once((db) =>
+    db.selectFrom("tokens").selectAll().where("hash", "=", hash),
+  )
+  if (held) return deletedAgentsOf(sql, held.userId, held.subjectId)
+  const [ended] = await sql.once((db) =>
+    db.selectFrom("endedTokens").select("deletedAgentIds").where("hash", "=", hash),
+  )
+  return JSON.parse(ended?.deletedAgentIds ?? "[]") as string[]
 }
 
 /** A computer that was unpaired earlier must erase the account's data too. */
@@ -26,13 +50,4 @@ export async function whyTokenEnded(sql: Sql, token: string): Promise<RevokeReas
     db.selectFrom("endedTokens").select("reason").where("hash", "=", sha256(token)),
   )
   return ended?.reason
-}
-
-export async function agentsToErase(sql: Sql, token: string): Promise<string[]> {
-  const hash = sha256(token)
-  const [held] = await sql.once((db) =>
-    db.selectFrom("tokens").selectAll().where("hash", "=", hash),
-  )
-  const agents = held && (await sql.all(agentsOfHost, { ...held, hostId: held.subjectId }))
-  return agents?.filter(({ deleted }) => deleted).map(({ id }) => id) ?? []
 }

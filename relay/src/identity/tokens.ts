@@ -1,6 +1,6 @@
 import { randomBytes } from "node:crypto"
 import type { IncomingMessage } from "node:http"
-import { Refusal } from "@reins/protocol"
+import { Refusal, SIGNED_OUT } from "@reins/protocol"
 import { accessOf } from "../core/access"
 import type { Caller, Role } from "../core/caller"
 import type { Transaction } from "../core/transaction"
@@ -9,7 +9,7 @@ import { sha256 } from "../sha256"
 import type { RevokeReason } from "../storage/events"
 import { columns, query, type Params, type Sql } from "../storage/query"
 import type { Tables } from "../storage/tables"
-import { noteEndedToken } from "./ended-tokens"
+import { noteEndedToken, whyTokenEnded } from "./ended-tokens"
 
 const insert = query((db, param: Params<Tables["tokens"]>) =>
   db.insertInto("tokens").values(columns(param, ["hash", "userId", "role", "subjectId"])),
@@ -29,7 +29,7 @@ const revoking = (column: "hash" | "subjectId" | "userId") =>
       .deleteFrom("tokens")
       .where("userId", "=", param("userId"))
       .where(column, "=", param("value"))
-      .returning(["hash", "role"]),
+      .returning(["hash", "role", "subjectId"]),
   )
 const REVOKE = {
   hash: revoking("hash"),
@@ -46,16 +46,16 @@ export async function issueToken(
   return token
 }
 
-/** Also closes their sockets, on every relay. A computer is told the `reason`, now or on its return. */
+/** Also closes their sockets, on every relay. Its holder is told the `reason`, now or on its return. */
 export async function revokeTokens(
   tx: Transaction,
   by: keyof typeof REVOKE,
   value: string,
   reason?: RevokeReason,
 ) {
-  for (const { hash, role } of await tx.sql.all(REVOKE[by], { userId: tx.userId, value })) {
-    tx.emit({ type: "revoked", tokenHash: hash, reason })
-    if (reason && role === "host") await noteEndedToken(tx, hash, reason)
+  for (const token of await tx.sql.all(REVOKE[by], { userId: tx.userId, value })) {
+    tx.emit({ type: "revoked", tokenHash: token.hash, reason })
+    if (reason && token.role !== "display") await noteEndedToken(tx, token, reason)
   }
 }
 
@@ -64,11 +64,17 @@ export async function signOutEveryDevice(tx: Transaction): Promise<void> {
   const devices = await tx.sql.once((db) =>
     db.deleteFrom("devices").where("userId", "=", tx.userId).returning("id"),
   )
-  for (const { id } of devices) await revokeTokens(tx, "subjectId", id)
+  for (const { id } of devices) await revokeTokens(tx, "subjectId", id, "restored")
 }
 
 export const bearerOf = (request: IncomingMessage) =>
   /^Bearer +(\S+) *$/i.exec(request.headers.authorization ?? "")?.[1]
+
+async function refusalFor(sql: Sql, token: string | undefined): Promise<Refusal> {
+  const reason = token && (await whyTokenEnded(sql, token))
+  const why = (SIGNED_OUT as Partial<Record<string, string>>)[reason ?? ""]
+  return why ? new Refusal("unauthorized", why) : signedOut()
+}
 
 export async function authenticate(
   sql: Sql,
@@ -76,7 +82,7 @@ export async function authenticate(
   roles: Role[],
 ): Promise<Caller> {
   const row = token && (await sql.first(byHash, { hash: sha256(token) }))
-  if (!row) throw signedOut()
+  if (!row) throw await refusalFor(sql, token)
   const { name, access, ...caller } = row
   if (!roles.includes(caller.role)) {
     throw new Refusal("forbidden", `The ${caller.role}'s token cannot do this`)

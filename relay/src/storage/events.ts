@@ -1,6 +1,6 @@
-import type { DeviceAccess, DeviceRef, ErrorBody, REVOKED } from "@reins/protocol"
+import type { DeviceAccess, DeviceRef, ErrorBody, REVOKED, SIGNED_OUT } from "@reins/protocol"
 
-export type RevokeReason = (typeof REVOKED)[keyof typeof REVOKED]
+export type RevokeReason = (typeof REVOKED)[keyof typeof REVOKED] | keyof typeof SIGNED_OUT
 
 /** Sent to the socket `link`, from a caller that waits on the relay `relayId`. */
 interface Inquiry {

@@ -10,8 +10,6 @@ export interface Tables extends AccountTables {
     userId: string
     machineId: string
     name: string
-    /** The name that it gave itself when it last paired. */
-    claimedName: string | null
     os: "mac" | "linux"
     paired: Flag
     pairedAt: number
@@ -43,6 +41,8 @@ export interface Tables extends AccountTables {
     /** Set until the host confirms the Stop. */
     stopId: string | null
     stopAt: number | null
+    /** Only limited devices have asked for that Stop. */
+    stopKeepsSchedules: Flag | null
     /** Outlasts the Stop, so that this run's late requests are denied too. */
     stoppedRunId: string | null
     questionCount: number
@@ -113,8 +113,13 @@ export interface Tables extends AccountTables {
     answerId: string | null
     body: string
   }
-  /** Why a computer's token ended, for one that was offline then. It outlasts the account. */
-  endedTokens: { hash: string; userId: string | null; reason: RevokeReason }
+  /** Why a token ended, for a computer or device that was offline then. It outlasts the account. */
+  endedTokens: {
+    hash: string
+    userId: string | null
+    reason: RevokeReason
+    deletedAgentIds: string | null
+  }
   /** A row here says that this database is a backup, not yet started on. */
   backups: { madeAt: number }
   /** What a migration has left for `conversions.ts` to do. */

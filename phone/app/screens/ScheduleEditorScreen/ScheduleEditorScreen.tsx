@@ -33,7 +33,7 @@ function Editor({ agent, schedule }: { agent: Agent; schedule: Schedule | undefi
     resolver,
     defaultValues: {
       task: schedule?.task ?? "",
-      timing: schedule ? timingOf(schedule.cron) : newTiming(),
+      timing: schedule?.cron ? timingOf(schedule.cron) : newTiming(),
     },
   })
   const { value, onChange } = useController({ control, name: "timing" }).field

@@ -4,5 +4,6 @@ import type { Builder } from "../query"
 export const limitedDevices = (db: Builder): Compilable[] => [
   db.schema.alterTable("devices").addColumn("access", "text"),
   db.schema.alterTable("pairingCodes").addColumn("access", "text"),
-  db.schema.alterTable("hosts").addColumn("claimedName", "text"),
+  db.schema.alterTable("agents").addColumn("stopKeepsSchedules", "integer"),
+  db.schema.alterTable("endedTokens").addColumn("deletedAgentIds", "text"),
 ]
