@@ -18,9 +18,9 @@ export const fileChangeSchema = z.object({
   entry: z.enum(["folder", "link"]).optional(),
   /**
    * `replaced` and `emptied`: a delete whose name stays. `rewritten`: a change that throws away
-   * most of what the file held. `mode` and `time`: a change that leaves the content alone.
+   * most of what the file held. `mode`, `time` and `tags`: a change that leaves the content alone.
    */
-  how: z.enum(["replaced", "emptied", "rewritten", "mode", "time"]).optional(),
+  how: z.enum(["replaced", "emptied", "rewritten", "mode", "time", "tags"]).optional(),
   /** On a deleted file: an identical file that stays, or null if Reins knows of none. */
   copy: pathSchema.nullable().optional(),
   /** On a deleted file without a copy: the new file that it seems to have gone into. */
@@ -102,9 +102,11 @@ export interface UndoReport {
   planId: string
   /** The changes that the undo itself makes. */
   changes: Changes
-  /** The first of what it leaves alone. */
-  left: { path: string; reason: string }[]
+  /** The first of what it leaves alone. A `lost` file is gone, and cannot be brought back. */
+  left: { path: string; reason: string; lost?: boolean }[]
   leftCount: number
+  /** How many of those are lost. Absent for none. */
+  lostCount?: number
   /** Calls in the scope that did something that no undo reaches, such as a purchase. */
   irreversible: string[]
   /** Once done, and if it changed anything: undo this call to undo the undo. */

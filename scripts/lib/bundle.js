@@ -37,6 +37,7 @@ export function bundle(entryPoints, outdir, plugins = []) {
     external: [
       "better-sqlite3",
       "sharp",
+      "@napi-rs/xattr",
       "@embedpdf/pdfium",
       "heic-decode",
       "playwright-core",

@@ -3,6 +3,7 @@
 import { chmodSync, existsSync, mkdirSync, readdirSync, renameSync, rmdirSync } from "node:fs"
 import { dirname } from "node:path"
 import { orNull } from "../paths/real-location"
+import { setAttributes } from "./attributes"
 import { flush } from "./content"
 import { byPath, inTreeOrder, staysInPlace, type Step } from "./edit"
 import {
@@ -15,6 +16,7 @@ import {
   TreeReader,
   type Entry,
 } from "./entry"
+import { takeBackInPlace, writeInPlace } from "./in-place"
 import { onDisk } from "./names"
 import { breathe } from "./pace"
 import { isFresh, type Landing } from "./stage"
@@ -22,6 +24,8 @@ import { StaleChanges } from "./types"
 
 /** Exists while things are being renamed in. Before that, what is at a path is the original. */
 const placingMark = ({ folders }: Landing) => `${folders[0]}/placing`
+
+const SHALLOW = 32
 
 const rename = (from: string, to: string) => renameSync(onDisk(from), onDisk(to))
 const isEmpty = (folder: string) => readdirSync(onDisk(folder)).length === 0
@@ -33,7 +37,7 @@ export async function withParents(steps: Step[]): Promise<Step[]> {
   for (const step of steps) {
     await breathe()
     const path = dirname(step.path)
-    if (staysInPlace(step) || all.has(path)) continue
+    if (staysInPlace(step) || step.inPlace || all.has(path)) continue
     const before = entryAt(path)!
     all.set(path, { path, before, after: { ...before, mtime } })
   }
@@ -46,10 +50,12 @@ async function each(
   wanted: (step: Step) => unknown,
   visit: (step: Step, now: Entry | null, hasParent: boolean) => void,
 ): Promise<void> {
-  let tree = new TreeReader()
+  let [tree, visits] = [new TreeReader(), 0]
   for (const step of steps) {
-    if (!wanted(step)) continue
-    if (await breathe()) tree = new TreeReader()
+    if (step.inPlace || !wanted(step)) continue
+    // Looking afresh costs a call for each folder above, which in a deep tree has to be earned.
+    const hasWaited = await breathe()
+    if (++visits >= tree.size - SHALLOW && hasWaited) [tree, visits] = [new TreeReader(), 0]
     visit(step, tree.at(step.path), tree.isFolder(dirname(step.path)))
   }
 }
@@ -90,23 +96,44 @@ export async function apply(landing: Landing): Promise<void> {
   const all = byPath(steps)
   const needsSettling = (step: Step) =>
     isFolder(step.after) ||
-    (step.after && !isFresh(step) && !alike(step.after, all.get(step.from ?? step.path)!.before))
+    (step.after &&
+      !isFresh(step) &&
+      (step.after.attributes || !alike(step.after, all.get(step.from ?? step.path)!.before)))
   await each(deepestFirst, needsSettling, ({ path, after }, now) => {
     if (now?.type !== after!.type) throw new StaleChanges(path)
     // A folder may be someone else's, or on a disk that keeps no modes.
     if (isFolder(now)) orNull(() => setModeAndTime(path, now, after!))
     else setModeAndTime(path, now, after!)
   })
+  for (const step of steps.filter(({ inPlace }) => inPlace)) {
+    if (!alike(new TreeReader().at(step.path), step.before)) throw new StaleChanges(step.path)
+    await writeInPlace(step)
+  }
   for (const folder of folders) await flush(folder)
 }
 
-/** Takes back as much of `apply` as has happened. It may itself be cut short and run again. */
-export async function rollBack(landing: Landing): Promise<void> {
+/**
+ * Takes back as much of `apply` as has happened. It may itself be cut short and run again. Gives the
+ * names of the originals that had to go back beside their own.
+ */
+export async function rollBack(landing: Landing): Promise<string[]> {
+  const recovered: string[] = []
+  const putBack = ({ path, slot }: Step) => {
+    // The owner may have used the name, or its folder's, since a crash.
+    const folder = new TreeReader().nearestFolder(dirname(path))
+    let free = folder + path.slice(dirname(path).length)
+    while (entryAt(free)) free += " (recovered)"
+    rename(slot!, free)
+    if (free !== path) recovered.push(free)
+  }
   const { steps } = landing
   const all = byPath(steps)
   const deepestFirst = steps.toReversed()
   await unlockFolders(steps)
   if (existsSync(placingMark(landing))) {
+    for (const step of steps.filter(({ inPlace, slot }) => inPlace && entryAt(slot!))) {
+      if (!(await takeBackInPlace(step))) putBack(step)
+    }
     await each(
       deepestFirst,
       ({ after }) => after,
@@ -117,19 +144,13 @@ export async function rollBack(landing: Landing): Promise<void> {
   await each(
     steps,
     ({ slot }) => slot && entryAt(slot),
-    ({ path, slot, before }, now) => {
-      if (isFolder(before) && isFolder(now)) return
-      // The owner may have used the name, or its folder's, since a crash.
-      const folder = new TreeReader().nearestFolder(dirname(path))
-      let free = folder + path.slice(dirname(path).length)
-      while (entryAt(free)) free += " (recovered)"
-      rename(slot!, free)
-    },
+    (step, now) => (isFolder(step.before) && isFolder(now)) || putBack(step),
   )
   await each(deepestFirst, hasFolder, ({ path, before }, now) => {
     if (isFolder(before) && isFolder(now)) orNull(() => setModeAndTime(path, now!, before!))
   })
   for (const folder of landing.folders) if (entryAt(folder)) await flush(folder)
+  return recovered
 }
 
 /** What someone has changed since a crash is theirs, and stays. */
@@ -140,6 +161,8 @@ function takeBack(step: Step, now: Entry, original: Entry | null): void {
   if (isFolder(now)) return void (staged && isEmpty(path) && rename(path, staged))
   if (isFresh(step)) return void (alike(now, after) && rename(path, staged!))
   if (original && !step.keptBy) {
+    if (after.attributes && original.attributes)
+      orNull(() => setAttributes(path, original.attributes!))
     if (now.mode === after.mode && now.mode !== original.mode)
       chmodSync(onDisk(path), original.mode)
     if (now.mtime === after.mtime && now.mtime !== original.mtime) setTime(path, original.mtime)

@@ -1,54 +1,76 @@
-import { createHash, randomUUID } from "node:crypto"
+import { randomUUID } from "node:crypto"
 import { realpathSync } from "node:fs"
-import { dirname, join } from "node:path"
+import { basename, dirname, join } from "node:path"
 import { ensurePrivateFolder } from "@reins/disk"
-import { isoTime, type ChangeScope, type Clock, type KeptFiles } from "@reins/protocol"
+import {
+  DURATIONS,
+  isoTime,
+  type ChangeScope,
+  type Clock,
+  type KeptFile,
+  type KeptFiles,
+  type Page,
+  type UndoScope,
+} from "@reins/protocol"
+import { orNull } from "../paths/real-location"
 import type { Edit } from "./edit"
 import { isFolder, TreeReader } from "./entry"
-import { expiryOf } from "./expiry"
+import { dropSpareVersions, HISTORY_MS, isShortOfSpace } from "./expiry"
 import { hold, type Holding } from "./held"
 import { KEPT_AREA_PREFIX } from "./kept-areas"
+import { KeptIndex } from "./kept-index"
 import { Lander } from "./lander"
 import type { Layer } from "./layer"
 import { shownName } from "./names"
 import { netChanges } from "./net-changes"
 import { breathe } from "./pace"
 import { deleteEdits, moveEdits, writeEdits, type Move } from "./plain-edits"
-import { readLayers } from "./read-layers"
+import { Provenance } from "./provenance"
+import { readLayers, type CommandLayers } from "./read-layers"
 import { Records, type LandingRecord } from "./records"
 import { removeTree } from "./remove-tree"
 import { landScratch, readScratch } from "./scratch"
-import type { Author, ChangeList, HeldChanges, UndoPlan } from "./types"
+import type { ChangeList, HeldChanges, UndoPlan } from "./types"
 import { undoEdits } from "./undo"
+import { weigh } from "./weigh"
 
+const MOST_CALLS_FOUND = 100
 const EXPIRE_EVERY_MS = 10 * 60_000
 
 interface ChangeStoreOptions {
   stateFolder: string
   clock: Clock
-  /** Lack of space removed some of the agent's kept files before their 30 days. */
+  /** Lack of space removed old versions of the agent's files before their 30 days. */
   onExpiredEarly?(agentId: string): void
+  /** A landing was taken back, and these originals had to take new names. */
+  onRecovered?(agentId: string, paths: string[]): void
+  /** Empties what scratch it can. It is called before anything kept goes for lack of space. */
+  freeScratch?(): Promise<void>
 }
 
 /** What a command left behind in the sandbox. */
-interface Overlay {
-  layers: Layer[]
+interface Overlay extends CommandLayers {
   scratch: Layer
   /** Names in scratch that only carried real folders, and do not land. */
   mountPoints: string[]
-  /** By the system's own clock, which is the one that stamps files. */
-  startedAt: number
   /** A real path that is known to have changed since the command was shown it. */
   staleAt?: string
-  mostBytes: number
-  signal: AbortSignal
   release(): Promise<void>
+}
+
+interface Circumstances extends Omit<Holding, "land" | "weigh"> {
+  /** The folders that were granted, besides the agent's own. */
+  folders?: string[]
+  undoDepth?: number
+  landScratchToo?(): Promise<void>
 }
 
 /** Holds changes back, lands them, and remembers them for undo. One for each state folder. */
 export class ChangeStore {
   private readonly stateFolder: string
   private readonly records: Records
+  private readonly provenance: Provenance
+  private readonly keptIndex: KeptIndex
   private readonly lander: Lander
   private readonly underWay = new Set<Promise<unknown>>()
   private lastListed?: { key: string; list: Promise<ChangeList> }
@@ -57,8 +79,11 @@ export class ChangeStore {
   constructor(private readonly options: ChangeStoreOptions) {
     this.stateFolder = realpathSync(ensurePrivateFolder(options.stateFolder))
     this.records = new Records(this.stateFolder)
+    this.provenance = new Provenance(this.records)
+    this.keptIndex = new KeptIndex(this.records)
     const ownArea = ensurePrivateFolder(join(this.stateFolder, "kept"))
-    this.lander = new Lander(this.records, ownArea, options.clock)
+    const { records, provenance, keptIndex: kept } = this
+    this.lander = new Lander({ ...options, records, provenance, kept, ownArea })
   }
 
   /** The folders outside the state folder that hold kept files. */
@@ -103,24 +128,23 @@ export class ChangeStore {
 
   /** `dropped` are the pipes and sockets that the command made. Rejects with `TooManyChanges`. */
   async holdOverlay(overlay: Overlay) {
-    const { layers, scratch, mountPoints, startedAt, mostBytes, signal, release } = overlay
-    const { edits, dropped } = await readLayers(layers, mostBytes, signal)
+    const { layers, scratch, mountPoints, release } = overlay
+    const { edits, dropped, staleAt } = await readLayers(overlay)
     const inScratch = await readScratch(scratch, mountPoints)
-    // A stamp in the future comes from another computer's clock, and says nothing.
-    const [from, until] = [(startedAt + 1) * 1000, (Date.now() + 1) * 1000]
-    const staleAt =
-      overlay.staleAt ??
-      edits.find(
-        ({ before }) => before && !isFolder(before) && before.ctime > from && before.ctime <= until,
-      )?.path
-    const held = await this.hold({ edits, staleAt, release }, false, () => {
-      const tree = new TreeReader()
-      return landScratch(inScratch, (path) => tree.isFolder(dirname(path)))
+    const held = await this.hold({
+      edits,
+      staleAt: overlay.staleAt ?? staleAt,
+      release,
+      folders: layers.map(({ folder }) => folder),
+      landScratchToo() {
+        const tree = new TreeReader()
+        return landScratch(inScratch, (path) => tree.isFolder(dirname(path)))
+      },
     })
     return { held, dropped }
   }
 
-  /** The net changes of a call or a run. */
+  /** The net changes of a call, a task or a run. */
   landed(agentId: string, scope: ChangeScope): Promise<ChangeList> {
     const { records } = this
     const ids = records.inScope(agentId, scope)
@@ -128,25 +152,54 @@ export class ChangeStore {
       for (const id of ids) yield await records.stepsOf(id)
     }
     const key = ids.join()
-    if (this.lastListed?.key !== key) this.lastListed = { key, list: netChanges(landings()) }
+    if (this.lastListed?.key !== key) {
+      this.lastListed = { key, list: netChanges(landings(), this.keptIndex) }
+    }
     return this.lastListed.list
   }
 
-  /** Whether the agent has ever created, changed or moved a file to this real path. */
+  /** Whether the agent has created, changed or moved a file to this real path, and left it there. */
   async hasLanded(agentId: string, path: string): Promise<boolean> {
-    return this.records.hasWritten(agentId, path)
+    return this.provenance.hasWritten(agentId, path)
   }
 
-  async planUndo(agentId: string, scope: ChangeScope): Promise<UndoPlan> {
-    const { edits, left } = await this.inTurn(() =>
-      undoEdits(this.records, agentId, this.records.inScope(agentId, scope)),
-    )
-    const held = await this.hold({ edits }, true)
-    return {
-      id: createHash("sha256").update(JSON.stringify(held.list)).digest("hex").slice(0, 32),
-      held,
-      left: [...left].map(([path, reason]) => ({ path: shownName(path), reason })),
+  /** The agent whose landing or undo put the file there that is at this real path now. */
+  async authorOf(path: string): Promise<string | undefined> {
+    return this.provenance.authorOf(path)
+  }
+
+  /** The latest calls that touched a file with this text in its name, each with one such path. */
+  async callsNaming(agentId: string, search: string): Promise<{ callId: string; path: string }[]> {
+    const plain = (text: string) => text.normalize().toLowerCase()
+    const wanted = plain(search)
+    const found = new Map<string, string>()
+    for (const { callId, json } of this.records.piecesOf(agentId)) {
+      await breathe()
+      if (found.has(callId) || !plain(json).includes(JSON.stringify(wanted).slice(1, -1))) continue
+      const step = (JSON.parse(json) as Edit[]).find(
+        ({ path, before, after }) =>
+          !(isFolder(before) && isFolder(after)) && plain(basename(path)).includes(wanted),
+      )
+      if (step && found.set(callId, shownName(step.path)).size === MOST_CALLS_FOUND) break
     }
+    return [...found].map(([callId, path]) => ({ callId, path }))
+  }
+
+  async planUndo(agentId: string, scope: UndoScope): Promise<UndoPlan> {
+    // It is as large as the plan will be.
+    this.lastListed = undefined
+    const { id, edits, left, undoDepth } = await this.inTurn(() =>
+      undoEdits(this.records, this.provenance, agentId, scope),
+    )
+    return { id, held: await this.hold({ edits, undoDepth }), left, isRedo: undoDepth % 2 === 0 }
+  }
+
+  /** Newest first. */
+  keptItems(
+    agentId: string,
+    { search = "", cursor, limit }: { search?: string; cursor?: string; limit: number },
+  ): Promise<Page<KeptFile>> {
+    return this.keptIndex.items(agentId, search, cursor, limit)
   }
 
   kept(agentId: string): KeptFiles {
@@ -163,19 +216,22 @@ export class ChangeStore {
     this.records.eraseAgent(agentId)
   }
 
-  /** Removes kept files that are 30 days old, and the oldest ones on a disk that is short of space. */
+  /** Removes kept files that are 30 days old, makes room on a disk that is short of it, and prunes. */
   async expire(): Promise<void> {
-    const { clock, onExpiredEarly } = this.options
-    const early = new Set<string>()
-    await this.dropKept((record) => {
-      const why = expiryOf(record, clock.now())
-      if (why === "space") early.add(record.agentId)
-      return why !== null
-    })
-    for (const agentId of early) {
-      this.records.expiredEarly(agentId, isoTime(clock.now()))
-      onExpiredEarly?.(agentId)
+    const { clock, onExpiredEarly, freeScratch } = this.options
+    const now = clock.now()
+    await this.dropKept(({ at }) => now - at >= DURATIONS.keptFiles)
+    if (isShortOfSpace(this.stateFolder)) await freeScratch?.().catch(() => {})
+    if ([this.stateFolder, ...this.keptAreas].some(isShortOfSpace)) {
+      for (const agentId of await this.inTurn(() => dropSpareVersions(this.keptIndex))) {
+        onExpiredEarly?.(agentId)
+        this.records.expiredEarly(agentId, isoTime(now))
+      }
     }
+    await this.inTurn(async () => {
+      await this.records.prune(now - HISTORY_MS)
+      await this.provenance.prune(now - HISTORY_MS, now)
+    })
   }
 
   /** Waits for landings under way. */
@@ -196,24 +252,23 @@ export class ChangeStore {
     })
   }
 
-  private async hold(
-    holding: Omit<Holding, "land">,
-    isUndo = false,
-    landScratchToo?: () => Promise<void>,
-  ): Promise<HeldChanges> {
-    const { edits } = holding
+  private async hold(circumstances: Circumstances): Promise<HeldChanges> {
+    const { edits, folders = [], undoDepth = 0, landScratchToo } = circumstances
     const reinsOwn = edits.find((edit) => this.touchesOwnFiles(edit))
     if (reinsOwn) throw new Error(`${reinsOwn.path} belongs to Reins, and cannot be changed.`)
-    const land = async (author: Author) => {
-      if (held.list.length > 0) await this.lander.land(edits, author, isUndo)
+    const land: Holding["land"] = async (order) => {
+      if (order.edits.length > 0) await this.lander.land(order, undoDepth)
       // The owner's files have landed, and no failure after this may say otherwise.
-      const written = held.list.filter(({ kind, entry }) => kind !== "deleted" && !entry)
-      const paths = written.map(({ path }) => path)
-      await this.records.wrote(author.agentId, paths).catch(() => {})
       await landScratchToo?.().catch(() => {})
     }
-    const held = await hold({ ...holding, land: (author) => this.track(land(author)) })
-    return held
+    return hold({
+      ...circumstances,
+      land: (order) => this.track(land(order)),
+      weigh: (edits, weighing) => {
+        const own = orNull(() => realpathSync(weighing.folder)) ?? weighing.folder
+        return this.track(weigh(edits, [own, ...folders], this.provenance, weighing))
+      },
+    })
   }
 
   private touchesOwnFiles({ path, after }: Edit): boolean {

@@ -1,5 +1,6 @@
 import { dirname } from "node:path"
 import { orNull } from "../paths/real-location"
+import { attributesOf } from "./attributes"
 import type { Edit } from "./edit"
 import { isFolder, TreeReader, type Entry } from "./entry"
 import { childOf, namesIn } from "./names"
@@ -35,6 +36,16 @@ export class DraftTree {
     this.draftedIn.set(dirname(path), siblings.add(path))
   }
 
+  /** Makes again the folders that have been removed since, as they were where that is known. */
+  makeFolder(path: string, asItWas?: (path: string) => Entry | null | undefined): Entry {
+    const now = this.get(path)
+    if (now) return now.entry
+    const above = this.makeFolder(dirname(path), asItWas)
+    const entry = asItWas?.(path) ?? above
+    this.set(path, { entry, at: path })
+    return entry
+  }
+
   /** Null for a folder that cannot be read. */
   async pathsIn(folder: string): Promise<string[] | null> {
     const names = isFolder(this.realAt(folder)) ? await namesIn(folder).catch(() => null) : []
@@ -50,6 +61,8 @@ export class DraftTree {
     for (const [path, item] of this.drafted) {
       await breathe()
       const edit: Edit = { path, before: this.realAt(path), after: item?.entry ?? null }
+      const original = item && !item.keptBy && this.realAt(item.at)
+      if (original && item.entry.attributes) original.attributes = attributesOf(item.at)
       if (item?.keptBy)
         Object.assign(edit, { source: item.at, keptBy: item.keptBy, rewritten: true })
       else if (item && item.at !== path) edit.from = item.at

@@ -1,6 +1,7 @@
 import { accessSync, chmodSync, constants, lstatSync, lutimesSync } from "node:fs"
 import { dirname } from "node:path"
 import { orNull } from "../paths/real-location"
+import { setAttributes, type Attributes } from "./attributes"
 import { onDisk } from "./names"
 
 /** What is at a path. Times are in microseconds, the finest that Node can set. */
@@ -16,6 +17,10 @@ export interface Entry {
   gid: number
   /** Of content that an agent wrote, to notice a later edit that keeps size and time. */
   digest?: string
+  /** Only where they change, and for a folder that goes. */
+  attributes?: Attributes
+  /** It was written in place, at a time that Reins could not choose. */
+  isUntimed?: boolean
 }
 
 export const OWNER_ALL = 0o700
@@ -51,7 +56,9 @@ export const isFolder = (entry: Entry | null | undefined) => entry?.type === "fo
 export function alike(a: Entry | null, b: Entry | null): boolean {
   if (!a || !b) return a === b
   if (a.type !== b.type || a.mode !== b.mode) return false
-  return isFolder(a) || (a.size === b.size && a.mtime === b.mtime)
+  return (
+    isFolder(a) || (a.size === b.size && (a.mtime === b.mtime || !!(a.isUntimed || b.isUntimed)))
+  )
 }
 
 export function setTime(path: string, mtime: number): void {
@@ -60,7 +67,9 @@ export function setTime(path: string, mtime: number): void {
 }
 
 export function setModeAndTime(path: string, now: Entry, wanted: Entry): void {
-  if (now.mode !== wanted.mode && now.type !== "link") chmodSync(onDisk(path), wanted.mode)
+  if (wanted.attributes) setAttributes(path, wanted.attributes)
+  if ((now.mode !== wanted.mode || wanted.attributes) && now.type !== "link")
+    chmodSync(onDisk(path), wanted.mode)
   if (now.mtime !== wanted.mtime) setTime(path, wanted.mtime)
 }
 
@@ -78,6 +87,11 @@ export class TreeReader {
   isFolder(path: string): boolean {
     if (!this.folders.has(path)) this.folders.set(path, isFolder(this.at(path)))
     return this.folders.get(path)!
+  }
+
+  /** How many folders it has had to look at. */
+  get size(): number {
+    return this.folders.size
   }
 
   nearestFolder(path: string): string {

@@ -31,13 +31,21 @@ function buildFaultyHost(): string {
       filter: (path) => !/\/(deps|src|obj|obj\.target)$|\.a$/.test(path),
     })
   }
+  cpSync(
+    dirname(dirname(require.resolve("@napi-rs/xattr"))),
+    join(folder, "node_modules/@napi-rs"),
+    {
+      recursive: true,
+      filter: (path) => !/@napi-rs\/(?!xattr)[^/]+$/.test(path),
+    },
+  )
   buildSync({
     entryPoints: [join(import.meta.dirname, "faulty-host.test-support.ts")],
     outfile: join(folder, "host.mjs"),
     bundle: true,
     platform: "node",
     format: "esm",
-    external: ["better-sqlite3"],
+    external: ["better-sqlite3", "@napi-rs/xattr"],
     banner: {
       js: `const require = process.getBuiltinModule("module").createRequire(import.meta.url), __filename = import.meta.filename;`,
     },
@@ -120,7 +128,7 @@ asEachUser(() => {
     ["the state folder's disk", true],
     ["another disk", false],
   ])(
-    "lands all or nothing as %s fills, and then expires early",
+    "lands all or nothing as %s fills, and then drops no only copy",
     async (_, holdsState) => {
       const top = temporaryFolder()
       const disk = join(top, "disk")
@@ -153,8 +161,9 @@ asEachUser(() => {
       }
       expect(outcomes.some(({ error }) => error)).toBe(true)
       expect(expiry).toEqual({
-        keptWithRoom: { files: 1, bytes: 2 ** 20, expiredEarlyAt: null },
-        kept: { files: 0, bytes: 0, expiredEarlyAt: expect.any(String) },
+        keptWithRoom: { files: 3, bytes: 3 * 2 ** 20, expiredEarlyAt: null },
+        kept: { files: 2, bytes: 2 * 2 ** 20, expiredEarlyAt: expect.any(String) },
+        names: ["deleted", "rewritten"],
         told: ["agent"],
       })
     },

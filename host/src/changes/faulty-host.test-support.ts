@@ -1,7 +1,7 @@
 // A host in a process of its own, so that it can be killed, or given a small disk.
 import fs from "node:fs"
 import { syncBuiltinESMExports } from "node:module"
-import { join } from "node:path"
+import { basename, join } from "node:path"
 import { AGENT, openComputer } from "../sandbox/computer.test-support"
 import { SAMPLE_FILES } from "./scripts.test-support"
 import { readTree, writeTree } from "./tree.test-support"
@@ -92,14 +92,20 @@ if (fullDisk) {
     await computer.changes.eraseAgent(AGENT)
   }
 
-  writeTree(folder, { large: "x".repeat(2 ** 20) })
-  await computer.land(await computer.changes.holdDeletes([join(folder, "large")]))
+  const large = "x".repeat(2 ** 20)
+  writeTree(folder, { edited: large, deleted: large, rewritten: large })
+  const script = "echo more >> edited; rm deleted; echo milk > rewritten"
+  await computer.runAndLand(script, { cwd: folder, folders: [folder] })
   await computer.changes.expire()
   const keptWithRoom = computer.changes.kept(AGENT)
   const { bavail, bsize } = fs.statfsSync(disk)
   fs.writeFileSync(filler, Buffer.alloc(bavail * bsize - 200_000))
   await computer.changes.expire()
-  const expiry = { keptWithRoom, kept: computer.changes.kept(AGENT), told: computer.expiredEarly }
+  const { items } = await computer.changes.keptItems(AGENT, { limit: 9 })
+  const expiry = {
+    ...{ keptWithRoom, kept: computer.changes.kept(AGENT), told: computer.expiredEarly },
+    names: items.map(({ path }) => basename(path)).sort(),
+  }
   console.log(JSON.stringify({ outcomes, expiry }))
 }
 await computer.stop()

@@ -1,17 +1,23 @@
 // An overlay records a move as a delete and a copy, so moves are found by content.
 import { basename } from "node:path"
+import { changedAttributes } from "./attributes"
 import { digestOf, sameContent } from "./content"
 import type { Edit } from "./edit"
 import { SET_ID, type Entry } from "./entry"
 import { breathe, inParallel } from "./pace"
 
-/** The edit's content is that of `original`, which can therefore take the place itself. */
-export function keepOriginal(edit: Edit, original: Entry): void {
-  const after = edit.after!
+/** The edit's content is that which `origin` had, whose original can therefore take the place itself. */
+export function keepOriginal(edit: Edit, origin: Edit): void {
+  const [original, after] = [origin.before!, edit.after!]
   edit.rewritten = false
   if (after.mode === (original.mode & ~SET_ID)) after.mode = original.mode
+  const attributes = changedAttributes(origin.path, edit.source!, {
+    isFaithful: edit === origin && after.mtime === original.mtime,
+    hasNewMode: after.mode !== original.mode,
+  })
+  if (attributes) [original.attributes, after.attributes] = [attributes.before, attributes.after]
   // A new mode or time would reach its other hard links, wherever they are, so the copy lands.
-  const differs = after.mode !== original.mode || after.mtime !== original.mtime
+  const differs = after.mode !== original.mode || after.mtime !== original.mtime || attributes
   if (original.links === 1 || !differs) delete edit.source
 }
 
@@ -45,7 +51,8 @@ export async function findMoves(edits: Edit[], signal: AbortSignal): Promise<voi
       signal.throwIfAborted()
       const likely = waiting.get(keyOf(arrival.path, arrival.after!))?.pop()
       if (!likely || likely === arrival) return
-      if (await sameContent(likely.path, arrival.source!, arrival.after!)) pair(likely, arrival)
+      if (await sameContent(likely.path, arrival.source!, arrival.after!, signal))
+        pair(likely, arrival)
     })
   }
   await pairByDigest(departures, arrivals, pair, signal)
@@ -53,7 +60,8 @@ export async function findMoves(edits: Edit[], signal: AbortSignal): Promise<voi
   dropBackups(moves)
   for (const [departure, arrival] of moves) {
     arrival.from = departure.path
-    keepOriginal(arrival, departure.before!)
+    await breathe(signal)
+    keepOriginal(arrival, departure)
   }
 }
 
@@ -70,10 +78,10 @@ async function pairByDigest(
     const originals = leaving.get(size) ?? []
     if (originals.every((original) => candidates.length === 1 && original === candidates[0])) return
     const digests = new Map<Edit, string | undefined>()
-    for (const edit of originals) digests.set(edit, await digestOf(edit.path, edit.before!))
+    for (const edit of originals) digests.set(edit, await digestOf(edit.path, edit.before!, signal))
     const waiting = await grouped(originals, (edit) => digests.get(edit) ?? "")
     for (const arrival of candidates) {
-      const digest = await digestOf(arrival.source!, arrival.after!)
+      const digest = await digestOf(arrival.source!, arrival.after!, signal)
       const original = digest && waiting.get(digest)?.pop()
       if (original) pair(original, arrival)
     }

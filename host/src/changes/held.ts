@@ -1,21 +1,33 @@
+import { firstLostCopy, type Witnesses } from "./copies"
 import { describe } from "./describe"
 import type { Edit } from "./edit"
+import { leaveOut } from "./leave-out"
+import { FileInUse, writersOf } from "./open-files"
 import { firstStale } from "./staleness"
-import { StaleChanges, type Author, type HeldChanges } from "./types"
+import { StaleChanges, type Author, type HeldChanges, type Weighing } from "./types"
 
 export interface Holding {
   edits: Edit[]
   /** A path that changed while the command ran, so that the command may have seen either version. */
   staleAt?: string
-  land(author: Author): Promise<void>
+  weigh?(edits: Edit[], weighing: Weighing): Promise<{ witnesses: Witnesses; notes: string[] }>
+  land(order: LandingOrder): Promise<void>
   /** Frees what they waited in, whether or not they landed. */
   release?(): Promise<void>
 }
 
-export async function hold({ edits, staleAt, land, release }: Holding): Promise<HeldChanges> {
-  let isOpen = true
-  const end = () => release?.().catch(() => {})
-  const described = await describe(edits, (edit, original) => {
+export interface LandingOrder {
+  edits: Edit[]
+  author: Author
+  /** The first path that is no longer as it was shown. */
+  findStale(): Promise<string | undefined>
+  signal?: AbortSignal
+}
+
+const ENDED = "These changes have already landed or been thrown away."
+
+const describeHeld = (edits: Edit[]) =>
+  describe(edits, (edit, original) => {
     const { path, before, after, source } = edit
     const earlier = before ? edit : original
     return {
@@ -23,16 +35,48 @@ export async function hold({ edits, staleAt, land, release }: Holding): Promise<
       after: after?.type === "file" ? (source ?? edit.from ?? path) : null,
     }
   })
-  return {
-    ...described,
-    isStale: async () => !!(staleAt ?? (await firstStale(edits))),
+
+export async function hold(
+  holding: Holding,
+  witnesses: Witnesses = new Map(),
+): Promise<HeldChanges> {
+  const { edits, staleAt, weigh, land, release } = holding
+  let isOpen = true
+  const end = () => release?.().catch(() => {})
+  const findStale = async (signal?: AbortSignal) =>
+    (await firstStale(edits, signal)) ?? (await firstLostCopy(edits, witnesses))
+  const held: HeldChanges = {
+    ...(await describeHeld(edits)),
+    isStale: async () => !!(staleAt ?? (await findStale())),
+    async weigh(weighing) {
+      if (!weigh || edits.length === 0) return []
+      const weight = await weigh(edits, weighing)
+      witnesses = weight.witnesses
+      if (edits.some(({ isRewrite, copy, linkOf }) => isRewrite || linkOf || copy !== undefined)) {
+        Object.assign(held, await describeHeld(edits))
+      }
+      return weight.notes
+    },
+    async without(paths) {
+      if (!isOpen) throw new Error(ENDED)
+      const rest = await hold({ ...holding, edits: leaveOut(edits, paths) }, witnesses)
+      isOpen = false
+      return rest
+    },
     async land(author, signal) {
-      if (!isOpen) throw new Error("These changes have already landed or been thrown away.")
+      if (!isOpen) throw new Error(ENDED)
       isOpen = false
       try {
         signal?.throwIfAborted()
-        if (staleAt) throw new StaleChanges(staleAt)
-        await land(author)
+        if (staleAt) {
+          // Running it again would only meet that program's next write.
+          const writer = (await writersOf([staleAt])).get(staleAt)
+          throw writer && !writer.onlyAppends
+            ? new FileInUse(staleAt, writer)
+            : new StaleChanges(staleAt)
+        }
+        const landing = held.list.length > 0 ? edits : []
+        await land({ edits: landing, author, findStale: () => findStale(signal), signal })
       } finally {
         void end()
       }
@@ -43,6 +87,7 @@ export async function hold({ edits, staleAt, land, release }: Holding): Promise<
       await end()
     },
   }
+  return held
 }
 
 export const holdNothing = () => hold({ edits: [], land: async () => {} })

@@ -1,7 +1,7 @@
-import { orNull } from "../paths/real-location"
 import type { Item } from "./draft-tree"
 import type { Step } from "./edit"
-import { alike, entryAt, isFolder } from "./entry"
+import { alike, isFolder } from "./entry"
+import { keptAt } from "./packed"
 import type { Records } from "./records"
 
 /** Finds the kept originals for one undo, each at most once. */
@@ -16,13 +16,20 @@ export class KeptFinder {
 
   /** A file that was restored, and put aside again when that was undone, is in the later landing. */
   async take(landingId: string, { path, before, slot }: Step): Promise<Item | null> {
-    const isFree = ({ at }: Item) => !this.taken.has(at) && orNull(() => entryAt(at))
-    const own = { entry: before!, at: slot!, keptBy: landingId }
-    const item = isFree(own)
-      ? own
-      : (await this.fromUndos(path)).find((other) => alike(other.entry, before) && isFree(other))
-    if (item) this.taken.add(item.at)
-    return item ?? null
+    const own = this.claim({ entry: before!, at: slot!, keptBy: landingId })
+    if (own) return own
+    for (const other of await this.fromUndos(path)) {
+      const item = alike(other.entry, before) && this.claim(other)
+      if (item) return item
+    }
+    return null
+  }
+
+  private claim(item: Item): Item | undefined {
+    const at = !this.taken.has(item.at) && keptAt(item.at)
+    if (!at) return undefined
+    this.taken.add(item.at)
+    return at === item.at ? item : { ...item, at }
   }
 
   private async fromUndos(path: string): Promise<Item[]> {

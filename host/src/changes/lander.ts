@@ -4,16 +4,21 @@ import { dirname } from "node:path"
 import type { Clock } from "@reins/protocol"
 import { orNull } from "../paths/real-location"
 import { apply, rollBack, withParents } from "./apply"
-import type { Edit, Step } from "./edit"
+import type { Step } from "./edit"
 import { isFolder } from "./entry"
+import type { LandingOrder } from "./held"
+import { writersAffectedBy } from "./in-place"
 import { KeptAreas } from "./kept-areas"
-import { onDisk } from "./names"
-import { breathe, oneAtATime } from "./pace"
+import type { KeptIndex } from "./kept-index"
+import { onDisk, shownName } from "./names"
+import { FileInUse } from "./open-files"
+import { breathe, oneAtATime, unlessAborted } from "./pace"
+import { pack, PACKED_FROM_BYTES } from "./pack"
+import type { Provenance } from "./provenance"
 import type { LandingRecord, Records, Usage } from "./records"
 import { removeTree } from "./remove-tree"
 import { planLanding, stage, type Landing } from "./stage"
-import { firstStale } from "./staleness"
-import { StaleChanges, type Author } from "./types"
+import { StaleChanges } from "./types"
 
 const CAUSES: Record<string, string> = {
   ENOSPC: "the disk is full",
@@ -23,6 +28,17 @@ const CAUSES: Record<string, string> = {
   EACCES: "permission was denied",
   EPERM: "permission was denied",
 }
+/** After this long, other programs may have opened more files. */
+const LOOK_AGAIN_MS = 100
+
+interface LanderParts {
+  records: Records
+  provenance: Provenance
+  kept: KeptIndex
+  ownArea: string
+  clock: Clock
+  onRecovered?(agentId: string, paths: string[]): void
+}
 
 /** Lands edits, all or nothing. */
 export class Lander {
@@ -31,61 +47,70 @@ export class Lander {
   /** The areas on other disks that have been used. */
   readonly otherAreas = new Set<string>()
 
-  constructor(
-    private readonly records: Records,
-    private readonly ownArea: string,
-    private readonly clock: Clock,
-  ) {
-    for (const { folders } of records.withFolders()) this.noteAreas(folders)
+  constructor(private readonly parts: LanderParts) {
+    for (const { folders } of parts.records.withFolders()) this.noteAreas(folders)
   }
 
-  async land(edits: Edit[], author: Author, isUndo: boolean): Promise<void> {
+  /** `undoDepth` is 1 for an undo, 2 for the undo of one, and so on. */
+  async land({ edits, author, findStale, signal }: LandingOrder, undoDepth: number): Promise<void> {
+    const { records, provenance, ownArea, clock } = this.parts
+    const began = performance.now()
+    const requireFresh = async () => {
+      const stale = await findStale()
+      if (stale) throw new StaleChanges(shownName(stale))
+    }
     let landing: Landing | undefined
     let isTangled = false
     try {
-      landing = await planLanding(randomUUID(), edits, new KeptAreas(this.ownArea))
+      landing = await planLanding(randomUUID(), edits, new KeptAreas(ownArea), signal)
       const planned = landing
       this.noteAreas(planned.folders)
-      this.records.begin(planned, author, isUndo, this.clock.now())
-      await stage(planned).catch(async (error) => {
-        await requireFresh(edits)
+      records.begin(planned, author, undoDepth, clock.now())
+      await stage(planned, undoDepth > 0, signal).catch(async (error) => {
+        await requireFresh()
         throw error
       })
-      await this.inTurn(async () => {
-        await requireFresh(edits)
+      await this.takeTurn(signal, async () => {
+        if (performance.now() - began > LOOK_AGAIN_MS) await requireClosed(planned.steps)
+        await requireFresh()
         planned.steps = await withParents(planned.steps)
-        await this.records.applying(planned)
+        const kept = keptSteps(planned.steps)
+        await records.applying(planned, kept, signal)
         try {
+          signal?.throwIfAborted()
           await apply(planned)
-          this.records.landed(planned.id, usageOf(planned))
+          records.landed(planned.id, usageOf(planned, kept))
         } catch (error) {
           isTangled = true
-          await rollBack(planned)
+          await this.rollBack(planned, author.agentId)
           isTangled = false
           throw error
         }
         // It has landed, and no failure after this may say otherwise.
-        await this.records
+        await provenance.record(author, planned.id, planned.steps, clock.now()).catch(() => {})
+        await records
           .flush()
-          .then(() => this.dropLeftovers(planned))
+          .then(() => this.dropLeftovers(planned, kept))
           .catch(() => {})
       })
     } catch (error) {
       if (landing && !isTangled) await this.forget(landing).catch(() => {})
-      if (error instanceof StaleChanges) throw error
+      const speaksForItself = error instanceof StaleChanges || error instanceof FileInUse
+      if (!isTangled && (speaksForItself || error === signal?.reason)) throw error
       const { code = "", message } = error as NodeJS.ErrnoException
       const outcome = isTangled
         ? "Some files were set aside, and go back when Reins next starts"
         : "Nothing was changed"
       throw new Error(`${outcome}: ${CAUSES[code] ?? message}.`, { cause: error })
     }
+    await this.packLarge(landing, signal).catch(() => {})
   }
 
   /** Rolls back one that a crash cut short. With a disk of its missing, it waits for a later start. */
-  async recover({ id, state, folders }: LandingRecord): Promise<void> {
+  async recover({ id, agentId, state, folders }: LandingRecord): Promise<void> {
     if (state === "applying" && existsSync(folders[0]!)) {
       if (!folders.every((folder) => existsSync(onDisk(folder)))) return
-      await rollBack({ id, folders, steps: await this.records.stepsOf(id) })
+      await this.rollBack({ id, folders, steps: await this.parts.records.stepsOf(id) }, agentId)
     }
     await this.forget({ id, folders })
   }
@@ -94,25 +119,58 @@ export class Lander {
   async removeFolders(folders: string[]): Promise<void> {
     for (const folder of folders) {
       await removeTree(folder)
-      if (dirname(folder) !== this.ownArea) orNull(() => rmdirSync(onDisk(dirname(folder))))
+      if (dirname(folder) !== this.parts.ownArea) orNull(() => rmdirSync(onDisk(dirname(folder))))
     }
+  }
+
+  /** A Stop does not wait for another agent's landing. Work that has begun is waited for. */
+  private async takeTurn(
+    signal: AbortSignal | undefined,
+    work: () => Promise<void>,
+  ): Promise<void> {
+    let begin: () => void
+    const begun = new Promise<void>((resolve) => (begin = resolve))
+    const done = this.inTurn(async () => {
+      if (signal?.aborted) return
+      begin()
+      await work()
+    })
+    await unlessAborted(begun, signal)
+    await done
+  }
+
+  private async rollBack(landing: Landing, agentId: string): Promise<void> {
+    const recovered = await rollBack(landing)
+    if (recovered.length > 0) this.parts.onRecovered?.(agentId, recovered.map(shownName))
   }
 
   private async forget({ id, folders }: Omit<Landing, "steps">): Promise<void> {
     await this.removeFolders(folders)
-    this.records.remove(id)
+    this.parts.records.remove(id)
   }
 
-  private async dropLeftovers({ id, folders, steps }: Landing): Promise<void> {
-    const kept = new Set(keptSteps(steps))
-    if (kept.size === 0) {
+  private async dropLeftovers({ id, folders, steps }: Landing, keptSteps: Step[]): Promise<void> {
+    if (keptSteps.length === 0) {
       await this.removeFolders(folders)
-      return this.records.keepsNothing(id)
+      return this.parts.records.keepsNothing(id)
     }
-    const renamedOn = new Set(steps.map(({ staged }) => staged))
+    const kept = new Set(keptSteps)
+    const renamedOn = new Set<string | undefined>()
+    for (const { staged } of steps) renamedOn.add(staged)
     for (const step of steps) {
       await breathe()
+      if (step.inPlace) await removeTree(step.staged!)
       if (step.slot && !kept.has(step) && !renamedOn.has(step.slot)) await removeTree(step.slot)
+    }
+  }
+
+  /** Of a large file that is changed again and again, only the first version is kept whole. */
+  private async packLarge({ id, steps }: Landing, signal?: AbortSignal): Promise<void> {
+    const { kept } = this.parts
+    for (const { path, before, source, slot } of steps) {
+      if (!source || before?.type !== "file" || before.size < PACKED_FROM_BYTES) continue
+      const earlier = kept.earlier(path, slot!)
+      if (earlier) kept.shrank(id, slot!, await pack(slot!, earlier, signal))
     }
   }
 
@@ -121,24 +179,25 @@ export class Lander {
   }
 }
 
-async function requireFresh(edits: Edit[]): Promise<void> {
-  const stale = await firstStale(edits)
-  if (stale) throw new StaleChanges(stale)
+async function requireClosed(steps: Step[]): Promise<void> {
+  const writers = await writersAffectedBy(steps.filter(({ inPlace }) => inPlace !== "append"))
+  for (const [path, writer] of writers) throw new FileInUse(path, writer)
 }
 
 /** Those whose original no longer exists anywhere else. A folder can be made again. */
 function keptSteps(steps: Step[]): Step[] {
-  const movedOn = new Set(steps.map(({ from, source }) => !source && from))
+  const movedOn = new Set<string | undefined>()
+  for (const { from, source } of steps) if (!source) movedOn.add(from)
   return steps.filter(({ path, before, slot }) => slot && !isFolder(before) && !movedOn.has(path))
 }
 
-function usageOf({ id, steps }: Landing): Map<string, Usage> {
+function usageOf({ id, steps }: Landing, kept: Step[]): Map<string, Usage> {
   const usage = new Map<string, Usage>()
   const count = (keeper: string, files: number, size: number) => {
     const sum = usage.get(keeper) ?? { files: 0, bytes: 0 }
     usage.set(keeper, { files: sum.files + files, bytes: sum.bytes + files * size })
   }
-  for (const { before } of keptSteps(steps)) count(id, 1, before!.size)
+  for (const { before } of kept) count(id, 1, before!.size)
   for (const { keptBy, source, staged, after } of steps) {
     if (keptBy && source === staged) count(keptBy, -1, after!.size)
   }

@@ -8,9 +8,11 @@ let lastBreath = 0
 
 /**
  * Lets the event loop turn if it is due, and says whether it did. A loop of synchronous calls with
- * this in it is several times quicker than asynchronous calls, and delays Stop no more.
+ * this in it is several times quicker than asynchronous calls, and delays Stop no more. It rejects
+ * once `signal` has aborted.
  */
-export async function breathe(): Promise<boolean> {
+export async function breathe(signal?: AbortSignal): Promise<boolean> {
+  signal?.throwIfAborted()
   if (performance.now() - lastBreath < SLICE_MS) return false
   await setImmediate()
   lastBreath = performance.now()
@@ -31,6 +33,19 @@ export async function inParallel<Item>(
   }
   await Promise.all(Array.from({ length: THREADS }, worker))
   if (failures.length > 0) throw failures[0]
+}
+
+/** Rejects as soon as `signal` aborts, and leaves the work to end by itself. */
+export function unlessAborted<Result>(
+  work: Promise<Result>,
+  signal?: AbortSignal,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const giveUp = () => reject(signal!.reason)
+    signal?.addEventListener("abort", giveUp)
+    work.then(resolve, reject).finally(() => signal?.removeEventListener("abort", giveUp))
+    if (signal?.aborted) giveUp()
+  })
 }
 
 /** Runs what it is given one at a time, in order. */

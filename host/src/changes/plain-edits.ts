@@ -65,9 +65,10 @@ export async function deleteEdits(paths: string[]): Promise<Edit[]> {
 export async function moveEdits(moves: Move[]): Promise<Edit[]> {
   const tree = new TreeReader()
   const edits = new Map<string, Edit>()
+  // A move is two edits and one change.
   const add = (edit: Edit) => {
     if (edits.has(edit.path)) throw new Error(`More than one move involves ${edit.path}.`)
-    if (edits.set(edit.path, edit).size > MOST_EDITS) throw new TooManyChanges()
+    if (edits.set(edit.path, edit).size > 2 * MOST_EDITS) throw new TooManyChanges()
   }
   const destinations = new Set(moves.map(({ to }) => dirname(to)))
   for (const folder of destinations) {

@@ -1,5 +1,7 @@
-import { chmodSync } from "node:fs"
+import { chmodSync, lstatSync } from "node:fs"
+import { attributesOf, changedAttributes } from "./attributes"
 import { sameContent } from "./content"
+import { settleDatabases } from "./databases"
 import { walk, type Edit } from "./edit"
 import { entryAt, isFolder, SET_ID, type Entry } from "./entry"
 import { findMoves, keepOriginal } from "./find-moves"
@@ -22,33 +24,63 @@ interface LayerEdits {
   edits: Edit[]
   /** Pipes and sockets that the command made, which never land. */
   dropped: string[]
+  /** A path that changed while the command ran, so that the command may have seen either version. */
+  staleAt?: string
 }
 
-/** What a command did. `mostBytes` bounds what has to be read, since a sparse file is free to make. */
-export async function readLayers(
-  layers: Layer[],
-  mostBytes: number,
-  signal: AbortSignal,
-): Promise<LayerEdits> {
-  const reader = new LayerReader(mostBytes)
+export interface CommandLayers {
+  layers: Layer[]
+  /** By the system's own clock, which is the one that stamps files. */
+  startedAt: number
+  /** Bounds what has to be read. */
+  mostBytes: number
+  signal: AbortSignal
+}
+
+/** What a command did. */
+export async function readLayers(command: CommandLayers): Promise<LayerEdits> {
+  const { layers, startedAt, mostBytes, signal } = command
+  const reader = new LayerReader(layers, mostBytes, signal)
   for (const layer of layers) await reader.read(layer, entryAt(layer.folder))
-  const { edits, dropped } = reader
+  // A stamp in the future comes from another computer's clock, and says nothing.
+  const [from, until] = [(startedAt + 1) * 1000, (Date.now() + 1) * 1000]
+  // A folder that stays changes with each name in it. One that goes may have been moved in unseen.
+  const changedMeanwhile = ({ before, after }: Edit) =>
+    !!before &&
+    !(isFolder(before) && isFolder(after)) &&
+    before.ctime > from &&
+    before.ctime <= until
 
   const mayBeSame = ({ source, before, after }: Edit) =>
     source && before?.type === after!.type && before.size === after!.size
-  await inParallel(edits.filter(mayBeSame), async (edit) => {
+  await inParallel(reader.edits.filter(mayBeSame), async (edit) => {
     signal.throwIfAborted()
-    if (await sameContent(edit.path, edit.source!, edit.after!)) keepOriginal(edit, edit.before!)
+    if (await sameContent(edit.path, edit.source!, edit.after!, signal)) keepOriginal(edit, edit)
   })
+  const isOverlay = layers.every(({ removed }) => !removed)
+  const edits = await settleDatabases(reader.edits, { changedMeanwhile, isOverlay, signal })
   await findMoves(edits, signal)
 
   const changesSomething = ({ before, after, from, rewritten }: Edit) =>
     from ||
     rewritten ||
+    after?.attributes ||
     before?.type !== after?.type ||
     before?.mode !== after?.mode ||
     (!isFolder(before) && before?.mtime !== after?.mtime)
-  return { edits: edits.filter(changesSomething), dropped }
+  const changing = edits.filter(changesSomething)
+  // A move is two edits and one change.
+  if (
+    changing.length - changing.filter(({ from }) => from).length >
+    MOST_EDITS + reader.madeFolders
+  ) {
+    throw new TooManyChanges()
+  }
+  return {
+    edits: changing,
+    dropped: reader.dropped,
+    staleAt: changing.find(changedMeanwhile)?.path,
+  }
 }
 
 class LayerReader {
@@ -57,10 +89,17 @@ class LayerReader {
   /** The modes of files that had to be made readable, by inode, for their other hard links. */
   private readonly modes = new Map<number, number>()
 
-  constructor(private bytesLeft: number) {}
+  private readonly counts = { gone: 0, written: 0 }
+  madeFolders = 0
+
+  constructor(
+    private readonly tops: Layer[],
+    private bytesLeft: number,
+    private readonly signal: AbortSignal,
+  ) {}
 
   async read(layer: Layer, before: Entry | null, after = entryAt(layer.upper)): Promise<void> {
-    await breathe()
+    await breathe(this.signal)
     const path = layer.folder
     if (after?.type === "folder") return this.readFolder(layer, before, after)
     if (after?.type === "special") {
@@ -70,12 +109,14 @@ class LayerReader {
 
     const lands = after?.type === "file" || after?.type === "link"
     if (before) {
-      await walk(path, before, (gone, entry) => {
+      const addGone = (gone: string, entry: Entry) => {
         if (gone !== path || !lands) this.add({ path: gone, before: entry, after: null })
-      })
+      }
+      await walk(path, before, addGone, this.signal)
     }
     if (!lands) return
-    if ((this.bytesLeft -= after.size) < 0) throw new TooManyChanges("wrote too much to hold back")
+    const taken = after.size > 2 ** 24 ? lstatSync(onDisk(layer.upper)).blocks * 512 : after.size
+    if ((this.bytesLeft -= taken) < 0) throw new TooManyChanges("wrote too much to hold back")
     after.mode = this.modes.get(after.inode) ?? after.mode
     if (!(after.mode & OWNER_READS)) {
       this.modes.set(after.inode, after.mode)
@@ -87,6 +128,17 @@ class LayerReader {
 
   private async readFolder(layer: Layer, before: Entry | null, after: Entry): Promise<void> {
     unlock(layer, after)
+    if (isFolder(before)) {
+      const attributes = changedAttributes(layer.folder, layer.upper, {
+        isFaithful: !layer.removed && !this.tops.includes(layer),
+        hasNewMode: before!.mode !== after.mode,
+      })
+      if (attributes) [before!.attributes, after.attributes] = [attributes.before, attributes.after]
+    } else {
+      const attributes = attributesOf(layer.upper)
+      if (Object.keys(attributes).length > 0) after.attributes = attributes
+      this.madeFolders++
+    }
     this.add({ path: layer.folder, before, after })
     const written = await namesIn(layer.upper)
     const swept = isFolder(before) ? await namesSweptAway(layer, written) : []
@@ -108,6 +160,7 @@ class LayerReader {
   }
 
   private add(edit: Edit): void {
-    if (this.edits.push(edit) > MOST_EDITS) throw new TooManyChanges()
+    this.edits.push(edit)
+    if (++this.counts[edit.after ? "written" : "gone"] > MOST_EDITS) throw new TooManyChanges()
   }
 }

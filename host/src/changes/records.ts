@@ -4,6 +4,7 @@ import type { ChangeScope, KeptFiles } from "@reins/protocol"
 import type { Database, Statement } from "better-sqlite3"
 import { flush } from "./content"
 import type { Step } from "./edit"
+import { shownName } from "./names"
 import { breathe } from "./pace"
 import type { Landing } from "./stage"
 import type { Author } from "./types"
@@ -37,6 +38,34 @@ const MIGRATIONS = [
      PRIMARY KEY (agent_id, path)
    ) WITHOUT ROWID;
    CREATE TABLE early_expiries (agent_id TEXT PRIMARY KEY, at TEXT NOT NULL);`,
+  `ALTER TABLE landings ADD COLUMN task_id TEXT;
+   CREATE INDEX landings_by_task ON landings (agent_id, task_id);
+   ALTER TABLE written ADD COLUMN at INTEGER NOT NULL DEFAULT 0;
+   ALTER TABLE written ADD COLUMN size INTEGER;
+   ALTER TABLE written ADD COLUMN mtime INTEGER;
+   ALTER TABLE written ADD COLUMN digest TEXT;
+   ALTER TABLE written ADD COLUMN is_own INTEGER NOT NULL DEFAULT 0;
+   ALTER TABLE written ADD COLUMN task_id TEXT;
+   ALTER TABLE written ADD COLUMN first_slot TEXT;
+   ALTER TABLE written ADD COLUMN stands_for TEXT;
+   CREATE INDEX written_by_path ON written (path);
+   CREATE TABLE kept (
+     landing_id TEXT NOT NULL REFERENCES landings (id) ON DELETE CASCADE,
+     slot TEXT NOT NULL,
+     path TEXT NOT NULL,
+     size INTEGER NOT NULL,
+     mtime INTEGER NOT NULL,
+     is_spare INTEGER NOT NULL DEFAULT 0,
+     saved INTEGER NOT NULL DEFAULT 0
+   );
+   CREATE INDEX kept_by_landing ON kept (landing_id);
+   CREATE INDEX kept_by_path ON kept (path);
+   INSERT INTO kept (landing_id, slot, path, size, mtime)
+     SELECT landings.id, value ->> 'slot', value ->> 'path', value ->> '$.before.size',
+       value ->> '$.before.mtime'
+     FROM landings JOIN steps ON landing_id = landings.id, json_each(steps.json)
+     WHERE kept_files > 0 AND value ->> 'slot' IS NOT NULL AND value ->> '$.before.type' <> 'folder'
+     ORDER BY seq, piece;`,
 ]
 
 const STEPS_A_PIECE = 250
@@ -62,28 +91,35 @@ export class Records {
     this.database.pragma("synchronous = NORMAL")
   }
 
-  begin({ id, folders }: Landing, author: Author, isUndo: boolean, at: number): void {
+  begin({ id, folders }: Landing, author: Author, undoDepth: number, at: number): void {
     this.sql(
-      `INSERT INTO landings (id, agent_id, run_id, call_id, at, state, is_undo, folders)
-       VALUES (?, ?, ?, ?, ?, 'staging', ?, ?)`,
+      `INSERT INTO landings (id, agent_id, run_id, task_id, call_id, at, state, is_undo, folders)
+       VALUES (?, ?, ?, ?, ?, ?, 'staging', ?, ?)`,
     ).run(
       id,
       author.agentId,
       author.runId ?? null,
+      author.taskId ?? null,
       author.callId,
       at,
-      +isUndo,
+      undoDepth,
       JSON.stringify(folders),
     )
   }
 
   /** From here on a crash is rolled back. A landing's place in history is fixed here too. */
-  async applying({ id, steps }: Landing): Promise<void> {
+  async applying({ id, steps }: Landing, kept: Step[], signal?: AbortSignal): Promise<void> {
     for (let start = 0; start < steps.length; start += STEPS_A_PIECE) {
-      await breathe()
+      await breathe(signal)
       const json = JSON.stringify(steps.slice(start, start + STEPS_A_PIECE))
       this.sql("INSERT INTO steps VALUES (?, ?, ?)").run(id, start, json)
     }
+    const keep = this.sql("INSERT INTO kept VALUES (?, ?, ?, ?, ?, ?, 0)")
+    await this.inBatches(kept, ({ slot, path, before, isRewrite, partOf }) => {
+      signal?.throwIfAborted()
+      if (!partOf)
+        keep.run(id, slot, shownName(path), before!.size, before!.mtime, +(isRewrite === false))
+    })
     this.sql(
       "UPDATE landings SET state = 'applying', seq = (SELECT max(seq) + 1 FROM landings) WHERE id = ?",
     ).run(id)
@@ -95,29 +131,35 @@ export class Records {
     this.database.transaction(() => {
       this.sql("UPDATE landings SET state = 'landed' WHERE id = ?").run(id)
       for (const [keeper, { files, bytes }] of usage) {
-        this.sql(
-          "UPDATE landings SET kept_files = kept_files + ?, kept_bytes = kept_bytes + ? WHERE id = ?",
-        ).run(files, bytes, keeper)
+        this.keepsLess(keeper, { files: -files, bytes: -bytes })
       }
     })()
   }
 
-  /** Remembers where the agent has put files. */
-  async wrote(agentId: string, paths: string[]): Promise<void> {
-    const insert = this.sql("INSERT OR IGNORE INTO written SELECT ?, value FROM json_each(?)")
-    for (let start = 0; start < paths.length; start += STEPS_A_PIECE) {
-      await breathe()
-      insert.run(agentId, JSON.stringify(paths.slice(start, start + STEPS_A_PIECE)))
-    }
-  }
-
-  hasWritten(agentId: string, path: string): boolean {
-    return !!this.sql("SELECT 1 FROM written WHERE agent_id = ? AND path = ?").get(agentId, path)
+  keepsLess(id: string, { files, bytes }: Usage): void {
+    this.sql(
+      "UPDATE landings SET kept_files = kept_files - ?, kept_bytes = kept_bytes - ? WHERE id = ?",
+    ).run(files, bytes, id)
   }
 
   keepsNothing(id: string): void {
     const sql = "UPDATE landings SET folders = '[]', kept_files = 0, kept_bytes = 0 WHERE id = ?"
     this.sql(sql).run(id)
+    this.sql("DELETE FROM kept WHERE landing_id = ?").run(id)
+  }
+
+  /** Whether it has let go of all that it put aside. */
+  hasExpired(id: string): boolean {
+    return !this.sql("SELECT 1 FROM landings WHERE id = ? AND folders <> '[]'").get(id)
+  }
+
+  /** Forgets the landings from before a time. */
+  async prune(before: number): Promise<void> {
+    const old = this.sql("SELECT id FROM landings WHERE at < ? AND folders = '[]'").pluck()
+    for (const id of old.all(before) as string[]) {
+      await breathe()
+      this.remove(id)
+    }
   }
 
   remove(id: string): void {
@@ -143,8 +185,14 @@ export class Records {
   }
 
   /** Ids, oldest first. */
-  inScope(agentId: string, { callId, runId }: ChangeScope): string[] {
-    return this.ids(callId ? "call_id = ?" : "run_id = ?", agentId, callId ?? runId)
+  inScope(agentId: string, { callId, taskId, runId }: ChangeScope): string[] {
+    const column = callId ? "call_id" : taskId ? "task_id" : "run_id"
+    return this.ids(`${column} = ?`, agentId, callId ?? taskId ?? runId)
+  }
+
+  /** 0 for an agent's own landing, 1 for an undo, 2 for the undo of one, and so on. */
+  undoDepthOf(id: string): number {
+    return this.sql("SELECT is_undo FROM landings WHERE id = ?").pluck().get(id) as number
   }
 
   undosThatKeepFiles(agentId: string): string[] {
@@ -158,6 +206,19 @@ export class Records {
       steps.push(...(JSON.parse(json as string) as Step[]))
     }
     return steps
+  }
+
+  /** All that an agent has landed as lists of steps in JSON, newest first. */
+  *piecesOf(agentId: string): Generator<{ callId: string; json: string }> {
+    const pieceAt = this.sql(
+      `SELECT call_id AS callId, json FROM steps JOIN landings ON id = landing_id
+       WHERE id = ? AND piece = ?`,
+    )
+    for (const id of this.ids("true", agentId).reverse()) {
+      for (let start = 0, piece; (piece = pieceAt.get(id, start)); start += STEPS_A_PIECE) {
+        yield piece as { callId: string; json: string }
+      }
+    }
   }
 
   kept(agentId: string): KeptFiles {
@@ -186,7 +247,16 @@ export class Records {
     return this.sql(`${sql} ORDER BY +seq`).pluck().all(values) as string[]
   }
 
-  private sql(text: string): Statement {
+  /** Writes for each item, in transactions that are too short to hold up the daemon. */
+  async inBatches<Item>(items: Item[], write: (item: Item) => unknown): Promise<void> {
+    const writeAll = this.database.transaction((batch: Item[]) => batch.forEach(write))
+    for (let start = 0; start < items.length; start += STEPS_A_PIECE) {
+      await breathe()
+      writeAll(items.slice(start, start + STEPS_A_PIECE))
+    }
+  }
+
+  sql(text: string): Statement {
     if (!this.statements.has(text)) this.statements.set(text, this.database.prepare(text))
     return this.statements.get(text)!
   }

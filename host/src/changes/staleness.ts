@@ -1,4 +1,5 @@
 import { dirname } from "node:path"
+import { hasOtherJournal } from "./databases"
 import { byPath, staysInPlace, type Edit } from "./edit"
 import { alike, entryAt, isFolder, TreeReader } from "./entry"
 import { childOf, namesIn } from "./names"
@@ -6,7 +7,7 @@ import { breathe } from "./pace"
 import { findsOtherSpelling, respelledIn } from "./spelling"
 
 /** The first path that is no longer as the edits found it. */
-export async function firstStale(edits: Edit[]): Promise<string | undefined> {
+export async function firstStale(edits: Edit[], signal?: AbortSignal): Promise<string | undefined> {
   const all = byPath(edits)
   const tree = new TreeReader()
   let respelled: Set<string> | undefined
@@ -17,11 +18,13 @@ export async function firstStale(edits: Edit[]): Promise<string | undefined> {
     if (!alike(now, before)) return false
     if (!all.has(dirname(path)) && !tree.isFolder(dirname(path))) return false
     if (keptBy && !entryAt(source!)) return false
+    if (edit.rewritten && before && hasOtherJournal(path, (journal) => all.has(journal)))
+      return false
     if (!isFolder(before)) return now?.ctime === before?.ctime && now?.inode === before?.inode
     return staysInPlace(edit) || (await namesIn(path)).every((name) => all.has(childOf(path, name)))
   }
   for (const edit of edits) {
-    await breathe()
+    await breathe(signal)
     if (!(await isAsFound(edit).catch(() => false))) return edit.path
   }
 }

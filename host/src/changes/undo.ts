@@ -1,170 +1,138 @@
-import { dirname } from "node:path"
-import { digestOf } from "./content"
+import { createHash } from "node:crypto"
+import { basename, dirname, extname } from "node:path"
+import type { UndoScope } from "@reins/protocol"
 import { DraftTree, type Item } from "./draft-tree"
-import { byPath, staysInPlace, type Edit, type Step } from "./edit"
-import { alike, isFolder, type Entry } from "./entry"
+import type { Edit, Step } from "./edit"
+import { entryAt, isFolder } from "./entry"
 import { KeptFinder } from "./kept-finder"
+import { among } from "./leave-out"
+import { childOf, shownName } from "./names"
+import { writersOf, type Writer } from "./open-files"
+import { orNull } from "../paths/real-location"
 import { breathe } from "./pace"
+import type { Provenance } from "./provenance"
 import type { Records } from "./records"
+import { REASONS, Reversal, type Undoing } from "./reversal"
 import { respelledIn } from "./spelling"
+import type { UndoPlan } from "./types"
 
-const REASONS = {
-  changed: "It has changed since",
-  gone: "It has been moved or deleted since",
-  taken: "Something else has its name now",
-  notKept: "Its earlier version is no longer kept",
-  notEmpty: "It holds other files",
-  noFolder: "Its folder has been replaced",
-  tied: "It cannot go back without a file that was left",
+const LOST = "It is no longer kept"
+
+/** The edits that take back what landed in a scope, and the paths that must be left alone, with why. */
+export async function undoEdits(
+  records: Records,
+  provenance: Provenance,
+  agentId: string,
+  scope: UndoScope,
+) {
+  const ids = records.inScope(agentId, scope)
+  const writers = new Map<string, Writer>()
+  const holdOn: Undoing["holdOn"] = (path, removes) => {
+    const writer = writers.get(path)
+    if (writer) return `The program ${writer.program} has it open`
+    const loss = removes && provenance.standsFor(agentId, path)
+    if (!loss || !records.hasExpired(loss.landingId)) return undefined
+    const original = orNull(() => entryAt(loss.path))
+    return original?.size === loss.size && original.mtime === loss.mtime
+      ? undefined
+      : REASONS.lastTrace
+  }
+  const draw = () => drawUndo(records, agentId, ids, scope.paths, holdOn)
+
+  let plan = await draw()
+  // Only now is it known which files would go. Few plans meet one that is open.
+  const going = plan.edits.filter(({ before }) => before?.type === "file").map(({ path }) => path)
+  for (const [path, writer] of await writersOf(going)) writers.set(path, writer)
+  if (writers.size > 0) plan = await draw()
+  const undoDepth = ids.length > 0 ? records.undoDepthOf(ids[0]!) + 1 : 1
+  return { ...plan, id: await idOf(plan.edits, plan.left), undoDepth }
 }
 
-/** The edits that take back these landings, and the paths that must be left alone, with why. */
-export async function undoEdits(records: Records, agentId: string, landingIds: string[]) {
+async function drawUndo(
+  records: Records,
+  agentId: string,
+  landingIds: string[],
+  paths: string[] | undefined,
+  holdOn: Undoing["holdOn"],
+) {
   const draft = new DraftTree()
   const kept = new KeptFinder(records, agentId)
-  const left = new Map<string, string>()
+  const [left, lost] = [new Map<string, string>(), new Set<string>()]
+  const beside = paths && new Map<string, Item>()
+  const choose = paths && chooser(paths)
   for (const id of landingIds.toReversed()) {
-    const steps = await records.stepsOf(id)
-    for (const path of respelledIn(steps)) draft.respelled.add(path)
-    await new Reversal(draft, steps, left).draw((step) => kept.take(id, step))
+    const all = await records.stepsOf(id)
+    const steps = choose?.(all) ?? all
+    if (steps.some(({ from }) => from))
+      for (const path of respelledIn(steps)) draft.respelled.add(path)
+    const takeKept = (step: Step) => kept.take(id, step)
+    await new Reversal(steps, { draft, left, lost, beside, holdOn, takeKept }).draw()
   }
-  return { edits: await draft.edits(), left }
+  for (const [path, item] of beside ?? []) {
+    const free = freeNameFor(path, draft)
+    draft.makeFolder(dirname(free))
+    draft.set(free, item)
+  }
+  const edits = await draft.edits()
+  // A file that goes back part of the way is listed for that, and not also as left alone.
+  for (const { path, before, after } of left.size + lost.size > 0 ? edits : []) {
+    if (!(isFolder(before) && isFolder(after))) left.delete(path)
+    if (after) lost.delete(path)
+  }
+  const listed: UndoPlan["left"] = [
+    ...[...lost].map((path) => ({ path: shownName(path), reason: LOST, lost: true })),
+    ...[...left]
+      .filter(([path]) => !lost.has(path))
+      .map(([path, reason]) => ({ path: shownName(path), reason })),
+  ]
+  return { edits, left: listed }
 }
 
-/** Takes one landing back in the draft, as far as nobody has built on it. */
-class Reversal {
-  private readonly all: Map<string, Step>
-  /** For a step whose original was moved, the step that it moved to. */
-  private readonly movedTo = new Map<string | undefined, Step>()
-  private readonly restored = new Map<Step, Item | null>()
-
-  constructor(
-    private readonly draft: DraftTree,
-    private readonly steps: Step[],
-    private readonly left: Map<string, string>,
-  ) {
-    this.all = byPath(steps)
-    for (const step of steps) if (this.isMove(step)) this.movedTo.set(step.from, step)
-  }
-
-  async draw(takeKept: (step: Step) => Promise<Item | null>): Promise<void> {
-    const obstacles: [Step, string | null][] = []
-    for (const step of this.steps) {
-      await breathe()
-      const obstacle = await this.consider(step, takeKept)
-      if (obstacle !== undefined) obstacles.push([step, obstacle])
+/** Picks the steps of these files from each landing in turn, following them back through moves. */
+function chooser(paths: string[]): (steps: Step[]) => Step[] {
+  const isNamed = among(paths)
+  const followed = new Set<string>()
+  return (steps) => {
+    const moves = steps.filter(({ from }) => from)
+    const otherEnds = new Map<string, string[]>()
+    for (const { path, from } of moves) {
+      otherEnds.set(path, [...(otherEnds.get(path) ?? []), from!])
+      otherEnds.set(from!, [...(otherEnds.get(from!) ?? []), path])
     }
-    // The list grows as each step that is left holds back those that depend on it.
-    const settled = new Set<Step>()
-    for (const [step, reason] of obstacles) {
-      await breathe()
-      if (settled.has(step)) continue
-      settled.add(step)
-      this.restored.delete(step)
-      if (reason && !this.left.has(step.path)) this.left.set(step.path, reason)
-      obstacles.push(...this.dependants(step, reason))
-    }
-    for (const [step, item] of this.restored) {
-      await breathe()
-      if (item) this.makeFolder(dirname(step.path))
-      this.draft.set(step.path, item)
-    }
+    const isWanted = (path: string) => followed.has(path) || isNamed(path)
+    const chosen = new Set(
+      steps.filter(({ path, partOf }) => isWanted(partOf ?? path)).map(({ path }) => path),
+    )
+    for (const path of chosen) for (const other of otherEnds.get(path) ?? []) chosen.add(other)
+    for (const { path, from } of moves) if (chosen.has(path)) followed.add(from!)
+    return steps.filter(({ path }) => chosen.has(path))
   }
+}
 
-  /** Notes what the step's path should hold. Returns why it cannot, or null if it does already. */
-  private async consider(step: Step, takeKept: (step: Step) => Promise<Item | null>) {
-    const { path, before, after } = step
-    const now = this.draft.get(path)
-    if (isFolder(before) && isFolder(after)) return this.considerFolder(step, now)
-    if (isFolder(before) && isFolder(now?.entry)) return null
-    if (!(await this.isAsLanded(after, now))) {
-      const wasMovedBack = !step.from || !this.isMove(step) || this.isBack(this.all.get(step.from)!)
-      if (this.isBack(step) && wasMovedBack) return null
-      return !now ? REASONS.gone : after ? REASONS.changed : REASONS.taken
-    }
-    if (isFolder(after)) {
-      const goes = (inside: string) => this.all.has(inside)
-      if (!(await this.draft.pathsIn(path))?.every(goes)) return REASONS.notEmpty
-    }
-    if (!before) return void this.restored.set(step, null)
-    if (!this.canHaveFolder(dirname(path))) return REASONS.noFolder
-
-    const holder = staysInPlace(step) ? step : this.movedTo.get(path)
-    let item: Item | null
-    if (isFolder(before)) item = { entry: before, at: path }
-    else if (holder) {
-      const moved = this.draft.get(holder.path)
-      item = moved && {
-        ...moved,
-        entry: { ...moved.entry, mode: before.mode, mtime: before.mtime },
-      }
-      if (!item) return null
-    } else item = await takeKept(step)
-    if (!item) {
-      if (!this.isMove(step)) return REASONS.notKept
-      this.left.set(path, REASONS.notKept)
-    }
-    this.restored.set(step, item)
+/** Its own name if that is free, else "name (restored).txt", in the nearest place that can be a folder. */
+function freeNameFor(path: string, draft: DraftTree): string {
+  let folder = dirname(path)
+  for (let above = folder; above !== "/"; above = dirname(above)) {
+    const there = draft.get(above)
+    if (there && !isFolder(there.entry)) folder = dirname(above)
   }
-
-  /** A folder that stayed: its mode and its time each come back unless they have changed since. */
-  private considerFolder(step: Step, now: Item | null): string | undefined {
-    const [before, after] = [step.before!, step.after!]
-    const modeChanged = before.mode !== after.mode
-    if (!now || !isFolder(now.entry)) return modeChanged ? REASONS.gone : undefined
-    const { mode, mtime } = now.entry
-    if (modeChanged && mode !== after.mode && mode !== before.mode) return REASONS.changed
-    const entry = {
-      ...now.entry,
-      mode: modeChanged ? before.mode : mode,
-      mtime: mtime === after.mtime ? before.mtime : mtime,
-    }
-    this.restored.set(step, { ...now, entry })
+  const ending = extname(path)
+  for (let attempt = 0; ; attempt++) {
+    const mark = attempt === 0 ? "" : attempt === 1 ? " (restored)" : ` (restored ${attempt})`
+    const free = childOf(folder, basename(path, ending) + mark + ending)
+    if (!draft.get(free)) return free
   }
+}
 
-  private *dependants(step: Step, reason: string | null): Generator<[Step, string | null]> {
-    // The other end of a move is named only if that tells the owner something new.
-    const tied = (other: Step) => (reason && other.before && other.after ? REASONS.tied : null)
-    const [origin, destination] = [this.all.get(step.from!), this.movedTo.get(step.path)]
-    if (origin && this.isMove(step)) yield [origin, tied(origin)]
-    if (destination) yield [destination, tied(destination)]
-
-    const now = this.draft.get(step.path)
-    const parent = this.all.get(dirname(step.path))
-    if (now && parent && !isFolder(parent.before)) yield [parent, REASONS.notEmpty]
-    if (now && isFolder(step.before) && !isFolder(now.entry)) {
-      const inside = this.steps.filter(({ path }) => path.startsWith(`${step.path}/`))
-      for (const other of inside) if (other.before) yield [other, REASONS.noFolder]
-    }
+/** Of all that the owner is shown, and of the versions that would go and come. */
+async function idOf(edits: Edit[], left: UndoPlan["left"]): Promise<string> {
+  const hash = createHash("sha256")
+  for (const { path, from, source, before, after } of edits) {
+    await breathe()
+    if (isFolder(before) && isFolder(after) && before!.mode === after!.mode) continue
+    const version = !isFolder(before) && before?.mtime
+    hash.update(`${path}\0${from}\0${source}\0${version} ${after?.mode}\0`)
   }
-
-  /** The original itself went, and nothing was kept in its stead. A folder is simply made again. */
-  private isMove({ from, source, after }: Edit): boolean {
-    return !!from && !source && !isFolder(after)
-  }
-
-  private isBack({ path, before }: Step): boolean {
-    return alike(this.draft.get(path)?.entry ?? null, before)
-  }
-
-  private async isAsLanded(after: Entry | null, now: Item | null): Promise<boolean> {
-    if (!alike(now?.entry ?? null, after)) return false
-    return !after?.digest || after.digest === (await digestOf(now!.at, after))
-  }
-
-  private canHaveFolder(path: string): boolean {
-    if (this.all.has(path) && !staysInPlace(this.all.get(path)!)) return true
-    const now = this.draft.get(path)
-    return now ? isFolder(now.entry) : this.canHaveFolder(dirname(path))
-  }
-
-  /** Makes again the folders that have been removed since. */
-  private makeFolder(path: string): Entry {
-    const now = this.draft.get(path)
-    if (now) return now.entry
-    const above = this.makeFolder(dirname(path))
-    const entry = this.all.get(path)?.before ?? above
-    this.draft.set(path, { entry, at: path })
-    return entry
-  }
+  for (const { path, reason } of left) hash.update(`${path}\0${reason}\0`)
+  return hash.digest("hex").slice(0, 32)
 }

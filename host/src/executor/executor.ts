@@ -17,29 +17,46 @@ export interface ExecutorParts {
   sandbox(): Sandbox | null
 }
 
+type Actor = Pick<Author, "agentId" | "taskId">
+
 /** Performs every action of a run, within what the gate has granted. */
 export class Executor {
   constructor(private readonly parts: ExecutorParts) {}
 
   /** A file tool's changes are known without touching anything, so its request can show them. */
-  async prepare(work: Work | undefined): Promise<Execution | undefined> {
+  async prepare(
+    work: Work | undefined,
+    by: Actor,
+    signal?: AbortSignal,
+  ): Promise<Execution | undefined> {
     if (work?.kind !== "write" && work?.kind !== "delete") return
     const { changes } = this.parts
     const held = await (work.kind === "write"
       ? changes.holdWrite(work.path, work.bytes)
       : changes.holdDeletes(work.paths))
-    return { result: { outcome: "done", text: work.report }, held }
+    const prepared = await this.weigh(
+      { result: { outcome: "done", text: work.report }, held },
+      by,
+      signal,
+    )
+    // Without its changes it must not pass the gate, unless that is about to refuse it anyway.
+    if (!prepared.held && !signal?.aborted) throw new Error(prepared.result.text)
+    return prepared
   }
 
   /** Never rejects: what goes wrong is the result. */
-  async execute(assignment: Assignment): Promise<Execution> {
+  async execute(assignment: Assignment, by: Actor): Promise<Execution> {
     const began = performance.now()
-    const execution = await this.perform(assignment).catch((error): Execution => {
-      const text = assignment.signal.aborted ? `${CUT_OFF} the owner interrupted.` : causeOf(error)
-      const thrownAway =
-        assignment.grant.confinement?.trial && !assignment.signal.aborted ? "failed" : undefined
-      return { result: { outcome: "failed", text }, thrownAway }
-    })
+    const execution = await this.perform(assignment)
+      .then((ran) => this.weigh(ran, by, assignment.signal))
+      .catch((error): Execution => {
+        const text = assignment.signal.aborted
+          ? `${CUT_OFF} the owner interrupted.`
+          : causeOf(error)
+        const thrownAway =
+          assignment.grant.confinement?.trial && !assignment.signal.aborted ? "failed" : undefined
+        return { result: { outcome: "failed", text }, thrownAway }
+      })
     const { work } = assignment
     const irreversible =
       execution.irreversible || (work.kind === "call" && !work.reads) || undefined
@@ -50,6 +67,27 @@ export class Executor {
   async land(work: Work, { held }: Execution, author: Author, signal?: AbortSignal): Promise<void> {
     if ("check" in work) work.check()
     await held?.land(author, signal)
+  }
+
+  /** No changes leave the executor without their rewrites and copies marked. */
+  private async weigh(
+    execution: Execution,
+    { agentId, taskId }: Actor,
+    signal?: AbortSignal,
+  ): Promise<Execution> {
+    const { held, result } = execution
+    if (!held?.list.length) return execution
+    const { folder } = this.parts.context.scene
+    try {
+      const notes = await held.weigh({ agentId, taskId, folder, signal })
+      const text = [result.text, ...notes.map((note) => `[${note}]`)].join("\n")
+      return { ...execution, result: { ...result, text } }
+    } catch (error) {
+      await held.discard()
+      const why = signal?.aborted ? `${CUT_OFF} the owner interrupted.` : causeOf(error)
+      const text = `${why} It changed no file.`
+      return { ...execution, held: undefined, result: { outcome: "failed", text } }
+    }
   }
 
   private async perform(assignment: Assignment): Promise<Execution> {

@@ -128,7 +128,7 @@ export class StandInRun implements RunContext {
       changes,
       sandbox: () => null,
     })
-    const prepared = await executor.prepare(work)
+    const prepared = await executor.prepare(work, { agentId: "helper" })
     this.asked.push(actionSchema.parse(action))
     const { allow, note, pause = false } = await this.answer(action)
     if (note) this.tell(note, { kind: "note" })
@@ -137,7 +137,7 @@ export class StandInRun implements RunContext {
 
     const grant = { confinement: null, addresses }
     const job = { callId, target: action.target, work, grant, signal, connect: async () => null }
-    const execution = prepared ?? (await executor.execute(job))
+    const execution = prepared ?? (await executor.execute(job, { agentId: "helper" }))
     const result = await executor.land(work, execution, { agentId: "helper", callId }).then(
       () => execution.result,
       (error) => failed(error.message),

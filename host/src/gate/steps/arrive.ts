@@ -12,7 +12,7 @@ export async function arrive(
   { tryFirst }: At<"arriving">,
 ): Promise<CallState> {
   call.addresses = await resolveNames(call.action)
-  const ran = await passage.executor.prepare(call.work)
+  const ran = await passage.executor.prepare(call.work, passage.run, call.signal)
   await catchUp(passage)
   return { at: "admitting", tryFirst, ran }
 }

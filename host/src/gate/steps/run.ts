@@ -32,7 +32,7 @@ export async function run(
   passage.run.context.working(summary)
   signal.addEventListener("abort", putOnRecord)
   const job = { callId: call.id, target, work: call.work!, grant, signal, connect }
-  const execution = await passage.executor.execute(job)
+  const execution = await passage.executor.execute(job, passage.run)
   if (execution.irreversible) passage.ledger.noteIrreversible(call)
   if (standing.is !== "allowed" || execution.held?.list.length) await catchUp(passage)
   signal.removeEventListener("abort", putOnRecord)

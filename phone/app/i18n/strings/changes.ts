@@ -39,6 +39,7 @@ export const changes = {
     emptied: "emptied",
     mode: "only its permissions",
     time: "only its date",
+    tags: "only its tags or sharing",
   },
   picture: "Picture: {{name}}",
   open: "Open the file",
