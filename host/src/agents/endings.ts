@@ -19,3 +19,8 @@ export const waitingOn = (question: string): Ending => ({
   text: "Waiting for your answer",
   activity: question,
 })
+
+export const PAUSED_BY_LOOP: Ending = {
+  end: "paused",
+  text: "Paused: it kept making the same calls, with the same results.",
+}

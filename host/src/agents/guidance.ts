@@ -23,3 +23,8 @@ export function instructionText({ text, question, files = [] }: UnreadInstructio
 export const NO_PICTURES =
   "This model does not take pictures, so it was given only the file's path."
 export const PICTURE_NOT_SHOWN = "[The picture itself is not shown to you.]"
+
+export const TASK_OPENING = "A new task follows."
+
+export const notesText = (notes: string) =>
+  notes && `Your notes from earlier tasks, which the owner may have corrected:\n${notes}`

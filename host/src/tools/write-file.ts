@@ -27,16 +27,17 @@ export function writeFileTool(context: RunContext): GatedTool {
   const { scene } = context
   return defineTool(context, {
     name: "write_file",
-    description: "Create or change a text file. The owner sees the change as a diff.",
+    description: "Create a text file, add to its end, or change it.",
     input: z.object({
       path: pathSchema,
       content: textOfBytes("The content", LIMITS.previewBytes).describe(
-        "The whole new text, or the new passage when `replace` is given",
+        "The whole new text, or only the new part with `append` or `replace`",
       ),
+      append: z.boolean().optional().describe("True to add to the end, and keep what is there"),
       replace: z.string().optional().describe("A passage that occurs once, to change only that"),
       summary: summarySchema,
     }),
-    run({ path, content, replace, summary }, call) {
+    run({ path, content, append, replace, summary }, call) {
       const named = absolutePath(path, scene)
       const { path: real, inScratch } = context.locate(named)
       const shown = inScratch ? named : shownPath(real, scene)
@@ -44,6 +45,7 @@ export function writeFileTool(context: RunContext): GatedTool {
       const isReadable = inScratch || isFreeToRead(named, real, scene)
       const checkFolder = () => isInside(scene.folder, named) && requireFolder(scene.folder)
       checkFolder()
+      if (append && replace) throw new Error("Give `append` or `replace`, not both.")
       // Whether a passage matches would give away text that the owner has not let it read.
       if (replace && !isReadable) {
         throw new Error("`replace` works only on files that are free to read. Give the whole text.")
@@ -51,10 +53,17 @@ export function writeFileTool(context: RunContext): GatedTool {
       const before = currentBytes(real)
       if (!before && replace) throw noSuchFile(inScratch ? named : real)
       if (!before && isReadable) refuseLookAlike(real)
-      const { after, diff } = planEdit(shown, before, content, replace, encodingOf(context, real))
+      const { after, diff } = planEdit(
+        shown,
+        before,
+        { content, append, replace },
+        encodingOf(context, real),
+      )
       // The preview is stored on the relay, where the keys that it replaces do not belong.
       const holdsKeys = isKeyPath(named) || isKeyPath(real)
-      const report = `Wrote ${shown} (${after.length} bytes)`
+      const report = append
+        ? `Added to the end of ${shown}`
+        : `Wrote ${shown} (${after.length} bytes)`
       if (inScratch) {
         return call.free(`Write ${shown}`, async () => {
           fs.mkdirSync(dirname(real), { recursive: true })
@@ -69,7 +78,7 @@ export function writeFileTool(context: RunContext): GatedTool {
           target: real,
           // A link's own name can be a guarded place, such as ~/.bashrc or .git/hooks.
           ...(isLinked ? { moreTargets: [named] } : {}),
-          summary: summary || `${before ? "Change" : "Create"} ${shown}`,
+          summary: summary || `${!before ? "Create" : append ? "Add to" : "Change"} ${shown}`,
           preview: { kind: "diff", body: holdsKeys ? unifiedDiff(shown, null, content) : diff },
         },
         {
@@ -106,8 +115,7 @@ function refuseLookAlike(path: string): void {
 function planEdit(
   name: string,
   before: Buffer | null,
-  content: string,
-  replace?: string,
+  { content, append, replace }: { content: string; append?: boolean; replace?: string },
   encoding?: string,
 ) {
   // The round trip turns half a surrogate pair into what the disk will hold.
@@ -118,7 +126,8 @@ function planEdit(
   const original = editableText(name, before ?? Buffer.alloc(0), encoding)
   const oldText = withPlainLineEnds(original.text)
   const written = withPlainLineEnds(given).replace(/^\ufeff/, "")
-  const newText = replace ? replaceOnce(oldText, withPlainLineEnds(replace), written) : written
+  const whole = append ? withLinesAdded(oldText, written) : written
+  const newText = replace ? replaceOnce(oldText, withPlainLineEnds(replace), written) : whole
   return { after: encodeLike(original, newText), diff: unifiedDiff(name, oldText, newText) }
 }
 
@@ -128,6 +137,12 @@ function editableText(name: string, bytes: Buffer, encoding?: string): DecodedTe
   const isExact = () => encodeLike(decoded, decoded.text).equals(bytes)
   if (isText(decoded) && !isPdf(bytes) && orNull(isExact)) return decoded
   throw new Error(`${name} is not plain text, so no diff can show the change`)
+}
+
+/** What is added stands on lines of its own, whichever side lacks the line end. */
+function withLinesAdded(text: string, added: string): string {
+  const joint = text.endsWith("\n") || added.startsWith("\n") ? "" : "\n"
+  return text + joint + added + (added.endsWith("\n") ? "" : "\n")
 }
 
 function replaceOnce(text: string, passage: string, replacement: string): string {

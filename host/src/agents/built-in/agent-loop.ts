@@ -1,19 +1,26 @@
 import type { AgentDriver, RunContext, TaskEnd } from "../../driver/driver"
+import { CUT_OFF } from "../../driver/work"
 import { causeOf } from "../../text/cause"
 import type { GatedTool } from "../../tools/tool"
-import { DONE, PAUSED_BY_DENIALS, waitingOn, type Ending } from "../endings"
+import { DONE, PAUSED_BY_DENIALS, PAUSED_BY_LOOP, waitingOn, type Ending } from "../endings"
+import { LoopWatch, ON_LOOP } from "../loop-watch"
 import { holdsWrittenCall } from "./answer-text"
 import { fromOwner, type ModelEntry } from "./conversation"
 import { Memory } from "./memory"
 import { ModelCaller, type ModelSetup } from "./model-caller"
 import { runCalls } from "./run-calls"
+import { openTask } from "./task-opening"
+import { unreadWrite } from "./unread-write"
 
-/** Free reads and rules never ask, so a model going round in circles would never be noticed. */
+/** Free reads and rules never ask, so a model that wanders on would never be noticed. */
 const MOST_UNATTENDED_ROUNDS = 200
 const MOST_WRITTEN_CALLS = 3
 
 const WRITTEN_CALL =
   "that call was written as text, so nothing ran. Make it as a real tool call, or answer in plain words."
+
+const ONE_MORE_TRY =
+  "your last call failed, so the task is not done. Read its error, and make a corrected call now. If there is no way, say plainly what was not done."
 
 const failure = (text: string): Ending => ({ end: "failed", text })
 
@@ -27,6 +34,11 @@ export class AgentLoop implements AgentDriver {
   private instructedThisRound = false
   private unattendedRounds = 0
   private writtenCalls = 0
+  private loops = new LoopWatch()
+  private lastCallFailed = false
+  private hadOneMoreTry = false
+  /** A limit has paused this turn, which only a later word from the owner lifts. */
+  private isHeld = false
   private stopped = false
 
   constructor(
@@ -62,8 +74,10 @@ export class AgentLoop implements AgentDriver {
   private async takeTurn(task: string | undefined): Promise<void> {
     const { context } = this
     const memory = new Memory(context)
-    this.unattendedRounds = this.writtenCalls = 0
+    this.startCounting()
+    this.isHeld = false
     this.hasTask = Boolean(task)
+    if (this.hasWork()) await this.prepare(memory)
     if (task) memory.save(fromOwner(task))
     while (!this.stopped) {
       if (!this.hasWork()) {
@@ -85,6 +99,24 @@ export class AgentLoop implements AgentDriver {
     }
   }
 
+  private async prepare(memory: Memory): Promise<void> {
+    const { context, setup } = this
+    const { window } = this.caller
+    context.working("Thinking")
+    if (memory.taskId === context.task.id || setup.isScripted) return
+    this.round = new AbortController()
+    const serversTokens = await setup.serverWindow?.(this.round.signal)
+    if (serversTokens) window.reset(serversTokens)
+    await openTask(context, memory, window.tokens)
+  }
+
+  /** Each word from the owner gives the model a fresh start. */
+  private startCounting(): void {
+    this.unattendedRounds = this.writtenCalls = 0
+    this.lastCallFailed = this.hadOneMoreTry = false
+    this.loops = new LoopWatch()
+  }
+
   /** The instruction that began a turn can be taken back while the model is waited for. */
   private hasWork(): boolean {
     return this.hasTask || this.context.hasUnread()
@@ -92,7 +124,9 @@ export class AgentLoop implements AgentDriver {
 
   /** After a failure, asking again at once would fail again, so only a newer instruction goes on. */
   private goesOnAfter(end: TaskEnd): boolean {
-    return this.context.hasUnread() && (end !== "failed" || this.instructedThisRound)
+    return (
+      !this.isHeld && this.context.hasUnread() && (end !== "failed" || this.instructedThisRound)
+    )
   }
 
   private async takeRound(memory: Memory, signal: AbortSignal): Promise<Ending | undefined> {
@@ -103,7 +137,7 @@ export class AgentLoop implements AgentDriver {
     const { entry, reasoning = "", problem } = reply
     if (reply.readInstructions) {
       this.hasTask = true
-      this.unattendedRounds = 0
+      this.startCounting()
     }
 
     context.draft("")
@@ -112,6 +146,8 @@ export class AgentLoop implements AgentDriver {
     if (entry && (words || entry.calls.length > 0)) memory.save(entry)
     if (signal.aborted) return undefined
     if (problem) return failure(problem)
+    this.isHeld = reply.limit !== undefined
+    if (reply.limit) return { end: "paused", text: reply.limit }
     if (!entry) return undefined
     if (entry.calls.length > 0) return this.act(entry, memory, tools, signal)
     if (reply.cutShort) return failure("The model ran out of room before it finished its answer.")
@@ -122,7 +158,11 @@ export class AgentLoop implements AgentDriver {
         tools.map(({ name }) => name),
       )
     ) {
-      return { ...DONE, activity: words.split("\n")[0] }
+      const triesAgain = this.lastCallFailed && !this.hadOneMoreTry && !this.setup.isScripted
+      if (!triesAgain) return { ...DONE, activity: words.split("\n")[0] }
+      this.hadOneMoreTry = true
+      entry.remark = ONE_MORE_TRY
+      return void memory.save()
     }
     entry.remark = WRITTEN_CALL
     memory.save()
@@ -133,21 +173,33 @@ export class AgentLoop implements AgentDriver {
   }
 
   private async act(
-    { calls }: ModelEntry,
+    entry: ModelEntry,
     memory: Memory,
     tools: GatedTool[],
     signal: AbortSignal,
   ): Promise<Ending | undefined> {
+    const { calls } = entry
+    const earlier = memory.conversation.slice(0, -1)
     this.writtenCalls = 0
     const results = await runCalls(this.context, {
       calls,
       tools,
       signal,
+      objection: (call) =>
+        this.setup.isScripted ? undefined : unreadWrite(this.context, call, earlier),
       save: () => memory.save(),
     })
+    const last = calls.findLast(({ result }) => result?.outcome !== "returned")?.result
+    this.lastCallFailed = last?.outcome === "failed" && !last.text.startsWith(CUT_OFF)
     const question = results.find((result) => result.question)?.question
     if (question) return waitingOn(question)
     if (results.some(({ pause }) => pause)) return PAUSED_BY_DENIALS
+    const loop = this.loops.see(calls)
+    if (loop) {
+      entry.remark = ON_LOOP
+      memory.save()
+    }
+    if (loop === "pause") return PAUSED_BY_LOOP
     if (++this.unattendedRounds < MOST_UNATTENDED_ROUNDS) return undefined
     const why = `Paused after ${MOST_UNATTENDED_ROUNDS} steps without a word from you.`
     return { end: "paused", text: why }

@@ -1,17 +1,29 @@
 import { LIMITS } from "@reins/protocol"
-import { jsonSchema, streamText, tool, type LanguageModel } from "ai"
+import { jsonSchema, streamText, tool, type LanguageModel, type LanguageModelUsage } from "ai"
 import { z } from "zod"
+import type { Spent } from "../../driver/driver"
 import { causeOf } from "../../text/cause"
 import { failed } from "../../tools/define-tool"
 import type { GatedTool } from "../../tools/tool"
 import { toMessages, type Entry, type ModelEntry } from "./conversation"
 import { splitThinking } from "./answer-text"
+import { joinDetails, reasoningDetailsSchema } from "./reasoning-details"
+import { writtenCall } from "./written-call"
 
 /** Room for the largest file that can be written. A model stuck on repeat would never end. */
 const LONGEST_ANSWER = 2_000_000
 
-const reasoningChunkSchema = z.object({
-  choices: z.tuple([z.object({ delta: z.object({ reasoning_content: z.string() }) })]),
+/** What the SDK does not pass on. */
+const deltaSchema = z.object({
+  reasoning_content: z.string().nullish(),
+  reasoning_details: reasoningDetailsSchema.nullish(),
+})
+const chunkSchema = z.object({
+  choices: z
+    .tuple([z.object({ delta: deltaSchema })])
+    .optional()
+    .catch(undefined),
+  error: z.looseObject({}).optional().catch(undefined),
 })
 
 interface Prompt {
@@ -33,6 +45,8 @@ export interface Answer {
   accepted: boolean
   /** The model ran out of room to write in. */
   cutShort: boolean
+  /** As the server counts it, if it says. */
+  usage?: Spent
   failure?: unknown
 }
 
@@ -74,9 +88,13 @@ export async function askModel(prompt: Prompt): Promise<Answer> {
         case "error":
           throw part.error
         case "raw": {
-          const delta = reasoningChunkSchema.safeParse(part.rawValue).data?.choices[0].delta
-          if (delta)
-            entry.reasoningContent = (entry.reasoningContent ?? "") + delta.reasoning_content
+          const { choices, error } = chunkSchema.catch({}).parse(part.rawValue)
+          if (error) throw error
+          const { reasoning_content: content, reasoning_details: details } =
+            choices?.[0].delta ?? {}
+          if (typeof content === "string")
+            entry.reasoningContent = (entry.reasoningContent ?? "") + content
+          if (details?.length) joinDetails((entry.reasoningDetails ??= []), details)
           break
         }
         case "reasoning-delta":
@@ -105,6 +123,7 @@ export async function askModel(prompt: Prompt): Promise<Answer> {
           if (!part.rawFinishReason) throw new Error("its answer was not a whole chat completion")
           accept()
           answer.cutShort = part.finishReason === "length"
+          answer.usage = spentIn(part.totalUsage)
       }
     }
     prompt.signal.throwIfAborted()
@@ -114,8 +133,18 @@ export async function askModel(prompt: Prompt): Promise<Answer> {
     if (!prompt.signal.aborted) answer.failure = error
   }
   const { thinking, words } = splitThinking(entry.text)
-  entry.text = words
+  const isWhole = answer.failure === undefined && !prompt.signal.aborted && !answer.cutShort
+  const written = isWhole && entry.calls.length === 0 && writtenCall(words, prompt.tools)
+  entry.text = written ? "" : words
+  if (written) entry.calls.push(written)
   return { ...answer, reasoning: answer.reasoning + thinking }
+}
+
+function spentIn({ inputTokens, outputTokens, inputTokenDetails }: LanguageModelUsage) {
+  if (inputTokens === undefined) return undefined
+  const whole = (count = 0) => Math.max(0, Math.round(count))
+  const cachedTokens = whole(inputTokenDetails.cacheReadTokens)
+  return { inputTokens: whole(inputTokens), outputTokens: whole(outputTokens), cachedTokens }
 }
 
 function draftOf(text: string): string {

@@ -7,8 +7,13 @@ export const never = new Promise(() => {})
 export const eventually = (check: () => unknown) => vi.waitFor(check, { timeout: 30_000 })
 export const shell = (command: string) => ({ name: "shell", input: { command } })
 
-export async function builtInAgent(script: MockScript, extra = {}, run = new StandInRun()) {
-  const model = await startMockModel(script)
+export async function builtInAgent(
+  script: MockScript,
+  extra = {},
+  run = new StandInRun(),
+  pages = {},
+) {
+  const model = await startMockModel(script, pages)
   const driver = createBuiltInDriver(
     {
       driver: "household",

@@ -185,7 +185,13 @@ test("a long conversation fits the window and keeps what the owner said", async 
     (_request, index) => {
       if (index === 2) agent.tell("Skip the videos")
       return index < 12
-        ? { calls: [index === 0 ? shell("date") : { name: "read_file", input: { path: "long" } }] }
+        ? {
+            calls: [
+              index === 0
+                ? shell("date")
+                : { name: "read_file", input: { path: "long", offset: index } },
+            ],
+          }
         : { text: "Done." }
     },
     { contextTokens: 4096 },
@@ -205,9 +211,9 @@ test("a window too small to hold a conversation is named as the cause", async ()
   expect(requests).toEqual([])
 })
 
-test("a model that goes round in circles is paused", async () => {
+test("a model that wanders on without end is paused", async () => {
   const { work } = await builtInAgent(
-    () => ({ calls: [{ name: "read_file", input: { path: "." } }] }),
+    (_request, offset) => ({ calls: [{ name: "read_file", input: { path: ".", offset } }] }),
     { contextTokens: 4096 },
   )
   expect(await work("Task")).toMatch(/^Paused after 200 steps/)

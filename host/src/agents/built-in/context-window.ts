@@ -1,5 +1,6 @@
 import { OUTPUT_CHARS } from "../../text/bounded-text"
 import { picturesIn, withLatestPictures, type Entry } from "./conversation"
+import { CutWatch } from "./cut-watch"
 import { estimateTokens, PICTURE_TOKENS } from "./tokens"
 import { trimConversation } from "./trim"
 
@@ -15,7 +16,10 @@ export class ContextWindow {
   tokens: number
   /** The most of a file that the next prompt has room for. */
   pageBytes = OUTPUT_CHARS
-  private sentTokens = 0
+  /** Estimated, for the latest prompt. */
+  sentTokens = 0
+  private sentTextTokens = 0
+  private readonly cuts = new CutWatch()
 
   constructor(private readonly declaredTokens: number) {
     this.tokens = declaredTokens
@@ -27,12 +31,30 @@ export class ContextWindow {
     const space = this.tokens * PROMPT_SHARE - fixedTokens
     if (space < LEAST_ROOM) return undefined
     const mostPictures = Math.min(MOST_PICTURES, Math.floor((space - LEAST_ROOM) / PICTURE_TOKENS))
-    const pictured = withLatestPictures(whole, takesPictures ? mostPictures : 0)
+    // Like a trim, leaving out a picture changes the start, so half go at once.
+    const isFull = whole.flatMap(picturesIn).length > mostPictures
+    const newest = whole.slice(
+      Math.max(
+        0,
+        whole.findLastIndex(({ from }) => from === "model"),
+      ),
+    )
+    const wanted = isFull
+      ? Math.max(mostPictures >> 1, newest.flatMap(picturesIn).length)
+      : Infinity
+    const pictured = withLatestPictures(whole, takesPictures ? Math.min(wanted, mostPictures) : 0)
     const pictureTokens = pictured.flatMap(picturesIn).length * PICTURE_TOKENS
     const trimmed = trimConversation(pictured, space - pictureTokens)
 
     const { conversation } = trimmed
-    this.sentTokens = fixedTokens + pictureTokens + estimateTokens(conversation)
+    this.sentTextTokens = fixedTokens + estimateTokens(conversation)
+    this.sentTokens = this.sentTextTokens + pictureTokens
+    const hasThought = conversation.some(
+      (entry) => "reasoningContent" in entry || "reasoningDetails" in entry,
+    )
+    const last = conversation.at(-1)
+    const endsOnWords = last?.from !== "model" || last.remark !== undefined
+    if (isFull || (hasThought && endsOnWords)) this.cuts.expectLess()
     const owners = estimateTokens(conversation.filter(({ from }) => from === "owner"))
     // A byte for each free token is a third of the room, which leaves some for escapes and the call.
     const free = Math.floor(space - pictureTokens - owners)
@@ -46,8 +68,16 @@ export class ContextWindow {
     this.tokens = Math.floor(namedTokens < sent ? Math.min(namedTokens, this.tokens) : sent * 0.8)
   }
 
-  /** The owner may since have restarted the server with a larger one. */
-  reset(): void {
-    this.tokens = this.declaredTokens
+  /** Whether the server's count shows that it left part of the last prompt out. If so, this shrinks. */
+  wasCut(reportedTokens: number): boolean {
+    const wasCut = this.cuts.wasCut(this.sentTextTokens, reportedTokens)
+    // A server that drops whole messages reports well under its window, so the next cut tells more.
+    if (wasCut) this.shrink(Math.max(reportedTokens, this.sentTokens / 2))
+    return wasCut
+  }
+
+  /** The owner may since have restarted the server with another one. */
+  reset(serversTokens = Infinity): void {
+    this.tokens = Math.min(this.declaredTokens, serversTokens)
   }
 }

@@ -5,6 +5,7 @@ import { CUT_OFF } from "../../driver/work"
 import { failed, notRun } from "../../tools/define-tool"
 import type { ToolResult } from "../../tools/tool"
 import { PICTURE_NOT_SHOWN } from "../guidance"
+import type { ReasoningDetails } from "./reasoning-details"
 
 /** What the owner said, or one answer of the model with the results of its calls. */
 export type Entry = OwnerEntry | ModelEntry
@@ -13,6 +14,8 @@ export interface OwnerEntry {
   from: "owner"
   text: string
   pictures?: string[]
+  /** What Reins shows as a task begins. Only the latest is worth its room. */
+  isOpening?: boolean
 }
 
 export interface ModelEntry {
@@ -21,6 +24,8 @@ export interface ModelEntry {
   calls: RecordedCall[]
   /** From an endpoint that sent it as `reasoning_content`. DeepSeek refuses to go on without it. */
   reasoningContent?: string
+  /** From OpenRouter, which wants them back unchanged. */
+  reasoningDetails?: ReasoningDetails
   /** What Reins has to say to the model about this answer. */
   remark?: string
 }
@@ -36,22 +41,28 @@ export interface RecordedCall {
 }
 
 interface StoredMemory {
+  /** The task that the conversation has come to. */
+  taskId?: string
   conversation: Entry[]
 }
 
 const memorySchema = z.object({ conversation: z.array(z.looseObject({ from: z.string() })) })
 
 /** An agent redefined from another kind has that kind's memory, and begins afresh. */
-export function recall(memory: unknown): Entry[] {
-  return memorySchema.safeParse(memory).success ? (memory as StoredMemory).conversation : []
+export function recall(memory: unknown): StoredMemory {
+  return memorySchema.safeParse(memory).success ? (memory as StoredMemory) : { conversation: [] }
 }
 
 /** Pictures are too large to store after every call. Their paths stay, to be read again. */
-export const memoryOf = (conversation: Entry[]): StoredMemory => ({
+export const memoryOf = ({ taskId, conversation }: StoredMemory): StoredMemory => ({
+  taskId,
   conversation: withLatestPictures(conversation, 0),
 })
 
 export const fromOwner = (text: string): OwnerEntry => ({ from: "owner", text })
+
+export const REINS_MARK = "[Reins: "
+export const fromReins = (text: string) => `${REINS_MARK}${text}]`
 
 export const picturesIn = (entry: Entry): string[] =>
   entry.from === "owner"
@@ -91,18 +102,21 @@ export function toMessages(conversation: Entry[]): ModelMessage[] {
       say(entry.text, picturesIn(entry))
       continue
     }
-    const reasoning = { reasoning_content: entry.reasoningContent ?? "" }
+    const reasoning = {
+      ...(wantsReasoning && { reasoning_content: entry.reasoningContent ?? "" }),
+      ...(entry.reasoningDetails && { reasoning_details: entry.reasoningDetails }),
+    }
     messages.push({
       role: "assistant",
       content: [...textParts(entry.text), ...entry.calls.map(callPart)],
-      ...(wantsReasoning && { providerOptions: { openaiCompatible: reasoning } }),
+      providerOptions: { openaiCompatible: reasoning },
     })
     if (entry.calls.length > 0)
       messages.push({ role: "tool", content: entry.calls.map(resultPart) })
     // A tool's result can hold only text.
     const pictures = picturesIn(entry)
-    if (pictures.length > 0) say("[Reins: the pictures that you read, in order.]", pictures)
-    if (entry.remark) say(`[Reins: ${entry.remark}]`, [])
+    if (pictures.length > 0) say(fromReins("the pictures that you read, in order."), pictures)
+    if (entry.remark) say(fromReins(entry.remark), [])
   }
   return messages
 }

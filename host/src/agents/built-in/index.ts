@@ -1,7 +1,10 @@
 import type { DefinitionOf } from "../../driver/definition"
 import type { AgentDriver, RunContext } from "../../driver/driver"
 import { builtInTools } from "../../tools"
+import { forModels } from "../../tools/for-models"
+import { keepNoteTool } from "../../tools/keep-note"
 import { McpServers } from "../../tools/mcp/servers"
+import { withNearNames } from "../../tools/near-names"
 import type { GatedTool } from "../../tools/tool"
 import { AgentLoop } from "./agent-loop"
 import { modelAt } from "./endpoint"
@@ -27,7 +30,9 @@ export function createBuiltInDriver(
       definition.contextTokens ?? (isOllama ? OLLAMA.contextTokens : USUAL_CONTEXT_TOKENS),
     system: () => systemPrompt(context, definition.standingInstructions),
     async tools(signal, pageBytes) {
-      ownTools ??= builtInTools(context, pageBytes)
+      ownTools ??= [...builtInTools(context, pageBytes), forModels(keepNoteTool(context))].map(
+        (tool) => withNearNames(context, tool),
+      )
       return [...ownTools, ...(await servers.tools(signal))]
     },
     close: () => servers.close(),

@@ -3,6 +3,7 @@ import { once } from "node:events"
 import { createServer, type IncomingHttpHeaders, type ServerResponse } from "node:http"
 import type { AddressInfo } from "node:net"
 import { json } from "node:stream/consumers"
+import { TASK_OPENING } from "../guidance"
 
 /** The built-in agent tries again after a 429 or a 5xx: at once, unless `headers` are given. */
 interface MockError {
@@ -28,6 +29,8 @@ export interface MockReply {
   cut?: boolean
   /** Answers with one JSON body even when asked for a stream. */
   whole?: boolean
+  /** Input and output tokens: one of each unless given, and not reported if null. */
+  usage?: [number, number] | null
 }
 
 export interface MockMessage {
@@ -36,6 +39,7 @@ export interface MockMessage {
   tool_calls?: { id: string; function: { name: string; arguments: string } }[]
   tool_call_id?: string
   reasoning_content?: string
+  reasoning_details?: unknown[]
 }
 
 export interface MockRequest {
@@ -43,6 +47,7 @@ export interface MockRequest {
   messages: MockMessage[]
   tools?: { function: { name: string; parameters: unknown } }[]
   stream?: boolean
+  stream_options?: unknown
   headers: IncomingHttpHeaders
   /** The caller hung up before the answer was complete. */
   cancelled: boolean
@@ -58,19 +63,28 @@ export interface MockModel {
   close(): Promise<void>
 }
 
-/** The texts of a request's messages with that role, in order. */
+/** The texts of a request's messages with that role, in order, but for Reins' opening of a task. */
 export function textsOf(request: MockRequest | undefined, role: MockMessage["role"]): string[] {
   return (request?.messages ?? [])
     .filter((message) => message.role === role)
     .flatMap(({ content }) =>
       typeof content === "string" ? [content] : (content ?? []).map((part) => part.text ?? ""),
     )
+    .filter((text) => !text.endsWith(`${TASK_OPENING}]`))
 }
 
-/** An OpenAI-compatible chat endpoint on loopback. Past the end of a list it says "Done." */
-export async function startMockModel(script: MockScript = []): Promise<MockModel> {
+/**
+ * An OpenAI-compatible chat endpoint on loopback. Past the end of a list it says "Done." `pages`
+ * are its other routes' answers.
+ */
+export async function startMockModel(
+  script: MockScript = [],
+  pages: Record<string, object> = {},
+): Promise<MockModel> {
   const requests: MockRequest[] = []
   const server = createServer((incoming, response) => {
+    const page = pages[incoming.url ?? ""]
+    if (page) return void response.end(JSON.stringify(page))
     if (incoming.method !== "POST" || !incoming.url?.endsWith("/chat/completions")) {
       return refuse(response, { status: 404, message: "No such route" })
     }
@@ -127,7 +141,8 @@ async function answer(request: MockRequest, reply: MockReply, response: ServerRe
   }))
   const finish_reason = calls.length > 0 ? "tool_calls" : "stop"
   const envelope = { id: `chatcmpl-${randomUUID()}`, created: 0, model: request.model }
-  const usage = { prompt_tokens: 1, completion_tokens: 1, total_tokens: 2 }
+  const [prompt_tokens, completion_tokens] = reply.usage ?? [1, 1]
+  const usage = reply.usage === null ? undefined : { prompt_tokens, completion_tokens }
 
   if (!request.stream || reply.whole) {
     await reply.hold

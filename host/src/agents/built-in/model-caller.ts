@@ -1,15 +1,16 @@
 import { setTimeout as sleep } from "node:timers/promises"
 import type { LanguageModel } from "ai"
-import type { RunContext, UnreadInstruction } from "../../driver/driver"
+import type { RunContext, Spent, UnreadInstruction } from "../../driver/driver"
 import { picturesAmong } from "../../files/picture"
 import type { GatedTool } from "../../tools/tool"
 import { instructionText, NO_PICTURES } from "../guidance"
 import { askModel, type Answer } from "./ask-model"
 import { ContextWindow } from "./context-window"
-import { memoryOf, picturesIn, type OwnerEntry } from "./conversation"
+import { fromReins, memoryOf, picturesIn, type OwnerEntry } from "./conversation"
 import type { Memory } from "./memory"
 import { isOverflow, mayBeAboutPictures, readFailure, windowNamedBy } from "./model-failure"
 import { isBusy, retryDelay } from "./retry"
+import { estimateTokens } from "./tokens"
 
 export interface ModelSetup {
   model: LanguageModel
@@ -19,16 +20,22 @@ export interface ModelSetup {
   tools(signal: AbortSignal, pageBytes: () => number): Promise<GatedTool[]>
   /** A plain sentence for the owner on why the model failed. */
   explain(failure: unknown): string
+  /** The window that its server names, if it does. Must not reject. */
+  serverWindow?(signal: AbortSignal): Promise<number | undefined>
+  /** A script for a model neither guesses nor gives up, so it gets no help with that. */
+  isScripted?: boolean
   close?(): Promise<void>
 }
 
 interface Attempt extends Answer {
   hadPictures: boolean
   readInstructions: boolean
+  /** The server left part of the prompt out, so the answer is not to be acted on. */
+  wasCut: boolean
 }
 
-/** With `problem`, a sentence for the owner, the task cannot go on. */
-type Reply = Partial<Attempt> & { problem?: string }
+/** With `problem`, a sentence for the owner, the task cannot go on. With `limit` it pauses. */
+type Reply = Partial<Attempt> & { problem?: string; limit?: string }
 
 const MINUTE_MS = 60_000
 
@@ -53,7 +60,10 @@ export class ModelCaller {
   ): Promise<Reply> {
     const { window } = this
     let withPictures = this.takesPictures
-    for (let retries = 0; !signal.aborted && isWanted();) {
+    let readInstructions = false
+    for (let retries = 0; !signal.aborted && (readInstructions || isWanted());) {
+      const limit = this.context.task.overLimit()
+      if (limit) return { limit }
       const attempt = await this.attempt(memory, tools, signal, withPictures)
       if (!attempt) {
         const problem = `The tools and standing instructions fill the model's window of ${window.tokens} tokens. Start its server with a larger one, and give that with --context-tokens.`
@@ -62,7 +72,12 @@ export class ModelCaller {
       }
       // Only an answer without them shows that the pictures were the cause.
       if (attempt.accepted) this.takesPictures = withPictures
-      if (attempt.failure === undefined) return attempt
+      readInstructions ||= attempt.readInstructions
+      if (attempt.wasCut) {
+        this.tell(`${WAS_CUT} It is asked again, with at most ${window.tokens} tokens.`)
+        continue
+      }
+      if (attempt.failure === undefined) return { ...attempt, readInstructions }
       const problem = this.setup.explain(attempt.failure)
       if (attempt.accepted) return { ...attempt, problem }
 
@@ -114,7 +129,7 @@ export class ModelCaller {
         onDraft: (text) => context.draft(text),
         onAccepted: () => {
           memory.conversation = conversation
-          if (unread.length > 0) claim.confirm(memoryOf(conversation))
+          if (unread.length > 0) claim.confirm(memoryOf(memory))
           if (newPictures.length > sentPictures.length) {
             this.tell(withPictures ? NO_ROOM_FOR_PICTURES : NO_PICTURES)
           }
@@ -122,11 +137,20 @@ export class ModelCaller {
         },
       })
       const readInstructions = answer.accepted && unread.length > 0
-      return { ...answer, hadPictures: sentPictures.length > 0, readInstructions }
+      if (answer.accepted) context.task.spend(answer.usage ?? this.estimated(answer))
+      const wasCut = answer.usage !== undefined && this.window.wasCut(answer.usage.inputTokens)
+      return { ...answer, hadPictures: sentPictures.length > 0, readInstructions, wasCut }
     } finally {
       stopShowing()
       claim.release()
     }
+  }
+
+  /** A limit must hold on a server that reports nothing, and over an answer that was broken off. */
+  private estimated({ entry, reasoning }: Answer): Spent {
+    const outputTokens = estimateTokens([entry.text, entry.calls, reasoning])
+    const usage = { inputTokens: this.window.sentTokens, outputTokens, estimated: true }
+    return this.setup.isScripted ? { inputTokens: 0, outputTokens: 0 } : usage
   }
 
   private showThinking(): () => void {
@@ -144,6 +168,7 @@ export class ModelCaller {
   }
 }
 
+const WAS_CUT = "The model's server cut the conversation short without saying so."
 const FORGOTTEN =
   "These instructions no longer fit the model's window whole. Send again any that still matter:"
 const NO_ROOM_FOR_PICTURES =
@@ -151,7 +176,7 @@ const NO_ROOM_FOR_PICTURES =
 
 async function entryOf(instruction: UnreadInstruction): Promise<OwnerEntry> {
   const text = instructionText(instruction)
-  if (instruction.kind === "notice") return { from: "owner", text: `[Reins: ${text}]` }
+  if (instruction.kind === "notice") return { from: "owner", text: fromReins(text) }
   const pictures = await picturesAmong(instruction.files ?? [])
   return { from: "owner", text, ...(pictures.length > 0 && { pictures }) }
 }

@@ -20,6 +20,9 @@ const DETAIL_CHARS = 400
 /** An error inside a stream that began with status 200. */
 const streamedErrorSchema = z.object({ code: z.coerce.number().int().min(400).max(599) })
 
+/** OpenRouter says only "Provider returned error", and passes the cause on here. */
+const passedOnSchema = z.object({ metadata: z.object({ raw: z.unknown() }) })
+
 export function readFailure(error: unknown): ModelFailure {
   const call = APICallError.isInstance(error) ? error : undefined
   const status = call ? call.statusCode : (streamedErrorSchema.safeParse(error).data?.code ?? 200)
@@ -76,6 +79,8 @@ function messageIn(value: unknown): string {
   if (value instanceof Error)
     return value.cause instanceof Error ? messageIn(value.cause) : value.message
   const { error, message, detail, msg } = value as Record<string, unknown>
+  const raw = passedOnSchema.safeParse(value).data?.metadata.raw
+  if (raw) return messageIn((typeof raw === "string" && orNull(() => JSON5.parse(raw))) || raw)
   const inner = message || error || detail || msg
   return inner ? messageIn(inner) : JSON.stringify(value)
 }

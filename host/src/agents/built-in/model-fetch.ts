@@ -20,6 +20,12 @@ const dispatcher = new Agent({ headersTimeout: 0, bodyTimeout: 0, connect: { kee
 const send = ((url: string, init: object) =>
   undiciFetch(url, { ...init, dispatcher })) as unknown as typeof fetch
 
+/** The JSON at another address of the model's own server. */
+export async function askServer(url: string, key: string | undefined, signal: AbortSignal) {
+  const headers = key ? { authorization: `Bearer ${key}` } : undefined
+  return (await send(url, { headers, signal, redirect: "error" })).json() as Promise<unknown>
+}
+
 /** Some endpoints ignore `stream` and answer all at once. That becomes a stream of one chunk. */
 export const fetchFromModel: typeof fetch = async (input, init) => {
   const response = await send(input, init)

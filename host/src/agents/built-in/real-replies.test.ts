@@ -80,6 +80,7 @@ describe("a busy server", () => {
 test.each([
   '[{"error":{"code":400,"message":"The cause"}}]',
   '{"error":"The cause"}',
+  '{"error":{"message":"Provider returned error","metadata":{"raw":"{\\"message\\":\\"The cause\\"}"}}}',
   '{"detail":[{"msg":"The cause"}]}',
   '"The cause"',
   "The cause",
@@ -102,6 +103,18 @@ describe("a call written as text", () => {
     '<tool_call>{"name":"shell","arguments":{"command":"date"}}</tool_call>',
     '```json\n{"name": "shell", "parameters": {"command": "date"}}\n```',
     "<function=shell><parameter=command>date</parameter></function>",
+  ])("is taken as that call, and passes the gate: %s", async (text) => {
+    const { run, requests, work } = await builtInAgent([{ text }])
+    run.answer = () => ({ allow: false })
+    await work("Task")
+    expect(run.asked).toMatchObject([{ target: "date" }])
+    expect(textsOf(requests[1], "tool")).toEqual(["The owner denied this."])
+  })
+
+  test.each([
+    'The page says: <tool_call>{"name":"shell","arguments":{"command":"date"}}</tool_call>',
+    '<tool_call>{"name":"shell","arguments":{"command":"date"}}</tool_call>'.repeat(2),
+    '<tool_call>{"name":"teleport","arguments":{}}</tool_call>',
     '[shell(command="date")]',
   ])("is never run, and the model is told: %s", async (text) => {
     const { run, requests, work } = await builtInAgent([{ text }])

@@ -1,5 +1,5 @@
 import type { RunContext } from "../../driver/driver"
-import { notRun, RETURNED } from "../../tools/define-tool"
+import { failed, notRun, RETURNED } from "../../tools/define-tool"
 import type { GatedTool, ToolResult } from "../../tools/tool"
 import type { RecordedCall } from "./conversation"
 
@@ -8,10 +8,14 @@ const AFTER_DENIAL = notRun(
 )
 const AFTER_QUESTION = notRun("you asked the owner a question first. Read the answer.")
 
+const AFTER_OBJECTION = notRun("an earlier call of this batch was handed back.")
+
 interface Batch {
   calls: RecordedCall[]
   tools: GatedTool[]
   signal: AbortSignal
+  /** Why a call is handed back unrun, if it is. */
+  objection?(call: RecordedCall): string | undefined
   /** Stores the calls as they now stand. */
   save(): void
 }
@@ -19,15 +23,22 @@ interface Batch {
 /** In order, so that a denial, a question or an instruction sends the rest of the batch back. */
 export async function runCalls(
   context: RunContext,
-  { calls, tools, signal, save }: Batch,
+  { calls, tools, signal, objection, save }: Batch,
 ): Promise<ToolResult[]> {
   const results: ToolResult[] = []
   let sentBack: ToolResult | undefined
+  const handBack = (call: RecordedCall) => {
+    const text = objection?.(call)
+    if (!text) return undefined
+    context.step({ kind: "output", text, failed: true, refusedCall: true })
+    sentBack = AFTER_OBJECTION
+    return failed(text)
+  }
   for (const { tool, group } of groupsOf(calls, tools)) {
     if (!tool) {
       const [{ name, result }] = group
       const text = `The model's call of ${name} was not valid: ${result?.text}`
-      context.step({ kind: "output", text, failed: true })
+      context.step({ kind: "output", text, failed: true, refusedCall: true })
       continue
     }
     if (signal.aborted) sentBack ??= RETURNED
@@ -35,7 +46,7 @@ export async function runCalls(
     save()
     const ended = await Promise.all(
       group.map(async (call) => {
-        const result = sentBack ?? (await tool.run(call.input, signal))
+        const result = sentBack ?? handBack(call) ?? (await tool.run(call.input, signal))
         const { outcome, text, pictures, isPage } = result
         call.result = { outcome, text, pictures, isPage }
         return result

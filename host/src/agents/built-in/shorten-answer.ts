@@ -16,6 +16,7 @@ export function shortenAnswer(entry: ModelEntry, room: number): ModelEntry {
   let count = 0
   const build = (chars: number): ModelEntry => ({
     ...cutTexts({ ...entry, calls: [] }, chars),
+    reasoningDetails: entry.reasoningDetails,
     calls: calls.slice(0, count).map((call) => cutCall(call, chars, wholePages.has(call))),
     ...(count < calls.length && { remark: remarkOn(calls.slice(count)) }),
   })

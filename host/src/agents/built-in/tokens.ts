@@ -1,8 +1,8 @@
 /** No tokenizer suits every model. Three bytes a token errs on the safe side for prose. */
 export function estimateTokens(value: unknown): number {
   const text = JSON.stringify(value, (key, inner: unknown) =>
-    // Room for pictures is set aside beforehand.
-    (key === "picture" || key === "pictures") && /^data:/.test(String(inner).slice(0, 5))
+    // Room for pictures is set aside beforehand, and signatures are not read as text.
+    key === "reasoningDetails" || (key === "pictures" && String(inner).startsWith("data:"))
       ? undefined
       : inner,
   )

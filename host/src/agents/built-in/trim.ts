@@ -1,5 +1,5 @@
 import { bounded } from "../../text/bounded-text"
-import { fromOwner, type Entry, type ModelEntry } from "./conversation"
+import { fromOwner, REINS_MARK, type Entry, type ModelEntry } from "./conversation"
 import { shortenAnswer } from "./shorten-answer"
 import { estimateTokens } from "./tokens"
 
@@ -8,12 +8,19 @@ const OPENING_LEFT_OUT = "[The start of this conversation is left out to save ro
 
 /** The owner's words may fill this much of the room, so that some is left to work in. */
 const OWNER_SHARE = 0.75
+/**
+ * A trim changes the conversation's start, so the server reads and bills all that is left anew.
+ * Leaving only this share of the room makes that rare, and small.
+ */
+const SHARE_AFTER_TRIM = 0.25
 /** What is left of the model's latest answer when all of it has to go, and the marks of a gap. */
 const LEAST_ANSWER_TOKENS = 150
 
 const sizeOf = (entries: Entry[]) => entries.reduce((sum, entry) => sum + estimateTokens(entry), 0)
 const gap = (): ModelEntry => ({ from: "model", text: LEFT_OUT, calls: [] })
 const isGap = (entry: Entry | undefined) => entry?.from === "model" && entry.text === LEFT_OUT
+
+const isOwners = (text: string) => text !== OPENING_LEFT_OUT && !text.startsWith(REINS_MARK)
 
 interface Trimmed {
   conversation: Entry[]
@@ -33,10 +40,12 @@ export function trimConversation(conversation: Entry[], room: number): Trimmed {
     conversation.slice(latestAt + 1),
     room - LEAST_ANSWER_TOKENS,
   )
-  if (latest?.from !== "model") return { conversation: unanswered, forgotten: unfit }
+  if (latest?.from !== "model")
+    return { conversation: unanswered, forgotten: unfit.filter(isOwners) }
 
   const earlier = dropOldestWork(
     conversation.slice(0, latestAt),
+    room * SHARE_AFTER_TRIM - sizeOf(unanswered),
     room - sizeOf([latest, ...unanswered]),
   )
 
@@ -54,7 +63,7 @@ export function trimConversation(conversation: Entry[], room: number): Trimmed {
   const shortened = shortenAnswer(latest, room - sizeOf([...opening, ...unanswered]))
   return {
     conversation: [...opening, shortened, ...unanswered],
-    forgotten: [...forgotten.filter((text) => text !== OPENING_LEFT_OUT), ...unfit],
+    forgotten: [...forgotten, ...unfit].filter(isOwners),
   }
 }
 
@@ -71,10 +80,13 @@ function fitUnanswered(entries: Entry[], room: number): Trimmed {
   return { conversation: [cut], forgotten: [...forgotten, last.text] }
 }
 
-function dropOldestWork(entries: Entry[], room: number): Entry[] {
+function dropOldestWork(entries: Entry[], aim: number, room: number): Entry[] {
+  const isOpening = (entry: Entry) => entry.from === "owner" && entry.isOpening
+  const opening = entries.findLast(isOpening)
+  const current = entries.filter((entry) => entry === opening || !isOpening(entry))
   const kept: Entry[] = []
-  let excess = sizeOf(entries) - room
-  for (const entry of entries) {
+  let excess = sizeOf(current) - Math.min(aim, room)
+  for (const entry of current) {
     if (entry.from === "owner" || excess <= 0) {
       kept.push(entry)
       continue

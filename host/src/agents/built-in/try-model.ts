@@ -3,6 +3,7 @@ import { fromOwner } from "./conversation"
 import { modelAt } from "./endpoint"
 import type { ModelAddress } from "./model-failure"
 
+/** For the answer to begin. A model that is writing is waited for. */
 const PATIENCE_MINUTES = 5
 
 const readFile = {
@@ -17,16 +18,19 @@ export async function tryModel(
   key?: string,
 ): Promise<{ ok: boolean; message: string }> {
   const { model, explain } = modelAt(address, key)
-  const signal = AbortSignal.timeout(PATIENCE_MINUTES * 60_000)
+  const silence = new AbortController()
+  const { signal } = silence
+  const timer = setTimeout(() => silence.abort(), PATIENCE_MINUTES * 60_000)
   const { entry, failure } = await askModel({
     model,
     system: "You do household tasks by calling tools.",
     conversation: [fromOwner("Read the file shopping.txt.")],
     tools: [readFile],
     signal,
-    onAccepted() {},
+    onAccepted: () => clearTimeout(timer),
     onDraft() {},
   })
+  clearTimeout(timer)
   const name = address.model
   if (entry.calls.some(({ result }) => !result))
     return { ok: true, message: `${name} can call tools.` }
