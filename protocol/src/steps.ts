@@ -74,8 +74,10 @@ export type TranscriptStep = z.infer<typeof stepSchema>
 /** `cursor` is a seq, itself excluded. */
 export const stepQuerySchema = pageQuerySchema.extend({
   kind: stepKindSchema.optional(),
-  /** Plain text, in any letter case. */
+  /** See `searchPattern`. */
   search: z.string().trim().max(LIMITS.searchChars).optional(),
+  /** A step that has these words is found too. */
+  or: z.string().trim().max(LIMITS.searchChars).optional(),
 })
 
 /** Model text so far, not stored. An empty text, or the agent's next thought, ends it. */
@@ -83,7 +85,7 @@ export const stepDraftSchema = z.object({
   type: z.literal("step.draft"),
   agentId: idSchema,
   text: z.string().max(LIMITS.stepChars),
-  /** With this, `text` is the end of that call's output so far, until its output step comes. */
+  /** That call is running, until its output step comes. `text` is the end of its output, if any. */
   callId: idSchema.optional(),
 })
 export type StepDraftFrame = z.infer<typeof stepDraftSchema>

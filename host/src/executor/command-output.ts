@@ -34,6 +34,8 @@ export class CommandOutput {
   ) {
     this.heardAt = clock.now()
     this.stopWatching = this.watch()
+    // Shows that it runs, before it has printed anything.
+    context.draft("", callId)
   }
 
   readonly add = (text: string): void => {

@@ -7,6 +7,7 @@ import {
   unreadInstructions,
   type StoredInstruction,
 } from "../store/instructions"
+import { saveQuestion } from "../store/questions"
 import type { Services } from "./services"
 import type { Transcript } from "./transcript"
 
@@ -128,7 +129,8 @@ export class Inbox extends EventEmitter<{ unread: []; read: [] }> {
     const { journal, clock } = this.services
     const readAt = cause ? null : isoTime(clock.now())
     this.entries = this.entries.filter((entry) => !entries.includes(entry))
-    for (const { id } of entries) {
+    for (const { id, asked } of entries) {
+      if (asked && cause === "taken_back") journal.later(() => saveQuestion(journal, asked))
       journal.later(() =>
         closeInstruction(journal, this.agentId, id, { readAt, unreadCause: cause }),
       )

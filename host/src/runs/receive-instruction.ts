@@ -30,7 +30,17 @@ export function acceptInstruction(
   const { id, agentId, text, device, questionId, requestId } = instruction
   const asked = openQuestions(journal, agentId).find((question) => question.id === questionId)
   const kind = requestId === undefined ? undefined : ("note" as const)
-  const stored = { id, text, kind, device, files, requestId, questionId, question: asked?.question }
+  const stored = {
+    id,
+    text,
+    kind,
+    device,
+    files,
+    requestId,
+    questionId,
+    asked,
+    question: asked?.question,
+  }
   journal.commit(() => {
     saveInstruction(journal, agentId, stored, isoTime(clock.now()))
     recordReceipt(journal, agentId, id)

@@ -73,8 +73,9 @@ export class Transcript {
   private follow({ kind, callId, outcome }: StepContent): void {
     if (kind === "thought") this.drafts.drop()
     if (!callId) return
-    if (kind === "output") this.drafts.drop(callId)
-    if (outcome === "allowed" || outcome === "auto_allowed") this.underWay.add(callId)
+    const allowed = outcome === "allowed" || outcome === "auto_allowed"
+    if (kind === "output" || (outcome && !allowed)) this.drafts.drop(callId)
+    if (allowed) this.underWay.add(callId)
     else this.underWay.delete(callId)
     if (this.underWay.size > LIMITS.pendingPerAgent) {
       this.underWay.delete(this.underWay.values().next().value!)

@@ -1,9 +1,11 @@
-import type { UnreadCause } from "@reins/protocol"
+import type { Question, UnreadCause } from "@reins/protocol"
 import type { UnreadInstruction } from "../driver/driver"
 import type { Journal } from "./journal"
 
 export interface StoredInstruction extends UnreadInstruction {
   questionId?: string
+  /** On an answer: the question that it closed, which opens again if it is taken back. */
+  asked?: Question
   /** On a note: the request that it denied. */
   requestId?: string
 }

@@ -13,11 +13,12 @@ import { answerQuestion, typeAnswer, useAgent, useInstructions, useQuestions } f
 import { haptic } from "@/services/haptics"
 import { duration, layout, space } from "@/theme"
 import { agoText } from "@/utils/time"
-import { visibleLine, visibleText } from "@/utils/visibleText"
+import { proseLine } from "@/utils/visibleText"
 import { Button, IconButton } from "./Button"
 import { Card } from "./Card"
 import { FactLine } from "./FactLine"
 import { Field } from "./Field"
+import { Markdown } from "./steps/Markdown"
 import { Text } from "./Text"
 
 const RECEIPT_GLYPHS = { sending: Clock, delivered: Check, failed: TriangleAlert }
@@ -61,14 +62,9 @@ export function QuestionCard({ question, named }: Props) {
       title={named ? t("questions.named", { name }) : t("questions.title")}
       aside={agoText(createdAt, now)}
     >
-      <Text selectable>{visibleText(question.question)}</Text>
+      <Markdown text={question.question} />
       {choices.map((choice, place) => (
-        <Button
-          key={place}
-          {...tappable}
-          label={visibleLine(choice)}
-          onPress={() => send(choice)}
-        />
+        <Button key={place} {...tappable} label={proseLine(choice)} onPress={() => send(choice)} />
       ))}
       <View style={layout.row}>
         <View style={layout.fill}>
@@ -96,7 +92,7 @@ export function QuestionCard({ question, named }: Props) {
           <FactLine
             icon={RECEIPT_GLYPHS[answer.state]}
             tone={underWay ? "dim" : "danger"}
-            text={t(`questions.${answer.state}`, { name, text: visibleLine(answer.text) })}
+            text={t(`questions.${answer.state}`, { name, text: proseLine(answer.text) })}
             lines={3}
           >
             {!!answer.failure && <Text preset="caption">{answer.failure}</Text>}

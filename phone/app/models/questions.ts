@@ -6,6 +6,8 @@ import { relayLink } from "@/services/socket"
 import { keepOffline, takeWithin } from "@/services/storage/offlineCache"
 import { indexById, keepWhere, without, type ById } from "@/utils/records"
 import { onAgentGone } from "./agentGone"
+import { extendDraft } from "./drafts"
+import { useInstructions } from "./instructions"
 
 /** This device's answer. Its id stays over retries, so the agent never reads it twice. */
 export interface GivenAnswer extends Pick<OutboundMessage, "id" | "text"> {
@@ -19,6 +21,8 @@ interface QuestionsState {
   /** By question: what is typed and not sent. */
   typed: ById<string>
   answers: ById<GivenAnswer>
+  /** The latest question that closed before this device's answer got through. */
+  overtaken?: Question
 }
 
 export const useQuestions = create<QuestionsState>(() => ({ byId: {}, typed: {}, answers: {} }))
@@ -61,6 +65,22 @@ function keepOnly(byId: ById<Question>): void {
   }))
 }
 
+function gotThrough({ id, posting, failure }: GivenAnswer): boolean {
+  const sent = useInstructions.getState().byId[id]
+  return sent ? sent.state !== "failed" : !posting && !failure
+}
+
+/** Words whose question has closed go to the agent's composer, so that they are not lost. */
+function keepWords(question: Question): void {
+  const { typed, answers } = useQuestions.getState()
+  const answer = answers[question.id]
+  if (answer && gotThrough(answer)) return
+  const words = typed[question.id]?.trim() || answer?.text
+  if (!words) return
+  extendDraft(question.agentId, words)
+  useQuestions.setState({ overtaken: question })
+}
+
 relayLink.onBatch((frames) => {
   const before = useQuestions.getState().byId
   let byId = before
@@ -69,7 +89,9 @@ relayLink.onBatch((frames) => {
     if (frame.type === "question.new") byId = { ...byId, [frame.question.id]: frame.question }
     if (frame.type === "question.closed") byId = without(byId, frame.questionId)
   }
-  if (byId !== before) keepOnly(byId)
+  if (byId === before) return
+  for (const question of Object.values(before)) if (!(question.id in byId)) keepWords(question)
+  keepOnly(byId)
 })
 
 onAgentGone((id) => keepOnly(keepWhere(useQuestions.getState().byId, (one) => one.agentId !== id)))

@@ -1,6 +1,6 @@
 import type { Action, ApprovalRequest, Scene } from "@reins/protocol"
 import { glanceAt } from "./previewRows"
-import { homePath, visibleLine } from "./visibleText"
+import { homePath, proseLine } from "./visibleText"
 
 /** A path from the agent's folder, or else from `~`. */
 export function shortPath(path: string, { folder, home }: Pick<Scene, "folder" | "home">): string {
@@ -30,7 +30,7 @@ export function summaryOf({ summary, target }: ApprovalRequest): string {
   const afterVerb = words.replace(/^\S+ /, "").replace(/…$/, "")
   const repeats =
     aim.startsWith(words) || aim.startsWith(afterVerb) || aim.endsWith(`/${afterVerb}`)
-  return repeats ? "" : visibleLine(summary.trim())
+  return repeats ? "" : proseLine(summary.trim())
 }
 
 /** A request's target for a card or a row, where a long folder would hide the file. */

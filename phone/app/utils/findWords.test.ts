@@ -1,8 +1,8 @@
-import { indexOfWords, splitAtWords } from "./findWords"
+import { findWords, splitAtWords } from "./findWords"
 
 test("words are plain text, found in any letter case", () => {
-  expect(indexOfWords("İİ costs (1.5+) EUR", "(1.5+) eur")).toBe(9)
-  expect(indexOfWords("a-b", ".")).toBe(-1)
+  expect(findWords("İİ costs (1.5+) EUR", "(1.5+) eur")).toEqual({ at: 9, past: 19 })
+  expect(findWords("a-b", ".")).toBeUndefined()
 })
 
 test.each([

@@ -13,6 +13,26 @@ export function visibleText(text: string): string {
 /** The same for one line, where a line break would hide what follows it. */
 export const visibleLine = (text: string) => visibleText(text).replace(/\n/g, "↵")
 
+const ADDRESS_LIKE = /[/\\@]|\.\p{Cf}*[a-z]/iu
+/** Controls, and the marks that reverse what follows them. */
+const NEVER_PROSE = /[\0-\x08\x0b-\x1f\x7f-\x9f\u202d\u202e]/g
+const EMOJI_OR_ANY =
+  /(\p{Extended_Pictographic}[\p{Emoji_Modifier}\ufe0f]?\u200d(?=\p{Extended_Pictographic}))|[^]/gu
+
+/**
+ * For what people and agents say. Many languages and emoji need joiners and special spaces, so those
+ * are spelled out only inside a word that could be a path or an address.
+ */
+export function proseText(text: string): string {
+  if (text.search(HIDDEN) < 0) return text
+  return text.replace(NEVER_PROSE, visibleText).replace(/\S+/g, (word) => {
+    if (!ADDRESS_LIKE.test(word) || !/[a-z]/i.test(word)) return word
+    return word.replace(EMOJI_OR_ANY, (part, emoji) => emoji ?? visibleText(part))
+  })
+}
+
+export const proseLine = (text: string) => proseText(text).replace(/\s*\n\s*/g, " ")
+
 /** Writes a path under the owner's home folder with `~`. */
 export function homePath(path: string, home: string): string {
   return home && `${path}/`.startsWith(`${home}/`) ? `~${path.slice(home.length)}` : path

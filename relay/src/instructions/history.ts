@@ -1,8 +1,7 @@
 import { setImmediate as nextTurn } from "node:timers/promises"
-import { messageQuerySchema, type OutboundMessage, type Page } from "@reins/protocol"
+import { messageQuerySchema, searchPattern, type OutboundMessage, type Page } from "@reins/protocol"
 import type { AgentRow } from "../core/agents"
 import type { Call } from "../core/handlers"
-import { folded } from "../search-text"
 import { beyond, bytesOf, inSpan, readPage, spanOf, type Span } from "../storage/paging"
 import type { Builder, Sql } from "../storage/query"
 import { instructionOf } from "./records"
@@ -27,14 +26,14 @@ function readInstructions(sql: Sql, agent: AgentRow, wanted: Span) {
 }
 
 async function search(sql: Sql, agent: AgentRow, start: Span, text: string) {
-  const needle = folded(text)
+  const pattern = searchPattern(text)
   const items: OutboundMessage[] = []
   let last = 0
   for (let span = { ...start, limit: SEARCH_WINDOW }; ; await nextTurn()) {
     const { rows, next } = await readInstructions(sql, agent, span)
     for (const row of rows) {
       const instruction = instructionOf(row)
-      if (!folded(instruction.text).includes(needle)) continue
+      if (!pattern.test(instruction.text.normalize())) continue
       if (items.length === start.limit) return { items, next: String(last) }
       items.push(instruction)
       last = row.position

@@ -17,10 +17,10 @@ import { noteUse } from "../devices/last-use"
 import { listDisplays } from "../displays/records"
 import { listHosts } from "../hosts/records"
 import { readUser } from "../identity/users"
-import { sendInstruction } from "../instructions/sending"
 import { interruptFor, takeBack } from "../instructions/unread"
 import { listQuestions } from "../questions/records"
 import { parse, signedOut } from "../refusals"
+import { sayTo } from "../questions/answers"
 import { decide } from "../requests/decisions"
 import { findRequest, listPending, requestFrame, requestOf } from "../requests/records"
 import type { Audience, LiveEvent } from "../storage/events"
@@ -178,9 +178,7 @@ export class PhoneSession extends Session {
       case "decision":
         return write((tx) => decide(tx, frame.requestId, frame, this.caller.access))
       case "message":
-        return write(async (tx) =>
-          sendInstruction(tx, await tx.agents.require(frame.agentId), frame),
-        )
+        return write(async (tx) => sayTo(tx, await tx.agents.require(frame.agentId), frame))
       case "message.interrupt":
         return write((tx) => interruptFor(tx, frame.id))
       case "message.takeBack":

@@ -4,7 +4,7 @@ import type { Transaction } from "../core/transaction"
 import { columns, query, type Params, type Sql } from "../storage/query"
 import type { Tables } from "../storage/tables"
 
-type QuestionRow = Tables["questions"]
+export type QuestionRow = Tables["questions"]
 type QuestionKey = Pick<QuestionRow, "userId" | "id">
 
 const store = query((db, param: Params<QuestionRow>) =>
@@ -79,9 +79,14 @@ export async function closeQuestion(tx: Transaction, hostId: string, id: string)
   if (row) await close(tx, await tx.agents.owning(row, "question", hostId), row)
 }
 
+/** Oldest first. */
+export async function questionsOf(tx: Transaction, agent: AgentRow): Promise<QuestionRow[]> {
+  if (agent.questionCount === 0) return []
+  return (await tx.sql.all(ofAccount, tx)).filter(({ agentKey }) => agentKey === agent.key)
+}
+
 export async function closeQuestions(tx: Transaction, agent: AgentRow, spared: string[] = []) {
-  if (agent.questionCount === 0) return
-  for (const row of await tx.sql.all(ofAccount, tx)) {
-    if (row.agentKey === agent.key && !spared.includes(row.id)) await close(tx, agent, row)
+  for (const row of await questionsOf(tx, agent)) {
+    if (!spared.includes(row.id)) await close(tx, agent, row)
   }
 }

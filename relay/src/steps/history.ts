@@ -1,8 +1,7 @@
 import { setImmediate as nextTurn } from "node:timers/promises"
-import { stepQuerySchema, type Page, type TranscriptStep } from "@reins/protocol"
+import { searchPattern, stepQuerySchema, type Page, type TranscriptStep } from "@reins/protocol"
 import type { Compilable } from "kysely"
 import type { Call } from "../core/handlers"
-import { folded } from "../search-text"
 import { beyond, bytesOf, inSpan, PAGE_BYTES, readPage, spanOf, type Span } from "../storage/paging"
 import type { Builder, Sql } from "../storage/query"
 
@@ -26,24 +25,18 @@ function stepsIn(db: Builder, { agentKey, kind }: Source, span: Span) {
     .orderBy("seq", span.order)
 }
 
-/** With `like`, only the steps whose stored form matches it, or is reworded on screen. */
+/** With `likes`, only the steps whose stored form matches one of them. */
 async function readSteps(
   source: Source,
   wanted: Span,
-  like?: string,
+  likes?: string[],
 ): Promise<Page<TranscriptStep>> {
   const read = <Row>(span: Span, pick: (steps: ReturnType<typeof stepsIn>) => Compilable<Row>) =>
     source.sql.once((db, dialect) => {
       const steps = stepsIn(db, source, span).limit(span.limit)
-      if (!like) return pick(steps)
-      return pick(
-        steps.where((is) =>
-          is.or([
-            is("body", dialect === "sqlite" ? "like" : "ilike", like),
-            is("kind", "=", "decision").and("body", "like", "%the owner%"),
-          ]),
-        ),
-      )
+      if (!likes) return pick(steps)
+      const operator = dialect === "sqlite" ? "like" : "ilike"
+      return pick(steps.where((is) => is.or(likes.map((like) => is("body", operator, like)))))
     })
   const { rows, next } = await readPage(
     wanted,
@@ -53,17 +46,10 @@ async function readSteps(
   return { items: rows.map(({ body }) => JSON.parse(body) as TranscriptStep), next }
 }
 
-/** A decision is worded for the agent, and the screen puts "you" or a device for "the owner". */
-function wordingsOf({ kind, text, device }: TranscriptStep): string[] {
-  if (kind !== "decision") return [text]
-  const toYou = text.replace(/\bthe owner sends\b/, "you send").replace(/\bthe owner\b/, "you")
-  return [text, toYou, text.replace(/\bthe owner\b/, () => device?.name ?? "you")]
-}
-
-/** The database narrows by the plain ASCII of the search; letter case beyond that is judged here. */
-async function search(source: Source, start: Span, text: string): Promise<Page<TranscriptStep>> {
-  const needle = folded(text)
-  const like = `%${text.normalize().replace(/(?:[^ -~]|["%\\])+/g, "%")}%`
+/** The database narrows by the search's ASCII letters and digits, and the rest is judged here. */
+async function search(source: Source, start: Span, texts: string[]): Promise<Page<TranscriptStep>> {
+  const patterns = texts.map(searchPattern)
+  const likes = texts.map((text) => `%${text.normalize().replace(/[^a-z\d]+/gi, "%")}%`)
   const items: TranscriptStep[] = []
   let bytes = 0
   for (let span = start; ; await nextTurn()) {
@@ -72,9 +58,9 @@ async function search(source: Source, start: Span, text: string): Promise<Page<T
     )
     const ascending = span.order === "asc"
     const bound = edge && { [ascending ? "below" : "above"]: edge.seq }
-    const page = await readSteps(source, { ...span, ...bound, limit: SEARCH_WINDOW }, like)
+    const page = await readSteps(source, { ...span, ...bound, limit: SEARCH_WINDOW }, likes)
     for (const step of page.items) {
-      if (!wordingsOf(step).some((wording) => folded(wording).includes(needle))) continue
+      if (!patterns.some((pattern) => pattern.test(step.text.normalize()))) continue
       if (items.length === span.limit || bytes > PAGE_BYTES)
         return { items, next: String(items.at(-1)?.seq) }
       items.push(step)
@@ -90,5 +76,6 @@ export async function getSteps({ sql, readAgent, input }: Call): Promise<Page<Tr
   const { key } = await readAgent()
   const filter = input(stepQuerySchema)
   const [source, span] = [{ sql, agentKey: key, kind: filter.kind }, spanOf(filter, "asc")]
-  return filter.search ? search(source, span, filter.search) : readSteps(source, span)
+  if (!filter.search) return readSteps(source, span)
+  return search(source, span, filter.or ? [filter.search, filter.or] : [filter.search])
 }

@@ -8,7 +8,7 @@ import { t } from "@/i18n"
 import type { Tone } from "@/theme"
 import { splitAtWords } from "@/utils/findWords"
 import { linesOf } from "@/utils/previewRows"
-import { visibleText } from "@/utils/visibleText"
+import { proseText, visibleText } from "@/utils/visibleText"
 import { Text } from "../Text"
 import { Marked, useMatch } from "./Marked"
 import { Copyable, SlimButton } from "./parts"
@@ -17,6 +17,11 @@ import { styles } from "./styles"
 /** Tells the list to stay where it is, and not to follow its end. */
 export const HoldPlaceContext = createContext(() => {})
 
+/** By owner. Kept outside the rows, which are recycled, and made anew after a change of tab. */
+const unfolded = new Set<string>()
+
+export const foldAll = () => unfolded.clear()
+
 interface Props {
   /** Rows are recycled, so this says whose text it is. */
   owner: string
@@ -24,6 +29,8 @@ interface Props {
   lines?: number
   preset?: "caption" | "body" | "strong"
   tone?: Tone
+  /** A command or a path, of which every character counts. */
+  exact?: boolean
 }
 
 const CHARS_A_LINE = 100
@@ -31,9 +38,9 @@ const CHARS_A_LINE = 100
 const SLACK = 1.25
 
 /** A long text shows its start. One that a search led to opens, with the matching line marked. */
-export function FoldedText({ owner, text, lines = 6, preset = "caption", tone }: Props) {
+export function FoldedText({ owner, text, lines = 6, preset = "caption", tone, exact }: Props) {
   const match = useMatch(owner)
-  const [open, setOpen] = useRecyclingState(!!match, [owner, !!match])
+  const [open, setOpen] = useRecyclingState(!!match || unfolded.has(owner), [owner, !!match])
   const holdPlace = useContext(HoldPlaceContext)
   const all = linesOf(text)
   const manyLines = all.length > lines * SLACK
@@ -47,7 +54,7 @@ export function FoldedText({ owner, text, lines = 6, preset = "caption", tone }:
     : { before: "", line: shown, after: "" }
   const piece = (part: string) => (
     <Text preset={preset} tone={tone}>
-      {visibleText(part)}
+      {exact ? visibleText(part) : proseText(part)}
     </Text>
   )
   const unfold = manyLines
@@ -67,6 +74,8 @@ export function FoldedText({ owner, text, lines = 6, preset = "caption", tone }:
           aria-expanded={open}
           onPress={() => {
             if (!open) holdPlace()
+            if (open) unfolded.delete(owner)
+            else unfolded.add(owner)
             setOpen(!open)
           }}
         />

@@ -5,8 +5,8 @@ import { Fragment, memo, type ReactNode } from "react"
 import { Text as Span, StyleSheet, View } from "react-native"
 import { t } from "@/i18n"
 import { color, font, layout, size, space } from "@/theme"
-import { indexOfWords } from "@/utils/findWords"
-import { visibleText } from "@/utils/visibleText"
+import { findWords } from "@/utils/findWords"
+import { proseText, visibleText } from "@/utils/visibleText"
 import { Text } from "../Text"
 import { FoldedText } from "./FoldedText"
 import { addressOf, offerLink } from "./links"
@@ -53,7 +53,7 @@ function draw(node: ASTNode): ReactNode {
     case "paragraph":
       return <Text>{inside}</Text>
     case "text":
-      return visibleText(content)
+      return proseText(content)
     case "softbreak":
     case "hardbreak":
       return "\n"
@@ -119,13 +119,13 @@ export const Markdown = memo(function Markdown({ text, owner }: Props) {
   const match = useMatch(owner)
   const pieces = piecesOf(text)
   const holdsMatch = ({ tokens }: Piece) =>
-    tokens.some(({ content }) => indexOfWords(content, match?.words ?? "") >= 0)
+    tokens.some(({ content }) => findWords(content, match?.words ?? ""))
   const marked = match && pieces?.find(holdsMatch)
   // In a block that can be taller than the screen, only the plain text can point at the line.
   if (match?.words && (!marked || lengthOf(marked) > MARKED_CHARS)) {
     return <FoldedText owner={match.owner} text={text} preset="body" />
   }
-  if (!pieces) return <Text>{visibleText(text)}</Text>
+  if (!pieces) return <Text>{proseText(text)}</Text>
   return (
     <View style={layout.tight}>
       {pieces.map((piece, index) => (

@@ -14,21 +14,30 @@ export type Receipt =
   | "afterAnswer"
   | "delivered"
 
-/** `asking`: a request of the agent's waits for an answer. */
-export function receiptOf(message: SentInstruction, asking = false): Receipt {
+interface Standing {
+  /** A request of the agent's waits for an answer. */
+  asking?: boolean
+  interruptible?: boolean
+}
+
+export function receiptOf(
+  message: SentInstruction,
+  { asking, interruptible }: Standing = {},
+): Receipt {
   if (message.readAt) return "read"
   if (message.unreadCause) return message.unreadCause
   if (message.state !== "delivered") return message.state
   if (message.takingBack) return "takingBack"
-  if (message.interrupt) return "interrupting"
+  if (message.interrupt && interruptible) return "interrupting"
   return asking ? "afterAnswer" : "delivered"
 }
 
-export function receiptText(message: SentInstruction, name: string, asking = false): string {
-  const { readAt, sentAt, starts, refusal } = message
-  const receipt = receiptOf(message, asking)
+export function receiptText(message: SentInstruction, name: string, standing?: Standing): string {
+  const { readAt, sentAt, starts, requestId, questionId, refusal } = message
+  const receipt = receiptOf(message, standing)
   const words = t(`transcript.receipt.${receipt}`, { name, time: clockTime(readAt ?? sentAt) })
-  const parts = [starts && t("transcript.receipt.starts"), words, receipt === "failed" && refusal]
+  const role = starts ? "task" : requestId ? "note" : questionId && "answer"
+  const parts = [role && t(`transcript.role.${role}`), words, receipt === "failed" && refusal]
   return parts.filter(Boolean).join(" · ")
 }
 

@@ -1,6 +1,7 @@
-import type { TranscriptStep } from "@reins/protocol"
+import { cutText, LIMITS, type DeviceRef, type TranscriptStep } from "@reins/protocol"
 import { millisecondsInMinute, millisecondsInSecond } from "date-fns/constants"
 import { t } from "@/i18n"
+import { findWords } from "@/utils/findWords"
 import { ruleName } from "../rules/ruleText"
 
 /** A step as the screen words it. The host writes for the agent too, and so says "the owner". */
@@ -15,6 +16,17 @@ export function shownText(step: TranscriptStep, thisDeviceId: string | undefined
   return text.replace(/\bthe owner( sends)?\b/, (_, sends) =>
     sends ? t("transcript.youSend") : who,
   )
+}
+
+/** A search for a decision as `shownText` words it, in the words that it is stored in. */
+export function storedWording(words: string, devices: DeviceRef[]): string | undefined {
+  const [, lead, who] = /^(.*\bby\s+|)(.+)$/i.exec(words) ?? []
+  const names = [t("transcript.you"), ...devices.map(({ name }) => name)]
+  const named = names.some((name) => findWords(name, who ?? "")?.at === 0)
+  const stored = named
+    ? `${lead}the owner`
+    : words.replace(/\byou send\b/i, "the owner sends").replace(/\byou\b/i, "the owner")
+  return stored === words ? undefined : cutText(stored, LIMITS.searchChars)
 }
 
 /** "0.3 s", "42 s", "3 min 5 s", "2 h 4 min" */

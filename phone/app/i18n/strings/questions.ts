@@ -7,5 +7,6 @@ export const questions = {
   sending: "Sending “{{text}}”",
   delivered: "Delivered “{{text}}”",
   failed: "Didn't reach {{name}}: “{{text}}”",
+  overtaken: "That question has closed without your answer. Your words are in the message box.",
   reached: "{{name}} has your answer",
 } as const

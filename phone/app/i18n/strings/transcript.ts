@@ -47,9 +47,9 @@ export const transcript = {
     image: "Image: {{name}}",
     failed: "Couldn't open that link.",
   },
+  role: { task: "Task", note: "Note with the denial", answer: "Answer" },
   receipt: {
     task: "Task · {{time}}",
-    starts: "Task",
     answer: "Answer · read {{time}}",
     note: "Note with the denial · read {{time}}",
     from: "from {{name}}",
@@ -82,6 +82,7 @@ export const transcript = {
     hostOffline: "Its computer is offline",
     running: "Read before its next action",
     waiting: "Read after you answer",
+    answers: "Answers its question",
   },
   search: {
     title: "Search transcript",

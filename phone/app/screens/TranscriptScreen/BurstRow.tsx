@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native"
 import { Text } from "@/components"
 import { t } from "@/i18n"
 import { layout } from "@/theme"
-import { visibleText } from "@/utils/visibleText"
+import { proseText } from "@/utils/visibleText"
 import { Note } from "@/components/steps/parts"
 
 const LINE_CHARS = 80
@@ -15,7 +15,7 @@ const Hint = memo(function Hint() {
 })
 
 const lineOf = ({ text }: TranscriptStep) =>
-  visibleText(text.slice(0, LINE_CHARS).trim().split("\n", 1)[0] ?? "")
+  proseText(text.slice(0, LINE_CHARS).trim().split("\n", 1)[0] ?? "")
 
 /** The latest steps, a line each. It is taller than the list, so there is always room to scroll. */
 export function BurstRow({ steps }: { steps: TranscriptStep[] }) {

@@ -11,6 +11,7 @@ import { StyleSheet, View } from "react-native"
 import { useShallow } from "zustand/react/shallow"
 import { Card, Glyph, Text } from "@/components"
 import { FoldedText } from "@/components/steps/FoldedText"
+import { Markdown } from "@/components/steps/Markdown"
 import { CutMark, Note } from "@/components/steps/parts"
 import { useRelayNow } from "@/hooks/useRelayTime"
 import { t } from "@/i18n"
@@ -20,7 +21,7 @@ import { shortPath } from "@/utils/actionText"
 import { linesOf } from "@/utils/previewRows"
 import { tookText } from "@/components/steps/stepText"
 import { clockTime } from "@/utils/time"
-import { visibleText } from "@/utils/visibleText"
+import { proseText } from "@/utils/visibleText"
 import { CallDecision, OUTCOME_GLYPHS } from "./CallDecision"
 import { ChangesLine } from "./ChangesLine"
 
@@ -70,7 +71,7 @@ function LiveOutput({ text }: { text: string }) {
   const end = linesOf(text.slice(-LIVE.chars)).slice(-LIVE.lines).join("\n")
   return (
     <Text testID="live-output" preset="caption">
-      {visibleText(end)}
+      {proseText(end)}
     </Text>
   )
 }
@@ -97,7 +98,8 @@ export function CallCard({ steps, live, note }: Props) {
   )
   const parts = partsOf(steps)
   const { call, decision, allowed, outputs, ending } = parts
-  const running = online && working && !ending && (allowed || !!live)
+  // A command that rules let begin has no decision until it ends.
+  const running = online && working && !ending && (decision ? allowed : live !== undefined)
   const glyph = running ? Loader : glyphOf(parts)
   const { actionType, text = t("transcript.call") } = call ?? {}
   const ofFile = actionType === "file_write" || actionType === "file_delete"
@@ -109,12 +111,17 @@ export function CallCard({ steps, live, note }: Props) {
           <Glyph icon={glyph} tone={glyph === TriangleAlert ? "danger" : "plain"} />
         </View>
         <View style={layout.fill}>
-          <FoldedText
-            owner={call?.id ?? `title ${first.id}`}
-            preset="body"
-            lines={4}
-            text={ofFile && home && folder ? shortPath(text, { home, folder }) : text}
-          />
+          {call?.questionId ? (
+            <Markdown owner={call.id} text={text} />
+          ) : (
+            <FoldedText
+              exact
+              owner={call?.id ?? `title ${first.id}`}
+              preset="body"
+              lines={4}
+              text={ofFile && home && folder ? shortPath(text, { home, folder }) : text}
+            />
+          )}
         </View>
         <View style={looks.firstLine}>
           <Text preset="caption">{clockTime(first.at)}</Text>

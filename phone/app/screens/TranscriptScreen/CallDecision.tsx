@@ -16,7 +16,7 @@ import { t } from "@/i18n"
 import { useOnline, useRules, useThisDeviceId } from "@/models"
 import { layout, size, space } from "@/theme"
 import { shownText } from "@/components/steps/stepText"
-import { visibleText } from "@/utils/visibleText"
+import { proseText } from "@/utils/visibleText"
 
 export const OUTCOME_GLYPHS = {
   allowed: Hand,
@@ -74,7 +74,7 @@ export function CallDecision({ step, note }: { step: TranscriptStep; note?: stri
   return (
     <Marked match={useMatch(step.id)}>
       {rules.length === 0 ? (
-        <Note icon={OUTCOME_GLYPHS[outcome]} text={visibleText(words)} />
+        <Note icon={OUTCOME_GLYPHS[outcome]} text={proseText(words)} />
       ) : (
         <View style={looks.rules}>
           {rules.map((named) => (

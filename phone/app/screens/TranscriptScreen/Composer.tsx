@@ -13,6 +13,7 @@ import { z } from "zod"
 import { Glyph, showProblem, Tappable, Text } from "@/components"
 import { DictateButton } from "@/components/DictateButton"
 import { Note, SlimButton } from "@/components/steps/parts"
+import { useInterruptible } from "@/hooks/useInterruptible"
 import { t } from "@/i18n"
 import {
   clearUploads,
@@ -25,6 +26,7 @@ import {
   useAgentStatus,
   useConnection,
   useDrafts,
+  useOpenQuestions,
   useUploadsFor,
 } from "@/models"
 import { color, layout, radius, size, space, typeScale } from "@/theme"
@@ -54,6 +56,8 @@ export const Composer = memo(function Composer({ agentId, onSent }: Props) {
   const name = useAgents((state) => state.byId[agentId]?.name ?? "")
   const status = useAgentStatus(agentId)
   const link = useConnection((state) => state.link)
+  const interruptible = useInterruptible(agentId)
+  const answers = useOpenQuestions(agentId).length > 0
   const uploads = useUploadsFor(agentId)
   const input = useRef<TextInput>(null)
   const [focused, setFocused] = useState(false)
@@ -125,14 +129,16 @@ export const Composer = memo(function Composer({ agentId, onSent }: Props) {
     return (
       <>
         <Text preset="caption" style={layout.shrink}>
-          {t(`transcript.composer.${status}`)}
+          {t(`transcript.composer.${answers ? "answers" : status}`)}
         </Text>
-        <SlimButton
-          icon={FastForward}
-          text={t("transcript.interrupt")}
-          aria-label={t("transcript.composer.interrupt")}
-          onPress={() => send(true)}
-        />
+        {interruptible && (
+          <SlimButton
+            icon={FastForward}
+            text={t("transcript.interrupt")}
+            aria-label={t("transcript.composer.interrupt")}
+            onPress={() => send(true)}
+          />
+        )}
       </>
     )
   }

@@ -12,7 +12,7 @@ import { t } from "@/i18n"
 import type { Found } from "@/models"
 import { layout } from "@/theme"
 import { clockTime, dayAndTime } from "@/utils/time"
-import { visibleLine } from "@/utils/visibleText"
+import { proseLine } from "@/utils/visibleText"
 import { BurstRow } from "./BurstRow"
 import { CallCard } from "./CallCard"
 import { EndingRow } from "./EndingRow"
@@ -55,7 +55,7 @@ function content(entry: Entry) {
         </View>
       )
     case "activity":
-      return <Note icon={Loader} text={visibleLine(entry.text)} />
+      return <Note icon={Loader} text={proseLine(entry.text)} />
     case "output": {
       const [step] = entry.steps
       return (

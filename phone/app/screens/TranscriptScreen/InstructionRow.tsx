@@ -18,6 +18,7 @@ import { FoldedText } from "@/components/steps/FoldedText"
 import { Note, SlimButton } from "@/components/steps/parts"
 import { receiptOf, receiptText, roleOf } from "@/components/steps/receipts"
 import { styles } from "@/components/steps/styles"
+import { useInterruptible } from "@/hooks/useInterruptible"
 import { useOtherDevice } from "@/hooks/useOtherDevice"
 import { t } from "@/i18n"
 import {
@@ -86,6 +87,7 @@ function Actions({ message }: { message: SentInstruction }) {
   const { id, agentId, text, starts } = message
   const status = useAgentStatus(agentId)
   const online = useOnline()
+  const interruptible = useInterruptible(agentId)
   const receipt = receiptOf(message)
   const failed = receipt === "failed"
   const waiting = receipt === "delivered" && !starts
@@ -111,7 +113,7 @@ function Actions({ message }: { message: SentInstruction }) {
       {canRetry && <SlimButton icon={RotateCw} text={t("common.retry")} {...retry} />}
       {canReuse && <SlimButton icon={Pencil} text={t("transcript.reuse")} onPress={reuse} />}
       {failed && <SlimButton icon={X} text={t("transcript.discard")} {...takeBack} />}
-      {waiting && (status === "running" || status === "waiting") && (
+      {waiting && interruptible && !message.interrupt && (
         <SlimButton icon={FastForward} text={t("transcript.interrupt")} {...interrupt} />
       )}
       {waiting && <SlimButton icon={Undo} text={t("transcript.takeBack")} {...takeBack} />}
@@ -123,11 +125,14 @@ function Actions({ message }: { message: SentInstruction }) {
 export function InstructionRow({ message }: { message: SentInstruction }) {
   const { id, agentId, text, device, attachments = [] } = message
   const name = useAgents((state) => state.byId[agentId]?.name ?? "")
-  const asking = usePendingCount(agentId) > 0
-  const receipt = receiptOf(message, asking)
+  const standing = {
+    asking: usePendingCount(agentId) > 0,
+    interruptible: useInterruptible(agentId),
+  }
+  const receipt = receiptOf(message, standing)
   const failed = receipt === "failed"
   const closed = receipt === "run_ended" || receipt === "taken_back"
-  const words = receiptText(message, name, asking) + useSender(device)
+  const words = receiptText(message, name, standing) + useSender(device)
   return (
     <View
       testID="instruction"

@@ -5,6 +5,7 @@ import WifiOff from "lucide-react-native/icons/wifi-off"
 import { useCallback, useEffect, useMemo, useRef, type Ref } from "react"
 import { useShallow } from "zustand/react/shallow"
 import { EmptyState, LoadingState, ProblemState, Screen, showProblem } from "@/components"
+import { foldAll } from "@/components/steps/FoldedText"
 import { t } from "@/i18n"
 import {
   isOpen,
@@ -18,6 +19,7 @@ import {
   useInstructions,
   useOpenQuestions,
   usePendingRequests,
+  useQuestions,
   useRequests,
   useTranscript,
 } from "@/models"
@@ -31,6 +33,8 @@ import { StepList, type StepListHandle } from "./StepList"
 function Steps({ agentId, ref }: { agentId: string; ref: Ref<StepListHandle> }) {
   const held = useTranscript(agentId)
   const { steps, draft, liveOutput, behind, known, problem, view } = held
+  const foundId = held.found?.id
+  const answers = useQuestions((state) => state.answers)
   const name = useAgents((state) => state.byId[agentId]?.name ?? "")
   const startedAt = useAgents((state) => state.byId[agentId]?.startedAt ?? "")
   const offline = useConnection((state) => state.link === "offline")
@@ -53,10 +57,24 @@ function Steps({ agentId, ref }: { agentId: string; ref: Ref<StepListHandle> }) 
         pending,
         questions,
         messages,
+        answers,
+        foundId,
         activity,
         startedAt,
       }),
-    [steps, draft, liveOutput, behind, pending, questions, messages, activity, startedAt],
+    [
+      steps,
+      draft,
+      liveOutput,
+      behind,
+      pending,
+      questions,
+      messages,
+      answers,
+      foundId,
+      activity,
+      startedAt,
+    ],
   )
 
   if (!known && !offline) {
@@ -93,6 +111,7 @@ export function TranscriptScreen({
   const showEnd = useCallback(() => list.current?.jumpToLatest(), [])
 
   useEffect(() => openTranscript(agentId), [agentId])
+  useEffect(() => foldAll, [])
   // Whoever answers the last request wants to see what comes of it.
   const answeringLast = useRequests((state) => {
     const [only, another] = pendingOf(state, agentId)

@@ -1,5 +1,6 @@
 import type { ApprovalRequest, Question, TranscriptStep } from "@reins/protocol"
 import { isOpen, type SentInstruction, type TranscriptWindow } from "@/models"
+import type { ById } from "@/utils/records"
 
 /** Loose output joins into one block, broken at fixed seqs so that paging never regroups it. */
 const BLOCK_STEPS = 25
@@ -37,6 +38,10 @@ interface Sources extends Pick<TranscriptWindow, "steps" | "draft" | "liveOutput
   questions: Question[]
   /** Oldest first. */
   messages: SentInstruction[]
+  /** By question: the answer given on its card, which has the receipts. */
+  answers?: ById<{ id: string }>
+  /** What a search led to. */
+  foundId?: string
   /** What the agent says it is doing, while it works. */
   activity?: string
   /** When the latest run started. */
@@ -85,16 +90,16 @@ const entryOf = (message: SentInstruction): Entry => ({
 })
 
 /** Messages with no step of their own, of those that fall in this window. */
-function messagesToPlace({ steps, messages, questions, startedAt }: Sources): SentInstruction[] {
+function messagesToPlace(sources: Sources): SentInstruction[] {
+  const { steps, messages, answers = {}, foundId, startedAt } = sources
   const [first, last] = [steps[0], steps.at(-1)]
   const shown = new Set(steps.map(({ messageId }) => messageId))
   return messages.filter((message) => {
     const { id, readAt, sentAt, unreadCause, state } = message
-    // An open question's card has its answer's receipts.
-    if (shown.has(id) || questions.some((one) => one.id === message.questionId)) return false
+    if (shown.has(id) || answers[message.questionId ?? ""]?.id === id) return false
     // Its receipt can arrive just ahead of its step.
     if (readAt) return !last || before(last.at, readAt)
-    if (isOpen(message)) return true
+    if (isOpen(message) || id === foundId) return true
     if (state === "failed") return false
     if (!first || first.seq === 1 || !before(sentAt, first.at)) return true
     return unreadCause === "run_ended" && !before(sentAt, startedAt)
@@ -114,17 +119,18 @@ export function entriesOf(sources: Sources): Entry[] {
   )
   let unplaced = messagesToPlace(sources)
 
-  const place = (cause: SentInstruction["unreadCause"], at: string) => {
-    const due = unplaced.filter((one) => one.unreadCause === cause && before(one.sentAt, at))
+  const place = (isDue: (one: SentInstruction) => boolean, at: string) => {
+    const due = unplaced.filter((one) => isDue(one) && before(one.sentAt, at))
     if (due.length === 0) return
     unplaced = unplaced.filter((one) => !due.includes(one))
     entries.push(...due.map(entryOf))
   }
 
   steps.forEach((step, index) => {
-    place("taken_back", step.at)
+    // What a search found stands where it was sent, since the list opens on the steps round it.
+    place(({ id, unreadCause }) => unreadCause === "taken_back" || id === sources.foundId, step.at)
     if (index === 0 ? step.seq === 1 : step.runId !== steps[index - 1]?.runId) {
-      place("run_ended", step.at)
+      place(({ unreadCause }) => unreadCause === "run_ended", step.at)
       entries.push({ type: "run", key: `run ${step.id}`, at: step.at })
     }
     // While it waits, its card at the end stands for it.

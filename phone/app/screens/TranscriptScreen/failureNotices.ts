@@ -1,6 +1,6 @@
 import { showToast } from "@/components"
 import { t } from "@/i18n"
-import { isOpen, useAgents, useInstructions, type SentInstruction } from "@/models"
+import { isOpen, useAgents, useInstructions, useQuestions, type SentInstruction } from "@/models"
 import { rootNavigation } from "@/routes"
 
 let inView: string | undefined
@@ -18,20 +18,29 @@ function failureOf(message: SentInstruction, before: SentInstruction | undefined
   return before.state === "sending" && message.state === "failed" ? "failed" : undefined
 }
 
-/** Tells the owner, on any screen, of a message that went wrong. Returns a function that stops. */
+function announce(agentId: string, text: string): void {
+  const onPress = () => rootNavigation.navigate("Agent", { agentId, screen: "Transcript" })
+  const action = agentId === inView ? undefined : { label: t("transcript.show"), onPress }
+  showToast({ text, tone: "danger", action })
+}
+
+/** Tells the owner, on any screen, of words that went wrong. Returns a function that stops. */
 export function announceFailedInstructions(): () => void {
-  return useInstructions.subscribe(({ byId }, before) => {
-    for (const message of Object.values(byId)) {
-      const { id, agentId } = message
-      const failure = failureOf(message, before.byId[id])
-      if (!failure || (agentId === inView && failure !== "tooLate")) continue
-      const name = useAgents.getState().byId[agentId]?.name ?? ""
-      const onPress = () => rootNavigation.navigate("Agent", { agentId, screen: "Transcript" })
-      showToast({
-        text: t(`transcript.receipt.${failure}`, { name }),
-        tone: "danger",
-        action: agentId === inView ? undefined : { label: t("transcript.show"), onPress },
-      })
-    }
-  })
+  const stops = [
+    useInstructions.subscribe(({ byId }, before) => {
+      for (const message of Object.values(byId)) {
+        const { id, agentId } = message
+        const failure = failureOf(message, before.byId[id])
+        if (!failure || (agentId === inView && failure !== "tooLate")) continue
+        const name = useAgents.getState().byId[agentId]?.name ?? ""
+        announce(agentId, t(`transcript.receipt.${failure}`, { name }))
+      }
+    }),
+    useQuestions.subscribe(({ overtaken }, before) => {
+      if (overtaken && overtaken !== before.overtaken) {
+        announce(overtaken.agentId, t("questions.overtaken"))
+      }
+    }),
+  ]
+  return () => stops.forEach((stop) => stop())
 }

@@ -94,6 +94,14 @@ export function useFollowEnd<Item extends { key: string }>(options: Options<Item
     if (!hasEnd) seen.current.atEnd = false
   }, [hasEnd])
   useEffect(unsettle, [rows, unsettle])
+  // When old rows are dropped, a browser cuts the offset short before the list can correct it.
+  const firstKey = rows[0]?.key
+  const shownFirst = useRef(firstKey)
+  if (shownFirst.current !== firstKey) {
+    const dropped = !rows.some(({ key }) => key === shownFirst.current)
+    if (dropped && !seen.current.atEnd) pinned.current ??= lastPlace.current
+    shownFirst.current = firstKey
+  }
 
   const lookAround = () => {
     if (!list.current) return

@@ -2,19 +2,18 @@ import { StyleSheet, View } from "react-native"
 import { Card, Text } from "@/components"
 import { t } from "@/i18n"
 import { color, layout } from "@/theme"
-import { indexOfWords } from "@/utils/findWords"
+import { findWords } from "@/utils/findWords"
 import { dayAndTime } from "@/utils/time"
-import { visibleText } from "@/utils/visibleText"
+import { proseText } from "@/utils/visibleText"
 import type { SearchHit } from "./useStepSearch"
 
 const AROUND = { before: 40, after: 160 }
 
 /** The first match with a little of what surrounds it, on one line. */
 function excerptOf(text: string, words: string): [before: string, match: string, after: string] {
-  const at = indexOfWords(text, words)
-  const [start, end] = at < 0 ? [0, 0] : [at, at + words.length]
+  const { at: start = 0, past: end = 0 } = findWords(text, words) ?? {}
   const from = Math.max(0, start - AROUND.before)
-  const part = (a: number, b: number) => visibleText(text.slice(a, b).replace(/\s+/g, " "))
+  const part = (a: number, b: number) => proseText(text.slice(a, b).replace(/\s+/g, " "))
   return [
     (from > 0 ? "…" : "") + part(from, start),
     part(start, end),

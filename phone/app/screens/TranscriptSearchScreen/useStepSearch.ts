@@ -7,14 +7,15 @@ import { useThrottled } from "@/hooks/useThrottled"
 import {
   loadInstructions,
   useAgents,
+  useDevices,
   useInstructions,
   useOnline,
   useThisDeviceId,
   useTranscripts,
 } from "@/models"
 import { duration } from "@/theme"
-import { indexOfWords } from "@/utils/findWords"
-import { shownText } from "@/components/steps/stepText"
+import { findWords } from "@/utils/findWords"
+import { shownText, storedWording } from "@/components/steps/stepText"
 
 const PAGE = 50
 
@@ -29,9 +30,10 @@ export function useStepSearch(id: string, typed: string, kind: StepKind | undefi
   const online = useOnline()
   const deviceId = useThisDeviceId()
   const words = useThrottled(typed.trim(), duration.motion)
+  const or = useDevices(({ byId }) => storedWording(words, Object.values(byId)))
   const { items, problem, complete, loadMore, reload } = useRelayPages(
     "GET /agents/:id/steps",
-    { id, input: { order: "desc", limit: PAGE, search: words || undefined, kind } },
+    { id, input: { order: "desc", limit: PAGE, search: words || undefined, or, kind } },
     { enabled: online, gcTime: 0 },
   )
   const held = useTranscripts((state) => (online ? undefined : state.byAgent[id]?.steps))
@@ -47,15 +49,13 @@ export function useStepSearch(id: string, typed: string, kind: StepKind | undefi
     if (online && !items) return undefined
     const matches = (hit: SearchHit) =>
       (!kind || hit.kind === kind) &&
-      (!words || indexOfWords(`${hit.text}\n${hit.receipt ?? ""}`, words) >= 0)
+      (!words || !!findWords(`${hit.text}\n${hit.receipt ?? ""}`.normalize(), words))
     const shown = (step: TranscriptStep): SearchHit => ({
       ...step,
       text: shownText(step, deviceId),
     })
-    // The relay reads any device's decision as "by you".
-    const steps = (online ? (items ?? []) : [...(held ?? [])].reverse())
-      .map(shown)
-      .filter((hit) => (online && hit.kind !== "decision") || matches(hit))
+    // Any device's decision is stored in the same words.
+    const steps = (online ? (items ?? []) : [...(held ?? [])].reverse()).map(shown).filter(matches)
     // An older message waits for the page that it belongs on, so that rows never move.
     const since = online && !complete ? Date.parse(items?.at(-1)?.at ?? "") : 0
     const messages = unread
