@@ -74,3 +74,26 @@ test("a script that finds a folder empty only because it cannot see it lands not
   await again
   expect(files()["index.csv"]).toBe("a.jpg\n2\n")
 })
+
+test("a request says that its command failed, and with what error", async () => {
+  const { worker, answer } = await workerWith({ a: "a", b: "b" })
+  await worker.choose("work")
+  const halfDone = worker.shell("echo Tidying; rm a && mv b nowhere/b")
+  expect(await answer(false)).toMatchObject({
+    changes: { counts: { deleted: 1 } },
+    failure: expect.stringMatching(/^Tidying\nmv: cannot move/),
+  })
+  await halfDone
+})
+
+test("on a mirror, the model is told to use relative paths, and reads the real ones", async () => {
+  const { worker, files, answer, path } = await workerWith({ a: "a" }, { REINS_SANDBOX: "mirror" })
+  await worker.choose("work")
+  expect(await worker.shell("pwd; echo b > b")).toBe(worker.folder)
+  expect(JSON.stringify(worker.model.requests.at(-1))).toContain("write through relative paths")
+  expect(await worker.shell(`echo c > ${path("c")}`)).toContain("Write through relative paths")
+  const removed = worker.shell("perl -e 'unlink q(a)'")
+  expect((await answer(true)).changes?.items).toMatchObject([{ kind: "deleted", path: path("a") }])
+  await removed
+  expect(files()).toEqual({ b: "b\n" })
+})

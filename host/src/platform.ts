@@ -1,6 +1,6 @@
-// All that differs between Linux and macOS. The macOS half has not been run on a Mac.
+// What differs between Linux and macOS, the sandbox and the service aside. The macOS half has not been run on a Mac.
 import { execFile } from "node:child_process"
-import { existsSync, readdirSync, readFileSync } from "node:fs"
+import { readdirSync, readFileSync } from "node:fs"
 import { uptime } from "node:os"
 import { resolve } from "node:path"
 import { setImmediate as breathe } from "node:timers/promises"
@@ -26,19 +26,10 @@ const onLinux = OS === "linux"
 /** What Node calls a pipe is a socket, and Linux cannot open that as /dev/stdout or /dev/stderr. */
 export const NEEDS_REAL_PIPES = onLinux
 
-/** Programs that hold idle sleep off while the command after them runs, best first. */
-export function sleepInhibitors(): string[][] {
-  if (!onLinux) return [["/usr/bin/caffeinate", "-i"]]
-  if (!existsSync("/run/systemd/system")) return []
-  // Desktops suspend an idle computer by themselves, which only a `sleep` lock holds. Outside a
-  // desktop session that one may be refused.
-  return ["idle:sleep", "idle"].map((what) => [
-    "systemd-inhibit",
-    `--what=${what}`,
-    "--who=Reins",
-    "--why=An agent is working",
-  ])
-}
+/** Holds idle sleep off while the command after it runs. A lid or the owner can still suspend. */
+export const IDLE_SLEEP_INHIBITOR = onLinux
+  ? ["systemd-inhibit", "--what=idle", "--who=Reins", "--why=An agent is working"]
+  : ["/usr/bin/caffeinate", "-i"]
 
 const TAG_IN_ENVIRONMENT = new RegExp(`(?:^|[\\0 ])${TAG_VARIABLE}=(\\d+)`)
 const TAG_IN_LIMITS = /^Max file locks +(\d+)/m

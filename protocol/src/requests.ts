@@ -14,7 +14,7 @@ import { messageTextSchema } from "./messages"
 import { amountSchema, currencySchema, spendingSchema } from "./money"
 import { pageQuerySchema } from "./pages"
 import { actionTypeSchema, methodSchema, namedRulesSchema, ruleDraftsSchema } from "./rules"
-import { sandboxModeSchema } from "./sandbox"
+import { sandboxModeSchema, sandboxReportSchema } from "./sandbox"
 
 export const previewSchema = z.object({
   kind: z.enum(["command", "diff", "http", "text"]),
@@ -79,6 +79,7 @@ export const sceneSchema = z.object({
   stateFolder: z.string().max(4096).optional(),
   /** Absent where Reins does not perform the action, as for a script: the words alone decide. */
   sandbox: sandboxModeSchema.optional(),
+  mirror: sandboxReportSchema.shape.mirror,
   /** The sites where the agent has bought. */
   shops: z.array(z.string().max(4096)).optional(),
   facts: hostFactsSchema.optional(),
@@ -137,6 +138,8 @@ export const approvalRequestSchema = actionSchema.extend({
   /** What it will do to files. It has landed once the request is allowed and acted on. */
   changes: changesSchema.optional(),
   trial: trialStateSchema.optional(),
+  /** The command has run and failed, so `changes` may be half a job. This is the end of its output. */
+  failure: z.string().max(1000).optional(),
   /** On a purchase by an agent that has a monthly limit. */
   spending: spendingSchema.optional(),
   /** Grows when a trial adds to what the request shows. Absent means 0. */
@@ -148,7 +151,7 @@ export type ApprovalRequest = z.infer<typeof approvalRequestSchema>
 
 /** The fields of a pending request that a trial replaces, all together. */
 export const amendmentSchema = approvalRequestSchema
-  .pick({ actionType: true, scene: true, changes: true, trial: true })
+  .pick({ actionType: true, scene: true, changes: true, trial: true, failure: true })
   .extend({ revision: countSchema })
 export type Amendment = z.infer<typeof amendmentSchema>
 

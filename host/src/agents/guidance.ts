@@ -1,5 +1,5 @@
 // What Reins tells every model, built in or outside.
-import { SCRATCH, type SandboxMode } from "@reins/protocol"
+import type { SandboxMode } from "@reins/protocol"
 import type { UnreadInstruction } from "../driver/driver"
 
 export const ON_QUESTIONS =
@@ -9,7 +9,7 @@ const REACHING_FURTHER =
   "Name any other folder that a command needs in `folders`. Set `unconfined` only for what must reach the system itself, such as sudo, ssh, printing or a job that outlives its command."
 
 export const ON_COMMANDS: Record<SandboxMode, string> = {
-  overlay: `Commands run in a sandbox, and the owner judges their file changes before those land, so one script for the whole job is welcome. Deletes always ask. ${SCRATCH} is your own, for temporary files. ${REACHING_FURTHER}`,
+  overlay: `Commands run in a sandbox, and the owner judges their file changes before those land, so one script for the whole job is welcome. Deletes always ask. ${REACHING_FURTHER}`,
   read_only: `Commands run in a sandbox. Keep those that change files simple enough to judge at a glance. ${REACHING_FURTHER}`,
   none: "Keep commands simple enough to judge at a glance.",
 }

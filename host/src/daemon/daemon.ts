@@ -12,11 +12,12 @@ import { Outbox } from "../link/outbox"
 import { RelayLink } from "../link/relay-link"
 import type { AgentSummary, DaemonStatus } from "../local/calls"
 import { listenLocally } from "../local/server"
-import { sleepInhibitors } from "../platform"
+import { IDLE_SLEEP_INHIBITOR } from "../platform"
 import { KeepAwake } from "../processes/keep-awake"
 import type { Services } from "../runs/services"
 import { Supervisor } from "../runs/supervisor"
 import { openSandboxes } from "../sandbox"
+import { workFolder } from "../state/agent-folders"
 import { Scheduler } from "../schedules/scheduler"
 import { uploadsFolder } from "../state/agent-folders"
 import { openStore } from "../store"
@@ -99,10 +100,12 @@ async function assemble(
     stateFolder,
     clock,
     onExpiredEarly: (agentId) => tellExpiredEarly({ journal, roster, clock }, agentId),
+    freeScratch: async (): Promise<void> =>
+      (await opening).freeSpace(roster.list().map(({ id }) => workFolder(stateFolder, id))),
   })
   closers.push(() => changes.close())
-  await changes.recoverLandings()
-  const sandboxes = await openSandboxes({ stateFolder, changes, env })
+  const opening = changes.recoverLandings().then(() => openSandboxes({ stateFolder, changes, env }))
+  const sandboxes = await opening
   closers.push(() => sandboxes.close())
   roster.sandbox = sandboxes.report.mode
 
@@ -138,7 +141,7 @@ async function assemble(
   const scripts = new Scripts(services, supervisor)
   const parts: DaemonParts = { services, supervisor, scheduler, undo, orders, follower }
 
-  const awake = new KeepAwake(sleepInhibitors())
+  const awake = new KeepAwake(IDLE_SLEEP_INHIBITOR)
   supervisor.on("changed", () =>
     awake.set(supervisor.all().some(({ state }) => state === "running")),
   )

@@ -42,7 +42,7 @@ export function findingsOf(
 ): Omit<Amendment, "revision"> {
   const changes = ran?.held?.summary
   const actionType = changes?.counts.deleted ? "file_delete" : action.actionType
-  return { actionType, scene, changes, trial }
+  return { actionType, scene, changes, trial, failure: ran?.failure }
 }
 
 /** Pending, or already answered by the rules that `judgement` names. */

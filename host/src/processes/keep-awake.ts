@@ -7,8 +7,8 @@ import { spawn, type ChildProcess } from "node:child_process"
 export class KeepAwake {
   private holder: ChildProcess | null = null
 
-  /** The first of `inhibitors` that works is used. */
-  constructor(private inhibitors: string[][]) {}
+  /** One that is missing or refused is not tried again. */
+  constructor(private inhibitor: string[]) {}
 
   set(wanted: boolean): void {
     if (wanted) return void (this.holder ?? this.hold())
@@ -17,7 +17,7 @@ export class KeepAwake {
   }
 
   private hold(): void {
-    const [program, ...args] = this.inhibitors[0] ?? []
+    const [program, ...args] = this.inhibitor
     if (!program) return
     const holder = spawn(program, [...args, "cat"], {
       stdio: ["pipe", "ignore", "ignore"],
@@ -28,8 +28,7 @@ export class KeepAwake {
     holder.on("close", () => {
       if (this.holder !== holder) return
       this.holder = null
-      this.inhibitors = this.inhibitors.slice(1)
-      this.hold()
+      this.inhibitor = []
     })
   }
 }

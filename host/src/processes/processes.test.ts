@@ -43,10 +43,10 @@ describe("a job that shows no tag, as Apple's own programs do not", () => {
   })
 })
 
-it("holds sleep off with the first program that works, for as long as that is wanted", async () => {
+it("holds sleep off for as long as that is wanted", async () => {
   const held = join(scratchFolder(), "held")
   const inhibitor = ["sh", "-c", `touch "$0"; "$1"; rm "$0"`, held]
-  const awake = new KeepAwake([["no-such-inhibitor"], ["false"], inhibitor])
+  const awake = new KeepAwake(inhibitor)
   onTestFinished(() => awake.set(false))
   for (const wanted of [true, false, true, false]) {
     awake.set(wanted)

@@ -63,7 +63,13 @@ export class Run {
     this.definition = agent.kind === "script" ? null : agent.definition
     const { home, stateFolder, clock, changes, sandboxes } = services
     const sandbox = isConfined(agent) ? sandboxes.report.mode : undefined
-    this.scene = { home, folder: agent.folder, stateFolder, sandbox }
+    this.scene = {
+      home,
+      folder: agent.folder,
+      stateFolder,
+      sandbox,
+      mirror: sandbox && sandboxes.report.mirror,
+    }
     this.tasks = new Tasks(services, agent)
     this.spending = new Spending(services, agent.id, this.tasks)
     this.transcript = new Transcript(services, agent.id, this.id, this.tasks)

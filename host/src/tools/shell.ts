@@ -7,14 +7,16 @@ import type { GatedTool } from "./tool"
 
 const AFRESH =
   "Run a bash command. Each call starts afresh in your folder, with no input and no terminal."
-const SANDBOXED = "It runs in a sandbox, and /tmp is your own."
+const SANDBOXED = "It runs in a sandbox, and /tmp is your own, for temporary files."
+const MIRRORED =
+  "It runs in a sandbox, on a copy of your folders, where their absolute paths are read-only: write through relative paths or ~. Temporary files go in $TMPDIR, which your other tools call /tmp."
 
 export function shellTool(context: RunContext): GatedTool {
   const { scene } = context
-  const isConfined = scene.sandbox === "overlay" || scene.sandbox === "read_only"
+  const confinement = scene.mirror === "elsewhere" ? MIRRORED : SANDBOXED
   return defineTool(context, {
     name: "shell",
-    description: isConfined ? `${AFRESH} ${SANDBOXED}` : AFRESH,
+    description: scene.sandbox === "overlay" ? `${AFRESH} ${confinement}` : AFRESH,
     input: z.object({
       command: z
         .string()

@@ -19,7 +19,7 @@ export async function amendRequest(
   const row = await findRequest(tx.sql, tx.userId, requestId)
   await tx.agents.owning(row, "request", hostId)
   if (row?.status !== "pending" || amendment.revision < row.revision) return
-  const { changes, trial, ...lasting } = JSON.parse(row.body) as ApprovalRequest
+  const { changes, trial, failure, ...lasting } = JSON.parse(row.body) as ApprovalRequest
   const { actionType, revision } = amendment
   const amended = {
     ...row,

@@ -1,14 +1,16 @@
 import { DURATIONS, type ApprovalRequest } from "@reins/protocol"
 import { irreversibleReason, type Review, type Risk, type RiskKind } from "@reins/rules"
 import { millisecondsInDay } from "date-fns/constants"
+import CircleAlert from "lucide-react-native/icons/circle-alert"
 import FolderOpen from "lucide-react-native/icons/folder-open"
 import Lock from "lucide-react-native/icons/lock"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import Undo from "lucide-react-native/icons/undo-2"
 import { t } from "@/i18n"
 import { isCommand } from "@/utils/actionText"
-import { homePath, visibleLine } from "@/utils/visibleText"
+import { homePath, visibleLine, visibleText } from "@/utils/visibleText"
 import { FactLine } from "../FactLine"
+import { Text } from "../Text"
 
 const EVERYDAY: RiskKind[] = ["writes_outside", "sends_data"]
 
@@ -40,9 +42,17 @@ export function Consequences({ request, review, said = "" }: Props) {
   // The risk of an unconfined command says so itself.
   const saidFinal = risks.some(({ kind }) => kind === "unconfined")
   const names = folders.map((folder) => visibleLine(homePath(folder, scene.home))).join(", ")
+  const outcome = request.changes?.total ? "midway" : "outright"
   const days = DURATIONS.keptFiles / millisecondsInDay
   return (
     <>
+      {request.failure !== undefined && (
+        <FactLine icon={CircleAlert} tone="danger" text={t(`requests.failed.${outcome}`)}>
+          <Text testID="failure" preset="caption" selectable>
+            {visibleText(request.failure)}
+          </Text>
+        </FactLine>
+      )}
       {risks
         .filter(({ text }) => !said.includes(text))
         .map((risk) => (

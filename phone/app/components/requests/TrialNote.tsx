@@ -18,7 +18,7 @@ interface Props {
 }
 
 /** Try it first, and what came of it when there are no changes to list. */
-export function TrialNote({ request: { id, trial, changes, scene }, primary, ...tappable }: Props) {
+export function TrialNote({ request: { id, trial, changes }, primary, ...tappable }: Props) {
   const { run, busy } = useRelayAction("POST /requests/:id/trial")
   if (!trial || changes?.total) return null
   if (trial !== "offered" && trial !== "running") {
@@ -46,9 +46,7 @@ export function TrialNote({ request: { id, trial, changes, scene }, primary, ...
         busy={busy || running}
         onPress={start}
       />
-      <Text preset="caption">
-        {t(scene.sandbox === "overlay" ? "requests.trial.help" : "requests.trial.helpReadOnly")}
-      </Text>
+      <Text preset="caption">{t("requests.trial.help")}</Text>
     </View>
   )
 }

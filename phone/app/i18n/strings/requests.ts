@@ -15,11 +15,14 @@ export const requests = {
   picture: "The photo that it would show",
   folders: "Also works in {{names}}",
   kept: "Deleted files are kept for {{days, number}} days",
+  failed: {
+    midway: "It ended with an error, so these changes may be half the job",
+    outright: "It ended with an error",
+  },
   trial: {
     offered: "Try it first",
     running: "Trying it…",
     help: "Shows what it would change. Your files stay as they are until you allow it.",
-    helpReadOnly: "Runs it with your files locked, to see whether it only looks.",
     done: "Tried: it changes no file",
     too_large: "Too large to try first, so its changes are not known",
     needs_network: "It needs the network, which a trial never gets, so its changes are not known",
