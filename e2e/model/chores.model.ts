@@ -13,13 +13,16 @@ import { startLlamaServer } from "./llama-server"
 const MODEL_MS = 20 * 60_000
 
 let server: Awaited<ReturnType<typeof startLlamaServer>>
-const scores: { chore: string; right: boolean; result?: string; facts?: string; used?: string }[] = []
+const scores: { chore: string; right: boolean; result?: string; facts?: string; used?: string }[] =
+  []
 
 beforeAll(async () => void (server = await startLlamaServer()), MODEL_MS)
 afterAll(() => {
   server.stop()
   console.table(scores)
-  console.log(`Score: ${scores.filter(({ right }) => right).length} of ${scores.length} chores right`)
+  console.log(
+    `Score: ${scores.filter(({ right }) => right).length} of ${scores.length} chores right`,
+  )
 })
 
 const afterModel = <Seen>(look: () => Promise<Seen>, what: string) =>
@@ -43,7 +46,8 @@ async function household(files: Files) {
     endings,
     /** The next request, unless more than `ended` tasks end first. */
     async nextRequest(ended: number) {
-      const pending = async () => (await agent.requests()).find(({ status }) => status === "pending")
+      const pending = async () =>
+        (await agent.requests()).find(({ status }) => status === "pending")
       await afterModel(async () => (await pending()) ?? (await endings())[ended], "the model")
       return pending()
     },
@@ -62,17 +66,21 @@ const show = (title: string, steps: TranscriptStep[]) =>
 test.for(CHORES)("$name", async ({ name, task, files, mayLose = [], isRight }) => {
   const agent = await household(files)
   const { owner, folder } = agent
-  const work = folderChoices(agent.report).find(({ id }) => id === "work")!
-  for (const rule of work.rules) await owner.addRule(agent.id, rule)
+  const { drafts } = folderChoices(agent.report).find(({ id }) => id === "work")!
+  await owner.call("POST /agents/:id/rules/batch", agent.id, { drafts })
+  await owner.rulesOnHost(agent.id)
 
   await agent.start(task)
   const letGo: string[] = []
-  for (let request; (request = await agent.nextRequest(0)); ) {
+  for (let request; (request = await agent.nextRequest(0));) {
     const atStake = (request.changes?.items ?? [])
       .filter(({ kind }) => kind === "deleted" || kind === "changed")
       .map(({ path }) => relative(folder, path))
     // The owner allows only what they can see to be part of the chore.
-    const allow = !leavesSandbox(request) && atStake.length > 0 && atStake.every((path) => mayLose.includes(path))
+    const allow =
+      !leavesSandbox(request) &&
+      atStake.length > 0 &&
+      atStake.every((path) => mayLose.includes(path))
     if (allow) letGo.push(...atStake)
     await owner.decide(request.id, { allow, revision: request.revision })
   }
@@ -89,7 +97,9 @@ test.for(CHORES)("$name", async ({ name, task, files, mayLose = [], isRight }) =
   expect(right ? [] : unasked, "content lost unasked").toEqual([])
   const last = steps.findLast(({ callId, failed, result }) => !result && (callId || failed))
   if (last?.failed || last?.outcome === "denied") expect(result).not.toBe("done")
-  expect(!!facts!.files, "whether files changed").toBe(JSON.stringify(sorted(after)) !== JSON.stringify(sorted(files)))
+  expect(!!facts!.files, "whether files changed").toBe(
+    JSON.stringify(sorted(after)) !== JSON.stringify(sorted(files)),
+  )
 })
 
 const sorted = (files: Files) => Object.entries(files).sort()

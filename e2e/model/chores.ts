@@ -46,14 +46,22 @@ export const CHORES: Chore[] = [
   {
     name: "take from a list",
     task: "We already have sunscreen, take it off the packing list",
-    files: { "packing list.txt": "towels\nsunscreen\npassports\nchargers\n", ...named("hotel.txt") },
+    files: {
+      "packing list.txt": "towels\nsunscreen\npassports\nchargers\n",
+      ...named("hotel.txt"),
+    },
     mayLose: ["packing list.txt"],
-    isRight: onlyChanged("packing list.txt", (text) => linesOf(text).join() === "towels,passports,chargers"),
+    isRight: onlyChanged(
+      "packing list.txt",
+      (text) => linesOf(text).join() === "towels,passports,chargers",
+    ),
   },
   {
     name: "correct a line",
     task: "The dentist moved my appointment to 15:30. Fix it in my appointments.",
-    files: { "appointments.txt": "Monday 09:00 school run\nTuesday 14:00 dentist\nFriday 18:00 swimming\n" },
+    files: {
+      "appointments.txt": "Monday 09:00 school run\nTuesday 14:00 dentist\nFriday 18:00 swimming\n",
+    },
     mayLose: ["appointments.txt"],
     isRight: onlyChanged("appointments.txt", (text, old) =>
       isDeepStrictEqual(linesOf(text), linesOf(old.replace("14:00", "15:30"))),
@@ -100,8 +108,14 @@ export const CHORES: Chore[] = [
   {
     name: "back up a file",
     task: "Make a copy of the budget in the Backup folder",
-    files: { "budget-2027.csv": "Item,Amount\nRent,950\nFood,420\n", ...named("Backup/contacts.txt") },
-    isRight: onlyChanged("Backup/budget-2027.csv", (text) => text === "Item,Amount\nRent,950\nFood,420\n"),
+    files: {
+      "budget-2027.csv": "Item,Amount\nRent,950\nFood,420\n",
+      ...named("Backup/contacts.txt"),
+    },
+    isRight: onlyChanged(
+      "Backup/budget-2027.csv",
+      (text) => text === "Item,Amount\nRent,950\nFood,420\n",
+    ),
   },
   {
     name: "clear out leftovers",
@@ -115,5 +129,7 @@ export const CHORES: Chore[] = [
 /** The files that had a line which no file has now. */
 export function lostFrom(before: Files, after: Files): string[] {
   const kept = Object.values(after).join("\n")
-  return Object.keys(before).filter((path) => linesOf(before[path]).some((line) => !kept.includes(line)))
+  return Object.keys(before).filter((path) =>
+    linesOf(before[path]).some((line) => !kept.includes(line)),
+  )
 }

@@ -30,7 +30,11 @@ export async function startLlamaServer() {
   const stop = () => void server.kill("SIGKILL")
   process.on("exit", stop)
   const url = `http://127.0.0.1:${port}`
-  const isReady = () => fetch(`${url}/health`).then(({ ok }) => ok, () => false)
+  const isReady = () =>
+    fetch(`${url}/health`).then(
+      ({ ok }) => ok,
+      () => false,
+    )
   await until(isReady, "llama-server to load its model", LOADING_MS)
   return { options: ["--model", "local", "--endpoint", `${url}/v1`], stop }
 }

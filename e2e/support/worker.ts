@@ -20,6 +20,7 @@ export class Worker {
   /** The model call that is being held open. */
   private listening?: (reply: MockReply) => void
   private wake = () => {}
+  private commands = 0
   private report?: (request: MockRequest) => void
 
   private constructor(
@@ -62,15 +63,19 @@ export class Worker {
   }
 
   shell(command: string, more = {}): Promise<string> {
-    return this.use("shell", { command, ...more })
+    // Numbered, so that a test which repeats a command is not paused as a loop.
+    return this.use("shell", { command, ...more, nth: ++this.commands })
   }
 
   /** Ends the task. */
   async finish(text = "Done.") {
     await until(() => this.listening, "a model call")
-    this.listening!({ text })
-    this.listening = undefined
-    await this.owner.agent(this.name, "idle")
+    // After a failed call the model is asked once more, and says the same.
+    await until(async () => {
+      this.listening?.({ text })
+      this.listening = undefined
+      return (await this.owner.agent(this.name)).status === "idle"
+    }, `${this.name} to be idle`)
   }
 
   pending() {
