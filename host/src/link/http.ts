@@ -5,7 +5,7 @@ import type { Dispatcher } from "undici"
 interface HttpOptions {
   method?: string
   headers?: Record<string, string>
-  body?: string
+  body?: string | Buffer
   signal?: AbortSignal
   /** How long the server may say nothing. Default: five minutes. */
   silenceMs?: number
