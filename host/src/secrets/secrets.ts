@@ -2,7 +2,7 @@ import { EventEmitter } from "node:events"
 import { existsSync, readFileSync } from "node:fs"
 import { join } from "node:path"
 import { ensurePrivateFolder, writePrivateFile } from "@reins/disk"
-import { nameKey, placeholderFor, Refusal, type Login, type LoginDraft } from "@reins/protocol"
+import { nameKey, placeholderFor, Refusal, type Login, type LoginDraft, type Logins } from "@reins/protocol"
 import { isPlainlyKey, keyValuesIn, type KeyValue } from "./key-files"
 import { maskFor, type Mask } from "./masker"
 
@@ -55,6 +55,10 @@ export class Secrets extends EventEmitter<{ signedOut: [] }> {
 
   get logins(): Login[] {
     return this.state.logins.map(({ name, site }) => ({ name, site }))
+  }
+
+  get listed(): Logins {
+    return { items: this.logins, sites: this.state.sites }
   }
 
   update(changes: Partial<Saved>): void {

@@ -1,9 +1,9 @@
 import type { RunContext } from "../../driver/driver"
+import { bounded } from "../../text/bounded-text"
 import { httpAction } from "../../text/http-preview"
 import { webAddress } from "../../web/http-request"
 import { describeLogins, filledIn } from "../../web/placeholders"
 import { RETURNED, type ToolCall } from "../define-tool"
-import { pageOf } from "../page-of"
 import { priceOf } from "../price"
 import type { ToolResult } from "../tool"
 import type { BrowserInput } from "./input"
@@ -18,6 +18,15 @@ const captchaQuestion = (what: string) =>
 function required<Value>(value: Value | undefined, name: string, action: string): Value {
   if (value === undefined) throw new Error(`${action} needs \`${name}\``)
   return value
+}
+
+/** As many whole lines from `offset` on as the model has room for. */
+function pageOf(lines: string[], offset: number, room: number): string {
+  let [end, bytes] = [offset, 0]
+  while (end < lines.length && (bytes += Buffer.byteLength(lines[end]!) + 1) <= room) end++
+  end = Math.max(end, offset + 1)
+  const text = bounded(lines.slice(offset, end).join("\n"), room) || "[No text]"
+  return end < lines.length ? `${text}\n[There is more: read with offset ${end}]` : text
 }
 
 /** A run's use of the browser, which starts with the first page and again after it has ended. */
@@ -109,10 +118,10 @@ export class Browsing {
     const isOpen = page.url().startsWith("http")
     const hasField = controls.controls.some(({ role }) => role === "textbox")
     const logins = isOpen && hasField && describeLogins(this.context.secrets, new URL(page.url()).origin)
-    const whole = [logins && `[${logins}]`, controls.wantsCode && CODE_NOTE, ...lines]
+    const hints = [...(logins ? [`[${logins}]`] : []), ...(controls.wantsCode ? [CODE_NOTE] : [])]
     const shown = isMuchTheSame
       ? [...changed, "[The rest of the page is as before]"].join("\n")
-      : pageOf(whole.filter(Boolean).join("\n"), action === "read" ? offset : 0, this.pageBytes())
+      : pageOf([...hints, ...lines], action === "read" ? offset : 0, this.pageBytes())
     const showsPage = isOpen && (report.outcome === "done" || session.traffic.step.hasNavigated)
     const question = report.question && captchaQuestion(report.question)
     if (question) this.context.askOwner(question)
