@@ -39,7 +39,10 @@ export async function askToSend(
   if (!ranked[0]) return undefined
   const [{ held: first, foreseen }, ...rest] = ranked
   const comesAlong = ({ request, action, isNavigation }: Held) =>
-    request.url.host === first.request.url.host && !isNavigation && !context.foresee(action).pays
+    request.url.host === first.request.url.host &&
+    request.method === first.request.method &&
+    !(isNavigation && first.isNavigation) &&
+    !context.foresee(action).pays
   const batch = [first, ...rest.map(({ held }) => held).filter(comesAlong)]
   traffic.held.push(...rest.map(({ held }) => held).filter((held) => !batch.includes(held)))
 
@@ -48,6 +51,7 @@ export async function askToSend(
   const action: Action = {
     ...first.action,
     ...price,
+    ...(batch.length > 1 && { moreTargets: batch.slice(1).map(({ action }) => action.target) }),
     summary: asking.summary,
     control: control && cutText(control, LIMITS.summaryChars),
     fields: batch.flatMap(({ action }) => action.fields ?? []).slice(0, LIMITS.pageItems),

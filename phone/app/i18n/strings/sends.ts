@@ -1,0 +1,22 @@
+export const sends = {
+  picture: "The page as it is now",
+  fields: "What it sends",
+  empty: "(empty)",
+  login: "Your login “{{name}}”",
+  moreFields_one: "and {{count}} more field",
+  moreFields_other: "and {{count}} more fields",
+  showRequest: "Show the request",
+  hideRequest: "Hide the request",
+  mail: {
+    correct: "Correct it first",
+    title: "Correct the mail",
+    subject: "Subject",
+    text: "Text",
+    send: "Send as corrected",
+    corrected: "Corrected before it was allowed, to:",
+    unsent: "Your corrections are not sent. Allow sends the mail as the agent wrote it.",
+    subjectLine: "Subject: {{subject}}",
+    toggle: "Can send mail",
+    toggleHint: "From {{from}}. Each mail asks you, unless a rule covers its recipients.",
+  },
+} as const
