@@ -75,12 +75,17 @@ export class Secrets extends EventEmitter<{ signedOut: [] }> {
     return this.state.logins.find((login) => nameKey(login.name) === nameKey(name))
   }
 
-  /** Replaces the value of a login of that name, but never moves it to another site. */
-  saveLogin(login: LoginDraft): void {
-    const earlier = this.loginNamed(login.name)
-    if (earlier && earlier.site !== login.site) {
+  /** A login never moves to another site. */
+  refuseTaken({ name, site }: Login): void {
+    const earlier = this.loginNamed(name)
+    if (earlier && earlier.site !== site) {
       throw new Refusal("name_taken", `"${earlier.name}" is the login for ${earlier.site}`)
     }
+  }
+
+  saveLogin(login: LoginDraft): void {
+    this.refuseTaken(login)
+    const earlier = this.loginNamed(login.name)
     const others = this.state.logins.filter((other) => other !== earlier)
     if (others.length >= MOST_LOGINS) {
       throw new Refusal("over_limit", `An agent has at most ${MOST_LOGINS} logins`)

@@ -44,7 +44,7 @@ const WITHOUT_ERRANDS = [
 const SETTINGS = [
   "--headless",
   "--remote-debugging-pipe",
-  "--window-size=900,1100",
+  "--window-size=800,760",
   "--enable-features=EnablePortBoundCookies",
   "--disable-gpu",
   "--disable-dev-shm-usage",

@@ -24,7 +24,7 @@ export function sendMail(context: RunContext, account: MailAccount, input: MailI
   const mail = mailFrom(context, input)
   const { to, subject, text } = mail
   const log = new MailLog(context.secrets.folder)
-  const entry = { to, subject, digest: digestOf(mail), taskId: context.taskId, at: context.clock.now() }
+  const entry = { to, subject, digest: digestOf(mail), taskId: context.task.id, at: context.clock.now() }
   const earlier = log.repeatedBy(entry)
   if (earlier) return call.free(`Mail "${subject}"`, async () => notAgain(earlier))
   const action = {

@@ -6,6 +6,7 @@ import { useForm } from "react-hook-form"
 import { StyleSheet, View } from "react-native"
 import { Button, FormField, PreviewBlock, Sheet, Text } from "@/components"
 import { t } from "@/i18n"
+import { useIsOwner } from "@/models"
 import { layout, size } from "@/theme"
 import type { AnswerProps } from "./useAnswer"
 
@@ -16,6 +17,7 @@ export function CorrectMail({ request, answering, obstacle }: AnswerProps) {
   const [open, setOpen] = useState(false)
   const { control, handleSubmit, formState } = useForm({ resolver, defaultValues: request.mail })
   const { isDirty } = formState
+  if (!useIsOwner()) return null
   const send = handleSubmit((corrections) => {
     setOpen(false)
     return answering.give({ allow: true, corrections })
