@@ -16,6 +16,7 @@ import {
   type FileContent,
   type FolderEntry,
 } from "./files"
+import { loginDraftSchema, loginSchema, type Logins } from "./logins"
 import type { Done, Page } from "./pages"
 import { scheduleDraftSchema, scheduleEditSchema, type Schedule } from "./schedules"
 import {
@@ -56,6 +57,10 @@ export const COMPUTER_INPUTS = {
   "GET /agents/:id/settings": none,
   "PATCH /agents/:id/settings": agentSettingsPatchSchema,
   "DELETE /agents/:id/memory": none,
+  "GET /agents/:id/logins": none,
+  "PUT /agents/:id/logins": loginDraftSchema,
+  "DELETE /agents/:id/logins": loginSchema.pick({ name: true }),
+  "DELETE /agents/:id/cookies": loginSchema.pick({ site: true }),
   "GET /hosts/:id/setup": none,
   "GET /hosts/:id/folders": subfolderQuerySchema,
   /** Defines the agent and does not start it. The relay has its report before the answer. */
@@ -83,6 +88,10 @@ export interface ComputerOutputs extends Record<ComputerRoute, unknown> {
   "GET /agents/:id/settings": AgentSettings
   "PATCH /agents/:id/settings": AgentSettings
   "DELETE /agents/:id/memory": Done
+  "GET /agents/:id/logins": Logins
+  "PUT /agents/:id/logins": Logins
+  "DELETE /agents/:id/logins": Logins
+  "DELETE /agents/:id/cookies": Logins
   "GET /hosts/:id/setup": ComputerSetup
   "GET /hosts/:id/folders": Page<string>
   "POST /hosts/:id/agents": { agentId: string }

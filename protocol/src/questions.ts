@@ -1,6 +1,7 @@
 import { z } from "zod"
 import { idSchema, timeSchema } from "./fields"
 import { LIMITS } from "./limits"
+import { loginSchema } from "./logins"
 import { messageSourceSchema, messageTextSchema } from "./messages"
 
 /** An agent's question. It grants nothing and does not expire. */
@@ -10,6 +11,8 @@ export const questionSchema = z.object({
   runId: idSchema,
   question: messageTextSchema,
   choices: z.array(z.string().trim().min(1).max(LIMITS.listItemChars)).max(LIMITS.choices),
+  /** It asks for a password. Any answer but a choice is saved on the computer, and never stored. */
+  login: loginSchema.optional(),
   createdAt: timeSchema,
 })
 export type Question = z.infer<typeof questionSchema>

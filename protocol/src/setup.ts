@@ -30,17 +30,22 @@ export const agentSettingsPatchSchema = z
     standingInstructions: standingInstructionsSchema,
     notes: z.string().trim().max(LIMITS.noteChars, "Notes are at most 2,000 characters"),
     limits: spendingLimitsSchema.partial(),
+    mail: z.boolean(),
     /** The standing instructions that the edit began from. If they are others now: `changed`. */
     ifUnchangedFrom: standingInstructionsSchema,
   })
   .partial()
-  .refine((patch) => Object.keys(patch).length > 0, "Give standingInstructions, notes or limits")
+  .refine((patch) => Object.keys(patch).length > 0, "Give standingInstructions, mail, notes or limits")
 
 export interface AgentSettings {
   standingInstructions: string
   /** What the agent has written down for its later tasks. */
   notes: string
   limits: SpendingLimits
+  /** It has `send_mail`. */
+  mail: boolean
+  /** The address of the computer's mail account, if it has one. */
+  mailFrom?: string
   /** Of its cost, where that is known. */
   currency?: string
   /** The model's or the outside agent's name, for display. */

@@ -100,6 +100,8 @@ function withDefinitionOptions(command: Command): Command {
     .argument("<name>")
     .option("--folder <dir>", "the folder it works in")
     .option("--instructions <text>", "standing instructions")
+    .option("--mail", "let it send mail from the account that reins setup took")
+    .option("--no-mail", "take that back")
   return withModelOptions(command)
 }
 

@@ -1,20 +1,12 @@
-import { realpathSync } from "node:fs"
-import { setTimeout as sleep } from "node:timers/promises"
 import type { AgentDefinition } from "../driver/definition"
-import { eraseDiscarded } from "../daemon/erase-discarded"
 import { needsPairing } from "../link/link-state"
 import { thisCaller } from "../local/caller"
-import { connectToDaemon, daemonStatus, type DaemonClient } from "../local/client"
+import { daemonStatus } from "../local/client"
 import { earlierPairing } from "../pairing/join"
 import { reinsHome } from "../state/home"
-import { openStore, readStore } from "../store"
-import { lockStore } from "../store/database"
-import type { Roster } from "../store/roster"
+import { readStore } from "../store"
+import { changeStore } from "./change-store"
 import { definitionFrom, type DefinitionOptions } from "./definition-options"
-import { requireOutsideRun } from "./outside-run"
-
-/** A daemon that holds the lock is starting or stopping for at most this long. */
-const PATIENCE_MS = 15_000
 
 export async function addAgent(name: string, options: DefinitionOptions): Promise<void> {
   const namesake = lookUp(name)
@@ -44,7 +36,7 @@ export async function editAgent(name: string, options: DefinitionOptions): Promi
 }
 
 export async function removeAgent(name: string): Promise<void> {
-  await change(
+  await changeStore(
     (daemon) => daemon.call("remove", { caller: thisCaller(), name }),
     (roster) => {
       const { id, state } = roster.named(name)
@@ -64,41 +56,10 @@ async function isPaired(): Promise<boolean> {
 }
 
 function save(name: string, definition: AgentDefinition): Promise<void> {
-  return change(
+  return changeStore(
     (daemon) => daemon.call("define", { caller: thisCaller(), name, definition }),
     (roster) => roster.define(name, definition, Date.now()),
   )
-}
-
-/** The store has one writer: the daemon if it runs, and otherwise this command. */
-async function change(
-  throughDaemon: (daemon: DaemonClient) => Promise<unknown>,
-  directly: (roster: Roster) => void,
-): Promise<void> {
-  const home = reinsHome()
-  for (const began = performance.now(); performance.now() - began < PATIENCE_MS; await sleep(50)) {
-    const daemon = await connectToDaemon(home)
-    if (daemon) return void (await throughDaemon(daemon).finally(() => daemon.close()))
-    const unlock = lockStore(home)
-    if (!unlock) continue
-    try {
-      await requireOutsideRun(home)
-      writeDirectly(realpathSync(home), directly)
-      return void (await eraseDiscarded(home))
-    } finally {
-      unlock()
-    }
-  }
-  throw new Error("Reins is running but does not answer. Restart it.")
-}
-
-function writeDirectly(stateFolder: string, write: (roster: Roster) => void): void {
-  const { journal, roster } = openStore(stateFolder)
-  try {
-    journal.commit(() => write(roster))
-  } finally {
-    journal.close()
-  }
 }
 
 async function advise(definition: AgentDefinition): Promise<void> {

@@ -16,6 +16,7 @@ export interface DefinitionOptions {
   keyEnv?: string
   contextTokens?: string
   instructions?: string
+  mail?: boolean
   mcp?: string
   with?: string
   acp?: string
@@ -55,6 +56,7 @@ export function definitionFrom(
   const changes = {
     folder: read(options.folder, folderAt),
     standingInstructions: read(options.instructions, String),
+    mail: options.mail,
     model: read(options.model, String),
     endpoint: read(options.endpoint, endpointAt),
     keyVariable: read(options.keyEnv, variableNamed),
@@ -66,7 +68,7 @@ export function definitionFrom(
   const kept =
     before?.driver === driver
       ? before
-      : { folder: before?.folder, standingInstructions: before?.standingInstructions }
+      : { folder: before?.folder, mail: before?.mail, standingInstructions: before?.standingInstructions }
   const given = Object.entries(changes).filter(([, value]) => value !== undefined)
   const merged = Object.entries({ ...kept, ...Object.fromEntries(given), driver })
   const definition = Object.fromEntries(merged.filter(([, value]) => value !== null))

@@ -5,6 +5,7 @@ import { addAgentCommands } from "./agent-commands"
 import { addDeviceCommands } from "./device-commands"
 import { addRuleCommands } from "./rule-commands"
 import { addScheduleCommands } from "./schedule-commands"
+import { addSecretCommands } from "./secret-commands"
 import { addSetupCommands, addUpkeepCommands } from "./setup-commands"
 
 // `reins ask` answers 1 for a denial, so no error may.
@@ -20,6 +21,7 @@ const program = new Command("reins")
 addSetupCommands(program)
 addAgentCommands(program)
 addScheduleCommands(program)
+addSecretCommands(program)
 addRuleCommands(program)
 addDeviceCommands(program)
 addUpkeepCommands(program)

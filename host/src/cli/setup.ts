@@ -1,11 +1,13 @@
 import { realLocation } from "../paths/real-location"
 import { describeModels } from "../setup/offered-models"
+import { readMailAccount, writeMailAccount } from "../state/mail-file"
 import { reinsHome, typedPath } from "../state/home"
 import { readSetup, writeSetup, type Setup } from "../state/setup-file"
 import { requireOutsideRun } from "./outside-run"
 import { folderToOffer, modelFrom, tryAloud, withModel, type ModelOptions } from "./setup-choices"
+import { askMail, mailByFlags, type MailOptions } from "./setup-mail"
 
-export interface SetupOptions extends ModelOptions {
+export interface SetupOptions extends ModelOptions, MailOptions {
   folder?: string[]
   removeModel?: string
   removeFolder?: string
@@ -13,20 +15,24 @@ export interface SetupOptions extends ModelOptions {
   list?: boolean
 }
 
-export async function setUp({ list, ...options }: SetupOptions): Promise<void> {
+export async function setUp({ list, ...given }: SetupOptions): Promise<void> {
+  const { smtp, mailFrom, removeMail, ...options } = given
   const home = reinsHome()
   const before = readSetup(home)
   if (list) return printSetup(before)
   await requireOutsideRun(home)
-  const after = await (Object.keys(options).length > 0
+  const after = await (Object.keys(given).length > 0
     ? byFlags(before, options)
     : byAsking(before))
-  if (!after) {
+  const isAsked = Object.keys(given).length === 0
+  const mail = after && (isAsked ? await askMail() : await mailByFlags({ smtp, mailFrom, removeMail }, options.skipCheck))
+  if (!after || mail === false) {
     console.log("Nothing was saved.")
     process.exitCode = 1
     return
   }
   writeSetup(home, after)
+  if (mail !== undefined) writeMailAccount(home, mail)
   printSetup(after)
 }
 
@@ -61,6 +67,7 @@ async function byFlags(before: Setup, options: SetupOptions): Promise<Setup | nu
 function printSetup({ models, folders }: Setup): void {
   const listed = (items: string[]) => items.map((item) => `\n  ${item}`).join("") || " none"
   console.log(`Models:${listed(describeModels(models).map(({ label }) => label))}`)
+  console.log(`Mail: ${readMailAccount(reinsHome())?.from.address ?? "none"}`)
   console.log(`Folders:${listed(folders)}`)
   console.log(
     models.length > 0 && folders.length > 0

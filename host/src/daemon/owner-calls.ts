@@ -4,6 +4,7 @@ import type { Caller, DaemonStatus, Handlers, OwnerCalls } from "../local/calls"
 import type { Run } from "../runs/run"
 import { checkAgent } from "../setup/check-agent"
 import { schedulesOf } from "../store/schedules"
+import { changeSecrets } from "../web/change-secrets"
 import { refuseInsideRun } from "./inside-run"
 import type { DaemonParts } from "./link-handlers"
 import { summarise } from "./summary"
@@ -73,6 +74,9 @@ export function ownerCalls(
       return scheduler.save(roster.named(name), { ...checked.data, anyFolder: true })
     }),
     "schedule.resume": fromOwner(({ name }) => scheduler.resume(roster.named(name))),
+    "secrets.change": fromOwner(({ name, change }) =>
+      changeSecrets(services.vault.of(roster.named(name).id), change),
+    ),
     "schedule.remove": fromOwner(({ name, id }) => scheduler.remove(roster.named(name), id)),
   }
 }

@@ -33,6 +33,8 @@ export type DemoName = (typeof DEMO_NAMES)[number]
 const common = z.object({
   folder: z.string(),
   standingInstructions: z.string().optional(),
+  /** It has `send_mail`. */
+  mail: z.boolean().optional(),
   limits: spendingLimitsSchema.partial().optional(),
 })
 

@@ -2,14 +2,18 @@ import type { ChildProcessWithoutNullStreams } from "node:child_process"
 import type {
   Action,
   DeviceRef,
+  Clock,
   Display,
   DisplayContent,
+  Effect,
+  Login,
   Scene,
   TaskResult,
   TranscriptStep,
   Usage,
 } from "@reins/protocol"
 import type { HandOffs } from "./hand-offs"
+import type { Secrets } from "../secrets/secrets"
 import type { Work, WorkResult } from "./work"
 
 /** One run of one agent, of any kind. */
@@ -40,6 +44,14 @@ export type GateAnswer =
   | { outcome: "denied"; callId: string; reason: string; pause: boolean }
   /** Not run, because an instruction is unread. */
   | { outcome: "returned"; callId: string }
+
+/** What the rules would say of a network call now. It approves nothing. */
+export interface Foresight {
+  readonly verdict: Effect
+  /** If it came with something already allowed, such as the page that makes it. */
+  readonly alongside: Effect
+  readonly pays: boolean
+}
 
 export interface UnreadInstruction {
   id: string
@@ -105,6 +117,10 @@ export interface RunContext {
   readonly agentName: string
   readonly task: TaskContext
   readonly scene: Omit<Scene, "facts"> & { stateFolder: string }
+  readonly clock: Clock
+  readonly secrets: Secrets
+  /** The owner has given it `send_mail`. */
+  readonly hasMail: boolean
   /** A private folder for this agent's own files, inside the state folder. */
   readonly privateFolder: string
   /** The value of the definition's `keyVariable` in the daemon's environment. */
@@ -117,6 +133,7 @@ export interface RunContext {
    * Rejects with a `Refusal` for an action past a limit.
    */
   gate(action: Action, signal?: AbortSignal, work?: Work): Promise<GateAnswer>
+  foresee(action: Action): Foresight
   /** Where an absolute path really is, with every link followed and `/tmp` read as scratch. */
   locate(path: string): { path: string; inScratch: boolean }
 
@@ -128,7 +145,7 @@ export interface RunContext {
    * Puts a question in Inbox and the transcript, and returns the id of that call. The answer comes
    * as an instruction. Throws a `Refusal` for a question past a limit.
    */
-  askOwner(question: string, choices?: string[]): string
+  askOwner(question: string, choices?: string[], login?: Login): string
   /** Brings a silent command to the owner's attention. Call the result once it prints or ends. */
   markSilent(cause: string): () => void
 

@@ -11,7 +11,7 @@ import { runUnconfined } from "./run-unconfined"
 import type { Execution, Grant, Assignment } from "./types"
 
 export interface ExecutorParts {
-  context: Pick<RunContext, "scene" | "spawn" | "draft" | "markSilent">
+  context: Pick<RunContext, "scene" | "spawn" | "draft" | "markSilent" | "secrets">
   clock: Clock
   changes: ChangeStore
   sandbox(): Sandbox | null
@@ -93,7 +93,7 @@ export class Executor {
   private async perform(assignment: Assignment): Promise<Execution> {
     const { work, grant, signal } = assignment
     signal.throwIfAborted()
-    if (work.kind === "call") return { result: await work.perform(grant.addresses) }
+    if (work.kind === "call") return { result: await work.perform(grant) }
     requireFolder(this.parts.context.scene.folder)
     return (await this.holdPlain(grant)) ?? this.runCommand(assignment)
   }
@@ -111,7 +111,8 @@ export class Executor {
   private async runCommand(assignment: Assignment): Promise<Execution> {
     const { context, clock } = this.parts
     const { confinement } = assignment.grant
-    const output = new CommandOutput(context, clock, assignment.callId, assignment.target)
+    const mask = context.secrets.maskWith(assignment.grant.keyFiles ?? [])
+    const output = new CommandOutput(context, clock, assignment.callId, assignment.target, mask)
     try {
       if (!confinement) return await runUnconfined(context, assignment, output)
       const sandbox = this.parts.sandbox()

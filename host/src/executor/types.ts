@@ -1,19 +1,19 @@
 import type { TrialState } from "@reins/protocol"
 import type { CommandPlan } from "@reins/rules"
 import type { HeldChanges } from "../changes/types"
-import type { Work, WorkResult } from "../driver/work"
+import type { Granted, Work, WorkResult } from "../driver/work"
 import type { SandboxCommand } from "../sandbox/types"
 
 /** All that an action may reach. */
-export interface Grant {
+export interface Grant extends Granted {
   /** How a command is confined. Null: it runs with all that the owner's account can do. */
   confinement: Pick<SandboxCommand, "folders" | "sees" | "namedKeys" | "trial"> | null
   /** A command whose words tell its whole effect, which need not be run to know it. */
   plain?: CommandPlan["plain"]
   /** The hosts that a command names, which are open to it. */
   hosts?: string[]
-  /** The DNS answers that a network call was judged on. */
-  addresses: string[]
+  /** The key files that a command names. Their values are masked in its output. */
+  keyFiles?: string[]
 }
 
 export interface Assignment {

@@ -118,7 +118,8 @@ function finishFile(path: string, bytes: Buffer): boolean {
   }
 }
 
-function freePath(scene: RunContext["scene"], given: string): string {
+/** A plain name in the agent's folder that nothing has, and that nothing would run. */
+export function freePath(scene: RunContext["scene"], given: string): string {
   const folder = realLocation(scene.folder)
   const place = { ...scene, folder, stateFolder: realLocation(scene.stateFolder) }
   const [stem, ending] = plainName(given)

@@ -4,6 +4,7 @@ import type { GateAnswer } from "../driver/driver"
 import type { Work } from "../driver/work"
 import type { Executor } from "../executor/executor"
 import { causeOf } from "../text/cause"
+import { maskAction } from "../secrets/mask-action"
 import { Call } from "./call"
 import { DenialCount } from "./denial-count"
 import { Ledger } from "./ledger"
@@ -44,7 +45,7 @@ export class Gate implements Passage {
 
   /** Without `work`, an allow is only a permission, and the agent acts by itself. */
   async pass(action: Action, work?: Work, signal?: AbortSignal): Promise<GateAnswer> {
-    let call = new Call(checkAction(action), work)
+    let call = new Call(checkAction(maskAction(action, this.run.context.secrets.mask)), work)
     let state: CallState = { at: "arriving" }
     const giveUp = () => call.withdraw("run_ended")
     signal?.addEventListener("abort", giveUp)

@@ -1,16 +1,18 @@
-import type { Effect, HostFacts, NamedRules, Scene, TrialState } from "@reins/protocol"
+import type { Action, Effect, HostFacts, NamedRules, Scene, TrialState } from "@reins/protocol"
 import {
   judge,
   judgeChanges,
   planCommand,
   recordFacts,
   review,
+  ridesAlong,
   RuleIndex,
   type CommandPlan,
   type JudgedAction,
   type SceneNow,
   type Verdict,
 } from "@reins/rules"
+import type { Foresight } from "../driver/driver"
 import type { Grant } from "../executor/types"
 import { isInside } from "../paths/agent-paths"
 import type { Call } from "./call"
@@ -74,6 +76,15 @@ export function judgeCall(
   }
 }
 
+/** Tells what needs the gate from what comes with something that has passed it. */
+export function foresee(services: GateServices, run: GatedRun, given: Action): Foresight {
+  const index = services.rules.indexOf(run.agentId)
+  const action = { ...given, agentId: run.agentId }
+  const scene = { ...sceneOf(run, { work: undefined }), now: services.clock.now(), probe: probeHost() }
+  const { verdict, actionType } = judge(index, action, scene)
+  return { verdict, alongside: ridesAlong(index, action, scene), pays: actionType === "purchase" }
+}
+
 function trialStateOf({ trialGrant }: Ruling, ran: Ran | undefined): TrialState | undefined {
   if (ran) return ran.held ? "done" : ran.thrownAway
   return trialGrant && "offered"
@@ -87,7 +98,7 @@ export function factsAbout(run: GatedRun, call: Call): HostFacts {
 }
 
 /** No sandbox holds what an agent does by itself. */
-const sceneOf = ({ scene }: GatedRun, { work }: Call): Scene =>
+const sceneOf = ({ scene }: GatedRun, { work }: Pick<Call, "work">): Scene =>
   work ? scene : { ...scene, sandbox: undefined }
 
 /** Work that is no command, or that the agent does by itself. */
@@ -160,6 +171,7 @@ function grantsOf(
     confinement,
     plain,
     hosts: plan.hosts,
+    keyFiles: namedKeys,
     addresses: [],
   })
   if (unconfined || sandbox === "none") return { unconfined, grant: granted(null) }

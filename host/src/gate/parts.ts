@@ -31,7 +31,7 @@ export interface GatedRun {
   readonly setBy: Source[] | undefined
   readonly live: boolean
   readonly ended: Promise<unknown>
-  readonly context: Pick<RunContext, "working">
+  readonly context: Pick<RunContext, "secrets" | "working">
   readonly tasks: { isOutdated: boolean }
   readonly inbox: {
     readonly hasUnread: boolean

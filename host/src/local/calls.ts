@@ -4,6 +4,7 @@ import type {
   AgentReport,
   AgentStatus,
   DisplayContent,
+  Logins,
   SandboxReport,
   Schedule,
   ScheduleDraft,
@@ -14,6 +15,7 @@ import type {
 import type { AgentDefinition } from "../driver/definition"
 import type { UnreadInstruction } from "../driver/driver"
 import type { LinkState } from "../link/link-state"
+import type { SecretsChange } from "../web/change-secrets"
 
 export interface AgentSummary extends Pick<
   AgentReport,
@@ -71,6 +73,7 @@ export interface OwnerCalls {
   /** Its `after` is an agent's name. */
   "schedule.add"(input: Named & { draft: ScheduleDraft }): Schedule
   "schedule.resume"(input: Named): void
+  "secrets.change"(input: Named & { change: SecretsChange }): Logins
   "schedule.remove"(input: Named & { id: string }): void
   /** Of the agent's latest run. */
   "undo.preview"(input: Named): { runId: string; folder: string; report: UndoReport }

@@ -3,6 +3,7 @@ import { AGENT_IS_STOPPED, Refusal } from "@reins/protocol"
 import type { AgentDefinition } from "../driver/definition"
 import type { RunContext } from "../driver/driver"
 import type { Gate } from "../gate/gate"
+import { foresee } from "../gate/judge-call"
 import { callRelay } from "../link/call-relay"
 import { withoutSecrets } from "../processes/environment"
 import type { RunProcesses } from "../processes/run-processes"
@@ -53,6 +54,9 @@ export function contextOf(services: Services, run: RunParts): RunContext {
   return {
     agentName: run.name,
     scene: run.scene,
+    clock,
+    secrets: services.vault.of(run.agentId),
+    hasMail: run.definition?.mail === true,
     task: taskContextOf(services, run),
     get privateFolder() {
       return ensurePrivateFolder(memoryFolder(stateFolder, run.agentId))
@@ -65,6 +69,7 @@ export function contextOf(services: Services, run: RunParts): RunContext {
       followMissed(services, run, action, answer)
       return answer
     },
+    foresee: (action) => foresee(services, run.gate.run, action),
     locate: (path) =>
       locateForTool(path, run.scene, rules.indexOf(run.agentId), run.sandbox(), clock.now()),
 
@@ -76,9 +81,9 @@ export function contextOf(services: Services, run: RunParts): RunContext {
     draft(text, callId) {
       if (run.live) run.transcript.draft(text, callId)
     },
-    askOwner(question, choices = []) {
+    askOwner(question, choices = [], login) {
       requireLive()
-      return askQuestion(services, run, question, choices)
+      return askQuestion(services, run, question, choices, login)
     },
     markSilent: (cause) => run.status.markSilent(cause),
 
@@ -86,8 +91,9 @@ export function contextOf(services: Services, run: RunParts): RunContext {
     claimInstructions() {
       if (!run.live) return { instructions: [], confirm() {}, release() {} }
       const claim = run.inbox.claim()
+      const { mask } = services.vault.of(run.agentId)
       return {
-        instructions: claim.instructions,
+        instructions: claim.instructions.map((one) => ({ ...one, text: mask(one.text) })),
         confirm: (memory) => void (run.live && claim.confirm(memory)),
         release: () => void (run.live && claim.release()),
       }

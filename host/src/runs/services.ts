@@ -4,6 +4,7 @@ import type { HostClock } from "../link/host-clock"
 import type { Outbox } from "../link/outbox"
 import type { RelayLink } from "../link/relay-link"
 import type { Sandboxes } from "../sandbox"
+import type { Vault } from "../state/vault"
 import type { Journal } from "../store/journal"
 import type { Roster } from "../store/roster"
 
@@ -21,4 +22,5 @@ export interface Services {
   link: RelayLink
   changes: ChangeStore
   sandboxes: Sandboxes
+  vault: Vault
 }

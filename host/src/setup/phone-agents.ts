@@ -8,6 +8,7 @@ import {
 import type { AgentDefinition } from "../driver/definition"
 import type { Services } from "../runs/services"
 import type { Supervisor } from "../runs/supervisor"
+import { readMailAccount } from "../state/mail-file"
 import { pricesOf, readSetup } from "../state/setup-file"
 import { notesOf, saveNotes } from "../store/memory"
 import type { StoredAgent } from "../store/roster"
@@ -56,6 +57,8 @@ export function settingsOf({ journal, stateFolder }: Services, agent: StoredAgen
   return {
     standingInstructions: definition.standingInstructions ?? "",
     notes: notesOf(journal, agent.id),
+    mail: definition.mail === true,
+    mailFrom: readMailAccount(stateFolder)?.from.address,
     limits: { ...USUAL_SPENDING_LIMITS, ...definition.limits },
     currency: (reported ?? pricesOf(stateFolder, definition))?.currency,
     model: modelLabel(definition),
@@ -82,6 +85,7 @@ export async function saveSettings(
   if (standingInstructions !== undefined) {
     definition.standingInstructions = standingInstructions || undefined
   }
+  if (mail !== undefined) definition.mail = mail
   if (limits) definition.limits = { ...definition.limits, ...limits }
   await supervisor.define(agent.handle, definition)
   if (notes !== undefined) journal.commit(() => saveNotes(journal, agent.id, notes))

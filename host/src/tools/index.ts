@@ -1,8 +1,10 @@
 import type { RunContext } from "../driver/driver"
 import { askOwnerTool } from "./ask-owner"
+import { browserTool } from "./browser"
 import { deleteFileTool } from "./delete-file"
 import { fetchTool } from "./fetch"
 import { forModels } from "./for-models"
+import { sendMailTool } from "./mail"
 import { readFileTool } from "./read-file"
 import { shellTool } from "./shell"
 import { displayTool } from "./show-on-display"
@@ -17,6 +19,8 @@ export function builtInTools(context: RunContext, pageBytes?: () => number): Gat
     writeFileTool(context),
     deleteFileTool(context),
     fetchTool(context),
+    ...browserTool(context, pageBytes),
+    ...sendMailTool(context),
     displayTool(context),
     askOwnerTool(context),
   ].map(forModels)

@@ -1,5 +1,5 @@
 import { readdir } from "node:fs/promises"
-import { isGuardedForReading, quoteWord } from "@reins/rules"
+import { isGuardedForReading, isKeyPath, quoteWord } from "@reins/rules"
 import { z } from "zod"
 import type { RunContext } from "../driver/driver"
 import { noSuchFile, requireFolder } from "../files/missing"
@@ -69,7 +69,11 @@ export function readFileTool(context: RunContext, pageBytes = () => OUTPUT_CHARS
       return call.act(commandAction(command, summary || title), {
         kind: "call",
         reads: real,
-        perform: read,
+        async perform() {
+          const result = await read()
+          const mask = isKeyPath(named) || isKeyPath(real) ? context.secrets.maskWith([real]) : null
+          return { ...result, text: mask?.(result.text) ?? result.text }
+        },
       })
     },
   })

@@ -17,6 +17,7 @@ import type { Work } from "../driver/work"
 import { Executor } from "../executor/executor"
 import { realLocation } from "../paths/real-location"
 import { RunProcesses } from "../processes/run-processes"
+import { Secrets } from "../secrets/secrets"
 import { builtInTools } from "."
 import { failed } from "./define-tool"
 
@@ -36,6 +37,9 @@ export class StandInRun implements RunContext {
     stateFolder: join(this.root, "state"),
   }
   readonly privateFolder = this.scene.stateFolder
+  readonly clock = systemClock
+  readonly secrets = new Secrets(join(this.scene.stateFolder, "web"))
+  readonly hasMail = false
   modelKey: string | undefined
   env: NodeJS.ProcessEnv = { PATH: process.env.PATH, HOME: this.scene.home }
   addresses = ["127.0.0.1"]
@@ -146,6 +150,7 @@ export class StandInRun implements RunContext {
     return { outcome: "allowed", callId, addresses, result }
   }
 
+  foresee = () => ({ verdict: "ask", alongside: "allow", pays: false }) as const
   locate = (path: string) => ({ path: realLocation(path), inScratch: false })
 
   claimInstructions() {

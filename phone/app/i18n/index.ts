@@ -5,6 +5,7 @@ import { common } from "./strings/common"
 import { displays } from "./strings/displays"
 import { files } from "./strings/files"
 import { inbox } from "./strings/inbox"
+import { logins } from "./strings/logins"
 import { newAgent } from "./strings/newAgent"
 import { notifications } from "./strings/notifications"
 import { pair } from "./strings/pair"
@@ -13,6 +14,7 @@ import { requests } from "./strings/requests"
 import { review } from "./strings/review"
 import { rules } from "./strings/rules"
 import { schedules } from "./strings/schedules"
+import { sends } from "./strings/sends"
 import { settings } from "./strings/settings"
 import { signIn } from "./strings/signIn"
 import { transcript } from "./strings/transcript"
@@ -26,6 +28,7 @@ const translation = {
   displays,
   files,
   inbox,
+  logins,
   newAgent,
   notifications,
   pair,
@@ -34,6 +37,7 @@ const translation = {
   review,
   rules,
   schedules,
+  sends,
   settings,
   signIn,
   transcript,

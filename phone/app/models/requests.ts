@@ -61,6 +61,7 @@ export interface Answer {
   allow: boolean
   ruleDraft?: RuleDraft[]
   note?: string
+  corrections?: ApprovalRequest["corrections"]
 }
 
 const alreadyDecided = () => refused({ code: "already_decided", message: ALREADY_DECIDED })
@@ -104,7 +105,7 @@ export async function decide(
   useRequests.setState(({ answering }) => ({
     answering: { ...answering, [id]: answer.allow ? "allow" : "deny" },
   }))
-  const send = answer.ruleDraft ? decideWithRules : decideBySocket
+  const send = answer.ruleDraft || answer.corrections ? decideWithRules : decideBySocket
   const outcome = await send(id, { ...answer, revision })
   useRequests.setState(({ answering }) => ({ answering: without(answering, id) }))
   return outcome

@@ -34,6 +34,7 @@ export const linking: LinkingOptions<StackParams> = {
       File: "agents/:agentId/file",
       Schedules: "agents/:agentId/schedules",
       ScheduleEditor: "agents/:agentId/schedule-editor",
+      Logins: "agents/:agentId/logins",
       StandingInstructions: "agents/:agentId/standing-instructions",
       RequestReview: "requests/:requestId",
       RuleEditor: "agents/:agentId/rule-editor",

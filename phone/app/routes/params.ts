@@ -30,6 +30,7 @@ export type StackParams = {
   NewAgent: undefined
   Schedules: { agentId: string }
   ScheduleEditor: { agentId: string; scheduleId?: string }
+  Logins: { agentId: string }
   StandingInstructions: { agentId: string }
   /** The changes of one call or one run, or their undo. */
   Changes: { agentId: string } & ChangeScope

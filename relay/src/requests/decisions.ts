@@ -51,14 +51,19 @@ export async function decide(
   const { allow, ruleDraft, note = null, revision = 0 } = decision
   if (allow && note) throw new Refusal("bad_input", "note: Only a denial takes a note")
   if (access && ruleDraft) throw ownersOnly("save a rule")
+  const { corrections } = decision
+  if (access && corrections) throw ownersOnly("correct a mail")
   const status = allow ? "allowed" : "denied"
-  const outcome = storedOutcome({ ...NO_ANSWER, status, decidedBy: "user", note, device }, now)
+  const outcome = storedOutcome({ ...NO_ANSWER, status, decidedBy: "user", corrections, note, device }, now)
 
   const row = await sql.first(claim, { userId, id, now, status, outcome })
   const agent = await tx.agents.owning(row ?? (await findRequestState(sql, userId, id)), "request")
   if (!row) throw new Refusal("already_decided", ALREADY_DECIDED)
   if (allow && revision !== row.revision) {
     throw new Refusal("changed", "This request now shows more than you saw. Look at it again.")
+  }
+  if (corrections && !(allow && requestOf(row).mail)) {
+    throw new Refusal("bad_input", "corrections: Only the allow of a mail takes corrections")
   }
   if (access && allow) await refuseOwnersRequest(requestOf(row), now)
   if (note) {

@@ -101,6 +101,7 @@ function onceAnswered(judged: Judged, { request, outcome }: Is<"answered">): Cal
   const sawChanges = request.trial !== "begun" && (outcome.revision ?? 0) === request.revision
   const isSettled = !byOwner || (sawChanges && judgement.verdict !== "deny")
   const standing = { is: "allowed", byOwner, ruleIds: outcome.ruleIds } as const
+  judgement.grant.corrections = outcome.corrections
   return goAhead(judged, standing, isSettled || call.work?.kind !== "command")
 }
 

@@ -1,5 +1,6 @@
 import type { Call } from "../call"
 import { connectionsOf } from "../connections"
+import { foresee } from "../judge-call"
 import type { At, CallState, Is, Standing } from "../states"
 import { CLOSINGS, droppedResult, RETURNED, wordDecision } from "../wording"
 import { catchUp, halt, type Passage } from "./passage"
@@ -20,9 +21,11 @@ export async function run(
       call.withdraw("run_ended")
     }
   }
-  const open = connectionsOf(target, grant.hosts ?? [], (action, ended) =>
-    passage.pass(action, undefined, ended),
-  )
+  const open = connectionsOf(call.action, grant.hosts ?? [], {
+    byOwner: standing.is === "allowed" && standing.byOwner,
+    foresee: (action) => foresee(passage.services, passage.run, action),
+    ask: (action, ended) => passage.pass(action, undefined, ended),
+  })
   const connect: typeof open = async (...connection) => {
     putOnRecord()
     return signal.aborted ? null : open(...connection)

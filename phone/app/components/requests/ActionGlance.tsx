@@ -9,6 +9,7 @@ import { homePath, visibleLine } from "@/utils/visibleText"
 import { Picture } from "../Picture"
 import { PreviewBlock } from "../PreviewBlock"
 import { Text } from "../Text"
+import { fieldsFitOnCard, fieldsOf, SentFields } from "./SentFields"
 
 const CHANGES_ON_CARD = 3
 const NAME_CHARS = 80
@@ -19,6 +20,8 @@ const firstChanges = ({ items }: Changes) =>
 /** Allow stands on a card only when the card shows every delete, or else the whole action. */
 export function showsEnough(request: ApprovalRequest): boolean {
   const { changes } = request
+  const fields = fieldsOf(request)
+  if (fields) return fieldsFitOnCard(request, fields)
   if (!changes?.total) return fitsOnCard(request)
   const deletes = firstChanges(changes).filter(({ kind }) => kind === "deleted")
   return (
@@ -59,7 +62,8 @@ function Words({ request, headline }: Props) {
   const onFile = actionType.startsWith("file_") && !command
   const target = onFile ? shortPath(request.target, scene) : request.target
   const aim = aimOf({ actionType, method, target })
-  const detail = detailOf(request)
+  const fields = fieldsOf(request)
+  const detail = fields ? "" : detailOf(request)
   const { text, whole } = glanceAt(aim)
   const alone = detail.trim() === ""
   const unsaid = command || !headline.includes(aim)
@@ -68,7 +72,8 @@ function Words({ request, headline }: Props) {
       {!alone && unsaid && <Text>{visibleLine(text) + (whole ? "" : "…")}</Text>}
       {!alone && <PreviewBlock glance preview={{ ...preview, body: detail }} />}
       {alone && unsaid && <PreviewBlock glance preview={{ kind: "command", body: aim }} />}
-      {moreTargets.length > 0 && (
+      {fields && <SentFields glance fields={fields} />}
+      {moreTargets.length > 0 && !fields && (
         <Text preset="caption">{t("requests.moreFiles", { count: moreTargets.length })}</Text>
       )}
       {!!cwd && cwd !== scene.folder && (
@@ -90,7 +95,7 @@ export function ActionGlance(props: Props) {
   const { changes, scene, picture, preview } = props.request
   return (
     <>
-      {!!picture && <Picture dataUri={picture} label={t("requests.picture")} />}
+      {!!picture && <Picture dataUri={picture} label={t(preview.kind === "http" ? "sends.picture" : "requests.picture")} />}
       {changes?.total && preview.kind !== "diff" ? (
         <FirstChanges changes={changes} scene={scene} />
       ) : (

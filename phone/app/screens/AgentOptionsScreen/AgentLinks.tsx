@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native"
 import type { Agent } from "@reins/protocol"
 import CalendarClock from "lucide-react-native/icons/calendar-clock"
 import Folder from "lucide-react-native/icons/folder"
+import KeyRound from "lucide-react-native/icons/key-round"
 import NotebookPen from "lucide-react-native/icons/notebook-pen"
 import Search from "lucide-react-native/icons/search"
 import { View } from "react-native"
@@ -39,6 +40,11 @@ export function AgentLinks({ agent }: { agent: Agent }) {
             icon={NotebookPen}
             label={t("agents.standing.title")}
             onPress={() => navigation.navigate("StandingInstructions", params)}
+          />
+          <LinkRow
+            icon={KeyRound}
+            label={t("logins.title")}
+            onPress={() => navigation.navigate("Logins", params)}
           />
         </>
       )}

@@ -23,6 +23,7 @@ import { AgentFacts } from "./AgentFacts"
 import { AgentLinks } from "./AgentLinks"
 import { ClearMemoryButton } from "./ClearMemoryButton"
 import { KeptFilesCard } from "./KeptFilesCard"
+import { MailToggle } from "./MailToggle"
 import { RenameForm } from "./RenameForm"
 
 type Navigation = ScreenPropsOf<"AgentOptions">["navigation"]
@@ -100,6 +101,7 @@ function Options({ agent, navigation }: { agent: Agent; navigation: Navigation }
       <ConfinementNote agent={agent} />
       {agent.canStart && (
         <>
+          <MailToggle agentId={id} />
           <KeptFilesCard agent={agent} />
           <Explained by={t("agents.memory.hint")}>
             <ClearMemoryButton agent={agent} />

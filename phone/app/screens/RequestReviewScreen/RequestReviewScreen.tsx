@@ -12,6 +12,7 @@ import type { ScreenPropsOf } from "@/routes"
 import { editionOf } from "@/utils/actionText"
 import { dayAndTime } from "@/utils/time"
 import { AnswerButtons } from "./AnswerButtons"
+import { CorrectMail } from "./MailCorrection"
 import { NoteSheet } from "./NoteSheet"
 import { ChangesBody, listsChanges, WordsBody } from "./ReviewBody"
 import { useAnswer } from "./useAnswer"
@@ -66,7 +67,7 @@ function Review({ request }: { request: ApprovalRequest }) {
   const Body = listed ? ChangesBody : WordsBody
   return (
     <Screen preset={listed ? "fixed" : "scroll"} header={{ ...header, actions }} footer={footer}>
-      <Body {...{ request, review, closed, tappable, onNote }} />
+      <Body correction={request.mail && <CorrectMail {...answers} />} {...{ request, review, closed, tappable, onNote }} />
     </Screen>
   )
 }

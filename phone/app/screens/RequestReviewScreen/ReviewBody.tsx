@@ -3,7 +3,7 @@ import type { Review } from "@reins/rules"
 import ChevronDown from "lucide-react-native/icons/chevron-down"
 import ChevronRight from "lucide-react-native/icons/chevron-right"
 import MessageSquare from "lucide-react-native/icons/message-square"
-import { useState } from "react"
+import { useState, type ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import { Button, ChangeList, ConfinementNote } from "@/components"
 import { Picture } from "@/components/Picture"
@@ -16,7 +16,9 @@ import { layout, space } from "@/theme"
 import { isCommand } from "@/utils/actionText"
 import { ActionInFull } from "./ActionInFull"
 import { Lead } from "./Lead"
+import { CorrectedMail } from "./MailCorrection"
 import { OutcomeCard } from "./OutcomeCard"
+import { PageSend } from "./PageSend"
 import { RiskCard } from "./RiskCard"
 import { WhyCard } from "./WhyCard"
 
@@ -26,6 +28,8 @@ interface Props {
   closed: boolean
   tappable: { disabled: boolean; held: boolean }
   onNote: () => void
+  /** The way to correct a mail. */
+  correction?: ReactNode
 }
 
 /** A diff says more of one file than a list of one row does. */
@@ -33,20 +37,26 @@ export const listsChanges = ({ changes, preview }: ApprovalRequest) =>
   !!changes?.total && !(preview.kind === "diff" && changes.total <= 1)
 
 /** A request that stands on its words. The risk comes first, so that no length can hide it. */
-export function WordsBody({ request, review, closed, tappable, onNote }: Props) {
+export function WordsBody({ request, review, closed, tappable, onNote, correction }: Props) {
   const agent = useAgent(request.agentId)
   return (
     <>
       {closed && <OutcomeCard request={request} />}
       <Lead request={request} />
       <RiskCard request={request} review={review} />
-      {!!request.picture && <Picture dataUri={request.picture} label={t("requests.picture")} />}
+      {!!request.picture && !request.fields && <Picture dataUri={request.picture} label={t("requests.picture")} />}
       {!closed && (
         <TrialNote request={request} primary={isBestTried(request, review)} {...tappable} />
       )}
-      <ActionInFull request={request} readAs={review.actionType} />
+      {request.fields ? (
+        <PageSend request={request} readAs={review.actionType} />
+      ) : (
+        <ActionInFull request={request} readAs={review.actionType} />
+      )}
+      <CorrectedMail request={request} />
       {!closed && (
         <>
+          {correction}
           <WhyCard agentId={request.agentId} review={review} />
           <Button
             {...tappable}
