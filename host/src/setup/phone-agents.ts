@@ -73,6 +73,7 @@ export async function saveSettings(
     standingInstructions,
     ifUnchangedFrom,
     limits,
+    mail,
     notes,
   }: ComputerInput<"PATCH /agents/:id/settings">,
 ): Promise<AgentSettings> {
