@@ -30,7 +30,10 @@ async function startDjango() {
   await once(probe, "listening")
   const place = `127.0.0.1:${(probe.address() as AddressInfo).port}`
   await once(probe.close(), "close")
-  const server = spawn(python, ["manage.py", "runserver", "--noreload", place], { cwd, stdio: "ignore" })
+  const server = spawn(python, ["manage.py", "runserver", "--noreload", place], {
+    cwd,
+    stdio: "ignore",
+  })
   onTestFinished(() => {
     server.kill()
     rmSync(cwd, { recursive: true })
@@ -42,7 +45,8 @@ async function startDjango() {
 
 test("an agent signs in and changes a record, and the password is nowhere", async () => {
   const { place, firstName } = await startDjango()
-  const { worker, open, browse, click, answer, allowSite, saveLogin, placesWith } = await webWorker()
+  const { worker, open, browse, click, answer, allowSite, saveLogin, placesWith } =
+    await webWorker()
   const pressed = async (control: string) => {
     const pressing = click(control)
     expect(await answer(true)).toMatchObject({ actionType: "network_call", method: "POST" })

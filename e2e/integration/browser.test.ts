@@ -86,7 +86,11 @@ test("a rule fills the basket, and the checkout asks whether a form, a script or
   const paying = click("Continue")
   expect(await answer(true)).toMatchObject({ actionType: "purchase" })
   await paying
-  expect(shop.sends().slice(1)).toEqual(["POST /cart/add 2", "POST /checkout late", "POST /checkout"])
+  expect(shop.sends().slice(1)).toEqual([
+    "POST /cart/add 2",
+    "POST /checkout late",
+    "POST /checkout",
+  ])
   expect((await requests()).filter(({ status }) => status === "pending")).toEqual([])
 })
 
@@ -135,7 +139,12 @@ test.each([
       peer.createDataChannel('d'); peer.setLocalDescription()
     }</script>`
   await allowSite(trap.place, { methods: ["GET"] })
-  await owner.addRule(worker.id, { actionType: "network_call", pattern: trap.place, methods: ["POST", "PUT"], effect: "deny" })
+  await owner.addRule(worker.id, {
+    actionType: "network_call",
+    pattern: trap.place,
+    methods: ["POST", "PUT"],
+    effect: "deny",
+  })
   await saveLogin("pin", trap.url, LIBRARY_PIN)
   const denying = setInterval(async () => {
     const { items } = await owner.call("GET /agents/:id/requests", worker.id, { status: "pending" })
@@ -168,7 +177,8 @@ test("trackers never ask, a download is a write, an upload is named, and a CAPTC
       <a href=/bill.pdf>Bill</a> <a href=/check>Check</a>
       <form method=post action=/forms enctype=multipart/form-data>
       <input type=file name=slip aria-label=Slip><button>Hand in</button></form>`,
-    "GET /bill.pdf": (_, response) => response.setHeader("content-type", "application/pdf") && "%PDF",
+    "GET /bill.pdf": (_, response) =>
+      response.setHeader("content-type", "application/pdf") && "%PDF",
     "GET /check": "<label><input type=checkbox>I'm not a robot</label>",
   })
   await allowSite(school.place, { methods: ["GET"] })

@@ -44,8 +44,10 @@ export async function startSite(pages: Pages = {}) {
   }
 }
 
-export const redirect = (status: number, location: string, cookie?: string): Pages[string] =>
-  (_, response) => response.writeHead(status, { location, ...(cookie && { "set-cookie": cookie }) })
+export const redirect =
+  (status: number, location: string, cookie?: string): Pages[string] =>
+  (_, response) =>
+    response.writeHead(status, { location, ...(cookie && { "set-cookie": cookie }) })
 
 export const LIBRARY_PIN = 'c4t&d0g "é"+9'
 export const LIBRARY_SESSION = "7f3a9c01d2e84b56"
@@ -63,7 +65,10 @@ export function libraryPages(): Pages {
     "GET /loans": ({ headers }) => (headers.cookie?.includes(LIBRARY_SESSION) ? loans : signIn),
     "POST /login": (visit, response) => {
       if (new URLSearchParams(visit.body).get("pin") !== LIBRARY_PIN) return "Wrong PIN"
-      response.writeHead(302, { location: "/loans", "set-cookie": `session=${LIBRARY_SESSION}; HttpOnly` })
+      response.writeHead(302, {
+        location: "/loans",
+        "set-cookie": `session=${LIBRARY_SESSION}; HttpOnly`,
+      })
     },
     "POST /loans/renew": "<h1>Renewed</h1><a href=/loans>Back to loans</a>",
   }

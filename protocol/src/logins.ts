@@ -20,7 +20,7 @@ export const siteSchema = z
   .pipe(z.string("Enter the site's address, such as https://library.example"))
 
 export const loginSchema = z.object({
-  name: nameSchema.regex(/^[^{}:"\\]*$/, 'A login\'s name cannot hold { } : " or \\'),
+  name: nameSchema.regex(/^[^{}:"\\]*$/, "A login's name cannot hold { } : \" or \\"),
   site: siteSchema,
 })
 export type Login = z.infer<typeof loginSchema>

@@ -10,6 +10,7 @@ import {
   timeSchema,
 } from "./fields"
 import { LIMITS } from "./limits"
+import { correctionsSchema, mailDraftSchema } from "./mail"
 import { messageTextSchema } from "./messages"
 import { amountSchema, currencySchema, spendingSchema } from "./money"
 import { pageQuerySchema } from "./pages"
@@ -47,6 +48,8 @@ export const actionSchema = z.object({
   currency: currencySchema.optional(),
   /** Whose figure that is. The model's own is shown as such. */
   amountFrom: z.enum(["script", "tool", "agent"]).optional(),
+  /** What the owner may correct in a mail. */
+  mail: mailDraftSchema.optional(),
   /** Where a command starts, when that is not the agent's folder. */
   cwd: z.string().max(4096).optional(),
   /** The real action could not be read, so no allow rule covers it. */
@@ -133,6 +136,8 @@ export const approvalRequestSchema = actionSchema.extend({
   rules: namedRulesSchema.optional(),
   /** Who set its task, and who has added to that since. */
   setBy: z.array(sourceSchema).optional(),
+  /** What the owner changed in a mail as they allowed it. */
+  corrections: correctionsSchema.optional(),
   /** Who answered it. */
   device: deviceRefSchema.optional(),
   /** What it will do to files. It has landed once the request is allowed and acted on. */
@@ -163,6 +168,7 @@ export const requestOutcomeSchema = approvalRequestSchema.pick({
   closeCause: true,
   note: true,
   device: true,
+  corrections: true,
   revision: true,
 })
 export type RequestOutcome = z.infer<typeof requestOutcomeSchema>
@@ -179,6 +185,8 @@ export const decisionSchema = z.object({
   /** Saved in the same write as the decision, or neither is. */
   ruleDraft: ruleDraftsSchema.optional(),
   note: messageTextSchema.optional(),
+  /** With an allow of a mail. */
+  corrections: correctionsSchema.optional(),
   /** The revision that the owner saw. An allow of an older one gets `changed`. */
   revision: countSchema.optional(),
 })

@@ -35,7 +35,10 @@ export const agentSettingsPatchSchema = z
     ifUnchangedFrom: standingInstructionsSchema,
   })
   .partial()
-  .refine((patch) => Object.keys(patch).length > 0, "Give standingInstructions, mail, notes or limits")
+  .refine(
+    (patch) => Object.keys(patch).length > 0,
+    "Give standingInstructions, mail, notes or limits",
+  )
 
 export interface AgentSettings {
   standingInstructions: string

@@ -43,4 +43,3 @@ function writeDirectly(stateFolder: string, write: (roster: Roster) => unknown):
     journal.close()
   }
 }
-

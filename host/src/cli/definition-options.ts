@@ -68,7 +68,11 @@ export function definitionFrom(
   const kept =
     before?.driver === driver
       ? before
-      : { folder: before?.folder, mail: before?.mail, standingInstructions: before?.standingInstructions }
+      : {
+          folder: before?.folder,
+          mail: before?.mail,
+          standingInstructions: before?.standingInstructions,
+        }
   const given = Object.entries(changes).filter(([, value]) => value !== undefined)
   const merged = Object.entries({ ...kept, ...Object.fromEntries(given), driver })
   const definition = Object.fromEntries(merged.filter(([, value]) => value !== null))

@@ -1,4 +1,10 @@
-import { describeIssue, loginDraftSchema, loginSchema, placeholderFor, siteSchema } from "@reins/protocol"
+import {
+  describeIssue,
+  loginDraftSchema,
+  loginSchema,
+  placeholderFor,
+  siteSchema,
+} from "@reins/protocol"
 import type { z } from "zod"
 import { thisCaller } from "../local/caller"
 import { reinsHome } from "../state/home"
@@ -35,7 +41,9 @@ export async function addSecret(agent: string, name: string, site: string): Prom
   const login = checked(loginSchema, { name, site })
   const value = await readPassword(`The password for ${login.site}`)
   await change(agent, { save: checked(loginDraftSchema, { ...login, value }) })
-  console.log(`Saved. The agent writes ${placeholderFor(login.name)}, which goes only to ${login.site}.`)
+  console.log(
+    `Saved. The agent writes ${placeholderFor(login.name)}, which goes only to ${login.site}.`,
+  )
 }
 
 export async function removeSecret(agent: string, name: string): Promise<void> {
@@ -55,5 +63,6 @@ export async function listSecrets(agent: string, json: boolean): Promise<void> {
   if (json) return printJson(listed)
   const rows = listed.items.map(({ name, site }) => [name, site])
   printTable(["NAME", "SITE"], rows, "No logins yet. Add one in the app, or with reins secret add.")
-  if (listed.sites.length > 0) console.log(`\nIt may be signed in to:\n  ${listed.sites.join("\n  ")}`)
+  if (listed.sites.length > 0)
+    console.log(`\nIt may be signed in to:\n  ${listed.sites.join("\n  ")}`)
 }

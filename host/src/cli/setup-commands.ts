@@ -43,7 +43,10 @@ export function addSetupCommands(program: Command): void {
   withModelOptions(program.command("setup"))
     .description("offer models and folders to agents made on the phone; with no flags, it asks")
     .option("--folder <dirs...>", "offer these folders, and the folders inside them")
-    .option("--smtp <url>", "your mail server, such as smtp://you@host:587; reads its password from standard input")
+    .option(
+      "--smtp <url>",
+      "your mail server, such as smtp://you@host:587; reads its password from standard input",
+    )
     .option("--mail-from <address>", "the address that mail is sent from")
     .option("--remove-mail", "forget the mail account")
     .option("--skip-check", "save the model or mail account without trying it")

@@ -70,7 +70,9 @@ export async function askMail(): Promise<MailAccount | undefined> {
     const first = "Set up your mail account, for agents that you let send mail?"
     for (let message = first; await confirm({ message, default: false }); message = "Try again?") {
       const from = senderAt(await ask("Your address", senderAt, "you@example.com"))
-      const server = mailServerAt(await ask("Its SMTP server", mailServerAt, "smtp.example.com:587"))
+      const server = mailServerAt(
+        await ask("Its SMTP server", mailServerAt, "smtp.example.com:587"),
+      )
       const user = await input({ message: "The user name", default: server.user ?? from.address })
       const account = { ...server, user, password: await readPassword("Its password"), from }
       if (await tryMailAloud(account)) return account

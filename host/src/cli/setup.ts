@@ -21,11 +21,13 @@ export async function setUp({ list, ...given }: SetupOptions): Promise<void> {
   const before = readSetup(home)
   if (list) return printSetup(before)
   await requireOutsideRun(home)
-  const after = await (Object.keys(given).length > 0
-    ? byFlags(before, options)
-    : byAsking(before))
+  const after = await (Object.keys(given).length > 0 ? byFlags(before, options) : byAsking(before))
   const isAsked = Object.keys(given).length === 0
-  const mail = after && (isAsked ? await askMail() : await mailByFlags({ smtp, mailFrom, removeMail }, options.skipCheck))
+  const mail =
+    after &&
+    (isAsked
+      ? await askMail()
+      : await mailByFlags({ smtp, mailFrom, removeMail }, options.skipCheck))
   if (!after || mail === false) {
     console.log("Nothing was saved.")
     process.exitCode = 1

@@ -20,14 +20,17 @@ import { openSandboxes } from "../sandbox"
 import { workFolder } from "../state/agent-folders"
 import { Scheduler } from "../schedules/scheduler"
 import { uploadsFolder } from "../state/agent-folders"
+import { Vault } from "../state/vault"
 import { openStore } from "../store"
 import { lockStore } from "../store/database"
 import { tellExpiredEarly } from "../undo/expired-early"
 import { Undo } from "../undo/undo"
 import { changeHandlers } from "./change-handlers"
 import { computerHandlers } from "./computer-handlers"
+import { tellCutOffMails } from "./cut-off-mails"
 import { eraseDiscarded } from "./erase-discarded"
 import { linkHandlers, type DaemonParts } from "./link-handlers"
+import { loginHandlers } from "./login-handlers"
 import { Orders } from "./orders"
 import { ownerCalls } from "./owner-calls"
 import { PairingFollower } from "./pairing-follower"
@@ -128,12 +131,14 @@ async function assemble(
     link,
     changes,
     sandboxes,
+    vault: new Vault(stateFolder),
   }
   const supervisor = new Supervisor(services)
   const scheduler = new Scheduler(services, supervisor, log)
   const undo = new Undo(services, supervisor)
   const handlers = {
     ...computerHandlers(services, supervisor, scheduler),
+    ...loginHandlers(services),
     ...changeHandlers(services, supervisor, undo),
   }
   const orders = new Orders(services, supervisor, handlers, log)
@@ -182,6 +187,7 @@ async function assemble(
     stopListening()
   })
   await supervisor.recover()
+  tellCutOffMails(services)
   await follower.start()
   scheduler.look()
   stopListening = await listenLocally(stateFolder, (session) => ({

@@ -78,5 +78,11 @@ function actionOf(connection: Connection, command: string): Action {
   }
   const by = shortenText(command, SHOWN_COMMAND_CHARS)
   const body = `An encrypted connection to ${place}\n\nWhat it sends is not shown. The command:\n${by}`
-  return { actionType: "network_call", target: place, method: "CONNECT", summary, preview: { kind: "http", body } }
+  return {
+    actionType: "network_call",
+    target: place,
+    method: "CONNECT",
+    summary,
+    preview: { kind: "http", body },
+  }
 }

@@ -80,7 +80,11 @@ export function judgeCall(
 export function foresee(services: GateServices, run: GatedRun, given: Action): Foresight {
   const index = services.rules.indexOf(run.agentId)
   const action = { ...given, agentId: run.agentId }
-  const scene = { ...sceneOf(run, { work: undefined }), now: services.clock.now(), probe: probeHost() }
+  const scene = {
+    ...sceneOf(run, { work: undefined }),
+    now: services.clock.now(),
+    probe: probeHost(),
+  }
   const { verdict, actionType } = judge(index, action, scene)
   return { verdict, alongside: ridesAlong(index, action, scene), pays: actionType === "purchase" }
 }

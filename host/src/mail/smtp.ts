@@ -11,7 +11,8 @@ type Deliver = (to: string[], message: Buffer) => Promise<string[]>
 
 /** The server answered with a refusal, so it has taken nothing. */
 export const isRefusal = (error: unknown) =>
-  error instanceof Error && ("responseCode" in error || ("command" in error && error.command === "API"))
+  error instanceof Error &&
+  ("responseCode" in error || ("command" in error && error.command === "API"))
 
 /** Connects and signs in, for the length of `work`. */
 export async function withMailServer<Result>(
@@ -30,9 +31,13 @@ export async function withMailServer<Result>(
   const unlessBroken = <Value>(step: Promise<Value>) => Promise.race([step, broken])
   try {
     await unlessBroken(promisify(connection.connect.bind(connection))())
-    if (user) await unlessBroken(promisify(connection.login.bind(connection))({ user, pass: password }))
+    if (user)
+      await unlessBroken(promisify(connection.login.bind(connection))({ user, pass: password }))
     return await work(async (to, message) => {
-      const sending = promisify(connection.send.bind(connection))({ from: from.address, to }, message)
+      const sending = promisify(connection.send.bind(connection))(
+        { from: from.address, to },
+        message,
+      )
       return (await unlessBroken(sending))!.rejected
     })
   } finally {

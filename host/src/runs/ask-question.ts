@@ -1,5 +1,12 @@
 import { randomUUID } from "node:crypto"
-import { describeIssue, isoTime, LIMITS, questionSchema, Refusal, type Login } from "@reins/protocol"
+import {
+  describeIssue,
+  isoTime,
+  LIMITS,
+  questionSchema,
+  Refusal,
+  type Login,
+} from "@reins/protocol"
 import { openQuestions, saveQuestion } from "../store/questions"
 import type { Services } from "./services"
 import type { Transcript } from "./transcript"
@@ -25,7 +32,12 @@ export function askQuestion(
   if (!checked.success) throw new Refusal("bad_input", describeIssue(checked.error))
   const { id, question, runId } = checked.data
   const open = openQuestions(journal, agentId)
-  const same = open.find((other) => other.question === question && other.login?.site === checked.data.login?.site && other.runId === runId)
+  const same = open.find(
+    (other) =>
+      other.question === question &&
+      other.login?.site === checked.data.login?.site &&
+      other.runId === runId,
+  )
   if (same) return same.id
   if (open.length >= LIMITS.pendingPerAgent) {
     throw new Refusal("over_limit", `At most ${LIMITS.pendingPerAgent} questions can be open`)

@@ -18,7 +18,7 @@ export class Transcript {
   private readonly underWay = new Set<string>()
 
   constructor(
-    private readonly services: Pick<Services, "journal" | "clock" | "link">,
+    private readonly services: Pick<Services, "journal" | "clock" | "link" | "vault">,
     private readonly agentId: string,
     private readonly runId: string,
     private readonly tasks: Tasks,
@@ -46,7 +46,7 @@ export class Transcript {
       runId,
       taskId: this.tasks.follow(content),
       at: isoTime(this.services.clock.now()),
-      text: cutText(whole, LIMITS.stepChars),
+      text: cutText(this.services.vault.of(agentId).mask(whole), LIMITS.stepChars),
       ...(truncated && { truncated }),
     }
     return () => this.services.journal.recordStep(step)

@@ -2,7 +2,14 @@ import { EventEmitter } from "node:events"
 import { existsSync, readFileSync } from "node:fs"
 import { join } from "node:path"
 import { ensurePrivateFolder, writePrivateFile } from "@reins/disk"
-import { nameKey, placeholderFor, Refusal, type Login, type LoginDraft, type Logins } from "@reins/protocol"
+import {
+  nameKey,
+  placeholderFor,
+  Refusal,
+  type Login,
+  type LoginDraft,
+  type Logins,
+} from "@reins/protocol"
 import { isPlainlyKey, keyValuesIn, type KeyValue } from "./key-files"
 import { maskFor, type Mask } from "./masker"
 

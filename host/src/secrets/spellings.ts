@@ -10,7 +10,8 @@ const SHORT_NUMBER = /^\d{1,7}$/
 
 export const escapeRegExp = (text: string) => text.replace(/[\\^$.*+?()[\]{}|/]/g, "\\$&")
 
-const eitherCase = (hex: string) => hex.replace(/[a-f]/g, (digit) => `[${digit}${digit.toUpperCase()}]`)
+const eitherCase = (hex: string) =>
+  hex.replace(/[a-f]/g, (digit) => `[${digit}${digit.toUpperCase()}]`)
 const hexOf = (text: string) => Buffer.from(text).toString("hex")
 
 /** As itself, or as a URL, a form, JSON, a shell or HTML escapes it. */

@@ -27,7 +27,9 @@ export function askOwnerTool(context: RunContext): GatedTool {
       const login = name ? loginSchema.parse({ name, site }) : undefined
       const isInChat = !login && !choices?.length && !IS_ONE_TIME.test(question)
       if (isInChat && ASKS_FOR_PASSWORD.test(question)) {
-        throw new Error("Ask for a password with `login` and `site`. If it is not one that you want, give `choices`.")
+        throw new Error(
+          "Ask for a password with `login` and `site`. If it is not one that you want, give `choices`.",
+        )
       }
       if (login) context.secrets.refuseTaken(login)
       context.askOwner(question, login ? [DECLINE] : choices, login)

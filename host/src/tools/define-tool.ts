@@ -32,10 +32,7 @@ export interface ToolCall {
   /** Has the work done, if the gate allows `action`. */
   act(action: Action, work: Work): Promise<ToolResult>
   /** `act`, for work that reaches beyond this computer. */
-  gated(
-    action: Action,
-    work: (granted: Granted) => Promise<ToolResult>,
-  ): Promise<ToolResult>
+  gated(action: Action, work: (granted: Granted) => Promise<ToolResult>): Promise<ToolResult>
   /** Work that needs no permission. An unread instruction still holds it. */
   free(title: string, work: () => Promise<ToolResult>): Promise<ToolResult>
 }
@@ -77,7 +74,10 @@ export function defineTool<Input>(context: RunContext, spec: ToolSpec<Input>): G
   }
 }
 
-function refusalOf(answer: Exclude<GateAnswer, { outcome: "allowed" }>, signal: AbortSignal): ToolResult {
+function refusalOf(
+  answer: Exclude<GateAnswer, { outcome: "allowed" }>,
+  signal: AbortSignal,
+): ToolResult {
   if (answer.outcome === "returned") return RETURNED
   // Withdrawn by an interruption, which is no verdict on the action.
   if (signal.aborted) return notRun(answer.reason)
@@ -106,8 +106,7 @@ function beginCall(context: RunContext, signal: AbortSignal): ToolCall {
   return {
     signal,
     act,
-    gated: (action, perform) =>
-      act(action, { kind: "call", perform }),
+    gated: (action, perform) => act(action, { kind: "call", perform }),
     async free(title, work) {
       if (context.hasUnread()) return RETURNED
       const callId = randomUUID()

@@ -13,7 +13,9 @@ export const placeholdersIn = (text: string) =>
   [...text.matchAll(PLACEHOLDER)].map(([, plain, escaped]) => nameIn(plain, escaped))
 
 export const replacePlaceholders = (text: string, valueOf: (name: string) => string) =>
-  text.replace(PLACEHOLDER, (_, plain?: string, escaped?: string) => valueOf(nameIn(plain, escaped)))
+  text.replace(PLACEHOLDER, (_, plain?: string, escaped?: string) =>
+    valueOf(nameIn(plain, escaped)),
+  )
 
 /** For the model. */
 export function describeLogins(secrets: Secrets, site?: string): string {
@@ -44,7 +46,8 @@ export async function filledIn(secrets: Secrets, request: HttpCall): Promise<Htt
       return encode(cookie ? unescape(cookie.value) : loginValue(secrets, name, url))
     })
   const fillHeader = (text: string) => {
-    const basic = placeholdersIn(text).length > 0 && /^basic +(?=.*:.*secret:|\{.*\}:)(.+)/i.exec(text)
+    const basic =
+      placeholdersIn(text).length > 0 && /^basic +(?=.*:.*secret:|\{.*\}:)(.+)/i.exec(text)
     // The model cannot encode what it does not have.
     if (basic) return `Basic ${Buffer.from(fill(basic[1]!, String)).toString("base64")}`
     return fill(text, asBytes)
@@ -70,8 +73,10 @@ function encoderFor(type = "", body: string): (value: string) => string {
   if (/json|graphql/.test(type) || (isUntyped && /^\s*(\[|\{\s*")/.test(body))) {
     return (value) => JSON.stringify(value).slice(1, -1)
   }
-  if (type.includes("urlencoded") || (!type && /^[\w.[\]%-]+=/.test(body))) return encodeURIComponent
-  if (type.includes("xml")) return (value) => value.replace(XML_SIGNS, (sign) => `&#${sign.charCodeAt(0)};`)
+  if (type.includes("urlencoded") || (!type && /^[\w.[\]%-]+=/.test(body)))
+    return encodeURIComponent
+  if (type.includes("xml"))
+    return (value) => value.replace(XML_SIGNS, (sign) => `&#${sign.charCodeAt(0)};`)
   return String
 }
 

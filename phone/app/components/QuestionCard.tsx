@@ -19,6 +19,7 @@ import { Card } from "./Card"
 import { FactLine } from "./FactLine"
 import { Field } from "./Field"
 import { Markdown } from "./steps/Markdown"
+import { LoginCard } from "./LoginCard"
 import { Text } from "./Text"
 
 const RECEIPT_GLYPHS = { sending: Clock, delivered: Check, failed: TriangleAlert }
@@ -37,7 +38,12 @@ function useAnswerTo({ id }: Question) {
   return { ...given, state }
 }
 
-export function QuestionCard({ question, named }: Props) {
+export function QuestionCard(props: Props) {
+  const { login } = props.question
+  return login ? <LoginCard {...props} login={login} /> : <WordsCard {...props} />
+}
+
+function WordsCard({ question, named }: Props) {
   const { id, agentId, choices, createdAt } = question
   const name = useAgent(agentId)?.name ?? ""
   const typed = useQuestions((state) => state.typed[id] ?? "")

@@ -54,7 +54,10 @@ export async function decide(
   const { corrections } = decision
   if (access && corrections) throw ownersOnly("correct a mail")
   const status = allow ? "allowed" : "denied"
-  const outcome = storedOutcome({ ...NO_ANSWER, status, decidedBy: "user", corrections, note, device }, now)
+  const outcome = storedOutcome(
+    { ...NO_ANSWER, status, decidedBy: "user", corrections, note, device },
+    now,
+  )
 
   const row = await sql.first(claim, { userId, id, now, status, outcome })
   const agent = await tx.agents.owning(row ?? (await findRequestState(sql, userId, id)), "request")

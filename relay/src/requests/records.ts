@@ -33,7 +33,9 @@ export function storedOutcome(
 export function outcomeOf(
   row: Pick<RequestRow, "status" | "outcome" | "revision">,
 ): RequestOutcome {
-  const { decidedBy, ruleIds, closeCause, note, device, corrections } = JSON.parse(row.outcome) as StoredOutcome
+  const { decidedBy, ruleIds, closeCause, note, device, corrections } = JSON.parse(
+    row.outcome,
+  ) as StoredOutcome
   const revision = row.revision || undefined
   return { status: row.status, decidedBy, ruleIds, closeCause, note, device, corrections, revision }
 }

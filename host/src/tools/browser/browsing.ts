@@ -117,7 +117,8 @@ export class Browsing {
     const { text: controls, page } = session.tabs
     const isOpen = page.url().startsWith("http")
     const hasField = controls.controls.some(({ role }) => role === "textbox")
-    const logins = isOpen && hasField && describeLogins(this.context.secrets, new URL(page.url()).origin)
+    const logins =
+      isOpen && hasField && describeLogins(this.context.secrets, new URL(page.url()).origin)
     const hints = [...(logins ? [`[${logins}]`] : []), ...(controls.wantsCode ? [CODE_NOTE] : [])]
     const shown = isMuchTheSame
       ? [...changed, "[The rest of the page is as before]"].join("\n")

@@ -48,7 +48,11 @@ export class Carrier {
     const response = await this.poolFor(url, addresses).request({
       method: method as Dispatcher.HttpMethod,
       path: url.pathname + url.search,
-      headers: { ...Object.fromEntries(own), "content-encoding": encoding, "accept-encoding": "gzip, br" },
+      headers: {
+        ...Object.fromEntries(own),
+        "content-encoding": encoding,
+        "accept-encoding": "gzip, br",
+      },
       body,
       signal: this.closed.signal,
     })

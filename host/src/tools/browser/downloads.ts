@@ -43,7 +43,10 @@ export class Downloads {
 
   async enable(): Promise<void> {
     const behaviour = { downloadPath: this.folder, eventsEnabled: true }
-    await this.devTools.send("Browser.setDownloadBehavior", { behavior: "allowAndName", ...behaviour })
+    await this.devTools.send("Browser.setDownloadBehavior", {
+      behavior: "allowAndName",
+      ...behaviour,
+    })
   }
 
   /** Under a name that nothing has, so that it replaces nothing. */

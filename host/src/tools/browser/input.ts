@@ -14,4 +14,3 @@ export const inputSchema = z.object({
   summary: summarySchema,
 })
 export type BrowserInput = z.infer<typeof inputSchema>
-

@@ -31,7 +31,9 @@ const asBytes = (text: string) => Buffer.from(text).toString("latin1")
 export function readPaused(event: PausedEvent, url: URL, standIns: StandIns): Paused {
   const { method, headers, hasPostData, postDataEntries: pieces = [] } = event.request
   if ((hasPostData && pieces.length === 0) || pieces.some(({ bytes }) => bytes === undefined)) {
-    throw new Error(`The page sends ${url.origin} something that Reins cannot read, so it was not sent`)
+    throw new Error(
+      `The page sends ${url.origin} something that Reins cannot read, so it was not sent`,
+    )
   }
   const given = Buffer.concat(pieces.map(({ bytes }) => Buffer.from(bytes!, "base64")))
   // Latin-1 keeps every byte of an upload as it is.

@@ -29,7 +29,10 @@ async function readSent({ headers, body }: HttpCall): Promise<{ rows: Row[]; tex
     const sent = new Response(new Uint8Array(body), { headers: { "content-type": type } })
     const rows = [...(await sent.formData())].map(([name, value]) => ({
       name,
-      value: typeof value === "string" ? value : value.name && `File ${value.name} (${value.size} bytes)`,
+      value:
+        typeof value === "string"
+          ? value
+          : value.name && `File ${value.name} (${value.size} bytes)`,
     }))
     return { rows, text: rows.map(({ name, value }) => `${name}=${value}`).join("\n") }
   }

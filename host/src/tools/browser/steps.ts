@@ -23,7 +23,8 @@ export interface Act {
   perform(): Promise<unknown>
 }
 
-const locate = ({ tabs }: Session, { ref }: Control): Locator => tabs.page.locator(`aria-ref=${ref}`)
+const locate = ({ tabs }: Session, { ref }: Control): Locator =>
+  tabs.page.locator(`aria-ref=${ref}`)
 
 /** Playwright's message goes on with a log of its tries. */
 const explain = (control: Control) => (error: Error) => {

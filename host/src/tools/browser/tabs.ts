@@ -45,14 +45,20 @@ export class Tabs {
     const { page } = this
     const ran = () => page.evaluate("new Promise((resolve) => setTimeout(resolve))")
     // Either fails if the page is replaced meanwhile.
-    await page.waitForLoadState("domcontentloaded").then(ran).catch(() => {})
+    await page
+      .waitForLoadState("domcontentloaded")
+      .then(ran)
+      .catch(() => {})
   }
 
   async read(): Promise<{ lines: string[]; hasCaptcha: boolean }> {
     const { page, text } = this
     const widgets = page.locator(CAPTCHA_WIDGETS).count()
     const [lines, title, count] = await Promise.all([text.read(page), page.title(), widgets])
-    return { lines: [`${title} (${page.url()})`.trim(), ...lines], hasCaptcha: text.hasCaptcha || count > 0 }
+    return {
+      lines: [`${title} (${page.url()})`.trim(), ...lines],
+      hasCaptcha: text.hasCaptcha || count > 0,
+    }
   }
 
   /** Not Playwright's own screenshot, which waits for a navigation that is being held. */
@@ -78,7 +84,10 @@ export class Tabs {
     if (this.open.length > MOST_TABS) this.open[0]!.page.close().catch(() => {})
     page.setDefaultTimeout(0)
     page.on("crash", this.onCrash)
-    page.on("domcontentloaded", () => this.open.includes(tab) && page === this.page && this.text.forget())
+    page.on(
+      "domcontentloaded",
+      () => this.open.includes(tab) && page === this.page && this.text.forget(),
+    )
     page.on("close", () => {
       this.open.splice(this.open.indexOf(tab), 1)
       this.text.forget()

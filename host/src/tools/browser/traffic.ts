@@ -103,10 +103,13 @@ export class Traffic extends EventEmitter<{ stirred: []; held: [] }> {
     const paused = readPaused(event, url, this.standIns)
     const { request, hasSecret } = paused
     const sends = isSend(request) || hasSecret
-    if (sends && !isNavigation && isTracker(url, isElsewhere)) return this.fulfil(paused.id, NOTHING)
+    if (sends && !isNavigation && isTracker(url, isElsewhere))
+      return this.fulfil(paused.id, NOTHING)
     refuseStrayLogin(this.context.secrets, url)
     if (hasSecret) await filledIn(this.context.secrets, request)
-    const addresses = await (sends ? this.ifFollowing(request) : this.ifLoaded(paused, isNavigation))
+    const addresses = await (sends
+      ? this.ifFollowing(request)
+      : this.ifLoaded(paused, isNavigation))
     if (addresses) return void (await this.carry(paused, addresses, isNavigation))
     if (this.held.length >= MOST_HELD) throw new Error("The page sends too much at once")
     const action = await this.actionOf(request)
@@ -136,7 +139,10 @@ export class Traffic extends EventEmitter<{ stirred: []; held: [] }> {
     }
     if (isNavigation && !this.opened.has(url.host)) return null
     const control = isNavigation && !step.hasNavigated ? step.control : undefined
-    const foreseen = this.context.foresee({ ...httpAction({ ...request, headers: {} }, ""), control })
+    const foreseen = this.context.foresee({
+      ...httpAction({ ...request, headers: {} }, ""),
+      control,
+    })
     if (foreseen.alongside === "deny" && !isNavigation) {
       throw new Error(`A Never rule keeps the page from loading ${url.origin}`)
     }

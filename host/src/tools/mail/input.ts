@@ -15,4 +15,3 @@ export const inputSchema = z.object({
   summary: summarySchema,
 })
 export type MailInput = z.infer<typeof inputSchema>
-

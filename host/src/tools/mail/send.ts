@@ -20,11 +20,22 @@ const HOUR_MS = 60 * 60_000
 const STORED_MS = 3000
 const DAY_AND_TIME = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d/
 
-export function sendMail(context: RunContext, account: MailAccount, input: MailInput, call: ToolCall) {
+export function sendMail(
+  context: RunContext,
+  account: MailAccount,
+  input: MailInput,
+  call: ToolCall,
+) {
   const mail = mailFrom(context, input)
   const { to, subject, text } = mail
   const log = new MailLog(context.secrets.folder)
-  const entry = { to, subject, digest: digestOf(mail), taskId: context.task.id, at: context.clock.now() }
+  const entry = {
+    to,
+    subject,
+    digest: digestOf(mail),
+    taskId: context.task.id,
+    at: context.clock.now(),
+  }
   const earlier = log.repeatedBy(entry)
   if (earlier) return call.free(`Mail "${subject}"`, async () => notAgain(earlier))
   const action = {
@@ -71,9 +82,16 @@ const notAgain = (earlier: LoggedMail) =>
 
 function mailFrom(context: RunContext, input: MailInput): Mail {
   const to = [...new Set(addressesIn(input.to).map(({ address }) => address.toLowerCase()))]
-  if (to.length > MOST_RECIPIENTS) throw new Error(`A mail has at most ${MOST_RECIPIENTS} recipients`)
+  if (to.length > MOST_RECIPIENTS)
+    throw new Error(`A mail has at most ${MOST_RECIPIENTS} recipients`)
   const attachments = (input.attachments ?? []).map((path) => fileToSend(context, path))
-  return { to, subject: input.subject, text: input.text, attachments, invitation: invitationIn(input) }
+  return {
+    to,
+    subject: input.subject,
+    text: input.text,
+    attachments,
+    invitation: invitationIn(input),
+  }
 }
 
 /** A time without a zone is this computer's. */
@@ -95,7 +113,9 @@ function previewOf({ to, subject, text, attachments, invitation }: Mail): string
   const head = [
     `To: ${to.join(", ")}`,
     `Subject: ${subject}`,
-    ...attachments.map(({ name, bytes }) => `Attached: ${oneLine(name, 255)} (${bytes.length} bytes)`),
+    ...attachments.map(
+      ({ name, bytes }) => `Attached: ${oneLine(name, 255)} (${bytes.length} bytes)`,
+    ),
     invitation && `Invitation: ${when.formatRange(invitation.start, invitation.end)}`,
     invitation?.place && `Place: ${invitation.place}`,
   ]

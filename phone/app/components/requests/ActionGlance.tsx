@@ -95,7 +95,12 @@ export function ActionGlance(props: Props) {
   const { changes, scene, picture, preview } = props.request
   return (
     <>
-      {!!picture && <Picture dataUri={picture} label={t(preview.kind === "http" ? "sends.picture" : "requests.picture")} />}
+      {!!picture && (
+        <Picture
+          dataUri={picture}
+          label={t(preview.kind === "http" ? "sends.picture" : "requests.picture")}
+        />
+      )}
       {changes?.total && preview.kind !== "diff" ? (
         <FirstChanges changes={changes} scene={scene} />
       ) : (

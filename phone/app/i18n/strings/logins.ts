@@ -16,7 +16,8 @@ export const logins = {
   saved: "Saved for {{site}}",
   remove: "Remove {{name}}",
   removeTitle: "Remove “{{name}}”?",
-  removeHelp: "The agent cannot sign in with it again. Where it is signed in, it stays so until you sign it out.",
+  removeHelp:
+    "The agent cannot sign in with it again. Where it is signed in, it stays so until you sign it out.",
   removeConfirm: "Remove",
   sites: "Where it may be signed in",
   noSites: "It has no cookies from any site.",

@@ -61,8 +61,18 @@ function LoginRow({ id, away, login }: RowProps & { login: Login }) {
         disabled={!!away}
         onPress={() => setChanging(true)}
       />
-      <IconButton icon={Trash} label={t("logins.remove", { name })} disabled={!!away} onPress={remove} />
-      <LoginSheet agentId={id} {...{ login, away }} open={changing} onClose={() => setChanging(false)} />
+      <IconButton
+        icon={Trash}
+        label={t("logins.remove", { name })}
+        disabled={!!away}
+        onPress={remove}
+      />
+      <LoginSheet
+        agentId={id}
+        {...{ login, away }}
+        open={changing}
+        onClose={() => setChanging(false)}
+      />
     </View>
   )
 }

@@ -30,7 +30,9 @@ export function CorrectMail({ request, answering, obstacle }: AnswerProps) {
         disabled={!!obstacle || !!answering.given}
         onPress={() => setOpen(true)}
       />
-      {isDirty && !open && !answering.given && <Text preset="caption">{t("sends.mail.unsent")}</Text>}
+      {isDirty && !open && !answering.given && (
+        <Text preset="caption">{t("sends.mail.unsent")}</Text>
+      )}
       <Sheet open={open} title={t("sends.mail.title")} onClose={() => setOpen(false)}>
         <FormField control={control} name="subject" label={t("sends.mail.subject")} />
         <FormField

@@ -67,7 +67,10 @@ function Review({ request }: { request: ApprovalRequest }) {
   const Body = listed ? ChangesBody : WordsBody
   return (
     <Screen preset={listed ? "fixed" : "scroll"} header={{ ...header, actions }} footer={footer}>
-      <Body correction={request.mail && <CorrectMail {...answers} />} {...{ request, review, closed, tappable, onNote }} />
+      <Body
+        correction={request.mail && <CorrectMail {...answers} />}
+        {...{ request, review, closed, tappable, onNote }}
+      />
     </Screen>
   )
 }

@@ -44,7 +44,9 @@ export function WordsBody({ request, review, closed, tappable, onNote, correctio
       {closed && <OutcomeCard request={request} />}
       <Lead request={request} />
       <RiskCard request={request} review={review} />
-      {!!request.picture && !request.fields && <Picture dataUri={request.picture} label={t("requests.picture")} />}
+      {!!request.picture && !request.fields && (
+        <Picture dataUri={request.picture} label={t("requests.picture")} />
+      )}
       {!closed && (
         <TrialNote request={request} primary={isBestTried(request, review)} {...tappable} />
       )}
