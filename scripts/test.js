@@ -27,6 +27,11 @@ const stages = [
     command: ["tsc", "-p", part],
   })),
   { name: "node", command: vitest, counts: jestCounts },
+  {
+    name: "mirror",
+    command: [...vitest, "--config=e2e/mirror/vitest.config.ts"],
+    counts: jestCounts,
+  },
   postgres && {
     name: "postgres",
     command: [...vitest, "e2e/integration"],

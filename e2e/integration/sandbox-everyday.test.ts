@@ -97,3 +97,15 @@ test("on a mirror, the model is told to use relative paths, and reads the real o
   await removed
   expect(files()).toEqual({ b: "b\n" })
 })
+
+// Only `npm run test:sandbox` installs LibreOffice.
+test.runIf(process.env.TEST_TOOLS)("a letter becomes a PDF with no question", async () => {
+  const { worker, computer, files, requests } = await workerWith({ "letter.txt": "Dear Sir\n" })
+  putFiles(computer.home, { "Documents/a": "", ".config/libreoffice/4/.lock": "the owner's" })
+  await worker.choose("work")
+  await worker.shell("soffice --headless --convert-to docx letter.txt")
+  expect(await worker.shell("soffice --headless --convert-to pdf letter.docx")).not.toContain("[")
+  expect(files()["letter.pdf"]).toMatch(/^%PDF/)
+  expect(await worker.shell("df -h .")).toMatch(/Avail.*\n.*%/)
+  expect((await requests()).filter(({ status }) => status !== "auto_allowed")).toEqual([])
+})

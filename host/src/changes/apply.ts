@@ -19,6 +19,7 @@ import {
 import { takeBackInPlace, writeInPlace } from "./in-place"
 import { onDisk } from "./names"
 import { breathe } from "./pace"
+import { isListed } from "./spelling"
 import { isFresh, type Landing } from "./stage"
 import { StaleChanges } from "./types"
 
@@ -89,7 +90,7 @@ export async function apply(landing: Landing): Promise<void> {
     steps,
     ({ staged }) => staged,
     ({ path, staged }, now, hasParent) => {
-      if (now || !hasParent) throw new StaleChanges(path)
+      if ((now && isListed(path)) || !hasParent) throw new StaleChanges(path)
       rename(staged!, path)
     },
   )

@@ -10,6 +10,12 @@ export const caseless = (path: string) => path.normalize().toLowerCase()
 export const isSpelled = (path: string) =>
   readdirSync(onDisk(dirname(path)), "latin1").some((name) => fromDisk(name) === basename(path))
 
+/** Under any spelling. For a second, a FUSE disk still finds a file that went under another one. */
+export const isListed = (path: string) =>
+  readdirSync(onDisk(dirname(path)), "latin1").some(
+    (name) => caseless(fromDisk(name)) === caseless(basename(path)),
+  )
+
 /** The paths that differ from another edit's only in their spelling. */
 export function respelledIn(edits: Edit[]): Set<string> {
   const first = new Map<string, string>()
