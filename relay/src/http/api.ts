@@ -10,6 +10,7 @@ import {
 } from "@reins/protocol"
 import type { FastifyInstance, FastifyRequest } from "fastify"
 import { agentRoutes } from "../agents/routes"
+import { answerRoutes } from "../computer/answers"
 import { computerRoutes } from "../computer/routes"
 import { ROUTE_ACCESS, type Who } from "../core/access"
 import { readAgent } from "../core/agents"
@@ -50,6 +51,7 @@ export const ROUTES_BY_ROLE: {
     ...agentRoutes,
     ...requestRoutes,
     ...questionRoutes,
+    ...answerRoutes,
     ...computerRoutes,
     ...ruleRoutes,
     "GET /agents/:id/steps": getSteps,

@@ -1,4 +1,10 @@
-import { Refusal, type answerSchema, type FromPhone, type OutboundMessage } from "@reins/protocol"
+import {
+  Refusal,
+  type answerSchema,
+  type FromPhone,
+  type OutboundMessage,
+  type Question,
+} from "@reins/protocol"
 import type { z } from "zod"
 import type { AgentRow } from "../core/agents"
 import type { Transaction } from "../core/transaction"
@@ -18,24 +24,33 @@ async function isTaken(tx: Transaction, { answerId }: QuestionRow): Promise<bool
   return !!rival && rival.state !== "failed" && !rival.unreadCause
 }
 
-export async function answerQuestion(
-  tx: Transaction,
-  questionId: string,
-  given: z.output<typeof answerSchema>,
-): Promise<OutboundMessage> {
+export type Answer = z.output<typeof answerSchema>
+
+/** Refuses an answer that comes too late. A repeat of the one that won gives its message. */
+export async function admitAnswer(tx: Transaction, questionId: string, given: Answer) {
   const question = await findQuestion(tx, questionId)
   const repeated = await instructionWith(tx, given.id)
   if (repeated && repeated.questionId !== questionId) {
     throw new Refusal("bad_input", "id: Another message has that id")
   }
   if (!question) {
-    if (repeated?.state === "delivered") return repeated
+    if (repeated?.state === "delivered") return { repeated }
     throw notFound("question: it has been answered, or its agent was stopped")
   }
   const agent = await tx.agents.owning(question, "question")
   if (question.answerId !== given.id && (await isTaken(tx, question))) {
     throw new Refusal("already_decided", "Already answered")
   }
+  return { question, agent }
+}
+
+export async function answerQuestion(
+  tx: Transaction,
+  questionId: string,
+  given: Answer,
+): Promise<OutboundMessage> {
+  const { question, agent, repeated } = await admitAnswer(tx, questionId, given)
+  if (!question) return repeated
   const instruction = await sendInstruction(tx, agent, { ...given, questionId })
   await saveQuestion(tx, { ...question, answerId: instruction.id })
   return instruction
@@ -43,6 +58,8 @@ export async function answerQuestion(
 
 async function latestUnanswered(tx: Transaction, agent: AgentRow, by: number) {
   for (const question of (await questionsOf(tx, agent)).reverse()) {
+    // A message is stored, so it is never taken for a password.
+    if ((JSON.parse(question.body) as Question).login) continue
     if (question.createdAt <= by && !(await isTaken(tx, question))) return question
   }
 }
