@@ -77,6 +77,7 @@ export function requestNotice(
   reading: { headline: string; risks: { text: string }[] },
 ): Notice {
   const { id, agentId, revision = 0 } = request
+  const child = request.setBy?.find(({ limited }) => limited)
   const sentences = new Set([reading.headline, ...reading.risks.map(({ text }) => text)])
   const lead = [...sentences].map((line) => oneLine(line, ROOM.bodyChars))
   const action = actionInFull(request)
@@ -85,7 +86,7 @@ export function requestNotice(
   return {
     kind: "requests",
     tag: requestTag(id),
-    title: `${agentName} is asking`,
+    title: `${agentName} is asking${child ? `, for ${child.name}` : ""}`,
     body: whole
       ? inFull
       : `${shortenText(lead.join("\n"), ROOM.bodyChars)}\nReview it before you allow it.`,

@@ -39,11 +39,11 @@ export class FileStarts {
     const own: FolderFile[] = []
     const arrived = await arrivals.look()
     if (arrived.length === 0) return batch
-    const { journal, stateFolder } = this.services
+    const { journal, changes, stateFolder } = this.services
     const attached = attachedPaths(uploadsFolder(stateFolder, schedule.agentId))
     for (const file of arrived) {
       const path = join(arrivals.folder, file.name)
-      const author = await this.authorOf(path, schedule.agentId)
+      const author = await changes.authorOf(path)
       if (author === schedule.agentId || attached.includes(path) || this.mayBeOwn(schedule, file)) {
         own.push(file)
         continue
@@ -74,14 +74,6 @@ export class FileStarts {
       new Arrivals(onFile, new Set(watchOf(this.services.journal, id).known))
     this.folders.set(id, arrivals)
     return arrivals
-  }
-
-  private async authorOf(path: string, likeliest: string): Promise<string | undefined> {
-    const { roster, changes } = this.services
-    for (const id of [likeliest, ...roster.list().map(({ id }) => id)]) {
-      if (await changes.hasLanded(id, path)) return id
-    }
-    return undefined
   }
 
   /** Reins does not see what an unconfined command writes, so all that came meanwhile may be that. */

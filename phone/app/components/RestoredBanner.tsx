@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native"
 import DatabaseBackup from "lucide-react-native/icons/database-backup"
 import { ScrollView, StyleSheet, View } from "react-native"
 import { t } from "@/i18n"
-import { confirmRestore, useAccount, useOnline } from "@/models"
+import { confirmRestore, useAccount, useOnline, useIsOwner } from "@/models"
 import { layout, space } from "@/theme"
 import { dayAndTime } from "@/utils/time"
 import { Button } from "./Button"
@@ -26,7 +26,7 @@ export function RestoredBanner() {
   const navigation = useNavigation()
   const online = useOnline()
   const restoredAt = useAccount((state) => state.user?.restoredAt)
-  if (!restoredAt) return null
+  if (!useIsOwner() || !restoredAt) return null
   return (
     <ScrollView style={styles.place} contentContainerStyle={layout.gutter}>
       <Card attention testID="restored" icon={DatabaseBackup} title={t("settings.restored.title")}>

@@ -1,5 +1,6 @@
-import type { ApprovalRequest } from "@reins/protocol"
-import { useAgentStatus, useOnline } from "@/models"
+import { needsOwner, type ApprovalRequest } from "@reins/protocol"
+import type { Review } from "@reins/rules"
+import { useAgentStatus, useIsOwner, useOnline } from "@/models"
 import { useReachable } from "./useReachable"
 import { useHasPassed } from "./useRelayTime"
 
@@ -12,6 +13,10 @@ export function useLinkObstacle(agentId: string): Obstacle | null {
   if (!useOnline()) return "offline"
   return reachable ? null : "hostOffline"
 }
+
+/** This device is limited, and may at most deny the request. */
+export const useNeedsOwner = (request: ApprovalRequest, { risks }: Review) =>
+  !useIsOwner() && needsOwner(request, risks)
 
 /** Why the request cannot be answered now, or null when it can. */
 export function useObstacle({ agentId, status, expiresAt }: ApprovalRequest): Obstacle | null {

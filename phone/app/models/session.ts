@@ -1,4 +1,4 @@
-import { DURATIONS, type CodeSent, type Session, type User } from "@reins/protocol"
+import { DURATIONS, SIGNED_OUT, type CodeSent, type Session, type User } from "@reins/protocol"
 import { create } from "zustand"
 import { buildSettings } from "@/config"
 import { callRelay, setCaller, type Outcome } from "@/services/api"
@@ -38,6 +38,9 @@ export const useSession = create<SessionState>(() => ({
   fresh: false,
 }))
 
+/** For Sign in: why the relay signed this device out, or the code that it signed out to join with. */
+export const useSignInHints = create<{ why?: string; code?: string }>(() => ({}))
+
 /** Set `user` from any route that answers with one. */
 export const useAccount = create<{ user: User | null }>(() => ({ user: null }))
 export const useIsPro = () => useAccount((state) => state.user?.isPro ?? false)
@@ -49,7 +52,11 @@ relayLink.onBatch((frames) => {
 })
 
 function enter({ address, role, token, awaited }: SavedSession, fresh = false): void {
-  const onUnauthorized = () => void forgetSession()
+  const onUnauthorized = (cause?: string) => {
+    const why = Object.entries(SIGNED_OUT).find((named) => named.includes(cause ?? ""))?.[1]
+    if (why) useSignInHints.setState({ why })
+    void forgetSession()
+  }
   setCaller(token ? { address, token, onUnauthorized } : { address })
   useSession.setState({
     address,
@@ -73,6 +80,7 @@ async function changeSession(role: SavedSession["role"], token?: string, user?: 
   await eraseCache().catch(reportFault)
   await secrets.write(SECRET, JSON.stringify(saved)).catch(reportFault)
   if (token) await openCache()
+  if (token) useSignInHints.setState({}, true)
   if (user) useAccount.setState({ user })
   enter(saved, role === "owner")
 }

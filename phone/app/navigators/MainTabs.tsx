@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
 import { useEffect } from "react"
-import { useConnection, useHosts, useSession } from "@/models"
+import { useConnection, useHosts, useSession, useIsOwner } from "@/models"
 import type { MainTabParams, ScreenPropsOf } from "@/routes"
 import { AgentsScreen } from "@/screens/AgentsScreen/AgentsScreen"
 import { AllRulesScreen } from "@/screens/AllRulesScreen/AllRulesScreen"
@@ -14,12 +14,13 @@ const Tabs = createBottomTabNavigator<MainTabParams>()
 export function MainTabs({ navigation }: ScreenPropsOf<"Main">) {
   const fresh = useSession((state) => state.fresh)
   const known = useConnection((state) => state.known)
+  const isOwner = useIsOwner()
   useEffect(() => {
     if (!fresh || !known) return
     useSession.setState({ fresh: false })
     const unpaired = Object.keys(useHosts.getState().byId).length === 0
-    if (unpaired) navigation.navigate("Pair", { target: "host" })
-  }, [fresh, known, navigation])
+    if (unpaired && isOwner) navigation.navigate("Pair", { target: "host" })
+  }, [fresh, known, isOwner, navigation])
 
   return (
     <Tabs.Navigator
@@ -29,8 +30,8 @@ export function MainTabs({ navigation }: ScreenPropsOf<"Main">) {
     >
       <Tabs.Screen name="Agents" component={AgentsScreen} />
       <Tabs.Screen name="Inbox" component={InboxScreen} />
-      <Tabs.Screen name="AllRules" component={AllRulesScreen} />
-      <Tabs.Screen name="Displays" component={DisplaysScreen} />
+      {isOwner && <Tabs.Screen name="AllRules" component={AllRulesScreen} />}
+      {isOwner && <Tabs.Screen name="Displays" component={DisplaysScreen} />}
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   )

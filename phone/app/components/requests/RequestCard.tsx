@@ -4,7 +4,7 @@ import { headlineOf } from "@reins/rules"
 import Hand from "lucide-react-native/icons/hand"
 import { useMemo } from "react"
 import { View } from "react-native"
-import { useObstacle } from "@/hooks/useObstacle"
+import { useNeedsOwner, useObstacle } from "@/hooks/useObstacle"
 import { useReview } from "@/hooks/useReview"
 import { useSteady } from "@/hooks/useSteady"
 import { t } from "@/i18n"
@@ -21,6 +21,7 @@ import { Text } from "../Text"
 import { ActionGlance, showsEnough } from "./ActionGlance"
 import { Consequences, isBestTried, isGrave } from "./Consequences"
 import { sendAnswer } from "./sendAnswer"
+import { SetBy } from "./SetBy"
 import { TrialNote } from "./TrialNote"
 
 /** The agent's own words stay small, except for a purchase, where they may hold the price. */
@@ -39,6 +40,7 @@ export function RequestCard({ request, named }: Props) {
   const host = useHost(agent?.hostId)
   const obstacle = useObstacle(request)
   const review = useReview(request)
+  const needsOwner = useNeedsOwner(request, review)
   const headline = useMemo(() => headlineOf(request), [request])
   const answering = useRequests((state) => state.answering[id])
   const steady = useSteady(`${editionOf(request)} ${obstacle}`)
@@ -71,6 +73,7 @@ export function RequestCard({ request, named }: Props) {
         {visibleLine(headline)}
       </Text>
       {named && <Text preset="caption">{origin}</Text>}
+      <SetBy request={request} brief />
       {summary !== "" && (
         <Text {...(actionType !== "purchase" && ASIDE)}>{t("requests.says", { summary })}</Text>
       )}
@@ -91,11 +94,12 @@ export function RequestCard({ request, named }: Props) {
             grow
             preset={tryFirst ? "outline" : "primary"}
             {...answerWith("allow")}
-            disabled={tappable.disabled || trial === "running"}
+            disabled={tappable.disabled || needsOwner || trial === "running"}
           />
         )}
       </View>
       {obstacle && <Text preset="caption">{t(`requests.obstacle.${obstacle}`)}</Text>}
+      {needsOwner && !obstacle && <Text preset="caption">{t("settings.access.needsOwner")}</Text>}
       {agent && !obstacle && <ChoiceLink agent={agent} />}
     </Card>
   )

@@ -4,7 +4,7 @@ import Trash from "lucide-react-native/icons/trash"
 import { memo, useLayoutEffect, useRef } from "react"
 import { StyleSheet, View } from "react-native"
 import { t } from "@/i18n"
-import { useOnline } from "@/models"
+import { useOnline, useIsOwner } from "@/models"
 import { color, layout, radius, size, space } from "@/theme"
 import { Card } from "../Card"
 import { Glyph } from "../Glyph"
@@ -29,6 +29,7 @@ export const RuleRow = memo(function RuleRow({ rule }: { rule: Rule }) {
   const { id, agentId } = rule
   const navigation = useNavigation()
   const online = useOnline()
+  const isOwner = useIsOwner()
   const swipe = useRef<SwipeableMethods>(null)
   // The rule under the finger when the swipe began: the list may hand this row another since.
   const swiped = useRef<Rule>(null)
@@ -48,7 +49,7 @@ export const RuleRow = memo(function RuleRow({ rule }: { rule: Rule }) {
   return (
     <Swipeable
       ref={swipe}
-      enabled={online}
+      enabled={online && isOwner}
       childrenContainerStyle={styles.front}
       rightThreshold={SWIPE_TO_DELETE}
       overshootRight={false}

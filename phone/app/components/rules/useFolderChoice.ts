@@ -2,7 +2,14 @@ import type { Agent } from "@reins/protocol"
 import { currentChoice, folderChoices, ruleKey } from "@reins/rules"
 import { useMemo, useState } from "react"
 import { t } from "@/i18n"
-import { declineOffer, deleteRule, saveRules, useDeclinedOffers, useRuleBook } from "@/models"
+import {
+  declineOffer,
+  deleteRule,
+  saveRules,
+  useDeclinedOffers,
+  useRuleBook,
+  useIsOwner,
+} from "@/models"
 import { haptic } from "@/services/haptics"
 import { showProblem, showToast } from "../Toast"
 import type { ChoiceId } from "./FolderChoices"
@@ -45,7 +52,7 @@ export function useFolderChoice({ id: agentId, name, home, folder, sandbox }: Ag
     return true
   }
 
-  const available = !!book && choices.length > 0
+  const available = useIsOwner() && !!book && choices.length > 0
   return {
     available,
     current: current.id,

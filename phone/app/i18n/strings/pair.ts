@@ -11,7 +11,7 @@ export const pair = {
   },
   device: {
     title: "Add a device",
-    help: "Scan this with the other phone's camera, or choose Join from another device at its Sign in. It can then approve, instruct and stop your agents, as you can. The code works once.",
+    help: "Scan this with the other phone's camera, or choose Join from another device at its Sign in. The code works once.",
     waiting: "Waiting for the device",
   },
   command: "Or run this on the computer",

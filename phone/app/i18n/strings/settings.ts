@@ -1,3 +1,5 @@
+import { access } from "./access"
+
 export const settings = {
   title: "Settings",
   openSystem: "Open settings",
@@ -36,11 +38,12 @@ export const settings = {
     noSandbox: "No sandbox: commands here can do all that you can, and are judged by their words.",
     fix: "To mend it, run this on the computer",
   },
+  access,
   devices: {
     title: "Devices",
     manage: "Manage devices",
     add: "Add a device",
-    help: "Each of these can approve, instruct and stop your agents. Sign out any that is lost, or that you do not know.",
+    help: "These are signed in to your account. Sign out any that is lost, or that you do not know.",
     current: "This device",
     used: "Last used {{when}}",
     unused: "Not used since the relay was updated",

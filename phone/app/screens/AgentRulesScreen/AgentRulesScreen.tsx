@@ -14,7 +14,7 @@ import { RuleRow } from "@/components/rules/RuleRow"
 import { RuleSearch, useRuleSearch } from "@/components/rules/RuleSearch"
 import { searchRules } from "@/components/rules/ruleText"
 import { t } from "@/i18n"
-import { useAgent, useAgentRules, useOnline } from "@/models"
+import { useAgent, useAgentRules, useOnline, useIsOwner } from "@/models"
 import { useAgentId } from "@/routes"
 import { layout, space } from "@/theme"
 import { RuleOffer } from "./RuleOffer"
@@ -24,6 +24,7 @@ export function AgentRulesScreen() {
   const agentId = useAgentId()
   const agent = useAgent(agentId)
   const rules = useAgentRules(agentId)
+  const isOwner = useIsOwner()
   const online = useOnline()
   const { field, search, list } = useRuleSearch<Rule>()
   const shown = useMemo(() => searchRules(rules ?? [], search), [rules, search])
@@ -41,7 +42,7 @@ export function AgentRulesScreen() {
       <HostBehind agent={agent} />
       <ChoiceCard agent={agent} />
       <ConfinementNote agent={agent} />
-      <RuleOffer agent={agent} />
+      {isOwner && <RuleOffer agent={agent} />}
       <AskedChart agentId={agentId} />
     </View>
   )
@@ -53,18 +54,22 @@ export function AgentRulesScreen() {
   return (
     <Screen preset="fixed">
       <RuleSearch {...field}>
-        <IconButton
-          icon={Copy}
-          label={t("rules.copy.open")}
-          disabled={!online || rules.length === 0}
-          onPress={() => navigation.navigate("CopyRules", { agentId })}
-        />
-        <IconButton
-          icon={Plus}
-          label={t("rules.add")}
-          disabled={!online}
-          onPress={() => navigation.navigate("RuleEditor", { agentId })}
-        />
+        {isOwner && (
+          <>
+            <IconButton
+              icon={Copy}
+              label={t("rules.copy.open")}
+              disabled={!online || rules.length === 0}
+              onPress={() => navigation.navigate("CopyRules", { agentId })}
+            />
+            <IconButton
+              icon={Plus}
+              label={t("rules.add")}
+              disabled={!online}
+              onPress={() => navigation.navigate("RuleEditor", { agentId })}
+            />
+          </>
+        )}
       </RuleSearch>
       <List
         ref={list}

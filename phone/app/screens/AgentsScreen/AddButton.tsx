@@ -5,11 +5,13 @@ import Plus from "lucide-react-native/icons/plus"
 import { useState } from "react"
 import { View } from "react-native"
 import { IconButton, LinkRow, Sheet } from "@/components"
+import { useIsOwner } from "@/models"
 import { t } from "@/i18n"
 
 export function AddButton() {
   const navigation = useNavigation()
   const [open, setOpen] = useState(false)
+  if (!useIsOwner()) return null
   const closing = (go: () => void) => () => {
     setOpen(false)
     go()

@@ -5,7 +5,7 @@ import Laptop from "lucide-react-native/icons/laptop"
 import { ScrollView, StyleSheet } from "react-native"
 import { Card, EmptyState } from "@/components"
 import { t } from "@/i18n"
-import { useHosts } from "@/models"
+import { useHosts, useIsOwner } from "@/models"
 import { layout, space } from "@/theme"
 
 /** Shows the paired computers, so that a pairing is seen to have worked. */
@@ -17,6 +17,14 @@ export function NoAgents() {
   }
   const create = { label: t("newAgent.title"), onPress: () => navigation.navigate("NewAgent") }
   const hosts = Object.values(useHosts((state) => state.byId))
+  if (!useIsOwner())
+    return (
+      <EmptyState
+        icon={Bot}
+        text={t("settings.access.empty")}
+        hint={t("settings.access.limitedHelp")}
+      />
+    )
   return (
     <ScrollView contentContainerStyle={styles.page}>
       <EmptyState

@@ -4,7 +4,7 @@ import { Irreversible } from "@/components/steps/Irreversible"
 import { useReachable } from "@/hooks/useReachable"
 import { useRelayQuery } from "@/hooks/useRelayQuery"
 import { t } from "@/i18n"
-import { useAgent, useTranscripts } from "@/models"
+import { useAgent, useTranscripts, useIsOwner } from "@/models"
 import type { ScreenPropsOf } from "@/routes"
 
 export function ChangesScreen({ route, navigation }: ScreenPropsOf<"Changes">) {
@@ -20,10 +20,11 @@ export function ChangesScreen({ route, navigation }: ScreenPropsOf<"Changes">) {
     )
     return runId && step?.callId ? undefined : step?.changes
   })
+  const isOwner = useIsOwner()
   const plan = useRelayQuery(
     "GET /agents/:id/undo",
     { id: agentId, input: scope },
-    { enabled: reachable, gcTime: 0 },
+    { enabled: reachable && isOwner, gcTime: 0 },
   )
   const undo = (
     <Button
@@ -36,7 +37,7 @@ export function ChangesScreen({ route, navigation }: ScreenPropsOf<"Changes">) {
     <Screen
       preset="fixed"
       header={{ title: t("undo.changes"), subtitle: t(`undo.of.${of}`, { name }), leave: "back" }}
-      footer={undo}
+      footer={isOwner && undo}
     >
       <ChangeList
         landed

@@ -12,6 +12,7 @@ import {
   showProblem,
   Text,
 } from "@/components"
+import { AccessSummary } from "@/components/devices/AccessFields"
 import { useRelayNow } from "@/hooks/useRelayTime"
 import { t } from "@/i18n"
 import { changeDevice, loadDevices, useDevices, useOnline } from "@/models"
@@ -20,6 +21,7 @@ import { callRelay } from "@/services/api"
 import { duration, layout } from "@/theme"
 import { byName } from "@/utils/records"
 import { agoText } from "@/utils/time"
+import { AccessButton } from "./AccessButton"
 
 /** Without a device, signs out all the others. */
 async function signOutAfar(device?: Device): Promise<void> {
@@ -54,11 +56,13 @@ function DeviceRow({ device }: { device: Device }) {
         </View>
         <RenameButton name={name} onRename={(input) => changeDevice(id, input)} />
       </View>
+      <AccessSummary access={device.access} />
       {lastFailure && (
         <Text preset="caption" tone="danger">
           {t("settings.devices.failing")}
         </Text>
       )}
+      {!current && <AccessButton device={device} />}
       {!current && (
         <Button
           preset="caution"

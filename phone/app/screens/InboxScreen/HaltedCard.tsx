@@ -11,7 +11,7 @@ import { useReachable } from "@/hooks/useReachable"
 import { useRelayAction } from "@/hooks/useRelayQuery"
 import { useRelayNow } from "@/hooks/useRelayTime"
 import { t } from "@/i18n"
-import { sendInstruction, startAgent, useInstructions, useOnline } from "@/models"
+import { sendInstruction, startAgent, useInstructions, useOnline, useIsOwner } from "@/models"
 import { duration, layout } from "@/theme"
 import { agoText } from "@/utils/time"
 import { visibleText } from "@/utils/visibleText"
@@ -28,6 +28,7 @@ export function HaltedCard({ agent }: { agent: Agent }) {
   const { id, name, status, canStart, attention } = agent
   const navigation = useNavigation()
   const online = useOnline()
+  const isOwner = useIsOwner()
   const reachable = useReachable(id)
   const now = useRelayNow(duration.slowTick)
   const dismissal = useRelayAction("DELETE /agents/:id/attention")
@@ -78,7 +79,7 @@ export function HaltedCard({ agent }: { agent: Agent }) {
         <Button
           grow
           label={t(silent ? "inbox.keepWaiting" : "common.dismiss")}
-          disabled={!online}
+          disabled={!online || !isOwner}
           busy={dismissal.busy}
           onPress={dismiss}
         />

@@ -10,7 +10,7 @@ import { useReachable } from "@/hooks/useReachable"
 import { useRelayNow } from "@/hooks/useRelayTime"
 import { useReview } from "@/hooks/useReview"
 import { t } from "@/i18n"
-import { dismissMissed, useOnline } from "@/models"
+import { dismissMissed, useOnline, useIsOwner } from "@/models"
 import { duration, layout, size, space } from "@/theme"
 import { summaryOf } from "@/utils/actionText"
 import { agoText } from "@/utils/time"
@@ -29,12 +29,13 @@ interface Props {
 
 export function MissedHeading({ agent, missed }: Props & { missed: ApprovalRequest[] }) {
   const online = useOnline()
+  const isOwner = useIsOwner()
   return (
     <View style={layout.row}>
       <Text preset="strong" role="heading" numberOfLines={1} style={layout.fill}>
         {agent.name}
       </Text>
-      {missed.length > 1 && (
+      {isOwner && missed.length > 1 && (
         <Button
           preset="quiet"
           label={t("inbox.dismissAll")}
@@ -51,6 +52,7 @@ export function MissedCard({ agent, request }: Props & { request: ApprovalReques
   const { id: requestId, agentId, expiresAt } = request
   const navigation = useNavigation()
   const online = useOnline()
+  const isOwner = useIsOwner()
   const reachable = useReachable(agentId)
   const now = useRelayNow(duration.slowTick)
   const { proposals, noProposalReason } = useReview(request)
@@ -81,17 +83,19 @@ export function MissedCard({ agent, request }: Props & { request: ApprovalReques
           )}
           <Text preset="caption">{agoText(expiresAt, now)}</Text>
         </Tappable>
-        <IconButton
-          icon={X}
-          tone="dim"
-          label={t("common.dismiss")}
-          disabled={!online}
-          onPress={() => dismissAll([request])}
-          style={styles.end}
-        />
+        {isOwner && (
+          <IconButton
+            icon={X}
+            tone="dim"
+            label={t("common.dismiss")}
+            disabled={!online}
+            onPress={() => dismissAll([request])}
+            style={styles.end}
+          />
+        )}
       </View>
       <View style={layout.row}>
-        {proposals.length > 0 && (
+        {isOwner && proposals.length > 0 && (
           <Button
             grow
             label={t("review.alwaysAllow")}

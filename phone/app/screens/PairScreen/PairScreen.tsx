@@ -1,8 +1,15 @@
-import { formatJoinLink, formatPairingLink, type PairingCode } from "@reins/protocol"
+import {
+  formatJoinLink,
+  formatPairingLink,
+  type DeviceAccess,
+  type PairingCode,
+} from "@reins/protocol"
 import Hourglass from "lucide-react-native/icons/hourglass"
+import { useState } from "react"
 import { StyleSheet, View } from "react-native"
 import QRCode from "react-native-qrcode-svg"
 import {
+  Button,
   Card,
   CommandLine,
   Countdown,
@@ -13,6 +20,7 @@ import {
   showToast,
   Text,
 } from "@/components"
+import { AccessFields, AccessSummary } from "@/components/devices/AccessFields"
 import { useRelayReturn } from "@/hooks/useRelayReturn"
 import { useHasPassed } from "@/hooks/useRelayTime"
 import { t } from "@/i18n"
@@ -74,9 +82,13 @@ function Invitation({ pairing, onRegenerate }: { pairing: PairingCode; onRegener
   )
 }
 
-export function PairScreen({ route, navigation }: ScreenPropsOf<"Pair">) {
+function CodeStep({
+  route,
+  navigation,
+  access,
+}: ScreenPropsOf<"Pair"> & { access: DeviceAccess | null }) {
   const { target } = route.params
-  const { outcome, regenerate } = usePairing(target, (name) => {
+  const { outcome, regenerate } = usePairing(target, access, (name) => {
     showToast({ text: t("pair.paired", { name }) })
     if (target === "device") navigation.popTo("Devices")
     else navigation.popTo("Main", { screen: target === "host" ? "Agents" : "Displays" })
@@ -84,6 +96,7 @@ export function PairScreen({ route, navigation }: ScreenPropsOf<"Pair">) {
   useRelayReturn(outcome?.ok === false ? outcome.problem.kind : undefined, regenerate)
   return (
     <Screen header={{ title: t(`pair.${target}.title`), leave: "close" }}>
+      {target === "device" && <AccessSummary access={access} />}
       {!outcome ? (
         <LoadingState />
       ) : outcome.ok ? (
@@ -92,6 +105,34 @@ export function PairScreen({ route, navigation }: ScreenPropsOf<"Pair">) {
         <ProblemState problem={outcome.problem} onRetry={regenerate} />
       )}
     </Screen>
+  )
+}
+
+/** Asked first, since a code that has been on screen stays good for what it was made for. */
+function AccessStep({ onChosen }: { onChosen(access: DeviceAccess | null): void }) {
+  const [access, setAccess] = useState<DeviceAccess | null>()
+  const footer = (
+    <Button
+      preset="primary"
+      label={t("settings.access.showCode")}
+      disabled={access === undefined || access?.agentIds.length === 0}
+      onPress={() => access !== undefined && onChosen(access)}
+    />
+  )
+  return (
+    <Screen header={{ title: t("pair.device.title"), leave: "close" }} footer={footer}>
+      <AccessFields value={access} onChange={setAccess} />
+    </Screen>
+  )
+}
+
+export function PairScreen(props: ScreenPropsOf<"Pair">) {
+  const [access, setAccess] = useState<DeviceAccess | null>()
+  if (props.route.params.target !== "device") return <CodeStep {...props} access={null} />
+  return access === undefined ? (
+    <AccessStep onChosen={setAccess} />
+  ) : (
+    <CodeStep {...props} access={access} />
   )
 }
 

@@ -1,11 +1,15 @@
-import type { PairingCode, PairingTarget } from "@reins/protocol"
+import type { DeviceAccess, PairingCode, PairingTarget } from "@reins/protocol"
 import { useEffect, useEffectEvent, useState } from "react"
 import { useHosts } from "@/models"
 import { callRelay, type Outcome } from "@/services/api"
 import { relayClock, relayLink } from "@/services/socket"
 
 /** Asks for a code, and calls `onPaired` with the name of whatever pairs while it is shown. */
-export function usePairing(target: PairingTarget, onPaired: (name: string) => void) {
+export function usePairing(
+  target: PairingTarget,
+  access: DeviceAccess | null,
+  onPaired: (name: string) => void,
+) {
   const [round, setRound] = useState(0)
   const [outcome, setOutcome] = useState<Outcome<PairingCode>>()
   const paired = useEffectEvent(onPaired)
@@ -16,7 +20,7 @@ export function usePairing(target: PairingTarget, onPaired: (name: string) => vo
     const begin = async () => {
       // A display has no pairing time, so a new one is told from those that were there.
       const displays = target === "display" ? await callRelay("GET /displays") : undefined
-      const code = await callRelay("POST /pairing", { input: { target } })
+      const code = await callRelay("POST /pairing", { input: { target, access } })
       if (!wanted) return
       setOutcome(displays?.ok === false ? displays : code)
       const finish = (name: string | undefined) => {
@@ -34,7 +38,7 @@ export function usePairing(target: PairingTarget, onPaired: (name: string) => vo
       wanted = false
       stop()
     }
-  }, [target, round])
+  }, [target, access, round])
 
   const regenerate = () => {
     setOutcome(undefined)

@@ -9,8 +9,9 @@ import { FactLine } from "@/components/FactLine"
 import { isBestTried } from "@/components/requests/Consequences"
 import { confirmBreadth } from "@/components/rules/ruleCommands"
 import { sentenceOf } from "@/components/rules/ruleText"
+import { useNeedsOwner } from "@/hooks/useObstacle"
 import { t } from "@/i18n"
-import { useAgent, useIsPro, useRuleBook } from "@/models"
+import { useAgent, useIsPro, useRuleBook, useIsOwner } from "@/models"
 import { layout } from "@/theme"
 import { askForPro } from "@/components/askForPro"
 import { editionOf } from "@/utils/actionText"
@@ -23,6 +24,8 @@ export function AnswerButtons(props: AnswerProps & { review: Review; held: boole
   const { given, give } = answering
   const navigation = useNavigation()
   const agent = useAgent(agentId)
+  const isOwner = useIsOwner()
+  const needsOwner = useNeedsOwner(request, review)
   const isPro = useIsPro()
   const rulesKnown = !!useRuleBook(agentId)
   // The sheet closes when a trial changes the request under it.
@@ -42,7 +45,11 @@ export function AnswerButtons(props: AnswerProps & { review: Review; held: boole
   }
 
   // What a running trial finds would be allowed unseen.
-  const shared = { grow: true, disabled: !!obstacle || request.trial === "running", held }
+  const shared = {
+    grow: true,
+    disabled: !!obstacle || needsOwner || request.trial === "running",
+    held,
+  }
   return (
     <>
       {obstacle && (
@@ -50,17 +57,24 @@ export function AnswerButtons(props: AnswerProps & { review: Review; held: boole
           {t(`requests.obstacle.${obstacle}`)}
         </Text>
       )}
-      <View style={layout.row}>
-        <Button {...shared} label={t("review.alwaysAllow")} onPress={() => openEditor()} />
-        <Button
-          {...shared}
-          label={t("review.allowFor")}
-          trailing={!isPro && <Chip label={t("common.pro")} />}
-          busy={!!given?.ruleDraft}
-          disabled={shared.disabled || !rulesKnown}
-          onPress={async () => setGranting(drafts.length === 0 || (await askForPro()))}
-        />
-      </View>
+      {needsOwner && !obstacle && (
+        <Text preset="caption" role="status" centred>
+          {t("settings.access.needsOwner")}
+        </Text>
+      )}
+      {isOwner && (
+        <View style={layout.row}>
+          <Button {...shared} label={t("review.alwaysAllow")} onPress={() => openEditor()} />
+          <Button
+            {...shared}
+            label={t("review.allowFor")}
+            trailing={!isPro && <Chip label={t("common.pro")} />}
+            busy={!!given?.ruleDraft}
+            disabled={shared.disabled || !rulesKnown}
+            onPress={async () => setGranting(drafts.length === 0 || (await askForPro()))}
+          />
+        </View>
+      )}
       <View style={layout.row}>
         <Button
           {...shared}

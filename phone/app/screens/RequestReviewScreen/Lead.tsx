@@ -3,6 +3,7 @@ import { headlineOf } from "@reins/rules"
 import { useState } from "react"
 import { View } from "react-native"
 import { Tappable, Text } from "@/components"
+import { SetBy } from "@/components/requests/SetBy"
 import { t } from "@/i18n"
 import { layout, space } from "@/theme"
 import { summaryOf } from "@/utils/actionText"
@@ -19,6 +20,7 @@ export function Lead({ request }: { request: ApprovalRequest }) {
       <Text testID="headline" preset="statement">
         {visibleLine(headlineOf(request))}
       </Text>
+      <SetBy request={request} />
       {summary !== "" && (
         <Tappable aria-expanded={whole} hitSlop={space.sm} onPress={() => setWhole(!whole)}>
           <Text tone="dim" numberOfLines={whole ? undefined : SUMMARY_LINES}>

@@ -21,7 +21,7 @@ import { HostBehind, RulesMissing } from "@/components/rules/RuleNotices"
 import { leavesSandbox, lineOf, pinNoteOf, sentenceOf } from "@/components/rules/ruleText"
 import { usePastRequests } from "@/hooks/usePastRequests"
 import { t } from "@/i18n"
-import { useAgent, useAgentRules, useOnline } from "@/models"
+import { useAgent, useAgentRules, useOnline, useIsOwner } from "@/models"
 import type { ScreenPropsOf } from "@/routes"
 import { layout, space } from "@/theme"
 import { dayAndTime } from "@/utils/time"
@@ -53,6 +53,7 @@ export function RuleDetailScreen({ route, navigation }: ScreenPropsOf<"RuleDetai
   const { agentId, ruleId } = route.params
   const agent = useAgent(agentId)
   const rules = useAgentRules(agentId)
+  const isOwner = useIsOwner()
   const online = useOnline()
   const { rows, complete, problem, loadMore, reload } = usePastRequests(agentId, { ruleId })
   const [revoking, setRevoking] = useState<Rule>()
@@ -71,7 +72,7 @@ export function RuleDetailScreen({ route, navigation }: ScreenPropsOf<"RuleDetai
     if ((await deleteWithUndo(doomed)) && navigation.isFocused()) navigation.goBack()
     else setRevoking(undefined)
   }
-  const footer = rule && (
+  const footer = rule && isOwner && (
     <View style={layout.row}>
       <Button
         grow
@@ -100,7 +101,7 @@ export function RuleDetailScreen({ route, navigation }: ScreenPropsOf<"RuleDetai
           <Text tone="dim">{t("rules.detail.goneHelp")}</Text>
           <Button
             label={t("rules.detail.restore")}
-            disabled={!online}
+            disabled={!online || !isOwner}
             onPress={() => undoDelete(ruleId)}
           />
         </Card>

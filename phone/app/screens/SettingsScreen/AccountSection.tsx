@@ -2,10 +2,11 @@ import UserRound from "lucide-react-native/icons/user-round"
 import { useState } from "react"
 import { askToConfirm, Button, Card, CodeSheet, Text } from "@/components"
 import { t } from "@/i18n"
-import { deleteAccount, signOut, useOnline, useSession } from "@/models"
+import { deleteAccount, signOut, useOnline, useSession, useIsOwner } from "@/models"
 
 export function AccountSection({ email }: { email?: string }) {
   const online = useOnline()
+  const isOwner = useIsOwner()
   const address = useSession((state) => state.address)
   const [leaving, setLeaving] = useState(false)
   const [deleting, setDeleting] = useState(false)
@@ -25,12 +26,14 @@ export function AccountSection({ email }: { email?: string }) {
       {!!email && <Text>{email}</Text>}
       <Text preset="caption">{address}</Text>
       <Button label={t("settings.account.signOut")} busy={leaving} onPress={leave} />
-      <Button
-        preset="caution"
-        label={t("settings.account.delete")}
-        disabled={!online}
-        onPress={() => setDeleting(true)}
-      />
+      {isOwner && (
+        <Button
+          preset="caution"
+          label={t("settings.account.delete")}
+          disabled={!online}
+          onPress={() => setDeleting(true)}
+        />
+      )}
       {deleting && (
         <CodeSheet
           title={t("settings.account.deleteTitle")}

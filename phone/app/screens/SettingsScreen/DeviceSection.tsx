@@ -1,9 +1,19 @@
 import { useNavigation } from "@react-navigation/native"
 import Smartphone from "lucide-react-native/icons/smartphone"
 import { Button, Card, Text } from "@/components"
+import { AccessSummary } from "@/components/devices/AccessFields"
 import { t } from "@/i18n"
 import { useDevices, useOnline } from "@/models"
 import { byName } from "@/utils/records"
+
+export function LimitedSection() {
+  return (
+    <Card icon={Smartphone} title={t("settings.access.thisDevice")}>
+      <AccessSummary access={useDevices((state) => state.access)} />
+      <Text preset="caption">{t("settings.access.limitedHelp")}</Text>
+    </Card>
+  )
+}
 
 export function DeviceSection() {
   const navigation = useNavigation()

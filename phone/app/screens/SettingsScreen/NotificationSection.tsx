@@ -14,6 +14,7 @@ import {
   unsubscribeFromPush,
   useOnline,
   useThisDevice,
+  useIsOwner,
 } from "@/models"
 import { callRelay, type Outcome } from "@/services/api"
 import { pushGateway } from "@/services/push"
@@ -34,6 +35,7 @@ async function sendTest(): Promise<Outcome<unknown>> {
 
 export function NotificationSection({ user: { isPro, notify } }: { user: User }) {
   const online = useOnline()
+  const isOwner = useIsOwner()
   const device = useThisDevice()
   const { data: push } = useRelayQuery("GET /push")
   const [permission, readPermission] = useDeviceState(pushGateway.permission)
@@ -93,15 +95,17 @@ export function NotificationSection({ user: { isPro, notify } }: { user: User })
             }
           />
         ))}
-      <Toggle
-        label={t("notifications.timeSensitive")}
-        hint={t(
-          webPush ? "notifications.timeSensitiveInBrowser" : "notifications.timeSensitiveHint",
-        )}
-        value={isPro && notify.timeSensitive}
-        disabled={!online}
-        onChange={(timeSensitive) => withPro(() => saveNotifySettings({ timeSensitive }))}
-      />
+      {isOwner && (
+        <Toggle
+          label={t("notifications.timeSensitive")}
+          hint={t(
+            webPush ? "notifications.timeSensitiveInBrowser" : "notifications.timeSensitiveHint",
+          )}
+          value={isPro && notify.timeSensitive}
+          disabled={!online}
+          onChange={(timeSensitive) => withPro(() => saveNotifySettings({ timeSensitive }))}
+        />
+      )}
       {on && <TestButton label={t("notifications.test")} send={sendTest} />}
     </Card>
   )

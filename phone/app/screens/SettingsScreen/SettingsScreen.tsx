@@ -1,9 +1,9 @@
 import { useFocusEffect } from "@react-navigation/native"
 import { Screen } from "@/components"
 import { t } from "@/i18n"
-import { refreshPro, useAccount } from "@/models"
+import { refreshPro, useAccount, useIsOwner } from "@/models"
 import { AccountSection } from "./AccountSection"
-import { DeviceSection } from "./DeviceSection"
+import { DeviceSection, LimitedSection } from "./DeviceSection"
 import { HostSection } from "./HostSection"
 import { NotificationSection } from "./NotificationSection"
 import { PushAddressSection } from "./PushAddressSection"
@@ -14,15 +14,16 @@ const readProStatus = () => void refreshPro()
 
 export function SettingsScreen() {
   const user = useAccount((state) => state.user)
+  const isOwner = useIsOwner()
   useFocusEffect(readProStatus)
   return (
     <Screen header={{ title: t("settings.title") }}>
-      {user && <ProSection user={user} />}
+      {user && isOwner && <ProSection user={user} />}
       {user && <NotificationSection user={user} />}
-      {user && <PushAddressSection user={user} />}
+      {user && isOwner && <PushAddressSection user={user} />}
       <VoiceSection />
-      <HostSection />
-      <DeviceSection />
+      {isOwner && <HostSection />}
+      {isOwner ? <DeviceSection /> : <LimitedSection />}
       <AccountSection email={user?.email} />
     </Screen>
   )

@@ -1,9 +1,10 @@
+import LogOut from "lucide-react-native/icons/log-out"
 import WifiOff from "lucide-react-native/icons/wifi-off"
 import { useState } from "react"
 import { StyleSheet, View } from "react-native"
 import { Banner, Screen, Text } from "@/components"
 import { t } from "@/i18n"
-import { awaitCode, useOwedSignOuts, useSession } from "@/models"
+import { awaitCode, useOwedSignOuts, useSession, useSignInHints } from "@/models"
 import type { ScreenPropsOf } from "@/routes"
 import { layout, space } from "@/theme"
 import { CodeForm } from "./CodeForm"
@@ -18,7 +19,8 @@ function OwedBanner() {
 }
 
 export function SignInScreen({ route }: Partial<ScreenPropsOf<"SignIn">>) {
-  const linkedCode = route?.params?.join
+  const { why, code } = useSignInHints()
+  const linkedCode = route?.params?.join ?? code
   const awaited = useSession((state) => state.awaited)
   const [joining, setJoining] = useState(!!linkedCode)
   const [email, setEmail] = useState("")
@@ -34,6 +36,7 @@ export function SignInScreen({ route }: Partial<ScreenPropsOf<"SignIn">>) {
             {t("common.appName")}
           </Text>
           <Text tone="dim">{t("signIn.pitch")}</Text>
+          {!!why && <Banner icon={LogOut} text={why} />}
           <OwedBanner />
         </View>
         {joining ? (

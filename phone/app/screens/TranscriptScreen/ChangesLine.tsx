@@ -4,6 +4,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right"
 import Undo from "lucide-react-native/icons/undo-2"
 import { StyleSheet, View } from "react-native"
 import { Glyph, Tappable, Text } from "@/components"
+import { useIsOwner } from "@/models"
 import { t } from "@/i18n"
 import { color, layout, radius, size, space } from "@/theme"
 import { countsText } from "@/utils/changeText"
@@ -17,6 +18,7 @@ interface Props {
 /** What a call or a run did to files. It opens the list, and offers Undo. */
 export function ChangesLine({ agentId, scope, changes }: Props) {
   const navigation = useNavigation()
+  const isOwner = useIsOwner()
   const of = scope.runId ? "run" : "call"
   const counts = t(`undo.counts.${of}`, { counts: countsText(changes) })
   return (
@@ -31,16 +33,18 @@ export function ChangesLine({ agentId, scope, changes }: Props) {
         </Text>
         <Glyph icon={ChevronRight} tone="dim" />
       </Tappable>
-      <Tappable
-        aria-label={t(`undo.open.${of}`)}
-        onPress={() => navigation.navigate("Undo", { agentId, ...scope })}
-        style={[styles.target, styles.undo]}
-      >
-        <Glyph icon={Undo} size="small" />
-        <Text preset="caption" tone="plain">
-          {t("common.undo")}
-        </Text>
-      </Tappable>
+      {isOwner && (
+        <Tappable
+          aria-label={t(`undo.open.${of}`)}
+          onPress={() => navigation.navigate("Undo", { agentId, ...scope })}
+          style={[styles.target, styles.undo]}
+        >
+          <Glyph icon={Undo} size="small" />
+          <Text preset="caption" tone="plain">
+            {t("common.undo")}
+          </Text>
+        </Tappable>
+      )}
     </View>
   )
 }

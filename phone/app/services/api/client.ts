@@ -30,7 +30,7 @@ const SLOW_ROUTES: Partial<Record<RouteName, number>> = {
 interface Caller {
   address: string
   token?: string
-  onUnauthorized?: () => void
+  onUnauthorized?: (message?: string) => void
 }
 let caller: Caller = { address: "" }
 
@@ -63,7 +63,7 @@ export async function callRelay<Name extends RouteName>(
   })
   // An answer to a session that has ended must not reach the next one's stores.
   if (caller.token !== token) return noAnswer("unconfirmed")
-  if (response.status === 401) onUnauthorized?.()
+  if (response.status === 401 && !response.ok) onUnauthorized?.(response.data?.message)
   if (response.ok) {
     const { data } = response
     return data && typeof data === "object" ? { ok: true, data } : noAnswer("notRelay")

@@ -19,7 +19,7 @@ export type FrameOf<Type extends ToPhone["type"]> = Extract<ToPhone, { type: Typ
 interface Destination {
   address: string
   token: string
-  onUnauthorized(): void
+  onUnauthorized(reason?: string): void
   /** A browser hides why a handshake failed, so the session asks over REST. */
   onRefusedHandshake(): void
 }
@@ -170,8 +170,8 @@ export class RelayLink {
     this.schedule("silence", DURATIONS.restTimeout, () => this.drop())
     socket.onopen = () => this.beat()
     socket.onmessage = ({ data }) => this.receive(data)
-    socket.onclose = ({ code }) => {
-      if (code === CLOSE_UNAUTHORIZED) return destination.onUnauthorized()
+    socket.onclose = ({ code, reason }) => {
+      if (code === CLOSE_UNAUTHORIZED) return destination.onUnauthorized(reason)
       if (this.state !== "online") destination.onRefusedHandshake()
       this.drop()
     }
