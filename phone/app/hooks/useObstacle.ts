@@ -1,11 +1,11 @@
 import { needsOwner, type ApprovalRequest } from "@reins/protocol"
 import type { Review } from "@reins/rules"
-import { useAgentStatus, useIsOwner, useOnline } from "@/models"
+import { useAgentStatus, useDevices, useIsOwner, useOnline } from "@/models"
 import { useReachable } from "./useReachable"
 import { useHasPassed } from "./useRelayTime"
 
 /** Each has its words at `requests.obstacle.*`. */
-export type Obstacle = "decided" | "expired" | "offline" | "hostOffline" | "stopping"
+export type Obstacle = "decided" | "expired" | "offline" | "hostOffline" | "stopping" | "ownersOnly"
 
 /** The link that is down on the way to the agent, or null. */
 export function useLinkObstacle(agentId: string): Obstacle | null {
@@ -23,8 +23,10 @@ export function useObstacle({ agentId, status, expiresAt }: ApprovalRequest): Ob
   const overdue = useHasPassed(expiresAt)
   const link = useLinkObstacle(agentId)
   const agentStatus = useAgentStatus(agentId)
+  const mayAnswer = useDevices(({ access }) => access?.approve ?? true)
   if (status !== "pending") return status === "expired" ? "expired" : "decided"
   if (overdue) return "expired"
+  if (!mayAnswer) return "ownersOnly"
   if (link === "offline") return link
   if (agentStatus === "stopping" || agentStatus === "stopped") return "stopping"
   return agentStatus === "offline" ? "hostOffline" : link

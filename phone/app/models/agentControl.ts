@@ -1,8 +1,10 @@
 import type { Agent } from "@reins/protocol"
 import { useShallow } from "zustand/react/shallow"
 import { callRelay } from "@/services/api"
+import { hasLiveSchedule } from "@/utils/scheduleTiming"
 import { useAgent, useAgents } from "./agents"
 import { useOnline } from "./connection"
+import { useIsOwner } from "./devices"
 import { useHost, useHosts } from "./hosts"
 
 /** With either link down, an agent last seen stopped may have been started since. */
@@ -12,12 +14,16 @@ export function useSurelyStopped(id: string): boolean {
   return useOnline() && hostOnline && agent?.status === "stopped"
 }
 
-/** The ids of the agents that are running, or may be. */
+/** The ids of the agents that are running, may be, or have a schedule that would start them. */
 export function useStoppable(): string[] {
   const online = useOnline()
+  const isOwner = useIsOwner()
   const hosts = useHosts((state) => state.byId)
-  const mayRun = ({ status, hostId }: Agent) =>
-    status !== "stopped" || !online || !hosts[hostId]?.online
+  const mayRun = (agent: Agent) =>
+    agent.status !== "stopped" ||
+    !online ||
+    !hosts[agent.hostId]?.online ||
+    (isOwner && hasLiveSchedule(agent))
   return useAgents(
     useShallow(({ byId }) =>
       Object.values(byId)

@@ -1,11 +1,11 @@
-import { nameKey, type Agent, type ComputerInput } from "@reins/protocol"
+import { nameKey, type Agent, type ComputerInput, type Schedule } from "@reins/protocol"
 import { folderChoices } from "@reins/rules"
 import { create } from "zustand"
 import { callRelay, noAnswer, type Outcome, type Problem } from "@/services/api"
 import { flushCache, keepOffline } from "@/services/storage/offlineCache"
 import { cronOf, deviceTimeZone, type Timing } from "@/utils/scheduleTiming"
 import { saveRules } from "./ruleEdits"
-import { addSchedule, deleteSchedule } from "./schedules"
+import { addSchedule, deleteSchedule, scheduleKey } from "./schedules"
 import { startAgent } from "./starts"
 
 export interface NewAgentForm extends Required<ComputerInput<"POST /hosts/:id/agents">> {
@@ -25,6 +25,8 @@ interface NewAgentState {
   form?: NewAgentForm
   /** The agent that a computer was asked to make, and may have made even if no answer came. */
   asked?: Place
+  /** The keys of the schedules that it was asked for. Any other is the owner's own work. */
+  triedSchedules?: string[]
 }
 
 export const useNewAgent = create<NewAgentState>(() => ({}))
@@ -70,15 +72,21 @@ async function define(form: NewAgentForm): Promise<Outcome<Agent>> {
 
 const DONE = { ok: true, data: undefined } as const
 
-/** Each can be repeated: an equal rule is renewed, and the agent's one schedule is replaced. */
+/** Each can be repeated: an equal rule is renewed, and the schedule of an earlier try is replaced. */
 const STAGES = {
   async rules(agent: Agent, { choice }: NewAgentForm) {
     const drafts = folderChoices(agent).find(({ id }) => id === choice)?.drafts ?? []
     return drafts.length > 0 ? saveRules(agent.id, drafts) : DONE
   },
   async schedule({ id, schedules = [] }: Agent, { scheduled, timing, task }: NewAgentForm) {
-    if (!scheduled) return schedules[0] ? deleteSchedule(id, schedules[0].id) : DONE
-    return addSchedule(id, { task, cron: cronOf(timing), timeZone: deviceTimeZone() }, () => true)
+    const { triedSchedules = [] } = useNewAgent.getState()
+    const isEarlierTry = (schedule: Schedule) => triedSchedules.includes(scheduleKey(schedule))
+    const earlier = schedules.find(isEarlierTry)
+    if (!scheduled) return earlier ? deleteSchedule(id, earlier.id) : DONE
+    const draft = { task, cron: cronOf(timing), timeZone: deviceTimeZone() }
+    useNewAgent.setState({ triedSchedules: [...triedSchedules, scheduleKey(draft)] })
+    await flushCache()
+    return addSchedule(id, draft, isEarlierTry)
   },
   async start({ id, runId }: Agent, { scheduled, startNow, task }: NewAgentForm) {
     return runId === null && (startNow || !scheduled) ? startAgent(id, task) : DONE

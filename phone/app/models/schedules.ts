@@ -1,8 +1,20 @@
 import type { Schedule, ScheduleDraft } from "@reins/protocol"
 import { callRelay, type Outcome } from "@/services/api"
 
-export const replaceSchedule = (id: string, scheduleId: string, draft: ScheduleDraft) =>
-  callRelay("PUT /agents/:id/schedules/:scheduleId", { id, input: { ...draft, scheduleId } })
+/** The same for a draft and the schedule that was made from it. */
+export const scheduleKey = ({ cron, onFile, after, task }: ScheduleDraft) =>
+  `${cron ?? onFile ?? after} ${task}`
+
+export const replaceSchedule = (
+  id: string,
+  scheduleId: string,
+  draft: ScheduleDraft,
+  ifVersion?: number,
+) =>
+  callRelay("PUT /agents/:id/schedules/:scheduleId", {
+    id,
+    input: { ...draft, scheduleId, ifVersion },
+  })
 
 /**
  * Adds a schedule, unless `isEarlierTry` finds one from a call whose answer was lost. That one is

@@ -14,16 +14,19 @@ import {
   OfflineBanner,
   StartButton,
 } from "@/components"
+import { PausedBanner } from "@/components/schedules/PausedBanner"
 import { t } from "@/i18n"
 import {
   stopAgent,
   useAgent,
   useAgentStatus,
   useHost,
+  useIsOwner,
   useStopWait,
   useSurelyStopped,
 } from "@/models"
 import { layout, size, space } from "@/theme"
+import { hasLiveSchedule } from "@/utils/scheduleTiming"
 
 export function AgentHeader({ agentId }: { agentId: string }) {
   const navigation = useNavigation()
@@ -34,12 +37,16 @@ export function AgentHeader({ agentId }: { agentId: string }) {
   const host = useHost(agent?.hostId)
   const stopWait = useStopWait(agentId)
   const stopped = useSurelyStopped(agentId)
+  const isOwner = useIsOwner()
   if (!agent || !status) return null
 
   const stop = async () => {
+    const pauses = isOwner && hasLiveSchedule(agent)
     const confirmed = await askToConfirm({
       title: t("agents.stopTitle", { name: agent.name }),
-      message: t("agents.stopHelp"),
+      message: [t("agents.stopHelp"), pauses && t("schedules.stopPauses")]
+        .filter(Boolean)
+        .join(" "),
       action: t("agents.stopConfirm"),
       danger: true,
     })
@@ -92,6 +99,7 @@ export function AgentHeader({ agentId }: { agentId: string }) {
         actions={actions}
       />
       <OfflineBanner />
+      <PausedBanner agent={agent} />
       {stopWait === "relay" && (
         <Banner inset icon={Hourglass} text={t("agents.stopWaitsForRelay")} />
       )}

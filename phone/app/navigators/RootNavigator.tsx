@@ -21,6 +21,7 @@ import { RuleEditorScreen } from "@/screens/RuleEditorScreen/RuleEditorScreen"
 import { ScheduleEditorScreen } from "@/screens/ScheduleEditorScreen/ScheduleEditorScreen"
 import { SchedulesScreen } from "@/screens/SchedulesScreen/SchedulesScreen"
 import { SendToDisplayScreen } from "@/screens/SendToDisplayScreen/SendToDisplayScreen"
+import { JoinScreen } from "@/screens/SignInScreen/JoinScreen"
 import { SignInScreen } from "@/screens/SignInScreen/SignInScreen"
 import { StandingInstructionsScreen } from "@/screens/StandingInstructionsScreen/StandingInstructionsScreen"
 import { TranscriptSearchScreen } from "@/screens/TranscriptSearchScreen/TranscriptSearchScreen"
@@ -30,6 +31,7 @@ import { color, duration } from "@/theme"
 import { AgentTabs } from "./AgentTabs"
 import { linking } from "./linking"
 import { MainTabs } from "./MainTabs"
+import { OwnersOnly } from "./OwnersOnly"
 
 const Stack = createNativeStackNavigator<StackParams>()
 
@@ -47,7 +49,12 @@ export function RootNavigator() {
       onStateChange={dropQuestion}
       documentTitle={documentTitle}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animationDuration: duration.motion }}>
+      <Stack.Navigator
+        screenLayout={({ route, children }) => (
+          <OwnersOnly name={route.name}>{children}</OwnersOnly>
+        )}
+        screenOptions={{ headerShown: false, animationDuration: duration.motion }}
+      >
         {role === "owner" ? (
           <>
             <Stack.Screen name="Main" component={MainTabs} />
@@ -79,6 +86,7 @@ export function RootNavigator() {
               <Stack.Screen name="RuleEditor" component={RuleEditorScreen} />
               <Stack.Screen name="NewAgent" component={NewAgentScreen} />
               <Stack.Screen name="ScheduleEditor" component={ScheduleEditorScreen} />
+              <Stack.Screen name="Join" component={JoinScreen} />
               <Stack.Screen name="Pair" component={PairScreen} />
               <Stack.Screen name="Voice" component={VoiceScreen} />
             </Stack.Group>

@@ -1,16 +1,22 @@
-import type { LinkingOptions } from "@react-navigation/native"
+import { getStateFromPath, type LinkingOptions } from "@react-navigation/native"
+import { useSession } from "@/models"
 import type { StackParams } from "@/routes"
 
 const agentTabs = { Transcript: "transcript", AgentRequests: "requests", AgentRules: "rules" }
 
 export const linking: LinkingOptions<StackParams> = {
   prefixes: ["reins://"],
+  getStateFromPath(path, config) {
+    const signedIn = useSession.getState().role === "owner"
+    return getStateFromPath(signedIn ? path.replace("/sign-in?join=", "/join?code=") : path, config)
+  },
   config: {
     // The relay's own routes start at the root.
     path: "app",
     initialRouteName: "Main",
     screens: {
       SignIn: "sign-in",
+      Join: "join",
       Main: {
         screens: {
           Agents: "agents",

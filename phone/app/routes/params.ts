@@ -22,6 +22,8 @@ export type AgentTabParams = {
 export type StackParams = {
   /** `join` is a code from Add a device. */
   SignIn: { join?: string } | undefined
+  /** The same link, on a device that is signed in. */
+  Join: { code: string }
   Main: NavigatorScreenParams<MainTabParams> | undefined
   Pair: { target: PairingTarget }
   Agent: { agentId: string; screen?: keyof AgentTabParams; params?: AgentTabParams["Transcript"] }

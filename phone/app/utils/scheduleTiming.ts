@@ -1,11 +1,11 @@
-import type { Schedule } from "@reins/protocol"
+import { hasFuture, type Schedule } from "@reins/protocol"
 import { addDays } from "date-fns/addDays"
 import { lightFormat } from "date-fns/lightFormat"
 import { z } from "zod"
 import { t } from "@/i18n"
 import { clockTime, dayAndTime } from "./time"
 
-export const REPEATS = ["once", "daily", "weekly", "monthly"] as const
+export const REPEATS = ["once", "hourly", "daily", "weekly", "monthly"] as const
 /** Monday first. Cron counts from Sunday. */
 export const WEEK = [1, 2, 3, 4, 5, 6, 0]
 
@@ -22,22 +22,24 @@ function clockOf(typed: string): string | undefined {
 }
 
 /** When a schedule starts, as its form holds it. Only the fields of its `repeat` count. */
-const timingFields = z.object({
-  /** `cron` keeps an expression that the other four cannot say. */
-  repeat: z.enum([...REPEATS, "cron"]),
-  time: z.string(),
-  date: z.string(),
-  days: z.array(z.number()),
-  dayOfMonth: z.string(),
-  cron: z.string(),
-})
-export type Timing = z.infer<typeof timingFields>
+export interface Timing {
+  /** `cron` keeps an expression that the others cannot say. */
+  repeat: (typeof REPEATS)[number] | "cron"
+  time: string
+  minute?: string
+  date: string
+  days: number[]
+  dayOfMonth: string
+  cron: string
+}
 
-type TimingField = "time" | "date" | "days" | "dayOfMonth"
+type TimingField = "time" | "minute" | "date" | "days" | "dayOfMonth"
 
-export function invalidFields({ repeat, time, date, days, dayOfMonth }: Timing): TimingField[] {
+export function invalidFields(timing: Timing): TimingField[] {
+  const { repeat, time, minute = "0", date, days, dayOfMonth } = timing
   const invalid = {
-    time: repeat !== "cron" && !clockOf(time),
+    time: repeat !== "cron" && repeat !== "hourly" && !clockOf(time),
+    minute: repeat === "hourly" && !/^[0-5]?\d$/.test(minute.trim()),
     date: repeat === "once" && !z.iso.date().safeParse(date.trim()).success,
     days: repeat === "weekly" && days.length === 0,
     dayOfMonth: repeat === "monthly" && !/^(0?[1-9]|[12]\d|3[01])$/.test(dayOfMonth.trim()),
@@ -45,14 +47,14 @@ export function invalidFields({ repeat, time, date, days, dayOfMonth }: Timing):
   return (Object.keys(invalid) as TimingField[]).filter((field) => invalid[field])
 }
 
-export const timingSchema = timingFields.refine((timing) => invalidFields(timing).length === 0)
-
 export function newTiming(fields: Partial<Timing> = {}): Timing {
   const usual = { time: "09:00", date: dateIn(1), days: [5], dayOfMonth: "1", cron: "" }
   return { repeat: "weekly", ...usual, ...fields }
 }
 
-export function cronOf({ repeat, time, date, days, dayOfMonth, cron }: Timing): string {
+export function cronOf(timing: Timing): string {
+  const { repeat, time, date, days, dayOfMonth, cron } = timing
+  if (repeat === "hourly") return `${Number(timing.minute ?? 0)} * * * *`
   if (repeat === "cron") return cron
   const clock = clockOf(time) ?? ""
   if (repeat === "once") return `${date.trim()}T${clock}`
@@ -65,6 +67,8 @@ export function cronOf({ repeat, time, date, days, dayOfMonth, cron }: Timing): 
 export function timingOf(cron: string): Timing {
   const [, date, clock] = /^(\d{4}-\d\d-\d\d)T(\d\d:\d\d)(?::00)?$/.exec(cron) ?? []
   if (date && clock) return newTiming({ repeat: "once", date, time: clock })
+  const [, past] = /^([0-5]?\d)(?: +\*){4}$/.exec(cron) ?? []
+  if (past) return newTiming({ repeat: "hourly", minute: past })
   const [, minute, hour, ofMonth, ofWeek] =
     /^(\d\d?) +(\d\d?) +(\*|\d\d?) +\* +(\*|[0-7](?:,[0-7])*)$/.exec(cron) ?? []
   if (!minute || !hour || !ofWeek || (ofMonth !== "*" && ofWeek !== "*")) {
@@ -85,9 +89,16 @@ export function timingText({
   cron = "",
   timeZone: zone = "",
 }: Pick<Schedule, "cron" | "timeZone">): string {
-  const { repeat, time, date, days, dayOfMonth: day } = timingOf(cron)
+  const { repeat, time, date, days, minute = "0", dayOfMonth: day } = timingOf(cron)
   const names = WEEK.filter((one) => days.includes(one)).map(weekdayName)
-  const text = t(`schedules.text.${repeat}`, { time, date, day, cron, days: names.join(", ") })
+  const text = t(`schedules.text.${repeat}`, {
+    time,
+    minute: twoDigits(minute),
+    date,
+    day,
+    cron,
+    days: names.join(", "),
+  })
   return zone === deviceTimeZone() ? text : t("schedules.text.inZone", { text, zone })
 }
 
@@ -103,6 +114,10 @@ export function shortStartText(time: string): string {
     ? `${weekdayName(start.getDay())} ${clockTime(time)}`
     : lightFormat(start, "yyyy-MM-dd")
 }
+
+/** Whether a Stop has something to pause. */
+export const hasLiveSchedule = ({ schedules = [] }: { schedules?: Schedule[] }) =>
+  schedules.some((schedule) => !schedule.paused && hasFuture(schedule))
 
 /** The soonest start of those that are not paused. */
 export function nextStartOf(schedules: Schedule[] = []): string | undefined {

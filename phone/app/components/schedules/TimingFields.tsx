@@ -24,15 +24,15 @@ interface Props {
   showErrors: boolean
 }
 
-/** Once, daily, weekly or monthly, at a time. */
+/** Once, hourly, daily, weekly or monthly, at a time. */
 export function TimingFields({ value, onChange, timeZone, showErrors }: Props) {
   const { repeat, days, cron } = value
   const change = (fields: Partial<Timing>) => onChange({ ...value, ...fields })
   const errorOf = (field: ReturnType<typeof invalidFields>[number]) =>
     showErrors && invalidFields(value).includes(field) ? t(`schedules.invalid.${field}`) : undefined
-  const typed = (field: "time" | "date" | "dayOfMonth") => ({
+  const typed = (field: "time" | "minute" | "date" | "dayOfMonth") => ({
     label: t(`schedules.${field}`),
-    value: value[field],
+    value: value[field] ?? "0",
     error: errorOf(field),
     verbatim: true,
     keyboardType: "numbers-and-punctuation" as const,
@@ -94,6 +94,8 @@ export function TimingFields({ value, onChange, timeZone, showErrors }: Props) {
       )}
       {repeat === "cron" ? (
         <Text preset="caption">{t("schedules.cronHint", { cron })}</Text>
+      ) : repeat === "hourly" ? (
+        <Field {...typed("minute")} keyboardType="number-pad" />
       ) : (
         <Field {...typed("time")} hint={t("schedules.timeHint", { zone: timeZone })} />
       )}

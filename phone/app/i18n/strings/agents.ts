@@ -26,6 +26,8 @@ export const agents = {
     field: "What it should always keep in mind",
     hint: "It reads them each time it starts. They guide it; only rules bind it.",
     saved: "Saved the standing instructions",
+    rival: "What the other device saved",
+    rivalHelp: "Copy what you want to keep into yours. Saving again replaces it.",
   },
   memory: {
     clear: "Clear memory",

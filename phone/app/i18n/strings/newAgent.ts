@@ -37,7 +37,7 @@ export const newAgent = {
   invalid: "Something above is missing or wrong. It is marked in red.",
   replace: {
     title: "Replace what you typed?",
-    help: "A starting point fills in the name, the task, the standing instructions and the schedule.",
+    help: "A starting point brings its own task. The rest of what you typed stays.",
     confirm: "Replace",
   },
   chores: {

@@ -44,6 +44,7 @@ export const requests = {
     offline: "You can answer when you are back online",
     hostOffline: "Its computer is offline",
     stopping: "This agent is being stopped",
+    ownersOnly: "Waiting for an owner to answer",
   },
   status: {
     pending: "pending",

@@ -8,6 +8,7 @@ import Search from "lucide-react-native/icons/search"
 import { View } from "react-native"
 import { LinkRow } from "@/components"
 import { t } from "@/i18n"
+import { useIsOwner } from "@/models"
 import { nextStartOf, startText } from "@/utils/scheduleTiming"
 import { homePath, visibleLine } from "@/utils/visibleText"
 
@@ -19,6 +20,7 @@ function schedulesText({ schedules = [] }: Agent): string | undefined {
 
 export function AgentLinks({ agent }: { agent: Agent }) {
   const navigation = useNavigation()
+  const isOwner = useIsOwner()
   const params = { agentId: agent.id }
   return (
     <View>
@@ -29,13 +31,15 @@ export function AgentLinks({ agent }: { agent: Agent }) {
         onPress={() => navigation.navigate("Folder", params)}
       />
       {agent.canStart && (
+        <LinkRow
+          icon={CalendarClock}
+          label={t("schedules.title")}
+          detail={schedulesText(agent)}
+          onPress={() => navigation.navigate("Schedules", params)}
+        />
+      )}
+      {agent.canStart && isOwner && (
         <>
-          <LinkRow
-            icon={CalendarClock}
-            label={t("schedules.title")}
-            detail={schedulesText(agent)}
-            onPress={() => navigation.navigate("Schedules", params)}
-          />
           <LinkRow
             icon={NotebookPen}
             label={t("agents.standing.title")}

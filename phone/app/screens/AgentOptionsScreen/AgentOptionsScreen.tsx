@@ -16,7 +16,7 @@ import {
   Text,
 } from "@/components"
 import { t } from "@/i18n"
-import { changeAgent, deleteAgent, useAgent, useHost, useOnline } from "@/models"
+import { changeAgent, deleteAgent, useAgent, useHost, useOnline, useIsOwner } from "@/models"
 import type { ScreenPropsOf } from "@/routes"
 import { layout, space } from "@/theme"
 import { AgentFacts } from "./AgentFacts"
@@ -49,6 +49,7 @@ function useStartObstacle(agent: Agent) {
 function Options({ agent, navigation }: { agent: Agent; navigation: Navigation }) {
   const { id, name, archived } = agent
   const online = useOnline()
+  const isOwner = useIsOwner()
   const obstacle = useStartObstacle(agent)
   const host = useHost(agent.hostId)
   const [busy, setBusy] = useState<"archive" | "delete">()
@@ -96,37 +97,41 @@ function Options({ agent, navigation }: { agent: Agent; navigation: Navigation }
         />
       </Explained>
       <AgentLinks agent={agent} />
-      <RenameForm agent={agent} />
+      {isOwner && <RenameForm agent={agent} />}
       <AgentFacts agent={agent} />
       <ConfinementNote agent={agent} />
-      {agent.canStart && (
+      {isOwner && (
         <>
-          <MailToggle agentId={id} />
-          <KeptFilesCard agent={agent} />
-          <Explained by={t("agents.memory.hint")}>
-            <ClearMemoryButton agent={agent} />
+          {agent.canStart && (
+            <>
+              <MailToggle agentId={id} />
+              <KeptFilesCard agent={agent} />
+              <Explained by={t("agents.memory.hint")}>
+                <ClearMemoryButton agent={agent} />
+              </Explained>
+            </>
+          )}
+          <Explained by={t("agents.manage.archiveHint")}>
+            <Button
+              icon={archived ? ArchiveRestore : Archive}
+              label={t(archived ? "agents.manage.unarchive" : "agents.manage.archive")}
+              disabled={!online}
+              busy={busy === "archive"}
+              onPress={() => setArchived(!archived)}
+            />
+          </Explained>
+          <Explained by={t("agents.manage.deleteHint")}>
+            <Button
+              preset="caution"
+              icon={Trash}
+              label={t("agents.manage.delete")}
+              disabled={!online}
+              busy={busy === "delete"}
+              onPress={erase}
+            />
           </Explained>
         </>
       )}
-      <Explained by={t("agents.manage.archiveHint")}>
-        <Button
-          icon={archived ? ArchiveRestore : Archive}
-          label={t(archived ? "agents.manage.unarchive" : "agents.manage.archive")}
-          disabled={!online}
-          busy={busy === "archive"}
-          onPress={() => setArchived(!archived)}
-        />
-      </Explained>
-      <Explained by={t("agents.manage.deleteHint")}>
-        <Button
-          preset="caution"
-          icon={Trash}
-          label={t("agents.manage.delete")}
-          disabled={!online}
-          busy={busy === "delete"}
-          onPress={erase}
-        />
-      </Explained>
     </View>
   )
 }

@@ -9,7 +9,7 @@ import { FolderChoices } from "@/components/rules/FolderChoices"
 import { t } from "@/i18n"
 import type { NewAgentForm } from "@/models"
 import { layout, size } from "@/theme"
-import { CHORE_NAMES, choreFields, type Chore } from "./newAgentForm"
+import { CHORE_NAMES, isTyped, withChore, type Chore } from "./newAgentForm"
 import { PlaceFields } from "./PlaceFields"
 
 interface Props {
@@ -29,8 +29,9 @@ function StartingPoints({ form, setup }: Pick<Props, "form" | "setup">) {
       message: t("newAgent.replace.help"),
       action: t("newAgent.replace.confirm"),
     }
-    if (chore === chosen || (task.trim() && !chosen && !(await askToConfirm(question)))) return
-    form.reset({ ...form.getValues(), ...choreFields(chore, setup.folders) })
+    if (chore === chosen || (isTyped(form.getValues(), "task") && !(await askToConfirm(question))))
+      return
+    form.reset(withChore(form.getValues(), chore, setup.folders))
   }
   return (
     <ChoiceRow label={t("newAgent.start")}>

@@ -35,7 +35,7 @@ import { haptic } from "@/services/haptics"
 import { byName } from "@/utils/records"
 import { homePath, visibleLine } from "@/utils/visibleText"
 import { Definition } from "./Definition"
-import { blankForm, resolver } from "./newAgentForm"
+import { blankForm, resolver, typedPartOf } from "./newAgentForm"
 import { ComputerField } from "./PlaceFields"
 import { ScheduleFields } from "./ScheduleFields"
 
@@ -45,7 +45,8 @@ const header = () => ({ title: t("newAgent.title"), leave: "close" as const })
 
 /** The kept form, on a computer that is still paired. */
 function firstValues(hosts: Host[]): NewAgentForm {
-  const kept = useNewAgent.getState().form ?? blankForm()
+  const { form = blankForm(), asked } = useNewAgent.getState()
+  const kept = asked ? form : typedPartOf(form)
   if (hosts.some(({ id }) => id === kept.hostId)) return kept
   const hostId = (hosts.find(({ online }) => online) ?? hosts[0])?.id ?? ""
   return { ...kept, hostId, folder: "" }

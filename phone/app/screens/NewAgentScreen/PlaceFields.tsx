@@ -4,11 +4,11 @@ import { useState, type ReactNode } from "react"
 import { useController, type Control } from "react-hook-form"
 import { StyleSheet, View } from "react-native"
 import { Button, Glyph, Menu, Text } from "@/components"
+import { FolderPicker } from "@/components/FolderPicker"
 import { t } from "@/i18n"
 import type { NewAgentForm } from "@/models"
 import { color, layout, space } from "@/theme"
 import { homePath, visibleLine } from "@/utils/visibleText"
-import { FolderPicker } from "./FolderPicker"
 
 function Labelled(props: { label: string; error?: string; children: ReactNode }) {
   return (

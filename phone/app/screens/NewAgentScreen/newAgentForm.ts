@@ -5,7 +5,7 @@ import { taskSchema } from "@/components"
 import { t } from "@/i18n"
 import { agentNamed, useAgents, useNewAgent, type NewAgentForm } from "@/models"
 import { nameOf } from "@/utils/changeText"
-import { invalidFields, newTiming, type Timing } from "@/utils/scheduleTiming"
+import { cronOf, invalidFields, newTiming, type Timing } from "@/utils/scheduleTiming"
 
 function isFree(form: Pick<NewAgentForm, "hostId" | "name">): boolean {
   const agents = Object.values(useAgents.getState().byId)
@@ -48,7 +48,7 @@ export type Chore = keyof typeof CHORES
 export const CHORE_NAMES = Object.keys(CHORES) as Chore[]
 
 /** What a starting point fills in. A folder is chosen only if its name fits, or it is the only one. */
-export function choreFields(chore: Chore, offered: string[]): Partial<NewAgentForm> {
+function choreFields(chore: Chore, offered: string[]): Partial<NewAgentForm> {
   const { folder, timing } = CHORES[chore]
   const fitting = offered.find((path) => folder.test(nameOf(path)))
   return {
@@ -59,4 +59,41 @@ export function choreFields(chore: Chore, offered: string[]): Partial<NewAgentFo
     timing: newTiming(timing),
     ...(offered.length > 1 && { folder: fitting ?? "" }),
   }
+}
+
+const WORDS = ["name", "task", "standingInstructions"] as const
+
+/** The owner wrote it, and no starting point did. */
+export const isTyped = (form: NewAgentForm, field: (typeof WORDS)[number]) =>
+  form[field].trim() !== "" &&
+  !CHORE_NAMES.some((chore) => form[field] === t(`newAgent.chores.${chore}.${field}`))
+
+/** A starting point sets the task, and of the rest only what the owner has not set. */
+export function withChore(form: NewAgentForm, chore: Chore, offered: string[]): NewAgentForm {
+  const earlier = CHORE_NAMES.map((one) => choreFields(one, offered))
+  const timed =
+    form.scheduled &&
+    !earlier.some(({ timing }) => timing && cronOf(timing) === cronOf(form.timing))
+  const placed =
+    form.folder !== "" &&
+    !earlier.some(({ folder, task }) => folder === form.folder && task === form.task)
+  return {
+    ...form,
+    ...choreFields(chore, offered),
+    ...(isTyped(form, "name") && { name: form.name }),
+    ...(isTyped(form, "standingInstructions") && {
+      standingInstructions: form.standingInstructions,
+    }),
+    ...(timed && { timing: form.timing }),
+    ...(placed && { folder: form.folder }),
+  }
+}
+
+/** What is left of a form that was abandoned: the typed words, and nothing that acts unseen. */
+export function typedPartOf(form: NewAgentForm): NewAgentForm {
+  const typed = WORDS.filter((field) => isTyped(form, field))
+  if (typed.length === 0) return blankForm()
+  const { hostId, folder, modelId } = form
+  const words = Object.fromEntries(typed.map((field) => [field, form[field]]))
+  return { ...blankForm(), hostId, folder, modelId, ...words }
 }

@@ -1,37 +1,56 @@
-import type { Schedule } from "@reins/protocol"
+import type { Agent, Schedule } from "@reins/protocol"
 import CalendarClock from "lucide-react-native/icons/calendar-clock"
 import Check from "lucide-react-native/icons/check"
 import Clock from "lucide-react-native/icons/clock"
 import Pause from "lucide-react-native/icons/pause"
 import Plus from "lucide-react-native/icons/plus"
 import SkipForward from "lucide-react-native/icons/skip-forward"
-import { AgentGone, Banner, Button, Card, EmptyState, List, Screen, Text } from "@/components"
+import TriangleAlert from "lucide-react-native/icons/triangle-alert"
+import { AgentGone, Button, Card, EmptyState, List, Screen, Text } from "@/components"
+import { PausedBanner } from "@/components/schedules/PausedBanner"
+import { whenText } from "@/components/schedules/whenText"
 import { Note } from "@/components/steps/parts"
+import { useHasPassed } from "@/hooks/useRelayTime"
 import { t } from "@/i18n"
-import { useAgent } from "@/models"
+import { useAgent, useIsOwner } from "@/models"
 import type { ScreenPropsOf } from "@/routes"
-import { startText, timingText } from "@/utils/scheduleTiming"
+import { startText } from "@/utils/scheduleTiming"
 import { visibleText } from "@/utils/visibleText"
 
 const LAST_GLYPHS = { started: Check, late: Clock, skipped: SkipForward }
 
-function ScheduleCard({ schedule, onPress }: { schedule: Schedule; onPress(): void }) {
-  const { task, nextAt, paused, last } = schedule
-  const next = nextAt ? t("schedules.next", { time: startText(nextAt) }) : t("schedules.over")
+function nextText({ onFile, after, nextAt, paused }: Schedule, isDue: boolean): string {
+  if (nextAt && isDue) {
+    return t(paused ? "schedules.waitingPaused" : "schedules.waiting", { time: startText(nextAt) })
+  }
+  if (!nextAt && !onFile && !after) return t("schedules.over")
+  if (paused) return t("schedules.paused")
+  if (nextAt) return t("schedules.next", { time: startText(nextAt) })
+  return t(onFile ? "schedules.watching" : "schedules.following")
+}
+
+function ScheduleCard(props: { agent: Agent; schedule: Schedule; onPress?: () => void }) {
+  const { agent, schedule, onPress } = props
+  const { task, paused, problem, last } = schedule
+  const isDue = useHasPassed(schedule.nextAt ?? agent.startedAt)
   return (
     <Card testID="schedule" onPress={onPress}>
-      <Text preset="strong">{timingText(schedule)}</Text>
+      <Text preset="strong">{whenText(schedule, agent)}</Text>
       <Text numberOfLines={3}>{visibleText(task)}</Text>
-      {paused ? (
-        <Note icon={Pause} tone="plain" text={t("schedules.paused")} />
+      {problem ? (
+        <Note icon={TriangleAlert} tone="danger" text={problem} />
       ) : (
-        <Note icon={CalendarClock} text={next} />
+        <Note
+          icon={paused ? Pause : CalendarClock}
+          tone={paused ? "plain" : "dim"}
+          text={nextText(schedule, isDue)}
+        />
       )}
       {last && (
         <Note
           icon={LAST_GLYPHS[last.outcome]}
           tone={last.outcome === "started" ? "dim" : "plain"}
-          text={t(`schedules.last.${last.outcome}`, { time: startText(last.dueAt) })}
+          text={t(`schedules.last.${last.cause ?? last.outcome}`, { time: startText(last.dueAt) })}
         />
       )}
     </Card>
@@ -41,6 +60,7 @@ function ScheduleCard({ schedule, onPress }: { schedule: Schedule; onPress(): vo
 export function SchedulesScreen({ route, navigation }: ScreenPropsOf<"Schedules">) {
   const { agentId } = route.params
   const agent = useAgent(agentId)
+  const isOwner = useIsOwner()
   const { name = "", schedules = [] } = agent ?? {}
   const edit = (scheduleId?: string) =>
     navigation.navigate("ScheduleEditor", { agentId, scheduleId })
@@ -58,15 +78,21 @@ export function SchedulesScreen({ route, navigation }: ScreenPropsOf<"Schedules"
     <Screen
       preset="fixed"
       header={{ title: t("schedules.title"), subtitle: name, leave: "back" }}
-      footer={agent && add}
+      footer={agent && isOwner && add}
     >
-      {schedules.some(({ paused }) => paused) && (
-        <Banner inset icon={Pause} text={t("schedules.pausedHelp", { name })} />
-      )}
+      {agent && <PausedBanner agent={agent} />}
       <List
         data={schedules}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <ScheduleCard schedule={item} onPress={() => edit(item.id)} />}
+        renderItem={({ item }) =>
+          agent ? (
+            <ScheduleCard
+              agent={agent}
+              schedule={item}
+              onPress={isOwner ? () => edit(item.id) : undefined}
+            />
+          ) : null
+        }
         empty={agent ? none : <AgentGone />}
       />
     </Screen>

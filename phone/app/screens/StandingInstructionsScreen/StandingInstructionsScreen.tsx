@@ -1,14 +1,17 @@
 import { zodResolver } from "@hookform/resolvers/zod"
 import { agentSettingsPatchSchema } from "@reins/protocol"
+import { useState } from "react"
 import { useForm } from "react-hook-form"
 import { StyleSheet } from "react-native"
 import {
   Button,
+  Card,
   ComputerState,
   FormNotice,
   Screen,
   showToast,
   TaskField,
+  Text,
   useAwayText,
   useKeepEdits,
 } from "@/components"
@@ -19,6 +22,7 @@ import { useAgent } from "@/models"
 import type { ScreenPropsOf } from "@/routes"
 import { callRelay } from "@/services/api"
 import { size } from "@/theme"
+import { visibleText } from "@/utils/visibleText"
 
 const resolver = zodResolver(agentSettingsPatchSchema)
 
@@ -33,9 +37,19 @@ export function StandingInstructionsScreen({ route }: ScreenPropsOf<"StandingIns
     resetOptions: { keepDirtyValues: true },
   })
   const leave = useKeepEdits(formState.isDirty)
+  /** The stored text that the owner has seen, and another device's that a save has run into. */
+  const [seen, setSeen] = useState<string>()
+  const [rival, setRival] = useState<string>()
+  const stored = settings.data?.standingInstructions
+  if (!formState.isDirty && rival === undefined && seen !== stored) setSeen(stored)
 
-  const save = handleSubmit(async (input) => {
+  const save = handleSubmit(async ({ standingInstructions }) => {
+    const input = { standingInstructions, ifUnchangedFrom: rival ?? seen }
     const outcome = await callRelay("PATCH /agents/:id/settings", { id, input })
+    if (!outcome.ok && outcome.problem.code === "changed") {
+      const now = await callRelay("GET /agents/:id/settings", { id })
+      if (now.ok) setRival(now.data.standingInstructions)
+    }
     if (!outcome.ok) return setError("root", { message: outcome.problem.message })
     void refreshRoute("GET /agents/:id/settings", id)
     showToast({ text: t("agents.standing.saved") })
@@ -59,6 +73,12 @@ export function StandingInstructionsScreen({ route }: ScreenPropsOf<"StandingIns
       header={{ title: t("agents.standing.title"), subtitle: agent?.name, leave: "back" }}
       footer={settings.data && footer}
     >
+      {rival !== undefined && (
+        <Card testID="rival" attention title={t("agents.standing.rival")}>
+          <Text selectable>{visibleText(rival)}</Text>
+          <Text preset="caption">{t("agents.standing.rivalHelp")}</Text>
+        </Card>
+      )}
       {settings.data ? (
         <TaskField
           control={control}

@@ -17,6 +17,7 @@ import { BurstRow } from "./BurstRow"
 import { CallCard } from "./CallCard"
 import { EndingRow } from "./EndingRow"
 import type { Entry } from "./entries"
+import { HandOffRow } from "./HandOffRow"
 import { InstructionRow, ReadInstruction } from "./InstructionRow"
 import { OutputBlock } from "./OutputBlock"
 
@@ -58,6 +59,7 @@ function content(entry: Entry) {
       return <Note icon={Loader} text={proseLine(entry.text)} />
     case "output": {
       const [step] = entry.steps
+      if (step.from) return <HandOffRow step={step} />
       return (
         <View testID="output" style={styles.lines}>
           <Stamp step={step} />

@@ -76,7 +76,12 @@ function addStep(entries: Entry[], calls: Map<string, CallEntry>, step: Transcri
     const call: CallEntry = { type: "call", key, steps: [step] }
     calls.set(callId ?? key, call)
     entries.push(call)
-  } else if (last?.type === "output" && continues(last.steps, step)) {
+  } else if (
+    last?.type === "output" &&
+    !step.from &&
+    !last.steps[0].from &&
+    continues(last.steps, step)
+  ) {
     last.steps.push(step)
   } else {
     entries.push({ type: "output", key, steps: [step] })

@@ -3,11 +3,15 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left"
 import Folder from "lucide-react-native/icons/folder"
 import { useState } from "react"
 import { View } from "react-native"
-import { Button, LinkRow, LoadingState, ProblemState, Sheet, Text } from "@/components"
 import { useRelayQuery } from "@/hooks/useRelayQuery"
 import { t } from "@/i18n"
 import { nameOf } from "@/utils/changeText"
 import { homePath, visibleLine } from "@/utils/visibleText"
+import { Button } from "./Button"
+import { LinkRow } from "./LinkRow"
+import { Sheet } from "./Sheet"
+import { LoadingState, ProblemState } from "./States"
+import { Text } from "./Text"
 
 interface Props {
   hostId: string
