@@ -60,6 +60,8 @@ export const rulePatchSchema = ruleDraftSchema
     minutes: ruleDraftSchema.shape.minutes.nullable(),
     /** The `version` that the form was opened on. If the rule has a newer one: `changed`. */
     ifVersion: countSchema,
+    /** Further rules, saved together with the edit or not at all. */
+    add: ruleDraftsSchema,
   })
   .partial()
 export type RulePatch = z.infer<typeof rulePatchSchema>

@@ -1,5 +1,7 @@
+export { currentChoice, planChoice } from "./manage/choices"
 export { describeRule } from "./manage/describe"
 export {
+  asMeant,
   couldSpend,
   refusalOf,
   runsAnything,
@@ -22,7 +24,7 @@ export { MISSING_SCRIPT, recordFacts } from "./places/host-view"
 export { isPrivateAddress } from "./places/hosts"
 export { hostNamesOf, looksLikePaying } from "./reading/read-action"
 export { describeChanges } from "./review/describe-changes"
-export { currentChoice, folderChoices } from "./review/folder-choices"
+export { folderChoices } from "./review/folder-choices"
 export { headlineOf, irreversibleReason } from "./review/headline"
 export { review } from "./review/review"
 export { judgeChanges } from "./sandbox/judge-changes"

@@ -31,6 +31,9 @@ export function showToast(toast: Toast, replaces?: Toast): void {
   useToast.setState(({ toasts }) => ({ toasts: [...toasts.filter(waits), toast] }))
 }
 
+export const withdrawToast = (toast: Toast) =>
+  useToast.setState(({ toasts }) => ({ toasts: toasts.filter((one) => one !== toast) }))
+
 export const isToastOpen = (toast: Toast) => useToast.getState().toasts.includes(toast)
 
 /** News that waits behind a toast, and so never hides an error or an Undo. Returns its withdrawal. */

@@ -56,8 +56,9 @@ export function plainTerms(draft: Omit<RuleDraft, "minutes">): Terms {
 }
 
 async function checkedTerms(draft: Omit<RuleDraft, "minutes">): Promise<Terms> {
-  const refusal = (await ruleEngine()).refusalOf(draft)
-  if (!refusal) return plainTerms(draft)
+  const { asMeant, refusalOf } = await ruleEngine()
+  const refusal = refusalOf(draft)
+  if (!refusal) return plainTerms(asMeant(draft))
   throw new Refusal(
     refusal.endsWith(APPROVED_EACH_TIME) ? "approved_each_time" : "bad_input",
     refusal,
@@ -97,11 +98,14 @@ export async function save(edit: RulesEdit, terms: Terms, expiresAt: number | nu
   return edit.put({ ...equal, ...(await storedTerms(renewed(equal), device)), expiresAt: until })
 }
 
+const saveDraft = async (edit: RulesEdit, draft: RuleDraft) =>
+  save(edit, await checkedTerms(draft), await expiryAfter(edit.tx, draft.minutes))
+
 export function saveDrafts(tx: Transaction, agent: AgentRow, drafts: RuleDraft[]): Promise<Rule[]> {
   return editRules(tx, agent, async (edit) => {
     const saved = new Map<string, Rule>()
     for (const draft of drafts) {
-      const rule = await save(edit, await checkedTerms(draft), await expiryAfter(tx, draft.minutes))
+      const rule = await saveDraft(edit, draft)
       saved.set(rule.id, rule)
     }
     return [...saved.values()]
@@ -144,7 +148,7 @@ async function hasActiveEqual(tx: Transaction, rule: RuleRow): Promise<boolean> 
 
 export async function editRule(tx: Transaction, id: string, patch: RulePatch): Promise<Rule> {
   const { row, agent } = await requireRule(tx, id)
-  const { minutes, ifVersion, ...fields } = patch
+  const { minutes, ifVersion, add = [], ...fields } = patch
   if (ifVersion !== undefined && ifVersion !== row.version) {
     throw new Refusal("changed", "This rule was changed after you opened it. Look at it again.")
   }
@@ -158,7 +162,9 @@ export async function editRule(tx: Transaction, id: string, patch: RulePatch): P
     if (edited.identity !== row.identity && (await hasActiveEqual(tx, edited))) {
       throw new Refusal("bad_input", "This agent already has that rule")
     }
-    return edit.put(edited)
+    const rule = await edit.put(edited)
+    for (const draft of add) await saveDraft(edit, draft)
+    return rule
   })
 }
 

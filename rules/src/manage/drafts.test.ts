@@ -1,6 +1,6 @@
 import { expect, test } from "vitest"
 import { SCENE, ruleOf, redundantRules } from "../cases.test-support"
-import { describeRule, refusalOf, retargetRule, ruleKey } from "../index"
+import { asMeant, describeRule, refusalOf, retargetRule, ruleKey } from "../index"
 
 const LOOK = "(trial) * (within ~/house)"
 
@@ -11,6 +11,8 @@ test.each([
   ["find * -delete", /deletes/],
   ["git status *\ngit log *", /one pattern/],
   ["write: a/*\nb/*", /one pattern/],
+  ["cat * | head", /one command/],
+  ["(deny) cd x && git push *", /one command/],
   ["(trial) *", /needs the folders/],
   ["(trial) * (within ~/../..)", /whole computer/],
   ["(trial) ls * (within .)", /pattern \*/],
@@ -25,6 +27,8 @@ test.each([
   "git push *",
   "git checkout *",
   "find *",
+  "ls | head",
+  "grep 'a|b' *",
   "mv *",
   "sudo *",
   "(deny) rm *",
@@ -122,4 +126,14 @@ test("a copied rule points at the other agent's folder, and keeps only pins that
   expect(copied({ ...ruleOf("./a.sh; /opt/b.sh"), scriptPins }).scriptPins).toEqual({
     "/opt/b.sh": "2",
   })
+})
+
+test("a folder as a write rule, and folders with commas, are read as meant", () => {
+  expect(asMeant(ruleOf("write: lists/")).pattern).toBe("lists/**")
+  const within = ["Pictures, Documents", "~/a,~/b", "~/Smith, John"]
+  expect(asMeant({ ...ruleOf("mv *"), within }).within).toEqual([
+    ...["Pictures", "Documents"],
+    ...["~/a", "~/b"],
+    "~/Smith, John",
+  ])
 })

@@ -2,6 +2,7 @@ import type { RuleDraft, Scene } from "@reins/protocol"
 import {
   isCommand,
   isDelete,
+  isFileNeed,
   isSending,
   type CommandNeed,
   type Need,
@@ -10,7 +11,7 @@ import {
 import { EACH_TIME } from "../needs/reasons"
 import { markWildcards } from "../patterns/glob"
 import { UNKNOWN } from "../patterns/marks"
-import { hasSeveralLines, patternWords } from "../patterns/shell-pattern"
+import { hasOperator, hasSeveralLines, patternWords } from "../patterns/shell-pattern"
 import { HostView } from "../places/host-view"
 import { opensAnyProgram } from "../programs/opens-any-program"
 import { asSent, looksLikePaying, readAction } from "../reading/read-action"
@@ -68,6 +69,29 @@ export function couldSpend(draft: Draft): boolean {
   return actionType === "network_call" && sends && !namesPath(compileRule("", draft, ANY_SCENE))
 }
 
+/** Whether an allow rule for commands lets files change with no write rule. */
+export function mayChangeFiles(draft: Draft): boolean {
+  if (draft.trial) return false
+  const needs = needsOfExample({ ...draft, pattern: draft.pattern.replace(/ \*$/, " a b") })
+  const changes = (need: Need) => isFileNeed(need) || (isCommand(need) && !!need.untold)
+  return runsAnything(draft) || needs.some(changes)
+}
+
+/** `~/Smith, John` is one folder, and `Pictures, Documents` or `~/a, ~/b` are two. */
+const foldersIn = (line: string) =>
+  line.split(/^\s*[~/]/.test(line) ? /,\s*(?=[~/])/ : ",").flatMap((folder) => folder.trim() || [])
+
+/** A draft as people type it, in the form that does what they meant. */
+export function asMeant<Typed extends Draft>(draft: Typed): Typed {
+  const { actionType, pattern, within } = draft
+  const isFolder = actionType === "file_write" && allows(draft) && /\/\s*$/.test(pattern)
+  return {
+    ...draft,
+    ...(isFolder && { pattern: `${pattern.trim()}**` }),
+    ...(within && { within: within.flatMap(foldersIn) }),
+  }
+}
+
 export const runsUnconfined = (draft: Draft) => commandsOf(draft).some((need) => need.unconfinedBy)
 
 /** Whether it is for code or an unlisted program, which only a sandbox can confine. */
@@ -82,6 +106,8 @@ export function refusalOf(draft: Draft): string | null {
     return isCommandRule(draft) ? `This command deletes. ${EACH_TIME}` : EACH_TIME
   if (draft.unconfined && !(isCommandRule(draft) && allows(draft)))
     return "Only an Allow rule for commands can reach outside the sandbox"
+  if (isCommandRule(draft) && hasWildcard(draft) && hasOperator(draft.pattern))
+    return "A pattern covers one command, so with |, ; or > it would match nothing. Give each command a line of its own, and the file a write rule"
   // A command or a tool's arguments may take several lines, and are then matched exactly.
   const isExact = !hasWildcard(draft) && (isCommandRule(draft) || draft.actionType === "other")
   const hasLines = isCommandRule(draft)

@@ -56,3 +56,9 @@ export function hasSeveralLines(pattern: string): boolean {
     text.includes("\n") && [...text.matchAll(PIECE)].some(([piece]) => /^[ \t\r]*\n/.test(piece))
   )
 }
+
+/** Whether it holds a pipe, a list or a redirect outside quotes. */
+export const hasOperator = (pattern: string) =>
+  [...pattern.matchAll(PIECE)].some(
+    ([piece]) => !/^[\\'"]/.test(piece) && /\||&&|;$|^&$|^\d?[<>]/.test(piece),
+  )

@@ -1,4 +1,4 @@
-import type { Call } from "../shell/call"
+import type { Invocation } from "../shell/call"
 import type { Parsed } from "./parsed"
 
 /**
@@ -71,7 +71,7 @@ export interface Program {
   /** It needs no rule. */
   free?: boolean
   /** Reads what a table cannot say, in place of the reading of its operands. */
-  inspect?: (call: Call, parsed: Parsed, program: Program) => void
+  inspect?: (call: Invocation, parsed: Parsed, program: Program) => void
   /** It has a grammar of its own, so `inspect` alone reads its words. */
   ownGrammar?: boolean
 }

@@ -2,7 +2,7 @@ import { UNKNOWN } from "../patterns/marks"
 import { findProgram } from "../programs/find-program"
 import { inspect } from "../programs/inspect/inspect"
 import { isKnown, type Arg } from "../shell/arg"
-import { Call } from "../shell/call"
+import { Invocation } from "../shell/call"
 import { finishCall } from "../shell/finish-call"
 import { stay, type Flow, type Reader, type Scope } from "../shell/reader"
 import { withSettings } from "../shell/settings"
@@ -19,7 +19,7 @@ export function runCommand(
   if (!first) return stay([folder])
   reader.spend(args.length + 2)
   const scope = withSettings(reader, outer, settings, first.text)
-  const call = new Call(reader, scope, folder, args, runCommand)
+  const call = new Invocation(reader, scope, folder, args, runCommand)
   // zsh turns `=name` into the program's path.
   if (!isKnown(first) || first.text[0] === "=") {
     call.traits.untold = "unknown"

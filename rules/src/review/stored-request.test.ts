@@ -8,6 +8,7 @@ import {
   headlineOf,
   irreversibleReason,
   judgeChanges,
+  planChoice,
   planCommand,
   recordFacts,
   refusalOf,
@@ -163,10 +164,7 @@ test.each([
 test("each folder choice is told from its rules, and offered only where it holds", () => {
   for (const { id, drafts } of folderChoices(scene)) {
     const rules = drafts.map((draft, at) => ({ ...draft, id: String(at) }))
-    expect(currentChoice([...rules, ruleOf("git *")], scene)).toEqual({
-      id,
-      ruleIds: rules.map((rule) => rule.id),
-    })
+    expect(currentChoice([...rules, ruleOf("call: a.example")], scene, 0)).toBe(id)
   }
   const offered = (sandbox) => folderChoices({ ...scene, sandbox }).map(({ id }) => id)
   expect(["overlay", "read_only", "none", undefined].map(offered)).toEqual([
@@ -175,7 +173,20 @@ test("each folder choice is told from its rules, and offered only where it holds
     [],
     [],
   ])
-  expect(currentChoice(WORK.map(ruleOf), scene).id).toBe("work")
+  expect(currentChoice(WORK.map(ruleOf), scene, 0)).toBe("work")
+})
+
+test("a choice removes the rules that would make it untrue, and keeps a second folder", () => {
+  const two = "(trial) * (within . ~/Pictures)"
+  const rules = [two, "write: lists/**", "mv *", "ls *", "(deny) write: a.txt"].map(ruleOf)
+  const plan = (id) => {
+    const { remove, add } = planChoice(id, rules, scene, 0)
+    return [remove.map((rule) => rule.id), add.length]
+  }
+  expect(currentChoice(rules, scene, 0)).toBeUndefined()
+  expect(plan("ask")).toEqual([[two, "write: lists/**", "mv *", "ls *"], 0])
+  expect(plan("look")).toEqual([["write: lists/**", "mv *"], 0])
+  expect(plan("work")).toEqual([[], 3])
 })
 
 const purchase = (target, body) => ({

@@ -24,7 +24,7 @@ type RunCommand = (
 ) => Flow
 
 /** One simple command while it is read. What is known of its program is noted here. */
-export class Call {
+export class Invocation {
   files: Files
   /** `free` needs no rule and is listed; a `wrapper` needs none and is not. */
   role: "ruled" | "free" | "wrapper" = "ruled"

@@ -2,7 +2,7 @@ import { GAP, showMarks, type Span, type Subject } from "../patterns/marks"
 import { secretSpans } from "../places/guarded"
 import { liesIn } from "../places/paths"
 import type { CommandNeed } from "../needs/needs"
-import type { Call } from "./call"
+import type { Invocation } from "./call"
 import type { LeadWord, Scope } from "./reader"
 import { showCommand } from "./show-command"
 import { viewsOf } from "./views"
@@ -31,7 +31,7 @@ export function leadNeed(scope: Scope, own: string[], caution: string): CommandN
 const setsVariable = ({ text, spelled }: LeadWord) => spelled && text.includes("=")
 
 /** With `alsoSpelled`, the same command for a rule that names that word too. */
-export function commandNeed(call: Call, alsoSpelled?: number): CommandNeed {
+export function commandNeed(call: Invocation, alsoSpelled?: number): CommandNeed {
   const { scope, args, role, traits } = call
   const spellings = spellingsOf(call)
   const isSpelled = (at: number) => at === alsoSpelled || call.spelled?.has(at) === true
@@ -73,7 +73,7 @@ export function commandNeed(call: Call, alsoSpelled?: number): CommandNeed {
 function subjectOf(
   lead: readonly LeadWord[],
   words: string[],
-  call: Call,
+  call: Invocation,
   isSpelled: (at: number) => boolean,
 ): Subject {
   const spelled: Span[] = []
@@ -98,7 +98,7 @@ function subjectOf(
  * A rule's relative paths start at the agent's folder. So a script is spelled from there, in each
  * way that a rule may name it, and as it was typed only where that means the same file.
  */
-function spellingsOf({ args, anchored, folder, files, reader }: Call): string[][] {
+function spellingsOf({ args, anchored, folder, files, reader }: Invocation): string[][] {
   const typed = args.map(({ text }) => text)
   if (!anchored) return [typed]
   const own = reader.scene.folder

@@ -1,13 +1,13 @@
 import { guardedReason } from "../needs/reasons"
 import { secretSpans } from "../places/guarded"
 import { guessesOf } from "./arg"
-import type { Call } from "./call"
+import type { Invocation } from "./call"
 import { commandNeed } from "./command-need"
 
 const URL_START = /(?:^|=)((?:https?|ftps?|wss?|ssh|sftp|git|rsync):\/\/[^\s"']+)/i
 
 /** Adds a command's own need, ahead of those that reading it gave. */
-export function finishCall(call: Call): void {
+export function finishCall(call: Invocation): void {
   if (call.role === "free" && call.scope.lead.length > 0) call.role = "ruled"
   if (call.role === "ruled") checkWords(call)
   const need = commandNeed(call)
@@ -23,7 +23,7 @@ export function finishCall(call: Call): void {
 }
 
 /** What holds for any program: its input, the guarded names and the addresses among its words. */
-function checkWords(call: Call): void {
+function checkWords(call: Invocation): void {
   const { paths, files, reader } = call
   const { input } = call.scope
   if (paths.length === 0 && !call.filters) paths.push(reader.host.follow(files.folder))

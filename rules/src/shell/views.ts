@@ -1,7 +1,7 @@
 import { GAP, UNKNOWN, hasMark } from "../patterns/marks"
 import { joinPath, nameOf, tidyPath } from "../places/paths"
 import { isKnown } from "./arg"
-import type { Call } from "./call"
+import type { Invocation } from "./call"
 
 const MOST_LEADING_OPTIONS = 16
 
@@ -10,7 +10,7 @@ const MOST_LEADING_OPTIONS = 16
  * such rule can match a text with this start, which spares most commands the work.
  */
 export function viewsOf(
-  call: Call,
+  call: Invocation,
   spellings: string[][],
   isWatched: (start: string) => boolean,
 ): string[] {
@@ -46,7 +46,7 @@ export function viewsOf(
 }
 
 /** `./pay.sh` is also meant for `bash pay.sh`. */
-function asScript({ script, anchored }: Call, spellings: string[][]): string[] {
+function asScript({ script, anchored }: Invocation, spellings: string[][]): string[] {
   if (!script || !anchored) return []
   const positions = [...anchored.keys()].filter((at) => at > 0)
   return positions.flatMap((at) => spellings.map((words) => words.slice(at).join(GAP)))
@@ -62,7 +62,7 @@ function namesOf(values: readonly string[], spellings: string[][]): Iterable<str
 
 /** The arguments as typed, as each of their possible values, and as paths. */
 function versionsOf(
-  { args, folder, reader, subcommands }: Call,
+  { args, folder, reader, subcommands }: Invocation,
   spellings: string[][],
 ): string[][] {
   const rest = args.slice(1)
@@ -93,7 +93,7 @@ function versionsOf(
 }
 
 /** The arguments as they are, and with the options before them or their subcommands left out. */
-function withoutLeadingOptions(words: string[], { subcommands }: Call): string[][] {
+function withoutLeadingOptions(words: string[], { subcommands }: Invocation): string[][] {
   const versions = [words]
   subcommands.forEach(({ at }, level) => {
     if (at === level + 1) return
@@ -111,7 +111,7 @@ function withoutLeadingOptions(words: string[], { subcommands }: Call): string[]
 }
 
 /** `git push --force` is also meant for `git push origin --force`, and `cat a` for `cat b a`. */
-function withLaterWords(words: string[], call: Call): string[][] {
+function withLaterWords(words: string[], call: Invocation): string[][] {
   const { subcommands, plainText, role, script, traits } = call
   if (role !== "ruled" || script || (traits.untold && subcommands.length === 0)) return []
   const head = subcommands.map(({ at }) => words[at - 1] ?? "")

@@ -1,8 +1,8 @@
 import type { ApprovalRequest } from "@reins/protocol"
 import { t } from "@/i18n"
-import { decide, useAgents, type Answer } from "@/models"
+import { decide, useAgents, useRequests, type Answer } from "@/models"
 import { haptic } from "@/services/haptics"
-import { showProblem, showToast } from "../Toast"
+import { isToastOpen, showProblem, showToast, withdrawToast, type Toast } from "../Toast"
 
 function receiptOf({ agentId }: ApprovalRequest, { allow, ruleDraft, note }: Answer): string {
   const name = useAgents.getState().byId[agentId]?.name ?? ""
@@ -13,6 +13,26 @@ function receiptOf({ agentId }: ApprovalRequest, { allow, ruleDraft, note }: Ans
   return t("requests.sent.granted", { name, span: t(`rules.minutes.for${minutes}`) })
 }
 
+let allowed: { agentId: string; requestId: string; toast: Toast } | undefined
+
+/** "Allowed" under the agent's next request would read as the answer to that one. */
+function withdrawIfMisleading(): void {
+  if (!allowed || !isToastOpen(allowed.toast)) return
+  const { agentId, requestId, toast } = allowed
+  const waiting = Object.values(useRequests.getState().pending)
+  if (waiting.some((next) => next.agentId === agentId && next.id !== requestId))
+    withdrawToast(toast)
+}
+useRequests.subscribe(withdrawIfMisleading)
+
+function showReceipt(request: ApprovalRequest, answer: Answer): void {
+  const toast = { text: receiptOf(request, answer) }
+  showToast(toast)
+  if (!answer.allow || answer.ruleDraft) return
+  allowed = { agentId: request.agentId, requestId: request.id, toast }
+  withdrawIfMisleading()
+}
+
 /**
  * Answers the request as it is on screen, and says what came of that. `quiet` is for a list where
  * the outcome takes the card's place.
@@ -21,7 +41,7 @@ export async function sendAnswer(request: ApprovalRequest, answer: Answer, quiet
   const outcome = await decide(request, answer)
   if (outcome.ok) {
     haptic("done")
-    if (!quiet) showToast({ text: receiptOf(request, answer) })
+    if (!quiet) showReceipt(request, answer)
     return true
   }
   const { problem } = outcome

@@ -1,13 +1,18 @@
-import type { Agent } from "@reins/protocol"
+import type { Agent, Rule } from "@reins/protocol"
+import Minus from "lucide-react-native/icons/minus"
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal"
 import { useState } from "react"
+import { View } from "react-native"
 import { t } from "@/i18n"
 import { useOnline } from "@/models"
+import { layout } from "@/theme"
 import { Button } from "../Button"
 import { Card } from "../Card"
+import { FactLine } from "../FactLine"
 import { Sheet } from "../Sheet"
 import { Text } from "../Text"
 import { FolderChoices, type ChoiceId } from "./FolderChoices"
+import { sentenceOf } from "./ruleText"
 import { useFolderChoice } from "./useFolderChoice"
 
 interface FormProps {
@@ -16,9 +21,25 @@ interface FormProps {
   onSaved?: () => void
 }
 
+const MOST_LISTED = 8
+
+function Removals({ agent, rules }: { agent: Agent; rules: Rule[] }) {
+  if (rules.length === 0) return null
+  const count = rules.length - MOST_LISTED
+  return (
+    <View testID="removals" style={layout.tight}>
+      <Text preset="strong">{t("rules.choice.removes", { count: rules.length })}</Text>
+      {rules.slice(0, MOST_LISTED).map((rule) => (
+        <FactLine key={rule.id} icon={Minus} tone="dim" text={sentenceOf(rule, agent)} />
+      ))}
+      {count > 0 && <Text preset="caption">{t("rules.dryRun.more", { count })}</Text>}
+    </View>
+  )
+}
+
 /** Picking saves nothing: a rule is made only by the button that says so. */
 function ChoiceForm({ agent, choice, onSaved }: FormProps) {
-  const { current, unmade, hasOthers, busy, choose } = choice
+  const { current, unmade, hasOthers, busy, choose, planFor } = choice
   const online = useOnline()
   const [picked, setPicked] = useState<ChoiceId>()
   const ready = !!picked && (unmade || busy || picked !== current)
@@ -35,7 +56,8 @@ function ChoiceForm({ agent, choice, onSaved }: FormProps) {
         disabled={!online || busy}
         onChange={setPicked}
       />
-      {hasOthers && <Text preset="caption">{t("rules.choice.others")}</Text>}
+      {picked && <Removals agent={agent} rules={planFor(picked).remove} />}
+      {hasOthers && !ready && <Text preset="caption">{t("rules.choice.others")}</Text>}
       <Button
         preset={ready ? "primary" : "outline"}
         label={t("rules.choice.save")}
@@ -75,7 +97,7 @@ export function ChoiceCard({ agent, once }: { agent: Agent; once?: boolean }) {
           aside={t("rules.choice.change")}
           onPress={() => setOpen(true)}
         >
-          <Text preset="strong">{t(`rules.choice.${choice.current}`)}</Text>
+          <Text preset="strong">{t(`rules.choice.${choice.current ?? "own"}`)}</Text>
           {choice.hasOthers && <Text preset="caption">{t("rules.choice.others")}</Text>}
         </Card>
       )}

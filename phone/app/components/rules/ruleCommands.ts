@@ -1,18 +1,16 @@
 import type { Agent, Rule, RuleDraft } from "@reins/protocol"
-import { runsAnything } from "@reins/rules"
 import { t } from "@/i18n"
 import { deleteRule, restoreRule, saveRules, useRules } from "@/models"
 import { haptic } from "@/services/haptics"
 import { askToConfirm } from "../Confirmation"
 import { isToastOpen, showProblem, showToast, type Toast } from "../Toast"
-import { leavesSandbox, lineOf, ruleName } from "./ruleText"
+import { breadthOf, lineOf, ruleName } from "./ruleText"
 
-/** True at once, unless one of the rules lets the agent run anything, or leave the sandbox. */
+/** True at once, unless one of the rules lets the agent run anything, leave the sandbox or spend. */
 export async function confirmBreadth(drafts: RuleDraft[], name: string): Promise<boolean> {
-  const unconfined = drafts.find(leavesSandbox)
-  const widest = unconfined ?? drafts.find(runsAnything)
-  if (!widest) return true
-  const kind = unconfined ? "unconfined" : "anything"
+  const breadth = breadthOf(drafts)
+  if (!breadth) return true
+  const { kind, draft: widest } = breadth
   haptic("warning")
   return askToConfirm({
     title: t(`rules.${kind}.title`, { name }),
@@ -51,7 +49,7 @@ export async function deleteWithUndo(rule: Rule): Promise<boolean> {
   return outcome.ok
 }
 
-async function deleteAll(rules: Rule[]): Promise<void> {
+export async function deleteAll(rules: Rule[]): Promise<void> {
   const outcomes = await Promise.all(rules.map(deleteRule))
   const failure = outcomes.find((outcome) => !outcome.ok)
   const left = rules.filter((_, place) => !outcomes[place]?.ok)
@@ -66,7 +64,10 @@ export async function addWithUndo({ id, name }: Agent, drafts: RuleDraft[]): Pro
   const added = outcome.data.filter((rule) => !had.has(rule.id))
   const undo = { label: t("common.undo"), onPress: () => void deleteAll(added) }
   showToast({
-    text: t("rules.added", { name, count: outcome.data.length }),
+    text:
+      added.length > 0
+        ? t("rules.added", { name, count: added.length })
+        : t("rules.hadAll", { name }),
     action: added.length > 0 ? undo : undefined,
   })
 }

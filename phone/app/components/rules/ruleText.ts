@@ -1,5 +1,5 @@
 import type { Agent, Rule, RuleDraft } from "@reins/protocol"
-import { describeRule } from "@reins/rules"
+import { couldSpend, describeRule, runsAnything } from "@reins/rules"
 import { t } from "@/i18n"
 import { relayClock } from "@/services/socket"
 import { homePath, visibleLine } from "@/utils/visibleText"
@@ -20,6 +20,20 @@ export const ruleName = ({ pattern, trial }: Pick<Rule, "pattern" | "trial">) =>
 
 export const leavesSandbox = ({ unconfined, effect = "allow" }: RuleDraft) =>
   !!unconfined && effect === "allow"
+
+const BREADTHS = [
+  ["unconfined", leavesSandbox],
+  ["anything", runsAnything],
+  ["spending", couldSpend],
+] as const
+
+/** The gravest reason why saving these rules takes a second confirmation. */
+export function breadthOf(drafts: RuleDraft[]) {
+  for (const [kind, applies] of BREADTHS) {
+    const draft = drafts.find(applies)
+    if (draft) return { kind, draft }
+  }
+}
 
 /** Names the scripts that these rules hold to their present content, or "" for none. */
 export function pinNoteOf(rules: RuleDraft[], home: string): string {

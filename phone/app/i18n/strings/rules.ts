@@ -22,6 +22,7 @@ export const rules = {
   deleted: "Deleted {{pattern}}",
   added_one: "Added {{count}} rule for {{name}}",
   added_other: "Added {{count}} rules for {{name}}",
+  hadAll: "{{name}} already has those rules",
   trialName: "“look freely”",
   deletedMany: "Deleted {{count}} rules",
   choice: {
@@ -31,12 +32,15 @@ export const rules = {
     ask: "Ask about everything",
     look: "Look freely, ask before changes",
     work: "Work in this folder, ask before deletes",
+    own: "What its rules do not allow",
+    removes_one: "This removes {{count}} rule:",
+    removes_other: "This removes {{count, number}} rules:",
     recommended: "Recommended",
     help: {
       ask: "Each command and each change waits for you.",
       look: "It can run commands in {{folder}}. You see every change before it is made.",
       look_read_only: "It can run commands that only look in {{folder}}. Any other waits for you.",
-      work: "It can create, edit and move files in {{folder}}, and you can undo that. Deletes and the network still ask.",
+      work: "It can create, edit and move files in {{folder}}, and you can undo that. Deletes, rewrites and the network still ask.",
     },
     change: "Change",
     others: "Its other rules apply as well.",
@@ -83,6 +87,14 @@ export const rules = {
       "With {{pattern}}, {{name}} can run commands that do anything you can on that computer, without asking. They can delete files, and cannot be undone.",
     confirm: "Allow unconfined",
     warning: "Such a command can do anything you can, and cannot be undone.",
+  },
+  spending: {
+    title: "This could let {{name}} spend money",
+    message:
+      "With {{pattern}}, {{name}} can send to pages that you have not seen, without asking. Reins still asks when a request looks like paying, but it can miss one, and cannot see inside a command's encrypted connection.",
+    confirm: "Allow anyway",
+    warning:
+      "This could spend money: Reins cannot recognise every order, or see inside a command's encrypted connection.",
   },
   editor: {
     always: "Always Allow",

@@ -49,6 +49,7 @@ export function CopyRulesScreen({ route, navigation }: ScreenPropsOf<"CopyRules"
     .filter(({ id, archived }) => id !== agentId && !archived)
     .sort(byName)
   const target = others.length === 1 ? others[0] : agents[targetId]
+  const targetRules = useAgentRules(target?.id ?? agentId)
   const source = agents[agentId]
   const subtitle = source && t("rules.copy.from", { name: source.name })
   const header = { title: t("rules.copy.title"), subtitle, leave: "back" as const }
@@ -83,6 +84,7 @@ export function CopyRulesScreen({ route, navigation }: ScreenPropsOf<"CopyRules"
   const copy = async ({ id, name }: Agent) => {
     if (!(await confirmBreadth(chosen, name))) return
     setBusy(true)
+    const had = new Set(targetRules?.map((rule) => rule.id))
     const outcome = await copyRulesTo(
       id,
       chosen.map((rule) => rule.id),
@@ -90,7 +92,10 @@ export function CopyRulesScreen({ route, navigation }: ScreenPropsOf<"CopyRules"
     )
     setBusy(false)
     if (!outcome.ok) return showProblem(outcome.problem)
-    showToast({ text: t("rules.copy.done", { count, name }) })
+    const added = outcome.data.filter((rule) => !had.has(rule.id)).length
+    showToast({
+      text: added > 0 ? t("rules.copy.done", { count: added, name }) : t("rules.hadAll", { name }),
+    })
     if (navigation.isFocused()) navigation.goBack()
   }
 
@@ -105,7 +110,7 @@ export function CopyRulesScreen({ route, navigation }: ScreenPropsOf<"CopyRules"
         label={
           ready ? t("rules.copy.action", { count, name: target.name }) : t("rules.copy.choose")
         }
-        disabled={!ready || !online}
+        disabled={!ready || !online || !targetRules}
         busy={busy}
         onPress={() => ready && copy(target)}
       />

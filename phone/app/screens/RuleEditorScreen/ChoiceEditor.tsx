@@ -1,10 +1,11 @@
 import type { RuleDraft } from "@reins/protocol"
-import { folderChoices, ruleKey } from "@reins/rules"
+import { folderChoices, planChoice, ruleKey } from "@reins/rules"
 import Pencil from "lucide-react-native/icons/pencil"
 import { useMemo, useState } from "react"
 import { Button, Screen, Text } from "@/components"
-import { FolderChoices } from "@/components/rules/FolderChoices"
+import { FolderChoices, type ChoiceId } from "@/components/rules/FolderChoices"
 import { t } from "@/i18n"
+import { relayClock } from "@/services/socket"
 import { MeaningCard } from "./MeaningCard"
 import type { Subject } from "./ruleForm"
 import { SaveButton } from "./SaveButton"
@@ -19,10 +20,14 @@ interface Props {
 /** Always Allow on a one-off script: a rule for its exact text would never be used again. */
 export function ChoiceEditor({ subject, proposed, onEditRules }: Props) {
   const { name, home, folder, sandbox } = subject.agent
-  const choices = useMemo(
-    () => folderChoices({ home, folder, sandbox }).filter(({ drafts }) => drafts.length > 0),
-    [home, folder, sandbox],
-  )
+  const { rules } = subject.book
+  // Here rules are only added, so a choice that others would make untrue is left out.
+  const choices = useMemo(() => {
+    const place = { home, folder, sandbox }
+    const wouldHold = (id: ChoiceId) =>
+      planChoice(id, rules, place, relayClock.now()).remove.length === 0
+    return folderChoices(place).filter(({ id }) => id !== "ask" && wouldHold(id))
+  }, [home, folder, sandbox, rules])
   const least = choices.find(({ drafts }) => {
     const keys = drafts.map(ruleKey)
     return proposed.every((draft) => keys.includes(ruleKey(draft)))

@@ -1,5 +1,5 @@
 import type { ApprovalRequest, RuleDraft } from "@reins/protocol"
-import { judge, RuleIndex, runsAnything, withScriptPins } from "@reins/rules"
+import { judge, review, RuleIndex, withScriptPins } from "@reins/rules"
 import Check from "lucide-react-native/icons/check"
 import Hand from "lucide-react-native/icons/hand"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
@@ -7,7 +7,7 @@ import { useMemo } from "react"
 import { View } from "react-native"
 import { Card, Text } from "@/components"
 import { FactLine } from "@/components/FactLine"
-import { leavesSandbox, lineOf, pinNoteOf, sentenceOf } from "@/components/rules/ruleText"
+import { breadthOf, lineOf, pinNoteOf, sentenceOf } from "@/components/rules/ruleText"
 import { t } from "@/i18n"
 import { rulesInPlay, type RuleBook } from "@/models"
 import { relayClock } from "@/services/socket"
@@ -27,6 +27,10 @@ function Coverage({ book, request, drafts }: CoverProps) {
     const index = new RuleIndex([...rulesInPlay(book, [request], now), ...drafts])
     return judge(index, request, { ...request.scene, now })
   }, [book, request, drafts])
+  const { stillAsks } = useMemo(
+    () => review(book.index, request, { ...request.scene, now: relayClock.now() }),
+    [book, request],
+  )
   const covers = verdict === "allow"
   return (
     <View role="status">
@@ -41,6 +45,7 @@ function Coverage({ book, request, drafts }: CoverProps) {
               ? t("rules.editor.missesHelp", { reason: visibleLine(reason) })
               : visibleLine(reason)}
         </Text>
+        {covers && !!stillAsks && <Text preset="caption">{stillAsks}</Text>}
       </FactLine>
     </View>
   )
@@ -55,9 +60,7 @@ export function MeaningCard({ subject, drafts }: { subject: Subject; drafts: Rul
     [drafts, request],
   )
   const pinNote = pinNoteOf(pinned, agent.home)
-  const warning = drafts.some(leavesSandbox)
-    ? "unconfined"
-    : drafts.some(runsAnything) && "anything"
+  const warning = breadthOf(drafts)?.kind
   return (
     <Card testID="meaning">
       {drafts.map((draft, place) => (

@@ -5,7 +5,7 @@ import {
   type Rule,
   type RuleDraft,
 } from "@reins/protocol"
-import { refusalOf } from "@reins/rules"
+import { asMeant, refusalOf } from "@reins/rules"
 import { z } from "zod"
 import { t } from "@/i18n"
 import type { RuleBook } from "@/models"
@@ -85,16 +85,18 @@ function patternsOf(entry: Entry): string[] {
 /** What is left over from another action type or effect is dropped. */
 export function draftsOf(entry: Entry, lasts: RuleForm["lasts"] = "always"): RuleDraft[] {
   const trial = isTrial(entry)
-  return patternsOf(entry).map((text) => ({
-    actionType: entry.actionType,
-    effect: entry.effect,
-    pattern: text,
-    within: entry.actionType === "shell_command" ? linesIn(entry.within) : [],
-    methods: entry.actionType === "network_call" ? entry.methods : [],
-    ...(trial && { trial }),
-    ...(entry.unconfined && !trial && allowsCommands(entry) && { unconfined: true }),
-    ...(typeof lasts === "number" && { minutes: lasts }),
-  }))
+  return patternsOf(entry).map((text) =>
+    asMeant({
+      actionType: entry.actionType,
+      effect: entry.effect,
+      pattern: text,
+      within: entry.actionType === "shell_command" ? linesIn(entry.within) : [],
+      methods: entry.actionType === "network_call" ? entry.methods : [],
+      ...(trial && { trial }),
+      ...(entry.unconfined && !trial && allowsCommands(entry) && { unconfined: true }),
+      ...(typeof lasts === "number" && { minutes: lasts }),
+    }),
+  )
 }
 
 export const isComplete = (entry: Entry) => entrySchema.safeParse(entry).success

@@ -28,15 +28,13 @@ function succeeded(outcome: Outcome<unknown>): boolean {
   return outcome.ok
 }
 
-async function edit(rule: Rule, [edited, ...others]: RuleDraft[], keepEnd: boolean) {
-  // Exceptions go first, so that a failure never leaves the wider rule without them.
-  const added = others.length > 0 && (await saveRules(rule.agentId, others))
-  if (added && !added.ok) return added
+function edit(rule: Rule, [edited, ...add]: RuleDraft[], keepEnd: boolean) {
   return editRule(rule.id, {
     trial: false,
     unconfined: false,
     ...(!keepEnd && { minutes: null }),
     ...edited,
+    add,
     ifVersion: rule.version,
   })
 }

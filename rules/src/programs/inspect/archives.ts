@@ -1,6 +1,6 @@
 import { UNKNOWN } from "../../patterns/marks"
 import { isKnown, literal, sliceArg, unknown, type Arg } from "../../shell/arg"
-import type { Call, Placed } from "../../shell/call"
+import type { Invocation, Placed } from "../../shell/call"
 import { Files } from "../../shell/files"
 import type { Parsed } from "../parsed"
 import type { Program } from "../program"
@@ -11,7 +11,7 @@ const OLD_STYLE_VALUES = "bCfFgHIKLNTVX"
 
 /** Turns `tar czf a.tgz` into `tar -c -z -f a.tgz` before it is read as `program`. */
 export function withOldStyleOptions(program: Program) {
-  return (call: Call, { operands: [first, ...rest] }: Parsed): void => {
+  return (call: Invocation, { operands: [first, ...rest] }: Parsed): void => {
     if (!first) return
     if (first.arg.text[0] !== "-" && !isKnown(first.arg)) call.mayDelete(first.arg)
     if (!/^[A-Za-z]{1,32}$/.test(first.arg.text))
@@ -24,7 +24,7 @@ export function withOldStyleOptions(program: Program) {
   }
 }
 
-export function inspectTar(call: Call, parsed: Parsed): void {
+export function inspectTar(call: Invocation, parsed: Parsed): void {
   const extracts = parsed.has("-x", "--extract", "--get") && !parsed.has("-O", "--to-stdout")
   const creates = parsed.has(
     "-c",
@@ -68,7 +68,7 @@ export function inspectTar(call: Call, parsed: Parsed): void {
   call.files = new Files(call.reader, call.folder)
 }
 
-function pack(call: Call, parsed: Parsed, word: Placed): void {
+function pack(call: Invocation, parsed: Parsed, word: Placed): void {
   noteTrees(call, parsed, call.read(word, "tree"), true)
   followLinks(call, parsed, word)
   // BSD's tar copies in the entries of `@archive`.
@@ -76,7 +76,7 @@ function pack(call: Call, parsed: Parsed, word: Placed): void {
 }
 
 /** Only after `--null` does tar take each name that `find -print0` lists as it is. */
-function namesListedIn({ scope: { input } }: Call, parsed: Parsed, list: Placed): Arg {
+function namesListedIn({ scope: { input } }: Invocation, parsed: Parsed, list: Placed): Arg {
   if (input.kind !== "pipe") return unknown([])
   const verbatim =
     list.arg.text === "-" &&
@@ -86,7 +86,7 @@ function namesListedIn({ scope: { input } }: Call, parsed: Parsed, list: Placed)
 }
 
 /** `zip archive files…` */
-export function inspectZip(call: Call, parsed: Parsed, program: Program): void {
+export function inspectZip(call: Invocation, parsed: Parsed, program: Program): void {
   const [archive, ...files] = parsed.operands
   if (archive && archive.arg.text !== "-") call.change(archive, { content: true })
   readOperands(
@@ -97,7 +97,7 @@ export function inspectZip(call: Call, parsed: Parsed, program: Program): void {
   )
 }
 
-export function inspectUnzip(call: Call, parsed: Parsed): void {
+export function inspectUnzip(call: Invocation, parsed: Parsed): void {
   const [archive] = parsed.operands
   if (archive) call.read(archive, "contents")
   call.keptToFolders = true
@@ -106,7 +106,7 @@ export function inspectUnzip(call: Call, parsed: Parsed): void {
 }
 
 /** `7z a|x|e|l archive files…` */
-export function inspectSevenZip(call: Call, parsed: Parsed, program: Program): void {
+export function inspectSevenZip(call: Invocation, parsed: Parsed, program: Program): void {
   const [verb, archive, ...files] = parsed.operands
   call.keptToFolders = true
   if (archive && /^(?:[aud]|rn)$/.test(verb?.arg.text ?? "a"))
@@ -117,7 +117,7 @@ export function inspectSevenZip(call: Call, parsed: Parsed, program: Program): v
 }
 
 /** `gzip` and its kin put a new file in place of each operand. */
-export function inspectCompressor(call: Call, parsed: Parsed, program: Program): void {
+export function inspectCompressor(call: Invocation, parsed: Parsed, program: Program): void {
   if (parsed.hasRole("harmless") || parsed.hasRole("deletes")) {
     call.keptToFolders = true
     return readOperands(call, parsed, { ...program, operands: "contents" })
@@ -133,7 +133,7 @@ export function inspectCompressor(call: Call, parsed: Parsed, program: Program):
 }
 
 /** `split` writes numbered files that start with its second operand. */
-export function inspectSplit(call: Call, parsed: Parsed): void {
+export function inspectSplit(call: Invocation, parsed: Parsed): void {
   const [input, prefix] = parsed.operands
   const ending = parsed.valuesOf("--additional-suffix")[0]?.arg.text ?? ""
   if (input && input.arg.text !== "-") call.read(input, "contents")
@@ -144,7 +144,7 @@ export function inspectSplit(call: Call, parsed: Parsed): void {
   )
 }
 
-export function inspectDd(call: Call, { operands }: Parsed): void {
+export function inspectDd(call: Invocation, { operands }: Parsed): void {
   for (const { arg, at } of operands) {
     if (arg.text.startsWith("if=")) call.read({ arg: sliceArg(arg, 3), at }, "contents")
     else if (arg.text.startsWith("of=")) call.write({ arg: sliceArg(arg, 3), at })
@@ -153,7 +153,7 @@ export function inspectDd(call: Call, { operands }: Parsed): void {
 }
 
 /** A converter whose last operand is the file it makes. */
-export function inspectConverter(call: Call, parsed: Parsed, program: Program): void {
+export function inspectConverter(call: Invocation, parsed: Parsed, program: Program): void {
   const output =
     parsed.operands.length + parsed.withRole("reads").length > 1
       ? parsed.operands.at(-1)
@@ -171,7 +171,7 @@ const PATCHED_FILE =
   /^\*\*\* (Add File|Update File|Move to|Delete File): (.+)$|^\+\+\+ (?:b\/)?([^\t\n]+)/gm
 
 /** `patch` and `apply_patch` write the files that the patch names. */
-export function inspectPatch(call: Call, parsed: Parsed): void {
+export function inspectPatch(call: Invocation, parsed: Parsed): void {
   const { input } = call.scope
   const [first] = parsed.operands
   const inline = first?.arg.text.startsWith("*** Begin Patch") ? first.arg.text : undefined

@@ -1,5 +1,5 @@
 import { UNKNOWN } from "../../patterns/marks"
-import type { Call } from "../../shell/call"
+import type { Invocation } from "../../shell/call"
 import type { Parsed } from "../parsed"
 import type { Program } from "../program"
 import { readOperands } from "./operands"
@@ -10,7 +10,7 @@ const BEFORE_A_REGEX = /^(?:print|printf|return|in|case|else|do|getline)$/
 const ENDS_A_VALUE = /^[\w"]|^[)\]$]$|^\+\+$|^--$/
 const ENDS_A_STATEMENT = /^[;}\n]$/
 
-export function inspectAwk(call: Call, parsed: Parsed, program: Program): void {
+export function inspectAwk(call: Invocation, parsed: Parsed, program: Program): void {
   const operands = readTextProgram(call, parsed, parsed.operands, scanAwk)
   const files = operands.filter(({ arg }) => !/^[A-Za-z_]\w*=/.test(arg.text))
   for (const { value, at } of parsed.named("-i", "--include")) {

@@ -1,7 +1,7 @@
 import { UNKNOWN } from "../../patterns/marks"
 import { liesIn } from "../../places/paths"
 import { isKnown, literal, sliceArg, unknown } from "../../shell/arg"
-import type { Call } from "../../shell/call"
+import type { Invocation } from "../../shell/call"
 import { setVariable } from "../../shell/settings"
 import { stay } from "../../shell/reader"
 import { hidesSubscriptCode, noteValue, setQuietly } from "../../shell/variables"
@@ -15,7 +15,7 @@ import { wraps } from "./wrappers"
 
 const POSITIONS = [..."0123456789@"]
 
-export function inspectCd(call: Call, { operands, options }: Parsed): void {
+export function inspectCd(call: Invocation, { operands, options }: Parsed): void {
   const { reader, folder } = call
   const [given] = operands
   const strange =
@@ -46,11 +46,11 @@ export function inspectCd(call: Call, { operands, options }: Parsed): void {
   call.flow = { ok: [...new Set(targets)], failed: certain ? [] : [folder] }
 }
 
-export function inspectExit(call: Call): void {
+export function inspectExit(call: Invocation): void {
   call.flow = stay([])
 }
 
-export function inspectTest(call: Call): void {
+export function inspectTest(call: Invocation): void {
   if (call.args.some(({ values }) => values.some(hidesSubscriptCode))) {
     call.refuse("An array's index in it can run a command")
   }
@@ -61,7 +61,7 @@ export function inspectTest(call: Call): void {
 
 /** A builtin that gives a value to the variables that its operands, or these options, name. */
 export function setsVariables(options: string, operandsToo: boolean) {
-  return (call: Call, parsed: Parsed, program: Program): void => {
+  return (call: Invocation, parsed: Parsed, program: Program): void => {
     const { input } = call.scope
     const hints =
       input.kind === "pipe" ? input.hints : input.kind === "text" ? input.text.split(/\s+/, 32) : []
@@ -77,7 +77,7 @@ export function setsVariables(options: string, operandsToo: boolean) {
 }
 
 /** `export`, `declare` and their kin. */
-export function inspectDeclaration(call: Call, parsed: Parsed): void {
+export function inspectDeclaration(call: Invocation, parsed: Parsed): void {
   const { reader, scope } = call
   const exported = call.name === "export" || parsed.has("-x")
   if (parsed.operands.length === 0 || parsed.has("-p")) return void (call.stem = null)
@@ -96,7 +96,7 @@ export function inspectDeclaration(call: Call, parsed: Parsed): void {
   }
 }
 
-export function inspectSet(call: Call): void {
+export function inspectSet(call: Invocation): void {
   const words = call.from(1)
   for (const { arg, at } of words) {
     const exportsAll = /^-[a-zA-Z]*[akP]|^(?:allexport|keyword|physical)$/.test(arg.text)
@@ -106,19 +106,19 @@ export function inspectSet(call: Call): void {
   }
 }
 
-export function inspectShift(call: Call): void {
+export function inspectShift(call: Invocation): void {
   for (const name of POSITIONS)
     noteValue(call.reader, call.scope, name, call.scope.bound.get("@") ?? unknown())
 }
 
 /** `shopt` and zsh's `setopt` can make later words mean something else. */
-export function inspectShellOptions(call: Call, { operands }: Parsed): void {
+export function inspectShellOptions(call: Invocation, { operands }: Parsed): void {
   const plain = /^(?:nullglob|failglob|nocasematch|globstar|extglob|nocaseglob|pipefail)$/
   if (operands.some(({ arg }) => !plain.test(arg.text)))
     call.doubt("It changes how later commands are read")
 }
 
-export function inspectEval(call: Call, { operands }: Parsed): void {
+export function inspectEval(call: Invocation, { operands }: Parsed): void {
   call.role = "wrapper"
   call.doubt("It runs text as a command")
   const text = operands.map(({ arg }) => arg.text).join(" ")
@@ -127,7 +127,7 @@ export function inspectEval(call: Call, { operands }: Parsed): void {
 }
 
 /** `alias`, `trap` and the like keep code for later, or give a name another meaning. */
-export function inspectLaterCode(call: Call, { operands }: Parsed): void {
+export function inspectLaterCode(call: Invocation, { operands }: Parsed): void {
   const clearsTrap = call.name === "trap" && /^-?$/.test(operands[0]?.arg.text ?? "")
   if (operands.length === 0 || clearsTrap) return void (call.stem = null)
   call.doubt("It changes what later commands run")
@@ -138,11 +138,11 @@ export function inspectLaterCode(call: Call, { operands }: Parsed): void {
 }
 
 /** `compgen` only lists, unless it is given a word list to expand, a function or a command. */
-export function inspectCompgen(call: Call, parsed: Parsed): void {
+export function inspectCompgen(call: Invocation, parsed: Parsed): void {
   if (parsed.hasRole("runs") || parsed.vague.length > 0) call.doubt("It runs text as a command")
 }
 
-export function inspectSource(call: Call, { operands: [file] }: Parsed): void {
+export function inspectSource(call: Invocation, { operands: [file] }: Parsed): void {
   const { reader, scope } = call
   // The file may set any variable.
   for (const name of [...scope.bound.keys(), ...reader.settled]) reader.rebound.add(name)
@@ -153,7 +153,7 @@ export function inspectSource(call: Call, { operands: [file] }: Parsed): void {
 
 const execWraps = wraps()
 
-export function inspectExec(call: Call, parsed: Parsed): void {
+export function inspectExec(call: Invocation, parsed: Parsed): void {
   if (parsed.operands.length > 0) return execWraps(call, parsed)
   call.role = "wrapper"
   if (call.scope.input.kind === "none") return
@@ -162,7 +162,7 @@ export function inspectExec(call: Call, parsed: Parsed): void {
 }
 
 /** Only the commands that look, and those meant for a running agent, can have a rule. */
-export function inspectReins(call: Call, { operands }: Parsed): void {
+export function inspectReins(call: Invocation, { operands }: Parsed): void {
   const words = operands.map(({ arg }) => arg.text).join(" ")
   call.stem = operands.length > 0 ? (words.startsWith("rules") ? 3 : 2) : null
   const looks =
@@ -171,7 +171,7 @@ export function inspectReins(call: Call, { operands }: Parsed): void {
 }
 
 /** As a target, `-1` is every program that the owner runs. */
-export function inspectKill(call: Call, { operands }: Parsed): void {
+export function inspectKill(call: Invocation, { operands }: Parsed): void {
   const words = operands.map(({ arg }) => arg.text)
   if (/^-[0lL]$/.test(words[0] ?? "-l")) return
   const endsAll = words.slice(1).includes("-1")

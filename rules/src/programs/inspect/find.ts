@@ -8,7 +8,7 @@ import {
   unknown,
   type Arg,
 } from "../../shell/arg"
-import type { Call, Placed } from "../../shell/call"
+import type { Invocation, Placed } from "../../shell/call"
 import { anyOf } from "../../shell/loops"
 import { mayBeOption } from "../options"
 import type { Parsed } from "../parsed"
@@ -32,7 +32,7 @@ interface Expression {
   commands: { args: Arg[]; inFolder: boolean; many: boolean }[]
 }
 
-export function inspectFind(call: Call): void {
+export function inspectFind(call: Invocation): void {
   const words = call.from(1)
   let next = 0
   const follows = call.args.some(({ text }) => FOLLOWS.test(text))
@@ -91,7 +91,7 @@ export function inspectFind(call: Call): void {
   call.reader.listing = has("-print0") && !printsMore && commands.length === 0 ? found : undefined
 }
 
-function checkVague(call: Call, arg: Arg): void {
+function checkVague(call: Invocation, arg: Arg): void {
   // No primary has a slash or a dot in it.
   const options = [...(mayBeOption(arg) ? arg.values : []), ...call.files.dashedMatches(arg)]
   if (arg.splits || options.some((value) => !/[./]/.test(value))) {
@@ -99,7 +99,7 @@ function checkVague(call: Call, arg: Arg): void {
   }
 }
 
-function readExpression(call: Call, words: Placed[]): Expression {
+function readExpression(call: Invocation, words: Placed[]): Expression {
   const expression: Expression = { primaries: [], commands: [] }
   for (let next = 0; next < words.length;) {
     const { arg } = words[next++] as Placed
@@ -128,7 +128,7 @@ function readExpression(call: Call, words: Placed[]): Expression {
 }
 
 /** `fd`: what follows `-x` or `-X` is a command for each file. */
-export function inspectFd(call: Call, parsed: Parsed, program: Program): void {
+export function inspectFd(call: Invocation, parsed: Parsed, program: Program): void {
   const [runs] = parsed.named("-x", "-X", "--exec", "--exec-batch")
   const own = parsed.operands.filter(({ at }) => !runs || at < runs.at)
   readOperands(call, parsed, program, own)

@@ -1,6 +1,6 @@
 import { hasMark } from "../../patterns/marks"
 import { guessesOf, isKnown } from "../../shell/arg"
-import type { Call, Placed } from "../../shell/call"
+import type { Invocation, Placed } from "../../shell/call"
 import type { Parsed } from "../parsed"
 import type { Program } from "../program"
 import { isHarmless, readOperands } from "./operands"
@@ -9,7 +9,7 @@ export const UNCOMMITTED = "changes that are not committed"
 export const COMMITS_ELSEWHERE = "commits or branches on the remote"
 
 /** git's `ext::` addresses are commands, and its SSH addresses pass no proxy. */
-export function inspectGitRemote(call: Call, parsed: Parsed, program: Program): void {
+export function inspectGitRemote(call: Invocation, parsed: Parsed, program: Program): void {
   for (const { arg, at } of parsed.operands) {
     if (guessesOf(arg).some((value) => /^\w+::/.test(value))) call.runsAnother(arg.text, at)
     const host = /^[\w.-]+@([^/:]+):/.exec(arg.text)?.[1]
@@ -20,7 +20,7 @@ export function inspectGitRemote(call: Call, parsed: Parsed, program: Program): 
 }
 
 /** `+branch` forces, and `:branch` deletes. */
-export function inspectGitPush(call: Call, parsed: Parsed, program: Program): void {
+export function inspectGitPush(call: Invocation, parsed: Parsed, program: Program): void {
   const forces = parsed.operands.some(({ arg }) =>
     guessesOf(arg).some((value) => /^[+:]./.test(value)),
   )
@@ -29,7 +29,7 @@ export function inspectGitPush(call: Call, parsed: Parsed, program: Program): vo
 }
 
 /** A forced fetch into a branch replaces that branch's commits. */
-export function inspectGitFetch(call: Call, parsed: Parsed, program: Program): void {
+export function inspectGitFetch(call: Invocation, parsed: Parsed, program: Program): void {
   const forced = parsed.has("-f", "--force")
   const replaces = (refspec: string) =>
     (forced || refspec[0] === "+") && /:(?!refs\/remotes\/)./.test(refspec)
@@ -39,13 +39,13 @@ export function inspectGitFetch(call: Call, parsed: Parsed, program: Program): v
 }
 
 /** With `--staged` alone it leaves the files as they are. */
-export function inspectGitRestore(call: Call, parsed: Parsed, program: Program): void {
+export function inspectGitRestore(call: Invocation, parsed: Parsed, program: Program): void {
   if (!isHarmless(call, parsed) || parsed.has("-W", "--worktree")) call.loses(UNCOMMITTED)
   readOperands(call, parsed, program)
 }
 
 /** Given a branch it switches, and given a path it overwrites the changes there. */
-export function inspectGitCheckout(call: Call, parsed: Parsed, program: Program): void {
+export function inspectGitCheckout(call: Invocation, parsed: Parsed, program: Program): void {
   const { operands } = parsed
   const end = call.args.findIndex(({ text }) => text === "--")
   const restores =
@@ -58,7 +58,7 @@ export function inspectGitCheckout(call: Call, parsed: Parsed, program: Program)
 }
 
 /** No branch's name starts with a dot, ends with a slash or holds a wildcard. */
-function mayBePath({ files, reader: { host } }: Call, { arg }: Placed): boolean {
+function mayBePath({ files, reader: { host } }: Invocation, { arg }: Placed): boolean {
   if (!isKnown(arg)) return !hasMark(arg.text)
   if (/^[.:/]|\/$|[*?[ ]/.test(arg.text)) return true
   return host.isPresent
@@ -68,7 +68,7 @@ function mayBePath({ files, reader: { host } }: Call, { arg }: Placed): boolean 
 }
 
 /** `git diff`, `git blame` and `git grep` also print files that lie in no repository. */
-export function inspectGitReader(call: Call, parsed: Parsed, program: Program): void {
+export function inspectGitReader(call: Invocation, parsed: Parsed, program: Program): void {
   call.keptToFolders = true
   readOperands(call, parsed, program)
 }

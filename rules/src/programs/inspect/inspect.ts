@@ -1,7 +1,7 @@
 import { UNKNOWN } from "../../patterns/marks"
 import { nameOf } from "../../places/paths"
 import { guessesOf, isKnown, type Arg } from "../../shell/arg"
-import type { Call, Placed } from "../../shell/call"
+import type { Invocation, Placed } from "../../shell/call"
 import { parseOptions } from "../options"
 import { Parsed, type Option } from "../parsed"
 import type { Found, Program } from "../program"
@@ -14,7 +14,7 @@ const LOOKS_LIKE_PATH = /^[/~]|^\.\.(?:\/|$)|\/\.\.(?:\/|$)/
 const LOOKS_LIKE_SUBCOMMAND = /^[a-z][a-z-]*$/
 
 /** Reads a command by what is known of its program. */
-export function inspect(call: Call, found: Found): void {
+export function inspect(call: Invocation, found: Found): void {
   const { program, genuine, isScript } = found
   noteProgram(call, found)
   const words = call.from(1)
@@ -33,7 +33,7 @@ export function inspect(call: Call, found: Found): void {
   noteReach(call, found)
 }
 
-export function inspectWords(call: Call, program: Program, words: Placed[]): void {
+export function inspectWords(call: Invocation, program: Program, words: Placed[]): void {
   if (program.free) call.role = "free"
   if (program.proposal === "exact") call.stem = null
   if (program.ownGrammar) return program.inspect?.(call, operandsOnly(words), program)
@@ -72,7 +72,7 @@ const canDelete = (program: Program): boolean =>
   Object.values(program.subcommands ?? {}).some(canDelete)
 
 /** Returns whether the subcommand's own entry has read the rest. */
-function enterSubcommand(call: Call, parsed: Parsed, program: Program): boolean {
+function enterSubcommand(call: Invocation, parsed: Parsed, program: Program): boolean {
   const { subcommands, otherSubcommands = UNLISTED } = program
   const lookUp = (word?: Placed) =>
     word && subcommands && Object.hasOwn(subcommands, word.arg.text)
@@ -95,7 +95,7 @@ function enterSubcommand(call: Call, parsed: Parsed, program: Program): boolean 
   return true
 }
 
-function readOptions(call: Call, parsed: Parsed, program: Program): void {
+function readOptions(call: Invocation, parsed: Parsed, program: Program): void {
   for (const option of parsed.options) readOption(call, option)
   for (const word of parsed.vague.concat(optionsAmongMatches(call, parsed, program))) {
     const { arg } = word
@@ -115,7 +115,7 @@ function readOptions(call: Call, parsed: Parsed, program: Program): void {
   }
 }
 
-function optionsAmongMatches(call: Call, { operands }: Parsed, program: Program): Placed[] {
+function optionsAmongMatches(call: Invocation, { operands }: Parsed, program: Program): Placed[] {
   if (
     !call.reader.host.isPresent ||
     !(program.deletes ?? program.runs ?? program.writes ?? program.inPlace)
@@ -128,7 +128,7 @@ function optionsAmongMatches(call: Call, { operands }: Parsed, program: Program)
   })
 }
 
-function readOption(call: Call, { name, at, value, roles }: Option): void {
+function readOption(call: Invocation, { name, at, value, roles }: Option): void {
   if (roles.includes("runs")) {
     call.runsAnother(name, at, value?.at ?? at)
     if (value) call.peek(value.arg.text.replace(/^[\w.-]+=!?/, ""))

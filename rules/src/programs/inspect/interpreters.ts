@@ -1,6 +1,6 @@
 import { UNKNOWN, hasMark } from "../../patterns/marks"
 import { isKnown, literal, type Arg } from "../../shell/arg"
-import type { Call, Placed } from "../../shell/call"
+import type { Invocation, Placed } from "../../shell/call"
 import { anyOf } from "../../shell/loops"
 import type { Scope } from "../../shell/reader"
 import { UNKNOWN_CODE } from "../../needs/reasons"
@@ -17,7 +17,7 @@ const PLAIN_SET_OPTION = /^(?:pipefail|errexit|nounset|xtrace|noglob|verbose)$/
 const ASKS_ONLY = /^--?(?:version|help|V|v|h)$/
 
 /** `sh` and its kin: `-c` code is looked through, and a script is pinned. */
-export function inspectShell(call: Call): void {
+export function inspectShell(call: Invocation): void {
   const words = call.from(1)
   call.reader.namesZsh ||= /zsh/i.test(call.name)
   let next = 0
@@ -82,7 +82,7 @@ function withParameters(scope: Scope, parameters: Arg[]): Scope {
 }
 
 /** Shell code that is given as one word. */
-export function runShellCode(call: Call, code: Arg, scope: Scope) {
+export function runShellCode(call: Invocation, code: Arg, scope: Scope) {
   const { reader } = call
   if (!isKnown(code) && !code.tame) {
     const reason = UNKNOWN_CODE
@@ -101,7 +101,7 @@ export function runShellCode(call: Call, code: Arg, scope: Scope) {
 /** Python, Node and the like. `inline` lists the options whose value is code, and `-m` runs `modules`. */
 export function interpreter(inline: string, modules?: Programs) {
   const inlineNames = inline.split(" ")
-  return (call: Call, parsed: Parsed, program: Program): void => {
+  return (call: Invocation, parsed: Parsed, program: Program): void => {
     const codes = parsed.valuesOf(...inlineNames)
     const [moduleName] = parsed.valuesOf("-m")
     const [first, ...rest] = parsed.operands
@@ -131,7 +131,7 @@ export function interpreter(inline: string, modules?: Programs) {
   }
 }
 
-function readArguments(call: Call, parsed: Parsed, program: Program, words: Placed[]): void {
+function readArguments(call: Invocation, parsed: Parsed, program: Program, words: Placed[]): void {
   const given = words.map(({ arg, at }) => {
     const value = /^--?[\w-]+=/.exec(arg.text)?.[0]
     return { at, arg: value && isKnown(arg) ? literal(arg.text.slice(value.length)) : arg }
@@ -147,7 +147,7 @@ function readArguments(call: Call, parsed: Parsed, program: Program, words: Plac
 /** These modules run whatever they are given. */
 const OPEN_MODULES = /^(?:pdb|timeit|cProfile|profile|runpy|trace|code|asyncio|coverage|IPython)$/
 
-function runModule(call: Call, { arg, at }: Placed, modules: Programs): void {
+function runModule(call: Invocation, { arg, at }: Placed, modules: Programs): void {
   call.stem = isKnown(arg) ? at + 1 : null
   if (OPEN_MODULES.test(arg.text)) {
     call.stem = null
@@ -159,7 +159,7 @@ function runModule(call: Call, { arg, at }: Placed, modules: Programs): void {
 
 /** A program that takes commands on its input unless one of these options gives them. */
 export function takesCommands(options = "", operandsBeforeCommands = Infinity) {
-  return (call: Call, parsed: Parsed, program: Program): void => {
+  return (call: Invocation, parsed: Parsed, program: Program): void => {
     const given =
       parsed.has(...options.split(" ")) || parsed.operands.length > operandsBeforeCommands
     if (!given) readCodeFromInput(call)

@@ -2,7 +2,7 @@ import { brief } from "../../needs/reasons"
 import { NAME, UNKNOWN, showMarks } from "../../patterns/marks"
 import { nameOf } from "../../places/paths"
 import { guessesOf, isKnown, literal, sliceArg } from "../../shell/arg"
-import type { Call, Placed } from "../../shell/call"
+import type { Invocation, Placed } from "../../shell/call"
 import type { Parsed } from "../parsed"
 import { isHarmless } from "./operands"
 
@@ -21,7 +21,7 @@ function methodOf(parsed: Parsed, isCurl: boolean): string | null {
 
 /** `curl` and `wget`. */
 export function fetches(isCurl: boolean) {
-  return (call: Call, parsed: Parsed): void => {
+  return (call: Invocation, parsed: Parsed): void => {
     const method = methodOf(parsed, isCurl)
     const addresses = [...parsed.operands, ...parsed.valuesOf("--url")]
     const data = parsed.options.filter(({ name }) => isData(name, isCurl))
@@ -56,7 +56,7 @@ export function fetches(isCurl: boolean) {
   }
 }
 
-function saveByName(call: Call, parsed: Parsed, { arg, at }: Placed): void {
+function saveByName(call: Invocation, parsed: Parsed, { arg, at }: Placed): void {
   const folder =
     parsed.valuesOf("--output-dir", "-P", "--directory-prefix").at(-1)?.arg.values[0] ?? "."
   const named = !parsed.has(
@@ -74,7 +74,7 @@ function saveByName(call: Call, parsed: Parsed, { arg, at }: Placed): void {
 
 /** `rclone` deletes from some of its operands, each a folder here or `remote:path`. */
 export function inspectRemoteDelete(position: number | "all") {
-  return (call: Call, parsed: Parsed): void => {
+  return (call: Invocation, parsed: Parsed): void => {
     const deletes = !isHarmless(call, parsed)
     if (deletes && parsed.operands.length === 0) call.loses("files in remote storage")
     parsed.operands.forEach((word, at) => {

@@ -1,7 +1,7 @@
 import { BELOW, UNKNOWN, hasMark, showMarks } from "../../patterns/marks"
 import { knownFolderOf } from "../../places/paths"
 import { guessesOf, sliceArg, type Arg } from "../../shell/arg"
-import type { Call, Placed } from "../../shell/call"
+import type { Invocation, Placed } from "../../shell/call"
 import type { Option, Parsed } from "../parsed"
 import type { Program } from "../program"
 
@@ -9,13 +9,13 @@ import type { Program } from "../program"
 const PLAIN_ENDING = /\.(?!env$|local$|json$|toml$|production$|development$|test$)\w+$/i
 
 /** A folder that gets files whose names are not known. */
-export function fill(call: Call, folder: Placed): void {
+export function fill(call: Invocation, folder: Placed): void {
   call.change(folder, { tree: true, content: true })
   call.traits.untold ??= "unknown"
   call.folders.push(...call.files.locateAll(folder.arg).map(({ path }) => path))
 }
 
-export function isHarmless(call: Call, parsed: Parsed): boolean {
+export function isHarmless(call: Invocation, parsed: Parsed): boolean {
   if (!parsed.hasRole("harmless")) return false
   const undone =
     call.args.some(({ text }) => /^--no-(?:dry|ca)/.test(text)) || parsed.vague.length > 0
@@ -27,7 +27,7 @@ export function isHarmless(call: Call, parsed: Parsed): boolean {
 }
 
 export function readOperands(
-  call: Call,
+  call: Invocation,
   parsed: Parsed,
   program: Program,
   given = parsed.operands,
@@ -98,7 +98,7 @@ export function readOperands(
 }
 
 /** Where it follows the links in a folder, it reaches their targets too. */
-export function followLinks(call: Call, parsed: Parsed, word: Placed): void {
+export function followLinks(call: Invocation, parsed: Parsed, word: Placed): void {
   if (parsed.hasRole("follows")) call.read({ ...word, arg: below(word.arg) }, "names")
 }
 
@@ -109,7 +109,12 @@ function seesHidden(parsed: Parsed, { showsHidden }: Program): boolean {
 }
 
 /** Notes the folders whose every file it hands on, since a key may lie among them. */
-export function noteTrees(call: Call, parsed: Parsed, paths: string[], recursive: boolean): void {
+export function noteTrees(
+  call: Invocation,
+  parsed: Parsed,
+  paths: string[],
+  recursive: boolean,
+): void {
   const skipped = parsed.valuesOf("--exclude", "--exclude-dir").map(({ arg }) => arg.text)
   for (const path of paths) {
     const isTree = path.includes(BELOW) ? !PLAIN_ENDING.test(path) : recursive

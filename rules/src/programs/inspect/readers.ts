@@ -1,6 +1,6 @@
 import { nameOf } from "../../places/paths"
 import { guessesOf, literal, unknown } from "../../shell/arg"
-import type { Call } from "../../shell/call"
+import type { Invocation } from "../../shell/call"
 import type { Parsed } from "../parsed"
 import type { Program } from "../program"
 import { readOperands } from "./operands"
@@ -9,7 +9,7 @@ import { readOperands } from "./operands"
 const ONLY_MOVES = /^\+{1,2}(?:\d*[gGFp%]?|[/?]\P{Cc}*)$/u
 
 /** A pager takes `+keys` as typed into it, and `!` or `|` among them runs a command. */
-export function inspectPager(call: Call, parsed: Parsed, program: Program): void {
+export function inspectPager(call: Invocation, parsed: Parsed, program: Program): void {
   const searches = parsed.valuesOf("-p", "--pattern")
   const commands = parsed.valuesOf("--cmd")
   for (const word of [...parsed.operands, ...searches, ...commands]) {
@@ -26,14 +26,14 @@ export function inspectPager(call: Call, parsed: Parsed, program: Program): void
 }
 
 /** `file -C` compiles its magic file into the folder it runs in. */
-export function inspectFile(call: Call, parsed: Parsed, program: Program): void {
+export function inspectFile(call: Invocation, parsed: Parsed, program: Program): void {
   const magic = parsed.valuesOf("-m", "--magic-file")[0]?.arg.text ?? "magic"
   if (parsed.has("-C", "--compile")) call.files.write(literal(`${nameOf(magic)}.mgc`))
   readOperands(call, parsed, program)
 }
 
 /** These options of jq take a name and then a value, which for two of them is a file. */
-export function inspectJq(call: Call, parsed: Parsed, program: Program): void {
+export function inspectJq(call: Invocation, parsed: Parsed, program: Program): void {
   const valuesAfter = (...names: string[]) =>
     parsed.operands.filter(({ at }) => parsed.valuesOf(...names).some((name) => name.at + 1 === at))
   const texts = valuesAfter("--arg", "--argjson")
@@ -44,7 +44,7 @@ export function inspectJq(call: Call, parsed: Parsed, program: Program): void {
 }
 
 /** It prints the files that another file lists, after `--files0-from` or as `@list`. */
-export function inspectListReader(call: Call, parsed: Parsed, program: Program): void {
+export function inspectListReader(call: Invocation, parsed: Parsed, program: Program): void {
   const { operands } = parsed
   const hasList = parsed.has("--files0-from") || operands.some(({ arg }) => arg.text[0] === "@")
   readOperands(

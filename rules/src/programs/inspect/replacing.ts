@@ -2,7 +2,7 @@ import { BELOW, NAME, UNKNOWN, hasMark } from "../../patterns/marks"
 import { codeSpans, guardedSpans, mayBeGuardedName, startupSpans } from "../../places/guarded"
 import { nameOf, parentOf, tidyPath } from "../../places/paths"
 import { literal } from "../../shell/arg"
-import type { Call } from "../../shell/call"
+import type { Invocation } from "../../shell/call"
 import type { Located } from "../../shell/files"
 
 export type Kind = "copy" | "move" | "link" | "sync"
@@ -15,7 +15,12 @@ export interface Landing extends Located {
 }
 
 /** On the host: a move onto a file deletes it, and a copy onto one is a write. */
-export function checkReplacing(call: Call, kind: Kind, landing: Landing, tree: boolean): void {
+export function checkReplacing(
+  call: Invocation,
+  kind: Kind,
+  landing: Landing,
+  tree: boolean,
+): void {
   const { host, needs, madeFolders, landed } = call.reader
   const { source, path } = landing
   const gathers =

@@ -2,7 +2,7 @@ import { UNKNOWN, hasMark } from "../../patterns/marks"
 import { secretSpans } from "../../places/guarded"
 import { expandHome, holdsHomes, parentOf } from "../../places/paths"
 import { isKnown, unknown } from "../../shell/arg"
-import type { Call, Placed } from "../../shell/call"
+import type { Invocation, Placed } from "../../shell/call"
 import { UNKNOWN_CODE } from "../../needs/reasons"
 
 const STANDARD_INPUT = /^(?:-|\/dev\/stdin|\/(?:dev|proc\/self)\/fd\/0)$/
@@ -16,7 +16,7 @@ const QUOTED_PATH = /(?<=["'])(?:~(?=["'/])|\/(?=[^/"'\s])|\.\.(?=["'/])|\.env\b
 const MOST_PLACES = 32
 
 /** A file of code that the command runs. */
-export function noteScript(call: Call, word: Placed): void {
+export function noteScript(call: Invocation, word: Placed): void {
   const { arg, at } = word
   const { path, written } = call.files.locate(arg.values[0] ?? UNKNOWN)
   if (arg.values.some((value) => OTHER_STREAM.test(value)) || OTHER_STREAM.test(written))
@@ -30,20 +30,24 @@ export function noteScript(call: Call, word: Placed): void {
 }
 
 /** Code that comes as a file, which may be the standard input. */
-export function readCodeFile(call: Call, word: Placed, onText?: (code: string) => void): void {
+export function readCodeFile(
+  call: Invocation,
+  word: Placed,
+  onText?: (code: string) => void,
+): void {
   if (STANDARD_INPUT.test(word.arg.text)) return readCodeFromInput(call, onText)
   call.read(word, "contents")
   noteScript(call, word)
 }
 
-function pipedCode(call: Call): void {
+function pipedCode(call: Invocation): void {
   call.reader.oneOff = true
   call.refuse(PIPED_CODE)
   call.risk("runs_unseen_code", "Runs code that comes from another command")
 }
 
 export function readCodeFromInput(
-  call: Call,
+  call: Invocation,
   onText = (code: string) => noteInlineCode(call, code),
 ): void {
   const { input } = call.scope
@@ -58,7 +62,7 @@ export function readCodeFromInput(
 }
 
 /** Code in another language, of which only the obvious is read. */
-export function noteInlineCode(call: Call, code: string): void {
+export function noteInlineCode(call: Invocation, code: string): void {
   call.stem = null
   call.risk("runs_unseen_code", "Runs code written into the command")
   call.reader.oneOff = true
@@ -69,7 +73,7 @@ export function noteInlineCode(call: Call, code: string): void {
 }
 
 /** Text that only looks like a path, such as `"/2026/"`, leads to no folder that exists. */
-function notePlaces({ files, reader }: Call, code: string): void {
+function notePlaces({ files, reader }: Invocation, code: string): void {
   const { host, scene } = reader
   for (const text of new Set(code.match(QUOTED_PATH)?.slice(0, MOST_PLACES))) {
     const { path } = files.locate(expandHome(text, scene.home))

@@ -1,6 +1,6 @@
 import { NAME, hasMark } from "../../patterns/marks"
 import { literal } from "../../shell/arg"
-import type { Call, Placed } from "../../shell/call"
+import type { Invocation, Placed } from "../../shell/call"
 import { guardedReason } from "../../needs/reasons"
 import type { Parsed } from "../parsed"
 import type { Program } from "../program"
@@ -18,7 +18,7 @@ export interface TextProgram {
 
 /** Reads the programs given by options, or else the first operand, and returns the other operands. */
 export function readTextProgram(
-  call: Call,
+  call: Invocation,
   parsed: Parsed,
   operands: Placed[],
   scan: (code: string) => TextProgram,
@@ -50,7 +50,7 @@ export function readTextProgram(
   return given ? operands : operands.slice(1)
 }
 
-export function inspectSed(call: Call, parsed: Parsed, program: Program): void {
+export function inspectSed(call: Invocation, parsed: Parsed, program: Program): void {
   const [inPlace] = parsed.withRole("inPlace")
   const [first] = parsed.operands
   // BSD's sed takes the backup's ending as a word of its own.

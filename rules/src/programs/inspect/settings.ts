@@ -1,5 +1,5 @@
 import { guessesOf, isKnown, type Arg } from "../../shell/arg"
-import type { Call } from "../../shell/call"
+import type { Invocation } from "../../shell/call"
 import type { Parsed } from "../parsed"
 import { readCodeFile } from "./scripts"
 
@@ -7,7 +7,7 @@ const READS_SETTINGS = /^(?:get|list|ls)$/
 
 /** `git config` and the like: any setting but the `harmless` ones may name a program. */
 export function configures(harmless: RegExp) {
-  return (call: Call, parsed: Parsed): void => {
+  return (call: Invocation, parsed: Parsed): void => {
     const [first] = parsed.operands
     const verb =
       first && /^(?:get|list|ls|set|unset|edit|delete)$/.test(first.arg.text) ? first : undefined
@@ -25,7 +25,7 @@ export function configures(harmless: RegExp) {
 }
 
 /** A subcommand that exists to run what its words say. */
-export function runsItsWords(call: Call, { operands }: Parsed): void {
+export function runsItsWords(call: Invocation, { operands }: Parsed): void {
   call.runsAnother(
     call.args[(operands[0]?.at ?? call.args.length) - 1]?.text ?? "",
     ...call.args.keys(),
@@ -34,7 +34,7 @@ export function runsItsWords(call: Call, { operands }: Parsed): void {
 }
 
 /** A variable on make's command line can replace any program that the build file runs. */
-export function inspectMake(call: Call, parsed: Parsed): void {
+export function inspectMake(call: Invocation, parsed: Parsed): void {
   const sets = (arg: Arg) => guessesOf(arg).some((value) => value.includes("="))
   const targets = parsed.operands.filter(({ arg }) => !sets(arg))
   for (const { arg, at } of parsed.operands) if (sets(arg)) call.runsAnother(arg.text, at)
@@ -48,7 +48,7 @@ export function inspectMake(call: Call, parsed: Parsed): void {
 }
 
 /** `launchctl submit … -- command` and `launchctl asuser ID command`. */
-export function inspectLaunch(call: Call, parsed: Parsed): void {
+export function inspectLaunch(call: Invocation, parsed: Parsed): void {
   const end = parsed.operands.findIndex(({ arg }) => arg.text === "--")
   parsed.operands.splice(0, Math.max(end, 0) + 1)
   runsItsWords(call, parsed)

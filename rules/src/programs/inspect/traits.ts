@@ -1,5 +1,5 @@
 import { isDelete } from "../../needs/needs"
-import type { Call } from "../../shell/call"
+import type { Invocation } from "../../shell/call"
 import type { Found } from "../program"
 import { changesUnlistedFiles, isOnline, isUnconfined } from "../table/reach"
 
@@ -7,7 +7,7 @@ const TAKES_VALUE = /^-[txB]$/
 const ASKS_FOR_HELP = /^--(?:version|help)$/
 
 /** Comes before a command is read, so that the commands which it starts inherit this. */
-export function noteProgram({ traits, args }: Call, { name, isScript }: Found): void {
+export function noteProgram({ traits, args }: Invocation, { name, isScript }: Found): void {
   traits.program = name
   // The sandbox tells the truth about the disk of a folder that it was given.
   const asksOfFolder =
@@ -21,7 +21,7 @@ export function noteProgram({ traits, args }: Call, { name, isScript }: Found): 
 
 /** How far a command reaches, and whether its words tell its whole effect. */
 export function noteReach(
-  call: Call,
+  call: Invocation,
   { name, program, runsCode, looks, isScript, genuine }: Found,
 ): void {
   const { traits, args, scope } = call

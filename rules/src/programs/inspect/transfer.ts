@@ -1,7 +1,7 @@
 import { NAME, UNKNOWN, hasMark } from "../../patterns/marks"
 import { liesIn, nameOf, parentOf, tidyPath } from "../../places/paths"
 import { guessesOf, literal, type Arg } from "../../shell/arg"
-import type { Call, Placed } from "../../shell/call"
+import type { Invocation, Placed } from "../../shell/call"
 import { isStream } from "../../shell/files"
 import type { Option, Parsed } from "../parsed"
 import type { Program } from "../program"
@@ -12,7 +12,7 @@ const REMOTE = /^(?:[^/:]+:|rsync:\/\/)/
 
 /** `cp`, `mv`, `ln` and `rsync`: sources, then a destination that is a file or a folder. */
 export function transfers(kind: Kind) {
-  return (call: Call, parsed: Parsed, program: Program): void => {
+  return (call: Invocation, parsed: Parsed, program: Program): void => {
     call.keptToFolders = true
     const [intoFolder] = parsed.valuesOf("-t", "--target-directory")
     const words = parsed.operands.filter((word) => kind !== "sync" || !readRemote(call, word))
@@ -84,7 +84,7 @@ function keeps(kind: Kind, parsed: Parsed): boolean {
 const isAtAnEnd = (position: number, words: Placed[]) =>
   words.every(({ at }) => at > position) || words.every(({ at }) => at < position)
 
-function readRemote(call: Call, { arg }: Placed): boolean {
+function readRemote(call: Invocation, { arg }: Placed): boolean {
   const remote = [...arg.values, arg.text].find((text) => REMOTE.test(text))
   if (remote === undefined) return false
   call.files.contact(
@@ -101,12 +101,12 @@ function readRemote(call: Call, { arg }: Placed): boolean {
 
 const hasEnding = (path: string) => /[^/.]\.\w+$/.test(path)
 
-function isFolderLike(call: Call, path: string): boolean {
+function isFolderLike(call: Invocation, path: string): boolean {
   const kind = call.reader.host.kindOf(path)
   return kind === null ? !hasEnding(path) : kind === "folder"
 }
 
-function isLink(call: Call, { values }: Arg): boolean {
+function isLink(call: Invocation, { values }: Arg): boolean {
   const { host } = call.reader
   return (
     host.isPresent &&
@@ -118,7 +118,7 @@ function isLink(call: Call, { values }: Arg): boolean {
 }
 
 function landingsOf(
-  call: Call,
+  call: Invocation,
   parsed: Parsed,
   kind: Kind,
   source: Arg,
@@ -168,21 +168,25 @@ function landingsOf(
   })
 }
 
-function moveAway(call: Call, source: Placed, { source: path, path: movedTo }: Landing): void {
+function moveAway(
+  call: Invocation,
+  source: Placed,
+  { source: path, path: movedTo }: Landing,
+): void {
   const tree = isFolderLike(call, path)
   const need = call.files.changeAt({ path, written: path }, { tree, movedTo })
   if (need) call.changes.push({ need, at: source.at })
 }
 
 /** A relative link is read from the folder that holds it. */
-function readFromLink(call: Call, source: Placed, { written }: Landing): void {
+function readFromLink(call: Invocation, source: Placed, { written }: Landing): void {
   const values = source.arg.values.map((value) =>
     /^[/\uFDD1]/.test(value) || written[0] !== "/" ? value : `${parentOf(written)}/${value}`,
   )
   call.read({ ...source, arg: { ...source.arg, values } }, "tree")
 }
 
-function mayReplace(call: Call, kind: Kind, word: Placed): void {
+function mayReplace(call: Invocation, kind: Kind, word: Placed): void {
   call.change(word)
   if (!call.reader.host.isPresent) return
   if (kind === "move") call.refuse("It may move a file onto another, which deletes that one")

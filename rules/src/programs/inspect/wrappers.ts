@@ -2,7 +2,7 @@ import { UNKNOWN } from "../../patterns/marks"
 import { quoteWord } from "../../patterns/shell-pattern"
 import { nameOf } from "../../places/paths"
 import { fillPlaceholder, isKnown, literal, sliceArg, unknown, type Arg } from "../../shell/arg"
-import type { Call, Placed } from "../../shell/call"
+import type { Invocation, Placed } from "../../shell/call"
 import { Files } from "../../shell/files"
 import type { Input, LeadWord, Scope } from "../../shell/reader"
 import { noteValue } from "../../shell/variables"
@@ -41,7 +41,7 @@ const joined = (args: Arg[]): Arg => {
 
 /** A program that runs the command in its operands. */
 export function wraps(wrapping: Wrapping = {}) {
-  return (call: Call, parsed: Parsed): void => {
+  return (call: Invocation, parsed: Parsed): void => {
     const idle = parsed.named(...(wrapping.idle?.split(" ") ?? []))[0]
     if (idle) return void (call.stem = wrapping.lead ? null : idle.at + 1)
     let words = parsed.operands.slice(wrapping.skip ?? 0)
@@ -85,11 +85,11 @@ export function wraps(wrapping: Wrapping = {}) {
   }
 }
 
-const mustName = (call: Call) => `${nameOf(call.name)} needs a rule that names it`
+const mustName = (call: Invocation) => `${nameOf(call.name)} needs a rule that names it`
 
 /** The scope of the command inside. Its own words end at `end`, and the command starts at `start`. */
 function lookThrough(
-  call: Call,
+  call: Invocation,
   parsed: Parsed,
   { lead }: Wrapping,
   end: number,
@@ -130,7 +130,7 @@ function lookThrough(
 }
 
 /** Looks for deletes and denied commands in the words from `start` on. */
-function peekAt(call: Call, start: number): void {
+function peekAt(call: Invocation, start: number): void {
   call.peek(
     call.args
       .slice(start)
@@ -141,7 +141,7 @@ function peekAt(call: Call, start: number): void {
 
 /** A program whose command runs on another computer or in a container, after `skip` operands. */
 export function runsElsewhere(skip: number, viaShell: boolean) {
-  return (call: Call, { operands }: Parsed): void => {
+  return (call: Invocation, { operands }: Parsed): void => {
     const [host] = operands
     if (viaShell && host) for (const value of host.arg.values) call.files.contact(value, null)
     const words = operands.slice(skip)
@@ -156,7 +156,7 @@ export function runsElsewhere(skip: number, viaShell: boolean) {
   }
 }
 
-export function inspectXargs(call: Call, parsed: Parsed): void {
+export function inspectXargs(call: Invocation, parsed: Parsed): void {
   const { input } = call.scope
   const [replacing] = parsed.named("-I", "-J", "-i", "--replace")
   const placeholder: Placed | undefined =
@@ -183,7 +183,7 @@ export function inspectXargs(call: Call, parsed: Parsed): void {
 }
 
 /** GNU parallel has a language of its own, so only its deletes are looked for. */
-export function inspectParallel(call: Call, { operands }: Parsed): void {
+export function inspectParallel(call: Invocation, { operands }: Parsed): void {
   call.doubt("It runs commands that are put together as it goes")
   const end = operands.findIndex(({ arg }) => arg.text.startsWith(":::"))
   const words = operands.slice(0, end < 0 ? undefined : end).map(({ arg }) => arg.text)
