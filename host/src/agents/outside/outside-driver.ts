@@ -1,17 +1,22 @@
 import { once } from "node:events"
 import { setImmediate, setTimeout as sleep } from "node:timers/promises"
 import { client, type StopReason } from "@agentclientprotocol/sdk"
+import { moneySchema } from "@reins/protocol"
 import { z } from "zod"
 import { builtInTools } from "../../tools"
 import { causeOf } from "../../text/cause"
 import { notRun } from "../../tools/define-tool"
+import { forModels } from "../../tools/for-models"
+import { keepNoteTool } from "../../tools/keep-note"
 import type { GatedTool } from "../../tools/tool"
 import type { AgentDriver, RunContext, UnreadInstruction } from "../../driver/driver"
-import { DONE, PAUSED_BY_DENIALS, waitingOn, type Ending } from "../endings"
+import { DONE, waitingOn, type Ending } from "../endings"
+import { notesText } from "../guidance"
 import { CANCELLED } from "./permission"
 import { isSignInError, Program, type OutsideDefinition } from "./program"
 import { startToolServer, type ToolServer } from "./tool-server"
 import { Turn } from "./turn"
+import { UsageReports } from "./usage"
 import * as wording from "./wording"
 
 /** An agent that has not ended its turn this long after a cancel is restarted. */
@@ -25,7 +30,9 @@ const STOPPED_EARLY: Partial<Record<StopReason, string>> = {
   refusal: "The model refused to go on.",
 }
 
-const memorySchema = z.object({ program: z.string(), sessionId: z.string() })
+const RECAP_CHARS = 16_000
+
+const memorySchema = z.object({ program: z.string(), sessionId: z.string(), cost: moneySchema.optional() })
 
 /** Runs any Agent Client Protocol agent: one prompt after another, until nothing is left to say. */
 export class OutsideDriver implements AgentDriver {
@@ -38,6 +45,9 @@ export class OutsideDriver implements AgentDriver {
   /** For the next prompt. Each stays until the model has answered it. */
   private unsaid: string[] = []
   private repeating = false
+  private usage?: UsageReports
+  /** The task that the agent was last told its notes for, and those notes. */
+  private opened = { taskId: "", notes: "" }
 
   constructor(
     private readonly definition: OutsideDefinition,
@@ -80,7 +90,9 @@ export class OutsideDriver implements AgentDriver {
       if (this.unsaid.length === 0 && !context.hasUnread()) break
       if (ending?.end === "failed")
         context.step({ kind: "output", text: ending.text, failed: true })
-      ending = await this.takeTurn(program)
+      const limit = context.task.overLimit()
+      ending = limit ? { end: "paused", text: limit } : await this.takeTurn(program)
+      if (limit) break
     }
     this.busy = false
     if (ending) context.endTask(ending.end, ending.text, ending.activity)
@@ -89,10 +101,11 @@ export class OutsideDriver implements AgentDriver {
 
   private async takeTurn(program: Program): Promise<Ending> {
     const { context } = this
-    const { sessionId } = program
+    const opening = this.opening(program)
     const claim = context.claimInstructions()
     const text = wording.paragraphs(
       !program.briefed && wording.briefingFor(this.definition, context.scene.sandbox),
+      opening.text,
       ...this.unsaid,
       wording.instructionsText(claim.instructions),
       this.repeating && wording.MAY_BE_REPEATED,
@@ -100,7 +113,8 @@ export class OutsideDriver implements AgentDriver {
     const turn = (this.turn = new Turn(context, program, () => {
       this.unsaid = []
       program.briefed = true
-      context.saveMemory({ program: this.identity, sessionId })
+      this.opened = opening
+      this.remember(program)
     }))
     turn.receipts.sent(claim, text, true)
     context.working("Thinking")
@@ -119,9 +133,25 @@ export class OutsideDriver implements AgentDriver {
     }
     if (problem) return { end: "failed", text: problem }
     if (turn.question && !context.hasUnread()) return waitingOn(turn.question)
-    if (turn.paused && !context.hasUnread()) return PAUSED_BY_DENIALS
+    if (turn.paused && !context.hasUnread()) return turn.paused
     if (turn.cutShort && turn.heard) this.unsaid.push(wording.GO_ON)
     return DONE
+  }
+
+  /** What Reins says before a task: a recap in a new session, and notes that the agent has not seen. */
+  private opening({ briefed }: Program) {
+    const { task } = this.context
+    if (this.opened.taskId === task.id) return { ...this.opened, text: "" }
+    const notes = task.notes()
+    const text = wording.paragraphs(
+      task.bySchedule && !briefed && task.recap(RECAP_CHARS),
+      notes !== this.opened.notes && notesText(notes),
+    )
+    return { taskId: task.id, notes, text }
+  }
+
+  private remember({ sessionId, briefed }: Program): void {
+    if (briefed) this.context.saveMemory({ program: this.identity, sessionId, cost: this.usage?.total })
   }
 
   /** Resolves with what went wrong, if the run can still go on. */
@@ -138,6 +168,7 @@ export class OutsideDriver implements AgentDriver {
       const answer = await Promise.race([program.prompt(text, pictures), deaf])
       // The last updates are handled a little after the answer that follows them.
       await setImmediate()
+      this.usage?.noteAnswer(answer)
       if (!answer) return void (await program.close())
       if (turn.signal.aborted) return void (await sleep(AFTER_CANCEL_MS))
       // Some presets' programs end a turn as usual when their model fails.
@@ -155,14 +186,18 @@ export class OutsideDriver implements AgentDriver {
     const { context, definition } = this
     context.working("Starting")
     const server = (this.server ??= await startToolServer(
-      builtInTools(context).map((tool) => this.lent(tool)),
+      [...builtInTools(context), forModels(keepNoteTool(context))].map((tool) => this.lent(tool)),
       wording.briefingFor(definition, context.scene.sandbox),
     ))
     if (this.stopped) server.close()
     const program = (this.program = new Program(definition, context, server))
-    const memory = memorySchema.safeParse(context.loadMemory()).data
+    // A scheduled start begins a new session, or it would pay for all earlier ones again.
+    const startsAfresh = context.task.bySchedule && !this.usage
+    const memory = startsAfresh ? undefined : memorySchema.safeParse(context.loadMemory()).data
     const earlier = memory?.program === this.identity ? memory.sessionId : undefined
     await program.open(this.listener(), earlier)
+    const spentBefore = program.sessionId === earlier ? memory?.cost : undefined
+    this.usage = new UsageReports(context.task.spend, spentBefore)
     if (earlier && program.sessionId !== earlier) {
       const text = `${program.title} could not resume its conversation, so it starts a new one.`
       context.step({ kind: "output", text })
@@ -181,6 +216,10 @@ export class OutsideDriver implements AgentDriver {
         ({ params, signal }) => this.turn?.permit(params, signal) ?? CANCELLED,
       )
       .onNotification("session/update", ({ params: { update } }) => {
+        if (update.sessionUpdate === "usage_update" && this.program) {
+          this.usage?.noteCost(update.cost)
+          this.remember(this.program)
+        }
         if (update.sessionUpdate !== "notice") return this.turn?.update(update)
         const text = wording.paragraphs(update.title, update.description ?? undefined)
         this.context.step({

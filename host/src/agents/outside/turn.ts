@@ -8,6 +8,8 @@ import type {
 import { notRun } from "../../tools/define-tool"
 import type { GatedTool, ToolResult } from "../../tools/tool"
 import type { RunContext } from "../../driver/driver"
+import { PAUSED_BY_DENIALS, PAUSED_BY_LOOP, type Ending } from "../endings"
+import { LoopWatch, ON_LOOP } from "../loop-watch"
 import { Narration } from "./narration"
 import { answerOnce, CANCELLED, gateCall } from "./permission"
 import { Pictures } from "./pictures"
@@ -29,7 +31,8 @@ export class Turn {
   heard = false
   /** It was ended, or told to end, before the model was done. */
   cutShort = false
-  paused = false
+  /** Why it is to pause, if it is. */
+  paused?: Ending
   /** What the program itself said last, unless the model has spoken since. */
   complaint: string | undefined
   /** What it has asked the owner, who has said nothing since. */
@@ -42,6 +45,7 @@ export class Turn {
   private readonly narration: Narration
   private readonly calls: ReportedCalls
   private readonly steering: Steering
+  private loops = new LoopWatch()
   private cancelled = false
   private cancelledInCall = false
   private over = false
@@ -70,6 +74,7 @@ export class Turn {
   instruct(): void {
     this.steering.instructed = true
     this.question = undefined
+    this.loops = new LoopWatch()
     if (this.calls.ownRunning) void this.steer()
   }
 
@@ -130,7 +135,7 @@ export class Turn {
       }
       case "usage_update":
         this.resultsUnseen = false
-        return
+        return this.keepToLimits()
       case "plan":
         return this.narration.addPlan(update.entries)
       case "tool_call":
@@ -145,12 +150,10 @@ export class Turn {
     this.lentRunning++
     await this.awaitReport(signal)
     this.narration.flush()
-    const result = this.question
-      ? notRun("you asked the owner a question first.")
-      : this.pictures.inResult(await tool.run(input, signal))
+    const result = await this.run(tool, input, signal)
     if (result.question && !this.context.hasUnread()) this.question = result.question
-    const refused = result.outcome === "returned" || this.paused
-    this.paused ||= result.pause === true
+    const refused = result.outcome === "returned" || this.paused !== undefined
+    if (result.pause) this.paused ??= PAUSED_BY_DENIALS
     // The model is waiting for this result, so what is steered now goes into its next call.
     await this.steer()
     this.lentRunning--
@@ -186,13 +189,29 @@ export class Turn {
 
     call.finished = true
     if (answer?.outcome === "denied") {
-      this.paused ||= answer.pause
+      if (answer.pause) this.paused ??= PAUSED_BY_DENIALS
     } else {
       this.cutShort = true
       this.countRefusal()
     }
     this.cancelBetweenActions()
     return signal.aborted ? CANCELLED : answerOnce(options, false)
+  }
+
+  private async run(tool: GatedTool, input: unknown, signal: AbortSignal): Promise<ToolResult> {
+    if (this.question) return notRun("you asked the owner a question first.")
+    if (this.paused && this.paused !== PAUSED_BY_DENIALS) return notRun("your task is paused.")
+    const result = this.pictures.inResult(await tool.run(input, signal))
+    const loop = result.outcome !== "returned" && this.loops.see([{ name: tool.name, input, result }])
+    if (loop === "pause") this.paused ??= PAUSED_BY_LOOP
+    return loop ? { ...result, text: paragraphs(result.text, `[Reins: ${ON_LOOP}]`) } : result
+  }
+
+  private keepToLimits(): void {
+    const limit = this.context.task.overLimit()
+    if (!limit) return
+    this.paused ??= { end: "paused", text: limit }
+    this.cancelBetweenActions()
   }
 
   private merge(update: ToolCallUpdate) {
@@ -224,7 +243,7 @@ export class Turn {
   }
 
   private get waitsForOwner(): boolean {
-    return this.paused || this.question !== undefined
+    return this.paused !== undefined || this.question !== undefined
   }
 
   private mustEnd(): boolean {
