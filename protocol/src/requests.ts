@@ -120,6 +120,7 @@ export const approvalRequestSchema = actionSchema.extend({
   id: idSchema,
   agentId: idSchema,
   runId: idSchema,
+  taskId: idSchema.optional(),
   createdAt: timeSchema,
   expiresAt: timeSchema,
   scene: sceneSchema,

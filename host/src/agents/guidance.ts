@@ -24,6 +24,9 @@ export const NO_PICTURES =
   "This model does not take pictures, so it was given only the file's path."
 export const PICTURE_NOT_SHOWN = "[The picture itself is not shown to you.]"
 
+export const AFTER_STOP =
+  "The owner stopped your last task, which denied whatever was waiting for an answer. Do not go on with it unless told to."
+
 export const TASK_OPENING = "A new task follows."
 
 export const notesText = (notes: string) =>

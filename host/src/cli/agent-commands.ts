@@ -16,7 +16,7 @@ Exit status:
 const WAIT_STATUSES = `
 Exit status with --wait (a script gives its own):
   0  done
-  1  failed
+  1  failed, or unfinished
   2  error
   3  needs you: it asked a question, or is paused
   4  stopped`
@@ -100,6 +100,10 @@ function withDefinitionOptions(command: Command): Command {
     .argument("<name>")
     .option("--folder <dir>", "the folder it works in")
     .option("--instructions <text>", "standing instructions")
+    .option("--task-tokens <count>", "pause a task at this many tokens (default: 3,000,000)")
+    .option("--month-tokens <count>", "pause at this many in a month (default: 30,000,000)")
+    .option("--task-cost <amount>", "pause a task at this cost, where it is known (default: 2)")
+    .option("--month-cost <amount>", "pause at this cost in a month (default: 20)")
     .option("--mail", "let it send mail from the account that reins setup took")
     .option("--no-mail", "take that back")
   return withModelOptions(command)

@@ -8,8 +8,9 @@ import {
   type AgentDefinition,
 } from "../driver/definition"
 import { typedPath } from "../state/home"
+import { limitsFrom, tokenCount, type LimitOptions } from "./spending-options"
 
-export interface DefinitionOptions {
+export interface DefinitionOptions extends LimitOptions {
   folder?: string
   model?: string
   endpoint?: string
@@ -24,7 +25,7 @@ export interface DefinitionOptions {
 
 type Driver = AgentDefinition["driver"]
 
-/** Besides --folder and --instructions, which every agent takes. */
+/** Besides those that every agent takes. */
 const OPTIONS_OF: Record<Driver, (keyof DefinitionOptions)[]> = {
   household: ["model", "endpoint", "keyEnv", "contextTokens", "mcp"],
   preset: ["with", "model"],
@@ -57,10 +58,11 @@ export function definitionFrom(
     folder: read(options.folder, folderAt),
     standingInstructions: read(options.instructions, String),
     mail: options.mail,
+    limits: limitsFrom(options, before?.limits),
     model: read(options.model, String),
     endpoint: read(options.endpoint, endpointAt),
     keyVariable: read(options.keyEnv, variableNamed),
-    contextTokens: read(options.contextTokens, tokenCount),
+    contextTokens: read(options.contextTokens, (text) => tokenCount("--context-tokens", text)),
     mcpServers: read(options.mcp, serversIn),
     preset: read(options.with, presetNamed),
     command: read(options.acp, String),
@@ -118,12 +120,6 @@ export function endpointAt(url: string): string {
 export function variableNamed(name: string): string {
   if (/^[A-Za-z_]\w*$/.test(name)) return name
   throw new Error("Give the name of an environment variable, not the key itself.")
-}
-
-function tokenCount(text: string): number {
-  const count = Number(text.replace(/[,_]/g, ""))
-  if (Number.isSafeInteger(count) && count > 0) return count
-  throw new Error("--context-tokens takes a whole number, such as 32768.")
 }
 
 function presetNamed(name: string): string {

@@ -5,16 +5,22 @@ import { isGuardedFolder } from "../setup/offered-folders"
 import { modelId, modelLabel } from "../setup/offered-models"
 import { reinsHome } from "../state/home"
 import { definitionFrom, folderAt, type DefinitionOptions } from "./definition-options"
+import { pricesFrom, type PriceOptions } from "./spending-options"
 
-export type ModelOptions = Omit<DefinitionOptions, "folder" | "instructions">
+export type ModelOptions = Omit<DefinitionOptions, "folder" | "instructions"> & PriceOptions
 
 export const modelFrom = (options: ModelOptions): Model =>
-  modelSchema.parse(definitionFrom({ ...options, folder: "/" }, null))
+  modelSchema.parse({
+    ...definitionFrom({ ...options, folder: "/" }, null),
+    prices: pricesFrom(options),
+  })
 
-/** Setting a model up again replaces it, in its place. */
+/** Setting a model up again replaces it, in its place. Its prices stay, or its limits would lapse. */
 export function withModel(models: Model[], model: Model): Model[] {
   const at = models.findIndex((other) => modelId(other) === modelId(model))
-  return at < 0 ? [...models, model] : models.with(at, model)
+  return at < 0
+    ? [...models, model]
+    : models.with(at, { ...model, prices: model.prices ?? models[at]?.prices })
 }
 
 export async function tryAloud(model: Model): Promise<boolean> {

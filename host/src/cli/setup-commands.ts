@@ -43,6 +43,10 @@ export function addSetupCommands(program: Command): void {
   withModelOptions(program.command("setup"))
     .description("offer models and folders to agents made on the phone; with no flags, it asks")
     .option("--folder <dirs...>", "offer these folders, and the folders inside them")
+    .option("--input-price <amount>", "the model's price for a million tokens that it reads")
+    .option("--output-price <amount>", "its price for a million tokens that it writes")
+    .option("--cached-price <amount>", "its price for a million that it has read before")
+    .option("--currency <code>", "of those prices (default: USD)")
     .option(
       "--smtp <url>",
       "your mail server, such as smtp://you@host:587; reads its password from standard input",

@@ -9,6 +9,7 @@ import { describeModels, PRESET_TITLES } from "../setup/offered-models"
 import type { Setup } from "../state/setup-file"
 import { endpointAt, variableNamed } from "./definition-options"
 import { folderToOffer, modelFrom, tryAloud, withModel } from "./setup-choices"
+import { amountOf, currencyNamed, type PriceOptions } from "./spending-options"
 
 const USUAL_FOLDERS = ["Downloads", "Documents", "Pictures", "Desktop"]
 const OLLAMA = "http://localhost:11434/v1"
@@ -52,7 +53,17 @@ async function askOwnModel(): Promise<Model> {
   const model = await (choices.length > 0
     ? select<string>({ message: "Which model?", choices })
     : input({ message: "The model's name", validate: (name) => !!name.trim() || "Enter a name" }))
-  return modelFrom({ endpoint, keyEnv, model })
+  // A server that needs no key sends no bill.
+  return modelFrom({ endpoint, keyEnv, model, ...(keyEnv && (await askPrices())) })
+}
+
+async function askPrices(): Promise<PriceOptions> {
+  const price = (text: string) => String(amountOf("A price", text))
+  const inputPrice = await ask("Its price for a million input tokens (Enter to skip)", price)
+  if (!inputPrice) return {}
+  const outputPrice = await ask("Its price for a million output tokens", price, { required: true })
+  const currency = await ask("Their currency", currencyNamed, { default: "USD" })
+  return { inputPrice, outputPrice, currency }
 }
 
 /** Empty if the server does not say. The trial then tells what is wrong with it. */

@@ -1,3 +1,4 @@
+import type { Model } from "../driver/definition"
 import { realLocation } from "../paths/real-location"
 import { describeModels } from "../setup/offered-models"
 import { readMailAccount, writeMailAccount } from "../state/mail-file"
@@ -66,9 +67,14 @@ async function byFlags(before: Setup, options: SetupOptions): Promise<Setup | nu
   return skipCheck || (await tryAloud(model)) ? { models: withModel(models, model), folders } : null
 }
 
+const pricesText = (prices: Model["prices"]) =>
+  prices ? ` (${prices.input} in, ${prices.output} out, ${prices.currency} a million tokens)` : ""
+
 function printSetup({ models, folders }: Setup): void {
   const listed = (items: string[]) => items.map((item) => `\n  ${item}`).join("") || " none"
-  console.log(`Models:${listed(describeModels(models).map(({ label }) => label))}`)
+  console.log(
+    `Models:${listed(describeModels(models).map(({ label }, at) => label + pricesText(models[at]?.prices)))}`,
+  )
   console.log(`Mail: ${readMailAccount(reinsHome())?.from.address ?? "none"}`)
   console.log(`Folders:${listed(folders)}`)
   console.log(

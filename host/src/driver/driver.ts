@@ -100,6 +100,8 @@ export interface TaskContext {
   readonly id: string
   /** A schedule began it, so it starts from `recap` and not from the earlier conversation. */
   readonly bySchedule: boolean
+  /** The owner stopped the task before it. */
+  readonly followsStop: boolean
   spend(spent: Spent): void
   /** Says which limit has been reached. The task then pauses, until the owner writes to it. */
   overLimit(): string | undefined

@@ -63,6 +63,7 @@ export function requestFor(
     id: call.id,
     agentId: run.agentId,
     runId: run.id,
+    taskId: run.taskId,
     setBy: run.setBy,
     createdAt: isoTime(now),
     expiresAt: isoTime(now + DURATIONS.request),

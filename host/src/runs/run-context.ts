@@ -22,6 +22,7 @@ import { followMissed, taskContextOf, type TaskParts } from "./task-context"
 interface RunParts extends TaskParts, Pick<RunContext, "scene" | "endTask"> {
   id: string
   name: string
+  isOver: boolean
   definition: AgentDefinition | null
   status: Status
   inbox: Inbox
@@ -105,7 +106,8 @@ export function contextOf(services: Services, run: RunParts): RunContext {
     },
     saveMemory(memory) {
       const json = JSON.stringify(memory ?? null)
-      if (run.live) journal.later(() => roster.saveMemory(run.agentId, json))
+      // While it winds down, a driver still notes what became of its calls.
+      if (!run.isOver) journal.later(() => roster.saveMemory(run.agentId, json))
     },
 
     working: (activity) => run.status.report("running", activity),

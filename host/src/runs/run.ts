@@ -1,4 +1,5 @@
 import { isoTime, type AgentReport, type Instruction, type Source } from "@reins/protocol"
+import { waitingOn } from "../agents/endings"
 import type { AgentDefinition } from "../driver/definition"
 import type { AgentDriver, RunContext, TaskEnd } from "../driver/driver"
 import { landAttachments } from "../files/uploads"
@@ -48,6 +49,8 @@ export class Run {
   /** Resolves when no process of the run is left. */
   readonly ended: Promise<Ending>
   ending: Ending | null = null
+  /** Its ending is recorded. */
+  isOver = false
   private driver: Promise<AgentDriver | null> | null = null
   private announceEnd!: (ending: Ending) => void
 
@@ -154,11 +157,14 @@ export class Run {
       this.driver = ended.then(() => driver)
       return
     }
-    const questions = openQuestions(this.services.journal, this.agentId)
-    const asking = given === "done" && questions.some(({ runId }) => runId === this.id)
-    const end = asking ? "needs_you" : given
+    const { startedAt } = this.tasks.current
+    const asked = openQuestions(this.services.journal, this.agentId).findLast(
+      ({ runId, createdAt }) => runId === this.id && createdAt >= startedAt,
+    )
+    const claim =
+      given === "done" && asked ? waitingOn(asked.question) : { end: given, text, activity }
     this.transcript.endTurn()
-    this.status.save({ state: "idle", activity, ...recordTaskEnd(this, { end, text, activity }) })
+    this.status.save({ state: "idle", activity: claim.activity, ...recordTaskEnd(this, claim) })
   }
 
   crash(cause: string): void {
@@ -211,6 +217,7 @@ export class Run {
     clearTimeout(timer)
     await this.gate.landed()
     await this.tasks.refresh()
+    this.isOver = true
     this.recordEnd(this.ending!, problem || undefined)
     this.services.journal.flush()
     this.announceEnd(this.ending!)

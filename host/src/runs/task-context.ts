@@ -26,6 +26,12 @@ export function taskContextOf({ journal }: Services, run: TaskParts): TaskContex
     get bySchedule() {
       return run.tasks.current.bySchedule === true
     },
+    get followsStop() {
+      const { id } = run.tasks.current
+      journal.flush()
+      const before = recentTasks(journal, agentId, 2).find((task) => task.id !== id)
+      return before?.ended?.result === "stopped"
+    },
     spend: (spent) => run.spending.add(spent),
     overLimit: () => (run.live ? run.spending.overLimit() : undefined),
 

@@ -16,7 +16,7 @@ interface RunParts {
 interface Claim {
   end: TaskEnd
   text: string
-  activity: string
+  activity?: string
   quiet?: boolean
 }
 
@@ -33,7 +33,7 @@ function summaryOf({ current: { asked, usage }, facts, changes }: Tasks) {
 /** Writes Reins' reading of a task's end, and returns how that stands in the agent's report. */
 export function recordTaskEnd(
   { tasks, transcript, status }: RunParts,
-  { end, text: given, activity, quiet }: Claim,
+  { end, text: given, activity = given, quiet }: Claim,
 ): Partial<RunStatus> {
   const { id: taskId, asked } = tasks.current
   const summary = summaryOf(tasks)
@@ -42,7 +42,7 @@ export function recordTaskEnd(
   const result: TaskResult = unfinished ? "unfinished" : end === "paused" ? "needs_you" : end
   const text = unfinished ?? given
   const line = oneLine(activity, LIMITS.activityChars)
-  const said = end === "done" && activity !== text ? line : undefined
+  const said = end === "done" && activity !== given ? line : undefined
   const failed = end === "failed" || undefined
   transcript.add({ kind: "output", text, result, failed, said, ...summary })
   if (result !== "needs_you") tasks.close({ result, said: line })

@@ -1,7 +1,7 @@
 import { createHash } from "node:crypto"
 import { basename } from "node:path"
 import type { ComputerSetup } from "@reins/protocol"
-import type { AgentDefinition, Model, PresetName } from "../driver/definition"
+import { identityOf, type AgentDefinition, type Model, type PresetName } from "../driver/definition"
 
 export const PRESET_TITLES: Record<PresetName, string> = {
   opencode: "opencode",
@@ -12,13 +12,10 @@ export const PRESET_TITLES: Record<PresetName, string> = {
 
 /** It outlasts a change of key, window or MCP servers, so setting a model up again replaces it. */
 export function modelId(model: Model): string {
-  const identity =
-    model.driver === "household"
-      ? [model.endpoint, model.model]
-      : model.driver === "preset"
-        ? [model.preset, model.model]
-        : [model.command]
-  return createHash("sha256").update(JSON.stringify(identity)).digest("hex").slice(0, 12)
+  return createHash("sha256")
+    .update(JSON.stringify(identityOf(model)))
+    .digest("hex")
+    .slice(0, 12)
 }
 
 /** For the phone, which is told no address, argument or key. */

@@ -4,6 +4,7 @@ import { browserTool } from "./browser"
 import { deleteFileTool } from "./delete-file"
 import { fetchTool } from "./fetch"
 import { forModels } from "./for-models"
+import { keepNoteTool } from "./keep-note"
 import { sendMailTool } from "./mail"
 import { readFileTool } from "./read-file"
 import { shellTool } from "./shell"
@@ -23,5 +24,6 @@ export function builtInTools(context: RunContext, pageBytes?: () => number): Gat
     ...sendMailTool(context),
     displayTool(context),
     askOwnerTool(context),
+    keepNoteTool(context),
   ].map(forModels)
 }

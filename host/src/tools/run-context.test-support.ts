@@ -59,6 +59,7 @@ export class StandInRun implements RunContext {
   readonly task = {
     id: "task",
     bySchedule: false,
+    followsStop: false,
     spend: (spent: Spent) => void this.spent.push(spent),
     overLimit: () => undefined,
     recap: () => "",

@@ -4,11 +4,7 @@ import type { Sql } from "../storage/query"
 const MOST_READ = 50
 
 /** The owner's words for the task that a request belongs to. Empty for a script's. */
-export async function taskWords(
-  sql: Sql,
-  agentKey: number,
-  request: ApprovalRequest & { taskId?: string },
-) {
+export async function taskWords(sql: Sql, agentKey: number, request: ApprovalRequest) {
   const { taskId, runId, createdAt } = request
   const field = taskId ? `"taskId":"${taskId}"` : `"runId":"${runId}"`
   const rows = await sql.once((db) =>

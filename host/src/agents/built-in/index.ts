@@ -1,8 +1,6 @@
 import type { DefinitionOf } from "../../driver/definition"
 import type { AgentDriver, RunContext } from "../../driver/driver"
 import { builtInTools } from "../../tools"
-import { forModels } from "../../tools/for-models"
-import { keepNoteTool } from "../../tools/keep-note"
 import { McpServers } from "../../tools/mcp/servers"
 import { withNearNames } from "../../tools/near-names"
 import type { GatedTool } from "../../tools/tool"
@@ -30,9 +28,7 @@ export function createBuiltInDriver(
       definition.contextTokens ?? (isOllama ? OLLAMA.contextTokens : USUAL_CONTEXT_TOKENS),
     system: () => systemPrompt(context, definition.standingInstructions),
     async tools(signal, pageBytes) {
-      ownTools ??= [...builtInTools(context, pageBytes), forModels(keepNoteTool(context))].map(
-        (tool) => withNearNames(context, tool),
-      )
+      ownTools ??= builtInTools(context, pageBytes).map((tool) => withNearNames(context, tool))
       return [...ownTools, ...(await servers.tools(signal))]
     },
     close: () => servers.close(),

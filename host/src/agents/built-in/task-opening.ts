@@ -1,6 +1,6 @@
 import { folderListing } from "../../files/folder-survey"
 import type { RunContext } from "../../driver/driver"
-import { notesText, TASK_OPENING } from "../guidance"
+import { AFTER_STOP, notesText, TASK_OPENING } from "../guidance"
 import { fromOwner, fromReins, REINS_MARK, type Entry } from "./conversation"
 import type { Memory } from "./memory"
 
@@ -20,12 +20,14 @@ export async function openTask(context: RunContext, memory: Memory, windowTokens
   if (task.bySchedule) memory.conversation = recap ? [fromOwner(fromReins(recap))] : []
 
   const listing = await folderListing(scene, room("listing"))
-  const parts = [notesText(task.notes()), listing && `Your folder holds:\n${listing}`].filter(
-    Boolean,
-  )
+  const parts = [
+    task.followsStop && AFTER_STOP,
+    notesText(task.notes()),
+    listing && `Your folder holds:\n${listing}`,
+  ].filter(Boolean)
   const text = fromReins([...parts, TASK_OPENING].join("\n\n"))
   const latest = memory.conversation.findLast((entry) => entry.from === "owner" && entry.isOpening)
-  const isNews = (parts.length > 0 || recap) && text !== latest?.text
+  const isNews = task.followsStop || ((parts.length > 0 || recap) && text !== latest?.text)
   memory.taskId = task.id
   if (isNews) memory.conversation.push({ from: "owner", text, isOpening: true })
   memory.save()

@@ -4,6 +4,8 @@ import type { RunContext } from "../../driver/driver"
 
 /** Gathers a model's chunks into a live draft, and then into one step for each message. */
 export class Narration {
+  /** The first line of its latest message. */
+  closingLine?: string
   private text = ""
   private source = ""
 
@@ -29,6 +31,7 @@ export class Narration {
   flush(): void {
     const text = this.text.trim()
     this.text = ""
+    if (text && this.source.startsWith("agent_message")) this.closingLine = text.split("\n")[0]
     if (text) this.context.step({ kind: "thought", text })
   }
 }

@@ -6,12 +6,10 @@ import { z } from "zod"
 import { builtInTools } from "../../tools"
 import { causeOf } from "../../text/cause"
 import { notRun } from "../../tools/define-tool"
-import { forModels } from "../../tools/for-models"
-import { keepNoteTool } from "../../tools/keep-note"
 import type { GatedTool } from "../../tools/tool"
 import type { AgentDriver, RunContext, UnreadInstruction } from "../../driver/driver"
 import { DONE, waitingOn, type Ending } from "../endings"
-import { notesText } from "../guidance"
+import { AFTER_STOP, notesText } from "../guidance"
 import { CANCELLED } from "./permission"
 import { isSignInError, Program, type OutsideDefinition } from "./program"
 import { startToolServer, type ToolServer } from "./tool-server"
@@ -32,7 +30,11 @@ const STOPPED_EARLY: Partial<Record<StopReason, string>> = {
 
 const RECAP_CHARS = 16_000
 
-const memorySchema = z.object({ program: z.string(), sessionId: z.string(), cost: moneySchema.optional() })
+const memorySchema = z.object({
+  program: z.string(),
+  sessionId: z.string(),
+  cost: moneySchema.optional(),
+})
 
 /** Runs any Agent Client Protocol agent: one prompt after another, until nothing is left to say. */
 export class OutsideDriver implements AgentDriver {
@@ -45,6 +47,7 @@ export class OutsideDriver implements AgentDriver {
   /** For the next prompt. Each stays until the model has answered it. */
   private unsaid: string[] = []
   private repeating = false
+  private closingLine?: string
   private usage?: UsageReports
   /** The task that the agent was last told its notes for, and those notes. */
   private opened = { taskId: "", notes: "" }
@@ -95,7 +98,8 @@ export class OutsideDriver implements AgentDriver {
       if (limit) break
     }
     this.busy = false
-    if (ending) context.endTask(ending.end, ending.text, ending.activity)
+    const activity = ending === DONE ? this.closingLine : ending?.activity
+    if (ending) context.endTask(ending.end, ending.text, activity)
     else context.idle("Waiting for an instruction")
   }
 
@@ -122,6 +126,7 @@ export class OutsideDriver implements AgentDriver {
     const problem = await this.prompt(program, turn, text, claim.instructions)
     turn.finish()
     this.turn = undefined
+    this.closingLine = turn.narration.closingLine
     const undelivered = turn.receipts.releaseRest()
     this.repeating = undelivered || !turn.heard
     if (turn.forgotten && turn.heard) this.unsaid.push(wording.recapText(text, turn.callsMade))
@@ -145,13 +150,15 @@ export class OutsideDriver implements AgentDriver {
     const notes = task.notes()
     const text = wording.paragraphs(
       task.bySchedule && !briefed && task.recap(RECAP_CHARS),
+      task.followsStop && AFTER_STOP,
       notes !== this.opened.notes && notesText(notes),
     )
     return { taskId: task.id, notes, text }
   }
 
   private remember({ sessionId, briefed }: Program): void {
-    if (briefed) this.context.saveMemory({ program: this.identity, sessionId, cost: this.usage?.total })
+    if (briefed)
+      this.context.saveMemory({ program: this.identity, sessionId, cost: this.usage?.total })
   }
 
   /** Resolves with what went wrong, if the run can still go on. */
@@ -186,7 +193,7 @@ export class OutsideDriver implements AgentDriver {
     const { context, definition } = this
     context.working("Starting")
     const server = (this.server ??= await startToolServer(
-      [...builtInTools(context), forModels(keepNoteTool(context))].map((tool) => this.lent(tool)),
+      builtInTools(context).map((tool) => this.lent(tool)),
       wording.briefingFor(definition, context.scene.sandbox),
     ))
     if (this.stopped) server.close()

@@ -42,7 +42,7 @@ export class Turn {
 
   private readonly ending = new AbortController()
   private readonly events = new EventEmitter().setMaxListeners(0)
-  private readonly narration: Narration
+  readonly narration: Narration
   private readonly calls: ReportedCalls
   private readonly steering: Steering
   private loops = new LoopWatch()
@@ -202,7 +202,8 @@ export class Turn {
     if (this.question) return notRun("you asked the owner a question first.")
     if (this.paused && this.paused !== PAUSED_BY_DENIALS) return notRun("your task is paused.")
     const result = this.pictures.inResult(await tool.run(input, signal))
-    const loop = result.outcome !== "returned" && this.loops.see([{ name: tool.name, input, result }])
+    const loop =
+      result.outcome !== "returned" && this.loops.see([{ name: tool.name, input, result }])
     if (loop === "pause") this.paused ??= PAUSED_BY_LOOP
     return loop ? { ...result, text: paragraphs(result.text, `[Reins: ${ON_LOOP}]`) } : result
   }

@@ -7,7 +7,12 @@ const count = z.number().int().min(0).catch(0)
 const answerSchema = z.union([
   z
     .object({
-      usage: z.object({ totalTokens: count, inputTokens: count, outputTokens: count, cachedReadTokens: count }),
+      usage: z.object({
+        totalTokens: count,
+        inputTokens: count,
+        outputTokens: count,
+        cachedReadTokens: count,
+      }),
     })
     // Agents differ on whether cached input is part of the input, but not of the total.
     .transform(({ usage: { totalTokens, inputTokens, outputTokens, cachedReadTokens } }) => ({
@@ -18,7 +23,9 @@ const answerSchema = z.union([
   // Gemini CLI's own form.
   z
     .object({
-      _meta: z.object({ quota: z.object({ token_count: z.object({ input_tokens: count, output_tokens: count }) }) }),
+      _meta: z.object({
+        quota: z.object({ token_count: z.object({ input_tokens: count, output_tokens: count }) }),
+      }),
     })
     .transform(({ _meta: { quota } }) => ({
       inputTokens: quota.token_count.input_tokens,
