@@ -67,7 +67,15 @@ export const stepSchema = z.object({
   /** On the output that marks a Stop, and on that of a call which it cut off. */
   stopped: z.boolean().optional(),
   /** On the output of an undo, which has a `callId` and `changes` of its own: what it undid. */
-  undid: z.object({ callId: idSchema.optional(), runId: idSchema.optional() }).optional(),
+  undid: z
+    .object({
+      callId: idSchema.optional(),
+      taskId: idSchema.optional(),
+      runId: idSchema.optional(),
+      /** Only some files were asked for, or some had to be left. */
+      partly: z.boolean().optional(),
+    })
+    .optional(),
 })
 export type TranscriptStep = z.infer<typeof stepSchema>
 

@@ -14,6 +14,7 @@ export function changeHandlers(
   undo: Undo,
 ): ComputerHandlers {
   const listOf = async (agentId: string, scope: ChangeScope): Promise<ChangeList> =>
+    (scope.planId && undo.listOf(agentId, scope)) ||
     (scope.callId && supervisor.runOf(agentId)?.gate.heldBy(scope.callId)) ||
     changes.landed(agentId, scope)
 
@@ -43,7 +44,8 @@ export function changeHandlers(
       if (isKeyPath(input.path) || (from && isKeyPath(from))) {
         return { kind: "none", reason: "This file holds keys, so it is not shown." }
       }
-      const { before, after } = sides
+      const { before, after, missing } = sides
+      if (missing) return { kind: "none", reason: missing }
       if (Buffer.isBuffer(before) || Buffer.isBuffer(after)) {
         return { kind: "none", reason: "A file whose name is not valid text cannot be shown." }
       }

@@ -23,7 +23,7 @@ import { uploadsFolder } from "../state/agent-folders"
 import { Vault } from "../state/vault"
 import { openStore } from "../store"
 import { lockStore } from "../store/database"
-import { tellExpiredEarly } from "../undo/expired-early"
+import { fileNotices } from "../undo/file-notices"
 import { Undo } from "../undo/undo"
 import { changeHandlers } from "./change-handlers"
 import { computerHandlers } from "./computer-handlers"
@@ -102,7 +102,7 @@ async function assemble(
   const changes = new ChangeStore({
     stateFolder,
     clock,
-    onExpiredEarly: (agentId) => tellExpiredEarly({ journal, roster, clock }, agentId),
+    ...fileNotices({ journal, roster, clock }),
     freeScratch: async (): Promise<void> =>
       (await opening).freeSpace(roster.list().map(({ id }) => workFolder(stateFolder, id))),
   })
@@ -136,6 +136,7 @@ async function assemble(
   const supervisor = new Supervisor(services)
   const scheduler = new Scheduler(services, supervisor, log)
   const undo = new Undo(services, supervisor)
+  closers.push(() => undo.forgetPreview())
   const handlers = {
     ...computerHandlers(services, supervisor, scheduler),
     ...loginHandlers(services),

@@ -8,7 +8,7 @@ const VERBS = { created: "Restore", changed: "Put back", moved: "Move", deleted:
 
 /** An undo in lines of text, for a terminal or a model. Paths in `folder` are short. */
 export function listChanges(
-  { changes, left, leftCount, irreversible }: UndoReport,
+  { changes, left, leftCount, lostCount = 0, irreversible }: UndoReport,
   folder: string,
 ) {
   const short = (path: string) =>
@@ -18,9 +18,14 @@ export function listChanges(
   return [
     ...section(describeChanges(changes), changes.items.map(lineOf), changes.total),
     ...section(
+      "No longer kept, so not brought back",
+      left.filter(({ lost }) => lost).map(({ path }) => short(path)),
+      lostCount,
+    ),
+    ...section(
       "Left alone",
-      left.map(({ path, reason }) => `${short(path)}: ${reason}`),
-      leftCount,
+      left.filter(({ lost }) => !lost).map(({ path, reason }) => `${short(path)}: ${reason}`),
+      leftCount - lostCount,
     ),
     ...section("Cannot be undone", irreversible, irreversible.length),
   ]
@@ -32,6 +37,6 @@ function section(title: string, lines: string[], total: number): string[] {
   return [
     `${title}:`,
     ...shown,
-    ...(total > MOST_LINES ? [`  and ${total - MOST_LINES} more`] : []),
+    ...(total > shown.length ? [`  and ${total - shown.length} more`] : []),
   ]
 }

@@ -1,37 +1,39 @@
 import type { TranscriptStep } from "@reins/protocol"
 import Square from "lucide-react-native/icons/square"
+import Undo from "lucide-react-native/icons/undo-2"
 import { View } from "react-native"
 import { Card, RESULT_GLYPHS } from "@/components"
 import { FoldedText } from "@/components/steps/FoldedText"
 import { Marked, useMatch } from "@/components/steps/Marked"
 import { t } from "@/i18n"
 import { useThisDeviceId } from "@/models"
+import { useUndone } from "@/models/undone"
 import { shownText } from "@/components/steps/stepText"
 import { clockTime } from "@/utils/time"
 import { ChangesLine } from "./ChangesLine"
 
 const bare = (text: string) => text.trim().replace(/\.$/, "").toLowerCase()
 
-/** How a task ended, or that the agent was stopped, with all that its run has changed. */
+/** How a task ended, or that the agent was stopped, with all that the task has changed. */
 export function EndingRow({ step }: { step: TranscriptStep }) {
-  const { id, agentId, runId, at, result, changes } = step
+  const { id, agentId, runId, taskId, at, result, changes } = step
   const text = shownText(step, useThisDeviceId())
   const title = result ? t(`transcript.result.${result}`) : text
   const saysMore = bare(text) !== "" && bare(text) !== bare(title)
   const match = useMatch(id)
+  const scope = taskId ? { taskId } : { runId }
+  const undone = useUndone(agentId, scope)
   return (
     <View testID="ending">
       <Marked match={saysMore ? undefined : match}>
         <Card
-          icon={result ? RESULT_GLYPHS[result] : Square}
-          title={title}
+          icon={undone ? Undo : result ? RESULT_GLYPHS[result] : Square}
+          title={undone && result ? t(`undo.undoneResult.${undone}`, { result: title }) : title}
           tone={result === "failed" ? "danger" : "plain"}
           aside={clockTime(at)}
         >
           {saysMore && <FoldedText owner={id} text={text} preset="body" />}
-          {!!changes?.total && (
-            <ChangesLine agentId={agentId} scope={{ runId }} changes={changes} />
-          )}
+          {!!changes?.total && <ChangesLine agentId={agentId} scope={scope} changes={changes} />}
         </Card>
       </Marked>
     </View>

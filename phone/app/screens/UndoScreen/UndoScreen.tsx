@@ -4,7 +4,7 @@ import Eye from "lucide-react-native/icons/eye"
 import FastForward from "lucide-react-native/icons/fast-forward"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import Undo from "lucide-react-native/icons/undo-2"
-import { useState } from "react"
+import { useRef, useState } from "react"
 import { View } from "react-native"
 import { Banner, Button, Card, ChangeList, ComputerState, Screen, Text } from "@/components"
 import { Irreversible } from "@/components/steps/Irreversible"
@@ -12,6 +12,7 @@ import { useReachable } from "@/hooks/useReachable"
 import { useRelayAction, useRelayQuery } from "@/hooks/useRelayQuery"
 import { t } from "@/i18n"
 import { useAgent } from "@/models"
+import { scopeName } from "@/models/undone"
 import type { ScreenPropsOf } from "@/routes"
 import { haptic } from "@/services/haptics"
 import { layout } from "@/theme"
@@ -49,8 +50,9 @@ function Result({ report: { changes, leftCount, irreversible } }: { report: Undo
 
 /** First what an undo will do, then what it did. */
 export function UndoScreen({ route, navigation }: ScreenPropsOf<"Undo">) {
-  const { agentId, callId, runId } = route.params
-  const call = { id: agentId, input: { callId, runId } }
+  const { agentId, callId, taskId, runId } = route.params
+  const scope = { callId, taskId, runId }
+  const call = { id: agentId, input: scope }
   const agent = useAgent(agentId)
   const reachable = useReachable(agentId)
   const undo = useRelayAction("POST /agents/:id/undo")
@@ -61,10 +63,17 @@ export function UndoScreen({ route, navigation }: ScreenPropsOf<"Undo">) {
   })
   const report = done ?? (reachable || undo.busy ? plan.data : undefined)
 
+  const planned = { ...scope, planId: report?.planId }
+  // Two taps can come before the button is drawn as busy.
+  const isSent = useRef(false)
+
   const confirm = async () => {
-    const outcome = await undo.run(call)
+    if (isSent.current) return
+    isSent.current = true
+    const outcome = await undo.run({ id: agentId, input: planned })
     haptic(outcome.ok ? "done" : "failed")
     if (outcome.ok) setDone(outcome.data)
+    else isSent.current = false
   }
 
   function footer() {
@@ -104,7 +113,7 @@ export function UndoScreen({ route, navigation }: ScreenPropsOf<"Undo">) {
     )
   }
 
-  const subtitle = t(`undo.of.${runId ? "run" : "call"}`, { name: agent?.name ?? "" })
+  const subtitle = t(`undo.of.${scopeName(scope)}`, { name: agent?.name ?? "" })
   return (
     <Screen
       preset="fixed"
@@ -114,14 +123,15 @@ export function UndoScreen({ route, navigation }: ScreenPropsOf<"Undo">) {
       {agent && report ? (
         <ChangeList
           undo
-          key={String(!!done)}
+          key={done?.callId ?? report.planId}
           agentId={agentId}
           changes={report.changes}
           landed={!!done}
-          scope={done?.callId ? { callId: done.callId } : undefined}
+          scope={done?.callId ? { callId: done.callId } : planned}
           header={
             <>
               {done ? <Result report={done} /> : <Plan agent={agent} report={report} />}
+              <LeftAlone lost agent={agent} report={report} done={!!done} />
               <LeftAlone agent={agent} report={report} done={!!done} />
               <Irreversible calls={report.irreversible} />
             </>
