@@ -3,6 +3,7 @@ import { PushService } from "../../relay/src/testing/push-service.test-support"
 import { test as base, expect, expectAccessible, until } from "../support/browser"
 import { World } from "../support/world"
 import { button, openTab, seen } from "./app.test-support"
+import { inspect } from "./built-in.test-support"
 
 const test = base.extend<{ service: PushService }>({
   world: async ({}, use) => {
@@ -166,4 +167,36 @@ test("Safari's tab on an iPhone says that it takes the home-screen app", async (
   await openTab(phone, "Settings")
   await expect(seen(phone, "only the home-screen app can be notified")).toBeVisible()
   await expect(phone.getByRole("switch", { name: "Notify this device" })).toHaveCount(0)
+})
+
+test("an ended subscription is made anew, and the end of Pro is told on Agents", async ({
+  phone,
+  world,
+  owner,
+  service,
+}) => {
+  const browser = await turnOn(phone, owner, service)
+  browser.refusals.push(410)
+  const subscribed = phone.waitForResponse((response) => response.request().method() === "PUT")
+  await button(phone, "Send a test").click()
+  await subscribed
+  await button(phone, "Send a test").click()
+  await until(() => browser.notices.length === 1, "the test")
+
+  browser.refusals.push(403)
+  await button(phone, "Send a test").click()
+  await openTab(phone, "Agents")
+  await expect(seen(phone, "The last notification did not reach")).toBeVisible()
+  await inspect(phone, "unreached")
+
+  const DAY = 24 * 60 * 60_000
+  await world.skip(28 * DAY)
+  await phone.reload()
+  await expect(seen(phone, /Pro ends .* Notifications stop then/)).toBeVisible()
+  await world.skip(3 * DAY)
+  await expect(seen(phone, "Pro has ended")).toBeVisible()
+  await inspect(phone, "pro-ended")
+  await button(phone, "Renew").click()
+  await expect(seen(phone, "Pro has ended")).toBeHidden()
+  expect(await owner.call("GET /me")).toMatchObject({ isPro: true })
 })

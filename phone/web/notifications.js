@@ -70,6 +70,17 @@ async function handOver({ notification, action }) {
   await Promise.allSettled([bringAppForward(notice.path), taken])
 }
 
+/** Where the browser does not name the old subscription, the app mends it when it next opens. */
+async function renew({ oldSubscription: old, newSubscription }) {
+  if (!old) return
+  const fresh = newSubscription ?? (await self.registration.pushManager.subscribe(old.options))
+  // The app says whether this browser withdraws when it next opens.
+  const body = JSON.stringify({ oldAuth: old.toJSON().keys.auth, subscription: fresh.toJSON() })
+  const headers = { "content-type": "application/json" }
+  await fetch("/push/renewal", { method: "POST", headers, body })
+}
+
+self.addEventListener("pushsubscriptionchange", (event) => event.waitUntil(renew(event)))
 self.addEventListener("push", (event) => event.waitUntil(show(noticeIn(event))))
 self.addEventListener("notificationclick", (event) => event.waitUntil(handOver(event)))
 self.addEventListener("message", ({ data, source }) => {

@@ -10,6 +10,8 @@ export const UNNAMED_DEVICE = "Unnamed device"
 export interface PushFailure {
   at: string
   cause: string
+  /** The push service has ended the subscription, so the app makes a new one. */
+  ended?: boolean
 }
 
 /** All that a limited device may do. A device with none is an owner's, and may do everything. */
@@ -69,6 +71,12 @@ export const pushSubscriptionSchema = z.object({
   withdraws: z.boolean().default(false),
 })
 export type WebPushSubscription = z.infer<typeof pushSubscriptionSchema>
+
+/** From a service worker, which holds no token. The old subscription's `auth` key is its proof. */
+export const pushRenewalSchema = z.object({
+  oldAuth: keyOfBytes(16),
+  subscription: pushSubscriptionSchema,
+})
 
 export const pushTestSchema = z.object({ to: z.enum(["device", "address"]) })
 

@@ -40,6 +40,8 @@ export const DURATIONS = {
   request: 10 * MINUTE,
   pairingCode: 10 * MINUTE,
   signInCode: 10 * MINUTE,
+  /** How long before Pro ends the owner is told. */
+  proWarning: 3 * 24 * 60 * 60 * SECOND,
   messageAck: 15 * SECOND,
   expiredGrantListed: 24 * 60 * MINUTE,
   restTimeout: 10 * SECOND,

@@ -19,7 +19,7 @@ export type NoticeSwitches = z.infer<typeof noticeSwitchesSchema>
 /** What a notification says. The relay writes it for Web Push, and the native app for itself. */
 export interface Notice {
   /** `closed` and `missed` take the place, without a sound, of the notice with the same tag. */
-  kind: NoticeKind | "test" | "joined" | "closed" | "missed"
+  kind: NoticeKind | "test" | "pro" | "joined" | "closed" | "missed"
   /** A newer notice with the same tag replaces this one. */
   tag: string
   title: string
@@ -101,7 +101,7 @@ export function questionNotice({ id, agentId, question }: Question, agentName: s
     kind: "questions",
     tag: questionTag(id),
     title: `${agentName} has a question`,
-    body: oneLine(question, ROOM.bodyChars),
+    body: oneLine(question.replace(/(\*\*|`)(.+?)\1/g, "$2"), ROOM.bodyChars),
     path: "inbox",
     agentId,
   }

@@ -23,6 +23,7 @@ import type {
   devicePatchSchema,
   NoticeReach,
   PushAddress,
+  pushRenewalSchema,
   pushSubscriptionSchema,
   pushTestSchema,
 } from "./devices"
@@ -60,6 +61,8 @@ export interface OpenRoutes {
   "GET /health": Route<None, Done>
   "POST /auth/code": Route<Of<typeof codeRequestSchema>, CodeSent>
   "POST /auth/verify": Route<Of<typeof verifySchema>, Session>
+  /** A browser has replaced its subscription by itself. */
+  "POST /push/renewal": Route<Of<typeof pushRenewalSchema>, Done>
   /** Whose account a code joins. It does not use the code up. */
   "POST /pairing/peek": Route<
     Of<typeof pairingPeekSchema>,

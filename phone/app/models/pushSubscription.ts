@@ -26,24 +26,32 @@ export async function unsubscribeFromPush(): Promise<Outcome<unknown>> {
   return outcome
 }
 
-/** A browser may change or drop its subscription by itself, and tells nobody. */
+/** False if this browser cannot have one without the owner's help. */
+async function subscribeAnew(): Promise<boolean> {
+  if ((await pushGateway.permission()) !== "granted") return false
+  const push = await callRelay("GET /push")
+  return !push.ok || (await subscribeToPush(push.data.publicKey)).ok
+}
+
+/** A browser may change or drop its subscription by itself. */
 async function renew(): Promise<void> {
   const input = await webPush?.current()
   if (input) return void adoptDevice(callRelay("PUT /push/subscription", { input }))
-  if ((await pushGateway.permission()) !== "granted") return void unsubscribeFromPush()
-  const push = await callRelay("GET /push")
-  if (push.ok && (await subscribeToPush(push.data.publicKey)).ok === false) {
-    await unsubscribeFromPush()
-  }
+  if (!(await subscribeAnew())) await unsubscribeFromPush()
 }
 
 if (webPush) {
-  // Once for each start of the app, as soon as the relay has been heard.
+  // Once for each start of the app, and for each subscription that the push service ends.
   let renewed = false
+  let mended: string | undefined
   useDevices.subscribe((now, before) => {
-    if (renewed || now.byId === before.byId || useSession.getState().role !== "owner") return
+    if (now.byId === before.byId || useSession.getState().role !== "owner") return
+    const { subscribed, lastFailure } = thisDevice() ?? {}
+    if (lastFailure?.ended && lastFailure.at !== mended) {
+      mended = lastFailure.at
+      subscribeAnew().catch(reportFault)
+    } else if (subscribed && !renewed) renew().catch(reportFault)
     renewed = true
-    if (thisDevice()?.subscribed) renew().catch(reportFault)
   })
   useSession.subscribe(({ role }, before) => {
     if (role !== "owner" && role !== before.role) webPush.unsubscribe().catch(reportFault)

@@ -2,11 +2,11 @@ import { accountRoutes, signInRoutes } from "../accounts/routes"
 import { deviceRoutes } from "../devices/routes"
 import { displayModeRoutes, hostDisplayRoutes, ownerDisplayRoutes } from "../displays/routes"
 import { claimRoutes, pairingRoutes } from "../pairing/routes"
-import { hostPushRoutes, pushRoutes } from "../push/routes"
+import { hostPushRoutes, pushRenewalRoutes, pushRoutes } from "../push/routes"
 
 /** The routes of accounts, devices, pairing and displays, by who may call them. */
 export const ACCOUNT_ROUTES = {
-  open: { ...signInRoutes, ...claimRoutes },
+  open: { ...signInRoutes, ...claimRoutes, ...pushRenewalRoutes },
   owner: {
     ...accountRoutes,
     ...deviceRoutes,
@@ -20,4 +20,4 @@ export const ACCOUNT_ROUTES = {
 
 /** Routes that make or take a short code, or post to another server. */
 export const RATE_LIMITED =
-  /^POST \/(auth\/(code|verify)|pairing|display\/exit|me\/delete-code|push\/test)|^DELETE \/me$/
+  /^POST \/(auth\/(code|verify)|pairing|display\/exit|me\/delete-code|push\/(test|renewal))|^DELETE \/me$/

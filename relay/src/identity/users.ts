@@ -11,6 +11,7 @@ type UserRow = Tables["users"]
 const SETTINGS = [
   "isPro",
   "proExpiresAt",
+  "proWarnAt",
   "notifyRequests",
   "notifyQuestions",
   "notifyFailures",

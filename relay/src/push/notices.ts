@@ -93,3 +93,15 @@ export async function noticeFor(tx: Transaction, milestone: Milestone): Promise<
 
 export const noticeJoined = (tx: Transaction, device: DeviceRef) =>
   notify(tx, () => joinedNotice(device), tx.now + DAY)
+
+export function noticeProEnding(tx: Transaction, endsAt: number): Promise<void> {
+  const days = Math.round((endsAt - tx.now) / DAY)
+  const notice: Notice = {
+    kind: "pro",
+    tag: "pro",
+    title: days > 1 ? `Reins Pro ends in ${days} days` : "Reins Pro is about to end",
+    body: "Notifications stop then. Open Reins to renew it.",
+    path: "agents",
+  }
+  return notify(tx, () => notice, endsAt)
+}

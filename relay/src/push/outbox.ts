@@ -58,7 +58,8 @@ async function settle(tx: Transaction, row: NoticeRow, failure?: PostFailure): P
     return
   }
   const notice = noticeOf(row)
-  if (failure) {
+  if (failure?.isFinal) await tx.sql.run(remove, row)
+  else if (failure) {
     const longest = LONGEST_WAIT_MS[notice.request ? "request" : "other"]
     const wait = Math.max(failure.retryAfterMs, Math.min(1000 * 2 ** row.attempts, longest))
     // One that got no answer may have arrived all the same.
@@ -122,7 +123,7 @@ export async function withdraw(tx: Transaction, last: Notice, expiresAt: number)
   for (const row of await tx.sql.all(withTag, { userId: tx.userId, tag: last.tag })) {
     await tx.sql.run(remove, row)
     // The device that answered withdraws its own.
-    if (!row.shown || row.deviceId === null || row.deviceId === tx.device?.id) continue
+    if (!row.shown || row.deviceId === tx.device?.id) continue
     const dueAt = row.dueAt ?? tx.now
     await schedule(tx, { ...newRow(tx, row.deviceId, last, expiresAt), dueAt })
   }

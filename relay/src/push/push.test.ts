@@ -1,7 +1,7 @@
 import { once } from "node:events"
 import { createServer } from "node:http"
 import { text } from "node:stream/consumers"
-import { isoTime } from "@reins/protocol"
+import { DURATIONS, isoTime } from "@reins/protocol"
 import { describe, expect, it, onTestFinished, vi } from "vitest"
 import { PushService } from "../testing/push-service.test-support"
 import { household, MINUTE, STORES } from "../testing/site.test-support"
@@ -71,13 +71,60 @@ describe.each(STORES)("Web Push on %s", (store) => {
     expect(await site.query("select id from notices")).toEqual([])
   })
 
-  it("says that a request was missed", async () => {
+  it("says that a request was missed, to Safari too, under one signature", async () => {
     const { site, owner, host, subscribe, settled } = await setUp(store)
+    const safari = await subscribe(await site.signIn(), { withdraws: false })
     const browser = await subscribe(owner)
     await host.ask("photos", "ls")
     await settled()
     site.clock.skip(10 * MINUTE)
-    await eventually(kindsOf(browser)).toEqual(["requests", "missed"])
+    for (const one of [browser, safari]) {
+      await eventually(kindsOf(one)).toEqual(["requests", "missed"])
+    }
+    const [first, second] = browser.received.map(({ headers }) => headers.authorization)
+    expect(second).toBe(first)
+  })
+
+  it("warns once before Pro ends", async () => {
+    const { site, owner, subscribe, settled } = await setUp(store)
+    const browser = await subscribe(owner)
+    const { proExpiresAt } = await owner.call("GET /me")
+    site.clock.skip(Date.parse(proExpiresAt) - site.clock.now() - DURATIONS.proWarning)
+    await eventually(() => browser.notices).toMatchObject([{ title: "Reins Pro ends in 3 days" }])
+    await settled()
+    await site.restart({ downFor: MINUTE })
+    await settled()
+    expect(browser.notices).toHaveLength(1)
+  })
+
+  it.each([400, 403, 413])("does not repeat a notice that is answered %i", async (status) => {
+    const { owner, host, subscribe, settled, service, self } = await setUp(store)
+    ;(await subscribe(owner)).refusals.push(status)
+    await host.ask("photos", "ls")
+    await settled()
+    expect(service.posts).toBe(1)
+    expect(await self()).toMatchObject({
+      subscribed: true,
+      lastFailure: { cause: expect.stringContaining(`answered ${status}`) },
+    })
+  })
+
+  it("takes a new subscription from whoever knows the last one's secret, unless it was turned off", async () => {
+    const { owner, host, subscribe, settled, service, self } = await setUp(store)
+    const old = await subscribe(owner)
+    old.refusals.push(410)
+    await host.ask("photos", "ls")
+    await settled()
+    const fresh = service.subscribe((await owner.call("GET /push")).publicKey)
+    const renew = ({ subscription: { keys } }) =>
+      owner.call("POST /push/renewal", "", { oldAuth: keys.auth, subscription: fresh.subscription })
+    await expect(renew(fresh)).rejects.toMatchObject({ code: "not_found" })
+    await renew(old)
+    expect(await self()).toMatchObject({ subscribed: true, lastFailure: null })
+    await host.ask("photos", "ls")
+    await eventually(kindsOf(fresh)).toEqual(["requests"])
+    await owner.call("DELETE /push/subscription")
+    await expect(renew(fresh)).rejects.toMatchObject({ code: "not_found" })
   })
 
   it("sends questions, failures and finished tasks, each by that device's own switch", async () => {
@@ -208,7 +255,7 @@ describe.each(STORES)("Web Push on %s", (store) => {
     await expect(test()).rejects.toThrow("This device's notifications are off")
     const browser = await subscribe(owner)
     browser.refusals.push(403)
-    await expect(test()).rejects.toThrow("The push service answered 403.")
+    await expect(test()).rejects.toThrow("The push service answered 403 (BadJwtToken).")
     await test()
     await site.signIn()
     await eventually(kindsOf(browser)).toEqual(["test", "joined"])
@@ -269,6 +316,11 @@ describe.each(STORES)("Web Push on %s", (store) => {
     await settled()
     const asking = { requestId: request.id, expiresAt: request.expiresAt }
     expect(bodies).toMatchObject([asking, asking, { kind: "failures", title: "photos has paused" }])
+    await host.ask("photos", "secret")
+    site.clock.skip(20_000)
+    await settled()
+    site.clock.skip(10 * MINUTE)
+    await eventually(() => bodies.at(-1).kind).toBe("missed")
     expect(JSON.stringify(bodies)).not.toContain("secret")
     expect(logged.mock.calls.join()).toContain("REINS_PUSH_URL failed: it answered 502")
   })

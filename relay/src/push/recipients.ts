@@ -59,6 +59,8 @@ export function wants({ switches, subscription, access }: Recipient, notice: Not
   if (access && !concerns(access, notice)) return false
   const switched = NOTICE_KINDS.find((one) => one === kind)
   if (switched) return switches[switched]
+  if (kind === "missed") return switches.requests
+  if (kind === "pro") return true
   return kind === "joined" ? subscription !== null : !!subscription?.withdraws
 }
 
@@ -67,6 +69,8 @@ const ADDRESS_MESSAGES: Partial<Record<Notice["kind"], string>> = {
   questions: "Open Reins to answer it.",
   failures: "Open Reins to see why.",
   finished: "Open Reins to see what it did.",
+  missed: "It counts as denied. Open Reins to try it again.",
+  pro: "Notifications stop then. Open Reins to renew it.",
   test: "This is the test that you asked for.",
 }
 
@@ -124,8 +128,9 @@ export function causeOf(recipient: Recipient, failure: PostFailure): string {
 
 /** Keeps the failure for Settings and `reins doctor`, or clears the last one. */
 export async function noteOutcome(tx: Transaction, recipient: Recipient, failure?: PostFailure) {
+  const ended = hasEnded(recipient, failure) || undefined
   const pushFailure = failure
-    ? JSON.stringify({ at: isoTime(tx.now), cause: causeOf(recipient, failure) })
+    ? JSON.stringify({ at: isoTime(tx.now), cause: causeOf(recipient, failure), ended })
     : null
   if (recipient.deviceId === null) {
     await tx.sql.once((db) =>
@@ -136,6 +141,5 @@ export async function noteOutcome(tx: Transaction, recipient: Recipient, failure
   const device = (await listDevices(tx.sql, tx.userId)).find(({ id }) => id === recipient.deviceId)
   // It may have subscribed anew while this was on its way.
   if (!device || device.subscription !== JSON.stringify(recipient.subscription)) return
-  const ended = hasEnded(recipient, failure)
   await saveDevice(tx, device, ended ? { pushFailure, subscription: null } : { pushFailure })
 }

@@ -1,6 +1,7 @@
 import { ECDH } from "node:crypto"
 import {
   DURATIONS,
+  pushRenewalSchema,
   pushSubscriptionSchema,
   pushTestSchema,
   Refusal,
@@ -9,9 +10,12 @@ import {
   type WebPushSubscription,
 } from "@reins/protocol"
 import { ownersOnly } from "../core/access"
-import { DONE, type Call, type Handlers } from "../core/handlers"
+import { DONE, type Call, type Handlers, type OpenCall } from "../core/handlers"
+import type { Transaction } from "../core/transaction"
 import { deviceOf, failureOf, listDevices, requireDevice, saveDevice } from "../devices/records"
 import { readUser } from "../identity/users"
+import { notFound } from "../refusals"
+import { sha256 } from "../sha256"
 import { looksPublic, NOT_PUBLIC } from "./post"
 import { causeOf, noteOutcome, recipientsOf, send } from "./recipients"
 import { pushKeys } from "./web-push"
@@ -29,7 +33,7 @@ async function requirePro({ relay, sql, caller }: Call): Promise<void> {
   throw new Refusal("pro_required", "Notifications need Pro")
 }
 
-function checkSubscription({ relay }: Call, { endpoint, keys }: WebPushSubscription): void {
+function checkSubscription({ relay }: OpenCall, { endpoint, keys }: WebPushSubscription): void {
   if (!relay.settings.REINS_PUSH_ALLOW_PRIVATE && !looksPublic(endpoint)) {
     throw new Refusal("bad_input", `The push service ${NOT_PUBLIC}`)
   }
@@ -40,12 +44,31 @@ function checkSubscription({ relay }: Call, { endpoint, keys }: WebPushSubscript
   }
 }
 
-const keepSubscription = ({ write, caller }: Call, subscription: string | null) =>
-  write(async (tx) => {
-    const device = await requireDevice(tx.sql, tx.userId, caller.subjectId)
-    const changed = subscription !== device.subscription
-    return saveDevice(tx, device, changed ? { subscription, pushFailure: null } : {})
-  })
+const renewalHashOf = (auth: string) => sha256(auth.replace(/=+$/, ""))
+
+async function keepSubscription(tx: Transaction, id: string, given: WebPushSubscription | null) {
+  const device = await requireDevice(tx.sql, tx.userId, id)
+  const subscription = given && JSON.stringify(given)
+  const pushFailure = given && subscription === device.subscription ? device.pushFailure : null
+  const renewalHash = given && renewalHashOf(given.keys.auth)
+  return saveDevice(tx, device, { subscription, pushFailure, renewalHash })
+}
+
+export const pushRenewalRoutes = {
+  "POST /push/renewal": async (call) => {
+    const { oldAuth, subscription } = call.input(pushRenewalSchema)
+    checkSubscription(call, subscription)
+    const [device] = await call.sql.once((db) =>
+      db
+        .selectFrom("devices")
+        .select(["id", "userId"])
+        .where("renewalHash", "=", renewalHashOf(oldAuth)),
+    )
+    if (!device) throw notFound("subscription")
+    await call.relay.write(device.userId, (tx) => keepSubscription(tx, device.id, subscription))
+    return DONE
+  },
+} satisfies Handlers
 
 export const pushRoutes = {
   "GET /push": async (call) => ({
@@ -56,9 +79,10 @@ export const pushRoutes = {
     const subscription = call.input(pushSubscriptionSchema)
     checkSubscription(call, subscription)
     await requirePro(call)
-    return keepSubscription(call, JSON.stringify(subscription))
+    return call.write((tx) => keepSubscription(tx, call.caller.subjectId, subscription))
   },
-  "DELETE /push/subscription": (call) => keepSubscription(call, null),
+  "DELETE /push/subscription": ({ write, caller }) =>
+    write((tx) => keepSubscription(tx, caller.subjectId, null)),
   "POST /push/test": async (call) => {
     const { relay, caller, write, input } = call
     const deviceId = input(pushTestSchema).to === "device" ? caller.subjectId : null

@@ -24,6 +24,30 @@ function contactOf({ settings }: Relay): string {
   return REINS_PUSH_CONTACT ?? (isPublicContact(REINS_PUBLIC_URL) ? REINS_PUBLIC_URL : NO_CONTACT)
 }
 
+/** Apple asks for a new token no more than once an hour. The library's last for 12. */
+const TOKEN_REUSE_MS = 6 * 60 * 60_000
+const MOST_TOKENS = 100
+const tokens = new Map<string, { header: string; until: number }>()
+
+async function authorizationFor(relay: Relay, endpoint: string): Promise<string> {
+  const { getVapidHeaders } = await import("web-push")
+  const { publicKey, privateKey } = await pushKeys(relay)
+  const [audience, contact] = [new URL(endpoint).origin, contactOf(relay)]
+  const key = `${audience} ${contact} ${publicKey}`
+  const kept = tokens.get(key)
+  if (kept && Date.now() < kept.until) return kept.header
+  const header = getVapidHeaders(
+    audience,
+    contact,
+    publicKey,
+    privateKey,
+    "aes128gcm",
+  ).Authorization
+  if (tokens.size >= MOST_TOKENS) tokens.clear()
+  tokens.set(key, { header, until: Date.now() + TOKEN_REUSE_MS })
+  return header
+}
+
 /** Encrypts it for this browser alone, and posts it to the browser's push service. */
 export async function sendWebPush(
   relay: Relay,
@@ -33,7 +57,7 @@ export async function sendWebPush(
 ): Promise<void> {
   const { generateRequestDetails } = await import("web-push")
   const { headers, body } = generateRequestDetails(subscription, JSON.stringify(notice), {
-    vapidDetails: { subject: contactOf(relay), ...(await pushKeys(relay)) },
+    headers: { Authorization: await authorizationFor(relay, subscription.endpoint) },
     TTL: Math.max(1, Math.ceil((expiresAt - relay.clock.now()) / 1000)),
     urgency: needsAnswer(notice) || notice.kind === "test" ? "high" : "normal",
     // A withdrawal then replaces a notice that the service still holds for a phone that is off.

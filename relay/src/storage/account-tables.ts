@@ -8,6 +8,8 @@ export interface AccountTables {
     createdAt: number
     isPro: Flag
     proExpiresAt: number | null
+    /** When to say that Pro is about to end. Null once that is done. */
+    proWarnAt: number | null
     /** These four switch the push address. */
     notifyRequests: Flag
     notifyQuestions: Flag
@@ -51,6 +53,8 @@ export interface AccountTables {
     notify: string
     subscription: string | null
     pushFailure: string | null
+    /** Of its latest subscription's `auth` key. It outlasts one that the push service ended. */
+    renewalHash: string | null
   }
   notices: {
     /** New with each body, so that a send which ends late cannot settle a newer one. */

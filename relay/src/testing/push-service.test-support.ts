@@ -81,7 +81,7 @@ export class PushService {
     void buffer(request).then((body) => {
       response.statusCode = this.subscribers.get(request.url)?.take(request, body) ?? 404
       this.posts++
-      response.end()
+      response.end(response.statusCode === 403 ? '{"reason":"BadJwtToken"}' : undefined)
     })
   })
 

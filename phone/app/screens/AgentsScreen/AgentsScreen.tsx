@@ -11,6 +11,7 @@ import { AddButton } from "./AddButton"
 import { AgentRow } from "./AgentRow"
 import { lineUp, type LineUp } from "./lineUp"
 import { NoAgents } from "./NoAgents"
+import { ReachBanner } from "./ReachBanner"
 import { StopAllButton } from "./StopAllButton"
 
 /** The row that folds the archived agents away. No id holds a space. */
@@ -49,6 +50,7 @@ export function AgentsScreen() {
   return (
     <Screen preset="fixed" header={{ title: t("agents.title"), actions }}>
       <RestoredBanner />
+      <ReachBanner />
       <View testID="agent-list" style={layout.fill} {...touches}>
         <List
           data={rows}

@@ -5,9 +5,18 @@ import { devices } from "./003-devices"
 import { instructions } from "./004-instructions"
 import { limitedDevices } from "./005-limited-devices"
 import { conversions } from "./006-conversions"
+import { reach } from "./007-reach"
 
 /** Migration N makes format N. Add to the end; never change one that has been released. */
-const MIGRATIONS = [firstFormat, secondProtocol, devices, instructions, limitedDevices, conversions]
+const MIGRATIONS = [
+  firstFormat,
+  secondProtocol,
+  devices,
+  instructions,
+  limitedDevices,
+  conversions,
+  reach,
+]
 
 /** Each gives one migration as SQL text, so its statements can have no bound values. */
 export const migrationsFor = (dialect: Dialect) =>
