@@ -1,18 +1,15 @@
-import { existsSync, readdirSync, readFileSync, writeFileSync } from "node:fs"
 import { join } from "node:path"
 import { startMockModel, textsOf } from "../../host/src/agents/built-in/mock-model.test-support"
+import { CHORES, linesOf, scriptChore, TOOLS, type Chore } from "./chores"
 import { AgentRecord, now } from "./record"
 
-export const TOOLS = 6
-const FILES_PER_WRITE = 24
 const WORD = /\b(?:instruction|note)-\d+\b/g
-const unanswered = () => undefined
+export const unanswered = () => undefined
 
-/** An agent that acts as fast as it is let, and is now and then stopped and started again. */
-abstract class BusyAgent extends AgentRecord {
+/** An agent that is now and then stopped and started again. */
+export abstract class StoppedAgent extends AgentRecord {
   id = ""
   readonly folder: string
-  private serial = 0
 
   constructor(
     protected readonly traffic,
@@ -24,15 +21,11 @@ abstract class BusyAgent extends AgentRecord {
 
   abstract start(): Promise<void>
   abstract work(): Promise<void>
-  abstract ruleFor(tool: number): object
-  /** How often it happened. A fraction is an action that landed in part. */
-  abstract timesDone(attempt): number
-
-  protected nextName = () => `${this.name}-${++this.serial}-x`
 
   /** Returns once a phone is told that it has stopped. `earlier` is a run that is not the one meant. */
   async stop(earlier?: string): Promise<string> {
     const { dice, phones } = this.traffic
+    const over = this.goDown()
     let agent
     for (; ; await dice.pause(200)) {
       const phone = dice.pick(phones)
@@ -42,13 +35,42 @@ abstract class BusyAgent extends AgentRecord {
       if (!agent || !phone.connected) continue
       await phone.send({ type: "stop", agentId: this.id, runId: agent.runId })
     }
+    over()
     this.stops++
     for (const attempt of this.attempts.slice(-3)) attempt.cutOff ||= !this.timesDone(attempt)
     return agent.runId
   }
+
+  /** Makes it a built-in agent, whose model is `think`. */
+  protected async define(think) {
+    const { computer, owner } = this.traffic
+    const model = await startMockModel((request) => {
+      model.requests.length = 0
+      return think(request)
+    })
+    computer.closeWith(() => model.close())
+    const options = ["--model", "mock", "--endpoint", model.url, "--context-tokens", "16000"]
+    await computer.reins("agent", "add", this.name, "--folder", this.folder, ...options)
+    this.id = (await owner.agent(this.name)).id
+  }
 }
 
-/** Adds a line to ran.log only when `reins ask` exits 0. */
+/** It acts as fast as it is let. */
+abstract class BusyAgent extends StoppedAgent {
+  private serial = 0
+
+  /** The rules, of either effect, that bear on one tool's chores. */
+  abstract rulesFor(tool: number): object[]
+
+  protected begin(choreOf: (name: string, tool: number) => Chore) {
+    const [name, tool] = [`${this.name}-${++this.serial}-x`, this.traffic.dice.below(TOOLS)]
+    const chore = choreOf(name, tool)
+    const told = { heardCount: this.heard.length, inMind: this.heard.slice(-20) }
+    this.attempts.push({ name, tool, chore, beganAt: now(), ...told })
+    return this.attempts.at(-1)
+  }
+}
+
 export class ScriptAgent extends BusyAgent {
   private puppet
 
@@ -57,16 +79,13 @@ export class ScriptAgent extends BusyAgent {
     this.id = this.puppet.id
   }
 
-  ruleFor = (tool) => ({ actionType: "shell_command", pattern: `tool${tool} *` })
-
-  timesDone({ name }) {
-    return this.lines("ran.log").filter((line) => line === name).length
-  }
+  rulesFor = (tool) => [{ actionType: "shell_command", pattern: `tool${tool} *` }]
 
   async work() {
     const { dice } = this.traffic
     while (this.traffic.running) {
-      const attempt = this.begin(this.nextName(), dice.below(TOOLS))
+      const attempt = this.begin((name) => scriptChore(this.folder, name))
+      const downs = this.downs.filter(({ over }) => over)
       await this.puppet.say(`line ${attempt.name}`)
       const ask = `reins ask --type shell_command --target 'tool${attempt.tool} ${attempt.name}'`
       const asked = this.puppet.shell(`${ask} >> read.log && echo ${attempt.name} >> ran.log`)
@@ -74,8 +93,9 @@ export class ScriptAgent extends BusyAgent {
       let result
       while (this.traffic.running && !(result = await Promise.race([asked, dice.pause(200)])));
       if (result) attempt.endedAt = now()
+      if (result?.code === 0 && downs.length === this.downs.length) this.isUp()
       this.readLog()
-      await dice.pause(500)
+      await dice.pause(800)
       if (result?.code === null) await this.restart()
     }
     await this.stop()
@@ -103,37 +123,35 @@ export class ScriptAgent extends BusyAgent {
   }
 
   private readLog() {
-    this.heard.splice(0, Infinity, ...this.lines("read.log").map((line) => JSON.parse(line).text))
-  }
-
-  private lines(log: string) {
-    const path = join(this.folder, log)
-    return existsSync(path) ? readFileSync(path, "utf8").split("\n").slice(0, -1) : []
+    const lines = linesOf(join(this.folder, "read.log"))
+    this.heard.splice(0, Infinity, ...lines.map((line) => JSON.parse(line).text))
   }
 }
 
-/** Under a trial rule, it makes a set of files or deletes one, so that changes are always landing. */
+/** It does every kind of chore. Without a trial rule each command is asked, and may be tried first. */
 export class BuiltInAgent extends BusyAgent {
-  private model
+  constructor(
+    traffic,
+    name: string,
+    private readonly looksFreely: boolean,
+  ) {
+    super(traffic, name)
+  }
 
   async start() {
-    const { computer, owner } = this.traffic
+    const { computer, owner, shops } = this.traffic
     for (let tool = 0; tool < TOOLS; tool++) computer.folder(`${this.name}/tool${tool}`)
-    this.model = await startMockModel((request) => this.think(request))
-    const model = ["--model", "mock", "--endpoint", this.model.url, "--context-tokens", "8000"]
-    await computer.reins("agent", "add", this.name, "--folder", this.folder, ...model)
-    this.id = (await owner.agent(this.name)).id
+    await this.define((request) => this.think(request))
+    // It covers every send to the grocer but one that pays.
+    await owner.addRule(this.id, { actionType: "network_call", pattern: shops.grocer.place })
     const trial = { actionType: "shell_command", pattern: "*", trial: true, within: [this.folder] }
-    await owner.addRule(this.id, trial)
+    if (this.looksFreely) await owner.addRule(this.id, trial)
   }
 
-  ruleFor = (tool) => ({ actionType: "file_write", pattern: `${this.folder}/tool${tool}/**` })
-
-  timesDone({ name, tool }) {
-    if (tool === null) return Number(!existsSync(join(this.folder, name)))
-    const made = readdirSync(join(this.folder, `tool${tool}`))
-    return made.filter((file) => file.startsWith(name)).length / FILES_PER_WRITE
-  }
+  rulesFor = (tool) => [
+    { actionType: "file_write", pattern: `${this.folder}/tool${tool}/**` },
+    { actionType: "network_call", pattern: `${this.traffic.shops.library.place}/tool${tool}` },
+  ]
 
   async work() {
     const { dice, owner } = this.traffic
@@ -148,12 +166,10 @@ export class BuiltInAgent extends BusyAgent {
       }
       stoppedRun = await this.stop(stoppedRun)
     }
-    await this.model.close()
   }
 
   private async think(request) {
-    const { dice } = this.traffic
-    this.model.requests.length = 0
+    const { dice, shops } = this.traffic
     const words = textsOf(request, "user").flatMap((text) => text.match(WORD) ?? [])
     if (new Set(words).size < words.length) this.violations.push(`Told twice: ${words}`)
     this.heard.push(...words.filter((word) => !this.heard.includes(word)))
@@ -164,14 +180,10 @@ export class BuiltInAgent extends BusyAgent {
     await dice.pause(400)
     if (request.cancelled || stops !== this.stops) return {}
 
-    const name = this.nextName()
-    const tool = dice.below(5) === 0 ? null : dice.below(TOOLS)
-    if (tool === null) writeFileSync(join(this.folder, name), name)
-    Object.assign(this.begin(name, tool), { heardCount })
-    const command =
-      tool === null
-        ? `f=${name}; rm "$f"`
-        : `r=$RANDOM; touch tool${tool}/${name}-$r-{1..${FILES_PER_WRITE}}`
-    return { calls: [{ name: "shell", input: { command } }] }
+    this.isUp()
+    const kind = dice.pick([...Object.keys(CHORES), "make", "make", "edit"])
+    const attempt = this.begin((name, tool) => CHORES[kind]({ ...this, name, tool, shops }))
+    Object.assign(attempt, { heardCount, inMind: words })
+    return { calls: attempt.chore.calls }
   }
 }

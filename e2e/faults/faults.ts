@@ -1,7 +1,7 @@
 import { execFileSync } from "node:child_process"
 import { watch } from "node:fs"
 import { join } from "node:path"
-import { TOOLS } from "./agents"
+import { TOOLS } from "./chores"
 
 const HOUR = 3_600_000
 
@@ -46,15 +46,20 @@ async function nextLanding(computer) {
 }
 
 /** Each does its harm, waits `a while` with the traffic flowing, and undoes it. */
-export function faultsOf({ world, computer, phoneLinks, dice }) {
+export function faultsOf({ world, computer, phoneLinks, dice, agents }) {
   const aWhile = () => dice.pause(400)
   const anyLink = () => dice.pick([computer.link, computer.link, ...phoneLinks])
   const direction = () => dice.pick(["toRelay", "fromRelay"])
+  /** Only these can end a run, and so excuse an instruction that goes unread. */
+  async function endingRuns(fault) {
+    const overs = agents.map((agent) => agent.goDown())
+    await fault(computer.daemon, aWhile)
+    for (const over of overs) over()
+  }
   return {
     "kill -9 the relay": () => killed(world.relay, aWhile),
-    "kill -9 the host": () => killed(computer.daemon, aWhile),
-    "kill -9 the host as changes land": () =>
-      nextLanding(computer).then(() => killed(computer.daemon, aWhile)),
+    "kill -9 the host": () => endingRuns(killed),
+    "kill -9 the host as changes land": () => nextLanding(computer).then(() => endingRuns(killed)),
     "put the host to sleep": async () => {
       const slept = dice.pick([0, 20_000, HOUR])
       await asleep(computer.daemon, () => world.relay.skip(slept).then(aWhile))

@@ -1,42 +1,58 @@
+import { isDeepStrictEqual } from "node:util"
 import { Owner } from "../support/owner"
-import { BuiltInAgent, ScriptAgent, TOOLS } from "./agents"
+import { BuiltInAgent, ScriptAgent, unanswered } from "./agents"
+import { Answering } from "./answering"
 import { now } from "./record"
+import { RuleChanges } from "./rule-changes"
+import { ScheduledAgent } from "./scheduled-agent"
+import { startShop } from "./shop"
 
-const unanswered = () => undefined
-
-/** Two scripts, two built-in agents, and two phones that answer, instruct and change rules. */
+/** A script, three built-in agents, and two phones that answer, instruct, undo and change rules. */
 export class Traffic {
   readonly phones: Owner[]
+  /** Those that act. */
   readonly agents
-  readonly savedRules = new Map<string, string>()
-  /** By rule id: true once a delete was acknowledged, false while its fate is unknown. */
-  readonly deletedRules = new Map<string, boolean>()
+  readonly scheduled: ScheduledAgent
+  readonly rules = new RuleChanges(this)
+  shops
   running = true
+  undos = 0
+  private readonly answering: Answering[]
   private readonly loops: Promise<unknown>[] = []
   private readonly framesSeen = [0, 0]
+  private readonly lastSeqs = new Map<string, number>()
+  private readonly landings = []
   private serial = 0
 
   constructor(
+    readonly world,
     readonly owner: Owner,
     readonly computer,
     phoneLinks,
     readonly dice,
   ) {
     this.phones = phoneLinks.map((link) => new Owner(link.url, owner.email, owner.token))
+    this.answering = this.phones.map((phone) => new Answering(this, phone))
     this.agents = [
-      ...["photos", "bills"].map((name) => new ScriptAgent(this, name)),
-      ...["lists", "tidy"].map((name) => new BuiltInAgent(this, name)),
+      new ScriptAgent(this, "photos"),
+      new BuiltInAgent(this, "lists", true),
+      new BuiltInAgent(this, "tidy", false),
     ]
+    this.scheduled = new ScheduledAgent(this, "clock")
   }
 
   async begin() {
-    for (const agent of this.agents) await agent.start()
-    this.loops.push(...this.agents.map((agent) => agent.work()))
-    this.repeat(60, () => this.answerFromBothPhones())
-    for (const agent of this.agents) this.repeat(2000, () => this.changeARule(agent))
-    this.repeat(700, () => this.instruct())
-    this.repeat(500, () => this.followTranscripts())
-    this.repeat(20, async () => this.noteDeliveries())
+    this.shops = { library: await startShop(), grocer: await startShop() }
+    const all = [...this.agents, this.scheduled]
+    for (const agent of all) await agent.start()
+    this.loops.push(...all.map((agent) => agent.work()))
+    this.repeat(40, () => {
+      this.readFrames()
+      this.loops.push(...this.answering.flatMap((one) => one.look()))
+    })
+    for (const agent of this.agents) this.repeat(2000, () => this.rules.change(agent))
+    this.repeat(1400, () => this.instruct())
+    this.repeat(6000, () => this.undo())
   }
 
   /** Stops the agents, and ends the phones' loops. */
@@ -45,92 +61,81 @@ export class Traffic {
     await Promise.all(this.loops)
   }
 
-  private repeat(pauseMs: number, act: () => Promise<unknown>) {
-    const loop = async () => {
-      while (this.running) await Promise.all([act(), this.dice.pause(pauseMs)])
-    }
-    this.loops.push(loop())
+  close() {
+    this.running = false
+    for (const one of [...this.phones, ...Object.values(this.shops ?? {})]) one.close()
   }
 
-  private async answerFromBothPhones() {
-    const { dice } = this
-    const agent = dice.pick(this.agents)
-    const page = await dice
-      .pick(this.phones)
-      .call("GET /agents/:id/requests", agent.id, { status: "pending" })
-      .catch(unanswered)
-    for (const { id, target } of page?.items ?? []) {
-      const answer = async (phone) => {
-        const allow = dice.below(3) > 0
-        const note = allow || dice.below(2) ? undefined : this.say(agent, "note")
-        const sent = { requestId: id, target, allow, won: false }
-        agent.answers.push(sent)
-        sent.won = Boolean(await phone.decide(id, { allow, note: note?.text }).catch(unanswered))
-        if (note && sent.won) note.acceptedAt = now()
-      }
-      await Promise.all(this.phones.map(answer))
-    }
-  }
-
-  /** The last tool never gets a rule. */
-  private async changeARule(agent) {
-    const { dice } = this
-    const phone = dice.pick(this.phones)
-    const tool = dice.below(TOOLS - 1)
-    const draft = agent.ruleFor(tool)
-    const ruleOf = async () =>
-      (await phone.all("rules", agent.id)).find(({ pattern }) => pattern === draft.pattern) ?? null
-    const rule = await ruleOf().catch(unanswered)
-    if (rule === null) {
-      agent.covers.push({ tool, from: now(), until: Infinity })
-      const saved = await phone.call("POST /agents/:id/rules", agent.id, draft).catch(unanswered)
-      if (saved) this.savedRules.set(saved.id, saved.pattern)
-    } else if (rule) {
-      const deleted = await phone.call("DELETE /rules/:id", rule.id).catch(unanswered)
-      this.deletedRules.set(rule.id, Boolean(deleted))
-      if (!deleted) return
-      while (!(await phone.rulesOnHost(agent.id).catch(unanswered))) await dice.pause(200)
-      if ((await ruleOf().catch(unanswered)) !== null) return
-      for (const cover of agent.covers) {
-        if (cover.tool === tool) cover.until = Math.min(cover.until, now())
-      }
-    }
-  }
-
-  private say(agent, kind: "instruction" | "note") {
-    const word = { text: `${kind}-${++this.serial}`, isNote: kind === "note", sentAt: now() }
+  say(agent, kind: "instruction" | "note") {
+    const word = { text: `${kind}-${++this.serial}`, sentAt: now() }
     agent.words.set(word.text, word)
     return agent.words.get(word.text)
   }
 
-  /** Sent from both phones with one id, like a Retry of something that did arrive. */
-  private async instruct() {
-    const agent = this.dice.pick(this.agents)
-    const { text } = this.say(agent, "instruction")
-    for (const phone of this.phones.filter(({ connected }) => connected)) {
-      await phone.send({ type: "message", id: text, agentId: agent.id, text })
-    }
-  }
-
-  private noteDeliveries() {
-    this.phones.forEach(({ frames }, at) => {
-      for (const frame of frames.slice(this.framesSeen[at])) {
-        if (frame.type !== "message.ack" || frame.message.state !== "delivered") continue
-        const { agentId, text } = frame.message
-        const word = this.agents.find(({ id }) => id === agentId).words.get(text)
-        if (word) word.acceptedAt ??= now()
+  readFrames() {
+    this.phones.forEach((phone, at) => {
+      for (const frame of phone.frames.slice(this.framesSeen[at])) {
+        this.answering[at].see(frame)
+        if (frame.type === "message.ack") this.noteReceipt(frame.message)
+        if (at === 0) this.follow(phone, frame)
       }
-      this.framesSeen[at] = frames.length
+      this.framesSeen[at] = phone.frames.length
     })
   }
 
-  private async followTranscripts() {
-    const phone = this.phones[0]
-    for (const { id } of phone.connected ? this.agents : []) {
-      const last = phone.frames.findLast(
-        (frame) => frame.type === "step" && frame.step.agentId === id,
-      )
-      await phone.send({ type: "resume", agentId: id, lastSeq: last?.["step"].seq ?? 0 })
+  private repeat(pauseMs: number, act: () => Promise<unknown> | void) {
+    const loop = async () => {
+      while (this.running) await Promise.all([act()?.catch(unanswered), this.dice.pause(pauseMs)])
+    }
+    this.loops.push(loop())
+  }
+
+  /** Sent from both phones with one id, like a Retry of something that did arrive. */
+  private async instruct() {
+    const { dice } = this
+    const agent = dice.pick(this.agents)
+    const word = this.say(agent, "instruction")
+    const { text } = word
+    const manner = dice.pick(["plain", "plain", "interrupt", "take back"])
+    word.interrupts = manner === "interrupt"
+    word.takenBack = manner === "take back"
+    const message = { type: "message", id: text, agentId: agent.id, text }
+    const phones = this.phones.filter(({ connected }) => connected)
+    for (const phone of phones) await phone.send({ ...message, interrupt: word.interrupts })
+    if (word.takenBack) await phones[0]?.send({ type: "message.takeBack", id: text })
+  }
+
+  private noteReceipt({ agentId, text, state, unreadCause }) {
+    const word = this.agents.find(({ id }) => id === agentId)?.words.get(text)
+    // Until the host has answered, a late receipt may still correct what a phone was told.
+    if (!word || state !== "delivered") return
+    word.acceptedAt ??= now()
+    if (unreadCause) word.excuse ??= { cause: unreadCause, at: now() }
+  }
+
+  private follow(phone: Owner, { type, step }) {
+    if (type === "snapshot") {
+      for (const { id: agentId } of this.agents) {
+        const lastSeq = this.lastSeqs.get(agentId) ?? 0
+        phone.send({ type: "resume", agentId, lastSeq }).catch(unanswered)
+      }
+    }
+    if (type !== "step") return
+    this.lastSeqs.set(step.agentId, step.seq)
+    if (step.callId && step.changes && !step.undid) this.landings.push(step)
+  }
+
+  private async undo() {
+    const { agentId, callId, changes } = this.landings.splice(0).at(-1) ?? {}
+    const agent = this.agents.find(({ id }) => id === agentId)
+    const attempt = agent?.attempts.find(({ name }) => changes.items[0].path.includes(name))
+    if (!attempt || attempt.left) return
+    const { chore, name } = attempt
+    attempt.left = chore.files()
+    await this.dice.pick(this.phones).call("POST /agents/:id/undo", agentId, { callId })
+    this.undos++
+    if (!isDeepStrictEqual(chore.files(), chore.before)) {
+      agent.violations.push(`${name} was not put back by its undo`)
     }
   }
 }

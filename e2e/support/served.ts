@@ -14,7 +14,7 @@ export class Served {
     private readonly options: object,
     readonly env: NodeJS.ProcessEnv,
     /** How far its clock is ahead. */
-    private skipped = 0,
+    public skipped = 0,
   ) {}
 
   get pid() {
