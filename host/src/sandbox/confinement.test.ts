@@ -228,7 +228,11 @@ asEachUser(() => {
         "exec >big; rm big; while :; do head -c 1M /dev/zero; done",
         "wrote more than 8 MB",
       ],
-      [{ diskBytes: 2 ** 33 }, "truncate -s 9G sparse", "wrote too much"],
+      [
+        { diskBytes: 2 ** 33 },
+        "head -c 16M /dev/zero > f; perl -e 'link q(f), $_ for 1..600'",
+        "wrote too much",
+      ],
       [
         { memoryBytes: 30 * MB },
         "perl -e '$x = q(x) x 6e7; sleep 600'",

@@ -33,8 +33,13 @@ asEachUser(() => {
     )
     expect(result).toMatchObject({ output: "welcomewelcome", usedNetwork: true, notes: [] })
     expect(visits).toEqual([`POST ${site} /buy?n=1 milk`, `GET ${site} / `])
+    const sent = { body: Buffer.from("milk"), type: "application/x-www-form-urlencoded" }
     expect(connect.mock.calls.map(([connection]) => connection)).toEqual([
-      { host: "shop.test", port, request: { method: "POST", url: `http://${site}/buy?n=1` } },
+      {
+        host: "shop.test",
+        port,
+        request: { method: "POST", url: `http://${site}/buy?n=1`, ...sent },
+      },
       { host: "shop.test", port },
     ])
     expect(await run("true")).toMatchObject({ usedNetwork: false, triedNetwork: false })
