@@ -1,5 +1,6 @@
 import { z } from "zod"
 import { idSchema, nameSchema, timeSchema } from "./fields"
+import { attachmentsSchema } from "./files"
 import { LIMITS } from "./limits"
 import { messageTextSchema } from "./messages"
 import { sandboxModeSchema } from "./sandbox"
@@ -76,6 +77,7 @@ export interface Agent extends Omit<AgentReport, "state"> {
 export const agentPatchSchema = z.object({ name: nameSchema, archived: z.boolean() }).partial()
 export const agentStartSchema = z.object({
   task: messageTextSchema,
+  attachments: attachmentsSchema.optional(),
   /** The task travels as a message with this id. Sending it again retries it, and never doubles it. */
   id: idSchema.optional(),
 })

@@ -28,6 +28,31 @@ export const fileChangeSchema = z.object({
 })
 export type FileChange = z.infer<typeof fileChangeSchema>
 
+/** A delete or a rewrite of a file, which the owner can leave out of a request. */
+export const isLoss = ({ kind, how, entry }: FileChange) =>
+  entry !== "folder" && (kind === "deleted" || how === "rewritten")
+
+/** Tells whether a path is one of these, or lies in one. */
+export function liesAmong(places: string[]): (path: string) => boolean {
+  const named = new Set(places.map((place) => place.replace(/\/+$/, "")))
+  return (path) => {
+    for (let end = path.length; end > 0; end = path.lastIndexOf("/", end - 1)) {
+      if (named.has(path.slice(0, end))) return true
+    }
+    return named.has("")
+  }
+}
+
+/** The first of `except` that neither is nor holds a delete or a rewrite of this list. */
+export function firstStray(except: string[], list: FileChange[]): string | undefined {
+  const places = new Set([""])
+  for (const { path } of list.filter(isLoss)) {
+    for (let at = path; !places.has(at); at = at.slice(0, Math.max(0, at.lastIndexOf("/"))))
+      places.add(at)
+  }
+  return except.find((path) => !places.has(path.replace(/\/+$/, "")))
+}
+
 const countsSchema = z.object({
   created: countSchema,
   changed: countSchema,
@@ -84,7 +109,12 @@ export const undoScopeSchema = changeScopeSchema.and(z.object({ paths: pathsSche
 export type UndoScope = z.infer<typeof undoScopeSchema>
 
 export const changePageQuerySchema = changeScopeSchema.and(pageQuerySchema)
-export const changeQuerySchema = changeScopeSchema.and(z.object({ path: pathSchema }))
+export const changeQuerySchema = changeScopeSchema.and(
+  /** With `side`, the file as it was, and not its change. */
+  z.object({ path: pathSchema, side: z.literal("before").optional() }),
+)
+
+export const namingQuerySchema = z.object({ search: z.string().min(1).max(LIMITS.searchChars) })
 
 /** What one change looks like, held back or landed. */
 export type ChangeDetail =

@@ -3,7 +3,10 @@ import {
   changePageQuerySchema,
   changeQuerySchema,
   undoScopeSchema,
+  keptQuerySchema,
+  namingQuerySchema,
   type ChangeDetail,
+  type KeptFile,
   type FileChange,
   type KeptFiles,
   type UndoReport,
@@ -41,7 +44,9 @@ export const COMPUTER_INPUTS = {
   /** What `POST` would do. */
   "GET /agents/:id/undo": undoScopeSchema,
   "POST /agents/:id/undo": undoScopeSchema,
-  "GET /agents/:id/kept": none,
+  "GET /agents/:id/kept": keptQuerySchema,
+  /** The latest calls that changed a file with `search` in its name. */
+  "GET /agents/:id/changed": namingQuerySchema,
   "DELETE /agents/:id/kept": none,
 
   "GET /agents/:id/folder": folderQuerySchema,
@@ -76,7 +81,8 @@ export interface ComputerOutputs extends Record<ComputerRoute, unknown> {
   "GET /agents/:id/change": ChangeDetail
   "GET /agents/:id/undo": UndoReport
   "POST /agents/:id/undo": UndoReport
-  "GET /agents/:id/kept": KeptFiles
+  "GET /agents/:id/kept": KeptFiles & Page<KeptFile>
+  "GET /agents/:id/changed": Page<{ callId: string; path: string }>
   "DELETE /agents/:id/kept": KeptFiles
   "GET /agents/:id/folder": Page<FolderEntry> & { path: string }
   "GET /agents/:id/file": FileContent

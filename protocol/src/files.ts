@@ -16,7 +16,7 @@ export interface FolderEntry {
 
 export const fileQuerySchema = z.object({
   path: pathSchema,
-  /** The kept version, from before this call deleted or changed the file. */
+  /** The kept version, from before this call, task or run deleted or changed the file. */
   before: idSchema.optional(),
   /**
    * `bytes` gives one piece from `offset`. `text` gives the start of a text or a document, `picture` a

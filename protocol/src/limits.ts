@@ -26,6 +26,8 @@ export const LIMITS = {
   pageItems: 1000,
   /** Changes that a request or a step carries. The rest are paged from the computer. */
   listedChanges: 100,
+  /** Paths that one Allow leaves out. */
+  exceptions: 10_000,
   choices: 10,
   attachments: 10,
   attachmentBytes: 25 * MB,

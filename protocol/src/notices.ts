@@ -56,7 +56,7 @@ function actionInFull(request: ApprovalRequest): string | null {
   if (request.unreadable || request.unconfined || request.picture) return null
   if (request.moreTargets?.length || request.folders?.length) return null
   // There is no room to name the files that would be lost.
-  if (request.changes?.counts.deleted) return null
+  if (request.changes?.counts.deleted || request.changes?.rewritten) return null
   const aim = actionType === "network_call" ? `${method} ${target}` : target
   const body = preview.body.trim()
   const repeated = [aim, target].find((heading) => `${body}\n`.startsWith(`${heading}\n`)) ?? ""

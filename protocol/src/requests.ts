@@ -139,6 +139,8 @@ export const approvalRequestSchema = actionSchema.extend({
   setBy: z.array(sourceSchema).optional(),
   /** What the owner changed in a mail as they allowed it. */
   corrections: correctionsSchema.optional(),
+  /** The deletes and rewrites that the owner left out as they allowed it: files, or folders of them. */
+  except: z.array(pathSchema).max(LIMITS.exceptions).optional(),
   /** Who answered it. */
   device: deviceRefSchema.optional(),
   /** What it will do to files. It has landed once the request is allowed and acted on. */
@@ -169,6 +171,7 @@ export const requestOutcomeSchema = approvalRequestSchema.pick({
   closeCause: true,
   note: true,
   device: true,
+  except: true,
   corrections: true,
   revision: true,
 })
@@ -186,6 +189,7 @@ export const decisionSchema = z.object({
   /** Saved in the same write as the decision, or neither is. */
   ruleDraft: ruleDraftsSchema.optional(),
   note: messageTextSchema.optional(),
+  except: approvalRequestSchema.shape.except,
   /** With an allow of a mail. */
   corrections: correctionsSchema.optional(),
   /** The revision that the owner saw. An allow of an older one gets `changed`. */

@@ -45,7 +45,7 @@ import type { answerSchema, Question } from "./questions"
 import type { ApprovalRequest, decisionSchema, requestQuerySchema } from "./requests"
 import type { Rule, ruleCopySchema, RuleDraft, RulePatch } from "./rules"
 import type { Schedule } from "./schedules"
-import type { stepQuerySchema, TranscriptStep } from "./steps"
+import type { FoundStep, stepQuerySchema } from "./steps"
 
 type Of<Schema> = z.output<Schema>
 type Query<Schema> = Partial<z.output<Schema>>
@@ -121,7 +121,7 @@ export interface OwnerRoutes {
   /** As the computer last reported them. */
   "GET /agents/:id/schedules": Route<None, Page<Schedule>>
   /** Oldest first by default. */
-  "GET /agents/:id/steps": Route<Query<typeof stepQuerySchema>, Page<TranscriptStep>>
+  "GET /agents/:id/steps": Route<Query<typeof stepQuerySchema>, Page<FoundStep>>
   /** Newest first by default. */
   "GET /agents/:id/requests": Route<Query<typeof requestQuerySchema>, Page<ApprovalRequest>>
   /** Newest first by default. */

@@ -80,6 +80,9 @@ export const stepSchema = z.object({
 export type TranscriptStep = z.infer<typeof stepSchema>
 
 /** `cursor` is a seq, itself excluded. */
+/** `file` is the one among its changes whose name a search matched. */
+export type FoundStep = TranscriptStep & { file?: string }
+
 export const stepQuerySchema = pageQuerySchema.extend({
   kind: stepKindSchema.optional(),
   /** See `searchPattern`. */

@@ -4,6 +4,7 @@ import type { Edit } from "./edit"
 import { leaveOut } from "./leave-out"
 import { FileInUse, writersOf } from "./open-files"
 import { firstStale } from "./staleness"
+import { markSuccessors } from "./successors"
 import { StaleChanges, type Author, type HeldChanges, type Weighing } from "./types"
 
 export interface Holding {
@@ -55,6 +56,7 @@ export async function hold(
       if (edits.some(({ isRewrite, copy, linkOf }) => isRewrite || linkOf || copy !== undefined)) {
         Object.assign(held, await describeHeld(edits))
       }
+      await markSuccessors(held)
       return weight.notes
     },
     async without(paths) {

@@ -50,12 +50,19 @@ export function changeHandlers(
         return { kind: "none", reason: "A file whose name is not valid text cannot be shown." }
       }
       const { detailOf } = await import("../files/change-detail")
-      return detailOf(before, after, basename(input.path))
+      return detailOf(before, input.side ? null : after, basename(input.path))
     },
 
     "GET /agents/:id/undo": ({ agent, input }) => undo.preview(agent.id, input),
     "POST /agents/:id/undo": ({ agent, input }) => undo.perform(agent.id, input),
-    "GET /agents/:id/kept": ({ agent }) => changes.kept(agent.id),
+    "GET /agents/:id/changed": async ({ agent, input }) => ({
+      items: await changes.callsNaming(agent.id, input.search),
+      next: null,
+    }),
+    "GET /agents/:id/kept": async ({ agent, input }) => ({
+      ...changes.kept(agent.id),
+      ...(await changes.keptItems(agent.id, input)),
+    }),
     async "DELETE /agents/:id/kept"({ agent }) {
       await changes.emptyKept(agent.id)
       return changes.kept(agent.id)

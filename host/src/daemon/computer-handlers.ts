@@ -7,6 +7,7 @@ import { addAgent, describeSetup, saveSettings, settingsOf } from "../setup/phon
 import { uploadsFolder } from "../state/agent-folders"
 import type { StoredAgent } from "../store/roster"
 import type { ComputerHandlers } from "./computer-calls"
+import { keptVersion } from "./kept-version"
 
 const DONE = { ok: true } as const
 
@@ -28,8 +29,13 @@ export function computerHandlers(
   return {
     "GET /agents/:id/folder": async ({ agent, input }) =>
       (await browsing()).listFolder(await placesOf(agent), input),
-    "GET /agents/:id/file": async ({ agent, input }) =>
-      (await browsing()).fileContent(await placesOf(agent, input.path), input),
+    async "GET /agents/:id/file"({ agent, input }) {
+      const { fileContent, keptContent } = await browsing()
+      const { path, before } = input
+      if (!before) return fileContent(await placesOf(agent, path), input)
+      const { scene } = await placesOf(agent)
+      return keptContent(scene, await keptVersion(changes, agent.id, before, path), input)
+    },
     "PUT /agents/:id/upload": ({ agent, input }) =>
       storePiece(uploadsFolder(stateFolder, agent.id), input),
 

@@ -9,6 +9,8 @@ export interface Ran extends Execution {
   grant?: Grant
   /** The owner's Allow covers its words, and was given without seeing its changes. */
   allowedUnseen?: boolean
+  /** The deletes and rewrites that the owner left out. */
+  except?: string[]
 }
 
 /** A trial that was thrown away leaves the call as not yet run. */

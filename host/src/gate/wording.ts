@@ -1,3 +1,4 @@
+import { basename } from "node:path"
 import type { CloseCause, NamedRules, RequestOutcome } from "@reins/protocol"
 import { CUT_OFF, NOT_RUN, type WorkResult } from "../driver/work"
 import type { GateStep } from "./parts"
@@ -55,6 +56,14 @@ export function wordDecision(outcome: RequestOutcome, rules: NamedRules): Decisi
     if (status === "denied") return { outcome: "denied", text: `Denied by ${named}`, rules }
     const text = rules.length > 0 ? `Allowed by ${named}` : "Allowed: it needs no rule"
     return { outcome: "auto_allowed", text, rules }
+  }
+  if (status === "allowed" && outcome.except) {
+    const [first, second, ...others] = outcome.except.map((path) => basename(path))
+    const names =
+      others.length > 0
+        ? `${first}, ${second} and ${others.length} more`
+        : [first, second].filter(Boolean).join(" and ")
+    return { outcome: "allowed", text: `Allowed by the owner, keeping ${names}`, device }
   }
   if (status === "allowed") return { outcome: "allowed", text: "Allowed by the owner", device }
   if (status !== "denied") return CLOSINGS.timed_out

@@ -74,7 +74,13 @@ export function deleteFileTool(context: RunContext): GatedTool {
       if (!gathering || gathering.deletions.length >= MOST_TOGETHER) gathering = gather(call)
       gathering.deletions.push({ real, shown, entry, summary, locate })
       const result = await gathering.result
-      return result.outcome === "done" ? done(`Deleted ${shown}`) : result
+      if (result.outcome !== "done") return result
+      const isKept = entryAt(real)?.ino === entry.ino
+      return done(
+        isKept
+          ? `Not deleted: the owner chose to keep ${shown}. Leave it alone.`
+          : `Deleted ${shown}`,
+      )
     },
   })
 }

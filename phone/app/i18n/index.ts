@@ -6,6 +6,7 @@ import { displays } from "./strings/displays"
 import { files } from "./strings/files"
 import { inbox } from "./strings/inbox"
 import { logins } from "./strings/logins"
+import { losses } from "./strings/losses"
 import { newAgent } from "./strings/newAgent"
 import { notifications } from "./strings/notifications"
 import { pair } from "./strings/pair"
@@ -29,6 +30,7 @@ const translation = {
   files,
   inbox,
   logins,
+  losses,
   newAgent,
   notifications,
   pair,

@@ -15,12 +15,15 @@ interface RequestsState {
   settled: ApprovalRequest[]
   /** By request: the answer that is on its way to the relay. */
   answering: ById<"allow" | "deny">
+  /** By request and revision: the files and folders that are unticked. Any Allow leaves them out. */
+  keeping: ById<string[]>
 }
 
 export const useRequests = create<RequestsState>(() => ({
   pending: {},
   settled: [],
   answering: {},
+  keeping: {},
 }))
 
 /** Oldest first, of one agent or of all. */
@@ -57,6 +60,17 @@ export async function loadRequest(id: string): Promise<Outcome<ApprovalRequest>>
   return outcome
 }
 
+type Edition = Pick<ApprovalRequest, "id" | "revision">
+
+const NOTHING: string[] = []
+const keyOf = ({ id, revision = 0 }: Edition) => `${id} ${revision}`
+
+export const useKeeping = (request: Edition) =>
+  useRequests(({ keeping }) => keeping[keyOf(request)] ?? NOTHING)
+
+export const keepOutOf = (request: Edition, paths: string[]) =>
+  useRequests.setState(({ keeping }) => ({ keeping: { ...keeping, [keyOf(request)]: paths } }))
+
 export interface Answer {
   allow: boolean
   ruleDraft?: RuleDraft[]
@@ -66,7 +80,7 @@ export interface Answer {
 
 const alreadyDecided = () => refused({ code: "already_decided", message: ALREADY_DECIDED })
 
-type Decision = Answer & Pick<ApprovalRequest, "revision">
+type Decision = Answer & Pick<ApprovalRequest, "revision" | "except">
 
 function decideBySocket(requestId: string, decision: Decision) {
   return relayLink.confirm<ApprovalRequest>(
@@ -85,8 +99,8 @@ function decideBySocket(requestId: string, decision: Decision) {
   )
 }
 
-/** On the socket, another device's Allow would pass for this one, whose rules were not saved. */
-async function decideWithRules(id: string, input: Decision) {
+/** On the socket, another device's plain Allow would pass for this one, which says more. */
+async function decideByRoute(id: string, input: Decision) {
   if (relayLink.state !== "online") return noAnswer("unreachable")
   const outcome = await callRelay("POST /requests/:id/decision", { id, input })
   if (outcome.ok) useRequests.setState((state) => withRequest(state, outcome.data))
@@ -105,8 +119,10 @@ export async function decide(
   useRequests.setState(({ answering }) => ({
     answering: { ...answering, [id]: answer.allow ? "allow" : "deny" },
   }))
-  const send = answer.ruleDraft || answer.corrections ? decideWithRules : decideBySocket
-  const outcome = await send(id, { ...answer, revision })
+  const kept = useRequests.getState().keeping[keyOf({ id, revision })]
+  const except = answer.allow && kept?.length ? kept : undefined
+  const send = answer.ruleDraft || answer.corrections || except ? decideByRoute : decideBySocket
+  const outcome = await send(id, { ...answer, revision, except })
   useRequests.setState(({ answering }) => ({ answering: without(answering, id) }))
   return outcome
 }

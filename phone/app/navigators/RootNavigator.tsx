@@ -12,6 +12,7 @@ import { DevicesScreen } from "@/screens/DevicesScreen/DevicesScreen"
 import { DisplayModeScreen } from "@/screens/DisplayModeScreen/DisplayModeScreen"
 import { FileScreen } from "@/screens/FileScreen/FileScreen"
 import { FolderScreen } from "@/screens/FolderScreen/FolderScreen"
+import { KeptScreen } from "@/screens/KeptScreen/KeptScreen"
 import { LoginsScreen } from "@/screens/LoginsScreen/LoginsScreen"
 import { NewAgentScreen } from "@/screens/NewAgentScreen/NewAgentScreen"
 import { PairScreen } from "@/screens/PairScreen/PairScreen"
@@ -69,6 +70,7 @@ export function RootNavigator() {
             <Stack.Screen name="Undo" component={UndoScreen} />
             <Stack.Screen name="Folder" component={FolderScreen} />
             <Stack.Screen name="File" component={FileScreen} />
+            <Stack.Screen name="Kept" component={KeptScreen} />
             <Stack.Screen name="Logins" component={LoginsScreen} />
             <Stack.Screen name="Schedules" component={SchedulesScreen} />
             <Stack.Screen name="StandingInstructions" component={StandingInstructionsScreen} />

@@ -38,6 +38,7 @@ export const linking: LinkingOptions<StackParams> = {
       Undo: "agents/:agentId/undo",
       Folder: "agents/:agentId/folder",
       File: "agents/:agentId/file",
+      Kept: "agents/:agentId/kept",
       Schedules: "agents/:agentId/schedules",
       ScheduleEditor: "agents/:agentId/schedule-editor",
       Logins: "agents/:agentId/logins",

@@ -35,11 +35,13 @@ export type StackParams = {
   Logins: { agentId: string }
   StandingInstructions: { agentId: string }
   /** The changes of one call or one run, or their undo. */
-  Changes: { agentId: string } & ChangeScope
+  Changes: { agentId: string; file?: string } & ChangeScope
   Undo: { agentId: string } & ChangeScope
   /** `path` is absolute. Without it, the agent's own folder. */
   Folder: { agentId: string; path?: string }
-  File: { agentId: string; path: string }
+  /** With `before`, the version kept from before that call, task or run. */
+  File: { agentId: string; path: string; before?: string }
+  Kept: { agentId: string }
   RequestReview: { requestId: string }
   /** From a request, of an existing rule, or new and perhaps prefilled. */
   RuleEditor: {

@@ -23,9 +23,9 @@ export const agentRoutes = {
     return DONE
   },
   "POST /agents/:id/start": async ({ withAgent, input }) => {
-    const { task, id } = input(agentStartSchema)
+    const { task, id, attachments } = input(agentStartSchema)
     const message = await withAgent((tx, agent) =>
-      sendInstruction(tx, agent, { id, text: task, starts: true }),
+      sendInstruction(tx, agent, { id, text: task, attachments, starts: true }),
     )
     return { ...DONE, message }
   },

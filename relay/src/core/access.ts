@@ -72,6 +72,7 @@ export const ROUTE_ACCESS: Record<keyof OwnerRoutes | ComputerRoute, Who> = {
   "GET /agents/:id/change": "agent",
   "GET /agents/:id/undo": "owner",
   "POST /agents/:id/undo": "owner",
+  "GET /agents/:id/changed": "agent",
   "GET /agents/:id/kept": "owner",
   "DELETE /agents/:id/kept": "owner",
 

@@ -12,6 +12,7 @@ import type { FastifyInstance, FastifyRequest } from "fastify"
 import { agentRoutes } from "../agents/routes"
 import { answerRoutes } from "../computer/answers"
 import { computerRoutes } from "../computer/routes"
+import { getStepsWithFiles } from "../computer/step-search"
 import { ROUTE_ACCESS, type Who } from "../core/access"
 import { readAgent } from "../core/agents"
 import { signatureOf, type Caller, type Role } from "../core/caller"
@@ -54,13 +55,13 @@ export const ROUTES_BY_ROLE: {
     ...answerRoutes,
     ...computerRoutes,
     ...ruleRoutes,
-    "GET /agents/:id/steps": getSteps,
+    "GET /agents/:id/steps": getStepsWithFiles,
     "GET /agents/:id/messages": getInstructions,
     "DELETE /me/restored": ({ write }) => write(acceptRestore),
   },
   display: ACCOUNT_ROUTES.display,
   host: {
-    "GET /host/agents/:id/steps": getSteps,
+    "GET /host/agents/:id/steps": (call) => getSteps(call),
     "GET /host/agents/:id/requests": getRequests,
     "DELETE /host": leaveAccount,
     ...ACCOUNT_ROUTES.host,

@@ -1,5 +1,7 @@
 import {
   ALREADY_DECIDED,
+  firstStray,
+  isLoss,
   needsOwner,
   Refusal,
   type ApprovalRequest,
@@ -40,6 +42,15 @@ async function refuseOwnersRequest(request: ApprovalRequest, now: number): Promi
   }
 }
 
+/** A mistyped path must not pass for a file that was kept. The host checks a list that is cut here. */
+function refuseStray(except: string[], { changes }: ApprovalRequest): void {
+  const { items = [], counts, rewritten = 0 } = changes ?? {}
+  const isCut = items.filter(isLoss).length < (counts?.deleted ?? 0) + rewritten
+  const stray = !isCut && firstStray(except, items)
+  if (stray)
+    throw new Refusal("bad_input", `except: This request does not delete or rewrite ${stray}`)
+}
+
 /** A refusal undoes all of it, so a rule is saved only with the answer that won. */
 export async function decide(
   tx: Transaction,
@@ -49,13 +60,15 @@ export async function decide(
 ): Promise<ApprovalRequest> {
   const { sql, userId, now, device } = tx
   const { allow, ruleDraft, note = null, revision = 0 } = decision
+  const except = decision.except?.length ? decision.except : undefined
+  if (except && !allow) throw new Refusal("bad_input", "except: Only an Allow leaves files out")
   if (allow && note) throw new Refusal("bad_input", "note: Only a denial takes a note")
   if (access && ruleDraft) throw ownersOnly("save a rule")
   const { corrections } = decision
   if (access && corrections) throw ownersOnly("correct a mail")
   const status = allow ? "allowed" : "denied"
   const outcome = storedOutcome(
-    { ...NO_ANSWER, status, decidedBy: "user", corrections, note, device },
+    { ...NO_ANSWER, status, decidedBy: "user", corrections, except, note, device },
     now,
   )
 
@@ -68,6 +81,7 @@ export async function decide(
   if (corrections && !(allow && requestOf(row).mail)) {
     throw new Refusal("bad_input", "corrections: Only the allow of a mail takes corrections")
   }
+  if (except) refuseStray(except, requestOf(row))
   if (access && allow) await refuseOwnersRequest(requestOf(row), now)
   if (note) {
     // Ahead of the denial, and as patient as it, so that the agent never gets that without the note.

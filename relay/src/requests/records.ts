@@ -15,7 +15,7 @@ export function storedOutcome(
   decidedAt: number | null,
   rules?: NamedRules,
 ): string {
-  const { decidedBy, ruleIds, closeCause, note, device, corrections } = outcome
+  const { decidedBy, ruleIds, closeCause, note, device, corrections, except } = outcome
   const stored: StoredOutcome = {
     decidedBy,
     ruleId: ruleIds[0] ?? null,
@@ -24,6 +24,7 @@ export function storedOutcome(
     note,
     decidedAt: isoOrNull(decidedAt),
     device,
+    except,
     corrections,
     rules,
   }
@@ -33,11 +34,21 @@ export function storedOutcome(
 export function outcomeOf(
   row: Pick<RequestRow, "status" | "outcome" | "revision">,
 ): RequestOutcome {
-  const { decidedBy, ruleIds, closeCause, note, device, corrections } = JSON.parse(
+  const { decidedBy, ruleIds, closeCause, note, device, corrections, except } = JSON.parse(
     row.outcome,
   ) as StoredOutcome
   const revision = row.revision || undefined
-  return { status: row.status, decidedBy, ruleIds, closeCause, note, device, corrections, revision }
+  return {
+    status: row.status,
+    except,
+    decidedBy,
+    ruleIds,
+    closeCause,
+    note,
+    device,
+    corrections,
+    revision,
+  }
 }
 
 export function requestOf(

@@ -1,5 +1,12 @@
+import { basename } from "node:path"
 import { setImmediate as nextTurn } from "node:timers/promises"
-import { searchPattern, stepQuerySchema, type Page, type TranscriptStep } from "@reins/protocol"
+import {
+  searchPattern,
+  stepQuerySchema,
+  type FoundStep,
+  type Page,
+  type TranscriptStep,
+} from "@reins/protocol"
 import type { Compilable } from "kysely"
 import type { Call } from "../core/handlers"
 import { beyond, bytesOf, inSpan, PAGE_BYTES, readPage, spanOf, type Span } from "../storage/paging"
@@ -8,7 +15,11 @@ import type { Builder, Sql } from "../storage/query"
 /** A search reads this many steps, then lets other work have a turn. */
 const SEARCH_WINDOW = 2000
 
+/** By call: a file that it changed, whose name holds the words of a search. */
+export type NamedFiles = Map<string, string>
+
 interface Source {
+  named: NamedFiles
   sql: Sql
   agentKey: number
   kind: TranscriptStep["kind"] | undefined
@@ -46,11 +57,20 @@ async function readSteps(
   return { items: rows.map(({ body }) => JSON.parse(body) as TranscriptStep), next }
 }
 
+/** A step lists only the first of its changes. The computer has named the rest. */
+function fileIn({ changes, callId }: TranscriptStep, pattern: RegExp, named: NamedFiles) {
+  if (!changes || !callId) return undefined
+  const isMatch = (path: string) => pattern.test(basename(path).normalize())
+  const paths = changes.items.flatMap(({ path, from }) => [path, from])
+  return paths.find((path) => path && isMatch(path)) ?? named.get(callId)
+}
+
 /** The database narrows by the search's ASCII letters and digits, and the rest is judged here. */
-async function search(source: Source, start: Span, texts: string[]): Promise<Page<TranscriptStep>> {
+async function search(source: Source, start: Span, texts: string[]): Promise<Page<FoundStep>> {
   const patterns = texts.map(searchPattern)
   const likes = texts.map((text) => `%${text.normalize().replace(/[^a-z\d]+/gi, "%")}%`)
-  const items: TranscriptStep[] = []
+  for (const callId of source.named.keys()) likes.push(`%"${callId}"%`)
+  const items: FoundStep[] = []
   let bytes = 0
   for (let span = start; ; await nextTurn()) {
     const [edge] = await source.sql.once((db) =>
@@ -60,10 +80,11 @@ async function search(source: Source, start: Span, texts: string[]): Promise<Pag
     const bound = edge && { [ascending ? "below" : "above"]: edge.seq }
     const page = await readSteps(source, { ...span, ...bound, limit: SEARCH_WINDOW }, likes)
     for (const step of page.items) {
-      if (!patterns.some((pattern) => pattern.test(step.text.normalize()))) continue
+      const file = fileIn(step, patterns[0]!, source.named)
+      if (!file && !patterns.some((pattern) => pattern.test(step.text.normalize()))) continue
       if (items.length === span.limit || bytes > PAGE_BYTES)
         return { items, next: String(items.at(-1)?.seq) }
-      items.push(step)
+      items.push({ ...step, file })
       bytes += step.text.length
     }
     if (page.next) span = beyond(span, Number(page.next))
@@ -72,10 +93,13 @@ async function search(source: Source, start: Span, texts: string[]): Promise<Pag
   }
 }
 
-export async function getSteps({ sql, readAgent, input }: Call): Promise<Page<TranscriptStep>> {
+export async function getSteps(
+  { sql, readAgent, input }: Call,
+  named: NamedFiles = new Map(),
+): Promise<Page<FoundStep>> {
   const { key } = await readAgent()
   const filter = input(stepQuerySchema)
-  const [source, span] = [{ sql, agentKey: key, kind: filter.kind }, spanOf(filter, "asc")]
+  const [source, span] = [{ sql, agentKey: key, kind: filter.kind, named }, spanOf(filter, "asc")]
   if (!filter.search) return readSteps(source, span)
   return search(source, span, filter.or ? [filter.search, filter.or] : [filter.search])
 }

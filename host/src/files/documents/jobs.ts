@@ -33,6 +33,9 @@ export const JOBS = {
     return { count, pictures: await Promise.all(drawn.map((page) => jpegOf(page, fit))) }
   },
 
+  archive: async (file: string, isZip: boolean) =>
+    (await import("./archive")).archiveEntries(file, isZip),
+
   picture: async (bytes: Buffer, fit: Fit) => jpegOf(await pixelsOf(bytes), fit),
 
   /** A side is absent where there is no file, or an empty one. */

@@ -102,7 +102,8 @@ function onceAnswered(judged: Judged, { request, outcome }: Is<"answered">): Cal
   const isSettled = !byOwner || (sawChanges && judgement.verdict !== "deny")
   const standing = { is: "allowed", byOwner, ruleIds: outcome.ruleIds } as const
   judgement.grant.corrections = outcome.corrections
-  return goAhead(judged, standing, isSettled || call.work?.kind !== "command")
+  const answered = { ...judged, ran: ran && { ...ran, except: outcome.except } }
+  return goAhead(answered, standing, isSettled || call.work?.kind !== "command")
 }
 
 /** Its words were allowed, and it has run. Changes that need more get a request of their own. */

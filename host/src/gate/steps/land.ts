@@ -1,6 +1,8 @@
+import type { Changes } from "@reins/protocol"
 import { StaleChanges } from "../../changes"
 import { causeOf } from "../../text/cause"
 import type { Call } from "../call"
+import { keepSome } from "../keep-some"
 import { startOver, type At, type CallState } from "../states"
 import { droppedResult, notLanded, triedAgain } from "../wording"
 import type { Passage } from "./passage"
@@ -12,12 +14,18 @@ export async function land(
   { ran, byOwner }: At<"landing">,
 ): Promise<CallState> {
   const { id: callId, work } = call
-  const { held, irreversible, ms } = ran
+  const { irreversible, ms } = ran
   let { result } = ran
-  let changes = held?.list.length ? held.summary : undefined
+  let changes: Changes | undefined
   try {
+    const rest = ran.except ? await keepSome(work!, ran) : ran
+    result = rest.result
+    changes = rest.held?.list.length ? rest.held.summary : undefined
     const author = { agentId: run.agentId, runId: run.id, taskId: run.taskId, callId }
-    await executor.land(work!, ran, author, changes && call.signal)
+    await executor.land(work!, rest, author, changes && call.signal).catch((error: unknown) => {
+      void rest.held?.discard()
+      throw error
+    })
   } catch (error) {
     const isStale = error instanceof StaleChanges && work?.kind === "command"
     if (isStale && !irreversible && call.mayRunAgain && !call.withdrawn) {
@@ -26,7 +34,7 @@ export async function land(
     }
     const wasCutOff = call.withdrawn && error === call.signal.reason
     result = wasCutOff
-      ? droppedResult(work?.kind === "command" ? result.text : "")
+      ? droppedResult(work?.kind === "command" ? ran.result.text : "")
       : { outcome: "failed", text: notLanded(causeOf(error), irreversible) }
     changes = undefined
   }

@@ -1,24 +1,38 @@
-import type { ChangeKind, Changes, ChangeScope } from "@reins/protocol"
+import type { Changes, ChangeScope, FileChange } from "@reins/protocol"
+import type { FlashListRef } from "@shopify/flash-list"
 import FilePenLine from "lucide-react-native/icons/file-pen-line"
+import FileX from "lucide-react-native/icons/file-x"
 import FilePlus from "lucide-react-native/icons/file-plus"
 import FolderInput from "lucide-react-native/icons/folder-input"
 import Trash from "lucide-react-native/icons/trash"
-import { useMemo, useState, type ReactNode } from "react"
+import { useEffect, useMemo, useRef, useState, type ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import { useReachable } from "@/hooks/useReachable"
 import { useRelayPages } from "@/hooks/useRelayQuery"
 import { t } from "@/i18n"
-import { useAgent } from "@/models"
+import { useAgent, useIsOwner } from "@/models"
 import { color, layout, size, space } from "@/theme"
 import { folderText, sizeText } from "@/utils/changeText"
+import { isDocument } from "@/utils/fileKinds"
 import { Glyph } from "../Glyph"
 import { List } from "../List"
 import { LoadingState, ProblemState } from "../States"
 import { Text } from "../Text"
 import { ChangedFile } from "./ChangedFile"
-import { changeRows, type ChangeRow } from "./changeRows"
+import { changeRows, type ChangeRow, type Section } from "./changeRows"
+import { GetBack } from "./GetBack"
+import { Tick } from "./Tick"
+import { useTicks, type Keeping } from "./useTicks"
 
-const GLYPHS = { deleted: Trash, changed: FilePenLine, moved: FolderInput, created: FilePlus }
+const GLYPHS = {
+  deleted: Trash,
+  rewritten: FileX,
+  changed: FilePenLine,
+  moved: FolderInput,
+  created: FilePlus,
+}
+const FEW_CHANGED = 3
+const NONE: FileChange[] = []
 
 interface Props {
   agentId: string
@@ -32,26 +46,45 @@ interface Props {
   landed?: boolean
   /** They are an undo's own, and are worded as putting things back. */
   undo?: boolean
+  /** For a request: its deletes and rewrites can be unticked. */
+  keeping?: Keeping
+  /** A few changed documents and rewrites start unfolded. */
+  unfoldFew?: boolean
+  /** A file that a search found. The list goes to it, and unfolds it. */
+  found?: string
   header?: ReactNode
   footer?: ReactNode
   onOpenFile?: (path: string) => void
 }
 
-function KindHeading({ kind, changes, landed, undo }: { kind: ChangeKind } & Partial<Props>) {
-  const count = changes?.counts[kind]
+function SectionHeading({ section, changes, landed, undo }: { section: Section } & Partial<Props>) {
+  const rewritten = changes?.rewritten ?? 0
+  const count =
+    section === "rewritten"
+      ? changes?.rewritten
+      : changes && changes.counts[section] - (section === "changed" ? rewritten : 0)
   const files = count === undefined ? t("changes.someFiles") : t("changes.files", { count })
-  const tone = kind === "deleted" ? "danger" : "plain"
+  const tone = section === "deleted" || section === "rewritten" ? "danger" : "plain"
+  const tense = landed ? "did" : "will"
   return (
     <View style={styles.kind}>
-      <Glyph icon={GLYPHS[kind]} tone={tone} />
+      <Glyph icon={GLYPHS[section]} tone={tone} />
       <Text preset="strong" tone={tone} role="heading" style={layout.fill}>
-        {t(`${undo ? "undo.kinds" : "changes"}.${landed ? "did" : "will"}.${kind}`, { files })}
+        {section === "rewritten"
+          ? t(`losses.${tense}.rewritten`, { files })
+          : t(`${undo ? "undo.kinds" : "changes"}.${tense}.${section}`, { files })}
       </Text>
-      {kind === "deleted" && !!changes?.deletedBytes && (
+      {section === "deleted" && !!changes?.deletedBytes && (
         <Text preset="caption">{sizeText(changes.deletedBytes)}</Text>
       )}
     </View>
   )
+}
+
+/** A name does not tell a right cell from a wrong one, so a few such changes start unfolded. */
+function startsUnfolded({ kind, how, path }: FileChange, changes?: Changes): boolean {
+  const isFew = kind === "changed" && !!changes && changes.counts.changed <= FEW_CHANGED
+  return isFew && (how === "rewritten" || (!how && isDocument(path)))
 }
 
 /** A whole list for a `fixed` screen: deletes first, grouped by folder. */
@@ -59,8 +92,9 @@ export function ChangeList(props: Props) {
   const { agentId, changes, scope, version, landed, undo, header, footer, onOpenFile } = props
   const { home = "", folder = "" } = useAgent(agentId) ?? {}
   const reachable = useReachable(agentId)
-  const [expanded, setExpanded] = useState<string>()
-  const [wantsMore, setWantsMore] = useState(false)
+  const isOwner = useIsOwner()
+  const [unfolded, setUnfolded] = useState<Record<string, boolean>>({})
+  const [wantsMore, setWantsMore] = useState(!!props.found)
   const isCut = !changes || changes.items.length < changes.total
   const pages = useRelayPages(
     "GET /agents/:id/changes",
@@ -68,25 +102,66 @@ export function ChangeList(props: Props) {
     { enabled: !!scope && reachable && isCut && (wantsMore || !changes), version, gcTime: 0 },
   )
   const items = pages.items ?? changes?.items
-  const rows = useMemo(() => changeRows(items ?? []), [items])
+  const hasCopies = !landed && !!changes?.copied
+  const rows = useMemo(() => changeRows(items ?? [], hasCopies), [items, hasCopies])
+  const ticks = useTicks(props.keeping, changes, items ?? NONE)
+  const list = useRef<FlashListRef<ChangeRow>>(null)
+  const foundAt = rows.findIndex((row) => row.type === "file" && row.change.path === props.found)
+  useEffect(() => {
+    if (props.found && foundAt < 0) pages.loadMore()
+  })
+  const [isDrawn, setIsDrawn] = useState(false)
+  useEffect(() => {
+    if (isDrawn && foundAt >= 0)
+      void list.current?.scrollToIndex({ index: foundAt, viewPosition: 0.2 })
+  }, [isDrawn, foundAt])
   const source = { agentId, place: { home, folder }, scope, version, reachable }
 
   const renderRow = (row: ChangeRow) => {
-    if (row.type === "kind") return <KindHeading {...{ changes, landed, undo }} kind={row.kind} />
-    if (row.type === "folder") {
+    if (row.type === "section") {
+      return <SectionHeading {...{ changes, landed, undo }} section={row.section} />
+    }
+    if (row.type === "part") {
       return (
-        <Text preset="caption" style={styles.folder}>
-          {t(`changes.place.${row.kind}`, { folder: folderText(row.folder, source.place) })}
+        <Text preset="strong" tone={row.part === "lost" ? "danger" : "plain"} style={styles.folder}>
+          {t(`losses.part.${row.part}`)}
         </Text>
       )
     }
-    const { kind, entry, path } = row.change
+    if (row.type === "folder") {
+      const folder = folderText(row.folder, source.place)
+      const tick = ticks?.ofFolder(row.folder, row.first)
+      const verb = row.kind === "deleted" ? "deleted" : "changed"
+      return (
+        <View style={layout.row}>
+          <Text preset="caption" style={[layout.fill, !tick && styles.folder]}>
+            {t(`changes.place.${row.kind}`, { folder })}
+          </Text>
+          {tick && <Tick label={t(`losses.tickFolder.${verb}`, { folder })} {...tick} />}
+        </View>
+      )
+    }
+    const { kind, entry, path, how } = row.change
+    const expanded =
+      unfolded[row.key] ??
+      (path === props.found || (!!props.unfoldFew && startsUnfolded(row.change, changes)))
+    const isKept = kind === "deleted" || (kind === "changed" && (!how || how === "rewritten"))
+    const getBack = landed && !undo && scope && !entry && isOwner && (
+      <GetBack
+        key={path}
+        {...{ agentId, scope, path, isKept }}
+        restorable={kind !== "created"}
+        disabled={!reachable}
+      />
+    )
     return (
       <ChangedFile
         change={row.change}
         source={source}
-        expanded={expanded === row.key}
-        onToggle={() => setExpanded(expanded === row.key ? undefined : row.key)}
+        expanded={expanded}
+        onToggle={() => setUnfolded({ [row.key]: !expanded })}
+        tick={ticks?.ofFile(row.change)}
+        actions={getBack}
         onOpen={onOpenFile && !entry && kind !== "deleted" ? () => onOpenFile(path) : undefined}
       />
     )
@@ -108,9 +183,11 @@ export function ChangeList(props: Props) {
 
   return (
     <List
+      ref={list}
+      onLoad={() => setIsDrawn(true)}
       testID="change-list"
       data={rows}
-      extraData={[expanded, source, changes]}
+      extraData={[unfolded, source, changes, props.keeping]}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       renderItem={({ item }) => renderRow(item)}

@@ -1,11 +1,17 @@
-import type { ApprovalRequest, Changes } from "@reins/protocol"
+import { isLoss, type ApprovalRequest, type Changes, type FileChange } from "@reins/protocol"
 import { StyleSheet, View } from "react-native"
+import { useRelayQuery } from "@/hooks/useRelayQuery"
 import { t } from "@/i18n"
+import { useKeeping } from "@/models"
 import { color, layout, radius, space } from "@/theme"
 import { aimOf, detailOf, fitsOnCard, isCommand, shortPath } from "@/utils/actionText"
 import { sizeText } from "@/utils/changeText"
+import { fileKindOf } from "@/utils/fileKinds"
+import { lossCount, someNames } from "@/utils/losses"
 import { glanceAt } from "@/utils/previewRows"
 import { homePath, visibleLine } from "@/utils/visibleText"
+import { CellChanges } from "../changes/CellChanges"
+import { LossSummary } from "../changes/LossSummary"
 import { Picture } from "../Picture"
 import { PreviewBlock } from "../PreviewBlock"
 import { Text } from "../Text"
@@ -17,17 +23,32 @@ const NAME_CHARS = 80
 const firstChanges = ({ items }: Changes) =>
   items.filter(({ entry }) => entry !== "folder").slice(0, CHANGES_ON_CARD)
 
-/** Allow stands on a card only when the card shows every delete, or else the whole action. */
+/** Allow stands on a card only when the card shows every delete and rewrite, or else the whole action. */
 export function showsEnough(request: ApprovalRequest): boolean {
-  const { changes } = request
+  const { changes, preview } = request
   const fields = fieldsOf(request)
   if (fields) return fieldsFitOnCard(request, fields)
   if (!changes?.total) return fitsOnCard(request)
-  const deletes = firstChanges(changes).filter(({ kind }) => kind === "deleted")
+  const losses = firstChanges(changes).filter(isLoss)
   return (
-    deletes.length === changes.counts.deleted &&
-    deletes.every(({ path }) => shortPath(path, request.scene).length <= NAME_CHARS)
+    (preview.kind !== "diff" || fitsOnCard(request)) &&
+    losses.length === lossCount(changes) &&
+    losses.every(({ path }) => shortPath(path, request.scene).length <= NAME_CHARS)
   )
+}
+
+function FirstCells({ request, path }: { request: ApprovalRequest; path: string }) {
+  const { data } = useRelayQuery(
+    "GET /agents/:id/change",
+    { id: request.agentId, input: { callId: request.id, path } },
+    { staleTime: Infinity, version: request.revision },
+  )
+  return data?.kind === "cells" && <CellChanges {...data} most={CHANGES_ON_CARD} />
+}
+
+function asideOf({ copy, bytes }: FileChange, { copied }: Changes): string {
+  if (copy === undefined || !copied) return sizeText(bytes)
+  return t(copy ? "losses.note.copied" : "losses.note.lost")
 }
 
 function FirstChanges({ changes, scene }: Required<Pick<ApprovalRequest, "changes" | "scene">>) {
@@ -36,18 +57,19 @@ function FirstChanges({ changes, scene }: Required<Pick<ApprovalRequest, "change
   if (shown.length === 0) return null
   return (
     <View testID="first-changes" style={styles.block}>
-      {shown.map(({ kind, path, bytes }) => {
+      {shown.map((change) => {
+        const { kind, path, how } = change
         const name = shortPath(path, scene)
-        const tone = kind === "deleted" ? "danger" : "dim"
+        const tone = isLoss(change) ? "danger" : "dim"
         return (
           <View key={kind + path} style={styles.change}>
             <Text preset="caption" tone={tone}>
-              {t(`changes.verb.${kind}`)}
+              {t(how === "rewritten" ? "losses.verb" : `changes.verb.${kind}`)}
             </Text>
             <Text preset="caption" tone="plain" style={layout.fill}>
               {visibleLine(name.length > NAME_CHARS ? `…${name.slice(-NAME_CHARS)}` : name)}
             </Text>
-            <Text preset="caption">{sizeText(bytes)}</Text>
+            <Text preset="caption">{asideOf(change, changes)}</Text>
           </View>
         )
       })}
@@ -93,8 +115,15 @@ interface Props {
 /** As much of the action as a card holds: its changes once they are known, else its words. */
 export function ActionGlance(props: Props) {
   const { changes, scene, picture, preview } = props.request
+  const kept = useKeeping(props.request)
+  const workbook =
+    changes &&
+    firstChanges(changes).find(
+      ({ kind, path }) => kind === "changed" && fileKindOf(path) === "workbook",
+    )
   return (
     <>
+      <LossSummary changes={changes} />
       {!!picture && (
         <Picture
           dataUri={picture}
@@ -106,6 +135,8 @@ export function ActionGlance(props: Props) {
       ) : (
         <Words {...props} />
       )}
+      {workbook && <FirstCells request={props.request} path={workbook.path} />}
+      {kept.length > 0 && <Text>{t("losses.keeping", { names: someNames(kept) })}</Text>}
     </>
   )
 }

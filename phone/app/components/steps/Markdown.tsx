@@ -1,7 +1,7 @@
 // Only the library's parser: its views fetch images, and bring a highlighter and an icon font.
 import type { ASTNode } from "@ronradtke/react-native-markdown-display/dist/lib/view/types"
 import tokensToAST from "@ronradtke/react-native-markdown-display/dist/lib/view/util/tokensToAST"
-import { Fragment, memo, type ReactNode } from "react"
+import { Fragment, memo, useContext, type ReactNode } from "react"
 import { Text as Span, StyleSheet, View } from "react-native"
 import { t } from "@/i18n"
 import { color, font, layout, size, space } from "@/theme"
@@ -9,18 +9,21 @@ import { findWords } from "@/utils/findWords"
 import { proseText, visibleText } from "@/utils/visibleText"
 import { Text } from "../Text"
 import { FoldedText } from "./FoldedText"
-import { addressOf, offerLink } from "./links"
+import { addressOf, offerLink, OpenLinkedFile, pathOf } from "./links"
 import { Marked, useMatch } from "./Marked"
+import { MarkdownTable } from "./MarkdownTable"
 import { piecesOf, type Piece } from "./markdownPieces"
 import { Copyable } from "./parts"
 import { styles } from "./styles"
 
 function Link({ to, children }: { to: string | undefined; children: ReactNode }) {
   const address = addressOf(to ?? "")
-  if (!address) return children
+  const [openFile, path] = [useContext(OpenLinkedFile), pathOf(to ?? "")]
+  const open = address ? () => void offerLink(address) : openFile && path && (() => openFile(path))
+  if (!open) return children
   // No `href`: a browser could open that without asking.
   return (
-    <Span role="link" style={styles.link} onPress={() => void offerLink(address)}>
+    <Span role="link" style={styles.link} onPress={open}>
       {children}
     </Span>
   )
@@ -43,6 +46,7 @@ function listOf({ type, attributes, children }: ASTNode): ReactNode {
 function draw(node: ASTNode): ReactNode {
   const { type, attributes, content } = node
   if (type === "bullet_list" || type === "ordered_list") return listOf(node)
+  if (type === "table") return <MarkdownTable table={node} drawAll={drawAll} />
   if (type === "image") {
     const name = visibleText(content || (attributes.src ?? ""))
     return <Link to={attributes.src}>{t("transcript.link.image", { name })}</Link>
@@ -78,17 +82,6 @@ function draw(node: ASTNode): ReactNode {
       return <View style={[styles.ruled, styles.ruledDim, layout.tight]}>{inside}</View>
     case "hr":
       return <View style={looks.hr} />
-    case "table":
-      return <View>{inside}</View>
-    case "tr":
-      return <View style={looks.tr}>{inside}</View>
-    case "th":
-    case "td":
-      return (
-        <Text preset="caption" tone={type === "th" ? "dim" : "plain"} style={layout.fill}>
-          {inside}
-        </Text>
-      )
     default:
       return inside
   }
@@ -144,11 +137,4 @@ const looks = StyleSheet.create({
   code: { backgroundColor: color.border },
   item: { flexDirection: "row", gap: space.xs },
   hr: { height: size.line, marginVertical: space.xxs, backgroundColor: color.muted },
-  tr: {
-    flexDirection: "row",
-    gap: space.xs,
-    paddingVertical: space.xxs,
-    borderBottomWidth: size.line,
-    borderBottomColor: color.border,
-  },
 })

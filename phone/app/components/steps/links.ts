@@ -1,3 +1,4 @@
+import { createContext } from "react"
 import { Linking } from "react-native"
 import { t } from "@/i18n"
 import { askToConfirm } from "../Confirmation"
@@ -8,6 +9,19 @@ export function addressOf(href: string): URL | undefined {
   if (!/^https?:\/\//i.test(href)) return undefined
   try {
     return new URL(href)
+  } catch {
+    return undefined
+  }
+}
+
+/** Given around a file's own text, whose links may lead to the files beside it. */
+export const OpenLinkedFile = createContext<((path: string) => void) | undefined>(undefined)
+
+/** The path that a link names, if it has no scheme and no host. */
+export function pathOf(href: string): string | undefined {
+  if (/^([a-z][a-z\d+.-]*:|\/\/)/i.test(href)) return undefined
+  try {
+    return decodeURIComponent(href.replace(/[#?].*/s, "")) || undefined
   } catch {
     return undefined
   }

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native"
 import type { Agent, KeptFiles } from "@reins/protocol"
 import History from "lucide-react-native/icons/history"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
@@ -13,8 +14,13 @@ const amountOf = ({ files, bytes }: KeptFiles) =>
   files > 0 ? t("undo.kept.amount", { count: files, size: sizeText(bytes) }) : t("undo.kept.none")
 
 export function KeptFilesCard({ agent: { id, name } }: { agent: Agent }) {
+  const navigation = useNavigation()
   const enabled = useReachable(id)
-  const { data, problem, reload } = useRelayQuery("GET /agents/:id/kept", { id }, { enabled })
+  const { data, problem, reload } = useRelayQuery(
+    "GET /agents/:id/kept",
+    { id, input: { limit: 1 } },
+    { enabled },
+  )
   const emptying = useRelayAction("DELETE /agents/:id/kept")
 
   const empty = async ({ bytes }: KeptFiles) => {
@@ -41,6 +47,12 @@ export function KeptFilesCard({ agent: { id, name } }: { agent: Agent }) {
           icon={TriangleAlert}
           tone="danger"
           text={t("undo.kept.early", { time: dayAndTime(data.expiredEarlyAt) })}
+        />
+      )}
+      {!!data?.files && (
+        <Button
+          label={t("losses.list.open")}
+          onPress={() => navigation.navigate("Kept", { agentId: id })}
         />
       )}
       {!!data?.files && (

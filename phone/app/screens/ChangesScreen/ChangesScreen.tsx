@@ -41,6 +41,7 @@ export function ChangesScreen({ route, navigation }: ScreenPropsOf<"Changes">) {
     >
       <ChangeList
         landed
+        found={route.params.file}
         {...{ agentId, scope, changes }}
         header={<Irreversible calls={plan.data?.irreversible} />}
         onOpenFile={(path) => navigation.navigate("File", { agentId, path })}

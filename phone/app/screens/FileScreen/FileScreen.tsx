@@ -1,5 +1,7 @@
 import FileIcon from "lucide-react-native/icons/file"
-import { ComputerState, EmptyState, Screen } from "@/components"
+import { lazy, Suspense, useState } from "react"
+import { ComputerState, EmptyState, LoadingState, Screen } from "@/components"
+import { SaveButton } from "@/components/changes/SaveButton"
 import { useReachable } from "@/hooks/useReachable"
 import { useRelayQuery } from "@/hooks/useRelayQuery"
 import { t } from "@/i18n"
@@ -8,11 +10,14 @@ import { nameOf, sizeText } from "@/utils/changeText"
 import { fileKindOf } from "@/utils/fileKinds"
 import { dayAndTime } from "@/utils/time"
 import { visibleLine } from "@/utils/visibleText"
-import { FileView } from "./FileView"
-import { SaveButton } from "./SaveButton"
+import { PartPicker } from "./PartPicker"
+
+const FileView = lazy(async () => ({ default: (await import("./FileView")).FileView }))
 
 const READ_AS = {
   picture: "picture",
+  pdf: "picture",
+  workbook: "sheets",
   markdown: "text",
   table: "text",
   text: "text",
@@ -20,12 +25,13 @@ const READ_AS = {
 } as const
 
 export function FileScreen({ route }: ScreenPropsOf<"File">) {
-  const { agentId, path } = route.params
+  const { agentId, path, before } = route.params
+  const [asText, setAsText] = useState(false)
   const kind = fileKindOf(path)
   const reachable = useReachable(agentId)
   const query = useRelayQuery(
     "GET /agents/:id/file",
-    { id: agentId, input: { path, as: READ_AS[kind] } },
+    { id: agentId, input: { path, before, as: asText ? "text" : READ_AS[kind] } },
     { enabled: reachable, gcTime: 0 },
   )
   const { data: file, problem } = query
@@ -33,9 +39,17 @@ export function FileScreen({ route }: ScreenPropsOf<"File">) {
   const unviewable = problem?.code === "bad_input" || problem?.code === "over_limit"
 
   const subtitle =
-    file && t("files.facts", { size: sizeText(file.bytes), time: dayAndTime(file.modifiedAt) })
+    file &&
+    t(before ? "files.keptFacts" : "files.facts", {
+      size: sizeText(file.bytes),
+      time: dayAndTime(file.modifiedAt),
+    })
   const footer = (file || unviewable) && (
-    <SaveButton {...{ agentId, path }} primary={!file || kind === "other"} disabled={!reachable} />
+    <SaveButton
+      {...{ agentId, path, before }}
+      primary={!file || kind === "other"}
+      disabled={!reachable}
+    />
   )
   return (
     <Screen
@@ -43,10 +57,19 @@ export function FileScreen({ route }: ScreenPropsOf<"File">) {
       header={{ title: visibleLine(nameOf(path)), subtitle, leave: "back" }}
       footer={footer}
     >
+      {kind === "pdf" && !unviewable && (
+        <PartPicker
+          labels={[t("files.pages"), t("files.text")]}
+          chosen={Number(asText)}
+          onChoose={(index) => setAsText(index === 1)}
+        />
+      )}
       {file ? (
-        <FileView file={file} kind={kind} />
+        <Suspense fallback={<LoadingState />}>
+          <FileView file={file} kind={kind} source={route.params} />
+        </Suspense>
       ) : unviewable ? (
-        <EmptyState icon={FileIcon} text={t("files.noPreview")} hint={problem.message} />
+        <EmptyState icon={FileIcon} text={t("files.cannotShow")} hint={problem.message} />
       ) : (
         <ComputerState agentId={agentId} {...query} />
       )}

@@ -1,14 +1,21 @@
+import { useNavigation } from "@react-navigation/native"
 import type { FileContent } from "@reins/protocol"
 import FileIcon from "lucide-react-native/icons/file"
 import Scissors from "lucide-react-native/icons/scissors"
 import { useMemo } from "react"
-import { Image, ScrollView, StyleSheet } from "react-native"
+import { ScrollView, StyleSheet } from "react-native"
 import { Banner, EmptyState, List, Text } from "@/components"
+import { OpenLinkedFile } from "@/components/steps/links"
 import { Markdown } from "@/components/steps/Markdown"
 import { t } from "@/i18n"
-import { layout, space } from "@/theme"
+import type { ScreenPropsOf, StackParams } from "@/routes"
+import { space } from "@/theme"
+import { parentOf } from "@/utils/changeText"
 import type { FileKind } from "@/utils/fileKinds"
 import { previewRows } from "@/utils/previewRows"
+import { PagesView } from "./PagesView"
+import { SheetsView } from "./SheetsView"
+import { tableOf } from "./tableOf"
 import { TableView } from "./TableView"
 
 /** Markdown is drawn all at once, so a longer one is listed as plain lines. */
@@ -28,42 +35,49 @@ function PlainText({ text, name }: { text: string; name: string }) {
   )
 }
 
-function TextView({ file, kind }: { file: Extract<FileContent, { as: "text" }>; kind: FileKind }) {
-  const { name, truncated } = file
-  const text = useMemo(() => file.text.replace(/\r\n/g, "\n"), [file.text])
+type TextFile = Extract<FileContent, { as: "text" }>
+
+function SeparatedValues({ text, truncated }: TextFile) {
+  return <TableView table={useMemo(() => tableOf(text, truncated), [text, truncated])} />
+}
+
+interface Props<File> {
+  file: File
+  kind: FileKind
+  source: StackParams["File"]
+}
+
+function TextView({ file, kind, source: { agentId, path } }: Props<TextFile>) {
+  const navigation = useNavigation<ScreenPropsOf<"File">["navigation"]>()
+  const text = useMemo(() => file.text.replace(/\r\n?/g, "\n"), [file.text])
   if (text.trim() === "") return <EmptyState icon={FileIcon} text={t("files.emptyFile")} />
-  if (kind === "table") return <TableView text={text} truncated={truncated} />
-  if (kind !== "markdown" || text.length > MARKDOWN_CHARS) return <PlainText {...{ text, name }} />
+  if (kind === "table") return <SeparatedValues {...file} />
+  if (kind !== "markdown" || text.length > MARKDOWN_CHARS) {
+    return <PlainText text={text} name={file.name} />
+  }
+  const open = (link: string) =>
+    navigation.push("File", {
+      agentId,
+      path: link.startsWith("/") ? link : `${parentOf(path)}/${link}`,
+    })
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.page}>
-      <Markdown text={text} />
+      <OpenLinkedFile value={open}>
+        <Markdown text={text} />
+      </OpenLinkedFile>
     </ScrollView>
   )
 }
 
-export function FileView({ file, kind }: { file: FileContent; kind: FileKind }) {
-  if (file.as === "text") {
-    return (
-      <>
-        {file.truncated && <Banner inset icon={Scissors} text={t("files.cut")} />}
-        <TextView file={file} kind={kind} />
-      </>
-    )
-  }
-  // Any other address would be fetched.
-  if (file.as !== "picture" || !/^data:image\/(jpeg|png|gif|webp);/.test(file.dataUri)) {
-    return <EmptyState icon={FileIcon} text={t("files.noPreview")} />
-  }
+export function FileView({ file, kind, source }: Props<FileContent>) {
+  if (file.as === "bytes") return <EmptyState icon={FileIcon} text={t("files.noPreview")} />
+  if (file.as === "sheets") return <SheetsView sheets={file.sheets} />
+  if (file.as === "picture") return <PagesView {...file} source={source} />
   return (
-    <ScrollView maximumZoomScale={4} contentContainerStyle={layout.fill}>
-      <Image
-        accessible
-        aria-label={file.name}
-        source={{ uri: file.dataUri }}
-        resizeMode="contain"
-        style={layout.fill}
-      />
-    </ScrollView>
+    <>
+      {file.truncated && <Banner inset icon={Scissors} text={t("files.cut")} />}
+      <TextView {...{ file, kind, source }} />
+    </>
   )
 }
 

@@ -1,15 +1,15 @@
+import { LIMITS } from "@reins/protocol"
 import Scissors from "lucide-react-native/icons/scissors"
-import { useMemo } from "react"
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
 import { Banner, List, Text } from "@/components"
 import { t } from "@/i18n"
 import { color, font, layout, mostEnlarged, roomType, size, space, typeScale } from "@/theme"
-import { MOST_COLUMNS, tableOf } from "./tableOf"
+import type { Table } from "./tableOf"
 
 const CHAR_WIDTH = (typeScale.caption.fontSize ?? 0) * roomType.advance
 
-export function TableView({ text, truncated }: { text: string; truncated: boolean }) {
-  const { rows, columns, moreColumns } = useMemo(() => tableOf(text, truncated), [text, truncated])
+export function TableView({ table }: { table: Table }) {
+  const { titles, rows, columns, moreColumns } = table
   const scale = Math.min(useWindowDimensions().fontScale, mostEnlarged.text)
   const widths = columns.map(({ chars }) => Math.ceil(chars * CHAR_WIDTH * scale) + space.hair)
   const minWidth = widths.reduce((sum, width) => sum + width + space.md, space.md)
@@ -33,7 +33,16 @@ export function TableView({ text, truncated }: { text: string; truncated: boolea
   return (
     <>
       {moreColumns && (
-        <Banner inset icon={Scissors} text={t("files.moreColumns", { count: MOST_COLUMNS })} />
+        <Banner
+          inset
+          icon={Scissors}
+          text={t("files.moreColumns", { count: LIMITS.tableColumns })}
+        />
+      )}
+      {titles.length > 0 && (
+        <Text preset="caption" selectable style={layout.gutter}>
+          {titles.join("\n")}
+        </Text>
       )}
       <ScrollView horizontal tabIndex={0} contentContainerStyle={[styles.page, { minWidth }]}>
         <View style={layout.fill}>

@@ -18,6 +18,8 @@ import { homePath, visibleLine } from "@/utils/visibleText"
 const GLYPHS = {
   picture: FileImage,
   table: FileSpreadsheet,
+  workbook: FileSpreadsheet,
+  pdf: FileText,
   markdown: FileText,
   text: FileText,
   other: FileIcon,

@@ -11,10 +11,11 @@ import { confirmBreadth } from "@/components/rules/ruleCommands"
 import { sentenceOf } from "@/components/rules/ruleText"
 import { useNeedsOwner } from "@/hooks/useObstacle"
 import { t } from "@/i18n"
-import { useAgent, useIsPro, useRuleBook, useIsOwner } from "@/models"
+import { useAgent, useIsPro, useKeeping, useRuleBook, useIsOwner } from "@/models"
 import { layout } from "@/theme"
 import { askForPro } from "@/components/askForPro"
 import { editionOf } from "@/utils/actionText"
+import { someNames } from "@/utils/losses"
 import { visibleLine } from "@/utils/visibleText"
 import type { AnswerProps } from "./useAnswer"
 
@@ -27,6 +28,7 @@ export function AnswerButtons(props: AnswerProps & { review: Review; held: boole
   const isOwner = useIsOwner()
   const needsOwner = useNeedsOwner(request, review)
   const isPro = useIsPro()
+  const kept = useKeeping(request)
   const rulesKnown = !!useRuleBook(agentId)
   // The sheet closes when a trial changes the request under it.
   const [grantingFor, setGrantingFor] = useState<string>()
@@ -52,6 +54,11 @@ export function AnswerButtons(props: AnswerProps & { review: Review; held: boole
   }
   return (
     <>
+      {kept.length > 0 && (
+        <Text preset="caption" role="status" centred numberOfLines={1}>
+          {t("losses.keeping", { names: someNames(kept) })}
+        </Text>
+      )}
       {obstacle && (
         <Text preset="caption" role="status" centred>
           {t(`requests.obstacle.${obstacle}`)}
@@ -86,7 +93,7 @@ export function AnswerButtons(props: AnswerProps & { review: Review; held: boole
         <Button
           {...shared}
           preset={isBestTried(request, review) ? "outline" : "primary"}
-          label={t("requests.allow")}
+          label={t(kept.length > 0 ? "losses.allowRest" : "requests.allow")}
           busy={given?.allow && !given.ruleDraft}
           onPress={() => give({ allow: true })}
         />

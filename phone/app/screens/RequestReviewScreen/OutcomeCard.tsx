@@ -8,6 +8,7 @@ import { Button, Card, Text } from "@/components"
 import { ruleName } from "@/components/rules/ruleText"
 import { useOtherDevice } from "@/hooks/useOtherDevice"
 import { t } from "@/i18n"
+import { someNames } from "@/utils/losses"
 import { clockTime } from "@/utils/time"
 import { visibleText } from "@/utils/visibleText"
 
@@ -48,6 +49,7 @@ export function OutcomeCard({ request }: { request: ApprovalRequest }) {
       aside={decidedAt && clockTime(decidedAt)}
     >
       <Text role="status">{wordsOf(request, device)}</Text>
+      {request.except && <Text>{t("losses.kept", { names: someNames(request.except) })}</Text>}
       {!!note && <Text tone="dim">{t("review.note", { note: visibleText(note) })}</Text>}
       {ruleIds.map((ruleId) => {
         // As it stood then. A request of the last release did not record that.

@@ -5,15 +5,17 @@ import ChevronRight from "lucide-react-native/icons/chevron-right"
 import MessageSquare from "lucide-react-native/icons/message-square"
 import { useState, type ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
-import { Button, ChangeList, ConfinementNote } from "@/components"
+import { Button, ChangeList, ConfinementNote, Text } from "@/components"
+import { LossSummary } from "@/components/changes/LossSummary"
 import { Picture } from "@/components/Picture"
 import { Consequences, isBestTried } from "@/components/requests/Consequences"
 import { TrialNote } from "@/components/requests/TrialNote"
 import { ChoiceCard } from "@/components/rules/ChoiceOffer"
 import { t } from "@/i18n"
-import { useAgent } from "@/models"
+import { keepOutOf, useAgent, useKeeping } from "@/models"
 import { layout, space } from "@/theme"
 import { isCommand } from "@/utils/actionText"
+import { lossCount } from "@/utils/losses"
 import { ActionInFull } from "./ActionInFull"
 import { Lead } from "./Lead"
 import { CorrectedMail } from "./MailCorrection"
@@ -43,6 +45,7 @@ export function WordsBody({ request, review, closed, tappable, onNote, correctio
     <>
       {closed && <OutcomeCard request={request} />}
       <Lead request={request} />
+      {!closed && <LossSummary changes={request.changes} />}
       <RiskCard request={request} review={review} />
       {!!request.picture && !request.fields && (
         <Picture dataUri={request.picture} label={t("requests.picture")} />
@@ -80,12 +83,19 @@ export function ChangesBody({ request, review, closed }: Props) {
   const { id, agentId, changes, revision } = request
   const agent = useAgent(agentId)
   const [unfolded, setUnfolded] = useState(false)
+  const unticked = useKeeping(request)
+  // One loss and nothing else is a matter of Allow or Deny.
+  const hasChoice = !closed && !!changes && lossCount(changes) > 0 && changes.total > 1
+  const keeping = hasChoice
+    ? { paths: unticked, onChange: (paths: string[]) => keepOutOf(request, paths) }
+    : request.except && { paths: request.except }
   const what = isCommand(request) ? "Command" : "Action"
   const header = (
     <>
       {closed && <OutcomeCard request={request} />}
       <Lead request={request} />
       <View testID="risk" style={layout.tight}>
+        {!closed && <LossSummary changes={changes} />}
         <Consequences request={request} review={review} />
       </View>
       <Button
@@ -98,6 +108,7 @@ export function ChangesBody({ request, review, closed }: Props) {
       />
       {unfolded && <ActionInFull request={request} readAs={review.actionType} />}
       {unfolded && !closed && <WhyCard agentId={agentId} review={review} />}
+      {hasChoice && <Text preset="caption">{t("losses.untick")}</Text>}
     </>
   )
   // The computer drops the changes of a request that was not allowed.
@@ -109,6 +120,8 @@ export function ChangesBody({ request, review, closed }: Props) {
       changes={changes}
       scope={kept ? { callId: id } : undefined}
       version={revision}
+      keeping={keeping}
+      unfoldFew={!closed}
       header={header}
       footer={!closed && agent && <ChoiceCard once agent={agent} />}
     />

@@ -32,7 +32,9 @@ export function StepMatch({ hit, words, onPress }: Props) {
   return (
     <Card testID="step-match" onPress={onPress}>
       <View style={layout.spread}>
-        <Text preset="caption">{t(`transcript.kind.${hit.kind}`)}</Text>
+        <Text preset="caption">
+          {t(hit.file ? "losses.foundFile" : `transcript.kind.${hit.kind}`)}
+        </Text>
         <Text preset="caption">{dayAndTime(hit.at)}</Text>
       </View>
       <Text numberOfLines={3}>

@@ -28,7 +28,8 @@ export function TranscriptSearchScreen({ route, navigation }: ScreenPropsOf<"Tra
   const [kind, setKind] = useState<StepKind>()
   const { hits, words, problem, reload, loadMore } = useStepSearch(agentId, typed, kind)
 
-  const open = async ({ id, seq, at }: SearchHit) => {
+  const open = async ({ id, seq, at, file, callId }: SearchHit) => {
+    if (file) return navigation.navigate("Changes", { agentId, callId, file })
     const step = seq ?? (await seqAt(agentId, at))
     if (!navigation.isFocused()) return
     const params = { step: step?.toString(), found: id, words }

@@ -1,4 +1,4 @@
-import type { StepKind, TranscriptStep } from "@reins/protocol"
+import type { FoundStep, StepKind, TranscriptStep } from "@reins/protocol"
 import { useEffect, useMemo } from "react"
 import { useShallow } from "zustand/react/shallow"
 import { receiptText } from "@/components/steps/receipts"
@@ -14,6 +14,7 @@ import {
   useTranscripts,
 } from "@/models"
 import { duration } from "@/theme"
+import { nameOf } from "@/utils/changeText"
 import { findWords } from "@/utils/findWords"
 import { shownText, storedWording } from "@/components/steps/stepText"
 
@@ -23,6 +24,9 @@ const PAGE = 50
 export type SearchHit = Pick<TranscriptStep, "id" | "at" | "kind" | "text"> & {
   seq?: number
   receipt?: string
+  /** The changed file that was found, and the call that changed it. */
+  file?: string
+  callId?: string
 }
 
 /** Newest first, in the words on screen. Offline, it looks through what this device holds. */
@@ -50,10 +54,12 @@ export function useStepSearch(id: string, typed: string, kind: StepKind | undefi
     const matches = (hit: SearchHit) =>
       (!kind || hit.kind === kind) &&
       (!words || !!findWords(`${hit.text}\n${hit.receipt ?? ""}`.normalize(), words))
-    const shown = (step: TranscriptStep): SearchHit => ({
-      ...step,
-      text: shownText(step, deviceId),
-    })
+    const shown = (step: FoundStep): SearchHit => {
+      const isNamed = ({ path }: { path: string }) =>
+        !!words && !!findWords(nameOf(path).normalize(), words)
+      const file = step.file ?? (step.callId && step.changes?.items.find(isNamed)?.path)
+      return { ...step, file, text: file ? nameOf(file) : shownText(step, deviceId) }
+    }
     // Any device's decision is stored in the same words.
     const steps = (online ? (items ?? []) : [...(held ?? [])].reverse()).map(shown).filter(matches)
     // An older message waits for the page that it belongs on, so that rows never move.

@@ -8,6 +8,7 @@ export const safeName = (name: string) =>
   sanitize(name.replace(/\p{Cf}/gu, ""), { replacement: "_" }).replace(/^[.\s]+/, "") || "file"
 
 interface Options {
+  before?: string
   signal: AbortSignal
   onProgress(share: number): void
 }
@@ -16,10 +17,14 @@ interface Options {
 export async function saveFile(
   agentId: string,
   path: string,
-  { signal, onProgress }: Options,
+  { before, signal, onProgress }: Options,
 ): Promise<Outcome<unknown>> {
   const pieceAt = (offset: number) =>
-    callRelay("GET /agents/:id/file", { id: agentId, input: { path, as: "bytes", offset }, signal })
+    callRelay("GET /agents/:id/file", {
+      id: agentId,
+      input: { path, before, as: "bytes", offset },
+      signal,
+    })
   const first = await pieceAt(0)
   if (!first.ok) return first
   const { name, bytes, modifiedAt } = first.data

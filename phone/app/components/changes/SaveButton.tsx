@@ -2,9 +2,10 @@ import Download from "lucide-react-native/icons/download"
 import Share from "lucide-react-native/icons/share"
 import { useEffect, useRef, useState } from "react"
 import { Platform } from "react-native"
-import { Button, showProblem } from "@/components"
 import { t } from "@/i18n"
 import { saveFile } from "@/services/files/save"
+import { Button } from "../Button"
+import { showProblem } from "../Toast"
 
 const LOOK =
   Platform.OS === "web"
@@ -14,12 +15,16 @@ const LOOK =
 interface Props {
   agentId: string
   path: string
-  primary: boolean
+  /** For the kept version: the call, task or run that it is from before. */
+  before?: string
+  primary?: boolean
+  /** It shares a row, so it has one word. */
+  brief?: boolean
   disabled: boolean
 }
 
 /** Leaving the screen ends the fetch. */
-export function SaveButton({ agentId, path, primary, disabled }: Props) {
+export function SaveButton({ agentId, path, before, primary, brief, disabled }: Props) {
   const [share, setShare] = useState<number>()
   const fetching = useRef<AbortController>(undefined)
   useEffect(() => () => fetching.current?.abort(), [])
@@ -27,7 +32,7 @@ export function SaveButton({ agentId, path, primary, disabled }: Props) {
   const save = async () => {
     const { signal } = (fetching.current = new AbortController())
     setShare(0)
-    const outcome = await saveFile(agentId, path, { signal, onProgress: setShare })
+    const outcome = await saveFile(agentId, path, { before, signal, onProgress: setShare })
     setShare(undefined)
     if (!outcome.ok && !signal.aborted) showProblem(outcome.problem)
   }
@@ -35,7 +40,12 @@ export function SaveButton({ agentId, path, primary, disabled }: Props) {
     <Button
       icon={LOOK.icon}
       preset={primary ? "primary" : "outline"}
-      label={share ? t("files.fetching", { percent: Math.floor(share * 100) }) : t(LOOK.label)}
+      label={
+        share
+          ? t("files.fetching", { percent: Math.floor(share * 100) })
+          : t(brief ? "files.saveBrief" : LOOK.label)
+      }
+      grow={brief}
       busy={share !== undefined}
       disabled={disabled}
       onPress={save}
