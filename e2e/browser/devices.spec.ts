@@ -9,6 +9,7 @@ import { Served } from "../support/served"
 import { until } from "../support/until"
 import {
   button,
+  choice,
   OFFLINE,
   openAgent,
   openTab,
@@ -26,6 +27,8 @@ test("a partner joins by the code, is renamed, and is signed out", async ({
 }) => {
   await openTab(phone, "Settings")
   await button(phone, "Add a device").click()
+  await choice(phone, "Everything").click()
+  await button(phone, "Show code").click()
   const link = formatJoinLink(world.url, await phone.getByTestId("pairing-code").innerText())
   await expectAccessible(phone)
 
@@ -51,6 +54,7 @@ test("a partner joins by the code, is renamed, and is signed out", async ({
   await button(phone, "Sign out Sam").click()
   await button(phone.getByRole("dialog"), "Sign out").click()
   await expect(partner.getByLabel("Email")).toBeVisible()
+  await expect(seen(partner, "was signed out from another device")).toBeVisible()
   await partner.context().close()
 
   await button(phone, "Sign out all others").click()

@@ -111,6 +111,13 @@ test("a lost answer at each stage, and a reload, lose nothing and double nothing
     await button(phone, "Finish setting up").click()
     await expect(seen(phone, "finish saving its schedule")).toBeVisible()
     expect(model.requests).toEqual([])
+    const own = { cron: "0 8 1 1 *", timeZone: "UTC", task: "My own" }
+    const made = await owner.agent("Weekly shop")
+    await owner.call("POST /agents/:id/schedules", made.id, own)
+    // The try whose answer was lost now stands after the owner's own.
+    const [lost] = made.schedules
+    await owner.call(`DELETE /agents/:id/schedules/${lost.id}` as never, made.id)
+    await owner.call("POST /agents/:id/schedules", made.id, lost)
     await button(phone, "Finish setting up").click()
 
     await expect(header(phone)).toContainText("Weekly shop")
@@ -119,7 +126,7 @@ test("a lost answer at each stage, and a reload, lose nothing and double nothing
     expect(items.map(({ name }) => name).sort()).toEqual(["Groceries", "Weekly shop"])
     const { id, folder, schedules } = await owner.agent("Weekly shop")
     expect(folder).toBe(join(computer.home, "House/Shopping"))
-    expect(schedules).toMatchObject([{ cron: "0 17 * * 5", task: "Make the list" }])
+    expect(schedules).toMatchObject([own, { cron: "0 17 * * 5", task: "Make the list" }])
     expect(await owner.all("rules", id)).toMatchObject([{ trial: true }])
     expect(await owner.all("messages", id)).toMatchObject([{ text: "Make the list" }])
 
@@ -128,6 +135,19 @@ test("a lost answer at each stage, and a reload, lose nothing and double nothing
     await button(phone, "Add").click()
     await button(phone, "New agent").click()
     await expect(field(phone, "Name")).toHaveValue("")
+
+    await field(phone, "Name").fill("Gran's")
+    await field(phone, "Standing instructions").fill("No peanuts")
+    await choice(phone, "Weekly shop").click()
+    await expect(field(phone, "Name")).toHaveValue("Gran's")
+    await expect(field(phone, "Standing instructions")).toHaveValue("No peanuts")
+    const scheduled = phone.getByRole("switch", { name: "On a schedule" })
+    await expect(scheduled).toBeChecked()
+    await button(phone, "Close").click()
+    await button(phone, "Add").click()
+    await button(phone, "New agent").click()
+    await expect(field(phone, "Standing instructions")).toHaveValue("No peanuts")
+    await expect(scheduled).not.toBeChecked()
   } finally {
     await model.close()
   }

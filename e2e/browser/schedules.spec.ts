@@ -70,7 +70,7 @@ test("schedules are made, edited and deleted in a plain form, and none is double
   await expect.poll(crons).toEqual([byHand.cron])
 })
 
-test("a schedule says when it was late, skipped and paused", async ({
+test("a schedule says when it was late, waits and is paused", async ({
   phone,
   world,
   owner,
@@ -88,13 +88,13 @@ test("a schedule says when it was late, skipped and paused", async ({
   await world.skip(DAY)
   await expect(schedule).toContainText("and started late")
   await world.skip(DAY)
-  await expect(schedule).toContainText(/Skipped .* it was still working/)
+  await expect(schedule).toContainText(/Due .* waiting its turn/)
   await goBack(phone, 2)
 
   await stop(phone)
   await expect(header(phone)).toContainText("stopped")
   await openOption(phone, "Schedules")
-  await expect(schedule).toContainText("Paused")
+  await expect(schedule).toContainText(/Paused.*Skipped .* its schedules were paused/)
   await inspect(phone, "schedules-paused")
   await goBack(phone, 3)
   await expect(row(phone, "Shopping", "schedules paused")).toBeVisible()

@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest"
 import type { MockScript } from "../../host/src/agents/built-in/mock-model.test-support"
 import { startHousehold, until } from "../support"
+import { Bearer, call } from "../support/bearer"
 import { calendarOf } from "./calendar.test-support"
 import { agentWhere, definedAgent, stepSaying, textsOf } from "./host.test-support"
 
@@ -54,15 +55,50 @@ describe("a schedule", () => {
     expect(tasks()).toEqual(["Tidy up", "Pay the rent"])
   })
 
-  it("is skipped, and says so, while the agent is working", async () => {
-    const chore = await withDailyChore([{ text: "Busy", hold: new Promise(() => {}) }])
-    const { owner, computer, id, goTo, tasks, afterDay } = chore
+  it("waits its turn, once, while the agent is working", async () => {
+    let finish = () => {}
+    const chore = await withDailyChore([{ text: "Busy", hold: new Promise((go) => (finish = go)) }])
+    const { owner, computer, id, at, goTo, tasks, afterDay, idle } = chore
     await computer.reins("run", "tidy", "A long job")
     await until(() => tasks().length > 0)
+    await goTo(0, "07:05")
+    expect((await owner.agent("tidy")).schedules).toMatchObject([{ nextAt: at(0, "07:00"), last: null }])
+    finish()
+    expect((await afterDay(0)).last.outcome).toBe("late")
+    await stepSaying(owner, id, "Started late")
+    await idle()
+    expect(tasks()).toEqual(["A long job", expect.stringContaining("Tidy up")])
+  })
+
+  it("keeps a single start over a Stop, for an agent that has never run, until it is resumed", async () => {
+    const { owner, computer, id, at, add, goTo, tasks, afterDay, idle } = await withDailyChore()
+    await add(at(0, "06:00").slice(0, 16), "Pay the rent")
+    await owner.send({ type: "stop", agentId: id })
+    await agentWhere(owner, id, ({ schedules }) => schedules[0].paused)
     await goTo(0, "07:00")
-    expect((await afterDay(0)).last.outcome).toBe("skipped")
-    await stepSaying(owner, id, "Skipped the start")
-    expect(tasks()).toEqual(["A long job"])
+    expect((await afterDay(0)).last).toMatchObject({ outcome: "skipped", cause: "paused" })
+    expect(tasks()).toEqual([])
+    expect((await computer.reins("schedule", "resume", "tidy")).code).toBe(0)
+    await idle()
+    expect(tasks()).toEqual(["Pay the rent"])
+  })
+
+  it("is neither paused nor resumed by a limited device", async () => {
+    const { world, owner, id, idle } = await withDailyChore()
+    const access = { agentIds: [id], approve: false }
+    const { code } = await owner.call("POST /pairing", "", { target: "device", access })
+    const { token } = await call(world.url, "POST /pairing/device", { input: { code, name: "Kid" } })
+    const child = new Bearer(world.url, token)
+    const socket = await child.connect()
+    for (const [stopper, paused] of [[socket, false], [owner, true]]) {
+      await child.call("POST /agents/:id/start", id, { task: "Sums" })
+      await idle()
+      await stopper.send({ type: "stop", agentId: id })
+      expect((await owner.agent("tidy", "stopped")).schedules).toMatchObject([{ paused }])
+    }
+    await child.call("POST /agents/:id/start", id, { task: "Sums" })
+    expect((await idle()).schedules).toMatchObject([{ paused: true }])
+    socket.socket.terminate()
   })
 
   it("is paused by Stop until the owner starts the agent, and then makes nothing up", async () => {
