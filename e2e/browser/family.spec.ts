@@ -2,13 +2,32 @@ import { writeFileSync } from "node:fs"
 import { join } from "node:path"
 import { formatJoinLink } from "@reins/protocol"
 import { expect } from "../support/browser"
-import { button, cards, choice, openAgent, openTab, part, row, rows, seen, stop, transcriptOf, visit } from "./app.test-support"
+import {
+  button,
+  cards,
+  choice,
+  openAgent,
+  openTab,
+  part,
+  row,
+  rows,
+  seen,
+  stop,
+  transcriptOf,
+  visit,
+} from "./app.test-support"
 import { goBack, inspect, openOption, runs, start, test } from "./built-in.test-support"
 
 const field = (page, name) => page.getByRole("textbox", { name, exact: true })
 const DONE = { text: "Done" }
 
-test("a child's device uses its own agent, and the parent approves", async ({ phone, world, computer, builtIn, device }) => {
+test("a child's device uses its own agent, and the parent approves", async ({
+  phone,
+  world,
+  computer,
+  builtIn,
+  device,
+}) => {
   await computer.puppet("Bank")
   await builtIn("Homework", [runs("touch essay.txt"), runs("sudo ls")])
   await goBack(phone, 1)
@@ -56,7 +75,11 @@ test("a child's device uses its own agent, and the parent approves", async ({ ph
   await expect(cards(phone)).toHaveCount(0)
 })
 
-test("a file, another agent and the hour start an agent, until Stop all", async ({ phone, owner, builtIn }) => {
+test("a file, another agent and the hour start an agent, until Stop all", async ({
+  phone,
+  owner,
+  builtIn,
+}) => {
   const bills = await builtIn("Bills", [DONE])
   await goBack(phone, 1)
   const scans = await builtIn("Scans", [DONE], { "Inbox/old.pdf": "old" })
@@ -114,7 +137,9 @@ test("one agent hands a file to another", async ({ phone, builtIn }) => {
   await expect(transcriptOf(phone)).toContainText("Handed to Bills")
   await goBack(phone, 1)
   await openAgent(phone, "Bills")
-  await expect(part(phone, "hand-off")).toContainText('From the agent "Scans": Add this to the total')
+  await expect(part(phone, "hand-off")).toContainText(
+    'From the agent "Scans": Add this to the total',
+  )
   await expect(part(phone, "instruction")).toHaveCount(0)
   await expect(cards(phone)).toContainText("Task set by the agent Scans")
   await inspect(phone, "hand-off")
@@ -122,7 +147,11 @@ test("one agent hands a file to another", async ({ phone, builtIn }) => {
   await expect(seen(phone, "£40")).toBeVisible()
 })
 
-test("an edit that another device has overtaken is shown, not overwritten", async ({ phone, owner, builtIn }) => {
+test("an edit that another device has overtaken is shown, not overwritten", async ({
+  phone,
+  owner,
+  builtIn,
+}) => {
   const { id } = await builtIn("Shop", [])
   const draft = { cron: "0 9 * * *", timeZone: "UTC", task: "Milk" }
   const schedule = await owner.call("POST /agents/:id/schedules", id, draft)
@@ -136,10 +165,15 @@ test("an edit that another device has overtaken is shown, not overwritten", asyn
   await button(phone, "Save").click()
 
   await button(phone, "Schedules").click()
-  expect(await owner.call("GET /agents/:id/settings", id)).toMatchObject({ standingInstructions: "Buy oat milk" })
+  expect(await owner.call("GET /agents/:id/settings", id)).toMatchObject({
+    standingInstructions: "Buy oat milk",
+  })
   await part(phone, "schedule").click()
   await field(phone, "Task").fill("Bread")
-  await owner.call(`PUT /agents/:id/schedules/${schedule.id}` as never, id, { ...draft, task: "Eggs" })
+  await owner.call(`PUT /agents/:id/schedules/${schedule.id}` as never, id, {
+    ...draft,
+    task: "Eggs",
+  })
   await button(phone, "Save schedule").click()
   await expect(seen(phone, /Changed on another device.*Eggs/)).toBeVisible()
   await button(phone, "Save schedule").click()

@@ -62,7 +62,9 @@ describe("a schedule", () => {
     await computer.reins("run", "tidy", "A long job")
     await until(() => tasks().length > 0)
     await goTo(0, "07:05")
-    expect((await owner.agent("tidy")).schedules).toMatchObject([{ nextAt: at(0, "07:00"), last: null }])
+    expect((await owner.agent("tidy")).schedules).toMatchObject([
+      { nextAt: at(0, "07:00"), last: null },
+    ])
     finish()
     expect((await afterDay(0)).last.outcome).toBe("late")
     await stepSaying(owner, id, "Started late")
@@ -87,10 +89,15 @@ describe("a schedule", () => {
     const { world, owner, id, idle } = await withDailyChore()
     const access = { agentIds: [id], approve: false }
     const { code } = await owner.call("POST /pairing", "", { target: "device", access })
-    const { token } = await call(world.url, "POST /pairing/device", { input: { code, name: "Kid" } })
+    const { token } = await call(world.url, "POST /pairing/device", {
+      input: { code, name: "Kid" },
+    })
     const child = new Bearer(world.url, token)
     const socket = await child.connect()
-    for (const [stopper, paused] of [[socket, false], [owner, true]]) {
+    for (const [stopper, paused] of [
+      [socket, false],
+      [owner, true],
+    ]) {
       await child.call("POST /agents/:id/start", id, { task: "Sums" })
       await idle()
       await stopper.send({ type: "stop", agentId: id })

@@ -6,7 +6,8 @@ import { startHousehold, until } from "../support"
 import { agentWhere, definedAgent, stepSaying, textsOf } from "./host.test-support"
 
 const tool = (name: string, input: object) => ({ calls: [{ name, input }] })
-const handOff = (agent: string, message: string, files?: string[]) => tool("hand_off", { agent, message, files })
+const handOff = (agent: string, message: string, files?: string[]) =>
+  tool("hand_off", { agent, message, files })
 const DONE = { text: "Done" }
 
 async function tasksOf(owner, id: string) {
@@ -50,7 +51,8 @@ describe("a new file", () => {
   it("is watched from the phone only in the agent's folder or an offered one", async () => {
     const { owner, computer } = await startHousehold()
     const { id, folder } = await definedAgent(computer, "scans", [])
-    const add = (fields: object) => owner.call("POST /agents/:id/schedules", id, { task: "Go", ...fields })
+    const add = (fields: object) =>
+      owner.call("POST /agents/:id/schedules", id, { task: "Go", ...fields })
     await expect(add({ onFile: computer.folder("bank") })).rejects.toThrow("not offered")
     await expect(add({ onFile: "missing" })).rejects.toThrow("is not a folder")
     await expect(add({ onFile: folder, after: id })).rejects.toThrow("Give one of")
@@ -64,7 +66,8 @@ describe("a finished task", () => {
     const fails = tool("read_file", { path: "missing.txt" })
     const first = await definedAgent(computer, "scans", [fails, DONE, DONE])
     const next = await definedAgent(computer, "bills", [DONE])
-    const follow = (name: string, after: string) => computer.reins("schedule", "add", name, "Total them", "--after", after)
+    const follow = (name: string, after: string) =>
+      computer.reins("schedule", "add", name, "Total them", "--after", after)
     expect((await follow("bills", "Scans")).code).toBe(0)
     expect((await follow("scans", "bills")).stderr).toContain("would start itself")
 
@@ -82,7 +85,10 @@ describe("a finished task", () => {
 describe("a hand-off", () => {
   it("is the sender's request, reaches the model as that agent's words, and asks when it comes round", async () => {
     const { owner, computer } = await startHousehold()
-    const scans = await definedAgent(computer, "scans", [handOff("Bills", "Pay this", ["gas.txt"]), DONE])
+    const scans = await definedAgent(computer, "scans", [
+      handOff("Bills", "Pay this", ["gas.txt"]),
+      DONE,
+    ])
     const pays = tool("write_file", { path: "paid.txt", content: "Paid" })
     const bills = await definedAgent(computer, "bills", [pays, handOff("scans", "Again"), DONE])
     writeFileSync(join(scans.folder, "gas.txt"), "£40")
@@ -92,22 +98,40 @@ describe("a hand-off", () => {
 
     await computer.reins("run", "scans", "Scan")
     const sent = await owner.pending(scans.id, "agent:bills")
-    expect(sent).toMatchObject({ actionType: "message_send", preview: { body: expect.stringMatching(/gas\.txt[^]*Pay this/) } })
+    expect(sent).toMatchObject({
+      actionType: "message_send",
+      preview: { body: expect.stringMatching(/gas\.txt[^]*Pay this/) },
+    })
     await owner.decide(sent.id, { allow: true })
 
     const write = await owner.pending(bills.id)
-    expect(write).toMatchObject({ actionType: "file_write", setBy: [{ kind: "agent", name: "scans" }] })
-    expect(textsOf(bills.model.requests[0], "user").join()).toMatch(/agent "scans".*not the owner's.*"Pay this"[^]*gas \(2\)\.txt/)
-    expect(["gas.txt", "gas (2).txt"].map((name) => readFileSync(join(bills.folder, name), "utf8"))).toEqual(["last year's", "£40"])
+    expect(write).toMatchObject({
+      actionType: "file_write",
+      setBy: [{ kind: "agent", name: "scans" }],
+    })
+    expect(textsOf(bills.model.requests[0], "user").join()).toMatch(
+      /agent "scans".*not the owner's.*"Pay this"[^]*gas \(2\)\.txt/,
+    )
+    expect(
+      ["gas.txt", "gas (2).txt"].map((name) => readFileSync(join(bills.folder, name), "utf8")),
+    ).toEqual(["last year's", "£40"])
     expect(await tasksOf(owner, bills.id)).toEqual([])
     await owner.decide(write.id, { allow: true })
 
-    expect(await owner.pending(bills.id, "agent:scans")).toMatchObject({ askAnyway: "This work has come back round to scans" })
+    expect(await owner.pending(bills.id, "agent:scans")).toMatchObject({
+      askAnyway: "This work has come back round to scans",
+    })
   })
 
   it("waits for a busy receiver, is dropped by its Stop, and takes no file from outside", async () => {
     const { owner, computer } = await startHousehold()
-    const script = [handOff("bills", "Secret", ["../bills/a.txt"]), handOff("bills", "Later"), DONE, handOff("bills", "Wake up"), DONE]
+    const script = [
+      handOff("bills", "Secret", ["../bills/a.txt"]),
+      handOff("bills", "Later"),
+      DONE,
+      handOff("bills", "Wake up"),
+      DONE,
+    ]
     const scans = await definedAgent(computer, "scans", script)
     const bills = await definedAgent(computer, "bills", [{ ...DONE, hold: new Promise(() => {}) }])
     writeFileSync(join(bills.folder, "a.txt"), "private")

@@ -15,9 +15,14 @@ export const ON_COMMANDS: Record<SandboxMode, string> = {
 }
 
 /** An instruction with what came with it: the question that it answers, and its files. */
-export function instructionText({ text, question, files = [] }: UnreadInstruction): string {
+export function instructionText({ text, question, files = [], device }: UnreadInstruction): string {
+  const from = device?.limited
+    ? [
+        `[Reins: from ${JSON.stringify(device.name)}, a family member. The owner's instructions come first.]`,
+      ]
+    : []
   const answer = question ? `Answer to your question "${question}": ${text}` : text
-  return [answer, ...files.map((path) => `Attached: ${path}`)].join("\n")
+  return [...from, answer, ...files.map((path) => `Attached: ${path}`)].join("\n")
 }
 
 export const NO_PICTURES =

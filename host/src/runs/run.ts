@@ -129,7 +129,7 @@ export class Run {
 
   deliver(instruction: Instruction): void {
     const isNew = isNewInstruction(this.services, instruction) && this.accept(instruction)
-    if (isNew) this.spending.excuse()
+    if (isNew && !instruction.device?.limited) this.spending.excuse()
     if (instruction.interrupt) this.interrupt(instruction.id)
     else if (isNew) this.instruct(false)
   }

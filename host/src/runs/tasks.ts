@@ -134,7 +134,8 @@ export class Tasks {
     const isScheduled = task.bySchedule && task.asked.length === 0
     if (task.asked.push(takenUp ?? text) > MOST_ASKED) task.asked.splice(1, 1)
     this.save(task)
-    const isOwners = !isScheduled && source.kind !== "schedule" && source.kind !== "agent"
+    const isOwners =
+      !isScheduled && source.kind !== "schedule" && source.kind !== "agent" && !source.limited
     if (takenUp || !isOwners || this.agent.kind === "script") return
     // An answer, or a note on a denial, means little without what it was about.
     const about = this.calls.get(questionId ?? callId ?? "")?.text

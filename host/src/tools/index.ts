@@ -6,6 +6,7 @@ import { fetchTool } from "./fetch"
 import { forModels } from "./for-models"
 import { keepNoteTool } from "./keep-note"
 import { sendMailTool } from "./mail"
+import { handOffTool } from "./hand-off"
 import { readFileTool } from "./read-file"
 import { shellTool } from "./shell"
 import { displayTool } from "./show-on-display"
@@ -23,6 +24,7 @@ export function builtInTools(context: RunContext, pageBytes?: () => number): Gat
     ...browserTool(context, pageBytes),
     ...sendMailTool(context),
     displayTool(context),
+    handOffTool(context),
     askOwnerTool(context),
     keepNoteTool(context),
   ].map(forModels)
