@@ -232,3 +232,17 @@ urllib.request.urlopen("${world.url}/health")`,
   await expect(button(phone, "Allow")).toBeEnabled()
   expect(existsSync(agent.path("a.txt"))).toBe(false)
 })
+
+test("a trial that failed says so, with the error", async ({ phone, modelAgent }) => {
+  const halfAJob = python(`import os
+os.remove("bill copy 1.txt")
+os.rename("letter 1.pdf", "Papers/letter 1.pdf")`)
+  const agent = await modelAgent("Downloads", [runs(halfAJob)], DOWNLOADS)
+  await agent.start()
+  await openTab(phone, "Inbox")
+  await button(phone, "Try it first").click()
+  await expect(cards(phone)).toContainText("these changes may be half the job")
+  await button(phone, "Review").click()
+  await expect(part(phone, "risk")).toContainText("FileNotFoundError")
+  await expectAccessible(phone)
+})
