@@ -35,6 +35,7 @@ export const LIMITS = {
   tableColumns: 40,
   filePieceBytes: 512 * KB,
   /** One socket message. A full preview can grow sixfold when written as JSON. */
+  largeBodyBytes: 8 * MB,
   socketMessageBytes: 16 * MB,
 } as const
 

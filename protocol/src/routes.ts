@@ -177,9 +177,16 @@ export interface DisplayRoutes {
 }
 
 /** A host reads only its own agents. Its socket is `/host/ws`. */
+/** `REINS_PUBLIC_URL`, and the PEM of the relay's own certificate authority, where it has them. */
+export interface PublicAddress {
+  url: string | null
+  authority: string | null
+}
+
 export interface HostRoutes {
   "GET /host/agents/:id/steps": OwnerRoutes["GET /agents/:id/steps"]
   "GET /host/agents/:id/requests": OwnerRoutes["GET /agents/:id/requests"]
+  "GET /host/address": Route<None, PublicAddress>
   "GET /host/notifications": Route<None, NoticeReach>
   /** A computer unpairs itself, before it joins another account. */
   "DELETE /host": Route<None, Done>

@@ -21,7 +21,7 @@ export {
   isStatePath,
 } from "./places/guarded"
 export { MISSING_SCRIPT, recordFacts } from "./places/host-view"
-export { isPrivateAddress } from "./places/hosts"
+export { isPrivateAddress, isPrivateHost } from "./places/hosts"
 export { hostNamesOf, looksLikePaying } from "./reading/read-action"
 export { describeChanges } from "./review/describe-changes"
 export { folderChoices } from "./review/folder-choices"

@@ -30,6 +30,11 @@ export function addDeviceCommands(program: Command): void {
     .action(async (email: string | undefined) => (await load()).addDevice(email))
 
   program
+    .command("restored")
+    .description("on the relay's computer: say that its database was put back from a copy")
+    .action(async () => (await load()).markRestored())
+
+  program
     .command("invite")
     .description("on the relay's computer: let addresses make an account; with none, list them")
     .argument("[emails...]")

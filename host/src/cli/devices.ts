@@ -78,3 +78,11 @@ export const invite = (emails: string[], { remove = false, json = false }) =>
       "No account yet. The first address to sign in gets one.",
     )
   })
+
+export const markRestored = () =>
+  withKeeper(async (keeper) => {
+    await keeper.markRestored()
+    console.log(
+      "Start the relay. It signs every phone out, and no rule approves until you confirm.",
+    )
+  })

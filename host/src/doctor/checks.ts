@@ -10,6 +10,7 @@ import { readAgents } from "../store"
 import { describeSandbox } from "./describe-sandbox"
 import type { Finding } from "./finding"
 import { noticeFinding } from "./notices"
+import { addressFinding } from "./public-address"
 
 /** Where `reins doctor` used to have the state folder moved, if its disk carried no overlay. */
 const FORMER_ADVICE = "/var/tmp/reins"
@@ -41,6 +42,7 @@ export async function diagnose(home: string): Promise<Finding[]> {
     run("relay", () => checkRelay(home)),
     sandboxFinding(home),
     noticeFinding(home),
+    addressFinding(home),
     ...agents.flatMap(({ handle, definition }) =>
       definition ? [run(`agent ${handle}`, () => askAboutAgent(home, handle, definition))] : [],
     ),

@@ -63,6 +63,10 @@ export const ROUTES_BY_ROLE: {
   host: {
     "GET /host/agents/:id/steps": (call) => getSteps(call),
     "GET /host/agents/:id/requests": getRequests,
+    "GET /host/address": async ({ relay: { settings, authority } }) => ({
+      url: settings.REINS_PUBLIC_URL ?? null,
+      authority: authority?.pem ?? null,
+    }),
     "DELETE /host": leaveAccount,
     ...ACCOUNT_ROUTES.host,
   },
@@ -70,7 +74,7 @@ export const ROUTES_BY_ROLE: {
 
 /** Routes that take a photo, rules, a piece of a file or standing instructions. Every other body is small. */
 const LARGE_BODY = /\/(item|rules|decision|upload|settings|agents$)\b/
-const [LARGE_BYTES, SMALL_BYTES] = [LIMITS.photoBytes + 3 * 2 ** 20, 64 * 1024]
+const [LARGE_BYTES, SMALL_BYTES] = [LIMITS.largeBodyBytes, 64 * 1024]
 
 /** The path's parameters other than `:id` count as fields of it. */
 function inputOf({ method, query, body, params }: FastifyRequest): unknown {

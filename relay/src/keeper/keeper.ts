@@ -111,6 +111,11 @@ export class Keeper {
     return removed.length > 0
   }
 
+  /** For a copy that `reins backup` did not make. The relay's next start treats it as restored. */
+  async markRestored(): Promise<void> {
+    await this.write((sql) => sql.once((db) => db.insertInto("backups").values({ madeAt: 0 })))
+  }
+
   close(): Promise<void> {
     return this.db.close()
   }

@@ -1,6 +1,7 @@
 import { cpSync } from "node:fs"
 import { join } from "node:path"
 import { describe, expect, it } from "vitest"
+import { Keeper } from "../keeper/keeper"
 import { backupRelay } from "../storage/backup"
 import { household, scratchFolder, Site, STORES } from "../testing/site.test-support"
 
@@ -93,9 +94,11 @@ describe.each(Object.keys(COPIES))("a relay restored from %s", (how) => {
 })
 
 describe.each(STORES)("restoring on %s", (store) => {
-  it("is noticed at the start, once, by a row in the table of backups", async () => {
+  it("is noticed at the start, once, after reins restored", async () => {
     const { site, owner } = await household(store)
-    await site.query("insert into backups values (0)")
+    const keeper = await Keeper.open(site.options.dataFolder, site.options.env)
+    await keeper.markRestored()
+    await keeper.close()
     await site.restart()
     expect(site.printed.at(-1)).toContain("restored from a backup")
     await expect(owner.call("GET /me")).rejects.toMatchObject({ code: "unauthorized" })
