@@ -65,6 +65,7 @@ test("a rule fills the basket, and the checkout asks whether a form, a script or
       <button onclick="${post("/cart/add", "2")}.then(() => ${post("/api/pay")})">Add two</button>
       <button onclick="${post("/x7")}">Pay now</button>
       <button onclick="setTimeout(() => ${post("/checkout", "late")}, 1500)">Later</button>
+      <button>Place order</button> <button onclick="${post("/x8")}">OK</button>
       <form method=post action=/checkout><button>Continue</button></form>`,
   })
   await allowSite(shop.place)
@@ -80,6 +81,10 @@ test("a rule fills the basket, and the checkout asks whether a form, a script or
     expect(await answer(false)).toMatchObject({ actionType: "purchase", target: shop.url + path })
     expect(await pressing).toContain("Denied")
   }
+  await click("Place order")
+  const confirming = click("OK")
+  expect(await answer(true)).toMatchObject({ actionType: "purchase", control: "Place order, then OK" })
+  await confirming
   await click("Later")
   expect(await answer(true)).toMatchObject({ actionType: "purchase", control: "Later" })
   await until(() => shop.sends().includes("POST /checkout late"))
@@ -87,7 +92,7 @@ test("a rule fills the basket, and the checkout asks whether a form, a script or
   expect(await answer(true)).toMatchObject({ actionType: "purchase" })
   await paying
   expect(shop.sends().slice(1)).toEqual([
-    "POST /cart/add 2",
+    "POST /cart/add 2", "POST /x8 1",
     "POST /checkout late",
     "POST /checkout",
   ])

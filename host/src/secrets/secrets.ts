@@ -41,9 +41,11 @@ interface Saved {
   keyFiles: string[]
 }
 
+const NOTHING: Saved = { logins: [], cookies: [], sites: [], signedOut: [], keyFiles: [] }
+
 /** One agent's logins and cookies, in a private file, and the mask that hides its secrets. */
 export class Secrets extends EventEmitter<{ signedOut: [] }> {
-  private state: Saved = { logins: [], cookies: [], sites: [], signedOut: [], keyFiles: [] }
+  private state = NOTHING
   private readonly keys = new Map<string, string>()
   private currentMask?: Mask
   private readonly path: string
@@ -58,6 +60,14 @@ export class Secrets extends EventEmitter<{ signedOut: [] }> {
 
   get saved(): Readonly<Saved> {
     return this.state
+  }
+
+  /** An agent that is removed and defined again keeps its id, and must not keep these. */
+  forgetIfErased(): void {
+    if (existsSync(this.path)) return
+    this.state = NOTHING
+    this.keys.clear()
+    this.currentMask = undefined
   }
 
   get logins(): Login[] {

@@ -14,4 +14,8 @@ export class Vault {
     this.opened.set(agentId, secrets)
     return secrets
   }
+
+  forgetErased(): void {
+    for (const secrets of this.opened.values()) secrets.forgetIfErased()
+  }
 }

@@ -5,7 +5,7 @@ import { defineTool, done, RETURNED } from "./define-tool"
 import type { GatedTool } from "./tool"
 
 const ASKS_FOR_PASSWORD =
-  /\b(what|enter|give|provide|send|share|tell|need|type)\b[^.?!]*\b(passwor[dt]|pass ?(phrase|code)|pin|api key)\b|\b(password|pin)\?$/i
+  /\b(what|enter|give|provide|send|share|tell|need|type)\b[^.?!]*\b(your|the|its)\b[^.?!]*\b(passwor[dt]|pass ?(phrase|code)|pin|api key)\b|\b(password|pin)\?$/i
 const IS_ONE_TIME = /one.?time|verification|\b(otp|2fa|sms)\b/i
 const DECLINE = "Do not sign in"
 

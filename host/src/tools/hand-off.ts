@@ -25,6 +25,7 @@ function readOwn(path: string, scene: RunContext["scene"]) {
 export function handOffTool(context: RunContext): GatedTool {
   return defineTool(context, {
     name: "hand_off",
+    takesSecrets: true,
     description:
       "Send a message, and files, to another agent on this computer. It does not answer you.",
     input: z.object({

@@ -7,6 +7,7 @@ import type { GatedTool } from "./tool"
 export function keepNoteTool(context: RunContext): GatedTool {
   return defineTool(context, {
     name: "keep_note",
+    takesSecrets: true,
     description: "Remember a preference or a fact for your later tasks. It changes no file.",
     input: z.object({
       note: z.string().trim().regex(/\S/, "Give a note"),

@@ -7,8 +7,8 @@ const MOST_COOKIES = 1000
 const MOST_SITES = 500
 const USUAL_PORTS = [80, 443]
 const SAME_SITE = { strict: "Strict", lax: "Lax", none: "None" } as const
-/** Shorter or wordy values, such as `en-GB` and `accepted`, are settings and not credentials. */
-const CREDENTIAL = /^(?=.*\d).{8,}$|^.{16,}$/
+/** Other values, such as `accepted` and `2027-01-06`, are settings that a page may also show. */
+const CREDENTIAL = /^(?=.*\d)(?=.*[a-z]).{6,}$|^.{16,}$/i
 
 export const portOf = (url: URL) => Number(url.port || (url.protocol === "https:" ? 443 : 80))
 
@@ -99,8 +99,8 @@ export const COOKIE_PREFIX = "cookie:"
 /** For text from the web. A form may need a cookie's value back, so its label can be filled in. */
 export function maskWebText(secrets: Secrets, text: string): string {
   let masked = secrets.mask(text)
-  for (const { name, value } of secrets.saved.cookies) {
-    if (!CREDENTIAL.test(value)) continue
+  for (const { name, value, httpOnly } of secrets.saved.cookies) {
+    if (!CREDENTIAL.test(value) && !(httpOnly && value.length >= 8)) continue
     for (const spelling of new Set([value, encodeURIComponent(value), unescape(value)])) {
       masked = masked.replaceAll(spelling, () => placeholderFor(COOKIE_PREFIX + name))
     }

@@ -31,7 +31,7 @@ export async function askToSend(
   asking: Asking,
 ): Promise<ToolResult | undefined> {
   const { step } = traffic
-  const isFirst = step.allowed.size === 0 && !step.hasNavigated
+  const isFirst = step.sent.size === 0 && !step.hasNavigated
   const control = isFirst ? step.control : undefined
   const ranked = worthAsking(context, traffic, !!control)
     .map((held) => ({ held, foreseen: context.foresee({ ...held.action, control }) }))
@@ -46,7 +46,7 @@ export async function askToSend(
   const batch = [first, ...rest.map(({ held }) => held).filter(comesAlong)]
   traffic.held.push(...rest.map(({ held }) => held).filter((held) => !batch.includes(held)))
 
-  const price = step.allowed.size === 0 && (isSend(first.request) || foreseen.pays) && asking.price
+  const price = step.sent.size === 0 && (isSend(first.request) || foreseen.pays) && asking.price
   const byOwner = foreseen.verdict === "ask" || !!(price && price.amount)
   const action: Action = {
     ...first.action,
@@ -69,6 +69,7 @@ export async function askToSend(
     })
     .catch((error) => failed(`Not sent: ${causeOf(error)}`))
   if (isSent) return done(`${action.method} ${action.target}: ${result.text}`)
+  step.isRefused = true
   for (const held of [...batch, ...traffic.held.splice(0)]) traffic.drop(held)
   return result
 }

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from "node:util"
 import type { CDPSession } from "playwright-core"
 import type { Secrets, StoredCookie } from "../../secrets/secrets"
 import { changeCookies, cookieKey, isOfNotedSite } from "../../web/cookies"
+import type { Tabs } from "./tabs"
 
 /** Keeps the browser's cookies in step with the agent's own, which `fetch` uses too. */
 export class BrowserCookies {
@@ -15,14 +16,12 @@ export class BrowserCookies {
     private readonly secrets: Secrets,
   ) {}
 
-  async toBrowser(): Promise<void> {
+  async toBrowser(tabs: Pick<Tabs, "eraseDataOf">): Promise<void> {
     if (this.matched === this.secrets.saved.cookies) return
     await this.fromBrowser()
     const { cookies, signedOut } = this.secrets.saved
     await this.devTools.send("Storage.clearCookies")
-    for (const origin of signedOut) {
-      await this.devTools.send("Storage.clearDataForOrigin", { origin, storageTypes: "all" })
-    }
+    for (const origin of signedOut) await tabs.eraseDataOf(origin)
     this.secrets.update({ signedOut: [] })
     // One by one, since the browser refuses a whole list for one cookie that it dislikes.
     await Promise.allSettled(

@@ -27,6 +27,8 @@ const FIELDS = /^(textbox|searchbox|spinbutton|slider|combobox|listbox)$/
 const INLINE = /^(text|strong|emphasis|code|time|superscript|subscript|mark|insertion|img)$/
 const CELLS = /^(cell|gridcell|columnheader|rowheader)$/
 const MOST_OPTIONS = 60
+/** A frame that has not answered by then is left out. */
+const SNAPSHOT_MS = 20_000
 
 const CAPTCHA = /captcha|not a robot|(verify|confirm|prove)(ing)? (that )?you('re| are) (a )?human/i
 const CAPTCHA_ROLES = /^(checkbox|textbox|img|heading|iframe)$/
@@ -39,6 +41,20 @@ const textOf = (node: PageNode | string): string =>
 
 const hasControl = (node: PageNode | string): boolean =>
   typeof node !== "string" && (CONTROLS.test(node.role) || !!node.children?.some(hasControl))
+
+/** Playwright would wait for a frame that has no document, such as a refused or a lazy one. */
+async function snapshotOf(page: Page): Promise<PageNode[]> {
+  const empty = page.frames().filter((frame) => frame.url() === "")
+  const elements = await Promise.all(empty.map((frame) => frame.frameElement().catch(() => null)))
+  const show = (element: { style: { visibility: string } }, visibility: string) =>
+    void (element.style.visibility = visibility)
+  const setAll = (visibility: string) =>
+    Promise.allSettled(elements.map((element) => element?.evaluate(show, visibility)))
+  await setAll("hidden")
+  const nodes = (await page.ariaSnapshotJSON({ mode: "ai", timeout: SNAPSHOT_MS })) as PageNode[]
+  await setAll("")
+  return nodes
+}
 
 /** Reads pages as text. A number is never given twice, so an old one cannot press something new. */
 export class PageText {
@@ -58,7 +74,7 @@ export class PageText {
   }
 
   async read(page: Page): Promise<string[]> {
-    const nodes = (await page.ariaSnapshotJSON({ mode: "ai", timeout: 0 })) as PageNode[]
+    const nodes = await snapshotOf(page)
     this.controls = []
     this.hasCaptcha = false
     const lines = this.all(nodes).split("\n")

@@ -95,7 +95,7 @@ export class Session {
     return this.inTurn(async () => {
       const { traffic, tabs, downloads } = this
       traffic.beginStep()
-      await this.watched(Promise.all([this.cookies.toBrowser(), tabs.ensureOne()]))
+      await this.watched(tabs.ensureOne().then(() => this.cookies.toBrowser(tabs)))
       const asking = { gated: call.gated, summary, price, picture: () => tabs.picture() }
       const results = await this.askUntilSettled(act(), asking, call.signal)
       for (const download of downloads.begun.splice(0)) {
@@ -106,12 +106,12 @@ export class Session {
       const refused = results.find(({ outcome }) => outcome !== "done")
       const outcome = refused ?? (traffic.step.hasFailed ? failed("") : done(""))
       const page = await this.readSettled()
-      if (page.hasCaptcha) outcome.question = `${new URL(tabs.page.url()).host} shows a CAPTCHA`
+      const question = page.hasCaptcha ? `${new URL(tabs.page.url()).host} shows a CAPTCHA` : undefined
       const notes = [...traffic.notes].slice(0, MOST_REQUESTS_A_STEP).map((note) => `[${note}]`)
       traffic.notes.clear()
       const mask = (text: string) => maskWebText(this.context.secrets, this.standIns.restore(text))
       const text = mask([...results.map(({ text }) => text), ...notes].join("\n"))
-      return { report: { ...outcome, text }, lines: mask(page.lines.join("\n")).split("\n") }
+      return { report: { ...outcome, text, question }, lines: mask(page.lines.join("\n")).split("\n") }
     }).finally(() => (this.lastStepAt = performance.now()))
   }
 
@@ -170,7 +170,9 @@ export class Session {
       control !== undefined && !hasNavigated && allowed.size + downloads.begun.length === 0
     const beStill = async () => {
       if (traffic.held.length === 0) await acting.then(() => tabs.caughtUp())
-      await sleep(traffic.held.length === 0 && hasDoneNothing() ? AFTER_PRESS_MS : STILL_MS)
+      // A tracker's send often comes just ahead of what the press is for.
+      const isEarly = hasDoneNothing() && traffic.held.every(({ isElsewhere }) => isElsewhere)
+      await sleep(isEarly ? AFTER_PRESS_MS : STILL_MS)
       return "still"
     }
     const isVital = () => [...traffic.underWay.values()].some((one) => one.isVital)
@@ -207,7 +209,8 @@ export class Session {
     const isLate = performance.now() - this.lastStepAt > LATE_MS
     if (isLate) traffic.beginStep()
     for (const held of traffic.held.splice(0)) {
-      if (!isLate || context.foresee(held.action).pays) traffic.held.push(held)
+      const { control } = traffic.step
+      if (!isLate || context.foresee({ ...held.action, control }).pays) traffic.held.push(held)
       else traffic.drop(held)
     }
     if (traffic.held.length === 0) return

@@ -41,7 +41,7 @@ export function click(session: Session, control: Control): Act {
     const shown = (element: FormControl) =>
       element.innerText || (/submit|button/.test(element.type ?? "") && element.value)
     const words = (await target.evaluate(shown, undefined, READY)) || control.words
-    session.traffic.step.control = oneLine(words, WORDS_CHARS)
+    session.traffic.pressed(oneLine(words, WORDS_CHARS))
     await target.click({ ...READY, noWaitAfter: true })
   }
   return { title: `Press "${control.words}"`, perform: () => perform().catch(explain(control)) }
@@ -61,7 +61,7 @@ export function type(session: Session, control: Control, text: string, submit = 
       return button?.innerText || button?.value || ""
     }
     const words = await field.evaluate(buttonOf, undefined, READY)
-    session.traffic.step.control = oneLine(words, WORDS_CHARS) || "Enter"
+    session.traffic.pressed(oneLine(words, WORDS_CHARS) || "Enter")
     await field.press("Enter", { ...READY, noWaitAfter: true })
   }
   const title = `Type "${text}" in "${control.words}"`

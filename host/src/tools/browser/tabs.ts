@@ -30,6 +30,13 @@ export class Tabs {
     if (this.open.length === 0) await this.browser.newPage()
   }
 
+  /** Only a tab can, since the browser as a whole has no storage of its own. */
+  async eraseDataOf(origin: string): Promise<void> {
+    const devTools = await this.browser.newCDPSession(this.page)
+    await devTools.send("Storage.clearDataForOrigin", { origin, storageTypes: "all" })
+    await devTools.detach()
+  }
+
   /** Leaves a tab that a link opened, once it has no earlier page of its own. */
   async back(): Promise<void> {
     const { page, devTools } = this.current

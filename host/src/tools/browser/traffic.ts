@@ -18,6 +18,7 @@ const NEVER_CARRIED = /^(Ping|CSPViolationReport|EventSource|Prefetch|Media)$/
 const SHOWN_IN_A_PAGE = /^(text\/(html|plain|xml)|application\/(xhtml\+xml|json|xml))|^$/
 const NOTHING: Answer = { status: 204, headers: [], body: Buffer.alloc(0) }
 const MOST_HELD = 50
+const THEN = ", then "
 
 /** A request of the page's that waits for the gate. */
 export interface Held extends Paused {
@@ -57,7 +58,19 @@ export class Traffic extends EventEmitter<{ stirred: []; held: [] }> {
   }
 
   beginStep(): void {
+    const { control, sent, hasNavigated, isRefused } = this.step
+    const isOpen = !!control && sent.size === 0 && !hasNavigated && !isRefused
+    const press = this.site && httpAction({ method: "POST", url: this.site, headers: {} }, "")
     this.step = newStep()
+    // A press of Pay that has sent nothing yet may still, by a timer or after a confirmation.
+    if (isOpen && press && this.context.foresee({ ...press, control }).pays) {
+      this.step.control = control
+    }
+  }
+
+  pressed(words: string): void {
+    const [earlier] = this.step.control?.split(THEN) ?? []
+    this.step.control = earlier && earlier !== words ? earlier + THEN + words : words
   }
 
   /** The gate has allowed this address to be opened. */
@@ -245,6 +258,7 @@ const newStep = () => ({
   sent: new Set<string>(),
   hasNavigated: false,
   hasFailed: false,
+  isRefused: false,
 })
 
 export const identityOf = ({ method, url, body }: HttpCall) =>

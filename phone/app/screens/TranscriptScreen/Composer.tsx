@@ -57,7 +57,7 @@ export const Composer = memo(function Composer({ agentId, onSent }: Props) {
   const status = useAgentStatus(agentId)
   const link = useConnection((state) => state.link)
   const interruptible = useInterruptible(agentId)
-  const answers = useOpenQuestions(agentId).length > 0
+  const answers = useOpenQuestions(agentId).some(({ login }) => !login)
   const uploads = useUploadsFor(agentId)
   const input = useRef<TextInput>(null)
   const [focused, setFocused] = useState(false)
