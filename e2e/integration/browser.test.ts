@@ -83,7 +83,10 @@ test("a rule fills the basket, and the checkout asks whether a form, a script or
   }
   await click("Place order")
   const confirming = click("OK")
-  expect(await answer(true)).toMatchObject({ actionType: "purchase", control: "Place order, then OK" })
+  expect(await answer(true)).toMatchObject({
+    actionType: "purchase",
+    control: "Place order, then OK",
+  })
   await confirming
   await click("Later")
   expect(await answer(true)).toMatchObject({ actionType: "purchase", control: "Later" })
@@ -92,7 +95,8 @@ test("a rule fills the basket, and the checkout asks whether a form, a script or
   expect(await answer(true)).toMatchObject({ actionType: "purchase" })
   await paying
   expect(shop.sends().slice(1)).toEqual([
-    "POST /cart/add 2", "POST /x8 1",
+    "POST /cart/add 2",
+    "POST /x8 1",
     "POST /checkout late",
     "POST /checkout",
   ])

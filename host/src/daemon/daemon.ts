@@ -90,7 +90,11 @@ async function assemble(
   closers.push(() => journal.close())
   journal.on("fault", ({ message }) => log(`Cannot write (${message}). Nothing is approved.`))
   journal.scrubSoon()
-  roster.on("discarded", () => void eraseDiscarded(stateFolder))
+  const vault = new Vault(stateFolder)
+  roster.on("discarded", () => {
+    vault.forgetErased()
+    void eraseDiscarded(stateFolder)
+  })
   void eraseDiscarded(stateFolder)
   for (const { id } of roster.list()) clearAbandonedUploads(uploadsFolder(stateFolder, id))
 
@@ -131,7 +135,7 @@ async function assemble(
     link,
     changes,
     sandboxes,
-    vault: new Vault(stateFolder),
+    vault,
   }
   const supervisor = new Supervisor(services)
   const scheduler = new Scheduler(services, supervisor, log)

@@ -51,6 +51,8 @@ export interface Foresight {
   /** If it came with something already allowed, such as the page that makes it. */
   readonly alongside: Effect
   readonly pays: boolean
+  /** An ask or Never rule hits it. */
+  readonly isRestricted: boolean
 }
 
 export interface UnreadInstruction {

@@ -110,8 +110,10 @@ export class Executor {
 
   private async runCommand(assignment: Assignment): Promise<Execution> {
     const { context, clock } = this.parts
-    const { confinement } = assignment.grant
-    const mask = context.secrets.maskWith(assignment.grant.keyFiles ?? [])
+    const { confinement, keyFiles = [] } = assignment.grant
+    // Unconfined, a script finds it without the command naming it.
+    const inSight = confinement ? [] : [`${context.scene.folder}/.env`]
+    const mask = context.secrets.maskWith([...keyFiles, ...inSight])
     const output = new CommandOutput(context, clock, assignment.callId, assignment.target, mask)
     try {
       if (!confinement) return await runUnconfined(context, assignment, output)

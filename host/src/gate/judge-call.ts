@@ -85,8 +85,13 @@ export function foresee(services: GateServices, run: GatedRun, given: Action): F
     now: services.clock.now(),
     probe: probeHost(),
   }
-  const { verdict, actionType } = judge(index, action, scene)
-  return { verdict, alongside: ridesAlong(index, action, scene), pays: actionType === "purchase" }
+  const { verdict, actionType, ruleIds } = judge(index, action, scene)
+  return {
+    verdict,
+    alongside: ridesAlong(index, action, scene),
+    pays: actionType === "purchase",
+    isRestricted: verdict !== "allow" && ruleIds.length > 0,
+  }
 }
 
 function trialStateOf({ trialGrant }: Ruling, ran: Ran | undefined): TrialState | undefined {

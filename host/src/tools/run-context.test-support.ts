@@ -151,7 +151,8 @@ export class StandInRun implements RunContext {
     return { outcome: "allowed", callId, addresses, result }
   }
 
-  foresee = () => ({ verdict: "ask", alongside: "allow", pays: false }) as const
+  foresee = () =>
+    ({ verdict: "ask", alongside: "allow", pays: false, isRestricted: false }) as const
   locate = (path: string) => ({ path: realLocation(path), inScratch: false })
 
   claimInstructions() {

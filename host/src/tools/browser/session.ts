@@ -106,12 +106,17 @@ export class Session {
       const refused = results.find(({ outcome }) => outcome !== "done")
       const outcome = refused ?? (traffic.step.hasFailed ? failed("") : done(""))
       const page = await this.readSettled()
-      const question = page.hasCaptcha ? `${new URL(tabs.page.url()).host} shows a CAPTCHA` : undefined
+      const question = page.hasCaptcha
+        ? `${new URL(tabs.page.url()).host} shows a CAPTCHA`
+        : undefined
       const notes = [...traffic.notes].slice(0, MOST_REQUESTS_A_STEP).map((note) => `[${note}]`)
       traffic.notes.clear()
       const mask = (text: string) => maskWebText(this.context.secrets, this.standIns.restore(text))
       const text = mask([...results.map(({ text }) => text), ...notes].join("\n"))
-      return { report: { ...outcome, text, question }, lines: mask(page.lines.join("\n")).split("\n") }
+      return {
+        report: { ...outcome, text, question },
+        lines: mask(page.lines.join("\n")).split("\n"),
+      }
     }).finally(() => (this.lastStepAt = performance.now()))
   }
 

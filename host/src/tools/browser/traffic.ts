@@ -136,7 +136,7 @@ export class Traffic extends EventEmitter<{ stirred: []; held: [] }> {
     const before = allowed.get(request.url.host)
     if (!before) return null
     const foreseen = this.context.foresee(await this.actionOf(request))
-    const isCovered = before.byOwner ? !foreseen.pays && foreseen.verdict !== "deny" : false
+    const isCovered = before.byOwner && !foreseen.pays && !foreseen.isRestricted
     if (sent.has(identityOf(request))) throw new Error("The page repeated a send. It went once.")
     return isCovered || foreseen.alongside === "allow" ? before.addresses : null
   }
