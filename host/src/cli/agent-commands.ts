@@ -61,10 +61,11 @@ export function addAgentCommands(program: Command): void {
     .command("undo")
     .description("take back the file changes of an agent's latest run")
     .argument("<name>")
+    .option("--task", "only those of its latest task")
     .option("--dry-run", "only show what it would do")
     .option("--yes", "do not ask first")
     .action(async (name: string, options: UndoOptions) =>
-      (await import("./undo")).undoLatestRun(name, options),
+      (await import("./undo")).undoLatest(name, options),
     )
 
   addInRunCommands(program)

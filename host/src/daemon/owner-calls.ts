@@ -61,12 +61,14 @@ export function ownerCalls(
       const paused = new Set(scheduled.map((schedule) => roster.known(schedule.agentId).handle))
       return { stopped: runs.map((run) => run.name), paused: [...paused] }
     }),
-    "undo.preview": fromOwner(async ({ name }) => {
-      const { id, runId, folder } = roster.named(name)
+    "undo.preview": fromOwner(async ({ name, task }) => {
+      const { id, runId, taskId, folder } = roster.named(name)
       if (!runId) throw new Refusal("not_found", `"${name}" has not run yet.`)
-      return { runId, folder, report: await undo.preview(id, { runId }) }
+      if (task && !taskId) throw new Refusal("not_found", `"${name}" has had no task yet.`)
+      const scope = task ? { taskId } : { runId }
+      return { scope, folder, report: await undo.preview(id, scope) }
     }),
-    undo: fromOwner(({ name, runId }) => undo.perform(roster.named(name).id, { runId })),
+    undo: fromOwner(({ name, scope }) => undo.perform(roster.named(name).id, scope)),
     "schedule.add": fromOwner(({ name, draft }) => {
       const after = draft.after && roster.named(draft.after).id
       const checked = scheduleDraftSchema.safeParse({ ...draft, after })

@@ -3,7 +3,7 @@ import { tmpdir } from "node:os"
 import { basename, join } from "node:path"
 import { LIMITS } from "@reins/protocol"
 import { expect, onTestFinished, test } from "vitest"
-import { clearAbandonedUploads, landAttachments, storePiece } from "./uploads"
+import { clearAbandonedUploads, landAttachments, storePiece, takeBackAttachments } from "./uploads"
 
 function house() {
   const home = fs.realpathSync(fs.mkdtempSync(join(tmpdir(), "reins-uploads-")))
@@ -45,6 +45,30 @@ test.each([
   fs.cpSync(`${uploads}-before`, uploads, { recursive: true })
   land("a.jpg")
   expect(contents()).toEqual(expected)
+})
+
+test("one that is taken back goes, unless the owner has changed it, and can be sent again", () => {
+  const { uploads, send, land, contents } = house()
+  send(0, "abcdef")
+  takeBackAttachments(uploads, [land("a.jpg")])
+  expect(contents()).toEqual({})
+  const path = land("a.jpg")
+  fs.appendFileSync(path, "!")
+  takeBackAttachments(uploads, [path])
+  expect(contents()).toEqual({ "a.jpg": "abcdef!" })
+})
+
+test("when one cannot be written, none stays", () => {
+  const { scene, uploads, send, contents } = house()
+  for (const id of ["u", "v"]) send(0, "abcdef", id)
+  const blocked = join(uploads, Buffer.from("v").toString("hex"), "draft")
+  const both = ["u", "v"].map((uploadId) => ({ uploadId, name: `${uploadId}.jpg`, bytes: 6 }))
+  fs.mkdirSync(blocked)
+  expect(() => landAttachments(uploads, scene, both)).toThrow()
+  expect(contents()).toEqual({})
+  fs.rmdirSync(blocked)
+  landAttachments(uploads, scene, both)
+  expect(contents()).toEqual({ "u.jpg": "abcdef", "v.jpg": "abcdef" })
 })
 
 test.each([

@@ -1,5 +1,5 @@
 import * as fs from "node:fs"
-import { join } from "node:path"
+import { basename, dirname, join } from "node:path"
 import { LIMITS, Refusal, type Attachment, type ComputerInput, type Done } from "@reins/protocol"
 import { isGuardedForWriting } from "@reins/rules"
 import sanitize from "sanitize-filename"
@@ -10,6 +10,7 @@ import { requireFolder } from "./missing"
 
 // An upload is a folder of pieces, each named by its offset. `uploads` is private to one agent.
 const LANDED_AS = "landed-as"
+const STAMP = "stamp"
 const ABANDONED_MS = 24 * 60 * 60_000
 /** Leaves room in a name's 255 bytes for a number and an ending. */
 const STEM_BYTES = 200
@@ -53,18 +54,52 @@ export function landAttachments(
     }
     return { folder, begunAt, pieces, name: attachment.name }
   })
-  return plans.map(({ folder, begunAt, pieces, name }) => {
-    // The pieces go only once the file is whole.
-    if (!pieces) return begunAt!
-    const bytes = Buffer.concat(pieces.map((piece) => fs.readFileSync(piece)))
-    const path = begunAt && finishFile(begunAt, bytes) ? begunAt : freePath(scene, name)
-    if (path !== begunAt) {
+  const landed: string[] = []
+  let paths: string[]
+  try {
+    paths = plans.map(({ folder, begunAt, pieces, name }) => {
+      if (!pieces) return begunAt!
+      const bytes = Buffer.concat(pieces.map((piece) => fs.readFileSync(piece)))
+      if (begunAt && entryAt(begunAt) && finishFile(begunAt, bytes)) return begunAt
+      const path = freePath(scene, name)
+      // Under another name until it is whole.
+      const draft = join(dirname(path), `.reins-attaching-${basename(folder).slice(0, 64)}`)
+      fs.rmSync(draft, { force: true })
+      landed.push(draft)
+      fs.writeFileSync(draft, bytes, { flag: "wx", flush: true })
+      writeWhole(folder, STAMP, stampOf(draft))
       writeWhole(folder, LANDED_AS, path)
-      fs.writeFileSync(path, bytes, { flag: "wx", flush: true })
-    }
-    for (const piece of pieces) fs.rmSync(piece)
-    return path
-  })
+      if (entryAt(path)) throw new Error(`Another program has just made ${basename(path)}.`)
+      fs.renameSync(draft, path)
+      landed.push(path)
+      return path
+    })
+  } catch (error) {
+    for (const path of landed) fs.rmSync(path, { force: true })
+    throw error
+  }
+  // The pieces go only once every file is whole.
+  for (const piece of plans.flatMap(({ pieces }) => pieces ?? [])) fs.rmSync(piece, { force: true })
+  return paths
+}
+
+/** Makes uploads again of those attachments that are as they landed. The others are the owner's now. */
+export function takeBackAttachments(uploads: string, paths: string[]): void {
+  for (const name of orNull(() => fs.readdirSync(uploads)) ?? []) {
+    orNull(() => {
+      const read = (file: string) => fs.readFileSync(join(uploads, name, file), "utf8")
+      const path = read(LANDED_AS)
+      if (!paths.includes(path) || read(STAMP) !== stampOf(path)) return
+      writeWhole(join(uploads, name), "0", fs.readFileSync(path))
+      fs.rmSync(path)
+      fs.rmSync(join(uploads, name, LANDED_AS))
+    })
+  }
+}
+
+function stampOf(path: string): string {
+  const { ino, size, mtimeMs } = fs.lstatSync(path)
+  return `${ino} ${size} ${mtimeMs}`
 }
 
 /** Where the attachments of the last day or so have landed. */

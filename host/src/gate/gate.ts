@@ -110,9 +110,8 @@ export class Gate implements Passage {
     for (const call of this.calls.keys()) call.withdraw(cause)
   }
 
-  /** Interrupts whatever is under way, and lets nothing pass until `work` is done. */
+  /** Waits for what is landing, and lets nothing more pass until `work` is done. */
   shutWhile<Result>(work: () => Promise<Result>): Promise<Result> {
-    this.withdrawAll("interrupted")
     const result = this.landed().then(work)
     this.shut = result.catch(() => {}).then(() => (this.shut = undefined))
     return result

@@ -63,8 +63,8 @@ export class Ledger {
 
   noteIrreversible({ id: callId, action: { target } }: Call): void {
     const { journal } = this.services
-    const { agentId, id: runId } = this.run
-    journal.later(() => saveIrreversibleCall(journal, { agentId, runId, callId, target }))
+    const { agentId, id: runId, taskId } = this.run
+    journal.later(() => saveIrreversibleCall(journal, { agentId, runId, taskId, callId, target }))
   }
 
   tell(event: OutboxEvent): void {

@@ -11,6 +11,7 @@ import type {
   TaskFacts,
   TaskResult,
   UndoReport,
+  UndoScope,
 } from "@reins/protocol"
 import type { AgentDefinition } from "../driver/definition"
 import type { UnreadInstruction } from "../driver/driver"
@@ -76,8 +77,12 @@ export interface OwnerCalls {
   "secrets.change"(input: Named & { change: SecretsChange }): Logins
   "schedule.remove"(input: Named & { id: string }): void
   /** Of the agent's latest run. */
-  "undo.preview"(input: Named): { runId: string; folder: string; report: UndoReport }
-  undo(input: Named & { runId: string }): UndoReport
+  "undo.preview"(input: Named & { task?: boolean }): {
+    scope: UndoScope
+    folder: string
+    report: UndoReport
+  }
+  undo(input: Named & { scope: UndoScope }): UndoReport
   /** A null name stops all. Answers with those it stopped, and those whose schedules wait. */
   stop(input: { caller: Caller; name: string | null }): { stopped: string[]; paused: string[] }
 }

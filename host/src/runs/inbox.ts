@@ -1,6 +1,8 @@
 import { EventEmitter } from "node:events"
 import { isoTime, type UnreadCause } from "@reins/protocol"
 import type { InstructionClaim } from "../driver/driver"
+import { takeBackAttachments } from "../files/uploads"
+import { uploadsFolder } from "../state/agent-folders"
 import {
   closeInstruction,
   eraseInstruction,
@@ -27,7 +29,7 @@ export class Inbox extends EventEmitter<{ unread: []; read: [] }> {
   private entries: Entry[]
 
   constructor(
-    private readonly services: Pick<Services, "journal" | "roster" | "clock">,
+    private readonly services: Pick<Services, "journal" | "roster" | "clock" | "stateFolder">,
     private readonly agentId: string,
     private readonly transcript: Transcript,
   ) {
@@ -129,7 +131,10 @@ export class Inbox extends EventEmitter<{ unread: []; read: [] }> {
     const { journal, clock } = this.services
     const readAt = cause ? null : isoTime(clock.now())
     this.entries = this.entries.filter((entry) => !entries.includes(entry))
-    for (const { id, asked } of entries) {
+    for (const { id, asked, files } of entries) {
+      if (files && cause === "taken_back") {
+        takeBackAttachments(uploadsFolder(this.services.stateFolder, this.agentId), files)
+      }
       if (asked && cause === "taken_back") journal.later(() => saveQuestion(journal, asked))
       journal.later(() =>
         closeInstruction(journal, this.agentId, id, { readAt, unreadCause: cause }),

@@ -9,6 +9,7 @@ const MOST_KEPT = 10_000
 interface IrreversibleCall {
   agentId: string
   runId: string
+  taskId: string
   callId: string
   target: string
 }
@@ -17,10 +18,10 @@ interface IrreversibleCall {
 export function saveIrreversibleCall(journal: Journal, call: IrreversibleCall): void {
   const { lastInsertRowid } = journal
     .sql(
-      `insert into irreversible_calls (agent_id, run_id, call_id, target)
-       select id, ?, ?, ? from agents where id = ?`,
+      `insert into irreversible_calls (agent_id, run_id, task_id, call_id, target)
+       select id, ?, ?, ?, ? from agents where id = ?`,
     )
-    .run(call.runId, call.callId, shortenText(call.target, SHOWN_CHARS), call.agentId)
+    .run(call.runId, call.taskId, call.callId, shortenText(call.target, SHOWN_CHARS), call.agentId)
   const oldest = Number(lastInsertRowid) - MOST_KEPT
   journal.sql("delete from irreversible_calls where position < ?").run(oldest)
 }
@@ -30,8 +31,8 @@ export function irreversibleCalls(journal: Journal, agentId: string, scope: Chan
   return journal
     .sql<{ target: string }>(
       `select distinct target from irreversible_calls
-       where agent_id = ? and ? in (run_id, call_id) order by position limit ${MOST_SHOWN}`,
+       where agent_id = ? and ? in (run_id, task_id, call_id) order by position limit ${MOST_SHOWN}`,
     )
-    .all(agentId, scope.callId ?? scope.runId)
+    .all(agentId, scope.callId ?? scope.taskId ?? scope.runId)
     .map(({ target }) => target)
 }

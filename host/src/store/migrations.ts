@@ -131,4 +131,5 @@ export const MIGRATIONS = [
     body text not null
   ) strict;
   `,
+  "alter table irreversible_calls add column task_id text;",
 ]

@@ -5,20 +5,24 @@ import { useReachable } from "@/hooks/useReachable"
 import { useRelayQuery } from "@/hooks/useRelayQuery"
 import { t } from "@/i18n"
 import { useAgent, useTranscripts, useIsOwner } from "@/models"
+import { scopeName, useUndone } from "@/models/undone"
 import type { ScreenPropsOf } from "@/routes"
 
 export function ChangesScreen({ route, navigation }: ScreenPropsOf<"Changes">) {
-  const { agentId, callId, runId } = route.params
-  const scope = { callId, runId }
-  const of = runId ? "run" : "call"
+  const { agentId, callId, taskId, runId } = route.params
+  const scope = { callId, taskId, runId }
+  const of = scopeName(scope)
+  const undone = useUndone(agentId, scope)
   const name = useAgent(agentId)?.name ?? ""
   const reachable = useReachable(agentId)
-  // A run's list is that of its latest step with changes, if that one sums the run up.
+  // A task's list is that of its latest step with changes, if that one sums the task up.
   const changes = useTranscripts(({ byAgent }) => {
     const step = byAgent[agentId]?.steps.findLast(
-      (one) => one.changes && (runId ? one.runId === runId : one.callId === callId),
+      (one) =>
+        one.changes &&
+        (callId ? one.callId === callId : taskId ? one.taskId === taskId : one.runId === runId),
     )
-    return runId && step?.callId ? undefined : step?.changes
+    return runId || (taskId && step?.callId) ? undefined : step?.changes
   })
   const isOwner = useIsOwner()
   const plan = useRelayQuery(
@@ -36,8 +40,12 @@ export function ChangesScreen({ route, navigation }: ScreenPropsOf<"Changes">) {
   return (
     <Screen
       preset="fixed"
-      header={{ title: t("undo.changes"), subtitle: t(`undo.of.${of}`, { name }), leave: "back" }}
-      footer={isOwner && undo}
+      header={{
+        title: t(undone ? `undo.undone.${undone}` : "undo.changes"),
+        subtitle: t(`undo.of.${of}`, { name }),
+        leave: "back",
+      }}
+      footer={isOwner && undone !== "wholly" && undo}
     >
       <ChangeList
         landed

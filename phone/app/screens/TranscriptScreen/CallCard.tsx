@@ -16,6 +16,7 @@ import { CutMark, Note } from "@/components/steps/parts"
 import { useRelayNow } from "@/hooks/useRelayTime"
 import { t } from "@/i18n"
 import { useAgents, useOnline } from "@/models"
+import { scopeName, useUndone } from "@/models/undone"
 import { duration, layout, space, typeScale } from "@/theme"
 import { shortPath } from "@/utils/actionText"
 import { linesOf } from "@/utils/previewRows"
@@ -51,7 +52,7 @@ function glyphOf({ call, decision, allowed, outputs, ending }: Parts) {
 }
 
 function kindOf({ call, ending }: Parts): string {
-  if (ending?.undid) return t(`undo.undid.${ending.undid.runId ? "run" : "call"}`)
+  if (ending?.undid) return t(`undo.undid.${scopeName(ending.undid)}`)
   const { actionType, questionId } = call ?? {}
   return [
     questionId ? t("transcript.question") : t(`transcript.kind.${call ? "tool_call" : "output"}`),
@@ -100,7 +101,8 @@ export function CallCard({ steps, live, note }: Props) {
   const { call, decision, allowed, outputs, ending } = parts
   // A command that rules let begin has no decision until it ends.
   const running = online && working && !ending && (decision ? allowed : live !== undefined)
-  const glyph = running ? Loader : glyphOf(parts)
+  const undone = useUndone(agentId, { callId })
+  const glyph = running ? Loader : undone ? Undo : glyphOf(parts)
   const { actionType, text = t("transcript.call") } = call ?? {}
   const ofFile = actionType === "file_write" || actionType === "file_delete"
   const changes = outputs.findLast((output) => output.changes?.total)?.changes

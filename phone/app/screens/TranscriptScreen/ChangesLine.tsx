@@ -5,6 +5,7 @@ import Undo from "lucide-react-native/icons/undo-2"
 import { StyleSheet, View } from "react-native"
 import { Glyph, Tappable, Text } from "@/components"
 import { useIsOwner } from "@/models"
+import { scopeName, useUndone } from "@/models/undone"
 import { t } from "@/i18n"
 import { color, layout, radius, size, space } from "@/theme"
 import { countsText } from "@/utils/changeText"
@@ -15,12 +16,16 @@ interface Props {
   changes: Changes
 }
 
-/** What a call or a run did to files. It opens the list, and offers Undo. */
+/** What a call or a task did to files. It opens the list, and offers Undo. */
 export function ChangesLine({ agentId, scope, changes }: Props) {
   const navigation = useNavigation()
   const isOwner = useIsOwner()
-  const of = scope.runId ? "run" : "call"
-  const counts = t(`undo.counts.${of}`, { counts: countsText(changes) })
+  const of = scopeName(scope)
+  const undone = useUndone(agentId, scope)
+  const done = t(`undo.counts.${of}`, { counts: countsText(changes) })
+  const counts = undone
+    ? t("undo.undoneCounts", { state: t(`undo.undone.${undone}`), counts: done })
+    : done
   return (
     <View testID="changes-line" style={styles.line}>
       <Tappable
@@ -33,7 +38,7 @@ export function ChangesLine({ agentId, scope, changes }: Props) {
         </Text>
         <Glyph icon={ChevronRight} tone="dim" />
       </Tappable>
-      {isOwner && (
+      {isOwner && undone !== "wholly" && (
         <Tappable
           aria-label={t(`undo.open.${of}`)}
           onPress={() => navigation.navigate("Undo", { agentId, ...scope })}
