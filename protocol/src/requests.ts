@@ -148,6 +148,8 @@ export const approvalRequestSchema = actionSchema.extend({
   trial: trialStateSchema.optional(),
   /** The command has run and failed, so `changes` may be half a job. This is the end of its output. */
   failure: z.string().max(1000).optional(),
+  /** It is a command whose words delete. */
+  deletes: z.boolean().optional(),
   /** On a purchase by an agent that has a monthly limit. */
   spending: spendingSchema.optional(),
   /** Grows when a trial adds to what the request shows. Absent means 0. */

@@ -9,6 +9,7 @@ export {
   withScriptPins,
 } from "./manage/drafts"
 export { dryRun, suggestRules } from "./manage/history"
+export { purchaseMarks, shopsPaidBy } from "./manage/purchase-marks"
 export { supersedingRuleId } from "./manage/redundancy"
 export { retargetRule } from "./manage/retarget"
 export { starterRules } from "./manage/starter"

@@ -15,6 +15,8 @@ export interface AskOptions {
   summary?: string
   previewFile?: string
   method?: string
+  amount?: string
+  currency?: string
 }
 
 const PREVIEW_TOO_LONG = "A preview is at most 1 MB"
@@ -109,7 +111,20 @@ async function actionOf(options: AskOptions): Promise<Action> {
     preview: previewOf(actionType, target, method, detail),
     method,
     cwd,
+    ...(await priceOf(actionType, options)),
   }
+}
+
+async function priceOf(
+  type: ActionType,
+  { amount, currency }: AskOptions,
+): Promise<Partial<Action>> {
+  if (amount === undefined && currency === undefined) return {}
+  if (type !== "purchase" && type !== "network_call")
+    throw new Error("--amount and --currency go with a purchase or a network call")
+  const figure = (await import("@reins/protocol/money")).parseAmount(amount ?? "")
+  if (Number.isNaN(figure)) throw new Error("--amount takes a number, such as 84.20")
+  return { amount: figure, currency, amountFrom: "script" }
 }
 
 /** The target comes first, so that a script's own preview can add to it but never stand in for it. */

@@ -5,6 +5,10 @@ const toolMappingSchema = z.object({
   actionType: actionTypeSchema,
   /** The argument that holds the target. */
   target: z.string().optional(),
+  /** For a purchase: the argument that holds its price. */
+  amount: z.string().optional(),
+  /** The argument that holds the price's currency, or the currency itself. */
+  currency: z.string().optional(),
 })
 
 /** The usual `mcpServers` entry, plus `tools`, which gives each tool its action type. */

@@ -1,4 +1,13 @@
-import type { Action, Effect, HostFacts, NamedRules, Scene, TrialState } from "@reins/protocol"
+import type {
+  Action,
+  ActionType,
+  Spending,
+  Effect,
+  HostFacts,
+  NamedRules,
+  Scene,
+  TrialState,
+} from "@reins/protocol"
 import {
   judge,
   judgeChanges,
@@ -15,9 +24,11 @@ import {
 import type { Foresight } from "../driver/driver"
 import type { Grant } from "../executor/types"
 import { isInside } from "../paths/agent-paths"
+import { shopsOf } from "../store/purchases"
 import type { Call } from "./call"
 import { probeHost } from "./host-probe"
 import type { GatedRun, GateServices } from "./parts"
+import { spendingOf } from "./purchases"
 import type { Ran } from "./states"
 
 /** What the rules say of a call as it now stands: of its words, together with any changes it holds. */
@@ -37,23 +48,33 @@ export interface Judgement {
   /** Rules let it begin under this with no question, since all that it changes is held back. */
   startsUnder?: Grant
   trial?: TrialState
+  /** What its words make it: a purchase or a delete, whatever it was sent as. */
+  actionType?: ActionType
+  /** On a purchase by an agent with a limit. */
+  spending?: Spending
 }
 
 type Ruling = Pick<Verdict, "verdict" | "ruleIds"> &
-  Partial<Pick<Judgement, "unconfined" | "grant" | "trialGrant" | "triedByRule" | "startsUnder">>
+  Partial<
+    Pick<
+      Judgement,
+      "unconfined" | "grant" | "trialGrant" | "triedByRule" | "actionType" | "startsUnder"
+    >
+  >
 
 const NO_RULES = new RuleIndex()
 const ASK: Ruling = { verdict: "ask", ruleIds: [] }
 
 export function judgeCall(
-  { rules, clock }: GateServices,
+  services: GateServices,
   run: GatedRun,
   call: Call,
   ran: Ran | undefined,
 ): Judgement {
+  const { rules, clock } = services
   const index = rules.indexOf(run.agentId)
   const { probe, facts } = recordFacts(probeHost(call.addresses))
-  const scene = sceneOf(run, call)
+  const scene = sceneOf(services, run, call)
   const sceneNow = { ...scene, now: clock.now(), probe }
   const action = { ...call.action, agentId: run.agentId, trial: ran?.thrownAway }
   const isCommand = call.work?.kind === "command"
@@ -71,6 +92,7 @@ export function judgeCall(
     grant: { confinement: null, addresses },
     ...ruling,
     trial,
+    spending: ruling.actionType === "purchase" ? spendingOf(services, run.agentId) : undefined,
     rules: rules.named(run.agentId, ruling.ruleIds),
     scene: { ...scene, facts },
   }
@@ -81,7 +103,7 @@ export function foresee(services: GateServices, run: GatedRun, given: Action): F
   const index = services.rules.indexOf(run.agentId)
   const action = { ...given, agentId: run.agentId }
   const scene = {
-    ...sceneOf(run, { work: undefined }),
+    ...sceneOf(services, run, { work: undefined }),
     now: services.clock.now(),
     probe: probeHost(),
   }
@@ -106,9 +128,11 @@ export function factsAbout(run: GatedRun, call: Call): HostFacts {
   return facts
 }
 
-/** No sandbox holds what an agent does by itself. */
-const sceneOf = ({ scene }: GatedRun, { work }: Pick<Call, "work">): Scene =>
-  work ? scene : { ...scene, sandbox: undefined }
+function sceneOf({ journal }: GateServices, run: GatedRun, { work }: Pick<Call, "work">): Scene {
+  const shops = shopsOf(journal, run.agentId)
+  // No sandbox holds what an agent does by itself.
+  return { ...run.scene, ...(!work && { sandbox: undefined }), ...(shops.length > 0 && { shops }) }
+}
 
 /** Work that is no command, or that the agent does by itself. */
 function ruleOnTool(
@@ -120,7 +144,7 @@ function ruleOnTool(
 ): Ruling {
   // This work is done on real paths, where nothing is scratch.
   const real = { ...scene, sandbox: undefined }
-  const { verdict, ruleIds } = judge(index, action, real)
+  const { verdict, ruleIds, actionType } = judge(index, action, real)
   if (ran?.held && verdict !== "deny") {
     // The folders that a file needs come with it.
     const files = ran.held.list.filter(
@@ -131,7 +155,7 @@ function ruleOnTool(
     return { verdict: changes.verdict, ruleIds: changes.ruleIds }
   }
   const reads = call.work?.kind === "call" && call.work.reads
-  if (verdict !== "ask" || !reads || !scene.sandbox) return { verdict, ruleIds }
+  if (verdict !== "ask" || !reads || !scene.sandbox) return { verdict, ruleIds, actionType }
   const plan = planCommand(index, action, scene)
   const inSight = plan.trialFolders.some((folder) => isInside(folder, reads))
   const looksFreely = plan.way === "trial" && inSight && plan.namedKeys.length === 0
@@ -145,7 +169,7 @@ function ruleOnCommand(
   ran: Ran | undefined,
 ): Ruling {
   const plan = planCommand(index, action, scene)
-  const { verdict, ruleIds } = plan.verdict
+  const { verdict, ruleIds, actionType } = plan.verdict
   if (!ran?.held || verdict === "deny") {
     const grants = grantsOf(plan, scene)
     if (plan.way === "trial") {
@@ -153,7 +177,7 @@ function ruleOnCommand(
     }
     const isHeldBack = grants.grant.confinement && scene.sandbox === "overlay"
     const startsUnder = verdict === "allow" && isHeldBack ? grants.grant : undefined
-    return { verdict, ruleIds, ...grants, startsUnder }
+    return { verdict, ruleIds, actionType, ...grants, startsUnder }
   }
   const basis = basisOf(plan, ran)
   const changes = judgeChanges(index, action, ran.held.list, scene, basis ?? "trial")

@@ -1,4 +1,5 @@
 import { isoTime, type ApprovalRequest, type CloseCause } from "@reins/protocol"
+import { shopsPaidBy } from "@reins/rules"
 import { saveIrreversibleCall } from "../store/irreversible-calls"
 import type { OutboxEvent } from "../store/journal"
 import {
@@ -6,6 +7,7 @@ import {
   removePendingRequest,
   takePendingRequests,
 } from "../store/pending-requests"
+import { savePurchase } from "../store/purchases"
 import type { Call } from "./call"
 import type { GatedRun, GateServices, GateStep } from "./parts"
 import { CLOSINGS, type DecisionText } from "./wording"
@@ -65,6 +67,15 @@ export class Ledger {
     const { journal } = this.services
     const { agentId, id: runId, taskId } = this.run
     journal.later(() => saveIrreversibleCall(journal, { agentId, runId, taskId, callId, target }))
+  }
+
+  /** On disk when this returns, so that the next purchase is held against it. */
+  notePurchase({ id: callId, action }: Call): void {
+    const { journal, clock } = this.services
+    const { agentId, scene } = this.run
+    const { amount, currency } = action
+    const purchase = { agentId, callId, amount, currency, shops: shopsPaidBy({ ...action, scene }) }
+    journal.commit(() => savePurchase(journal, purchase, clock.now()))
   }
 
   tell(event: OutboxEvent): void {

@@ -37,11 +37,12 @@ export function checkAction(action: Action): Action {
 /** The part of a request that a trial can change. */
 export function findingsOf(
   { action }: Call,
-  { scene, trial }: Judgement,
+  { scene, trial, actionType: byWords }: Judgement,
   ran: Ran | undefined,
 ): Omit<Amendment, "revision"> {
   const changes = ran?.held?.summary
-  const actionType = changes?.counts.deleted ? "file_delete" : action.actionType
+  const asJudged = byWords === "purchase" ? byWords : action.actionType
+  const actionType = changes?.counts.deleted ? "file_delete" : asJudged
   return { actionType, scene, changes, trial, failure: ran?.failure }
 }
 
@@ -60,6 +61,10 @@ export function requestFor(
     ...findingsOf(call, judgement, ran),
     ...(!asks && !ran?.held && { trial: undefined }),
     unconfined: judgement.unconfined || undefined,
+    deletes:
+      (call.action.actionType === "shell_command" && judgement.actionType === "file_delete") ||
+      undefined,
+    spending: judgement.spending,
     id: call.id,
     agentId: run.agentId,
     runId: run.id,

@@ -132,4 +132,26 @@ export const MIGRATIONS = [
   ) strict;
   `,
   "alter table irreversible_calls add column task_id text;",
+  `
+  create table purchases (
+    id text primary key,
+    agent_id text not null references agents on delete cascade,
+    month text not null,
+    amount real,
+    currency text
+  ) strict;
+  create index purchases_by_month on purchases (agent_id, month);
+
+  create table shops (
+    agent_id text not null references agents on delete cascade,
+    site text not null,
+    primary key (agent_id, site)
+  ) strict;
+
+  create table purchase_limits (
+    agent_id text primary key references agents on delete cascade,
+    amount real not null,
+    currency text not null
+  ) strict;
+  `,
 ]

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from "node:util"
 import type { Call } from "../call"
 import { factsAbout, judgeCall, type Judgement } from "../judge-call"
+import { limitDenial } from "../purchases"
 import { findingsOf, requestFor } from "../request"
 import { hasRun, startOver, type At, type CallState, type Is, type Ran } from "../states"
 import { CHANGED, HELD_BACK, wordDecision } from "../wording"
@@ -44,6 +45,12 @@ function whileOpen(judged: Judged, standing: Is<"open" | "started">): CallState 
   }
   if (standing.is === "open" && standing.tryFirst && trialGrant && !ran) {
     return { at: "running", standing, grant: trialGrant }
+  }
+  const overLimit = judgement.verdict === "ask" && limitDenial(call, judgement.spending)
+  if (overLimit) {
+    const request = { ...requestAs("deny"), ruleId: null, ruleIds: [], rules: [] }
+    denials.note(request)
+    return halt(passage, call, overLimit, { ran, request })
   }
   const request = requestAs(judgement.verdict)
   if (judgement.verdict === "ask") return { at: "asking", pending: request, ran }
@@ -95,6 +102,10 @@ function onceAnswered(judged: Judged, { request, outcome }: Is<"answered">): Cal
     ledger.decide(call, CHANGED)
     return startOver()
   }
+  // Another purchase, or a lower limit, may have come while this one waited.
+  const overLimit = limitDenial(call, judgement.spending)
+  if (overLimit) return halt(passage, call, overLimit, { ran })
+  if (judgement.actionType === "purchase") ledger.notePurchase(call)
   denials.note(outcome)
   ledger.decide(call, wordDecision(outcome, services.rules.named(run.agentId, outcome.ruleIds)))
   // A command runs once, so an allow of its words takes over the trial that was under way.

@@ -1,5 +1,13 @@
 import { createHash } from "node:crypto"
-import { fitsBytes, LIMITS, methodSchema, type Action } from "@reins/protocol"
+import {
+  amountSchema,
+  currencySchema,
+  parseAmount,
+  fitsBytes,
+  LIMITS,
+  methodSchema,
+  type Action,
+} from "@reins/protocol"
 import type { McpServerDefinition } from "../../driver/definition"
 
 type Mapping = NonNullable<McpServerDefinition["tools"]>[string]
@@ -13,6 +21,7 @@ export function toolAction(tool: string, input: Arguments, mapping?: Mapping): A
     target: exactTarget(tool, input),
     summary: `Use ${tool}`,
     preview: { kind: "text", body: `${tool}\n${JSON.stringify(input, null, 2)}` },
+    ...(mapping && ["purchase", "network_call"].includes(actionType) && priceIn(input, mapping)),
   }
   if (!mapping?.target && (actionType === "other" || actionType === "purchase")) return exact
 
@@ -37,6 +46,15 @@ export function toolAction(tool: string, input: Arguments, mapping?: Mapping): A
       return more.length > 0 ? unreadable : { ...exact, target: first, method }
     }
   }
+}
+
+/** A price that cannot be read is left out, and never guessed. */
+function priceIn(input: Arguments, { amount = "", currency = "" }: Mapping): Partial<Action> {
+  const [figure = "", ...more] = targetsIn(input, amount)
+  const price = amountSchema.safeParse(parseAmount(figure)).data
+  if (price === undefined || more.length > 0) return {}
+  const code = input[currency] ?? (currency === currency.toUpperCase() ? currency : undefined)
+  return { amount: price, currency: currencySchema.safeParse(code).data, amountFrom: "tool" }
 }
 
 /** The values of the named arguments, or none if any of them is not plain text. */
