@@ -101,6 +101,38 @@ test("a list, a photo and a live dashboard", async ({ phone, tablet, computer })
   await expect(phone).toHaveURL(/\/requests\//)
 })
 
+test("tabs and long words stay on the screen", async ({ phone, tablet }) => {
+  const notes = [
+    ["Mon\tAnn\tswim", "Tue\tBen\tpiano", "Wed\tAnn\tchess", "Thu\tBen\tball"].join("\n"),
+    "Donaudampfschifffahrtsgesellschaftskapitän",
+    "https://school.example/forms/trip-to-the-sea?class=4b&child=annabelle-the-younger",
+    "W".repeat(300),
+  ]
+  const stage = tablet.getByTestId("display")
+  for (const note of notes) {
+    await phone.getByRole("textbox").fill(note)
+    await button(phone, /^(Send|Replace current)$/).click()
+    await expect(stage).toContainText(note.slice(0, 3))
+    await expect(phone.getByRole("textbox")).toBeEmpty()
+    await expectFitsScreen(tablet)
+    await expect.poll(() => stage.evaluate((node) => node.scrollWidth)).toBe(1024)
+    await tablet.screenshot({ path: `/tmp/ins-shots/note${notes.indexOf(note)}.png` })
+  }
+})
+
+test("Send waits for the photo that is being chosen", async ({ phone, tablet }) => {
+  await choose(phone, "Photo")
+  await pickFile(phone, await noise(phone, 40, 40))
+  await expect(phone.getByRole("img", { name: "The chosen photo" })).toBeAttached()
+  const chooser = phone.waitForEvent("filechooser")
+  await button(phone, "Library").click()
+  await expect(button(phone, "Send")).toBeDisabled()
+  const buffer = await noise(phone, 2100, 300)
+  await (await chooser).setFiles({ name: "photo", mimeType: "image/jpeg", buffer })
+  await button(phone, "Send").click()
+  await expect(tablet.getByRole("img", { name: "Photo" })).toHaveJSProperty("naturalWidth", 2048)
+})
+
 test("an agent's reins show passes the gate", async ({ tablet, computer, owner }) => {
   const agent = await computer.puppet("Groceries")
   const refused = agent.reins("show", "note", "Buy more sweets")

@@ -46,12 +46,12 @@ test("the composer answers a question, and another device keeps the words that i
 })
 
 test("an answer that is taken back leaves its question open", async ({ phone, builtIn }) => {
-  const calls = [...asks("Which bill?").calls, ...runs("sleep 600").calls]
-  await builtIn("Bills", [{ calls }])
+  // A model that fails has not read the answer.
+  await builtIn("Bills", [asks("Which bill?"), { error: { status: 401, message: "No" } }])
   await start(phone, "Pay the bills")
-  await button(cards(phone), "Allow").click()
   await phone.getByLabel("Your answer").fill("The gas")
   await button(phone, "Send answer").click()
+  await expect(seen(phone, "Failed")).toBeVisible()
   await expect(part(phone, "question-card")).toHaveCount(0)
   await button(instruction(phone, "The gas"), "Take back").click()
   await expect(instruction(phone, "The gas")).toContainText("Taken back")
@@ -103,6 +103,23 @@ test("a command that a rule started shows as running to a late reader, and keeps
     await expect(call(name)).toContainText(new RegExp(`${name} begun(?!;)`))
   }
   await inspect(phone, "cut-off")
+})
+
+test("after a Stop the model reads that its task was stopped, and its delete denied", async ({
+  phone,
+  builtIn,
+}) => {
+  const deletes = { calls: [{ name: "delete_file", input: { path: "old.txt" } }] }
+  const agent = await builtIn("Photos", [deletes, { text: "None." }], { "old.txt": "" })
+  await start(phone, "Delete the old one")
+  await expect(cards(phone)).toBeVisible()
+  await stop(phone)
+  await start(phone, "Count the videos")
+  await expect(seen(phone, "None.").first()).toBeVisible()
+  console.log(JSON.stringify(agent.model.requests.at(-1).messages, null, 1).slice(-2500))
+  expect(heard(agent.model)).toMatch(/stopped/i)
+  expect(heard(agent.model)).toMatch(/denied/i)
+  expect(heard(agent.model)).not.toMatch(/may or may not|keep to your task/i)
 })
 
 test("a script that is not asking is not offered an Interrupt", async ({ phone, computer }) => {

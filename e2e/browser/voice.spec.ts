@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test"
 import { expect, expectAccessible, test } from "../support/browser"
 import { button, openTab, visit } from "./app.test-support"
+import { inspect } from "./built-in.test-support"
 
 /** Replaces the browser's recogniser with one that the test speaks for, and counts recordings. */
 async function fakeRecogniser(page: Page, onDevice: string) {
@@ -8,6 +9,7 @@ async function fakeRecogniser(page: Page, onDevice: string) {
     const recordings = []
     class Recognition {
       static available = async () => availability
+      static install = async () => Boolean((availability = "available"))
       onend?: () => void
       start = () => recordings.push(this)
       stop = () => this.onend()
@@ -82,10 +84,24 @@ test("with Pro, speech reaches the agent", async ({ phone, computer, owner }) =>
 test("a browser with no model of its own hides voice and says why, and sells no Pro for it", async ({
   phone,
 }) => {
-  await fakeRecogniser(phone, "downloadable")
+  await fakeRecogniser(phone, "unavailable")
   await openTab(phone, "Settings")
   await expect(phone.getByText("never sends audio away")).toBeVisible()
   await expect(button(phone, "Open Voice")).toHaveCount(0)
+})
+
+test("a browser that lacks only its speech pack offers to download it", async ({
+  phone,
+  owner,
+}) => {
+  await owner.call("PUT /me/pro", "", { active: true })
+  await fakeRecogniser(phone, "downloadable")
+  await openTab(phone, "Settings")
+  await button(phone, "Open Voice").click()
+  await expect(button(phone, "Download speech pack")).toBeVisible()
+  await inspect(phone, "speech-pack")
+  await button(phone, "Download speech pack").click()
+  await expect(button(phone, "Allow microphone")).toBeVisible()
 })
 
 test("no sentence that failed is hidden by the next, and Retry sends them all in order", async ({

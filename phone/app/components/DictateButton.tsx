@@ -35,6 +35,8 @@ export function DictateButton({ onText, disabled }: Props) {
   const begin = async () => {
     if (access === "needsPro") {
       if (await askForPro()) openVoice()
+    } else if (access === "needsPack") {
+      openVoice()
     } else if (access === "ready" || (await askForMicrophone())) {
       session.press()
     } else {

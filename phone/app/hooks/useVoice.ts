@@ -7,17 +7,24 @@ import { recogniser } from "@/services/speech"
 import { VoiceSession, type VoiceState } from "@/services/speech/VoiceSession"
 import { useDeviceState } from "./useDeviceState"
 
-export type VoiceAccess = "checking" | "unsupported" | "needsPro" | "denied" | "unasked" | "ready"
+export type VoiceAccess =
+  "checking" | "unsupported" | "needsPro" | "needsPack" | "denied" | "unasked" | "ready"
+
+async function readSupport() {
+  if (await recogniser.isSupported()) return "ready"
+  return (await recogniser.pack?.isMissing()) ? "needsPack" : "unsupported"
+}
 
 /** What stands between this account, on this device, and voice. */
 export function useVoiceAccess() {
   const isPro = useIsPro()
-  const [supported] = useDeviceState(recogniser.isSupported)
+  const [support = "checking", readAgain] = useDeviceState(readSupport)
   const [permission, readPermission] = useDeviceState(recogniser.permission)
 
   function access(): VoiceAccess {
-    if (!supported) return supported === undefined ? "checking" : "unsupported"
+    if (support === "checking" || support === "unsupported") return support
     if (!isPro) return "needsPro"
+    if (support === "needsPack") return support
     if (permission === "granted") return "ready"
     return permission === "denied" ? "denied" : "unasked"
   }
@@ -29,7 +36,13 @@ export function useVoiceAccess() {
     return answer === "granted"
   }
 
-  return { access: access(), permission, askForMicrophone }
+  async function installPack(): Promise<boolean> {
+    const installed = (await recogniser.pack?.install()) ?? false
+    readAgain()
+    return installed
+  }
+
+  return { access: access(), permission, askForMicrophone, installPack }
 }
 
 /** A session that ends when it is no longer `allowed`, or its screen or the app leaves view. */

@@ -8,6 +8,13 @@ export const voice = {
   needsProHint: "Speech becomes text on the device itself, so it needs a newer phone.",
   unsupported:
     "Voice is off here: this device can't turn English speech into text by itself, and Reins never sends audio away.",
+  pack: {
+    missing: "This browser needs its English speech pack first.",
+    downloading: "Downloading the speech pack…",
+    failed: "The browser could not download its speech pack.",
+    hint: "It comes once from the browser's maker. Speech then becomes text on this device.",
+    download: "Download speech pack",
+  },
   denied: "Reins may not use the microphone. Allow it in your settings to speak to agents.",
   failed: "Listening was interrupted. Try again.",
   offline: "You can talk to agents when you are back online.",

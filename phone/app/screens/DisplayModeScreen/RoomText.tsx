@@ -1,7 +1,8 @@
 import type { ComponentProps } from "react"
 import { Text } from "@/components"
 import { roomFace } from "@/theme"
-import { fitType, type Box } from "./fitting"
+import { fitType, withoutTabs, type Box } from "./fitting"
+import { useShrinkToFit } from "./useShrinkToFit"
 
 interface Props extends Omit<ComponentProps<typeof Text>, "preset"> {
   type: number
@@ -20,9 +21,11 @@ export function FittedText({
   box,
   ...rest
 }: Omit<Props, "type"> & { text: string; box: Box }) {
+  const shown = withoutTabs(text)
+  const fitted = useShrinkToFit(fitType(shown.split("\n"), box), shown, box.height)
   return (
-    <RoomText type={fitType(text.split("\n"), box)} {...rest}>
-      {text}
+    <RoomText {...fitted} {...rest}>
+      {shown}
     </RoomText>
   )
 }

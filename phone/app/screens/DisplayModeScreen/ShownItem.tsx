@@ -6,8 +6,9 @@ import { useRelayQuery } from "@/hooks/useRelayQuery"
 import { t } from "@/i18n"
 import { duration, layout, roomType, space } from "@/theme"
 import { Dashboard } from "./Dashboard"
-import { fitColumns, LIST_CELLS, type Box } from "./fitting"
+import { fitColumns, LIST_CELLS, withoutTabs, type Box } from "./fitting"
 import { FittedText, RoomText } from "./RoomText"
+import { useShrinkToFit } from "./useShrinkToFit"
 
 const TITLE_SHARE = 0.14
 /** A note this short is a sign, and is centred. A longer one is read from the left. */
@@ -16,14 +17,15 @@ const SIGN_CHARS = 80
 function ShownList({ title, items, box }: { title?: string; items: string[]; box: Box }) {
   const titleHeight = title ? Math.min(box.width, box.height) * TITLE_SHARE : 0
   const height = box.height - titleHeight - space.md
-  const { type, columns } = fitColumns(items, { ...box, height })
+  const { type: guess, columns } = fitColumns(items.map(withoutTabs), { ...box, height })
+  const { type, onLayout } = useShrinkToFit(guess, items.join("\n"), height)
   const bullet = { width: LIST_CELLS.bullet * type * roomType.advance }
   return (
     <View style={styles.list}>
       {!!title && (
         <FittedText bold role="heading" text={title} box={{ ...box, height: titleHeight }} />
       )}
-      <View style={styles.across}>
+      <View style={styles.across} onLayout={onLayout}>
         {columns.map((column, index) => (
           <View key={index} style={layout.fill}>
             {column.map((item, place) => (

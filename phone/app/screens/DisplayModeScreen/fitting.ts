@@ -5,6 +5,9 @@ export interface Box {
   height: number
 }
 
+/** A tab stop is as wide as a short word, and differs between platforms. */
+export const withoutTabs = (text: string) => text.replace(/\t+/g, " ")
+
 /** Emoji and East Asian characters take two cells of a monospaced line. */
 const cellsOf = (word: string) =>
   [...word].reduce((cells, character) => cells + (character > "\u2600" ? 2 : 1), 0)

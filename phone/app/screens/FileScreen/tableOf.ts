@@ -1,6 +1,6 @@
 import { LIMITS, shortenText, type Sheet } from "@reins/protocol"
 import Papa from "papaparse"
-import { visibleLine } from "@/utils/visibleText"
+import { proseLine } from "@/utils/visibleText"
 
 /** A longer cell wraps, between its words. */
 const COLUMN_CHARS = 18
@@ -75,8 +75,7 @@ export function tableOfSheet({ rows }: Sheet): Table {
   return { ...laidOut([["", ...letters], ...numbered], LIMITS.tableColumns + 1), titles: [] }
 }
 
-const shown = (cell: string) =>
-  visibleLine(shortenText(cell.trim().replace(/\n/g, " "), CELL_CHARS))
+const shown = (cell: string) => proseLine(shortenText(cell.trim(), CELL_CHARS))
 
 function laidOut(whole: string[][], most: number = LIMITS.tableColumns): Omit<Table, "titles"> {
   const width = whole.reduce((widest, row) => Math.max(widest, row.length), 0)

@@ -56,13 +56,17 @@ function Form({ hosts, navigation }: { hosts: [Host, ...Host[]]; navigation: Nav
   const [defaultValues] = useState(() => firstValues(hosts))
   const form = useForm<NewAgentForm>({ resolver, defaultValues })
   const { control, subscribe, formState } = form
+  const [failure, setFailure] = useState<string>()
   useEffect(() => {
     let saved = JSON.stringify(defaultValues)
     // The form also reports when a submit ends, which must not bring back a finished draft.
     return subscribe({
       formState: { values: true },
       callback({ values }) {
-        if (saved !== (saved = JSON.stringify(values))) saveNewAgentForm(JSON.parse(saved))
+        if (saved === (saved = JSON.stringify(values))) return
+        saveNewAgentForm(JSON.parse(saved))
+        // What the computer refused was the form as it stood then.
+        setFailure(undefined)
       },
     })
   }, [subscribe, defaultValues])
@@ -75,7 +79,6 @@ function Form({ hosts, navigation }: { hosts: [Host, ...Host[]]; navigation: Nav
   const setup = useRelayQuery("GET /hosts/:id/setup", { id: host.id }, { enabled: !away })
   const asked = useNewAgent((state) => state.asked)
   const made = useAgents(({ byId }) => agentNamed(Object.values(byId), asked))
-  const [failure, setFailure] = useState<string>()
   // On a first try the agent appears while the rest is still being saved.
   const halfMade = formState.isSubmitting && !failure ? undefined : made
   const notice = Object.keys(formState.errors).length > 0 ? t("newAgent.invalid") : failure

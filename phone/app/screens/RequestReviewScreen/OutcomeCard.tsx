@@ -5,12 +5,15 @@ import Check from "lucide-react-native/icons/check"
 import TimerOff from "lucide-react-native/icons/timer-off"
 import Zap from "lucide-react-native/icons/zap"
 import { Button, Card, Text } from "@/components"
+import { canTryAgain, tryAgain } from "@/components/requests/tryAgain"
 import { ruleName } from "@/components/rules/ruleText"
+import { useLinkObstacle } from "@/hooks/useObstacle"
 import { useOtherDevice } from "@/hooks/useOtherDevice"
 import { t } from "@/i18n"
 import { someNames } from "@/utils/losses"
+import { useAgent, useMissed } from "@/models"
 import { clockTime } from "@/utils/time"
-import { visibleText } from "@/utils/visibleText"
+import { proseText } from "@/utils/visibleText"
 
 const GLYPHS = { allowed: Check, auto_allowed: Zap, denied: Ban, expired: TimerOff }
 
@@ -34,6 +37,24 @@ function wordsOf(request: ApprovalRequest, device: string | undefined): string {
     : t(`review.outcome.${outcome}`)
 }
 
+function TryAgain({ request }: { request: ApprovalRequest }) {
+  const agent = useAgent(request.agentId)
+  const missed = useMissed((state) => request.id in state.byId)
+  const obstacle = useLinkObstacle(request.agentId)
+  if (!missed || !agent || !canTryAgain(agent)) return null
+  return (
+    <>
+      <Button
+        preset="primary"
+        label={t("inbox.tryAgain")}
+        disabled={!!obstacle}
+        onPress={() => void tryAgain(request, agent)}
+      />
+      {obstacle && <Text preset="caption">{t(`requests.obstacle.${obstacle}`)}</Text>}
+    </>
+  )
+}
+
 /** What became of a request that can no longer be answered. */
 export function OutcomeCard({ request }: { request: ApprovalRequest }) {
   const { agentId, decidedAt, note, ruleIds, rules = [] } = request
@@ -50,7 +71,8 @@ export function OutcomeCard({ request }: { request: ApprovalRequest }) {
     >
       <Text role="status">{wordsOf(request, device)}</Text>
       {request.except && <Text>{t("losses.kept", { names: someNames(request.except) })}</Text>}
-      {!!note && <Text tone="dim">{t("review.note", { note: visibleText(note) })}</Text>}
+      {!!note && <Text tone="dim">{t("review.note", { note: proseText(note) })}</Text>}
+      <TryAgain request={request} />
       {ruleIds.map((ruleId) => {
         // As it stood then. A request of the last release did not record that.
         const rule = rules.find(({ id }) => id === ruleId)

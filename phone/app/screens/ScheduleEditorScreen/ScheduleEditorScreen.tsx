@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod"
 import type { Agent, Schedule } from "@reins/protocol"
 import CalendarClock from "lucide-react-native/icons/calendar-clock"
 import Trash from "lucide-react-native/icons/trash"
-import { useRef } from "react"
+import { useEffect, useRef } from "react"
 import { useController, useForm } from "react-hook-form"
 import { z } from "zod"
 import {
@@ -59,7 +59,9 @@ const resolver = zodResolver(schema)
 
 function Editor({ agent, schedule }: { agent: Agent; schedule: Schedule | undefined }) {
   const timeZone = schedule?.timeZone ?? deviceTimeZone()
-  const { control, handleSubmit, setError, formState } = useForm<z.infer<typeof schema>>({
+  const { control, handleSubmit, setError, clearErrors, subscribe, formState } = useForm<
+    z.infer<typeof schema>
+  >({
     resolver,
     defaultValues: {
       task: schedule?.task ?? "",
@@ -75,6 +77,11 @@ function Editor({ agent, schedule }: { agent: Agent; schedule: Schedule | undefi
   const after = useController({ control, name: "after" }).field
   const away = useAwayText(agent.hostId)
   const leave = useKeepEdits(formState.isDirty)
+  // What the computer refused was the form as it stood then.
+  useEffect(() => {
+    const callback = ({ type }: { type?: string }) => type === "change" && clearErrors("root")
+    return subscribe({ formState: { values: true }, callback })
+  }, [subscribe, clearErrors])
   const tried = useRef(new Set<string>())
   /** The version that the owner has seen. */
   const seen = useRef(schedule?.version)

@@ -15,7 +15,7 @@ import { t } from "@/i18n"
 import { useAgent, useIsOwner } from "@/models"
 import type { ScreenPropsOf } from "@/routes"
 import { startText } from "@/utils/scheduleTiming"
-import { visibleText } from "@/utils/visibleText"
+import { proseText } from "@/utils/visibleText"
 
 const LAST_GLYPHS = { started: Check, late: Clock, skipped: SkipForward }
 
@@ -36,7 +36,7 @@ function ScheduleCard(props: { agent: Agent; schedule: Schedule; onPress?: () =>
   return (
     <Card testID="schedule" onPress={onPress}>
       <Text preset="strong">{whenText(schedule, agent)}</Text>
-      <Text numberOfLines={3}>{visibleText(task)}</Text>
+      <Text numberOfLines={3}>{proseText(task)}</Text>
       {problem ? (
         <Note icon={TriangleAlert} tone="danger" text={problem} />
       ) : (

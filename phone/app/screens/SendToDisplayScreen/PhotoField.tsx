@@ -12,18 +12,19 @@ import type { ItemDraft } from "./draft"
 
 export function PhotoField({ control }: { control: Control<ItemDraft> }) {
   const { field, fieldState } = useController({ control, name: "photo" })
-  const [picking, setPicking] = useState<PhotoSource>()
+  const { value: picking, onChange: setPicking } = useController({ control, name: "picking" }).field
   const [trouble, setTrouble] = useState<string>()
   const error = trouble ?? fieldState.error?.message
 
   const pickFrom = (source: PhotoSource) => ({
     label: t(`displays.send.${source}`),
     busy: picking === source,
+    disabled: !!picking && picking !== source,
     onPress: async () => {
       setTrouble(undefined)
       setPicking(source)
       const picked = await pickPhoto(source)
-      setPicking(undefined)
+      setPicking(null)
       if (typeof picked === "object") field.onChange(picked)
       else if (picked !== "cancelled") setTrouble(t(`displays.send.${picked}`))
     },

@@ -49,6 +49,7 @@ function ItemForm({ display }: { display: Display }) {
   const { control } = form
   const kind = useWatch({ control, name: "kind" })
   const unsent = useWatch({ control, compute: holdsWork })
+  const picking = useWatch({ control, name: "picking" })
   const Fields = FIELDS[kind]
 
   useKeepEdits(unsent)
@@ -117,7 +118,7 @@ function ItemForm({ display }: { display: Display }) {
             grow
             preset="primary"
             label={t(currentItemId ? "displays.send.replace" : "displays.send.send")}
-            disabled={!online}
+            disabled={!online || (kind === "photo" && !!picking)}
             busy={form.formState.isSubmitting}
             onPress={() => {
               form.clearErrors()

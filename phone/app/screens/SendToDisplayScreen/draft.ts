@@ -5,7 +5,7 @@ import {
   type DisplayItem,
 } from "@reins/protocol"
 import { t } from "@/i18n"
-import type { Photo } from "@/services/photos"
+import type { Photo, PhotoSource } from "@/services/photos"
 
 /** Holds every kind's fields, so that changing kind loses nothing. */
 export interface ItemDraft {
@@ -14,6 +14,8 @@ export interface ItemDraft {
   listTitle: string
   items: string
   photo: Photo | null
+  /** Where the next photo is being chosen from, until it has been resized. */
+  picking: PhotoSource | null
   title: string
   clock: boolean
   agents: boolean
@@ -29,6 +31,7 @@ const BLANK_FIELDS = {
 
 export const BLANK_DRAFT: ItemDraft = {
   kind: "note",
+  picking: null,
   ...BLANK_FIELDS.note,
   ...BLANK_FIELDS.list,
   ...BLANK_FIELDS.photo,

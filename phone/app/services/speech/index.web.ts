@@ -15,16 +15,28 @@ interface BrowserRecognition {
 interface BrowserEngine {
   new (): BrowserRecognition
   available?(options: { langs: string[]; processLocally: boolean }): Promise<string>
+  install?(options: { langs: string[]; processLocally: boolean }): Promise<boolean>
 }
 
 const lang = "en-US"
 const engine = () => (globalThis as { SpeechRecognition?: BrowserEngine }).SpeechRecognition
 
+const LOCAL = { langs: [lang], processLocally: true }
+const availability = async () =>
+  engine()
+    ?.available?.(LOCAL)
+    .catch(() => undefined)
+
 /** Without `processLocally` a browser sends audio to its vendor, so one that lacks it gets no voice. */
 export const recogniser: Recogniser = {
-  async isSupported() {
-    const asked = engine()?.available?.({ langs: [lang], processLocally: true })
-    return (await asked?.catch(() => undefined)) === "available"
+  isSupported: async () => (await availability()) === "available",
+
+  pack: {
+    isMissing: async () => ["downloadable", "downloading"].includes((await availability()) ?? ""),
+    install: async () =>
+      (await engine()
+        ?.install?.(LOCAL)
+        .catch(() => false)) ?? false,
   },
 
   async permission(): Promise<Permission> {

@@ -18,6 +18,8 @@ export interface Listening {
 /** Speech to text on this device. Audio never leaves it. */
 export interface Recogniser {
   isSupported(): Promise<boolean>
+  /** A browser may have to download its English first. Call `install` from a tap. */
+  pack?: { isMissing(): Promise<boolean>; install(): Promise<boolean> }
   permission(): Promise<Permission>
   askPermission(): Promise<Permission>
   listen(listener: Listener): Listening
