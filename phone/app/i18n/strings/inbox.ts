@@ -12,7 +12,7 @@ export const inbox = {
     silent: "{{name}}'s command has gone quiet",
   },
   continue: "Continue",
-  continueTask: "Continue where you left off.",
+  task: "Task: {{task}}",
   keepWaiting: "Keep waiting",
   interrupt: "Interrupt",
   interruptTask: "That command has printed nothing for a long time. Go on without it.",

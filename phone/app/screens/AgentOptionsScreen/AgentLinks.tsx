@@ -2,14 +2,17 @@ import { useNavigation } from "@react-navigation/native"
 import type { Agent } from "@reins/protocol"
 import CalendarClock from "lucide-react-native/icons/calendar-clock"
 import Folder from "lucide-react-native/icons/folder"
+import Gauge from "lucide-react-native/icons/gauge"
 import KeyRound from "lucide-react-native/icons/key-round"
 import NotebookPen from "lucide-react-native/icons/notebook-pen"
 import Search from "lucide-react-native/icons/search"
+import StickyNote from "lucide-react-native/icons/sticky-note"
 import { View } from "react-native"
 import { LinkRow } from "@/components"
 import { t } from "@/i18n"
 import { useIsOwner } from "@/models"
 import { nextStartOf, startText } from "@/utils/scheduleTiming"
+import { monthUsageText } from "@/utils/usageText"
 import { homePath, visibleLine } from "@/utils/visibleText"
 
 function schedulesText({ schedules = [] }: Agent): string | undefined {
@@ -21,6 +24,7 @@ function schedulesText({ schedules = [] }: Agent): string | undefined {
 export function AgentLinks({ agent }: { agent: Agent }) {
   const navigation = useNavigation()
   const isOwner = useIsOwner()
+  const used = monthUsageText(agent)
   const params = { agentId: agent.id }
   return (
     <View>
@@ -44,6 +48,17 @@ export function AgentLinks({ agent }: { agent: Agent }) {
             icon={NotebookPen}
             label={t("agents.standing.title")}
             onPress={() => navigation.navigate("StandingInstructions", params)}
+          />
+          <LinkRow
+            icon={StickyNote}
+            label={t("agents.notes.title")}
+            onPress={() => navigation.navigate("Notes", params)}
+          />
+          <LinkRow
+            icon={Gauge}
+            label={t("agents.spending.title")}
+            detail={used && t("agents.spending.thisMonth", { used })}
+            onPress={() => navigation.navigate("Spending", params)}
           />
           <LinkRow
             icon={KeyRound}

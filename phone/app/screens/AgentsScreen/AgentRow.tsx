@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native"
-import type { Agent } from "@reins/protocol"
+import { factsText, type Agent } from "@reins/protocol"
 import { headlineOf } from "@reins/rules"
 import { memo, useMemo } from "react"
 import { View } from "react-native"
@@ -18,6 +18,7 @@ import {
 import { duration, layout } from "@/theme"
 import { nextStartOf, shortStartText } from "@/utils/scheduleTiming"
 import { agoText } from "@/utils/time"
+import { monthUsageText } from "@/utils/usageText"
 import { visibleLine } from "@/utils/visibleText"
 
 function useActivity(agent: Agent): string {
@@ -46,7 +47,14 @@ function scheduleText({ schedules = [] }: Agent): string | undefined {
   return schedules.some(({ paused }) => paused) ? t("schedules.pausedShort") : undefined
 }
 
-/** Always three lines, so that news from one agent does not move the rows under it. */
+/** Reins' own word under the agent's: what its last task did, or else what it has used. */
+function factsLine(agent: Agent): string {
+  if (agent.result && agent.taskFacts) return factsText(agent.taskFacts)
+  const used = monthUsageText(agent)
+  return used ? t("agents.spending.thisMonth", { used }) : t(`agents.manage.kinds.${agent.kind}`)
+}
+
+/** Always four lines, so that news from one agent does not move the rows under it. */
 function Lines({ agent }: { agent: Agent }) {
   const host = useHost(agent.hostId)
   const status = useAgentStatus(agent.id) ?? agent.status
@@ -69,6 +77,9 @@ function Lines({ agent }: { agent: Agent }) {
       </View>
       <Text numberOfLines={1} tone={resting ? "dim" : "plain"}>
         {visibleLine(activity)}
+      </Text>
+      <Text preset="caption" numberOfLines={1} tone={agent.result ? "plain" : "dim"}>
+        {factsLine(agent)}
       </Text>
       <View style={layout.spread}>
         <Text preset="caption" numberOfLines={1} style={layout.fill}>

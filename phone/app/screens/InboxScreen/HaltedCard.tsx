@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native"
-import type { Agent } from "@reins/protocol"
+import { continueText, type Agent } from "@reins/protocol"
 import CircleDashed from "lucide-react-native/icons/circle-dashed"
 import CirclePause from "lucide-react-native/icons/circle-pause"
 import Hourglass from "lucide-react-native/icons/hourglass"
@@ -37,12 +37,12 @@ export function HaltedCard({ agent }: { agent: Agent }) {
     Object.values(byId).some(({ agentId, state }) => agentId === id && state === "sending"),
   )
   if (!attention) return null
-  const { kind, cause, at } = attention
+  const { kind, cause, at, task } = attention
   const silent = kind === "silent"
   const stopped = status === "stopped"
 
   const goOn = async () => {
-    const text = t(silent ? "inbox.interruptTask" : "inbox.continueTask")
+    const text = silent ? t("inbox.interruptTask") : continueText(task)
     setStartingId(id)
     const outcome = stopped
       ? await startAgent(id, text)
@@ -59,10 +59,15 @@ export function HaltedCard({ agent }: { agent: Agent }) {
     <Card
       testID="halted"
       icon={GLYPHS[kind]}
-      tone={kind === "failed" ? "danger" : "plain"}
+      tone={kind === "failed" || kind === "unfinished" ? "danger" : "plain"}
       title={t(`inbox.attention.${kind}`, { name })}
       aside={agoText(at, now)}
     >
+      {!!task && (
+        <Text preset="caption" numberOfLines={2}>
+          {t("inbox.task", { task: visibleText(task) })}
+        </Text>
+      )}
       <Text numberOfLines={8}>{visibleText(cause)}</Text>
       {stopped && !canStart ? (
         <Text preset="caption">{t("inbox.cannotRestart")}</Text>

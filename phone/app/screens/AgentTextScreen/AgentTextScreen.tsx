@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod"
-import { agentSettingsPatchSchema } from "@reins/protocol"
+import { agentSettingsPatchSchema, type AgentSettings } from "@reins/protocol"
 import { useState } from "react"
 import { useForm } from "react-hook-form"
 import { StyleSheet } from "react-native"
@@ -26,14 +26,21 @@ import { visibleText } from "@/utils/visibleText"
 
 const resolver = zodResolver(agentSettingsPatchSchema)
 
-export function StandingInstructionsScreen({ route }: ScreenPropsOf<"StandingInstructions">) {
+const TEXTS = {
+  StandingInstructions: { name: "standingInstructions", words: "standing" },
+  Notes: { name: "notes", words: "notes" },
+} as const
+
+/** Edits one of the texts that an agent reads before its tasks. */
+export function AgentTextScreen({ route }: ScreenPropsOf<keyof typeof TEXTS>) {
+  const { name, words } = TEXTS[route.name]
   const { agentId: id } = route.params
   const agent = useAgent(id)
   const away = useAwayText(agent?.hostId)
   const settings = useRelayQuery("GET /agents/:id/settings", { id }, { enabled: useReachable(id) })
   const { control, handleSubmit, setError, formState } = useForm({
     resolver,
-    values: { standingInstructions: settings.data?.standingInstructions ?? "" },
+    values: { [name]: settings.data?.[name] ?? "" } as Pick<Partial<AgentSettings>, typeof name>,
     resetOptions: { keepDirtyValues: true },
   })
   const leave = useKeepEdits(formState.isDirty)
@@ -52,7 +59,7 @@ export function StandingInstructionsScreen({ route }: ScreenPropsOf<"StandingIns
     }
     if (!outcome.ok) return setError("root", { message: outcome.problem.message })
     void refreshRoute("GET /agents/:id/settings", id)
-    showToast({ text: t("agents.standing.saved") })
+    showToast({ text: t(`agents.${words}.saved`) })
     leave()
   })
 
@@ -70,7 +77,7 @@ export function StandingInstructionsScreen({ route }: ScreenPropsOf<"StandingIns
   )
   return (
     <Screen
-      header={{ title: t("agents.standing.title"), subtitle: agent?.name, leave: "back" }}
+      header={{ title: t(`agents.${words}.title`), subtitle: agent?.name, leave: "back" }}
       footer={settings.data && footer}
     >
       {rival !== undefined && (
@@ -82,9 +89,9 @@ export function StandingInstructionsScreen({ route }: ScreenPropsOf<"StandingIns
       {settings.data ? (
         <TaskField
           control={control}
-          name="standingInstructions"
-          label={t("agents.standing.field")}
-          hint={t("agents.standing.hint")}
+          name={name}
+          label={t(`agents.${words}.field`)}
+          hint={t(`agents.${words}.hint`)}
           style={styles.page}
         />
       ) : (
