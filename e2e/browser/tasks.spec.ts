@@ -14,7 +14,7 @@ import {
   send,
   stop,
 } from "./app.test-support"
-import { inspect, openOption, runs, start, test } from "./built-in.test-support"
+import { goBack, inspect, openOption, runs, start, test } from "./built-in.test-support"
 
 test("a long command shows its output and its time, and Stop says that it cut it off", async ({
   phone,
@@ -54,6 +54,52 @@ test("a task ends with its result, in the transcript and on the agent's row", as
   await button(phone, "Back").click()
   await expect(row(phone, "bills", "idle · failed")).toBeVisible()
   await inspect(phone, "agents-result")
+})
+
+test("Reins' facts stand beside an agent's word, and its notes and limits are edited", async ({
+  phone,
+  builtIn,
+}) => {
+  const { model } = await builtIn("photos", [
+    { calls: [{ name: "keep_note", input: { note: "Albums go by year" } }], usage: [1200, 34] },
+    { text: "I sorted all 40 photos.", usage: [1300, 10] },
+    { calls: [{ name: "read_file", input: { path: "missing.txt" } }] },
+  ])
+  await start(phone, "Sort the photos")
+  await expect(part(phone, "ending")).toHaveText(
+    /^Done.*No file changed · No action taken.*I sorted all 40 photos.*2,544 tokens$/,
+  )
+  await send(phone, "Total the bills")
+  await expect(part(phone, "ending").filter({ hasText: "Unfinished" })).toContainText("Last step failed")
+  await inspect(phone, "facts")
+
+  await openOption(phone, "Its notes")
+  const notes = phone.getByRole("textbox", { name: "What it has noted for later tasks" })
+  await expect(notes).toHaveValue("Albums go by year")
+  await notes.fill("Albums go by month")
+  await inspect(phone, "notes")
+  await button(phone, "Save").click()
+  await phone.getByRole("button", { name: /Usage and limits/ }).click()
+  const limit = phone.getByRole("textbox", { name: "Tokens in a month" })
+  await limit.fill("lots")
+  await button(phone, "Save").click()
+  await expect(seen(phone, "Enter a number")).toBeVisible()
+  await inspect(phone, "limits")
+  await limit.fill("2,000")
+  await button(phone, "Save").click()
+  await expect(seen(phone, "Saved the limits")).toBeVisible()
+  await goBack(phone, 2)
+  await expect(row(phone, "idle · unfinished", "No file changed · Last step failed")).toBeVisible()
+  await inspect(phone, "facts-row")
+
+  await phone.getByRole("tab", { name: /Inbox/ }).click()
+  await expect(part(phone, "halted")).toContainText("Task: Total the bills")
+  await button(part(phone, "halted"), "Continue").click()
+  await expect(part(phone, "halted")).toContainText("limit of 2,000 tokens a month")
+  await inspect(phone, "limit-reached")
+  await button(part(phone, "halted"), "Continue").click()
+  await expect(part(phone, "halted")).toBeHidden()
+  expect(JSON.stringify(model.requests.at(-1).messages.at(-1))).toMatch(/by month.*Total the bills/)
 })
 
 test("a question stands in the transcript until it is answered", async ({ phone, builtIn }) => {

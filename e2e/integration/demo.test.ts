@@ -1,9 +1,11 @@
 import { readdirSync, readFileSync } from "node:fs"
 import { join } from "node:path"
+import { continueText, tryAgainText } from "@reins/protocol"
 import { review, RuleIndex } from "@reins/rules"
 import { expect, onTestFinished, test } from "vitest"
 import { startDaemon } from "../../host/src"
 import { prepareDemo } from "../../host/src/agents/demo"
+import { DEMO_NAMES } from "../../host/src/driver/definition"
 import { startHousehold, until } from "../support"
 
 /** As `reins start --demo` has it: the scratch folder lies inside the state folder. */
@@ -82,3 +84,19 @@ test("a newcomer steers the demo agents with rules, instructions and a denial", 
   expect(bills).toMatchObject({ askedCount: 2, automaticCount: 1 })
   expect(readFileSync(join(scratch, "bills/budget.csv"), "utf8")).toMatch(/84\.65\nWater,38\.00/)
 }, 120_000)
+
+test("every demo agent follows Try again and Continue", async () => {
+  const { owner } = await startDemo()
+  for (const name of DEMO_NAMES) {
+    const { id } = await owner.agent(name)
+    const { target } = await owner.pending(id)
+    const { text: task } = (await owner.all("steps", id)).find(({ kind }) => kind === "user_message")
+    for (const text of [tryAgainText(target, task), continueText()]) {
+      await owner.send({ type: "stop", agentId: id })
+      await owner.agent(name, "stopped")
+      await owner.call("POST /agents/:id/start", id, { task: text })
+      await owner.pending(id, target)
+    }
+    expect(JSON.stringify(await owner.all("steps", id))).not.toContain("can't follow")
+  }
+})

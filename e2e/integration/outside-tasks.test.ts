@@ -66,3 +66,23 @@ test.each([
   expect(content).toHaveLength(isShown ? 2 : 1)
   if (!isShown) await agent.step("does not take pictures")
 })
+
+test("what an agent reports of its use is counted for each task, and held to its limit", async () => {
+  const { agent, begin, nextTurn } = await scriptedAgent({ options: ["--task-cost", "1"] })
+  const costs = (amount: number) =>
+    ({ sessionUpdate: "usage_update", used: 1, size: 9, cost: { amount, currency: "USD" } }) as const
+  const first = await begin()
+  await first.update(costs(0.75))
+  first.end("end_turn", { usage: { totalTokens: 120, inputTokens: 100, outputTokens: 20 } })
+  expect(await agent.step("Done")).toMatchObject({
+    said: "On it.",
+    usage: { inputTokens: 100, outputTokens: 20, cost: { amount: 0.75 } },
+  })
+
+  await agent.instruct("And the garden")
+  const second = await nextTurn()
+  await second.say("Digging.")
+  await second.update(costs(2))
+  expect(await agent.step("limit of $1.00")).toMatchObject({ usage: { cost: { amount: 1.25 } } })
+  expect(second.cancelled).toBe(true)
+})

@@ -24,7 +24,7 @@ class ScriptedTurn {
     readonly text: string,
     private readonly client: acp.AgentContext,
     private readonly sessionId: string,
-    readonly end: (stopReason?: acp.StopReason) => void,
+    readonly end: (stopReason?: acp.StopReason, more?: object) => void,
     readonly fail: (error: Error) => void,
   ) {}
 
@@ -107,7 +107,7 @@ export async function scriptedAgent({
     .onRequest("session/prompt", ({ params, client }) => {
       script.pictures.push(params.prompt.filter(({ type }) => type === "image").length)
       return new Promise((resolve, reject) => {
-        const end = (stopReason: acp.StopReason = "end_turn") => resolve({ stopReason })
+        const end = (stopReason: acp.StopReason = "end_turn", more = {}) => resolve({ stopReason, ...more })
         turns.push(new ScriptedTurn(textOf(params), client, params.sessionId, end, reject))
       })
     })

@@ -151,6 +151,7 @@ describe.each(STORES)("callers on %s", (store) => {
       { type: "step.draft", agentId, text: "forged" },
       { type: "request", request: host.request(agentId, "forged") },
       { type: "request.closed", requestId, cause: "stopped" },
+      { type: "request.madeGood", requestId },
       { type: "request.covered", requestId, allow: true, ruleIds: [ids.rules] },
       { type: "message.receipt", messageId: "m", ackAt: at, readAt: at, unreadCause: null },
       { type: "rules.applied", agentId, version: 1 },

@@ -15,6 +15,7 @@ export const agents = {
     offline: "offline",
   },
   result: { done: "done", unfinished: "unfinished", failed: "failed", needs_you: "needs you" },
+  said: "It says: “{{said}}”",
   asks: "Asks: {{what}}",
   away: {
     relay: "This needs its computer, so it waits until you are back online.",
