@@ -70,7 +70,9 @@ test("Reins' facts stand beside an agent's word, and its notes and limits are ed
     /^Done.*No file changed · No action taken.*I sorted all 40 photos.*2,544 tokens$/,
   )
   await send(phone, "Total the bills")
-  await expect(part(phone, "ending").filter({ hasText: "Unfinished" })).toContainText("Last step failed")
+  await expect(part(phone, "ending").filter({ hasText: "Unfinished" })).toContainText(
+    "Last step failed",
+  )
   await inspect(phone, "facts")
 
   await openOption(phone, "Its notes")

@@ -90,7 +90,9 @@ test("every demo agent follows Try again and Continue", async () => {
   for (const name of DEMO_NAMES) {
     const { id } = await owner.agent(name)
     const { target } = await owner.pending(id)
-    const { text: task } = (await owner.all("steps", id)).find(({ kind }) => kind === "user_message")
+    const { text: task } = (await owner.all("steps", id)).find(
+      ({ kind }) => kind === "user_message",
+    )
     for (const text of [tryAgainText(target, task), continueText()]) {
       await owner.send({ type: "stop", agentId: id })
       await owner.agent(name, "stopped")

@@ -70,7 +70,12 @@ test.each([
 test("what an agent reports of its use is counted for each task, and held to its limit", async () => {
   const { agent, begin, nextTurn } = await scriptedAgent({ options: ["--task-cost", "1"] })
   const costs = (amount: number) =>
-    ({ sessionUpdate: "usage_update", used: 1, size: 9, cost: { amount, currency: "USD" } }) as const
+    ({
+      sessionUpdate: "usage_update",
+      used: 1,
+      size: 9,
+      cost: { amount, currency: "USD" },
+    }) as const
   const first = await begin()
   await first.update(costs(0.75))
   first.end("end_turn", { usage: { totalTokens: 120, inputTokens: 100, outputTokens: 20 } })

@@ -107,7 +107,8 @@ export async function scriptedAgent({
     .onRequest("session/prompt", ({ params, client }) => {
       script.pictures.push(params.prompt.filter(({ type }) => type === "image").length)
       return new Promise((resolve, reject) => {
-        const end = (stopReason: acp.StopReason = "end_turn", more = {}) => resolve({ stopReason, ...more })
+        const end = (stopReason: acp.StopReason = "end_turn", more = {}) =>
+          resolve({ stopReason, ...more })
         turns.push(new ScriptedTurn(textOf(params), client, params.sessionId, end, reject))
       })
     })

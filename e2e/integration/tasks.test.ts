@@ -42,11 +42,19 @@ test("each task has its own id and changes, and ends as Reins reads it", async (
   const request = await owner.pending(id)
   await answer(true)
   expect(await first).toMatchObject({ code: 0, stdout: expect.stringMatching(/1 file created/) })
-  expect(await ending(0)).toMatchObject({ result: "done", taskId: request.taskId, task: "Write it" })
+  expect(await ending(0)).toMatchObject({
+    result: "done",
+    taskId: request.taskId,
+    task: "Write it",
+  })
 
   await tell("Sort the photos")
   const idle = await ending(1)
-  expect(idle).toMatchObject({ result: "done", said: "I sorted all 40 photos.", facts: { calls: 0 } })
+  expect(idle).toMatchObject({
+    result: "done",
+    said: "I sorted all 40 photos.",
+    facts: { calls: 0 },
+  })
   expect([idle.changes, idle.facts.files]).toEqual([undefined, undefined])
 
   await tell("Write another")
@@ -99,10 +107,17 @@ test("cost is counted at the setup's prices, and a limit pauses until the owner 
   const offer = ["--model", "mock", "--endpoint", model.url, "--skip-check"]
   expect(await computer.reins("setup", ...offer, ...prices)).toMatchObject({ code: 0 })
 
-  expect(await run("Look")).toMatchObject({ code: 3, stdout: expect.stringMatching(/limit of €2\.00/) })
+  expect(await run("Look")).toMatchObject({
+    code: 3,
+    stdout: expect.stringMatching(/limit of €2\.00/),
+  })
   expect(model.requests).toHaveLength(2)
   await tell(continueText("Look"))
-  const usage = { inputTokens: 1_600_000, outputTokens: 40_000, cost: { amount: 4, currency: "EUR" } }
+  const usage = {
+    inputTokens: 1_600_000,
+    outputTokens: 40_000,
+    cost: { amount: 4, currency: "EUR" },
+  }
   expect(await ending(1)).toMatchObject({ result: "done", usage, taskId: (await ending(0)).taskId })
   expect((await owner.agent("helper", "idle")).month.usage).toEqual(usage)
 
@@ -126,7 +141,11 @@ test("a scheduled start has the owner's words and the notes, and leaves a failur
   const { notes } = await owner.call("GET /agents/:id/settings", id)
   await owner.call("PATCH /agents/:id/settings", id, { notes: notes.replace("North", "South") })
   await goTo(0, "05:00")
-  await owner.call("POST /agents/:id/schedules", id, { cron: "0 7 * * *", timeZone: "UTC", task: "Tidy" })
+  await owner.call("POST /agents/:id/schedules", id, {
+    cron: "0 7 * * *",
+    timeZone: "UTC",
+    task: "Tidy",
+  })
   for (const day of [0, 1]) {
     await goTo(day, "07:00")
     await ending(day + 1)

@@ -78,10 +78,10 @@ function filesText({ files, foldersOnly, untracked }: TaskFacts): string {
 }
 
 /** As in "No file changed · 1 request missed". The same on a card, a row, a notice and the terminal. */
-export function factsText(facts: TaskFacts): string {
+export function factsText(facts: TaskFacts, { withFiles = true } = {}): string {
   const { calls, missed, denied, last, untracked } = facts
   const parts = [
-    filesText(facts),
+    withFiles && filesText(facts),
     calls === 0 && !untracked && "No action taken",
     missed > 0 && `${counted(missed, "request")} missed`,
     denied > 0 && `${counted(denied, "request")} denied`,

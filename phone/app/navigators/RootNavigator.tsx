@@ -23,8 +23,9 @@ import { ScheduleEditorScreen } from "@/screens/ScheduleEditorScreen/ScheduleEdi
 import { SchedulesScreen } from "@/screens/SchedulesScreen/SchedulesScreen"
 import { SendToDisplayScreen } from "@/screens/SendToDisplayScreen/SendToDisplayScreen"
 import { JoinScreen } from "@/screens/SignInScreen/JoinScreen"
+import { AgentTextScreen } from "@/screens/AgentTextScreen/AgentTextScreen"
 import { SignInScreen } from "@/screens/SignInScreen/SignInScreen"
-import { StandingInstructionsScreen } from "@/screens/StandingInstructionsScreen/StandingInstructionsScreen"
+import { SpendingScreen } from "@/screens/SpendingScreen/SpendingScreen"
 import { TranscriptSearchScreen } from "@/screens/TranscriptSearchScreen/TranscriptSearchScreen"
 import { UndoScreen } from "@/screens/UndoScreen/UndoScreen"
 import { VoiceScreen } from "@/screens/VoiceScreen/VoiceScreen"
@@ -73,7 +74,9 @@ export function RootNavigator() {
             <Stack.Screen name="Kept" component={KeptScreen} />
             <Stack.Screen name="Logins" component={LoginsScreen} />
             <Stack.Screen name="Schedules" component={SchedulesScreen} />
-            <Stack.Screen name="StandingInstructions" component={StandingInstructionsScreen} />
+            <Stack.Screen name="StandingInstructions" component={AgentTextScreen} />
+            <Stack.Screen name="Notes" component={AgentTextScreen} />
+            <Stack.Screen name="Spending" component={SpendingScreen} />
             <Stack.Screen name="RuleDetail" component={RuleDetailScreen} />
             <Stack.Screen name="CopyRules" component={CopyRulesScreen} />
             <Stack.Screen name="SendToDisplay" component={SendToDisplayScreen} />

@@ -43,6 +43,8 @@ export const linking: LinkingOptions<StackParams> = {
       ScheduleEditor: "agents/:agentId/schedule-editor",
       Logins: "agents/:agentId/logins",
       StandingInstructions: "agents/:agentId/standing-instructions",
+      Notes: "agents/:agentId/notes",
+      Spending: "agents/:agentId/usage",
       RequestReview: "requests/:requestId",
       RuleEditor: "agents/:agentId/rule-editor",
       RuleDetail: "agents/:agentId/rules/:ruleId",

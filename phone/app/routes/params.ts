@@ -34,6 +34,8 @@ export type StackParams = {
   ScheduleEditor: { agentId: string; scheduleId?: string }
   Logins: { agentId: string }
   StandingInstructions: { agentId: string }
+  Notes: { agentId: string }
+  Spending: { agentId: string }
   /** The changes of one call or one run, or their undo. */
   Changes: { agentId: string; file?: string } & ChangeScope
   Undo: { agentId: string } & ChangeScope

@@ -47,7 +47,8 @@ export const agents = {
     monthTokens: "Tokens in a month",
     taskCost: "Cost of one task ({{currency}})",
     monthCost: "Cost in a month ({{currency}})",
-    noPrices: "To see and limit money too, give its model's prices to “reins setup” on the computer.",
+    noPrices:
+      "To see and limit money too, give its model's prices to “reins setup” on the computer.",
     saved: "Saved the limits",
   },
   memory: {
