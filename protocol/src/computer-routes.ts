@@ -20,6 +20,7 @@ import {
   type FolderEntry,
 } from "./files"
 import { loginDraftSchema, loginSchema, type Logins } from "./logins"
+import { moneySchema, type PurchaseLimit } from "./money"
 import type { Done, Page } from "./pages"
 import { scheduleDraftSchema, scheduleEditSchema, type Schedule } from "./schedules"
 import {
@@ -59,6 +60,9 @@ export const COMPUTER_INPUTS = {
   "PUT /agents/:id/schedules/:scheduleId": scheduleEditSchema,
   "DELETE /agents/:id/schedules/:scheduleId": z.object({ scheduleId: idSchema }),
 
+  "GET /agents/:id/purchase-limit": none,
+  "PUT /agents/:id/purchase-limit": z.object({ limit: moneySchema.nullable() }),
+
   "GET /agents/:id/settings": none,
   "PATCH /agents/:id/settings": agentSettingsPatchSchema,
   "DELETE /agents/:id/memory": none,
@@ -91,6 +95,8 @@ export interface ComputerOutputs extends Record<ComputerRoute, unknown> {
   "POST /agents/:id/schedules/resume": Done
   "PUT /agents/:id/schedules/:scheduleId": Schedule
   "DELETE /agents/:id/schedules/:scheduleId": Done
+  "GET /agents/:id/purchase-limit": PurchaseLimit
+  "PUT /agents/:id/purchase-limit": PurchaseLimit
   "GET /agents/:id/settings": AgentSettings
   "PATCH /agents/:id/settings": AgentSettings
   "DELETE /agents/:id/memory": Done

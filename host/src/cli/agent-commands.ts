@@ -101,6 +101,7 @@ function withDefinitionOptions(command: Command): Command {
     .argument("<name>")
     .option("--folder <dir>", "the folder it works in")
     .option("--instructions <text>", "standing instructions")
+    .option("--purchase-limit <money>", 'the most that it may buy in a month, such as "300 USD"')
     .option("--task-tokens <count>", "pause a task at this many tokens (default: 3,000,000)")
     .option("--month-tokens <count>", "pause at this many in a month (default: 30,000,000)")
     .option("--task-cost <amount>", "pause a task at this cost, where it is known (default: 2)")
@@ -136,6 +137,8 @@ function addInRunCommands(program: Command): void {
       "a diff, a body or other detail to show; - reads standard input",
     )
     .option("--method <method>", "the HTTP method of a network call (default: GET)")
+    .option("--amount <number>", "what a purchase costs, such as 84.20")
+    .option("--currency <code>", "the amount's currency, such as USD")
     .addHelpText("after", EXIT_STATUSES)
     .action(async (options: AskOptions) => (await import("./in-run")).ask(options))
 

@@ -5,6 +5,7 @@ import { connectToDaemon, type DaemonClient } from "../local/client"
 import { reinsHome } from "../state/home"
 import { openStore } from "../store"
 import { lockStore } from "../store/database"
+import type { Journal } from "../store/journal"
 import type { Roster } from "../store/roster"
 import { requireOutsideRun } from "./outside-run"
 
@@ -14,7 +15,7 @@ const PATIENCE_MS = 15_000
 /** The store has one writer: the daemon if it runs, and otherwise this command. */
 export async function changeStore(
   throughDaemon: (daemon: DaemonClient) => Promise<unknown>,
-  directly: (roster: Roster) => unknown,
+  directly: (roster: Roster, journal: Journal) => unknown,
 ): Promise<void> {
   const home = reinsHome()
   for (const began = performance.now(); performance.now() - began < PATIENCE_MS; await sleep(50)) {
@@ -33,11 +34,14 @@ export async function changeStore(
   throw new Error("Reins is running but does not answer. Restart it.")
 }
 
-function writeDirectly(stateFolder: string, write: (roster: Roster) => unknown): unknown {
+function writeDirectly(
+  stateFolder: string,
+  write: (roster: Roster, journal: Journal) => unknown,
+): unknown {
   const { journal, roster } = openStore(stateFolder)
   try {
     let result: unknown
-    journal.commit(() => void (result = write(roster)))
+    journal.commit(() => void (result = write(roster, journal)))
     return result
   } finally {
     journal.close()

@@ -12,6 +12,8 @@ import { limitsFrom, tokenCount, type LimitOptions } from "./spending-options"
 
 export interface DefinitionOptions extends LimitOptions {
   folder?: string
+  /** Kept beside the definition, since a script has none. */
+  purchaseLimit?: string
   model?: string
   endpoint?: string
   keyEnv?: string

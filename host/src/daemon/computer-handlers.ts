@@ -5,6 +5,7 @@ import type { Scheduler } from "../schedules/scheduler"
 import { subfolders } from "../setup/offered-folders"
 import { addAgent, describeSetup, saveSettings, settingsOf } from "../setup/phone-agents"
 import { uploadsFolder } from "../state/agent-folders"
+import { purchaseLimitOf, savePurchaseLimit } from "../store/purchases"
 import type { StoredAgent } from "../store/roster"
 import type { ComputerHandlers } from "./computer-calls"
 import { keptVersion } from "./kept-version"
@@ -48,6 +49,14 @@ export function computerHandlers(
     "DELETE /agents/:id/schedules/:scheduleId"({ agent, input }) {
       scheduler.remove(agent, input.scheduleId)
       return DONE
+    },
+
+    "GET /agents/:id/purchase-limit": ({ agent }) =>
+      purchaseLimitOf(services.journal, agent.id, services.clock.now()),
+    "PUT /agents/:id/purchase-limit"({ agent, input }) {
+      const { journal, clock } = services
+      journal.commit(() => savePurchaseLimit(journal, agent.id, input.limit))
+      return purchaseLimitOf(journal, agent.id, clock.now())
     },
 
     "GET /agents/:id/settings": ({ agent }) => settingsOf(services, agent),

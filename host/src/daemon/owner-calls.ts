@@ -3,6 +3,7 @@ import { describeIssue, hasFuture, Refusal, scheduleDraftSchema } from "@reins/p
 import type { Caller, DaemonStatus, Handlers, OwnerCalls } from "../local/calls"
 import type { Run } from "../runs/run"
 import { checkAgent } from "../setup/check-agent"
+import { savePurchaseLimit } from "../store/purchases"
 import { schedulesOf } from "../store/schedules"
 import { changeSecrets } from "../web/change-secrets"
 import { refuseInsideRun } from "./inside-run"
@@ -40,6 +41,9 @@ export function ownerCalls(
     }),
     define: fromOwner(async ({ name, definition }) =>
       summaryOf(await supervisor.define(name, definition)),
+    ),
+    purchaseLimit: fromOwner(({ name, limit }) =>
+      journal.commit(() => savePurchaseLimit(journal, roster.named(name).id, limit)),
     ),
     remove: fromOwner(({ name }) => supervisor.remove(roster.named(name).id)),
     start: fromOwner(async ({ name, task }) => {

@@ -1,5 +1,6 @@
 // What the CLI and the daemon say to each other, one JSON value a line. Types only.
 import type {
+  Money,
   Action,
   AgentReport,
   AgentStatus,
@@ -67,6 +68,7 @@ export interface OwnerCalls {
   /** What the daemon finds well about an agent. Fails with what it cannot reach. */
   checkAgent(input: Named): string
   define(input: Named & { definition: AgentDefinition }): AgentSummary
+  purchaseLimit(input: Named & { limit: Money | null }): void
   remove(input: Named): void
   start(input: Named & { task?: string }): AgentSummary
   /** Answers when the task that this connection started has ended. */

@@ -58,6 +58,8 @@ export const ROUTE_ACCESS: Record<keyof OwnerRoutes | ComputerRoute, Who> = {
   "PUT /agents/:id/logins": "owner",
   "DELETE /agents/:id/logins": "owner",
   "DELETE /agents/:id/cookies": "owner",
+  "GET /agents/:id/purchase-limit": "owner",
+  "PUT /agents/:id/purchase-limit": "owner",
   "GET /agents/:id/settings": "owner",
   "PATCH /agents/:id/settings": "owner",
   "DELETE /agents/:id/memory": "owner",
