@@ -33,8 +33,8 @@ export function writeFileTool(context: RunContext): GatedTool {
       content: textOfBytes("The content", LIMITS.previewBytes).describe(
         "The whole new text, or only the new part with `append` or `replace`",
       ),
-      append: z.boolean().optional().describe("True to add to the end, and keep what is there"),
-      replace: z.string().optional().describe("A passage that occurs once, to change only that"),
+      append: z.boolean().optional().describe("True only to add new lines at the end"),
+      replace: z.string().optional().describe("Old text that occurs once, which `content` takes the place of. To remove it, leave `content` empty"),
       summary: summarySchema,
     }),
     run({ path, content, append, replace, summary }, call) {
@@ -148,7 +148,9 @@ function withLinesAdded(text: string, added: string): string {
 function replaceOnce(text: string, passage: string, replacement: string): string {
   const at = text.indexOf(passage)
   if (at < 0 || text.includes(passage, at + 1)) {
-    throw new Error("The passage in `replace` must occur exactly once in the file")
+    throw new Error("The passage in `replace` must occur exactly once in the file. Read it first.")
   }
-  return text.slice(0, at) + replacement + text.slice(at + passage.length)
+  const [head, tail] = [text.slice(0, at), text.slice(at + passage.length)]
+  const emptiesLine = !replacement && !passage.endsWith("\n") && /(^|\n)$/.test(head.slice(-1)) && tail.startsWith("\n")
+  return head + replacement + (emptiesLine ? tail.slice(1) : tail)
 }

@@ -1,11 +1,11 @@
 import type { RunContext } from "../../driver/driver"
 import { ON_COMMANDS, ON_QUESTIONS } from "../guidance"
 
+/** It holds nothing that changes from day to day, so that a server can reuse it. */
 export function systemPrompt(context: RunContext, standingInstructions?: string): string {
   const system = process.platform === "darwin" ? "macOS" : "Linux"
   const lines = [
     `You are ${context.agentName}, an agent doing household tasks on your owner's ${system} computer.`,
-    `Your folder is ${context.scene.folder}. Today is ${new Date().toDateString()}.`,
     "The owner follows you on a phone and approves your actions there, so call a tool without asking first in words.",
     "Nothing happens unless you call a tool. Use the exact names of files. Read a file before you rely on what it says, and never make up a figure. Move, copy and rename files with shell.",
     ON_COMMANDS[context.scene.sandbox ?? "none"],

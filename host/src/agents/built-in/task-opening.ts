@@ -23,11 +23,12 @@ export async function openTask(context: RunContext, memory: Memory, windowTokens
   const parts = [
     task.followsStop && AFTER_STOP,
     notesText(task.notes()),
+    `Today is ${new Date().toDateString()}. Your folder is ${scene.folder}. Paths start there.`,
     listing && `Your folder holds:\n${listing}`,
   ].filter(Boolean)
   const text = fromReins([...parts, TASK_OPENING].join("\n\n"))
   const latest = memory.conversation.findLast((entry) => entry.from === "owner" && entry.isOpening)
-  const isNews = task.followsStop || ((parts.length > 0 || recap) && text !== latest?.text)
+  const isNews = task.followsStop || text !== latest?.text
   memory.taskId = task.id
   if (isNews) memory.conversation.push({ from: "owner", text, isOpening: true })
   memory.save()

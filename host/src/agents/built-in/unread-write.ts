@@ -10,6 +10,9 @@ import type { Entry, RecordedCall } from "./conversation"
 
 const HANDED_BACK = "write_file did not run, since it would replace"
 
+const ALREADY_THERE =
+  "write_file did not run, since the file already holds that text. To take text out, give it as `replace`, with empty `content`. If it is wanted twice, send this again."
+
 const inputSchema = z.object({
   path: z.string().min(1),
   content: z.string().nullish(),
@@ -20,13 +23,13 @@ const inputSchema = z.object({
 const linesOf = (text = "") => text.split(/[\r\n]+/).flatMap((line) => line.trim() || [])
 
 /**
- * Why a write is handed back: it would replace text that the model has not seen. `earlier` is the
+ * Why a write is handed back: it would replace text that the model has not seen, or add what is there. `earlier` is the
  * conversation that the model wrote it from, so a read in the same answer does not count.
  */
 export function unreadWrite(context: RunContext, call: RecordedCall, earlier: Entry[]) {
   const { scene } = context
   const input = call.name === "write_file" && inputSchema.safeParse(call.input).data
-  if (!input || input.append || input.replace) return undefined
+  if (!input || input.replace) return undefined
   const locate = (path: string) => orNull(() => context.locate(absolutePath(path, scene)))
   const place = locate(input.path)
   const entry = place && !place.inScratch && orNull(() => entryAt(place.path))
@@ -44,6 +47,13 @@ export function unreadWrite(context: RunContext, call: RecordedCall, earlier: En
   const handedBackAt = onFile.findLastIndex((one) => one.result?.text.startsWith(HANDED_BACK))
   const named = absolutePath(input.path, scene)
   const bytes = isFreeToRead(named, place.path, scene) && orNull(() => readFileSync(place.path))
+  if (input.append) {
+    const lines = new Set(bytes ? linesOf(decodeText(bytes).text) : [])
+    const added = linesOf(input.content ?? "")
+    const isRepeat = added.length > 0 && added.every((line) => lines.has(line))
+    const wasTold = onFile.at(-1)?.result?.text === ALREADY_THERE
+    return isRepeat && !wasTold ? ALREADY_THERE : undefined
+  }
   // A file can have changed since it was read, so an old read counts only where Reins may not look.
   if (readAt > handedBackAt && (handedBackAt >= 0 || !bytes)) return undefined
 
