@@ -34,7 +34,12 @@ export function writeFileTool(context: RunContext): GatedTool {
         "The whole new text, or only the new part with `append` or `replace`",
       ),
       append: z.boolean().optional().describe("True only to add new lines at the end"),
-      replace: z.string().optional().describe("Old text that occurs once, which `content` takes the place of. To remove it, leave `content` empty"),
+      replace: z
+        .string()
+        .optional()
+        .describe(
+          "Old text that occurs once, which `content` takes the place of. To remove it, leave `content` empty",
+        ),
       summary: summarySchema,
     }),
     run({ path, content, append, replace, summary }, call) {
@@ -151,6 +156,10 @@ function replaceOnce(text: string, passage: string, replacement: string): string
     throw new Error("The passage in `replace` must occur exactly once in the file. Read it first.")
   }
   const [head, tail] = [text.slice(0, at), text.slice(at + passage.length)]
-  const emptiesLine = !replacement && !passage.endsWith("\n") && /(^|\n)$/.test(head.slice(-1)) && tail.startsWith("\n")
+  const emptiesLine =
+    !replacement &&
+    !passage.endsWith("\n") &&
+    /(^|\n)$/.test(head.slice(-1)) &&
+    tail.startsWith("\n")
   return head + replacement + (emptiesLine ? tail.slice(1) : tail)
 }

@@ -57,7 +57,11 @@ describe("a write to a file that has text", () => {
       `${before}s\n`,
     ],
     ["given a line that it has", [[write("eggs", { append: true })]], before],
-    ["given it on purpose", [[write("eggs", { append: true })], [write("eggs", { append: true })]], `${before}\r\neggs\r\n`],
+    [
+      "given it on purpose",
+      [[write("eggs", { append: true })], [write("eggs", { append: true })]],
+      `${before}\r\neggs\r\n`,
+    ],
     ["rid of a line", [[write("", { replace: "eggs" })]], "bread"],
     ["appended to", [[write("milk", { append: true })]], `${before}\r\nmilk\r\n`],
   ])("%s", async (_name, answers, after) => {
