@@ -18,7 +18,7 @@ import { join } from "node:path"
 import { expect, it, onTestFinished } from "vitest"
 import { writeTree } from "../changes/tree.test-support"
 import { asEachUser } from "../changes/users.test-support"
-import { SYSTEM_PATH } from "./computer.test-support"
+import { ON_MIRROR, SYSTEM_PATH } from "./computer.test-support"
 import { computerWith, temporaryFolder } from "./fixtures.test-support"
 import { NOTES } from "./notes"
 import { processesWith } from "./processes.test-support"
@@ -103,7 +103,8 @@ asEachUser(() => {
     chmodSync(join(folder, "locked"), 0)
     expect(await seen()).toBe("./a/b/note\n")
     const isRoot = process.getuid!() === 0
-    expect((await run("chmod 700 locked")).notes.join().includes("cannot unlock")).toBe(!isRoot)
+    const { notes } = await run("chmod 700 locked")
+    expect(notes.join().includes(ON_MIRROR ? "cannot be read" : "cannot unlock")).toBe(!isRoot)
     const steps = [
       () => renameSync(join(folder, "a/b/note"), join(folder, "a/b/.env")),
       () => renameSync(join(folder, "a"), join(folder, "z")),
