@@ -1,6 +1,7 @@
 import { PROTOCOL_VERSION } from "@reins/protocol"
 import { render, renderHook, screen } from "@testing-library/react-native"
-import { useOnline } from "@/models"
+import { useHomeOnly } from "@/hooks/useHomeOnly"
+import { useOnline, useSession } from "@/models"
 import { aHost } from "@/standIns/records.test-support"
 import { standIn } from "@/standIns/relay.test-support"
 import { OfflineBanner } from "./Banner"
@@ -17,4 +18,14 @@ test.each([
   expect(renderHook(useOnline).result.current).toBe(mayAnswer)
   render(<OfflineBanner />)
   expect(screen.getByText(advice)).toBeOnTheScreen()
+})
+
+test.each([
+  ["https://192.168.1.20:7346", expect.stringContaining("only at home")],
+  ["https://Study-PC.local:7346", expect.stringContaining("only at home")],
+  ["http://127.0.0.1:7346", expect.stringContaining("only on the computer")],
+  ["https://reins.example.com", undefined],
+])("where %s works", (address, note) => {
+  useSession.setState({ address })
+  expect(renderHook(useHomeOnly).result.current).toEqual(note)
 })

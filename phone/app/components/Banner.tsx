@@ -3,6 +3,7 @@ import CircleArrowUp from "lucide-react-native/icons/circle-arrow-up"
 import WifiOff from "lucide-react-native/icons/wifi-off"
 import type { ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
+import { useHomeOnly } from "@/hooks/useHomeOnly"
 import { t } from "@/i18n"
 import { useConnection } from "@/models/connection"
 import { useHosts } from "@/models/hosts"
@@ -13,19 +14,23 @@ import { Text } from "./Text"
 interface Props {
   icon: LucideIcon
   text: string
+  detail?: string
   tone?: "plain" | "danger"
   action?: ReactNode
   /** Adds the screen's margins, for a banner outside padded content. */
   inset?: boolean
 }
 
-export function Banner({ icon, text, tone = "plain", action, inset }: Props) {
+export function Banner({ icon, text, detail, tone = "plain", action, inset }: Props) {
   return (
     <View role="alert" style={[styles.banner, inset && styles.inset]}>
       <Glyph icon={icon} tone={tone} />
-      <Text preset="caption" tone={tone} style={layout.fill}>
-        {text}
-      </Text>
+      <View style={layout.fill}>
+        <Text preset="caption" tone={tone}>
+          {text}
+        </Text>
+        {!!detail && <Text preset="caption">{detail}</Text>}
+      </View>
       {action}
     </View>
   )
@@ -49,7 +54,8 @@ function useUpdateText(): string | undefined {
 export function OfflineBanner() {
   const offline = useConnection((state) => state.link === "offline")
   const update = useUpdateText()
-  if (offline) return <Banner inset icon={WifiOff} text={t("common.offline")} />
+  const homeOnly = useHomeOnly()
+  if (offline) return <Banner inset icon={WifiOff} text={t("common.offline")} detail={homeOnly} />
   return update ? <Banner inset icon={CircleArrowUp} text={update} /> : null
 }
 

@@ -14,6 +14,8 @@ export const common = {
   loading: "Loading",
   pro: "Pro",
   offline: "Offline — showing last known state",
+  homeOnly: "This address works only at home, or with your own VPN on.",
+  computerOnly: "This address works only on the computer that runs Reins.",
   update: {
     app: "The relay runs a newer Reins. Update this app to answer and instruct again.",
     relay: "The relay runs an older Reins. Update the relay to answer and instruct again.",

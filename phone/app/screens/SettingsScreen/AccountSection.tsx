@@ -1,6 +1,7 @@
 import UserRound from "lucide-react-native/icons/user-round"
 import { useState } from "react"
 import { askToConfirm, Button, Card, CodeSheet, Text } from "@/components"
+import { useHomeOnly } from "@/hooks/useHomeOnly"
 import { t } from "@/i18n"
 import { deleteAccount, signOut, useOnline, useSession, useIsOwner } from "@/models"
 
@@ -8,6 +9,7 @@ export function AccountSection({ email }: { email?: string }) {
   const online = useOnline()
   const isOwner = useIsOwner()
   const address = useSession((state) => state.address)
+  const homeOnly = useHomeOnly()
   const [leaving, setLeaving] = useState(false)
   const [deleting, setDeleting] = useState(false)
 
@@ -25,6 +27,7 @@ export function AccountSection({ email }: { email?: string }) {
     <Card icon={UserRound} title={t("settings.account.title")}>
       {!!email && <Text>{email}</Text>}
       <Text preset="caption">{address}</Text>
+      {!!homeOnly && <Text>{homeOnly}</Text>}
       <Button label={t("settings.account.signOut")} busy={leaving} onPress={leave} />
       {isOwner && (
         <Button
