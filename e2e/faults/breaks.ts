@@ -69,7 +69,7 @@ export const BREAKS: Record<string, Break> = {
   "second-run": {
     file: "host/src/gate/steps/judge.ts",
     from: "if (!hasRun(ran)) return { at:",
-    to: "if (!hasRun(ran) || (byOwner && ran.grant)) return { at:",
+    to: "if (!hasRun(ran) || (byOwner && ran.clearance)) return { at:",
     noticed: /did not land as it was shown/,
   },
   "file-tool": {

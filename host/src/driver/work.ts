@@ -13,7 +13,7 @@ interface FileWork {
   check(): void
 }
 
-export interface Granted {
+export interface Cleared {
   /** The DNS answers that a network call was judged on. */
   addresses: string[]
   /** What the owner changed as they allowed it. */
@@ -27,7 +27,7 @@ export type Work =
   | (FileWork & { kind: "write"; path: string; bytes: Buffer })
   | (FileWork & { kind: "delete"; paths: string[] })
   /** Anything else. With `reads` it only reads that path; otherwise no undo reaches it. */
-  | { kind: "call"; reads?: string; perform(granted: Granted): Promise<WorkResult> }
+  | { kind: "call"; reads?: string; perform(granted: Cleared): Promise<WorkResult> }
 
 /** Begins the result of a call that was begun and not seen to its end. */
 export const CUT_OFF = "Cut off:"

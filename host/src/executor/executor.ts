@@ -8,7 +8,7 @@ import { causeOf } from "../text/cause"
 import { CommandOutput, NO_OUTPUT } from "./command-output"
 import { runConfined } from "./run-confined"
 import { runUnconfined } from "./run-unconfined"
-import type { Execution, Grant, Assignment } from "./types"
+import type { Execution, Clearance, Assignment } from "./types"
 
 export interface ExecutorParts {
   context: Pick<RunContext, "scene" | "spawn" | "draft" | "markSilent" | "secrets">
@@ -54,7 +54,9 @@ export class Executor {
           ? `${CUT_OFF} the owner interrupted.`
           : causeOf(error)
         const thrownAway =
-          assignment.grant.confinement?.trial && !assignment.signal.aborted ? "failed" : undefined
+          assignment.clearance.confinement?.trial && !assignment.signal.aborted
+            ? "failed"
+            : undefined
         return { result: { outcome: "failed", text }, thrownAway }
       })
     const { work } = assignment
@@ -91,15 +93,15 @@ export class Executor {
   }
 
   private async perform(assignment: Assignment): Promise<Execution> {
-    const { work, grant, signal } = assignment
+    const { work, clearance, signal } = assignment
     signal.throwIfAborted()
-    if (work.kind === "call") return { result: await work.perform(grant) }
+    if (work.kind === "call") return { result: await work.perform(clearance) }
     requireFolder(this.parts.context.scene.folder)
-    return (await this.holdPlain(grant)) ?? this.runCommand(assignment)
+    return (await this.holdPlain(clearance)) ?? this.runCommand(assignment)
   }
 
   /** Null where `mv` or `rm` would fail, so that the program itself says why. */
-  private async holdPlain({ plain }: Grant): Promise<Execution | null> {
+  private async holdPlain({ plain }: Clearance): Promise<Execution | null> {
     if (!plain) return null
     const { changes } = this.parts
     const holding =
@@ -110,7 +112,7 @@ export class Executor {
 
   private async runCommand(assignment: Assignment): Promise<Execution> {
     const { context, clock } = this.parts
-    const { confinement, keyFiles = [] } = assignment.grant
+    const { confinement, keyFiles = [] } = assignment.clearance
     // Unconfined, a script finds it without the command naming it.
     const inSight = confinement ? [] : [`${context.scene.folder}/.env`]
     const mask = context.secrets.maskWith([...keyFiles, ...inSight])

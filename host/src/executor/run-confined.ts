@@ -3,7 +3,7 @@ import type { RunContext } from "../driver/driver"
 import type { Sandbox, SandboxResult } from "../sandbox/types"
 import { BASH_ENVIRONMENT, bashArguments } from "./bash"
 import type { CommandOutput } from "./command-output"
-import type { Execution, Grant, Assignment } from "./types"
+import type { Execution, Clearance, Assignment } from "./types"
 
 const BLIND =
   "Its result may rest on a place that only seemed empty or missing, so nothing that it wrote was kept."
@@ -12,7 +12,7 @@ export async function runConfined(
   context: Pick<RunContext, "spawn" | "scene">,
   sandbox: Sandbox,
   { target, signal, connect }: Assignment,
-  confinement: NonNullable<Grant["confinement"]>,
+  confinement: NonNullable<Clearance["confinement"]>,
   output: CommandOutput,
 ): Promise<Execution> {
   const ran = await sandbox.run({

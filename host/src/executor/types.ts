@@ -1,11 +1,11 @@
 import type { TrialState } from "@reins/protocol"
 import type { CommandPlan } from "@reins/rules"
 import type { HeldChanges } from "../changes/types"
-import type { Granted, Work, WorkResult } from "../driver/work"
+import type { Cleared, Work, WorkResult } from "../driver/work"
 import type { SandboxCommand } from "../sandbox/types"
 
 /** All that an action may reach. */
-export interface Grant extends Granted {
+export interface Clearance extends Cleared {
   /** How a command is confined. Null: it runs with all that the owner's account can do. */
   confinement: Pick<SandboxCommand, "folders" | "sees" | "namedKeys" | "trial"> | null
   /** A command whose words tell its whole effect, which need not be run to know it. */
@@ -21,7 +21,7 @@ export interface Assignment {
   /** The command, for work of that kind. */
   target: string
   work: Work
-  grant: Grant
+  clearance: Clearance
   signal: AbortSignal
   connect: SandboxCommand["connect"]
 }

@@ -22,7 +22,7 @@ import {
   type Verdict,
 } from "@reins/rules"
 import type { Foresight } from "../driver/driver"
-import type { Grant } from "../executor/types"
+import type { Clearance } from "../executor/types"
 import { isInside } from "../paths/agent-paths"
 import { shopsOf } from "../store/purchases"
 import type { Call } from "./call"
@@ -40,13 +40,13 @@ export interface Judgement {
   scene: Scene
   unconfined?: boolean
   /** What it runs under, once allowed. */
-  grant: Grant
+  clearance: Clearance
   /** What it may be tried under before that. */
-  trialGrant?: Grant
+  trialClearance?: Clearance
   /** A trial rule, named in `ruleIds`, has it tried at once. Its changes then decide. */
   triedByRule?: boolean
   /** Rules let it begin under this with no question, since all that it changes is held back. */
-  startsUnder?: Grant
+  startsUnder?: Clearance
   trial?: TrialState
   /** What its words make it: a purchase or a delete, whatever it was sent as. */
   actionType?: ActionType
@@ -58,7 +58,7 @@ type Ruling = Pick<Verdict, "verdict" | "ruleIds"> &
   Partial<
     Pick<
       Judgement,
-      "unconfined" | "grant" | "trialGrant" | "triedByRule" | "actionType" | "startsUnder"
+      "unconfined" | "clearance" | "trialClearance" | "triedByRule" | "actionType" | "startsUnder"
     >
   >
 
@@ -89,7 +89,7 @@ export function judgeCall(
   }
   const [addresses = []] = action.actionType === "network_call" ? call.addresses.values() : []
   return {
-    grant: { confinement: null, addresses },
+    clearance: { confinement: null, addresses },
     ...ruling,
     trial,
     spending: ruling.actionType === "purchase" ? spendingOf(services, run.agentId) : undefined,
@@ -116,9 +116,9 @@ export function foresee(services: GateServices, run: GatedRun, given: Action): F
   }
 }
 
-function trialStateOf({ trialGrant }: Ruling, ran: Ran | undefined): TrialState | undefined {
+function trialStateOf({ trialClearance }: Ruling, ran: Ran | undefined): TrialState | undefined {
   if (ran) return ran.held ? "done" : ran.thrownAway
-  return trialGrant && "offered"
+  return trialClearance && "offered"
 }
 
 /** All that the disk and DNS say about a call's words, whatever the rules are. */
@@ -171,13 +171,19 @@ function ruleOnCommand(
   const plan = planCommand(index, action, scene)
   const { verdict, ruleIds, actionType } = plan.verdict
   if (!ran?.held || verdict === "deny") {
-    const grants = grantsOf(plan, scene)
+    const clearances = clearancesOf(plan, scene)
     if (plan.way === "trial") {
-      return { ...ASK, ruleIds, ...grants, triedByRule: true, startsUnder: grants.trialGrant }
+      return {
+        ...ASK,
+        ruleIds,
+        ...clearances,
+        triedByRule: true,
+        startsUnder: clearances.trialClearance,
+      }
     }
-    const isHeldBack = grants.grant.confinement && scene.sandbox === "overlay"
-    const startsUnder = verdict === "allow" && isHeldBack ? grants.grant : undefined
-    return { verdict, ruleIds, actionType, ...grants, startsUnder }
+    const isHeldBack = clearances.clearance.confinement && scene.sandbox === "overlay"
+    const startsUnder = verdict === "allow" && isHeldBack ? clearances.clearance : undefined
+    return { verdict, ruleIds, actionType, ...clearances, startsUnder }
   }
   const basis = basisOf(plan, ran)
   const changes = judgeChanges(index, action, ran.held.list, scene, basis ?? "trial")
@@ -186,28 +192,28 @@ function ruleOnCommand(
 }
 
 /** What lets a command's changes land. Null: only the owner's answer to them. */
-function basisOf(plan: CommandPlan, { allowedUnseen, grant }: Ran) {
+function basisOf(plan: CommandPlan, { allowedUnseen, clearance }: Ran) {
   if (allowedUnseen) return "allowed_unseen"
   if (plan.way === "words" && plan.verdict.verdict === "allow") return "words"
   // A trial rule does not vouch for a run that saw more than its folders.
-  const { sees, folders = [] } = grant?.confinement ?? {}
+  const { sees, folders = [] } = clearance?.confinement ?? {}
   const kept = folders.every((folder) => plan.trialFolders.some((seen) => isInside(seen, folder)))
   return plan.way === "trial" && sees === "folders" && kept ? "trial" : null
 }
 
-function grantsOf(
+function clearancesOf(
   plan: CommandPlan,
   { sandbox }: Scene,
-): Pick<Judgement, "unconfined" | "grant" | "trialGrant"> {
+): Pick<Judgement, "unconfined" | "clearance" | "trialClearance"> {
   const { folders, namedKeys, plain, unconfined } = plan
-  const granted = (confinement: Grant["confinement"]): Grant => ({
+  const granted = (confinement: Clearance["confinement"]): Clearance => ({
     confinement,
     plain,
     hosts: plan.hosts,
     keyFiles: namedKeys,
     addresses: [],
   })
-  if (unconfined || sandbox === "none") return { unconfined, grant: granted(null) }
+  if (unconfined || sandbox === "none") return { unconfined, clearance: granted(null) }
   const wide = {
     folders,
     namedKeys,
@@ -216,7 +222,7 @@ function grantsOf(
   const narrow = { folders: plan.trialFolders, sees: "folders" } as const
   const tried = plan.way === "trial" ? narrow : plan.way === "ask" && plan.mayTry && wide
   return {
-    grant: granted({ ...wide, trial: false }),
-    trialGrant: tried ? granted({ ...tried, trial: true }) : undefined,
+    clearance: granted({ ...wide, trial: false }),
+    trialClearance: tried ? granted({ ...tried, trial: true }) : undefined,
   }
 }

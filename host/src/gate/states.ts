@@ -1,12 +1,12 @@
 import type { ApprovalRequest, RequestOutcome } from "@reins/protocol"
 import type { GateAnswer } from "../driver/driver"
-import type { Execution, Grant } from "../executor/types"
+import type { Execution, Clearance } from "../executor/types"
 import type { OpenRequest } from "./open-request"
 
 /** What came of running a call, or of preparing a file tool's changes. */
 export interface Ran extends Execution {
   /** What it ran under. A file tool has none. */
-  grant?: Grant
+  clearance?: Clearance
   /** The owner's Allow covers its words, and was given without seeing its changes. */
   allowedUnseen?: boolean
   /** The deletes and rewrites that the owner left out. */
@@ -44,7 +44,7 @@ export type CallState =
   | { at: "arriving"; tryFirst?: boolean }
   | { at: "admitting"; tryFirst?: boolean; ran?: Ran }
   | { at: "judging"; standing: Standing; ran?: Ran }
-  | { at: "running"; standing: Standing; grant: Grant }
+  | { at: "running"; standing: Standing; clearance: Clearance }
   | { at: "finished"; standing: Standing; ran: Ran }
   | { at: "asking"; pending: ApprovalRequest; ran?: Ran }
   | { at: "waiting"; request: OpenRequest; ran?: Ran }

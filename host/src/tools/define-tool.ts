@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto"
 import { cutText, describeIssue, LIMITS, type Action } from "@reins/protocol"
 import { z } from "zod"
 import type { GateAnswer, RunContext } from "../driver/driver"
-import { NOT_RUN, type Granted, type Work } from "../driver/work"
+import { NOT_RUN, type Cleared, type Work } from "../driver/work"
 import { causeOf } from "../text/cause"
 import type { GatedTool, ToolResult } from "./tool"
 
@@ -32,7 +32,7 @@ export interface ToolCall {
   /** Has the work done, if the gate allows `action`. */
   act(action: Action, work: Work): Promise<ToolResult>
   /** `act`, for work that reaches beyond this computer. */
-  gated(action: Action, work: (granted: Granted) => Promise<ToolResult>): Promise<ToolResult>
+  gated(action: Action, work: (granted: Cleared) => Promise<ToolResult>): Promise<ToolResult>
   /** Work that needs no permission. An unread instruction still holds it. */
   free(title: string, work: () => Promise<ToolResult>): Promise<ToolResult>
 }

@@ -140,8 +140,15 @@ export class StandInRun implements RunContext {
     if (!allow) return { outcome: "denied", callId, reason: "The owner denied this.", pause }
     if (!work) return { outcome: "allowed", callId, addresses }
 
-    const grant = { confinement: null, addresses }
-    const job = { callId, target: action.target, work, grant, signal, connect: async () => null }
+    const clearance = { confinement: null, addresses }
+    const job = {
+      callId,
+      target: action.target,
+      work,
+      clearance,
+      signal,
+      connect: async () => null,
+    }
     const execution = prepared ?? (await executor.execute(job, { agentId: "helper" }))
     const result = await executor.land(work, execution, { agentId: "helper", callId }).then(
       () => execution.result,

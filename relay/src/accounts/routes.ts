@@ -13,7 +13,7 @@ import { eraseAgentsOfAccount, eraseHistories } from "../agents/erasure"
 import { stopAgent } from "../agents/stop"
 import { visibleTo } from "../core/access"
 import { isVisible } from "../core/agents"
-import { DONE, type Call, type Handlers } from "../core/handlers"
+import { DONE, type RouteCall, type Handlers } from "../core/handlers"
 import type { Transaction } from "../core/transaction"
 import { signOutDevice } from "../devices/records"
 import { enter, mayEnter, signInKey } from "../identity/door"
@@ -40,7 +40,7 @@ async function deleteAccount(tx: Transaction): Promise<void> {
   await sql.once((db) => db.deleteFrom("users").where("id", "=", userId))
 }
 
-async function deleteKey({ relay, sql, caller }: Call): Promise<CodeKey> {
+async function deleteKey({ relay, sql, caller }: RouteCall): Promise<CodeKey> {
   const { email } = await readUser(sql, caller.userId, relay.clock.now())
   return { email, purpose: "delete" }
 }

@@ -1,11 +1,11 @@
 import { answerSchema, placeholderFor, type Question } from "@reins/protocol"
 import { ownersOnly } from "../core/access"
-import type { Call, Handlers } from "../core/handlers"
+import type { RouteCall, Handlers } from "../core/handlers"
 import { admitAnswer, answerQuestion, type Answer } from "../questions/answers"
 import { callComputer } from "./calling"
 
 /** A password goes to the computer by itself, and other words take its place in the message. */
-async function withoutPassword(call: Call, given: Answer): Promise<Answer> {
+async function withoutPassword(call: RouteCall, given: Answer): Promise<Answer> {
   const { question, agent } = await call.write((tx) => admitAnswer(tx, call.id, given))
   if (!question) return given
   const { login, choices } = JSON.parse(question.body) as Question

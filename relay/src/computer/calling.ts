@@ -1,5 +1,5 @@
 import { DURATIONS, isoTime, Refusal, type ComputerRoute, type HostOrder } from "@reins/protocol"
-import { DONE, type Call } from "../core/handlers"
+import { DONE, type RouteCall } from "../core/handlers"
 import { inquire, sendToRelay } from "../core/inquiries"
 import { readHost } from "../hosts/records"
 import { isValid } from "../identity/tokens"
@@ -19,7 +19,7 @@ function noAnswer(outcome: "silent" | "gone", route: ComputerRoute): Refusal {
 }
 
 export async function callComputer(
-  { relay, sql, caller, id }: Call,
+  { relay, sql, caller, id }: RouteCall,
   { hostId, agentId }: Destination,
   route: ComputerRoute,
   input: unknown,

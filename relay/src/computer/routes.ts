@@ -7,13 +7,13 @@ import {
 } from "@reins/protocol"
 import { refuseTakenAgentName } from "../agents/names"
 import { agentsOfHost, isVisible } from "../core/agents"
-import type { AllHandlers, Call } from "../core/handlers"
+import type { AllHandlers, RouteCall } from "../core/handlers"
 import { readHost } from "../hosts/records"
 import { findRequestState, requireAgentOf } from "../requests/records"
 import { callComputer, type Destination } from "./calling"
 
 /** Whom the path's `:id` belongs to, if it is the caller's. */
-async function destinationOf(route: ComputerRoute, call: Call): Promise<Destination> {
+async function destinationOf(route: ComputerRoute, call: RouteCall): Promise<Destination> {
   const {
     sql,
     caller: { userId },
@@ -28,13 +28,13 @@ async function destinationOf(route: ComputerRoute, call: Call): Promise<Destinat
 }
 
 /** The computer knows its agents' handles, and not the names that they were given on the phone. */
-async function refuseTakenName({ sql, caller: { userId }, id, input }: Call): Promise<void> {
+async function refuseTakenName({ sql, caller: { userId }, id, input }: RouteCall): Promise<void> {
   const agents = await sql.all(agentsOfHost, { userId, hostId: id })
   const present = agents.filter((agent) => isVisible(agent) && !agent.retired)
   refuseTakenAgentName(input(newAgentSchema).name, present)
 }
 
-async function forward(route: ComputerRoute, call: Call): Promise<unknown> {
+async function forward(route: ComputerRoute, call: RouteCall): Promise<unknown> {
   const destination = await destinationOf(route, call)
   const input = call.input(COMPUTER_INPUTS[route])
   if (route === "POST /hosts/:id/agents") await refuseTakenName(call)
@@ -45,6 +45,6 @@ async function forward(route: ComputerRoute, call: Call): Promise<unknown> {
 export const computerRoutes = Object.fromEntries(
   (Object.keys(COMPUTER_INPUTS) as ComputerRoute[]).map((route) => [
     route,
-    (call: Call) => forward(route, call),
+    (call: RouteCall) => forward(route, call),
   ]),
 ) as AllHandlers<ComputerRoute>

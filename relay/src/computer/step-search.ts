@@ -1,5 +1,5 @@
 import { Refusal, stepQuerySchema, type ComputerOutputs } from "@reins/protocol"
-import type { Call } from "../core/handlers"
+import type { RouteCall } from "../core/handlers"
 import { getSteps } from "../steps/history"
 import { callComputer } from "./calling"
 
@@ -7,7 +7,7 @@ const ROUTE = "GET /agents/:id/changed"
 const PATIENCE_MS = 2000
 
 /** A search also finds files that only the computer lists, if that answers soon. */
-export async function getStepsWithFiles(call: Call) {
+export async function getStepsWithFiles(call: RouteCall) {
   const { search, kind = "output" } = call.input(stepQuerySchema)
   if (!search || kind !== "output") return getSteps(call)
   const { hostId, id: agentId } = await call.readAgent()

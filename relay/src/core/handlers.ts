@@ -16,7 +16,7 @@ export interface OpenCall {
   input<Schema extends z.ZodType>(schema: Schema): z.output<Schema>
 }
 
-export interface Call extends OpenCall {
+export interface RouteCall extends OpenCall {
   caller: Caller
   /** The `:id` in the path. */
   id: string
@@ -30,7 +30,7 @@ export interface Call extends OpenCall {
 
 export type AllHandlers<Names extends keyof Routes> = {
   [Name in Names]: (
-    call: Name extends keyof OpenRoutes ? OpenCall : Call,
+    call: Name extends keyof OpenRoutes ? OpenCall : RouteCall,
   ) => Promise<Routes[Name]["output"]>
 }
 export type Handlers = Partial<AllHandlers<keyof Routes>>

@@ -4,22 +4,22 @@ import {
   oneTimeCodeSchema,
   renameSchema,
 } from "@reins/protocol"
-import { DONE, wholeList, type Call, type Handlers } from "../core/handlers"
+import { DONE, wholeList, type RouteCall, type Handlers } from "../core/handlers"
 import { redeemCode, sendCode, type CodeKey } from "../identity/one-time-codes"
 import { readUser } from "../identity/users"
 import { openSession } from "../sessions/open-session"
 import { clearItem, readItem, readPhoto, showItem } from "./items"
 import { listDisplays, renameDisplay, requireDisplay, unpairDisplay } from "./records"
 
-const getDisplays = async ({ sql, caller }: Call) =>
+const getDisplays = async ({ sql, caller }: RouteCall) =>
   wholeList(await listDisplays(sql, caller.userId))
 
 const show =
   (replace: boolean) =>
-  ({ write, id, input }: Call) =>
+  ({ write, id, input }: RouteCall) =>
     write((tx) => showItem(tx, id, input(displayContentSchema), { replace }))
 
-async function exitKey({ relay, sql, caller }: Call): Promise<CodeKey> {
+async function exitKey({ relay, sql, caller }: RouteCall): Promise<CodeKey> {
   const { email } = await readUser(sql, caller.userId, relay.clock.now())
   return { email, purpose: `exit:${caller.subjectId}` }
 }

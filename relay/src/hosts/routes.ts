@@ -1,5 +1,5 @@
 import { renameSchema } from "@reins/protocol"
-import { DONE, wholeList, type Call, type Handlers } from "../core/handlers"
+import { DONE, wholeList, type RouteCall, type Handlers } from "../core/handlers"
 import { agentsIn } from "../devices/admit"
 import { listHosts, renameHost, unpairHost } from "./records"
 
@@ -19,7 +19,7 @@ export const hostRoutes = {
   },
 } satisfies Handlers
 
-export async function leaveAccount({ write, caller }: Call) {
+export async function leaveAccount({ write, caller }: RouteCall) {
   await write((tx) => unpairHost(tx, caller.subjectId))
   return DONE
 }

@@ -16,7 +16,7 @@ import { getStepsWithFiles } from "../computer/step-search"
 import { ROUTE_ACCESS, type Who } from "../core/access"
 import { readAgent } from "../core/agents"
 import { signatureOf, type Caller, type Role } from "../core/caller"
-import { DONE, type AllHandlers, type Call, type OpenCall } from "../core/handlers"
+import { DONE, type AllHandlers, type RouteCall, type OpenCall } from "../core/handlers"
 import type { Relay } from "../core/relay"
 import { admit, subjectOfRoute } from "../devices/admit"
 import { noteUse } from "../devices/last-use"
@@ -95,7 +95,7 @@ async function callBy(
   route: string,
   relay: Relay,
   request: FastifyRequest,
-): Promise<Call> {
+): Promise<RouteCall> {
   const { id = "-" } = request.params as { id?: string }
   if (!idSchema.safeParse(id).success) throw notFound("record")
   // It may have been revoked or limited while its body was on the way.
@@ -108,7 +108,7 @@ async function callBy(
   await check(relay.db.reader)
   noteUse(relay, caller)
   const hostId = caller.role === "host" ? caller.subjectId : undefined
-  const write: Call["write"] = (work) =>
+  const write: RouteCall["write"] = (work) =>
     relay.write(
       caller.userId,
       async (tx) => {
@@ -141,7 +141,7 @@ export function addApi(app: FastifyInstance, relay: Relay): void {
 
   const callers = new WeakMap<FastifyRequest, Caller>()
   for (const [role, routes] of Object.entries(ROUTES_BY_ROLE)) {
-    for (const [name, handle] of Object.entries<(call: Call) => Promise<unknown>>(routes)) {
+    for (const [name, handle] of Object.entries<(call: RouteCall) => Promise<unknown>>(routes)) {
       app.route({
         ...optionsFor(name),
         exposeHeadRoute: false,

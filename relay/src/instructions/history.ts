@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from "node:timers/promises"
 import { messageQuerySchema, searchPattern, type OutboundMessage, type Page } from "@reins/protocol"
 import type { AgentRow } from "../core/agents"
-import type { Call } from "../core/handlers"
+import type { RouteCall } from "../core/handlers"
 import { beyond, bytesOf, inSpan, readPage, spanOf, type Span } from "../storage/paging"
 import type { Builder, Sql } from "../storage/query"
 import { instructionOf } from "./records"
@@ -47,7 +47,7 @@ export async function getInstructions({
   sql,
   readAgent,
   input,
-}: Call): Promise<Page<OutboundMessage>> {
+}: RouteCall): Promise<Page<OutboundMessage>> {
   const agent = await readAgent()
   const filter = input(messageQuerySchema)
   const span = spanOf(filter, "desc")

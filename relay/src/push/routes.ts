@@ -10,7 +10,7 @@ import {
   type WebPushSubscription,
 } from "@reins/protocol"
 import { ownersOnly } from "../core/access"
-import { DONE, type Call, type Handlers, type OpenCall } from "../core/handlers"
+import { DONE, type RouteCall, type Handlers, type OpenCall } from "../core/handlers"
 import type { Transaction } from "../core/transaction"
 import { deviceOf, failureOf, listDevices, requireDevice, saveDevice } from "../devices/records"
 import { readUser } from "../identity/users"
@@ -20,7 +20,7 @@ import { looksPublic, NOT_PUBLIC } from "./post"
 import { causeOf, noteOutcome, recipientsOf, send } from "./recipients"
 import { pushKeys } from "./web-push"
 
-async function addressOf({ relay, sql, caller }: Call): Promise<PushAddress | null> {
+async function addressOf({ relay, sql, caller }: RouteCall): Promise<PushAddress | null> {
   if (!relay.settings.REINS_PUSH_URL || caller.access) return null
   const [user] = await sql.once((db) =>
     db.selectFrom("users").select("pushFailure").where("id", "=", caller.userId),
@@ -28,7 +28,7 @@ async function addressOf({ relay, sql, caller }: Call): Promise<PushAddress | nu
   return { lastFailure: user ? failureOf(user) : null }
 }
 
-async function requirePro({ relay, sql, caller }: Call): Promise<void> {
+async function requirePro({ relay, sql, caller }: RouteCall): Promise<void> {
   if ((await readUser(sql, caller.userId, relay.clock.now())).isPro) return
   throw new Refusal("pro_required", "Notifications need Pro")
 }

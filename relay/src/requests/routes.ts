@@ -4,13 +4,13 @@ import {
   pageQuerySchema,
   requestQuerySchema,
 } from "@reins/protocol"
-import { wholeList, type Call, type Handlers } from "../core/handlers"
+import { wholeList, type RouteCall, type Handlers } from "../core/handlers"
 import { decide } from "./decisions"
 import { countDays, listRequests } from "./history"
 import { dismissRequest, listMissed, retryRequest } from "./missed"
 import { findRequest, requestOf, requireAgentOf } from "./records"
 
-export const getRequests = async ({ sql, readAgent, input }: Call) =>
+export const getRequests = async ({ sql, readAgent, input }: RouteCall) =>
   listRequests(sql, await readAgent(), input(requestQuerySchema))
 
 export const requestRoutes = {

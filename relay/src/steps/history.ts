@@ -8,7 +8,7 @@ import {
   type TranscriptStep,
 } from "@reins/protocol"
 import type { Compilable } from "kysely"
-import type { Call } from "../core/handlers"
+import type { RouteCall } from "../core/handlers"
 import { beyond, bytesOf, inSpan, PAGE_BYTES, readPage, spanOf, type Span } from "../storage/paging"
 import type { Builder, Sql } from "../storage/query"
 
@@ -94,7 +94,7 @@ async function search(source: Source, start: Span, texts: string[]): Promise<Pag
 }
 
 export async function getSteps(
-  { sql, readAgent, input }: Call,
+  { sql, readAgent, input }: RouteCall,
   named: NamedFiles = new Map(),
 ): Promise<Page<FoundStep>> {
   const { key } = await readAgent()

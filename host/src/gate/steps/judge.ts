@@ -35,16 +35,16 @@ export function judge(passage: Passage, call: Call, { standing, ran }: At<"judgi
 function whileOpen(judged: Judged, standing: Is<"open" | "started">): CallState {
   const { passage, call, ran, judgement } = judged
   const { services, run, ledger, denials } = passage
-  const { startsUnder, trialGrant } = judgement
+  const { startsUnder, trialClearance } = judgement
   const requestAs = (verdict: Judgement["verdict"]) =>
     requestFor(call, { ...judgement, verdict }, ran, run, services.clock.now())
 
   if (startsUnder && !hasRun(ran)) {
     const approval = requestAs("allow")
-    return { at: "running", standing: { is: "started", approval }, grant: startsUnder }
+    return { at: "running", standing: { is: "started", approval }, clearance: startsUnder }
   }
-  if (standing.is === "open" && standing.tryFirst && trialGrant && !ran) {
-    return { at: "running", standing, grant: trialGrant }
+  if (standing.is === "open" && standing.tryFirst && trialClearance && !ran) {
+    return { at: "running", standing, clearance: trialClearance }
   }
   const overLimit = judgement.verdict === "ask" && limitDenial(call, judgement.spending)
   if (overLimit) {
@@ -64,7 +64,7 @@ function whileOpen(judged: Judged, standing: Is<"open" | "started">): CallState 
 /** Its request waits: a trial begins or has ended, or the rules have changed. */
 function whileAsked({ passage, call, ran, judgement }: Judged, standing: Is<"asked">): CallState {
   const { request } = standing
-  const { verdict, ruleIds, trialGrant, triedByRule } = judgement
+  const { verdict, ruleIds, trialClearance, triedByRule } = judgement
   const { ledger } = passage
   const amend = (trial?: "running") => {
     const findings = findingsOf(call, judgement, ran)
@@ -74,10 +74,10 @@ function whileAsked({ passage, call, ran, judgement }: Judged, standing: Is<"ask
   }
 
   const isWanted = request.trial === "wanted"
-  if (trialGrant && !hasRun(ran) && (isWanted || (triedByRule && !call.overtaken))) {
+  if (trialClearance && !hasRun(ran) && (isWanted || (triedByRule && !call.overtaken))) {
     request.trial = "begun"
     amend("running")
-    return { at: "running", standing, grant: trialGrant }
+    return { at: "running", standing, clearance: trialClearance }
   }
   if (isWanted || request.trial === "begun") {
     request.trial = "shown"
@@ -112,7 +112,7 @@ function onceAnswered(judged: Judged, { request, outcome }: Is<"answered">): Cal
   const sawChanges = request.trial !== "begun" && (outcome.revision ?? 0) === request.revision
   const isSettled = !byOwner || (sawChanges && judgement.verdict !== "deny")
   const standing = { is: "allowed", byOwner, ruleIds: outcome.ruleIds } as const
-  judgement.grant.corrections = outcome.corrections
+  judgement.clearance.corrections = outcome.corrections
   const answered = { ...judged, ran: ran && { ...ran, except: outcome.except } }
   return goAhead(answered, standing, isSettled || call.work?.kind !== "command")
 }
@@ -130,13 +130,13 @@ function onceAllowed({ passage, call, ran, judgement }: Judged, allowed: Is<"all
 /** An allow is on record. With `coversChanges`, it was given to the changes that are held. */
 function goAhead(judged: Judged, standing: Is<"allowed">, coversChanges: boolean): CallState {
   const { call, ran, judgement } = judged
-  const { grant } = judgement
+  const { clearance } = judgement
   const { byOwner } = standing
   if (!call.work) {
-    const { addresses } = grant
+    const { addresses } = clearance
     return { at: "ended", answer: { outcome: "allowed", callId: call.id, addresses } }
   }
-  if (!hasRun(ran)) return { at: "running", standing, grant }
+  if (!hasRun(ran)) return { at: "running", standing, clearance }
   if (coversChanges) return { at: "landing", ran, byOwner }
   return { at: "finished", standing, ran: { ...ran, allowedUnseen: true } }
 }

@@ -44,6 +44,6 @@ export async function land(
     const flags = { failed: result.outcome === "failed" || undefined }
     ledger.output(call, { text: result.text, changes, ms, irreversible, ...flags })
   }
-  const addresses = ran.grant?.addresses ?? []
+  const addresses = ran.clearance?.addresses ?? []
   return { at: "ended", answer: { outcome: "allowed", callId, addresses, result } }
 }

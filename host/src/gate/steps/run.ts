@@ -9,7 +9,7 @@ import { catchUp, halt, type Passage } from "./passage"
 export async function run(
   passage: Passage,
   call: Call,
-  { standing, grant }: At<"running">,
+  { standing, clearance }: At<"running">,
 ): Promise<CallState> {
   const { target, summary } = call.action
   const signal = standing.is === "asked" ? standing.request.refused : call.signal
@@ -21,7 +21,7 @@ export async function run(
       call.withdraw("run_ended")
     }
   }
-  const open = connectionsOf(call.action, grant.hosts ?? [], {
+  const open = connectionsOf(call.action, clearance.hosts ?? [], {
     byOwner: standing.is === "allowed" && standing.byOwner,
     foresee: (action) => foresee(passage.services, passage.run, action),
     ask: (action, ended) => passage.pass(action, undefined, ended),
@@ -34,13 +34,13 @@ export async function run(
   passage.ledger.open(call)
   passage.run.context.working(summary)
   signal.addEventListener("abort", putOnRecord)
-  const job = { callId: call.id, target, work: call.work!, grant, signal, connect }
+  const job = { callId: call.id, target, work: call.work!, clearance, signal, connect }
   const execution = await passage.executor.execute(job, passage.run)
   if (execution.irreversible) passage.ledger.noteIrreversible(call)
   if (standing.is !== "allowed" || execution.held?.list.length) await catchUp(passage)
   signal.removeEventListener("abort", putOnRecord)
   const allowedUnseen = standing.is === "allowed" && standing.byOwner
-  return { at: "finished", standing, ran: { ...execution, grant, allowedUnseen } }
+  return { at: "finished", standing, ran: { ...execution, clearance, allowedUnseen } }
 }
 
 /** Whether what it did is judged, or there is nothing left to judge. */
@@ -62,7 +62,7 @@ export function finish(passage: Passage, call: Call, { standing, ran }: At<"fini
   if (call.withdrawn) return halt(passage, call, CLOSINGS[call.withdrawn], { ran })
   // It is no longer under way, so an instruction that came meanwhile comes first.
   if (ran.thrownAway && call.overtaken) return halt(passage, call, RETURNED)
-  if (standing.is === "started" && changesNothing && !ran.grant?.confinement?.trial) {
+  if (standing.is === "started" && changesNothing && !ran.clearance?.confinement?.trial) {
     return { at: "finished", standing: recordStart(passage, call, standing), ran }
   }
   return judging(standing)
