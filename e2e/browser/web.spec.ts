@@ -44,7 +44,7 @@ test("the owner gives a PIN, sees what is pressed and sent, and signs the agent 
   await openOption(phone, "Logins")
   await button(phone, "Add a login").click()
   await phone.getByLabel("Site", { exact: true }).fill(" School.example/login ")
-  await phone.getByLabel("Name", { exact: true }).fill("school")
+  await phone.getByRole("dialog").getByLabel("Name", { exact: true }).fill("school")
   await field.fill("hunter22")
   await inspect(phone, "login-form")
   await button(phone, "Save").click()
@@ -64,9 +64,13 @@ test("the owner gives an agent mail, and corrects one before it goes", async ({
   const server = await startMailServer()
   await server.setUp(computer)
   const mail = { to: "teacher@school.example", subject: "Trip", text: "Robin comes.\n\nThanks" }
-  const { id } = await builtIn("Letters", [calls("send_mail", { ...mail, attachments: ["slip.txt"] })], {
-    "slip.txt": "signed",
-  })
+  const { id } = await builtIn(
+    "Letters",
+    [calls("send_mail", { ...mail, attachments: ["slip.txt"] })],
+    {
+      "slip.txt": "signed",
+    },
+  )
   await button(phone, "Agent options").click()
   await phone.getByRole("switch", { name: "Can send mail" }).click()
   await expect(phone.getByRole("switch", { name: "Can send mail" })).toBeChecked()
@@ -81,6 +85,8 @@ test("the owner gives an agent mail, and corrects one before it goes", async ({
   await button(phone, "Send as corrected").click()
   await until(() => server.mails.length > 0, "the mail")
   expect(server.mails.map(({ subject }) => subject)).toEqual(["Friday's trip"])
-  expect(await owner.all("requests", id)).toMatchObject([{ corrections: { subject: "Friday's trip" } }])
+  expect(await owner.all("requests", id)).toMatchObject([
+    { corrections: { subject: "Friday's trip" } },
+  ])
   server.close()
 })
