@@ -129,3 +129,17 @@ test("attachments outlast a failure, land once under safe names, and open from t
   await button(message, /^notes/).click()
   await expect(seen(phone, "theirs")).toBeVisible()
 })
+
+test("a stopped agent is started with an attachment", async ({ phone, builtIn }) => {
+  const { folder, model } = await builtIn("Bills", [{ text: "Filed." }])
+  await button(phone, "Start").click()
+  await phone.getByRole("textbox", { name: "Task" }).fill("File this bill")
+  const chooser = phone.waitForEvent("filechooser")
+  await button(phone, "Choose files").click()
+  await (await chooser).setFiles({ name: "bill.txt", mimeType: "", buffer: Buffer.from("38.20") })
+  await inspect(phone, "start-attached")
+  await button(phone, "Start agent").click()
+  await expect(seen(phone, "Filed.").first()).toBeVisible()
+  expect(readFileSync(join(folder, "bill.txt"), "utf8")).toBe("38.20")
+  expect(JSON.stringify(model.requests[0])).toContain("bill.txt")
+})

@@ -57,7 +57,7 @@ test("300 photos are deduped, keeping two, and one comes back three tasks later"
   }
   await visit(phone, `agents/${worker.id}/options`)
   await button(phone, "Find a file").click()
-  await phone.getByRole("textbox", { name: "Search by name or folder" }).fill("img_110")
+  await phone.getByRole("searchbox", { name: "Search by name or folder" }).fill("img_110")
   await expect(part(phone, "change")).toHaveCount(1)
   await change(phone, "IMG_110").getByRole("button").first().click()
   await expect(phone.getByRole("img", { name: "Picture: IMG_110 (1).png" }).first()).toBeVisible()
@@ -72,7 +72,7 @@ test("300 photos are deduped, keeping two, and one comes back three tasks later"
   expect(readFileSync(path("IMG_110 (1).png"), "utf8")).toBe("new\n")
 
   await visit(phone, `agents/${worker.id}/search`)
-  await phone.getByRole("textbox").fill("IMG_365")
+  await phone.getByRole("searchbox").fill("IMG_365")
   await part(phone, "step-match").filter({ hasText: "IMG_365.png" }).first().click()
   await expect(button(change(phone, "IMG_365.png"), "Restore")).toBeInViewport()
   await inspect(phone, "found-file")

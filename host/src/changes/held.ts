@@ -56,7 +56,7 @@ export async function hold(
       if (edits.some(({ isRewrite, copy, linkOf }) => isRewrite || linkOf || copy !== undefined)) {
         Object.assign(held, await describeHeld(edits))
       }
-      await markSuccessors(held)
+      await markSuccessors(held, weighing.signal)
       return weight.notes
     },
     async without(paths) {

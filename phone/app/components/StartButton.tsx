@@ -5,7 +5,8 @@ import { useEffect, useState } from "react"
 import { useForm } from "react-hook-form"
 import { z } from "zod"
 import { t } from "@/i18n"
-import { draftFor, saveDraft, startAgent } from "@/models"
+import { draftFor, saveDraft, startWithUploads } from "@/models"
+import { AttachField } from "./Attachments"
 import { Button } from "./Button"
 import { TaskField, taskSchema } from "./formParts"
 import { Sheet } from "./Sheet"
@@ -27,7 +28,7 @@ function StartForm({ agentId, onSent }: { agentId: string; onSent(): void }) {
     [agentId, subscribe],
   )
   const submit = handleSubmit(async ({ task }) => {
-    const outcome = await startAgent(agentId, task)
+    const outcome = await startWithUploads(agentId, task)
     if (!outcome.ok) return setError("task", { message: outcome.problem.message })
     // From here the transcript holds the task, with its receipts and Retry.
     if (draftFor(agentId).trim() === task) saveDraft(agentId, "")
@@ -42,6 +43,7 @@ function StartForm({ agentId, onSent }: { agentId: string; onSent(): void }) {
         hint={t("agents.start.hint")}
         autoFocus
       />
+      <AttachField agentId={agentId} />
       <Button
         preset="primary"
         label={t("agents.start.submit")}

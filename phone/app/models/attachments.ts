@@ -3,7 +3,7 @@ import { randomUUID } from "expo-crypto"
 import { create } from "zustand"
 import { useShallow } from "zustand/react/shallow"
 import { t } from "@/i18n"
-import { callRelay } from "@/services/api"
+import { callRelay, refused, type Outcome } from "@/services/api"
 import { readPiece } from "@/services/files/disk"
 import type { PickedFile } from "@/services/files/pick"
 import { sizeText } from "@/utils/changeText"
@@ -21,12 +21,17 @@ export interface Upload extends Attachment {
   failure?: string
 }
 
+/** Holds the files of the New agent form, which wait on this device until the agent exists. */
+export const AGENT_TO_BE = ""
+
 const useUploads = create<{ byId: ById<Upload> }>(() => ({ byId: {} }))
 
 const ofAgent = (byId: ById<Upload>, agentId: string) =>
   Object.values(byId).filter((upload) => upload.agentId === agentId)
 
 export const uploadsFor = (agentId: string) => ofAgent(useUploads.getState().byId, agentId)
+export const attachmentsFor = (agentId: string): Attachment[] =>
+  uploadsFor(agentId).map(({ uploadId, name, bytes }) => ({ uploadId, name, bytes }))
 export const useUploadsFor = (agentId: string) =>
   useUploads(useShallow(({ byId }) => ofAgent(byId, agentId)))
 
@@ -71,7 +76,15 @@ export function attachFiles(agentId: string, files: PickedFile[]): string | unde
       refusal = t("files.attach.tooMany", { count: LIMITS.attachments })
     } else {
       const uploadId = randomUUID()
-      put({ agentId, uploadId, name, bytes, uri, sent: 0, state: "uploading" })
+      put({
+        agentId,
+        uploadId,
+        name,
+        bytes,
+        uri,
+        sent: 0,
+        state: agentId === AGENT_TO_BE ? "ready" : "uploading",
+      })
       void sendRest(uploadId)
     }
   }
@@ -84,6 +97,30 @@ export function retryUpload(uploadId: string): void {
   if (upload?.state !== "failed") return
   put({ ...upload, state: "uploading", failure: undefined })
   void sendRest(uploadId)
+}
+
+export function handUploadsTo(agentId: string): void {
+  for (const upload of uploadsFor(AGENT_TO_BE)) {
+    put({ ...upload, agentId, state: "uploading" })
+    void sendRest(upload.uploadId)
+  }
+}
+
+/** Resolves once the computer has every file, or one has failed. Earlier failures are tried again. */
+export async function finishUploads(agentId: string): Promise<Outcome<Attachment[]>> {
+  for (const { uploadId } of uploadsFor(agentId)) retryUpload(uploadId)
+  while (uploadsFor(agentId).some(({ state }) => state === "uploading")) {
+    await new Promise<void>((resume) => {
+      const stop = useUploads.subscribe(() => resume(stop()))
+    })
+  }
+  const failed = uploadsFor(agentId).find(({ state }) => state === "failed")
+  if (!failed) return { ok: true, data: attachmentsFor(agentId) }
+  const message = t("files.attach.notSent", {
+    name: visibleLine(failed.name),
+    cause: failed.failure ?? "",
+  })
+  return refused({ code: "bad_input", message })
 }
 
 export const removeUpload = (uploadId: string) =>

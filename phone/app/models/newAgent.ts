@@ -6,7 +6,8 @@ import { flushCache, keepOffline } from "@/services/storage/offlineCache"
 import { cronOf, deviceTimeZone, type Timing } from "@/utils/scheduleTiming"
 import { saveRules } from "./ruleEdits"
 import { addSchedule, deleteSchedule, scheduleKey } from "./schedules"
-import { startAgent } from "./starts"
+import { handUploadsTo } from "./attachments"
+import { startWithUploads } from "./starts"
 
 export interface NewAgentForm extends Required<ComputerInput<"POST /hosts/:id/agents">> {
   hostId: string
@@ -89,7 +90,8 @@ const STAGES = {
     return addSchedule(id, draft, isEarlierTry)
   },
   async start({ id, runId }: Agent, { scheduled, startNow, task }: NewAgentForm) {
-    return runId === null && (startNow || !scheduled) ? startAgent(id, task) : DONE
+    handUploadsTo(id)
+    return runId === null && (startNow || !scheduled) ? startWithUploads(id, task) : DONE
   },
 }
 

@@ -33,7 +33,7 @@ export function MarkdownTable({ table, drawAll }: Props) {
   })
   const width = widths.reduce((sum, one) => sum + one + space.xs, 0)
   return (
-    <ScrollView horizontal contentContainerStyle={[styles.table, { width }]}>
+    <ScrollView horizontal tabIndex={0} contentContainerStyle={[styles.table, { width }]}>
       {rows.map((cells, row) => (
         <View key={row} style={styles.row}>
           {cells.map(({ type, children }, column) => (

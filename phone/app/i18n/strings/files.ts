@@ -27,6 +27,8 @@ export const files = {
     title: "Attach",
     help: "Up to 10 files of 25 MB each. They go into the agent's folder with your message, and replace nothing.",
     from: { camera: "Take a photo", photos: "Choose photos", files: "Choose files" },
+    withTask: "Attach files to the task",
+    notSent: "{{name}} did not reach the computer. {{cause}}",
     progress: "Sending {{size}} · {{percent, number}}%",
     ready: "{{size}} · ready to send",
     retry: "Retry {{name}}",

@@ -4,10 +4,11 @@ import { useEffect, type ReactNode } from "react"
 import { useController, useWatch, type UseFormReturn } from "react-hook-form"
 import { StyleSheet, View } from "react-native"
 import { askToConfirm, Chip, FormField, TaskField, Text } from "@/components"
+import { AttachField } from "@/components/Attachments"
 import { ChoiceRow } from "@/components/rules/ChoiceRow"
 import { FolderChoices } from "@/components/rules/FolderChoices"
 import { t } from "@/i18n"
-import type { NewAgentForm } from "@/models"
+import { AGENT_TO_BE, type NewAgentForm } from "@/models"
 import { layout, size } from "@/theme"
 import { CHORE_NAMES, isTyped, withChore, type Chore } from "./newAgentForm"
 import { PlaceFields } from "./PlaceFields"
@@ -67,6 +68,7 @@ export function Definition({ form, host, setup, computer }: Props) {
       {computer}
       <PlaceFields control={control} hostId={host.id} setup={setup} />
       <TaskField control={control} name="task" label={t("newAgent.task")} />
+      <AttachField agentId={AGENT_TO_BE} />
       <TaskField
         control={control}
         name="standingInstructions"

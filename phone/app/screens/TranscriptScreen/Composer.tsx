@@ -11,17 +11,18 @@ import { useController, useForm } from "react-hook-form"
 import { StyleSheet, TextInput, View } from "react-native"
 import { z } from "zod"
 import { Glyph, showProblem, Tappable, Text } from "@/components"
+import { AttachButton, UploadList } from "@/components/Attachments"
 import { DictateButton } from "@/components/DictateButton"
 import { Note, SlimButton } from "@/components/steps/parts"
 import { useInterruptible } from "@/hooks/useInterruptible"
 import { t } from "@/i18n"
 import {
+  attachmentsFor,
   clearUploads,
   draftFor,
   extendDraft,
   saveDraft,
   sendInstruction,
-  uploadsFor,
   useAgents,
   useAgentStatus,
   useConnection,
@@ -30,7 +31,6 @@ import {
   useUploadsFor,
 } from "@/models"
 import { color, layout, radius, size, space, typeScale } from "@/theme"
-import { AttachButton, UploadList } from "./Attachments"
 import { useComposerInput } from "./useComposerInput"
 
 // Files may go with no words.
@@ -84,11 +84,7 @@ export const Composer = memo(function Composer({ agentId, onSent }: Props) {
   const send = (interrupt: boolean) =>
     void handleSubmit((values) => {
       // The second tap of a double tap finds the draft gone.
-      const files = uploadsFor(agentId).map(({ uploadId, name, bytes }) => ({
-        uploadId,
-        name,
-        bytes,
-      }))
+      const files = attachmentsFor(agentId)
       if (!canSend || (!draftFor(agentId) && files.length === 0)) return
       const source = dictated ? "voice" : "typed"
       const words = values.text || t("files.attach.noWords", { count: files.length })

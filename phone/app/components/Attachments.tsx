@@ -8,19 +8,29 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import X from "lucide-react-native/icons/x"
 import { memo, useState } from "react"
 import { ScrollView, StyleSheet, View } from "react-native"
-import { Button, Glyph, IconButton, Sheet, showToast, Text } from "@/components"
 import { t } from "@/i18n"
-import { attachFiles, removeUpload, retryUpload, type Upload } from "@/models"
+import { attachFiles, removeUpload, retryUpload, useUploadsFor, type Upload } from "@/models"
 import { pickFiles, type FileSource } from "@/services/files/pick"
 import { color, layout, radius, size, space } from "@/theme"
 import { sizeText } from "@/utils/changeText"
 import { visibleLine } from "@/utils/visibleText"
+import { Button, IconButton } from "./Button"
+import { Glyph } from "./Glyph"
+import { Sheet } from "./Sheet"
+import { Text } from "./Text"
+import { showToast } from "./Toast"
 
 const SOURCES = [
   ["camera", Camera],
   ["photos", Images],
   ["files", FileIcon],
 ] as const
+
+/** Answers with why something was not attached. */
+async function pickAndAttach(agentId: string, source: FileSource): Promise<string | undefined> {
+  const picked = await pickFiles(source)
+  return typeof picked === "string" ? t(`files.attach.${picked}`) : attachFiles(agentId, picked)
+}
 
 export const AttachButton = memo(function AttachButton(props: {
   agentId: string
@@ -29,10 +39,8 @@ export const AttachButton = memo(function AttachButton(props: {
   const [open, setOpen] = useState(false)
   // The sheet stays until the picker has closed: iOS would take the picker away with it.
   const pick = async (source: FileSource) => {
-    const picked = await pickFiles(source)
+    const refusal = await pickAndAttach(props.agentId, source)
     setOpen(false)
-    const refusal =
-      typeof picked === "string" ? t(`files.attach.${picked}`) : attachFiles(props.agentId, picked)
     if (refusal) showToast({ text: refusal, tone: "danger" })
   }
   return (
@@ -113,6 +121,35 @@ export const UploadList = memo(function UploadList({ uploads }: { uploads: Uploa
     </ScrollView>
   )
 })
+
+/** For a form that gives an agent its task. */
+export function AttachField({ agentId }: { agentId: string }) {
+  const uploads = useUploadsFor(agentId)
+  const [refusal, setRefusal] = useState<string>()
+  return (
+    <View style={layout.tight}>
+      <View style={layout.row}>
+        <Text preset="caption" style={layout.fill}>
+          {t("files.attach.withTask")}
+        </Text>
+        {SOURCES.map(([source, icon]) => (
+          <IconButton
+            key={source}
+            icon={icon}
+            label={t(`files.attach.from.${source}`)}
+            onPress={async () => setRefusal(await pickAndAttach(agentId, source))}
+          />
+        ))}
+      </View>
+      {!!refusal && (
+        <Text preset="caption" tone="danger" role="alert">
+          {refusal}
+        </Text>
+      )}
+      <UploadList uploads={uploads} />
+    </View>
+  )
+}
 
 const styles = StyleSheet.create({
   list: { maxHeight: size.composer, flexGrow: 0 },
