@@ -48,6 +48,17 @@ describe("a new file", () => {
     expect(second.split("\n").slice(3)).toEqual([JSON.stringify(at("film.mp4"))])
   })
 
+  it("that an unconfined command may have made starts nothing, and is named", async () => {
+    const { owner, computer } = await startHousehold()
+    const command = tool("shell", { command: "echo made > made.txt", unconfined: true })
+    const { id, folder } = await definedAgent(computer, "scans", [command, DONE])
+    await owner.call("POST /agents/:id/schedules", id, { task: "File them", onFile: folder })
+    await computer.reins("run", "scans", "Make one")
+    await owner.decide((await owner.pending(id)).id, { allow: true })
+    await stepSaying(owner, id, 'start nothing: "made.txt"')
+    expect(await tasksOf(owner, id)).toEqual(["Make one"])
+  })
+
   it("is watched from the phone only in the agent's folder or an offered one", async () => {
     const { owner, computer } = await startHousehold()
     const { id, folder } = await definedAgent(computer, "scans", [])
@@ -61,6 +72,28 @@ describe("a new file", () => {
 })
 
 describe("a finished task", () => {
+  it("that starts agents round and round pauses their schedules, and says so", async () => {
+    const { owner, computer } = await startHousehold()
+    const first = await definedAgent(computer, "first", [])
+    const script = [1, 2, 3].flatMap((n) => [
+      tool("write_file", { path: `out-${n}.txt`, content: "Again" }),
+      DONE,
+    ])
+    const second = await definedAgent(computer, "second", script)
+    await owner.addRule(second.id, { actionType: "file_write", pattern: `${second.folder}/**` })
+    await computer.reins("schedule", "add", "first", "Read it", "--on-file", second.folder)
+    await computer.reins("schedule", "add", "second", "Write", "--after", "first")
+    await computer.reins("run", "first", "Begin")
+    const paused = await agentWhere(owner, first.id, ({ attention }) => attention)
+    expect(paused).toMatchObject({
+      attention: { cause: expect.stringContaining("in a circle") },
+      schedules: [{ paused: true }],
+    })
+    expect(await tasksOf(owner, first.id)).toHaveLength(2)
+    await owner.call("POST /agents/:id/schedules/resume", first.id)
+    await until(async () => (await tasksOf(owner, first.id)).length === 3)
+  })
+
   it("starts the agent that follows it, unless it was not done, and never in a circle", async () => {
     const { owner, computer } = await startHousehold()
     const fails = tool("read_file", { path: "missing.txt" })
@@ -121,6 +154,24 @@ describe("a hand-off", () => {
     expect(await owner.pending(bills.id, "agent:scans")).toMatchObject({
       askAnyway: "This work has come back round to scans",
     })
+  })
+
+  it("by a script starts a chain that asks at its fourth agent", async () => {
+    const { owner, computer } = await startHousehold()
+    const script = await computer.puppet("post")
+    const ids = [script.id]
+    for (const [name, next] of ["ab", "bc", "cd", "d"]) {
+      ids.push(
+        (await definedAgent(computer, name, next ? [handOff(next, "Over to you"), DONE] : [])).id,
+      )
+    }
+    for (const id of ids)
+      await owner.addRule(id, { actionType: "message_send", pattern: "agent:*" })
+    expect((await script.reins("hand-off", "nobody", "Hello")).stderr).toContain(
+      "The others: a, b, c, d",
+    )
+    expect(await script.reins("hand-off", "a", "Begin")).toMatchObject({ code: 0 })
+    expect((await owner.pending(ids[3], "agent:d")).askAnyway).toContain("passed through 4 agents")
   })
 
   it("waits for a busy receiver, is dropped by its Stop, and takes no file from outside", async () => {

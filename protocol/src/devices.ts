@@ -1,7 +1,8 @@
 import { z } from "zod"
+import type { AgentReport } from "./agents"
 import { HAND_OFF_TO, idSchema, nameSchema, type DeviceRef } from "./fields"
 import { noticeSwitchesSchema, type NoticeSwitches } from "./notices"
-import type { Action } from "./requests"
+import type { ApprovalRequest } from "./requests"
 
 /** The name of a device that has given none. The app replaces it with its own. */
 export const UNNAMED_DEVICE = "Unnamed device"
@@ -28,15 +29,22 @@ export type DeviceAccess = z.infer<typeof deviceAccessSchema>
 export const seesAgent = (access: DeviceAccess | null | undefined, agentId: string) =>
   !access || access.agentIds.includes(agentId)
 
-/**
- * No limited device allows it. `risks` are the engine's reading, which finds `sudo` and its like.
- * A hand-off would instruct an agent that may not be the device's.
- */
-export const needsOwner = (action: Action, risks: { kind: string }[]) =>
-  action.actionType === "purchase" ||
-  action.unconfined === true ||
-  (action.actionType === "message_send" && action.target.toLowerCase().includes(HAND_OFF_TO)) ||
-  risks.some(({ kind }) => kind === "unconfined" || kind === "spends_money")
+const OWNERS_RISKS = ["spends_money", "unconfined", "runs_as_root", "touches_guarded", "unreadable"]
+
+/** No limited device allows it. `risks` are the engine's reading, which finds `sudo` and its like. */
+export function needsOwner(
+  request: ApprovalRequest,
+  risks: { kind: string }[],
+  agentKind: AgentReport["kind"],
+) {
+  const { actionType, target, scene } = request
+  if (actionType === "purchase" || request.unconfined) return true
+  // It would instruct an agent that may not be the device's.
+  if (actionType === "message_send" && target.toLowerCase().includes(HAND_OFF_TO)) return true
+  // An `--acp` program runs whatever its model says, and nothing confines it.
+  if (actionType === "shell_command" && agentKind === "outside" && !scene.sandbox) return true
+  return risks.some(({ kind }) => OWNERS_RISKS.includes(kind))
+}
 
 /** A phone, tablet or browser that is signed in to the account. */
 export interface Device extends DeviceRef {

@@ -152,6 +152,17 @@ function addInRunCommands(program: Command): void {
     .action(async ({ wait = false }: { wait?: boolean }) => (await import("./in-run")).inbox(wait))
 
   program
+    .command("hand-off")
+    .description("inside a run: send another agent a message, and files")
+    .argument("<agent>")
+    .argument("<message...>")
+    .option("--file <path...>", "in this run's folder; the agent gets copies")
+    .addHelpText("after", `\n${EXIT_STATUSES}`)
+    .action(async (agent: string, words: string[], { file = [] }: { file?: string[] }) =>
+      (await import("./in-run")).handOff(agent, words.join(" "), file),
+    )
+
+  program
     .command("show")
     .description("inside a run: send an item to a display")
     .addArgument(new Argument("<kind>").choices(["note", "list", "photo", "dashboard"]))

@@ -18,11 +18,12 @@ export const listDevices = (json: boolean) =>
     const devices = await keeper.devices()
     if (json) return printJson(devices)
     printTable(
-      ["ID", "NAME", "ACCOUNT", "LAST USED"],
-      devices.map(({ id, name, email, lastUsedAt }) => [
+      ["ID", "NAME", "ACCOUNT", "MAY USE", "LAST USED"],
+      devices.map(({ id, name, email, access, lastUsedAt }) => [
         shortId(id),
         name,
         email,
+        access ? "chosen agents" : "everything",
         lastUsedAt ? new Date(lastUsedAt).toLocaleString() : "not since the upgrade",
       ]),
       "No device is signed in.",

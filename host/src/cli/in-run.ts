@@ -1,6 +1,7 @@
 // The commands that a script calls. `reins ask` runs once for every action, so nothing heavy is
 // imported here: the daemon does the checking.
 import { closeSync, openSync, readSync } from "node:fs"
+import { resolve } from "node:path"
 import { isatty } from "node:tty"
 import type { Action, ActionType, DisplayContent, Preview } from "@reins/protocol"
 import { LIMITS } from "@reins/protocol/limits"
@@ -37,6 +38,14 @@ export async function ask(options: AskOptions): Promise<void> {
 export function show(display: string | undefined, content: DisplayContent): Promise<void> {
   return inRun(async (daemon, credential) => {
     const answer = await daemon.call("script.show", { credential, display, content })
+    await report(answer, daemon, credential)
+  })
+}
+
+export function handOff(agent: string, message: string, paths: string[]): Promise<void> {
+  const files = paths.map((path) => resolve(path))
+  return inRun(async (daemon, credential) => {
+    const answer = await daemon.call("script.handOff", { credential, agent, message, files })
     await report(answer, daemon, credential)
   })
 }

@@ -79,6 +79,8 @@ export class Scripts {
       "script.ask": ({ credential, action }) => driverOf(credential).ask(command, action),
       "script.show": ({ credential, display, content }) =>
         driverOf(credential).show(command, display, content),
+      "script.handOff": ({ credential, ...handOff }) =>
+        driverOf(credential).handOff(command, handOff),
       "script.inbox": ({ credential, wait }) => driverOf(credential).inbox(command, wait),
       "script.read": ({ credential }) => this.scriptOf(credential).driver.confirm(command),
     }

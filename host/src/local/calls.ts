@@ -111,6 +111,7 @@ export interface ScriptCalls {
   /** Closing the connection withdraws the request. */
   "script.ask"(input: InRun & { action: Action }): ScriptAnswer
   "script.show"(input: InRun & { display?: string; content: DisplayContent }): ScriptAnswer
+  "script.handOff"(input: InRun & { agent: string; message: string; files: string[] }): ScriptAnswer
   "script.inbox"(input: InRun & { wait: boolean }): UnreadInstruction[]
   /** What this connection claimed has been printed. Closing without it leaves them unread. */
   "script.read"(input: InRun): void

@@ -19,6 +19,7 @@ type Step = Omit<TranscriptStep, "id" | "seq" | "agentId" | "runId" | "at">
 
 /** The first of the owner's words and the latest, which together say what a task is. */
 const MOST_ASKED = 10
+const MOST_UNSEEN = 100
 
 /**
  * One run's tasks. A task begins when its agent begins to work, and lasts over questions and pauses
@@ -36,7 +37,7 @@ export class Tasks {
   private readonly runId: string
   private readonly untracked: boolean
   /** By id: the latest calls that may yet get a decision or an output. */
-  private readonly calls = new Map<string, Pick<Step, "actionType" | "text">>()
+  private readonly calls = new Map<string, Pick<Step, "actionType" | "text"> & { at: number }>()
   private readonly unsaved = new Set<StoredTask>()
 
   constructor(
@@ -149,7 +150,7 @@ export class Tasks {
   private noteCall(task: StoredTask, step: Step): void {
     const { kind, callId = "", outcome, actionType, text } = step
     const { facts } = task
-    task.activeAt = isoTime(this.services.clock.now())
+    const now = this.services.clock.now()
     const call = this.calls.get(callId)
     const action = call?.actionType && `${call.actionType} ${call.text}`
     const succeed = () => {
@@ -158,7 +159,7 @@ export class Tasks {
     }
     if (kind === "tool_call") {
       if (!step.questionId) facts.calls++
-      this.calls.set(callId, { actionType, text })
+      this.calls.set(callId, { actionType, text, at: now })
       if (this.calls.size > LIMITS.pendingPerAgent)
         this.calls.delete(this.calls.keys().next().value!)
     } else if (outcome === "denied") {
@@ -176,6 +177,10 @@ export class Tasks {
       else succeed()
       const mayWrite = call?.actionType === "shell_command" || call?.actionType === "other"
       if (step.irreversible && mayWrite) facts.untracked = true
+      if (call && (this.untracked || (step.irreversible && mayWrite))) {
+        const from = step.ms === undefined ? call.at : now - step.ms
+        task.unseen = [...(task.unseen ?? []).slice(1 - MOST_UNSEEN), [from, now]]
+      }
     }
     this.save(task)
   }

@@ -1,13 +1,15 @@
 import { join } from "node:path"
-import type { Schedule } from "@reins/protocol"
+import { isoTime, type Schedule } from "@reins/protocol"
 import { attachedPaths } from "../files/uploads"
 import type { Services } from "../runs/services"
 import { uploadsFolder } from "../state/agent-folders"
 import { saveKnown, watchOf } from "../store/schedules"
 import { recentTasks } from "../store/tasks"
+import { oneLine } from "../text/plain"
 import { Arrivals, marksOf, type FolderFile } from "./arrivals"
 
 const MOST_NAMED = 100
+const SLACK_MS = 250
 
 /** The files of one start. */
 export interface Batch {
@@ -41,18 +43,26 @@ export class FileStarts {
     if (arrived.length === 0) return batch
     const { journal, changes, stateFolder } = this.services
     const attached = attachedPaths(uploadsFolder(stateFolder, schedule.agentId))
+    const cameUnseen = this.unseenTimes(schedule.agentId)
+    const doubted: FolderFile[] = []
     for (const file of arrived) {
       const path = join(arrivals.folder, file.name)
       const author = await changes.authorOf(path)
-      if (author === schedule.agentId || attached.includes(path) || this.mayBeOwn(schedule, file)) {
+      const isOwn = author === schedule.agentId || attached.includes(path)
+      if (isOwn || (!author && cameUnseen(file))) {
         own.push(file)
+        if (!isOwn) doubted.push(file)
         continue
       }
       batch.files.push(file)
       const chain = author ? [...(recentTasks(journal, author, 1)[0]?.chain ?? []), author] : []
       if (chain.length > batch.chain.length) batch.chain = chain
     }
-    if (own.length > 0) journal.commit(() => this.settle(schedule.id, own))
+    if (own.length === 0) return batch
+    journal.commit(() => {
+      this.settle(schedule.id, own)
+      this.tellDoubt(schedule.agentId, doubted)
+    })
     return batch
   }
 
@@ -76,13 +86,24 @@ export class FileStarts {
     return arrivals
   }
 
-  /** Reins does not see what an unconfined command writes, so all that came meanwhile may be that. */
-  private mayBeOwn({ agentId }: Schedule, { changedAt }: FolderFile): boolean {
+  /** What came while a call ran outside the sandbox may be that call's work. */
+  private unseenTimes(agentId: string): (file: FolderFile) => boolean {
     const { journal, clock } = this.services
-    const at = changedAt + clock.now() - Date.now()
-    return recentTasks(journal, agentId).some(
-      ({ facts, startedAt, activeAt = startedAt }) =>
-        facts.untracked && Date.parse(startedAt) <= at && at <= Date.parse(activeAt),
-    )
+    const spans = recentTasks(journal, agentId).flatMap(({ unseen = [] }) => unseen)
+    const skew = clock.now() - Date.now()
+    return ({ changedAt }) =>
+      spans.some(
+        ([from, to]) => from - SLACK_MS <= changedAt + skew && changedAt + skew <= to + SLACK_MS,
+      )
+  }
+
+  /** Inside a write. */
+  private tellDoubt(agentId: string, files: FolderFile[]): void {
+    const { journal, roster, clock } = this.services
+    const runId = roster.byId(agentId)?.runId
+    if (files.length === 0 || !runId) return
+    const names = files.slice(0, MOST_NAMED).map(({ name }) => JSON.stringify(oneLine(name, 100)))
+    const text = `These came while it worked outside the sandbox, so they may be its own, and start nothing: ${names.join(", ")}`
+    journal.recordStep({ agentId, runId, at: isoTime(clock.now()), kind: "output", text })
   }
 }

@@ -35,7 +35,8 @@ export class Scheduler {
   private work: Promise<unknown> = Promise.resolve()
   private readonly triggers: Triggers
   private cancelAlarm = () => {}
-  private someWait = false
+  /** The agents with a start or a hand-off that waits. */
+  private awaited: string[] = []
   private queued = false
   private closed = false
 
@@ -45,7 +46,7 @@ export class Scheduler {
     private readonly log: (line: string) => void,
   ) {
     this.triggers = new Triggers(services)
-    supervisor.on("changed", () => this.someWait && this.look())
+    supervisor.on("changed", () => this.awaited.some((id) => !supervisor.isBusy(id)) && this.look())
     services.roster.on("handedOff", () => this.look())
   }
 
@@ -76,13 +77,13 @@ export class Scheduler {
     if (this.queued) return
     this.queued = true
     void this.inTurn(async () => {
-      this.queued = this.someWait = false
+      this.queued = false
       if (this.closed) return
       const lookedAt = this.services.clock.now()
       let watching = false
       try {
         this.services.journal.flush()
-        watching = await this.triggers.look()
+        watching = await this.triggers.look((id) => this.supervisor.isBusy(id))
         await this.startDue()
       } catch (error) {
         if (!this.services.link.blocked)
@@ -109,7 +110,10 @@ export class Scheduler {
     const { link, journal } = this.services
     const ready = this.due().filter((schedule) => !this.waits(schedule))
     const handed = waitingHandOffs(journal).map(({ agentId }) => agentId)
-    this.someWait = handed.length > 0 || this.due().length > 0
+    this.awaited = [
+      ...handed,
+      ...this.due().flatMap(({ agentId, paused }) => (paused ? [] : agentId)),
+    ]
     if (ready.length === 0 && handed.every((agentId) => this.supervisor.isBusy(agentId))) return
     // A Stop that was tapped while the computer slept pauses its schedules first.
     link.refresh()

@@ -15,12 +15,14 @@ export class Triggers {
   }
 
   /** Resolves with whether there is any to look at again. */
-  async look(): Promise<boolean> {
+  async look(isBusy: (agentId: string) => boolean): Promise<boolean> {
     const watching = schedulesOf(this.services.journal).filter(({ cron }) => !cron)
     this.batches.clear()
     for (const schedule of watching) {
+      // Which files a start names is not worked out again while it has to wait.
+      const waits = schedule.nextAt !== null && (schedule.paused || isBusy(schedule.agentId))
       if (schedule.after) this.followAgent(schedule, schedule.after)
-      else await this.followFolder(schedule)
+      else if (!waits) await this.followFolder(schedule)
     }
     return watching.length > 0
   }

@@ -14,8 +14,8 @@ export interface StoredTask {
   setBy?: Source[]
   /** The agents that have passed this work on since a person last had a say. */
   chain?: string[]
-  /** When its latest call began or ended. */
-  activeAt?: string
+  /** When its latest calls ran whose file changes Reins did not see. */
+  unseen?: [from: number, to: number][]
   facts: TaskFacts
   /** Its missed requests' actions. */
   missed: string[]

@@ -1,6 +1,6 @@
 import { needsOwner, type ApprovalRequest } from "@reins/protocol"
 import type { Review } from "@reins/rules"
-import { useAgentStatus, useDevices, useIsOwner, useOnline } from "@/models"
+import { useAgent, useAgentStatus, useDevices, useIsOwner, useOnline } from "@/models"
 import { useReachable } from "./useReachable"
 import { useHasPassed } from "./useRelayTime"
 
@@ -15,8 +15,10 @@ export function useLinkObstacle(agentId: string): Obstacle | null {
 }
 
 /** This device is limited, and may at most deny the request. */
-export const useNeedsOwner = (request: ApprovalRequest, { risks }: Review) =>
-  !useIsOwner() && needsOwner(request, risks)
+export function useNeedsOwner(request: ApprovalRequest, { risks }: Review): boolean {
+  const kind = useAgent(request.agentId)?.kind ?? "outside"
+  return !useIsOwner() && needsOwner(request, risks, kind)
+}
 
 /** Why the request cannot be answered now, or null when it can. */
 export function useObstacle({ agentId, status, expiresAt }: ApprovalRequest): Obstacle | null {

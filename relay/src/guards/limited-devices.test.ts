@@ -122,6 +122,8 @@ describe.each(STORES)("a limited device on %s", (store) => {
       ["shop.example", { actionType: "purchase" }],
       ["ls", { ...SANDBOXED, unconfined: true }],
       ["sudo ls", SANDBOXED],
+      ["cat ~/.ssh/id_ed25519", SANDBOXED],
+      ["agent:photos", { actionType: "message_send" }],
     ]) {
       const { id } = await host.ask("homework", target, fields)
       expect(await codeOf(child.decide(id, { allow: true }))).toBe("forbidden")

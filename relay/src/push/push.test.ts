@@ -39,6 +39,23 @@ async function setUp(store, env = {}) {
 }
 
 describe.each(STORES)("Web Push on %s", (store) => {
+  it("tells a limited device only of its agents, and the owner who set the task", async () => {
+    const { site, owner, host, subscribe, settled } = await setUp(store)
+    await host.report("homework")
+    const child = await site.signIn()
+    const [parents, childs] = [await subscribe(owner), await subscribe(child)]
+    await owner.call("PATCH /devices/:id", childs.id, {
+      access: { agentIds: ["homework"], approve: false },
+    })
+    await site.signIn()
+    await host.ask("homework", "ls", { setBy: [{ kind: "device", name: "Mia", limited: true }] })
+    for (const id of ["photos", "homework"])
+      await host.emit({ type: "question", question: host.question(id, "Which?") })
+    await settled()
+    expect(childs.notices.map(({ title }) => title)).toEqual(["homework has a question"])
+    expect(parents.notices.map(({ title }) => title)).toContain("homework is asking, for Mia")
+  })
+
   it("sends a request signed and encrypted, with its risk, and withdraws it once answered", async () => {
     const { site, owner, host, subscribe, settled } = await setUp(store)
     const partner = await site.signIn()

@@ -10,6 +10,7 @@ import {
 } from "@reins/protocol"
 import type { z } from "zod"
 import { ownersOnly } from "../core/access"
+import { reportOf, type AgentRow } from "../core/agents"
 import type { Transaction } from "../core/transaction"
 import { sendInstruction } from "../instructions/sending"
 import { ruleEngine } from "../rules/engine"
@@ -34,11 +35,17 @@ const claim = query((db, param: Params<Claim>) =>
     .returningAll(),
 )
 
-async function refuseOwnersRequest(request: ApprovalRequest, now: number): Promise<void> {
+async function refuseOwnersRequest(
+  request: ApprovalRequest,
+  agent: AgentRow,
+  now: number,
+): Promise<void> {
   const { review, RuleIndex } = await ruleEngine()
   const { risks } = review(new RuleIndex(), request, { ...request.scene, now })
-  if (needsOwner(request, risks)) {
-    throw ownersOnly("allow a purchase, a hand-off, or a command that runs outside the sandbox")
+  if (needsOwner(request, risks, reportOf(agent).kind)) {
+    throw ownersOnly(
+      "allow a purchase, a hand-off, or what reaches keys or runs outside the sandbox",
+    )
   }
 }
 
@@ -82,7 +89,7 @@ export async function decide(
     throw new Refusal("bad_input", "corrections: Only the allow of a mail takes corrections")
   }
   if (except) refuseStray(except, requestOf(row))
-  if (access && allow) await refuseOwnersRequest(requestOf(row), now)
+  if (access && allow) await refuseOwnersRequest(requestOf(row), agent, now)
   if (note) {
     // Ahead of the denial, and as patient as it, so that the agent never gets that without the note.
     const words = { id: `note:${sha256(id)}`, text: note, requestId: id }

@@ -1,6 +1,7 @@
 import { DURATIONS, Refusal, type Action, type Clock, type DisplayContent } from "@reins/protocol"
 import type { AgentDriver, InstructionClaim, RunContext } from "../../driver/driver"
 import type { ScriptAnswer } from "../../local/calls"
+import type { ToolResult } from "../../tools/tool"
 import { OutputAllowance } from "./output-allowance"
 
 const TOO_MUCH_OUTPUT = "[Too much output: for a while it is shown only on the terminal]"
@@ -8,6 +9,12 @@ const PAUSED = "Paused after three denials in a row. Send an instruction to go o
 
 type Passed =
   { outcome: "allowed" | "returned" } | { outcome: "denied"; reason: string; pause?: boolean }
+
+function passedAs({ outcome, text, pause }: ToolResult): Passed {
+  if (outcome === "failed") throw new Error(text)
+  if (outcome === "denied") return { outcome, reason: text, pause }
+  return { outcome: outcome === "done" ? "allowed" : "returned" }
+}
 
 /** One `reins ask` or sibling. What it claims is unread again if it closes without confirming. */
 export interface ScriptCommand {
@@ -58,11 +65,14 @@ export class ScriptDriver implements AgentDriver {
   show(command: ScriptCommand, display: string | undefined, content: DisplayContent) {
     return this.throughGate(command, async () => {
       const { showOnDisplay } = await import("../../tools/show")
-      const shown = await showOnDisplay(this.context, display, content, command.closed)
-      const { outcome, text, pause } = shown
-      if (outcome === "failed") throw new Error(text)
-      if (outcome === "denied") return { outcome, reason: text, pause }
-      return { outcome: outcome === "done" ? "allowed" : "returned" }
+      return passedAs(await showOnDisplay(this.context, display, content, command.closed))
+    })
+  }
+
+  handOff(command: ScriptCommand, handOff: object) {
+    return this.throughGate(command, async () => {
+      const { handOffTool } = await import("../../tools/hand-off")
+      return passedAs(await handOffTool(this.context).run(handOff, command.closed))
     })
   }
 

@@ -10,7 +10,7 @@ export const access = {
   noAgents: "There are no agents to choose yet.",
   approve: "May approve",
   approveHint:
-    "Never a purchase, a hand-off, or a command outside the sandbox. Requests reach you either way.",
+    "Never a purchase, a hand-off, or what reaches keys or runs outside the sandbox. Requests reach you either way.",
   showCode: "Show code",
   change: "Change what it may use",
   changeNamed: "Change what {{name}} may use",
