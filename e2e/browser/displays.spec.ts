@@ -116,7 +116,6 @@ test("tabs and long words stay on the screen", async ({ phone, tablet }) => {
     await expect(phone.getByRole("textbox")).toBeEmpty()
     await expectFitsScreen(tablet)
     await expect.poll(() => stage.evaluate((node) => node.scrollWidth)).toBe(1024)
-    await tablet.screenshot({ path: `/tmp/ins-shots/note${notes.indexOf(note)}.png` })
   }
 })
 

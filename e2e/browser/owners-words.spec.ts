@@ -116,7 +116,6 @@ test("after a Stop the model reads that its task was stopped, and its delete den
   await stop(phone)
   await start(phone, "Count the videos")
   await expect(seen(phone, "None.").first()).toBeVisible()
-  console.log(JSON.stringify(agent.model.requests.at(-1).messages, null, 1).slice(-2500))
   expect(heard(agent.model)).toMatch(/stopped/i)
   expect(heard(agent.model)).toMatch(/denied/i)
   expect(heard(agent.model)).not.toMatch(/may or may not|keep to your task/i)

@@ -61,6 +61,7 @@ test("schedules are made, edited and deleted in a plain form, and none is double
   await button(phone, "Save schedule").click()
   await expect(phone.getByRole("alert")).toContainText(/pass/)
   await choice(phone, "Monthly").click()
+  await expect(phone.getByRole("alert")).toHaveCount(0)
   await field(phone, "Day of the month").fill("31")
   await expect(seen(phone, "A month without this day is skipped.")).toBeVisible()
   await button(phone, "Save schedule").click()

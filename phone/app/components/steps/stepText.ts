@@ -4,6 +4,10 @@ import { t } from "@/i18n"
 import { findWords } from "@/utils/findWords"
 import { ruleName } from "../rules/ruleText"
 
+/** Only Reins' own first line is reworded, never what a command printed. */
+export const outputText = (text: string) =>
+  text.replace(/(^Cut off: )the owner\b/, (_, lead) => lead + t("transcript.you"))
+
 /** A step as the screen words it. The host writes for the agent too, and so says "the owner". */
 export function shownText(step: TranscriptStep, thisDeviceId: string | undefined): string {
   const { kind, text, rules = [], outcome, stopped, callId, device } = step
@@ -11,7 +15,7 @@ export function shownText(step: TranscriptStep, thisDeviceId: string | undefined
     const by = t(`transcript.byRule.${outcome === "denied" ? "denied" : "allowed"}`)
     return rules.map((rule) => `${by} ${ruleName(rule)}`).join("\n")
   }
-  if (kind !== "decision" && (!stopped || callId)) return text
+  if (kind !== "decision" && (!stopped || callId)) return outputText(text)
   const who = device && device.id !== thisDeviceId ? device.name : t("transcript.you")
   return text.replace(/\bthe owner( sends)?\b/, (_, sends) =>
     sends ? t("transcript.youSend") : who,

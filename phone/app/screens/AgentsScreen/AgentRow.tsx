@@ -19,7 +19,7 @@ import { duration, layout } from "@/theme"
 import { nextStartOf, shortStartText } from "@/utils/scheduleTiming"
 import { agoText } from "@/utils/time"
 import { monthUsageText } from "@/utils/usageText"
-import { visibleLine } from "@/utils/visibleText"
+import { proseLine } from "@/utils/visibleText"
 
 function useActivity(agent: Agent): string {
   const host = useHost(agent.hostId)
@@ -76,7 +76,7 @@ function Lines({ agent }: { agent: Agent }) {
         <StatusChip agent={agent} status={status} />
       </View>
       <Text numberOfLines={1} tone={resting ? "dim" : "plain"}>
-        {visibleLine(activity)}
+        {proseLine(activity)}
       </Text>
       <Text preset="caption" numberOfLines={1} tone={agent.result ? "plain" : "dim"}>
         {factsLine(agent)}

@@ -14,7 +14,7 @@ import { t } from "@/i18n"
 import { sendInstruction, startAgent, useInstructions, useOnline, useIsOwner } from "@/models"
 import { duration, layout } from "@/theme"
 import { agoText } from "@/utils/time"
-import { visibleText } from "@/utils/visibleText"
+import { proseText } from "@/utils/visibleText"
 
 const GLYPHS = {
   paused: CirclePause,
@@ -65,10 +65,10 @@ export function HaltedCard({ agent }: { agent: Agent }) {
     >
       {!!task && (
         <Text preset="caption" numberOfLines={2}>
-          {t("inbox.task", { task: visibleText(task) })}
+          {t("inbox.task", { task: proseText(task) })}
         </Text>
       )}
-      <Text numberOfLines={8}>{visibleText(cause)}</Text>
+      <Text numberOfLines={8}>{proseText(cause)}</Text>
       {stopped && !canStart ? (
         <Text preset="caption">{t("inbox.cannotRestart")}</Text>
       ) : (

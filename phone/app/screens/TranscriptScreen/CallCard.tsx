@@ -20,7 +20,7 @@ import { scopeName, useUndone } from "@/models/undone"
 import { duration, layout, space, typeScale } from "@/theme"
 import { shortPath } from "@/utils/actionText"
 import { linesOf } from "@/utils/previewRows"
-import { tookText } from "@/components/steps/stepText"
+import { outputText, tookText } from "@/components/steps/stepText"
 import { clockTime } from "@/utils/time"
 import { proseText } from "@/utils/visibleText"
 import { CallDecision, OUTCOME_GLYPHS } from "./CallDecision"
@@ -139,7 +139,7 @@ export function CallCard({ steps, live, note }: Props) {
           <FoldedText
             key={id}
             owner={id}
-            text={text}
+            text={outputText(text)}
             tone={failed && !stopped ? "danger" : "dim"}
           />
         ) : null,
