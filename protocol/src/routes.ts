@@ -27,6 +27,7 @@ import type {
   pushSubscriptionSchema,
   pushTestSchema,
 } from "./devices"
+import type { DigestDay, digestQuerySchema } from "./digest"
 import type { agentItemSchema, Display, DisplayContent, DisplayItem } from "./displays"
 import type { messageQuerySchema, OutboundMessage } from "./messages"
 import type { Done, Page, pageQuerySchema } from "./pages"
@@ -129,6 +130,11 @@ export interface OwnerRoutes {
   /** Oldest first, with every day present. */
   "GET /agents/:id/days": Route<Query<typeof dayCountQuerySchema>, Page<DayCount>>
 
+  /** While you were away: the days on which something happened, newest first. */
+  "GET /digest": Route<Query<typeof digestQuerySchema>, Page<DigestDay>>
+
+  /** Marks a network call as a purchase, and saves ask rules that remember its path and site. */
+  "POST /requests/:id/purchase": Route<None, ApprovalRequest>
   "GET /requests/:id": Route<None, ApprovalRequest>
   /** The `decision` frame, for a notification answered from a cold start. */
   "POST /requests/:id/decision": Route<Of<typeof decisionSchema>, ApprovalRequest>

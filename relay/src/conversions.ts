@@ -1,8 +1,10 @@
 // The parts of migrations that need the rule engine or JSON. Each runs once, whole or not at all.
-import type { ApprovalRequest } from "@reins/protocol"
+import type { ApprovalRequest, TranscriptStep } from "@reins/protocol"
 import { sql as raw } from "kysely"
+import { narrowRules } from "./rules/narrowing"
 import { identityOf, termsOf } from "./rules/records"
 import { named } from "./rules/wording"
+import { fileEnding } from "./steps/endings"
 import type { Database } from "./storage/database"
 import type { Sql } from "./storage/query"
 import type { Tables } from "./storage/tables"
@@ -46,9 +48,25 @@ async function answeringRules(sql: Sql): Promise<void> {
   await sql.once((db) => db.schema.alterTable("rules").dropColumn("formerBody"))
 }
 
+async function earlierEndings(sql: Sql): Promise<void> {
+  const rows = await sql.once((db) =>
+    db
+      .selectFrom("steps")
+      .select(["agentKey", "body"])
+      .where("kind", "=", "output")
+      .where("body", "like", '%"result":"%')
+      .orderBy("seq"),
+  )
+  for (const { agentKey, body } of rows) {
+    await fileEnding(sql, agentKey, JSON.parse(body) as TranscriptStep)
+  }
+}
+
 const CONVERSIONS: Record<Tables["conversions"]["name"], (sql: Sql) => Promise<void>> = {
   ruleIdentities,
   answeringRules,
+  earlierEndings,
+  narrowRules,
 }
 
 export function convertStored(db: Database): Promise<void> {

@@ -1,4 +1,5 @@
 export { currentChoice, planChoice } from "./manage/choices"
+export { narrowedRule } from "./manage/narrowing"
 export { describeRule } from "./manage/describe"
 export {
   asMeant,

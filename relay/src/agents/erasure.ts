@@ -25,7 +25,7 @@ const dequeue = query((db, param: Params<Erasure>) =>
   db.deleteFrom("erasures").where("agentKey", "=", param("agentKey")),
 )
 
-const ERASE_SOME = (["ruleHits", "requests", "steps"] as const).map((table) =>
+const ERASE_SOME = (["ruleHits", "requests", "endings", "steps"] as const).map((table) =>
   query((db, param: Params<Erasure>, dialect) => {
     const row = sql.raw(dialect === "sqlite" ? "rowid" : "ctid")
     const some = db

@@ -53,6 +53,8 @@ export const ROUTE_ACCESS: Record<keyof OwnerRoutes | ComputerRoute, Who> = {
   "GET /agents/:id/steps": "agent",
   "GET /agents/:id/requests": "agent",
   "GET /agents/:id/messages": "agent",
+  "GET /digest": "owner",
+  "POST /requests/:id/purchase": "owner",
   "GET /agents/:id/days": "agent",
   "GET /agents/:id/logins": "owner",
   "PUT /agents/:id/logins": "owner",

@@ -12,6 +12,7 @@ import type { FastifyInstance, FastifyRequest } from "fastify"
 import { agentRoutes } from "../agents/routes"
 import { answerRoutes } from "../computer/answers"
 import { computerRoutes } from "../computer/routes"
+import { digestRoutes } from "../digest/routes"
 import { getStepsWithFiles } from "../computer/step-search"
 import { ROUTE_ACCESS, type Who } from "../core/access"
 import { readAgent } from "../core/agents"
@@ -55,6 +56,7 @@ export const ROUTES_BY_ROLE: {
     ...answerRoutes,
     ...computerRoutes,
     ...ruleRoutes,
+    ...digestRoutes,
     "GET /agents/:id/steps": getStepsWithFiles,
     "GET /agents/:id/messages": getInstructions,
     "DELETE /me/restored": ({ write }) => write(acceptRestore),

@@ -10,6 +10,14 @@ const update = query((db, param: Params<RequestRow>) =>
     .where("key", "=", param("key")),
 )
 
+/** Stores what a request now shows, and tells the owner's devices. */
+export async function updateRequest(tx: Transaction, row: RequestRow): Promise<ApprovalRequest> {
+  await tx.sql.run(update, row)
+  const request = requestOf(row)
+  tx.toOwners({ type: "request.updated", request })
+  return request
+}
+
 /** What was answered stays as it was shown, and a resent event takes nothing back. */
 export async function amendRequest(
   tx: Transaction,
@@ -27,6 +35,5 @@ export async function amendRequest(
     revision,
     body: JSON.stringify({ ...lasting, ...amendment }),
   }
-  await tx.sql.run(update, amended)
-  tx.toOwners({ type: "request.updated", request: requestOf(amended) })
+  await updateRequest(tx, amended)
 }

@@ -14,6 +14,9 @@ import { query, type Builder, type Params, type Sql } from "../storage/query"
 import { NO_PREVIEW, requestOf } from "./records"
 
 const DAY = 24 * 60 * 60_000
+/** A command that was answered on its words keeps its own type. */
+const DELETES = sql<boolean>`("actionType" = 'file_delete'
+  or ("actionType" = 'shell_command' and body like '%"deletes":true%'))`
 
 export async function listRequests(
   on: Sql,
@@ -27,7 +30,8 @@ export async function listRequests(
       .where("agentKey", "=", agent.key)
       .where(inSpan("key", span))
     if (status) requests = requests.where("status", "=", status)
-    if (actionType) requests = requests.where("actionType", "=", actionType)
+    if (actionType === "file_delete") requests = requests.where(DELETES)
+    else if (actionType) requests = requests.where("actionType", "=", actionType)
     if (ruleId) {
       const hits = db
         .selectFrom("ruleHits")

@@ -7,6 +7,7 @@ import {
 import { wholeList, type RouteCall, type Handlers } from "../core/handlers"
 import { decide } from "./decisions"
 import { countDays, listRequests } from "./history"
+import { markPurchase } from "./marking"
 import { dismissRequest, listMissed, retryRequest } from "./missed"
 import { findRequest, requestOf, requireAgentOf } from "./records"
 
@@ -28,6 +29,7 @@ export const requestRoutes = {
     const decision = input(decisionSchema)
     return write((tx) => decide(tx, id, decision, caller.access))
   },
+  "POST /requests/:id/purchase": ({ write, id }) => write((tx) => markPurchase(tx, id)),
   "GET /missed": ({ sql, caller, input }) => listMissed(sql, caller, input(pageQuerySchema)),
   "POST /requests/:id/dismiss": ({ write, id }) => write((tx) => dismissRequest(tx, id)),
   "POST /requests/:id/retry": ({ write, id }) => write((tx) => retryRequest(tx, id)),

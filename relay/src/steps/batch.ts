@@ -4,6 +4,7 @@ import type { Milestone } from "../core/milestones"
 import type { Transaction } from "../core/transaction"
 import { query, type Params } from "../storage/query"
 import type { Tables } from "../storage/tables"
+import { endsTask, fileEnding } from "./endings"
 
 type StepRow = Tables["steps"]
 
@@ -33,6 +34,7 @@ const draftKey = ({ key }: AgentRow, callId = "") => `${key} ${callId}`
 export class StepBatch {
   private readonly added = new Map<AgentRow, { after: number; rows: StepRow[] }>()
   private readonly drafts = new Map<string, StepDraftFrame>()
+  private readonly endings: { agent: AgentRow; step: TranscriptStep }[] = []
   private readonly milestones: Milestone[] = []
 
   constructor(private readonly tx: Transaction) {}
@@ -49,6 +51,7 @@ export class StepBatch {
     })
     agent.lastSeq = step.seq
     if (step.result) this.milestones.push({ type: "task.ended", agent, step })
+    if (endsTask(step)) this.endings.push({ agent, step })
     if (this.drafts.size === 0) return
     if (step.kind === "thought") this.drafts.delete(draftKey(agent))
     if (step.kind === "output" && step.callId) this.drafts.delete(draftKey(agent, step.callId))
@@ -64,6 +67,7 @@ export class StepBatch {
     for (const { size, insert } of INSERTS) {
       while (rows.length >= size) await tx.sql.run(insert, rows.splice(0, size))
     }
+    for (const { agent, step } of this.endings) await fileEnding(tx.sql, agent.key, step)
     for (const [{ id, lastSeq }, { after, rows }] of this.added) {
       tx.emit({ type: "steps", agentId: id, after, through: lastSeq, frames: stepFrames(rows) })
     }

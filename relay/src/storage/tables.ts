@@ -54,6 +54,8 @@ export interface Tables extends AccountTables {
     awaitsKeptRules: Flag
   }
   steps: { agentKey: number; seq: number; kind: StepKind; body: string }
+  /** The step that last ended each task. */
+  endings: { agentKey: number; taskId: string; seq: number; at: number }
   requests: {
     key: Generated<number>
     userId: string
@@ -123,7 +125,7 @@ export interface Tables extends AccountTables {
   /** A row here says that this database is a backup, not yet started on. */
   backups: { madeAt: number }
   /** What a migration has left for `conversions.ts` to do. */
-  conversions: { name: "ruleIdentities" | "answeringRules" }
+  conversions: { name: "ruleIdentities" | "answeringRules" | "earlierEndings" | "narrowRules" }
   /** Agents whose history is still to be erased. */
   erasures: { agentKey: number }
 }

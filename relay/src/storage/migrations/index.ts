@@ -6,6 +6,7 @@ import { instructions } from "./004-instructions"
 import { limitedDevices } from "./005-limited-devices"
 import { conversions } from "./006-conversions"
 import { reach } from "./007-reach"
+import { endings } from "./008-endings"
 
 /** Migration N makes format N. Add to the end; never change one that has been released. */
 const MIGRATIONS = [
@@ -16,6 +17,7 @@ const MIGRATIONS = [
   limitedDevices,
   conversions,
   reach,
+  endings,
 ]
 
 /** Each gives one migration as SQL text, so its statements can have no bound values. */
