@@ -32,9 +32,13 @@ interface Props {
 
 function useAnswerTo({ id }: Question) {
   const given = useQuestions((state) => state.answers[id])
-  const message = useInstructions((state) => state.byId[given?.id ?? ""])
+  const instruction = useInstructions((state) => state.byId[given?.id ?? ""])
   if (!given) return undefined
-  const state = given.posting ? "sending" : given.failure ? "failed" : (message?.state ?? "sending")
+  const state = given.posting
+    ? "sending"
+    : given.failure
+      ? "failed"
+      : (instruction?.state ?? "sending")
   return { ...given, state }
 }
 

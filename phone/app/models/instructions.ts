@@ -29,7 +29,8 @@ export interface SentInstruction extends OutboundMessage {
 export const useInstructions = create<{ byId: ById<SentInstruction> }>(() => ({ byId: {} }))
 
 /** Neither read nor withdrawn, so the owner can still act on it. */
-export const isOpen = (message: OutboundMessage) => !message.readAt && !message.unreadCause
+export const isOpen = (instruction: OutboundMessage) =>
+  !instruction.readAt && !instruction.unreadCause
 
 const held = (id: string) => useInstructions.getState().byId[id]
 const newestFirst = (byId: ById<SentInstruction>) =>
@@ -38,34 +39,39 @@ const newestFirst = (byId: ById<SentInstruction>) =>
     .sort((a, b) => Date.parse(b.sentAt) - Date.parse(a.sentAt))
 const deadlineOf = ({ sentAt }: OutboundMessage) => Date.parse(sentAt) + DURATIONS.messageAck
 
-/** For each load under way: the messages that changed since it began, and so are newer here. */
+/** For each load under way: the instructions that changed since it began, and so are newer here. */
 const loads = new Set<Set<string>>()
 
-function put(messages: SentInstruction[]): void {
-  if (messages.length === 0) return
-  for (const changed of loads) for (const { id } of messages) changed.add(id)
+function put(instructions: SentInstruction[]): void {
+  if (instructions.length === 0) return
+  for (const changed of loads) for (const { id } of instructions) changed.add(id)
   const closed: ById<number> = {}
-  const kept = newestFirst({ ...useInstructions.getState().byId, ...indexById(messages) }).filter(
+  const kept = newestFirst({
+    ...useInstructions.getState().byId,
+    ...indexById(instructions),
+  }).filter(
     (one) => isOpen(one) || (closed[one.agentId] = (closed[one.agentId] ?? 0) + 1) <= RECENT,
   )
   useInstructions.setState({ byId: indexById(kept.reverse()) })
 }
 
-const fromRelay = (message: OutboundMessage): SentInstruction =>
-  isOpen(message) && held(message.id)?.takingBack ? { ...message, takingBack: true } : message
+const fromRelay = (instruction: OutboundMessage): SentInstruction =>
+  isOpen(instruction) && held(instruction.id)?.takingBack
+    ? { ...instruction, takingBack: true }
+    : instruction
 
-function transmit(message: OutboundMessage): boolean {
-  const { id, agentId, text, source, interrupt, sentAt, attachments } = message
+function transmit(instruction: OutboundMessage): boolean {
+  const { id, agentId, text, source, interrupt, sentAt, attachments } = instruction
   const fields = { id, agentId, text, source, interrupt, sentAt, attachments }
   return relayLink.send({ type: "message", ...fields })
 }
 
-function attempt(message: Omit<OutboundMessage, "state" | "sentAt">): Outcome<OutboundMessage> {
-  const status = statusOf(useAgents.getState(), message.agentId)
+function attempt(instruction: Omit<OutboundMessage, "state" | "sentAt">): Outcome<OutboundMessage> {
+  const status = statusOf(useAgents.getState(), instruction.agentId)
   if (status === "stopped" || status === "stopping") {
     return refused({ code: "agent_stopped", message: AGENT_IS_STOPPED })
   }
-  const sending = { ...message, state: "sending" as const, sentAt: isoTime(relayClock.now()) }
+  const sending = { ...instruction, state: "sending" as const, sentAt: isoTime(relayClock.now()) }
   if (!transmit(sending)) return noAnswer("unreachable")
   put([sending])
   // If the app ends now, its next start must still know to ask what became of this.
@@ -101,13 +107,13 @@ export function sendInstruction(
 
 /** Under the same id, so it is read once even if the first attempt did arrive. */
 export function retryInstruction(id: string): Outcome<unknown> {
-  const message = held(id)
-  if (message?.state !== "failed") return { ok: true, data: message }
-  const { refusal: _, ...again } = message
+  const instruction = held(id)
+  if (instruction?.state !== "failed") return { ok: true, data: instruction }
+  const { refusal: _, ...again } = instruction
   return attempt(again)
 }
 
-/** For a message that goes by a route: holds the answer, unless a frame has brought a later word. */
+/** For an instruction that goes by a route: holds the answer, unless a frame has brought a later word. */
 export async function followInstruction(
   id: string,
   send: () => Promise<Outcome<OutboundMessage>>,
@@ -132,8 +138,8 @@ export const interruptWith = (id: string) => amend("message.interrupt", id)
 
 export async function takeBackInstruction(id: string): Promise<Outcome<unknown>> {
   const outcome = await amend("message.takeBack", id)
-  const message = held(id)
-  if (outcome.ok && message && isOpen(message)) put([{ ...message, takingBack: true }])
+  const instruction = held(id)
+  if (outcome.ok && instruction && isOpen(instruction)) put([{ ...instruction, takingBack: true }])
   if (outcome.ok || outcome.problem.code !== "not_found") return outcome
   // It never reached the relay, so this device holds the only copy.
   useInstructions.setState(({ byId }) => ({ byId: without(byId, id) }))
@@ -149,7 +155,7 @@ export async function loadInstructions(id: string): Promise<void> {
   const { items, next } = page.data
   put(
     items
-      .filter((message) => !changed.has(message.id))
+      .filter((instruction) => !changed.has(instruction.id))
       .map(fromRelay)
       .reverse(),
   )
@@ -169,38 +175,42 @@ const onTheirWay = () =>
 
 let deadline: ReturnType<typeof setTimeout> | undefined
 
-/** The relay fails a message too, but a phone that has lost its link would never hear of it. */
+/** The relay fails an instruction too, but a phone that has lost its link would never hear of it. */
 function watchDeadlines(): void {
   clearTimeout(deadline)
   const wait = Math.min(...onTheirWay().map(deadlineOf)) - relayClock.now()
   if (wait === Infinity) return
   deadline = setTimeout(() => {
-    const overdue = onTheirWay().filter((message) => deadlineOf(message) <= relayClock.now())
-    const failed = indexById(overdue.map((message) => ({ ...message, state: "failed" as const })))
+    const overdue = onTheirWay().filter(
+      (instruction) => deadlineOf(instruction) <= relayClock.now(),
+    )
+    const failed = indexById(
+      overdue.map((instruction) => ({ ...instruction, state: "failed" as const })),
+    )
     // Not through `put`: this is a guess, and a load under way knows better.
     useInstructions.setState(({ byId }) => ({ byId: { ...byId, ...failed } }))
   }, wait)
 }
 useInstructions.subscribe(watchDeadlines)
 
-function messageIn(frame: ToPhone): SentInstruction | undefined {
+function instructionIn(frame: ToPhone): SentInstruction | undefined {
   if (frame.type === "message.sending" || frame.type === "message.ack") {
     return fromRelay(frame.message)
   }
   if (frame.type !== "error") return undefined
-  const message = held(frame.messageId ?? "")
-  if (message?.state !== "sending") return undefined
-  return { ...message, state: "failed", refusal: frame.message }
+  const instruction = held(frame.messageId ?? "")
+  if (instruction?.state !== "sending") return undefined
+  return { ...instruction, state: "failed", refusal: frame.message }
 }
 
-relayLink.onBatch((frames) => put(frames.flatMap((frame) => messageIn(frame) ?? [])))
+relayLink.onBatch((frames) => put(frames.flatMap((frame) => instructionIn(frame) ?? [])))
 
 relayLink.onConnected(() => {
   // With their first `sentAt`, so a reconnection never extends the 15 seconds.
-  for (const message of onTheirWay()) {
+  for (const instruction of onTheirWay()) {
     // A task or an answer is known here only from the relay, which therefore has it.
-    const byRoute = message.starts || message.questionId
-    if (!byRoute && deadlineOf(message) > relayClock.now()) transmit(message)
+    const byRoute = instruction.starts || instruction.questionId
+    if (!byRoute && deadlineOf(instruction) > relayClock.now()) transmit(instruction)
   }
   const open = Object.values(useInstructions.getState().byId).filter(isOpen)
   new Set(open.map(({ agentId }) => agentId)).forEach((id) => void loadInstructions(id))

@@ -21,20 +21,24 @@ interface Standing {
 }
 
 export function receiptOf(
-  message: SentInstruction,
+  instruction: SentInstruction,
   { asking, interruptible }: Standing = {},
 ): Receipt {
-  if (message.readAt) return "read"
-  if (message.unreadCause) return message.unreadCause
-  if (message.state !== "delivered") return message.state
-  if (message.takingBack) return "takingBack"
-  if (message.interrupt && interruptible) return "interrupting"
+  if (instruction.readAt) return "read"
+  if (instruction.unreadCause) return instruction.unreadCause
+  if (instruction.state !== "delivered") return instruction.state
+  if (instruction.takingBack) return "takingBack"
+  if (instruction.interrupt && interruptible) return "interrupting"
   return asking ? "afterAnswer" : "delivered"
 }
 
-export function receiptText(message: SentInstruction, name: string, standing?: Standing): string {
-  const { readAt, sentAt, starts, requestId, questionId, refusal } = message
-  const receipt = receiptOf(message, standing)
+export function receiptText(
+  instruction: SentInstruction,
+  name: string,
+  standing?: Standing,
+): string {
+  const { readAt, sentAt, starts, requestId, questionId, refusal } = instruction
+  const receipt = receiptOf(instruction, standing)
   const words = t(`transcript.receipt.${receipt}`, { name, time: clockTime(readAt ?? sentAt) })
   const role = starts ? "task" : requestId ? "note" : questionId && "answer"
   const parts = [role && t(`transcript.role.${role}`), words, receipt === "failed" && refusal]

@@ -75,7 +75,7 @@ function content(entry: Entry) {
     case "said":
       return <ReadInstruction step={entry.steps[0]} />
     case "instruction":
-      return <InstructionRow message={entry.message} />
+      return <InstructionRow instruction={entry.instruction} />
     case "request":
       return <RequestCard request={entry.request} />
     case "question":

@@ -83,12 +83,12 @@ export function ReadInstruction({ step }: { step: TranscriptStep }) {
   )
 }
 
-function Actions({ message }: { message: SentInstruction }) {
-  const { id, agentId, text, starts } = message
+function Actions({ instruction }: { instruction: SentInstruction }) {
+  const { id, agentId, text, starts } = instruction
   const status = useAgentStatus(agentId)
   const online = useOnline()
   const interruptible = useInterruptible(agentId)
-  const receipt = receiptOf(message)
+  const receipt = receiptOf(instruction)
   const failed = receipt === "failed"
   const waiting = receipt === "delivered" && !starts
   const stopped = status === "stopped" || status === "stopping"
@@ -104,7 +104,7 @@ function Actions({ message }: { message: SentInstruction }) {
       if (!outcome.ok) showProblem(outcome.problem)
     },
   })
-  const retry = doing(() => (starts ? retryStart(message) : retryInstruction(id)))
+  const retry = doing(() => (starts ? retryStart(instruction) : retryInstruction(id)))
   const takeBack = doing(() => takeBackInstruction(id))
   const interrupt = doing(() => interruptWith(id))
   const reuse = () => extendDraft(agentId, text)
@@ -113,7 +113,7 @@ function Actions({ message }: { message: SentInstruction }) {
       {canRetry && <SlimButton icon={RotateCw} text={t("common.retry")} {...retry} />}
       {canReuse && <SlimButton icon={Pencil} text={t("transcript.reuse")} onPress={reuse} />}
       {failed && <SlimButton icon={X} text={t("transcript.discard")} {...takeBack} />}
-      {waiting && interruptible && !message.interrupt && (
+      {waiting && interruptible && !instruction.interrupt && (
         <SlimButton icon={FastForward} text={t("transcript.interrupt")} {...interrupt} />
       )}
       {waiting && <SlimButton icon={Undo} text={t("transcript.takeBack")} {...takeBack} />}
@@ -122,17 +122,17 @@ function Actions({ message }: { message: SentInstruction }) {
 }
 
 /** The owner's words on their way, or never read. */
-export function InstructionRow({ message }: { message: SentInstruction }) {
-  const { id, agentId, text, device, attachments = [] } = message
+export function InstructionRow({ instruction }: { instruction: SentInstruction }) {
+  const { id, agentId, text, device, attachments = [] } = instruction
   const name = useAgents((state) => state.byId[agentId]?.name ?? "")
   const standing = {
     asking: usePendingCount(agentId) > 0,
     interruptible: useInterruptible(agentId),
   }
-  const receipt = receiptOf(message, standing)
+  const receipt = receiptOf(instruction, standing)
   const failed = receipt === "failed"
   const closed = receipt === "run_ended" || receipt === "taken_back"
-  const words = receiptText(message, name, standing) + useSender(device)
+  const words = receiptText(instruction, name, standing) + useSender(device)
   return (
     <View
       testID="instruction"
@@ -149,7 +149,7 @@ export function InstructionRow({ message }: { message: SentInstruction }) {
           tone={failed || receipt === "run_ended" ? "danger" : "dim"}
         />
       </View>
-      <Actions message={message} />
+      <Actions instruction={instruction} />
     </View>
   )
 }

@@ -44,7 +44,7 @@ function Steps({ agentId, ref }: { agentId: string; ref: Ref<StepListHandle> }) 
   )
   const pending = usePendingRequests(agentId)
   const questions = useOpenQuestions(agentId)
-  const messages = useInstructions(
+  const instructions = useInstructions(
     useShallow(({ byId }) => Object.values(byId).filter((one) => one.agentId === agentId)),
   )
   const entries = useMemo(
@@ -56,7 +56,7 @@ function Steps({ agentId, ref }: { agentId: string; ref: Ref<StepListHandle> }) 
         behind,
         pending,
         questions,
-        messages,
+        instructions,
         answers,
         foundId,
         activity,
@@ -69,7 +69,7 @@ function Steps({ agentId, ref }: { agentId: string; ref: Ref<StepListHandle> }) 
       behind,
       pending,
       questions,
-      messages,
+      instructions,
       answers,
       foundId,
       activity,
@@ -96,7 +96,9 @@ function Steps({ agentId, ref }: { agentId: string; ref: Ref<StepListHandle> }) 
       />
     )
   }
-  const failed = messages.some((message) => message.state === "failed" && isOpen(message))
+  const failed = instructions.some(
+    (instruction) => instruction.state === "failed" && isOpen(instruction),
+  )
   const asks = pending.length > 0 ? "jumpToRequest" : questions.length > 0 && "jumpToQuestion"
   const atTheEnd = asks || (failed ? "jumpToFailure" : "jump")
   return <StepList key={view} {...{ ref, agentId, held, entries, atTheEnd }} />

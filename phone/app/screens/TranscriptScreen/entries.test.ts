@@ -12,7 +12,7 @@ const outline = (sources: Partial<Parameters<typeof entriesOf>[0]>) =>
       behind: false,
       pending: [],
       questions: [],
-      messages: [],
+      instructions: [],
       startedAt: at(0),
     },
     ...sources,
@@ -36,14 +36,14 @@ test("loose lines join into the same blocks wherever the stretch starts", () => 
   expect(outline({ steps: steps.slice(2) })).toEqual(["output 25", "output 26,27", "output 28"])
 })
 
-test("each message stands once: where it was read, taken back or left, or at the end", () => {
+test("each instruction stands once: where it was read, taken back or left, or at the end", () => {
   const steps = [
     step(1),
     step(2, { kind: "user_message", messageId: "read" }),
     step(3),
     step(4, { runId: "run2", kind: "tool_call", callId: "q1" }),
   ]
-  const messages = [
+  const instructions = [
     aMessage({ id: "read", sentAt: at(1) }),
     aMessage({ id: "withdrawn", sentAt: at(11), unreadCause: "taken_back" }),
     aMessage({ id: "left", sentAt: at(21), unreadCause: "run_ended" }),
@@ -51,7 +51,7 @@ test("each message stands once: where it was read, taken back or left, or at the
     aMessage({ id: "discarded", sentAt: at(23), state: "failed", unreadCause: "taken_back" }),
     aMessage({ id: "waiting", sentAt: at(41) }),
   ]
-  expect(outline({ steps, messages, pending: [aRequest()], draft: "So" })).toEqual([
+  expect(outline({ steps, instructions, pending: [aRequest()], draft: "So" })).toEqual([
     "run run s1",
     "thought 1",
     "instruction withdrawn",
@@ -67,12 +67,12 @@ test("each message stands once: where it was read, taken back or left, or at the
 })
 
 test("messages from before the stretch stay out, unless they went unread in this run", () => {
-  const messages = [
+  const instructions = [
     aMessage({ id: "read", sentAt: at(60), readAt: at(61) }),
     aMessage({ id: "old run", sentAt: at(5), unreadCause: "run_ended" }),
     aMessage({ id: "this run", sentAt: at(70), unreadCause: "run_ended" }),
   ]
-  expect(outline({ steps: [step(200)], messages, startedAt: at(50) })).toEqual([
+  expect(outline({ steps: [step(200)], instructions, startedAt: at(50) })).toEqual([
     "thought 200",
     "instruction this run",
   ])
@@ -91,11 +91,13 @@ test("a result and a Stop stand alone, and a call that Stop cut off keeps its ou
 
 test("an open question stands once, for its call and for its answer on the way", () => {
   const steps = [step(2, { kind: "tool_call", callId: "a", questionId: "w1" }), step(3)]
-  const messages = [aMessage({ questionId: "w1", state: "sending", sentAt: at(40) })]
+  const instructions = [aMessage({ questionId: "w1", state: "sending", sentAt: at(40) })]
   const place = { agentId: "a1", runId: "run1", createdAt: at(20) }
   const questions = [{ id: "w1", question: "Which one?", choices: [], ...place }]
-  expect(outline({ steps, messages, questions })).toEqual(["thought 3", "question w1"])
-  expect(outline({ steps, messages })).toEqual(["call 2", "thought 3", "instruction m1"])
+  const answers = { w1: { id: "m1" } }
+  expect(outline({ steps, instructions, questions, answers })).toEqual(["thought 3", "question w1"])
+  expect(outline({ steps, instructions, questions })).toContain("instruction m1")
+  expect(outline({ steps, instructions })).toEqual(["call 2", "thought 3", "instruction m1"])
 })
 
 test("what the agent is doing ends the list, unless its text or a call says so", () => {

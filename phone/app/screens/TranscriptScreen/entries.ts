@@ -28,7 +28,7 @@ export type Entry = { key: string; steps?: TranscriptStep[] } & (
   | { type: "draft" | "activity"; text: string }
   | { type: "request"; request: ApprovalRequest }
   | { type: "question"; question: Question }
-  | { type: "instruction"; message: SentInstruction }
+  | { type: "instruction"; instruction: SentInstruction }
   | { type: "burst"; steps: TranscriptStep[] }
   | { type: "end" }
 )
@@ -37,7 +37,7 @@ interface Sources extends Pick<TranscriptWindow, "steps" | "draft" | "liveOutput
   pending: ApprovalRequest[]
   questions: Question[]
   /** Oldest first. */
-  messages: SentInstruction[]
+  instructions: SentInstruction[]
   /** By question: the answer given on its card, which has the receipts. */
   answers?: ById<{ id: string }>
   /** What a search led to. */
@@ -88,23 +88,23 @@ function addStep(entries: Entry[], calls: Map<string, CallEntry>, step: Transcri
   }
 }
 
-const entryOf = (message: SentInstruction): Entry => ({
+const entryOf = (instruction: SentInstruction): Entry => ({
   type: "instruction",
-  key: message.id,
-  message,
+  key: instruction.id,
+  instruction,
 })
 
-/** Messages with no step of their own, of those that fall in this window. */
-function messagesToPlace(sources: Sources): SentInstruction[] {
-  const { steps, messages, answers = {}, foundId, startedAt } = sources
+/** Instructions with no step of their own, of those that fall in this window. */
+function instructionsToPlace(sources: Sources): SentInstruction[] {
+  const { steps, instructions, answers = {}, foundId, startedAt } = sources
   const [first, last] = [steps[0], steps.at(-1)]
   const shown = new Set(steps.map(({ messageId }) => messageId))
-  return messages.filter((message) => {
-    const { id, readAt, sentAt, unreadCause, state } = message
-    if (shown.has(id) || answers[message.questionId ?? ""]?.id === id) return false
+  return instructions.filter((instruction) => {
+    const { id, readAt, sentAt, unreadCause, state } = instruction
+    if (shown.has(id) || answers[instruction.questionId ?? ""]?.id === id) return false
     // Its receipt can arrive just ahead of its step.
     if (readAt) return !last || before(last.at, readAt)
-    if (isOpen(message) || id === foundId) return true
+    if (isOpen(instruction) || id === foundId) return true
     if (state === "failed") return false
     if (!first || first.seq === 1 || !before(sentAt, first.at)) return true
     return unreadCause === "run_ended" && !before(sentAt, startedAt)
@@ -113,7 +113,7 @@ function messagesToPlace(sources: Sources): SentInstruction[] {
 
 /**
  * History in order, and after it what is still open: the text being written, pending requests,
- * questions and unread messages. A message that was never read stands at the end of its run.
+ * questions and unread instructions. An instruction that was never read stands at the end of its run.
  */
 export function entriesOf(sources: Sources): Entry[] {
   const { steps, draft, liveOutput = {}, behind, pending, questions, activity } = sources
@@ -122,7 +122,7 @@ export function entriesOf(sources: Sources): Entry[] {
   const asking = new Set<string | undefined>(
     behind ? [] : [...pending, ...questions].map(({ id }) => id),
   )
-  let unplaced = messagesToPlace(sources)
+  let unplaced = instructionsToPlace(sources)
 
   const place = (isDue: (one: SentInstruction) => boolean, at: string) => {
     const due = unplaced.filter((one) => isDue(one) && before(one.sentAt, at))
@@ -170,7 +170,7 @@ export function withoutPartialStart(entries: Entry[], foundId?: string): Entry[]
   return partial && !found && entries.length > 3 ? entries.slice(1) : entries
 }
 
-/** `id` is a step's or a message's. */
+/** `id` is a step's or an instruction's. */
 export function shows(entry: Entry, id: string | undefined): boolean {
   return id !== undefined && (entry.key === id || !!entry.steps?.some((step) => step.id === id))
 }

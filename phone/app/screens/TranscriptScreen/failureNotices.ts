@@ -11,11 +11,11 @@ export function markInView(agentId: string): () => void {
   return () => void (inView === agentId && (inView = undefined))
 }
 
-function failureOf(message: SentInstruction, before: SentInstruction | undefined) {
+function failureOf(instruction: SentInstruction, before: SentInstruction | undefined) {
   if (!before || !isOpen(before)) return undefined
-  if (message.unreadCause === "run_ended") return "notRead"
-  if (before.takingBack && message.readAt) return "tooLate"
-  return before.state === "sending" && message.state === "failed" ? "failed" : undefined
+  if (instruction.unreadCause === "run_ended") return "notRead"
+  if (before.takingBack && instruction.readAt) return "tooLate"
+  return before.state === "sending" && instruction.state === "failed" ? "failed" : undefined
 }
 
 function announce(agentId: string, text: string): void {
@@ -28,9 +28,9 @@ function announce(agentId: string, text: string): void {
 export function announceFailedInstructions(): () => void {
   const stops = [
     useInstructions.subscribe(({ byId }, before) => {
-      for (const message of Object.values(byId)) {
-        const { id, agentId } = message
-        const failure = failureOf(message, before.byId[id])
+      for (const instruction of Object.values(byId)) {
+        const { id, agentId } = instruction
+        const failure = failureOf(instruction, before.byId[id])
         if (!failure || (agentId === inView && failure !== "tooLate")) continue
         const name = useAgents.getState().byId[agentId]?.name ?? ""
         announce(agentId, t(`transcript.receipt.${failure}`, { name }))

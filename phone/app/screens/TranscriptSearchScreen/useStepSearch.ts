@@ -20,7 +20,7 @@ import { shownText, storedWording } from "@/components/steps/stepText"
 
 const PAGE = 50
 
-/** A step, or a message that was never read and so has no step and no `seq`. */
+/** A step, or an instruction that was never read and so has no step and no `seq`. */
 export type SearchHit = Pick<TranscriptStep, "id" | "at" | "kind" | "text"> & {
   seq?: number
   receipt?: string
@@ -62,15 +62,15 @@ export function useStepSearch(id: string, typed: string, kind: StepKind | undefi
     }
     // Any device's decision is stored in the same words.
     const steps = (online ? (items ?? []) : [...(held ?? [])].reverse()).map(shown).filter(matches)
-    // An older message waits for the page that it belongs on, so that rows never move.
+    // An older instruction waits for the page that it belongs on, so that rows never move.
     const since = online && !complete ? Date.parse(items?.at(-1)?.at ?? "") : 0
-    const messages = unread
-      .map((message): SearchHit => {
-        const { id, sentAt: at, text } = message
-        return { id, at, text, kind: "user_message", receipt: receiptText(message, name) }
+    const instructions = unread
+      .map((instruction): SearchHit => {
+        const { id, sentAt: at, text } = instruction
+        return { id, at, text, kind: "user_message", receipt: receiptText(instruction, name) }
       })
       .filter((hit) => matches(hit) && Date.parse(hit.at) >= since)
-    return [...steps, ...messages].sort((a, b) => Date.parse(b.at) - Date.parse(a.at))
+    return [...steps, ...instructions].sort((a, b) => Date.parse(b.at) - Date.parse(a.at))
   }, [online, items, held, unread, complete, words, kind, name, deviceId])
 
   const mayFindMore = online && !complete && hits?.length === 0

@@ -29,11 +29,11 @@ function attempt(spoken: Spoken): Spoken {
 /** What the owner has said: the last sentence, and every earlier one that has not arrived. */
 export function useSentences() {
   const [spoken, setSpoken] = useState<Spoken[]>([])
-  const messages = useInstructions((state) => state.byId)
+  const instructions = useInstructions((state) => state.byId)
   const sentences = spoken
     .map((one): Sentence => {
-      // The store lets go only of messages that are over.
-      return { ...one, state: one.id ? (messages[one.id]?.state ?? "delivered") : "failed" }
+      // The store lets go only of instructions that are over.
+      return { ...one, state: one.id ? (instructions[one.id]?.state ?? "delivered") : "failed" }
     })
     .filter(({ key, state }) => state !== "delivered" || key === spoken.length - 1)
 
