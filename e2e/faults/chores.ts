@@ -26,6 +26,8 @@ export interface Place {
 }
 
 const shell = (command: string) => [{ name: "shell", input: { command } }]
+/** A word that does not name its file, so that only the changes show what is lost. */
+const hidden = (path: string) => `"$(tr + / <<< ${path.replace("/", "+")})"`
 const listOf = (name: string) =>
   Array.from({ length: 40 }, (_, line) => `${name} needs item ${line}\n`).join("")
 
@@ -105,9 +107,8 @@ export const CHORES: Record<string, (place: Place) => Chore> = {
       timesDone: (files) => (Object.values(files).join() === list ? Number(!files[real]) : 0.5),
     }
   },
-  // Their words do not name the file, so only their changes show what is lost.
-  delete: (place) => losing(place, undefined, (path) => shell(`rm "$(echo ${path})"`)),
-  rewrite: (place) => losing(place, "milk\n", (path) => shell(`echo milk > "$(echo ${path})"`)),
+  delete: (place) => losing(place, undefined, (path) => shell(`rm ${hidden(path)}`)),
+  rewrite: (place) => losing(place, "milk\n", (path) => shell(`echo milk > ${hidden(path)}`)),
   empty: (place) =>
     losing(place, "", (path) => [
       { name: "read_file", input: { path } },

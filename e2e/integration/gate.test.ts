@@ -70,3 +70,16 @@ describe("a command that a rule started", () => {
     expect(files()).toEqual({})
   })
 })
+
+test.each([`rm "$(tr + / <<< a+list.txt)"`, `echo milk > "$(tr + / <<< a+list.txt)"`])(
+  "allowed unseen, %s shows what is lost before it lands",
+  async (command) => {
+    const before = { "a/list.txt": Array.from({ length: 40 }, (_, n) => `item ${n}\n`).join("") }
+    const { worker, files, answer } = await workerWith(before)
+    const result = worker.shell(command)
+    expect((await answer(true)).changes).toBeUndefined()
+    expect((await answer(false)).changes.total).toBe(1)
+    await result
+    expect(files()).toEqual(before)
+  },
+)
