@@ -62,7 +62,9 @@ test("each task has its own id and changes, and ends as Reins reads it", async (
   expect(await ending(2)).toMatchObject({ result: "unfinished", facts: { denied: 1 } })
 
   const failed = await run("Total the bills")
-  expect(failed.stdout).toContain("Unfinished: Done.\nNo file changed · Last step failed")
+  expect(failed.stdout).toContain(
+    "Unfinished: It says: “Done.”\nNo file changed · Last step failed",
+  )
   expect(failed.code).toBe(1)
   await agentWhere(owner, id, ({ attention }) => attention?.task === "Total the bills")
   expect(new Set((await owner.all("steps", id)).map(({ taskId }) => taskId)).size).toBe(4)

@@ -31,7 +31,7 @@ export const agentSettingsPatchSchema = z
     notes: z.string().trim().max(LIMITS.noteChars, "Notes are at most 2,000 characters"),
     limits: spendingLimitsSchema.partial(),
     mail: z.boolean(),
-    /** The standing instructions that the edit began from. If they are others now: `changed`. */
+    /** The standing instructions, or else the notes, that the edit began from. If they are others now: `changed`. */
     ifUnchangedFrom: standingInstructionsSchema,
   })
   .partial()

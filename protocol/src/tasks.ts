@@ -90,6 +90,9 @@ export function factsText(facts: TaskFacts, { withFiles = true } = {}): string {
   return parts.filter(Boolean).join(" · ")
 }
 
+/** An agent's closing line, so that it does not pass for Reins' own. */
+export const saidText = (said: string) => `It says: “${said}”`
+
 const tokenLimitSchema = z
   .number("Enter a number")
   .int("Enter a whole number")

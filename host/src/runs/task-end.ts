@@ -1,4 +1,4 @@
-import { cutText, LIMITS, type TaskFacts, type TaskResult } from "@reins/protocol"
+import { cutText, LIMITS, saidText, type TaskFacts, type TaskResult } from "@reins/protocol"
 import type { TaskEnd } from "../driver/driver"
 import type { RunStatus } from "../store/roster"
 import { oneLine } from "../text/plain"
@@ -50,9 +50,11 @@ export function recordTaskEnd(
   // A missed request has its own card in Inbox, and the owner knows what they denied.
   const endedOnError = unfinished && facts.last === "failed" && facts.missed === 0
   const kind = end === "paused" || end === "failed" ? end : endedOnError ? "unfinished" : undefined
-  if (!kind || quiet) return { result, taskId, taskFacts: facts }
+  const quoted = unfinished && said ? { activity: saidText(said) } : undefined
+  const report = { result, taskId, taskFacts: facts, ...quoted }
+  if (!kind || quiet) return report
   const task = cutText([...new Set(asked)].join("\n"), LIMITS.messageChars) || undefined
-  return { result, taskId, taskFacts: facts, attention: { ...status.attention(kind, text), task } }
+  return { ...report, attention: { ...status.attention(kind, text), task } }
 }
 
 export function recordStop({ tasks, transcript }: RunParts, text: string): void {

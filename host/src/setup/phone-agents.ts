@@ -79,9 +79,12 @@ export async function saveSettings(
 ): Promise<AgentSettings> {
   const { journal } = services
   const definition = { ...definitionOf(agent) }
-  const stored = (definition.standingInstructions ?? "").trim()
-  if (ifUnchangedFrom !== undefined && ![ifUnchangedFrom, standingInstructions].includes(stored)) {
-    throw new Refusal("changed", "These were changed on another device after you opened them.")
+  const editsNotes = standingInstructions === undefined && notes !== undefined
+  const stored = editsNotes ? notesOf(journal, agent.id) : (definition.standingInstructions ?? "")
+  const expected = [ifUnchangedFrom, standingInstructions ?? notes]
+  if (ifUnchangedFrom !== undefined && !expected.includes(stored.trim())) {
+    const where = editsNotes ? "" : "on another device "
+    throw new Refusal("changed", `These were changed ${where}after you opened them.`)
   }
   if (standingInstructions !== undefined) {
     definition.standingInstructions = standingInstructions || undefined

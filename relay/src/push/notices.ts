@@ -5,6 +5,7 @@ import {
   questionTag,
   requestNotice,
   requestTag,
+  saidText,
   type DeviceRef,
   type Notice,
 } from "@reins/protocol"
@@ -84,7 +85,11 @@ export async function noticeFor(tx: Transaction, milestone: Milestone): Promise<
       const { result, text, said, facts } = milestone.step
       // A failure or a pause comes as `attention` too, with its cause.
       if (result !== "done" && result !== "unfinished") return
-      return notify(tx, () => outcomeNotice(agent(), result, said ?? text, facts), tomorrow)
+      return notify(
+        tx,
+        () => outcomeNotice(agent(), result, said ? saidText(said) : text, facts),
+        tomorrow,
+      )
     }
     case "agent.deleted":
       return withdrawAllOf(tx, milestone.agent.id)

@@ -15,7 +15,6 @@ export const agents = {
     offline: "offline",
   },
   result: { done: "done", unfinished: "unfinished", failed: "failed", needs_you: "needs you" },
-  said: "It says: “{{said}}”",
   asks: "Asks: {{what}}",
   away: {
     relay: "This needs its computer, so it waits until you are back online.",
@@ -35,6 +34,7 @@ export const agents = {
     field: "What it has noted for later tasks",
     hint: "It writes these itself, and reads them before each task. Correct or remove whatever is wrong.",
     saved: "Saved its notes",
+    rival: "What its notes say now",
   },
   spending: {
     title: "Usage and limits",

@@ -47,15 +47,15 @@ export function AgentTextScreen({ route }: ScreenPropsOf<keyof typeof TEXTS>) {
   /** The stored text that the owner has seen, and another device's that a save has run into. */
   const [seen, setSeen] = useState<string>()
   const [rival, setRival] = useState<string>()
-  const stored = settings.data?.standingInstructions
+  const stored = settings.data?.[name]
   if (!formState.isDirty && rival === undefined && seen !== stored) setSeen(stored)
 
-  const save = handleSubmit(async ({ standingInstructions }) => {
-    const input = { standingInstructions, ifUnchangedFrom: rival ?? seen }
+  const save = handleSubmit(async (edited) => {
+    const input = { ...edited, ifUnchangedFrom: rival ?? seen }
     const outcome = await callRelay("PATCH /agents/:id/settings", { id, input })
     if (!outcome.ok && outcome.problem.code === "changed") {
       const now = await callRelay("GET /agents/:id/settings", { id })
-      if (now.ok) setRival(now.data.standingInstructions)
+      if (now.ok) setRival(now.data[name])
     }
     if (!outcome.ok) return setError("root", { message: outcome.problem.message })
     void refreshRoute("GET /agents/:id/settings", id)
@@ -81,7 +81,7 @@ export function AgentTextScreen({ route }: ScreenPropsOf<keyof typeof TEXTS>) {
       footer={settings.data && footer}
     >
       {rival !== undefined && (
-        <Card testID="rival" attention title={t("agents.standing.rival")}>
+        <Card testID="rival" attention title={t(`agents.${words}.rival`)}>
           <Text selectable>{visibleText(rival)}</Text>
           <Text preset="caption">{t("agents.standing.rivalHelp")}</Text>
         </Card>

@@ -1,4 +1,4 @@
-import { factsText, usageText, type TranscriptStep } from "@reins/protocol"
+import { factsText, saidText, usageText, type TranscriptStep } from "@reins/protocol"
 import Square from "lucide-react-native/icons/square"
 import Undo from "lucide-react-native/icons/undo-2"
 import { View } from "react-native"
@@ -22,7 +22,8 @@ export function EndingRow({ step }: { step: TranscriptStep }) {
   const known = facts && factsText(facts, { withFiles: !facts.files })
   const text = shownText(step, useThisDeviceId())
   const title = result ? t(`transcript.result.${result}`) : text
-  const saysMore = bare(text) !== "" && bare(text) !== bare(title)
+  // Why a task is unfinished is among its facts.
+  const saysMore = result !== "unfinished" && bare(text) !== "" && bare(text) !== bare(title)
   const match = useMatch(id)
   const scope = taskId ? { taskId } : { runId }
   const undone = useUndone(agentId, scope)
@@ -38,7 +39,7 @@ export function EndingRow({ step }: { step: TranscriptStep }) {
           {!!known && <Text>{known}</Text>}
           {saysMore && <FoldedText owner={id} text={text} preset="body" />}
           {!!changes?.total && <ChangesLine agentId={agentId} scope={scope} changes={changes} />}
-          {!!said && <Text preset="caption">{t("agents.said", { said: visibleLine(said) })}</Text>}
+          {!!said && <Text preset="caption">{saidText(visibleLine(said))}</Text>}
           {usage && <Text preset="caption">{usageText(usage)}</Text>}
         </Card>
       </Marked>
