@@ -17,7 +17,9 @@ const LIVE_ROWS = 2000
 
 export const passes = (request: ApprovalRequest, { status, actionType, ruleId }: RequestFilter) =>
   (!status || request.status === status) &&
-  (!actionType || request.actionType === actionType) &&
+  (!actionType ||
+    request.actionType === actionType ||
+    (actionType === "file_delete" && !!request.deletes)) &&
   (!ruleId || request.ruleIds.includes(ruleId))
 
 const isClosed = ({ status }: ApprovalRequest) => status !== "pending"

@@ -1,5 +1,6 @@
 import { createInstance } from "i18next"
 import { agents } from "./strings/agents"
+import { away } from "./strings/away"
 import { changes } from "./strings/changes"
 import { common } from "./strings/common"
 import { displays } from "./strings/displays"
@@ -10,6 +11,7 @@ import { losses } from "./strings/losses"
 import { newAgent } from "./strings/newAgent"
 import { notifications } from "./strings/notifications"
 import { pair } from "./strings/pair"
+import { purchases } from "./strings/purchases"
 import { questions } from "./strings/questions"
 import { requests } from "./strings/requests"
 import { review } from "./strings/review"
@@ -24,6 +26,7 @@ import { voice } from "./strings/voice"
 
 const translation = {
   agents,
+  away,
   changes,
   common,
   displays,
@@ -34,6 +37,7 @@ const translation = {
   newAgent,
   notifications,
   pair,
+  purchases,
   questions,
   requests,
   review,

@@ -5,6 +5,7 @@ import { t } from "@/i18n"
 import { useSession } from "@/models"
 import { rootNavigation, type StackParams } from "@/routes"
 import { AgentOptionsScreen } from "@/screens/AgentOptionsScreen/AgentOptionsScreen"
+import { AwayScreen } from "@/screens/AwayScreen/AwayScreen"
 import { BecomeDisplayScreen } from "@/screens/BecomeDisplayScreen/BecomeDisplayScreen"
 import { ChangesScreen } from "@/screens/ChangesScreen/ChangesScreen"
 import { CopyRulesScreen } from "@/screens/CopyRulesScreen/CopyRulesScreen"
@@ -16,6 +17,7 @@ import { KeptScreen } from "@/screens/KeptScreen/KeptScreen"
 import { LoginsScreen } from "@/screens/LoginsScreen/LoginsScreen"
 import { NewAgentScreen } from "@/screens/NewAgentScreen/NewAgentScreen"
 import { PairScreen } from "@/screens/PairScreen/PairScreen"
+import { PurchasesScreen } from "@/screens/PurchasesScreen/PurchasesScreen"
 import { RequestReviewScreen } from "@/screens/RequestReviewScreen/RequestReviewScreen"
 import { RuleDetailScreen } from "@/screens/RuleDetailScreen/RuleDetailScreen"
 import { RuleEditorScreen } from "@/screens/RuleEditorScreen/RuleEditorScreen"
@@ -78,6 +80,8 @@ export function RootNavigator() {
             <Stack.Screen name="Notes" component={AgentTextScreen} />
             <Stack.Screen name="Spending" component={SpendingScreen} />
             <Stack.Screen name="RuleDetail" component={RuleDetailScreen} />
+            <Stack.Screen name="Away" component={AwayScreen} />
+            <Stack.Screen name="Purchases" component={PurchasesScreen} />
             <Stack.Screen name="CopyRules" component={CopyRulesScreen} />
             <Stack.Screen name="SendToDisplay" component={SendToDisplayScreen} />
             <Stack.Screen name="Devices" component={DevicesScreen} />

@@ -33,6 +33,8 @@ export const linking: LinkingOptions<StackParams> = {
       Agent: { path: "agents/:agentId", ...{ screens: agentTabs } },
       AgentOptions: "agents/:agentId/options",
       TranscriptSearch: "agents/:agentId/search",
+      Away: "away",
+      Purchases: "agents/:agentId/purchases",
       NewAgent: "new-agent",
       Changes: "agents/:agentId/changes",
       Undo: "agents/:agentId/undo",

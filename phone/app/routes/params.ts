@@ -29,6 +29,8 @@ export type StackParams = {
   Agent: { agentId: string; screen?: keyof AgentTabParams; params?: AgentTabParams["Transcript"] }
   AgentOptions: { agentId: string }
   TranscriptSearch: { agentId: string }
+  Away: undefined
+  Purchases: { agentId: string }
   NewAgent: undefined
   Schedules: { agentId: string }
   ScheduleEditor: { agentId: string; scheduleId?: string }

@@ -6,8 +6,10 @@ import FolderOpen from "lucide-react-native/icons/folder-open"
 import Lock from "lucide-react-native/icons/lock"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import Undo from "lucide-react-native/icons/undo-2"
+import Wallet from "lucide-react-native/icons/wallet"
 import { t } from "@/i18n"
 import { isCommand } from "@/utils/actionText"
+import { spendingText } from "@/utils/moneyText"
 import { homePath, visibleLine, visibleText } from "@/utils/visibleText"
 import { FactLine } from "../FactLine"
 import { Text } from "../Text"
@@ -63,6 +65,9 @@ export function Consequences({ request, review, said = "" }: Props) {
             text={visibleLine(risk.text)}
           />
         ))}
+      {request.spending && (
+        <FactLine icon={Wallet} text={spendingText(request, request.spending)} />
+      )}
       {names !== "" && <FactLine icon={FolderOpen} text={t("requests.folders", { names })} />}
       {irreversible && !saidFinal && (
         <FactLine

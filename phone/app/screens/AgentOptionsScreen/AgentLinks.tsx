@@ -8,7 +8,7 @@ import NotebookPen from "lucide-react-native/icons/notebook-pen"
 import Search from "lucide-react-native/icons/search"
 import StickyNote from "lucide-react-native/icons/sticky-note"
 import { View } from "react-native"
-import { LinkRow } from "@/components"
+import { ACTION_GLYPHS, LinkRow } from "@/components"
 import { t } from "@/i18n"
 import { useIsOwner } from "@/models"
 import { nextStartOf, startText } from "@/utils/scheduleTiming"
@@ -66,6 +66,13 @@ export function AgentLinks({ agent }: { agent: Agent }) {
             onPress={() => navigation.navigate("Logins", params)}
           />
         </>
+      )}
+      {isOwner && (
+        <LinkRow
+          icon={ACTION_GLYPHS.purchase}
+          label={t("purchases.title")}
+          onPress={() => navigation.navigate("Purchases", params)}
+        />
       )}
       <LinkRow
         icon={Search}

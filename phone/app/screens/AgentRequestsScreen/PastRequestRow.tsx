@@ -16,6 +16,7 @@ import { t } from "@/i18n"
 import { relayClock } from "@/services/socket"
 import { layout } from "@/theme"
 import { shortTarget } from "@/utils/actionText"
+import { passedLimit } from "@/utils/moneyText"
 import { clockTime, dayAndTime } from "@/utils/time"
 import { visibleLine } from "@/utils/visibleText"
 
@@ -30,6 +31,7 @@ function deciderOf(request: ApprovalRequest, device: string | undefined): string
   if (closeCause) return t(`requests.by.${closeCause}`)
   if (decidedBy !== "rule")
     return device ? t("requests.by.device", { device }) : t("requests.by.user")
+  if (passedLimit(request)) return t("purchases.byLimit")
   if (ruleIds.length === 0) return t("requests.by.noRuleNeeded")
   if (!rule) return t("requests.by.unlistedRule")
   const pattern = ruleName(rule)

@@ -9,6 +9,7 @@ import { useAgents } from "@/models"
 import { layout } from "@/theme"
 import { AddButton } from "./AddButton"
 import { AgentRow } from "./AgentRow"
+import { AwayLink } from "./AwayLink"
 import { lineUp, type LineUp } from "./lineUp"
 import { NoAgents } from "./NoAgents"
 import { ReachBanner } from "./ReachBanner"
@@ -50,6 +51,7 @@ export function AgentsScreen() {
   return (
     <Screen preset="fixed" header={{ title: t("agents.title"), actions }}>
       <RestoredBanner />
+      {rows.length > 0 && <AwayLink />}
       <ReachBanner />
       <View testID="agent-list" style={layout.fill} {...touches}>
         <List

@@ -12,6 +12,7 @@ import { useOtherDevice } from "@/hooks/useOtherDevice"
 import { t } from "@/i18n"
 import { someNames } from "@/utils/losses"
 import { useAgent, useMissed } from "@/models"
+import { passedLimit } from "@/utils/moneyText"
 import { clockTime } from "@/utils/time"
 import { proseText } from "@/utils/visibleText"
 
@@ -26,6 +27,7 @@ function outcomeOf({ status, closeCause, decidedBy, ruleIds }: ApprovalRequest) 
 }
 
 function wordsOf(request: ApprovalRequest, device: string | undefined): string {
+  if (passedLimit(request)) return t("purchases.overLimit")
   const outcome = outcomeOf(request)
   const byOwner =
     outcome === "allowed" ||

@@ -1,0 +1,60 @@
+import { expect, test } from "vitest"
+import { startHousehold } from "../support"
+import { allSent } from "./host.test-support"
+
+const POST = ["network_call", "--method", "POST"]
+const costing = (amount: string) => ["purchase", "--amount", amount, "--currency", "USD"]
+
+test("once an agent has bought at a site, its rule for the site covers no more sends", async () => {
+  const { owner, computer } = await startHousehold()
+  const agent = await computer.puppet("shopping")
+  await owner.addRule(agent.id, { actionType: "network_call", pattern: "shop.example" })
+  expect((await agent.ask("https://shop.example/x7", ...POST)).code).toBe(0)
+
+  const checkout = agent.ask("https://shop.example/checkout", ...POST)
+  const order = await owner.pending(agent.id)
+  expect(order.actionType).toBe("purchase")
+  await owner.decide(order.id, { allow: true })
+  expect((await checkout).code).toBe(0)
+
+  await computer.daemon.restart()
+  const again = await computer.puppet("shopping", agent.id)
+  expect((await again.ask("https://shop.example/offers", "network_call")).code).toBe(0)
+  void again.ask("https://shop.example/x7", ...POST)
+  expect(await owner.pending(agent.id)).toMatchObject({ target: "https://shop.example/x7" })
+})
+
+test("two purchases that each fit the limit cannot pass it together", async () => {
+  const { owner, computer } = await startHousehold()
+  const agent = await computer.puppet("shopping")
+  const limit = (text: string) =>
+    computer.reins("agent", "edit", "shopping", "--purchase-limit", text)
+  expect((await limit("lots")).stderr).toContain('such as "300 USD"')
+  expect((await limit("300 USD")).code).toBe(0)
+
+  const first = agent.ask("a.example", ...costing("200"))
+  const second = agent.ask("b.example", ...costing("100,01"))
+  const requests = [
+    await owner.pending(agent.id, "a.example"),
+    await owner.pending(agent.id, "b.example"),
+  ]
+  await owner.decide(requests[0].id, { allow: true })
+  expect((await first).code).toBe(0)
+  await owner.decide(requests[1].id, { allow: true })
+  expect(await second).toMatchObject({ code: 1, stderr: expect.stringContaining("limit") })
+  expect(await owner.call("GET /agents/:id/purchase-limit", agent.id)).toMatchObject({ spent: 200 })
+})
+
+test("the File delete filter finds a command that deletes", async () => {
+  const { owner, computer } = await startHousehold()
+  const agent = await computer.puppet("tidy")
+  await owner.addRule(agent.id, { actionType: "file_delete", pattern: "**", effect: "deny" })
+  await owner.addRule(agent.id, { actionType: "shell_command", pattern: "ls *" })
+  await agent.ask("ls")
+  await agent.ask("rm a.txt")
+  await allSent(computer)
+  const { items } = await owner.call("GET /agents/:id/requests", agent.id, {
+    actionType: "file_delete",
+  })
+  expect(items.map(({ target }) => target)).toEqual(["rm a.txt"])
+})

@@ -1,0 +1,26 @@
+export const purchases = {
+  title: "Purchases",
+  field: "Monthly limit",
+  hint: "Such as 300 USD. A purchase that would pass it is denied, and every other is still asked. Leave it empty for no limit.",
+  invalid: "Give an amount and a currency, such as 300 USD",
+  save: "Save limit",
+  saved: "Limit saved",
+  cleared: "Limit removed",
+  ofLimit: "{{spent}} of {{limit}} this month",
+  withThis: "{{spent}} of {{limit}} this month, with this purchase",
+  withoutThis:
+    "{{spent}} of {{limit}} this month. This one has no price in {{currency}}, so it is not counted",
+  uncounted_one: "{{count}} purchase had no price in {{currency}}, and is not counted.",
+  uncounted_other: "{{count}} purchases had no price in {{currency}}, and are not counted.",
+  overLimit: "Denied: it would pass the monthly purchase limit.",
+  byLimit: "By the monthly limit",
+  bought: "What it bought",
+  none: "It has bought nothing.",
+  earlier: "Show earlier",
+  mark: "Mark as a purchase",
+  markTitle: "Is this a purchase?",
+  markMessage:
+    "From now on Reins asks each time for this page, and other sends to this site need a rule that names their page. Both are saved as Ask rules, which you can delete.",
+  markConfirm: "It is a purchase",
+  marked: "Marked as a purchase",
+} as const
