@@ -1,8 +1,10 @@
 import { existsSync, readFileSync, writeFileSync } from "node:fs"
 import { expect, test } from "vitest"
 import { until } from "../support"
+import { LIBRARY_PIN, libraryPages } from "../support/site"
 import { isAlive, BACKGROUND_JOB, JOB, WAIT, WAITS_FOR_GO } from "./defined-agent.test-support"
 import { scriptedAgent } from "./scripted-acp.test-support"
+import { site } from "./web.test-support"
 
 test("an agent's own request is answered only once, by the owner or a rule", async () => {
   const { agent, begin } = await scriptedAgent()
@@ -84,8 +86,11 @@ test("lent tools ask once, wait out the request, and serve this run alone", asyn
     "write_file",
     "delete_file",
     "fetch",
+    "browser",
     "show_on_display",
+    "hand_off",
     "ask_owner",
+    "keep_note",
   ])
   const stranger = await fetch(tools.url, {
     method: "POST",
@@ -158,4 +163,20 @@ test("a preset's program runs away from the project, may use no tool of its own,
   await turn.complete("own", "", { kind: "execute", title: "touch list" })
   await agent.status("stopped")
   expect(await agent.step("a tool of its own")).toMatchObject({ failed: true })
+})
+
+test("an outside agent signs in with the lent browser, and is never told the login", async () => {
+  const { agent, begin, connectTools } = await scriptedAgent()
+  const library = await site(libraryPages())
+  const login = { name: "pin", site: library.url, value: LIBRARY_PIN }
+  await agent.owner.call("PUT /agents/:id/logins", agent.id, login)
+  await agent.owner.addRule(agent.id, { actionType: "network_call", pattern: library.place })
+  await begin()
+  const tools = await connectTools()
+  await tools.call("browser", { action: "open", url: `${library.url}/loans` })
+  const typing = { action: "type", control: "PIN", text: "{{secret:pin}}" }
+  expect(await tools.call("browser", typing)).toContain('textbox "PIN" = "{{secret:pin}}"')
+  expect(await tools.call("browser", { action: "click", control: "Sign in" })).toContain(
+    "Your loans",
+  )
 })

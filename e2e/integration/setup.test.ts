@@ -1,5 +1,6 @@
 import { symlinkSync } from "node:fs"
 import { join } from "node:path"
+import { USUAL_SPENDING_LIMITS } from "@reins/protocol"
 import { describe, expect, it } from "vitest"
 import { startHousehold, until } from "../support"
 import { agentWhere, instruct, messageWhere, mockModel, textsOf } from "./host.test-support"
@@ -95,7 +96,13 @@ describe("an agent made on the phone", () => {
     const standingInstructions = "Use pounds."
     await owner.call("PATCH /agents/:id/settings", id, { standingInstructions })
     const settings = await owner.call("GET /agents/:id/settings", id)
-    expect(settings).toEqual({ standingInstructions, model: "small" })
+    expect(settings).toEqual({
+      standingInstructions,
+      model: "small",
+      mail: false,
+      notes: "",
+      limits: USUAL_SPENDING_LIMITS,
+    })
     const second = await ask("And April")
     expect(textsOf(second, "system")[0]).toContain("Use pounds.")
     expect(textsOf(second, "user")).toEqual(["Total March", "And April"])

@@ -22,8 +22,8 @@ export async function setUp({ list, ...given }: SetupOptions): Promise<void> {
   const before = readSetup(home)
   if (list) return printSetup(before)
   await requireOutsideRun(home)
-  const after = await (Object.keys(given).length > 0 ? byFlags(before, options) : byAsking(before))
   const isAsked = Object.keys(given).length === 0
+  const after = await (isAsked ? byAsking(before) : byFlags(before, options))
   const mail =
     after &&
     (isAsked
@@ -75,8 +75,8 @@ function printSetup({ models, folders }: Setup): void {
   console.log(
     `Models:${listed(describeModels(models).map(({ label }, at) => label + pricesText(models[at]?.prices)))}`,
   )
-  console.log(`Mail: ${readMailAccount(reinsHome())?.from.address ?? "none"}`)
   console.log(`Folders:${listed(folders)}`)
+  console.log(`Mail: ${readMailAccount(reinsHome())?.from.address ?? "none"}`)
   console.log(
     models.length > 0 && folders.length > 0
       ? "In the app, tap + and then New agent."

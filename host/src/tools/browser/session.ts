@@ -94,8 +94,8 @@ export class Session {
   take({ call, summary, price, act }: Step): Promise<{ report: ToolResult; lines: string[] }> {
     return this.inTurn(async () => {
       const { traffic, tabs, downloads } = this
-      traffic.beginStep()
       await this.watched(tabs.ensureOne().then(() => this.cookies.toBrowser(tabs)))
+      traffic.beginStep(tabs.page.url())
       const asking = { gated: call.gated, summary, price, picture: () => tabs.picture() }
       const results = await this.askUntilSettled(act(), asking, call.signal)
       for (const download of downloads.begun.splice(0)) {

@@ -57,7 +57,9 @@ export class Traffic extends EventEmitter<{ stirred: []; held: [] }> {
     })
   }
 
-  beginStep(): void {
+  /** `shown` is the address in the tab, which closing another may have changed. */
+  beginStep(shown?: string): void {
+    if (shown?.startsWith("http")) this.site = new URL(shown)
     const { control, sent, hasNavigated, isRefused } = this.step
     const isOpen = !!control && sent.size === 0 && !hasNavigated && !isRefused
     const press = this.site && httpAction({ method: "POST", url: this.site, headers: {} }, "")
