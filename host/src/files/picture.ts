@@ -1,3 +1,4 @@
+import { createHash } from "node:crypto"
 import type { FileHandle } from "node:fs/promises"
 import { realLocation } from "../paths/real-location"
 import { readApart } from "./documents"
@@ -10,6 +11,10 @@ export const MODEL_PICTURE_EDGE = 1568
 export const THUMBNAIL_EDGE = 512
 
 const LARGEST_BYTES = 64 * 2 ** 20
+const MOST_REMEMBERED = 40
+
+/** A HEIC photo takes seconds, so whoever asks for one again gets the first answer. */
+const decoded = new Map<string, Promise<string>>()
 
 export const jpegPart = (dataUri: string) => ({
   mimeType: "image/jpeg",
@@ -25,7 +30,13 @@ export async function pictureOf(
   const bytes = Buffer.isBuffer(source) ? source : await readPicture(source)
   if (!isPicture(bytes)) throw new Error("This is not a picture")
   const fit = { edge, tallEdge }
-  return isHeic(bytes) || isBmp(bytes) ? readApart("picture", bytes, fit) : jpegOf(bytes, fit)
+  if (!isHeic(bytes) && !isBmp(bytes)) return jpegOf(bytes, fit)
+  const key = `${edge} ${tallEdge} ${createHash("sha1").update(bytes).digest("hex")}`
+  const decoding = decoded.get(key) ?? readApart("picture", bytes, fit)
+  decoded.set(key, decoding)
+  if (decoded.size > MOST_REMEMBERED) decoded.delete(decoded.keys().next().value!)
+  decoding.catch(() => decoded.delete(key))
+  return decoding
 }
 
 async function readPicture(file: string | FileHandle): Promise<Buffer> {

@@ -25,6 +25,8 @@ interface ReadOptions {
   staleTime?: number
   /** How long an answer outlives its screen. 0 for one that must never be shown out of date. */
   gcTime?: number
+  /** How many more times a failed read is tried. */
+  retry?: number
   /** Tells apart answers to the same call, as when what it reads has a revision. */
   version?: string | number
 }

@@ -5,9 +5,9 @@ import { visibleLine } from "./visibleText"
 
 export const lossCount = ({ counts, rewritten = 0 }: Changes) => counts.deleted + rewritten
 
-/** What would be lost, in sentences. A grave one is about something that will be gone. */
+/** What stays of the deleted files, in sentences. A grave one is about something that will be gone. */
 export function lossSentences(changes: Changes): { text: string; grave: boolean }[] {
-  const { counts, items, copied = 0, converted = 0, packed = 0, rewritten = 0 } = changes
+  const { counts, items, copied = 0, converted = 0, packed = 0 } = changes
   const only = counts.deleted - copied
   const copies = () => {
     if (only === 0) return t("losses.allCopied", { count: copied })
@@ -16,7 +16,6 @@ export function lossSentences(changes: Changes): { text: string; grave: boolean 
   }
   const wereSought = copied > 0 || items.some(({ copy }) => copy !== undefined)
   return [
-    rewritten > 0 && { text: t("losses.rewritten", { count: rewritten }), grave: true },
     wereSought && { text: copies(), grave: only > 0 },
     converted > 0 && { text: t("losses.converted", { count: converted }), grave: false },
     packed > 0 && { text: t("losses.packed", { count: packed }), grave: false },

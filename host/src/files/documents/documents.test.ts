@@ -56,6 +56,15 @@ test("a PDF's change is a diff of its words", async () => {
   })
 })
 
+test("a scan that takes another file's place is shown, since it has no words", async () => {
+  const jpeg = expect.stringMatching(/^data:image\/jpeg/)
+  expect(await readApart("change", "tax", pdfOf("Tax"), fixture("scan.pdf"))).toEqual({
+    kind: "picture",
+    dataUri: jpeg,
+    before: jpeg,
+  })
+})
+
 test("a locked, broken or huge file says so, and the next one is read", async () => {
   await expect(documentText(fixture("locked.pdf"))).rejects.toThrow("needs a password")
   await expect(documentText(fixture("locked.xlsx"))).rejects.toThrow("needs a password")

@@ -78,6 +78,8 @@ export function ChangedFile(props: Props) {
     {
       enabled: hasContent && reachable && (expanded || (isPicture && resting)),
       staleTime: Infinity,
+      // A screen of iPhone photos takes the computer longer than the relay waits.
+      retry: isPicture ? 2 : 0,
       version,
     },
   )

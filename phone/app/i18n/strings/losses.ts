@@ -11,8 +11,6 @@ export const losses = {
   converted_other: "{{count, number}} seem to be converted to another format.",
   packed_one: "1 seems to be packed into an archive.",
   packed_other: "{{count, number}} seem to be packed into an archive.",
-  rewritten_one: "1 file is rewritten: most of what it holds is thrown away.",
-  rewritten_other: "{{count, number}} files are rewritten: most of what they hold is thrown away.",
   will: { rewritten: "Rewrites {{files}}" },
   did: { rewritten: "Rewrote {{files}}" },
   verb: "rewrite",
