@@ -2,7 +2,7 @@ import { z } from "zod"
 import { idSchema, nameSchema, timeSchema } from "./fields"
 import { attachmentsSchema } from "./files"
 import { LIMITS } from "./limits"
-import { messageTextSchema } from "./messages"
+import { instructionTextSchema } from "./instructions"
 import { sandboxModeSchema } from "./sandbox"
 import { scheduleSchema } from "./schedules"
 import { taskFactsSchema, taskResultSchema, usageSchema } from "./tasks"
@@ -46,10 +46,10 @@ export const agentReportSchema = z.object({
   attention: z
     .object({
       kind: z.enum(["paused", "failed", "unfinished", "silent"]),
-      cause: z.string().max(LIMITS.messageChars),
+      cause: z.string().max(LIMITS.instructionChars),
       at: timeSchema,
       /** The owner's words for the task, so that it can be taken up again. */
-      task: z.string().max(LIMITS.messageChars).optional(),
+      task: z.string().max(LIMITS.instructionChars).optional(),
     })
     .optional(),
   schedules: z.array(scheduleSchema).optional(),
@@ -76,7 +76,7 @@ export interface Agent extends Omit<AgentReport, "state"> {
 
 export const agentPatchSchema = z.object({ name: nameSchema, archived: z.boolean() }).partial()
 export const agentStartSchema = z.object({
-  task: messageTextSchema,
+  task: instructionTextSchema,
   attachments: attachmentsSchema.optional(),
   /** The task travels as a message with this id. Sending it again retries it, and never doubles it. */
   id: idSchema.optional(),

@@ -12,7 +12,7 @@ export const LIMITS = {
   pendingPerAgent: 100,
   signInTries: 5,
   stepChars: 20_000,
-  messageChars: 4000,
+  instructionChars: 4000,
   summaryChars: 500,
   activityChars: 200,
   nameChars: 64,
@@ -45,7 +45,7 @@ export const DURATIONS = {
   signInCode: 10 * MINUTE,
   /** How long before Pro ends the owner is told. */
   proWarning: 3 * 24 * 60 * 60 * SECOND,
-  messageAck: 15 * SECOND,
+  instructionAck: 15 * SECOND,
   expiredGrantListed: 24 * 60 * MINUTE,
   restTimeout: 10 * SECOND,
   /** How long the relay waits for a computer's answer. An undo may take `undo`. */

@@ -6,7 +6,11 @@ import type { Display, DisplayItem } from "./displays"
 import type { ErrorBody } from "./errors"
 import { countSchema, idSchema, timeSchema, type DeviceRef } from "./fields"
 import { attachmentsSchema } from "./files"
-import { messageSourceSchema, messageTextSchema, type OutboundMessage } from "./messages"
+import {
+  instructionSourceSchema,
+  instructionTextSchema,
+  type OutboundMessage,
+} from "./instructions"
 import type { Host } from "./pairing"
 import type { Question } from "./questions"
 import { decisionSchema, type ApprovalRequest } from "./requests"
@@ -44,11 +48,11 @@ export const fromPhoneSchema = z.discriminatedUnion("type", [
   z.object({
     type: z.literal("message"),
     agentId: idSchema,
-    text: messageTextSchema,
+    text: instructionTextSchema,
     /** Sending an id again retries that message if it failed, and never doubles it. */
     id: idSchema.optional(),
     interrupt: z.boolean().optional(),
-    source: messageSourceSchema.optional(),
+    source: instructionSourceSchema.optional(),
     /** Starts the 15 s, so a frame held up in a stalled link is not delivered late. */
     sentAt: timeSchema.optional(),
     /** Uploaded to the computer beforehand. */

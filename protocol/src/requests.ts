@@ -11,7 +11,7 @@ import {
 } from "./fields"
 import { LIMITS } from "./limits"
 import { correctionsSchema, mailDraftSchema } from "./mail"
-import { messageTextSchema } from "./messages"
+import { instructionTextSchema } from "./instructions"
 import { amountSchema, currencySchema, spendingSchema } from "./money"
 import { pageQuerySchema } from "./pages"
 import { actionTypeSchema, methodSchema, namedRulesSchema, ruleDraftsSchema } from "./rules"
@@ -190,7 +190,7 @@ export const decisionSchema = z.object({
   allow: z.boolean(),
   /** Saved in the same write as the decision, or neither is. */
   ruleDraft: ruleDraftsSchema.optional(),
-  note: messageTextSchema.optional(),
+  note: instructionTextSchema.optional(),
   except: approvalRequestSchema.shape.except,
   /** With an allow of a mail. */
   corrections: correctionsSchema.optional(),

@@ -29,7 +29,7 @@ import type {
 } from "./devices"
 import type { DigestDay, digestQuerySchema } from "./digest"
 import type { agentItemSchema, Display, DisplayContent, DisplayItem } from "./displays"
-import type { messageQuerySchema, OutboundMessage } from "./messages"
+import type { instructionQuerySchema, OutboundMessage } from "./instructions"
 import type { Done, Page, pageQuerySchema } from "./pages"
 import type {
   claimSchema,
@@ -126,7 +126,7 @@ export interface OwnerRoutes {
   /** Newest first by default. */
   "GET /agents/:id/requests": Route<Query<typeof requestQuerySchema>, Page<ApprovalRequest>>
   /** Newest first by default. */
-  "GET /agents/:id/messages": Route<Query<typeof messageQuerySchema>, Page<OutboundMessage>>
+  "GET /agents/:id/messages": Route<Query<typeof instructionQuerySchema>, Page<OutboundMessage>>
   /** Oldest first, with every day present. */
   "GET /agents/:id/days": Route<Query<typeof dayCountQuerySchema>, Page<DayCount>>
 

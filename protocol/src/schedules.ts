@@ -1,6 +1,6 @@
 import { z } from "zod"
 import { countSchema, idSchema, pathSchema, timeSchema } from "./fields"
-import { messageTextSchema } from "./messages"
+import { instructionTextSchema } from "./instructions"
 
 /** What starts it is one of `cron`, `onFile` and `after`. */
 const draftFields = z.object({
@@ -12,7 +12,7 @@ const draftFields = z.object({
   onFile: pathSchema.optional(),
   /** The agent, on the same computer, whose finished task starts it. */
   after: idSchema.optional(),
-  task: messageTextSchema,
+  task: instructionTextSchema,
 })
 
 export const scheduleDraftSchema = draftFields

@@ -127,7 +127,7 @@ const TASK_MARK = "\nThe task was: "
 const QUOTED_CHARS = 300
 
 const withTask = (opening: string, task: string | undefined) =>
-  task ? shortenText(opening + TASK_MARK + task, LIMITS.messageChars) : opening
+  task ? shortenText(opening + TASK_MARK + task, LIMITS.instructionChars) : opening
 
 /** It names the task, since the agent may have forgotten it, or done others since. */
 export const continueText = (task?: string) => withTask(CONTINUE, task)

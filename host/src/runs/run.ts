@@ -134,7 +134,7 @@ export class Run {
     else if (isNew) this.instruct(false)
   }
 
-  /** For a note or a notice, which the relay has no message for. */
+  /** For a notice, of which the relay knows nothing. */
   enqueue(entry: StoredInstruction): void {
     const { journal, clock } = this.services
     const at = isoTime(clock.now())

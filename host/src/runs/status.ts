@@ -71,6 +71,6 @@ export class Status extends EventEmitter<{ changed: [] }> {
 
   attention(kind: Attention["kind"], cause: string): Attention {
     const at = isoTime(this.services.clock.now())
-    return { kind, cause: withoutEscapes(cutText(cause, LIMITS.messageChars)), at }
+    return { kind, cause: withoutEscapes(cutText(cause, LIMITS.instructionChars)), at }
   }
 }

@@ -5,7 +5,7 @@ import {
   describeIssue,
   isoTime,
   LIMITS,
-  messageTextSchema,
+  instructionTextSchema,
   Refusal,
   type Instruction,
 } from "@reins/protocol"
@@ -70,7 +70,7 @@ export class Supervisor extends EventEmitter<{ changed: [] }> {
 
   /** A start replaces an idle run. */
   async start(agentId: string, task: string | undefined, by: StartedBy = {}): Promise<Run> {
-    const checked = messageTextSchema.optional().safeParse(task)
+    const checked = instructionTextSchema.optional().safeParse(task)
     if (!checked.success) throw new Refusal("bad_input", describeIssue(checked.error))
     const run = await this.openDefined(agentId, by)
     const { opening, from, more } = by.schedule ?? {}

@@ -53,7 +53,7 @@ export function recordTaskEnd(
   const quoted = unfinished && said ? { activity: saidText(said) } : undefined
   const report = { result, taskId, taskFacts: facts, ...quoted }
   if (!kind || quiet) return report
-  const task = cutText([...new Set(asked)].join("\n"), LIMITS.messageChars) || undefined
+  const task = cutText([...new Set(asked)].join("\n"), LIMITS.instructionChars) || undefined
   return { ...report, attention: { ...status.attention(kind, text), task } }
 }
 

@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs"
 import { basename } from "node:path"
-import { HAND_OFF_TO, LIMITS, messageTextSchema } from "@reins/protocol"
+import { HAND_OFF_TO, LIMITS, instructionTextSchema } from "@reins/protocol"
 import { z } from "zod"
 import type { RunContext } from "../driver/driver"
 import { absolutePath, entryAt, realLocation } from "../paths/agent-paths"
@@ -30,7 +30,7 @@ export function handOffTool(context: RunContext): GatedTool {
       "Send a message, and files, to another agent on this computer. It does not answer you.",
     input: z.object({
       agent: z.string().describe("Its name"),
-      message: messageTextSchema,
+      message: instructionTextSchema,
       files: z
         .array(z.string())
         .max(MOST_FILES)

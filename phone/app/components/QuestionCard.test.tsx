@@ -1,6 +1,6 @@
 import { isoTime } from "@reins/protocol"
 import { fireEvent, render, screen } from "@testing-library/react-native"
-import { aMessage } from "@/standIns/records.test-support"
+import { anInstruction } from "@/standIns/records.test-support"
 import { standIn } from "@/standIns/relay.test-support"
 import { QuestionCard } from "./QuestionCard"
 
@@ -12,7 +12,7 @@ test("an answer that did not arrive says so, and Retry sends the same one again"
   const sent = []
   standIn.routes["POST /questions/k1/answer"] = (input) => {
     sent.push(input)
-    return aMessage({ ...input, state: "sending" })
+    return anInstruction({ ...input, state: "sending" })
   }
   await standIn.signIn({ questions: [question] })
   render(<QuestionCard question={question} />)
@@ -22,7 +22,10 @@ test("an answer that did not arrive says so, and Retry sends the same one again"
   expect(screen.getByText("Sending “This”")).toBeOnTheScreen()
   expect(button("That")).toBeDisabled()
 
-  await standIn.replay({ type: "message.ack", message: aMessage({ ...sent[0], state: "failed" }) })
+  await standIn.replay({
+    type: "message.ack",
+    message: anInstruction({ ...sent[0], state: "failed" }),
+  })
   expect(screen.getByText("Didn't reach Photos: “This”")).toBeOnTheScreen()
   fireEvent.press(button("Retry"))
   await standIn.pass(50)

@@ -83,7 +83,7 @@ function WordsCard({ question, named }: Props) {
             label={fieldLabel}
             placeholder={fieldLabel}
             value={typed}
-            maxLength={LIMITS.messageChars}
+            maxLength={LIMITS.instructionChars}
             enterKeyHint="send"
             onChangeText={(text) => typeAnswer(id, text)}
             onSubmitEditing={() => send(typed.trim())}

@@ -14,7 +14,7 @@ export const taskSchema = z
   .string()
   .trim()
   .min(1, t("agents.task.missing"))
-  .max(LIMITS.messageChars, t("agents.task.tooLong"))
+  .max(LIMITS.instructionChars, t("agents.task.tooLong"))
 
 /** A field for several lines of words to an agent. */
 export function TaskField<Values extends FieldValues, Parsed>(

@@ -1,5 +1,5 @@
 import { isoTime, type FromPhone, type OutboundMessage } from "@reins/protocol"
-import { aMessage, anAgent } from "@/standIns/records.test-support"
+import { anInstruction, anAgent } from "@/standIns/records.test-support"
 import { standIn } from "@/standIns/relay.test-support"
 import {
   loadInstructions,
@@ -58,9 +58,9 @@ test("a message whose acknowledgement was lost turns from failed to delivered", 
 })
 
 test("a slow list does not undo a receipt that came meanwhile", async () => {
-  const read = aMessage({ readAt: isoTime(Date.now()) })
+  const read = anInstruction({ readAt: isoTime(Date.now()) })
   standIn.routes["GET /agents/a1/messages"] = () =>
-    new Promise((resolve) => setTimeout(resolve, 500, { items: [aMessage()], next: null }))
+    new Promise((resolve) => setTimeout(resolve, 500, { items: [anInstruction()], next: null }))
   void loadInstructions("a1")
   await standIn.replay({ type: "message.ack", message: read })
   await standIn.pass(500)
@@ -98,7 +98,7 @@ test("a refused message keeps its words until it is discarded", async () => {
 })
 
 test("a message is taken back only when the host says so", async () => {
-  await standIn.replay({ type: "message.ack", message: aMessage() })
+  await standIn.replay({ type: "message.ack", message: anInstruction() })
   void takeBackInstruction("m1")
   await acknowledge({})
   expect(held()).toMatchObject([{ takingBack: true, unreadCause: null }])

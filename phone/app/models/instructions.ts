@@ -2,7 +2,7 @@ import {
   AGENT_IS_STOPPED,
   DURATIONS,
   isoTime,
-  messageTextSchema,
+  instructionTextSchema,
   type OutboundMessage,
   type ToPhone,
 } from "@reins/protocol"
@@ -37,7 +37,7 @@ const newestFirst = (byId: ById<SentInstruction>) =>
   Object.values(byId)
     .reverse()
     .sort((a, b) => Date.parse(b.sentAt) - Date.parse(a.sentAt))
-const deadlineOf = ({ sentAt }: OutboundMessage) => Date.parse(sentAt) + DURATIONS.messageAck
+const deadlineOf = ({ sentAt }: OutboundMessage) => Date.parse(sentAt) + DURATIONS.instructionAck
 
 /** For each load under way: the instructions that changed since it began, and so are newer here. */
 const loads = new Set<Set<string>>()
@@ -89,7 +89,7 @@ export function sendInstruction(
     attachments,
   }: Partial<Pick<OutboundMessage, "source" | "interrupt" | "attachments">> = {},
 ): Outcome<OutboundMessage> {
-  const checked = messageTextSchema.safeParse(text)
+  const checked = instructionTextSchema.safeParse(text)
   if (!checked.success) {
     return refused({ code: "bad_input", message: checked.error.issues[0]?.message ?? "" })
   }

@@ -1,11 +1,11 @@
 import { isoTime, Refusal } from "@reins/protocol"
-import { aMessage } from "@/standIns/records.test-support"
+import { anInstruction } from "@/standIns/records.test-support"
 import { standIn } from "@/standIns/relay.test-support"
 import { startAgent, useInstructions } from "."
 
 const START = "POST /agents/a1/start"
 const onItsWay = ({ id, task }) =>
-  aMessage({ id, text: task, starts: true, state: "sending", sentAt: isoTime(Date.now()) })
+  anInstruction({ id, text: task, starts: true, state: "sending", sentAt: isoTime(Date.now()) })
 const held = () => Object.values(useInstructions.getState().byId)
 
 beforeEach(() => standIn.signIn())

@@ -1,5 +1,10 @@
 import { setImmediate as nextTurn } from "node:timers/promises"
-import { messageQuerySchema, searchPattern, type OutboundMessage, type Page } from "@reins/protocol"
+import {
+  instructionQuerySchema,
+  searchPattern,
+  type OutboundMessage,
+  type Page,
+} from "@reins/protocol"
 import type { AgentRow } from "../core/agents"
 import type { RouteCall } from "../core/handlers"
 import { beyond, bytesOf, inSpan, readPage, spanOf, type Span } from "../storage/paging"
@@ -49,7 +54,7 @@ export async function getInstructions({
   input,
 }: RouteCall): Promise<Page<OutboundMessage>> {
   const agent = await readAgent()
-  const filter = input(messageQuerySchema)
+  const filter = input(instructionQuerySchema)
   const span = spanOf(filter, "desc")
   if (filter.search) return search(sql, agent, span, filter.search)
   const { rows, next } = await readInstructions(sql, agent, span)

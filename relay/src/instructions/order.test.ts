@@ -76,7 +76,7 @@ describe.each(STORES)("the owner's words on %s", (store) => {
     expect(await start("s")).toMatchObject({ id: "s", starts: true, state: "sending" })
     await start("s")
     await expect(start("other")).rejects.toThrow("already being started")
-    site.clock.skip(DURATIONS.messageAck)
+    site.clock.skip(DURATIONS.instructionAck)
     expect((await phone.next("message.ack")).message).toMatchObject({
       state: "failed",
       text: "Sort",
@@ -107,7 +107,7 @@ describe.each(STORES)("the owner's words on %s", (store) => {
     await owner.decide(requestId, { allow: false, note: "Keep it" })
     const { message } = await phone.next("message.sending")
     expect(message).toMatchObject({ text: "Keep it", requestId })
-    site.clock.skip(DURATIONS.messageAck * 2)
+    site.clock.skip(DURATIONS.instructionAck * 2)
     expect((await host.hello({ pendingIds: [requestId] })).orders).toMatchObject([
       { instruction: { id: message.id, requestId } },
       { type: "decision", requestId },

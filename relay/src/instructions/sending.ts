@@ -80,7 +80,7 @@ export async function sendInstruction(
   }
 
   const sentAt = draft.sentAt === undefined ? now : Math.min(now, Date.parse(draft.sentAt))
-  const deliverBy = Math.max(sentAt + DURATIONS.messageAck, draft.waitsUntil ?? 0)
+  const deliverBy = Math.max(sentAt + DURATIONS.instructionAck, draft.waitsUntil ?? 0)
   const starts = draft.starts ?? (before?.starts && reportOf(agent).state === "stopped")
   const instruction: OutboundMessage = {
     // A retry keeps its words: the host may have stored the first attempt under this id.

@@ -48,7 +48,7 @@ describe.each(STORES)("questions on %s", (store) => {
   it("stay open when the answer does not arrive", async () => {
     const { site, phone, question, open, answer } = await setUp()
     await answer({ text: "A" })
-    site.clock.skip(DURATIONS.messageAck)
+    site.clock.skip(DURATIONS.instructionAck)
     await phone.next("message.ack", ({ message }) => message.state === "failed")
     expect(await open()).toEqual([question])
     expect(await answer({ text: "B" })).toMatchObject({ state: "sending" })

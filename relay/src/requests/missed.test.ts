@@ -56,7 +56,7 @@ describe.each(STORES)("missed requests on %s", (store) => {
     expect(await host.link.next("instruction")).toMatchObject({
       instruction: { id: message.id, starts: true },
     })
-    site.clock.skip(DURATIONS.messageAck)
+    site.clock.skip(DURATIONS.instructionAck)
     await phone.next("message.ack", (frame) => frame.message.state === "failed")
     expect(await missed()).toMatchObject([{ id }])
     expect(await retry()).toMatchObject({ id: message.id, state: "sending" })

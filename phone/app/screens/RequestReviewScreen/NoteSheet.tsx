@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod"
-import { messageTextSchema } from "@reins/protocol"
+import { instructionTextSchema } from "@reins/protocol"
 import { useForm } from "react-hook-form"
 import { StyleSheet } from "react-native"
 import { z } from "zod"
@@ -8,7 +8,7 @@ import { t } from "@/i18n"
 import { size } from "@/theme"
 import type { AnswerProps } from "./useAnswer"
 
-const resolver = zodResolver(z.object({ note: messageTextSchema }))
+const resolver = zodResolver(z.object({ note: instructionTextSchema }))
 
 interface Props extends AnswerProps {
   name: string

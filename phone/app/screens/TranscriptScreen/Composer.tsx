@@ -34,10 +34,10 @@ import { color, layout, radius, size, space, typeScale } from "@/theme"
 import { useComposerInput } from "./useComposerInput"
 
 // Files may go with no words.
-const resolver = zodResolver(z.object({ text: z.string().trim().max(LIMITS.messageChars) }))
+const resolver = zodResolver(z.object({ text: z.string().trim().max(LIMITS.instructionChars) }))
 /** A longer one would wrap on a small phone. */
 const PLACEHOLDER_CHARS = 14
-const COUNT_FROM = LIMITS.messageChars * 0.9
+const COUNT_FROM = LIMITS.instructionChars * 0.9
 
 const Arrow = memo(function Arrow() {
   return (
@@ -75,7 +75,7 @@ export const Composer = memo(function Composer({ agentId, onSent }: Props) {
   )
 
   const { length } = text.trim()
-  const tooLong = length > LIMITS.messageChars
+  const tooLong = length > LIMITS.instructionChars
   const stopped = status === "stopped" || status === "stopping"
   const empty = length === 0 && uploads.length === 0
   const uploaded = uploads.every(({ state }) => state === "ready")
@@ -175,7 +175,7 @@ export const Composer = memo(function Composer({ agentId, onSent }: Props) {
       </View>
       {length >= COUNT_FROM && (
         <Text preset="caption" tone={tooLong ? "danger" : "dim"} style={looks.count}>
-          {t("transcript.composer.count", { length, limit: LIMITS.messageChars })}
+          {t("transcript.composer.count", { length, limit: LIMITS.instructionChars })}
         </Text>
       )}
     </View>

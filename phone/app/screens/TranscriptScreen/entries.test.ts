@@ -1,5 +1,5 @@
 import { isoTime } from "@reins/protocol"
-import { aMessage, aRequest, aStep } from "@/standIns/records.test-support"
+import { anInstruction, aRequest, aStep } from "@/standIns/records.test-support"
 import { entriesOf } from "./entries"
 
 const at = (second: number) => isoTime(second * 1000)
@@ -44,12 +44,12 @@ test("each instruction stands once: where it was read, taken back or left, or at
     step(4, { runId: "run2", kind: "tool_call", callId: "q1" }),
   ]
   const instructions = [
-    aMessage({ id: "read", sentAt: at(1) }),
-    aMessage({ id: "withdrawn", sentAt: at(11), unreadCause: "taken_back" }),
-    aMessage({ id: "left", sentAt: at(21), unreadCause: "run_ended" }),
-    aMessage({ id: "failed", sentAt: at(22), state: "failed" }),
-    aMessage({ id: "discarded", sentAt: at(23), state: "failed", unreadCause: "taken_back" }),
-    aMessage({ id: "waiting", sentAt: at(41) }),
+    anInstruction({ id: "read", sentAt: at(1) }),
+    anInstruction({ id: "withdrawn", sentAt: at(11), unreadCause: "taken_back" }),
+    anInstruction({ id: "left", sentAt: at(21), unreadCause: "run_ended" }),
+    anInstruction({ id: "failed", sentAt: at(22), state: "failed" }),
+    anInstruction({ id: "discarded", sentAt: at(23), state: "failed", unreadCause: "taken_back" }),
+    anInstruction({ id: "waiting", sentAt: at(41) }),
   ]
   expect(outline({ steps, instructions, pending: [aRequest()], draft: "So" })).toEqual([
     "run run s1",
@@ -68,9 +68,9 @@ test("each instruction stands once: where it was read, taken back or left, or at
 
 test("messages from before the stretch stay out, unless they went unread in this run", () => {
   const instructions = [
-    aMessage({ id: "read", sentAt: at(60), readAt: at(61) }),
-    aMessage({ id: "old run", sentAt: at(5), unreadCause: "run_ended" }),
-    aMessage({ id: "this run", sentAt: at(70), unreadCause: "run_ended" }),
+    anInstruction({ id: "read", sentAt: at(60), readAt: at(61) }),
+    anInstruction({ id: "old run", sentAt: at(5), unreadCause: "run_ended" }),
+    anInstruction({ id: "this run", sentAt: at(70), unreadCause: "run_ended" }),
   ]
   expect(outline({ steps: [step(200)], instructions, startedAt: at(50) })).toEqual([
     "thought 200",
@@ -91,7 +91,7 @@ test("a result and a Stop stand alone, and a call that Stop cut off keeps its ou
 
 test("an open question stands once, for its call and for its answer on the way", () => {
   const steps = [step(2, { kind: "tool_call", callId: "a", questionId: "w1" }), step(3)]
-  const instructions = [aMessage({ questionId: "w1", state: "sending", sentAt: at(40) })]
+  const instructions = [anInstruction({ questionId: "w1", state: "sending", sentAt: at(40) })]
   const place = { agentId: "a1", runId: "run1", createdAt: at(20) }
   const questions = [{ id: "w1", question: "Which one?", choices: [], ...place }]
   const answers = { w1: { id: "m1" } }

@@ -5,25 +5,28 @@ import { LIMITS } from "./limits"
 import { pageQuerySchema } from "./pages"
 import { stepQuerySchema } from "./steps"
 
-export const messageTextSchema = z
+export const instructionTextSchema = z
   .string()
   .trim()
   .min(1, "Enter a message")
-  .max(LIMITS.messageChars, "A message is at most 4,000 characters")
+  .max(LIMITS.instructionChars, "A message is at most 4,000 characters")
 
-export const messageSourceSchema = z.enum(["typed", "voice"])
+export const instructionSourceSchema = z.enum(["typed", "voice"])
 
-/** Why a delivered message will never be read. */
+/** Why a delivered instruction will never be read. */
 export const unreadCauseSchema = z.enum(["run_ended", "taken_back"])
 export type UnreadCause = z.infer<typeof unreadCauseSchema>
 
-export const messageQuerySchema = pageQuerySchema.extend({ search: stepQuerySchema.shape.search })
+export const instructionQuerySchema = pageQuerySchema.extend({
+  search: stepQuerySchema.shape.search,
+})
 
+/** An instruction as the relay records it. The wire and the screens call it a message. */
 export interface OutboundMessage {
   id: string
   agentId: string
   text: string
-  source: z.infer<typeof messageSourceSchema>
+  source: z.infer<typeof instructionSourceSchema>
   interrupt: boolean
   state: "sending" | "delivered" | "failed"
   /** The latest attempt: Retry moves it. */
