@@ -13,7 +13,7 @@ const noticeOf = ({ from, text }: WaitingHandOff) =>
 
 /** Starts each receiver that is free. */
 export async function deliverHandOffs(services: Services, supervisor: Supervisor): Promise<void> {
-  const { journal, roster, clock } = services
+  const { journal, clock } = services
   for (const handOff of waitingHandOffs(journal)) {
     const { agentId, from, text, files } = handOff
     if (!takesHandOffs(services, agentId)) journal.commit(() => drop(services, handOff))

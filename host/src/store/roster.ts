@@ -220,13 +220,14 @@ export class Roster extends EventEmitter<{ discarded: []; handedOff: [] }> {
     this.eraseBelongings(id)
   }
 
-  /** For another account, or none: the definitions stay, as agents with no past or instructions. */
+  /** For another account, or none: the definitions stay, without their past or what was set for them. */
   startAfresh(now: number): void {
     const defined = this.list()
     const all = this.journal.sql<{ id: string }>("select id from agents").all()
     for (const { id } of all) this.erase(id)
     for (const { handle, definition } of defined) {
-      if (definition) this.define(handle, { ...definition, standingInstructions: undefined }, now)
+      const unset = { standingInstructions: undefined, mail: undefined, limits: undefined }
+      if (definition) this.define(handle, { ...definition, ...unset }, now)
     }
   }
 
