@@ -120,7 +120,7 @@ export class Provenance {
     )
     await records.inBatches(rows, (row) => insert.run(agentId, at, row))
     const byAgent = author.runId ? losses.filter(({ path }) => !isProgramsRecord(path)) : []
-    if (byAgent.length > 0) await this.bequeath(author, landingId, byAgent, rows)
+    if (byAgent.length > 0) await this.bequeath(author, landingId, byAgent, steps)
   }
 
   /** Forgets the files that have gone, among those not looked at since `before`. */
@@ -136,7 +136,7 @@ export class Provenance {
   }
 
   /** Gives the owner each of the agent's files that may be what became of a lost one. */
-  private async bequeath(author: Author, landingId: string, losses: Step[], written: Row[]) {
+  private async bequeath(author: Author, landingId: string, losses: Step[], steps: Step[]) {
     const { agentId, taskId = null } = author
     const { records } = this
     const own = records
@@ -154,7 +154,7 @@ export class Provenance {
       const least = smallest.get(endingOf(loss.path))?.before!.size ?? Infinity
       if (loss.before!.size < least) smallest.set(endingOf(loss.path), loss)
     }
-    const writtenNow = new Set(written.map(({ path }) => path))
+    const writtenNow = new Set(steps.filter(({ source }) => source).map(({ path }) => shownName(path)))
     const sourceOf = ({ path, size, taskId: madeIn }: Row) => {
       const named = byCopy.get(path) ?? byStem.get(stemOf(path))
       if (named || writtenNow.has(path) || ARCHIVE.test(path)) return named ?? anyLoss

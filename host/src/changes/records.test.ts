@@ -1,6 +1,7 @@
 import { copyFileSync } from "node:fs"
 import { join } from "node:path"
 import { systemClock } from "@reins/protocol"
+import Sqlite from "better-sqlite3"
 import { expect, it } from "vitest"
 import { temporaryFolder } from "../sandbox/fixtures.test-support"
 import { ChangeStore } from "."
@@ -19,4 +20,7 @@ it("opens the first format whole", async () => {
   })
   expect(await changes.hasLanded("agent", "/home/owner/house/b")).toBe(true)
   await changes.close()
+  const migrated = new Sqlite(join(stateFolder, "changes.db"))
+  expect(migrated.prepare("SELECT path, size FROM kept").all()).toContainEqual({ path: "/home/owner/house/b", size: 5 })
+  migrated.close()
 })

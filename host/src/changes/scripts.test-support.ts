@@ -34,3 +34,19 @@ const operation = fc
 export const scripts = fc
   .array(operation, { minLength: 1, maxLength: 10, size: "max" })
   .map((operations) => operations.join("\n"))
+
+/** The same names, each with content that no other has. Only its first letter is an "a". */
+export const DISTINCT_FILES = Object.fromEntries(
+  Object.keys(SAMPLE_FILES).map((name, n) => [name, `a${String(n).repeat(12)} ${n * 7919}\n`]),
+)
+
+/** Scripts that put the word "theirs" somewhere, and destroy nothing. */
+export const otherWriters = fc
+  .tuple(
+    fc.constantFrom(
+      "test ! -L $1; echo theirs >> $1",
+      "test -d $1; t=$(mktemp -d ../in.XXXXXX); echo theirs > $t/file; mv $t $1/",
+    ),
+    path,
+  )
+  .map(([words, one]) => words.replaceAll("$1", () => one))

@@ -1,3 +1,4 @@
+import { randomBytes } from "node:crypto"
 import {
   existsSync,
   readdirSync,
@@ -162,6 +163,87 @@ asEachUser(() => {
     writeFileSync(join(folder, "a"), "mine")
     await expect(held.land({ agentId: AGENT, callId: "undo" })).rejects.toThrow(StaleChanges)
     expect(read(folder, "a")).toBe("mine")
+  })
+
+  it("undoes one task, and gives a plan another id once it would do more", async () => {
+    const { runAndLand, undo, changes, task, folder } = await computerWith(FILES)
+    const idOf = async () => (await changes.planUndo(AGENT, { taskId: "task" })).id
+    await runAndLand("rm a")
+    const shown = await idOf()
+    expect(await idOf()).toBe(shown)
+    await runAndLand("mv b c")
+    expect(await idOf()).not.toBe(shown)
+    task.id = "later"
+    await runAndLand("echo later > d")
+    await undo({ taskId: "task" })
+    expect(readdirSync(folder).sort()).toEqual(["a", "b", "d", "lists"])
+  })
+
+  it("restores chosen files, beside a name that is taken", async () => {
+    const { runAndLand, undo, changes, folder } = await computerWith({ ...FILES, "d.txt": "dates" })
+    const call = await runAndLand("rm -r a d.txt lists; mv b moved")
+    writeFileSync(join(folder, "d.txt"), "mine")
+    const paths = ["d.txt", "lists/c"].map((name) => join(folder, name))
+    expect(await undo({ callId: call.callId, paths })).toMatchObject({
+      lines: ["created d (restored).txt", "created lists/", "created lists/c"],
+      left: [],
+    })
+    expect([read(folder, "d.txt"), read(folder, "d (restored).txt")]).toEqual(["mine", "dates"])
+    const { items } = await changes.keptItems(AGENT, { limit: 9 })
+    expect(items).toMatchObject([{ path: join(folder, "a"), callId: call.callId, bytes: 6 }])
+  })
+
+  it("leaves what files became, once their originals are no longer kept", async () => {
+    const { runAndLand, undo, changes, folder } = await computerWith({ ...FILES, "p.heic": "photo" })
+    const packed = await runAndLand("tar cf lists.tar lists && rm -r lists")
+    const converted = await runAndLand("rev p.heic > p.jpg; echo 1 > notes.txt")
+    await runAndLand("rm p.heic")
+    await changes.emptyKept(AGENT)
+    await undo(converted)
+    const { left } = await changes.planUndo(AGENT, packed)
+    expect(left.map(({ path, lost }) => [path, lost])).toEqual([
+      [join(folder, "lists/c"), true],
+      [join(folder, "lists.tar"), undefined],
+    ])
+    await undo({ runId: "run" })
+    expect(readdirSync(folder)).toEqual(expect.arrayContaining(["lists.tar", "p.jpg"]))
+    expect(existsSync(join(folder, "notes.txt"))).toBe(false)
+  })
+
+  it("shows a call's own change after later ones, or says why it cannot", async () => {
+    const { runAndLand, changes, folder } = await computerWith(FILES)
+    const [first, second] = [await runAndLand("echo 1 >> a"), await runAndLand("echo 2 >> a")]
+    writeFileSync(join(folder, "a"), "mine")
+    const sidesOf = async (call: { callId: string }) => (await changes.landed(AGENT, call)).sides(join(folder, "a"))!
+    expect(readFileSync((await sidesOf(first)).after!, "utf8")).toBe("apples1\n")
+    expect((await sidesOf(second)).missing).toContain("changed or moved since")
+  })
+
+  it("keeps only the differences between a large file's versions, and restores each", async () => {
+    const { runAndLand, undo, changes, folder } = await computerWith()
+    writeFileSync(join(folder, "big"), randomBytes(9e6))
+    const trees = [readTree(folder)]
+    const calls = []
+    for (const n of [1, 2, 3]) {
+      calls.push(await runAndLand(`echo ${n} | dd of=big bs=1M seek=${n} conv=notrunc; echo >> big`))
+      trees.push(readTree(folder))
+    }
+    expect(changes.kept(AGENT).bytes).toBeLessThan(10e6)
+    await undo(calls[2]!)
+    expect(readTree(folder)).toEqual(trees[2])
+    const all = await undo({ runId: "run" })
+    expect([all.left, readTree(folder), statSync(join(folder, "big")).nlink]).toEqual([[], trees[0], 1])
+  })
+
+  it("forgets what landed three months ago", async () => {
+    const { runAndLand, changes, clock, folder } = await computerWith(FILES)
+    await runAndLand("rm a; mv b c; echo > d")
+    rmSync(join(folder, "d"))
+    clock.skip(3 * DURATIONS.keptFiles + 1)
+    await changes.expire()
+    expect((await changes.landed(AGENT, { runId: "run" })).list).toEqual([])
+    const known = ["c", "d"].map((name) => changes.hasLanded(AGENT, join(folder, name)))
+    expect(await Promise.all(known)).toEqual([true, false])
   })
 
   it("keeps files for 30 days, until emptied, or until the agent is erased", async () => {

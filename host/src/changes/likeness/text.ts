@@ -5,13 +5,16 @@ import { ENOUGH, spread, sum } from "./share"
 const SAMPLED_LINES = 400
 /** A word in more sampled lines than this says nothing about which line it is in. */
 const COMMON = 60
-/** A line is still there if this much of it is. Next month's row of a bank export shares less. */
+/** A line is still there if this much of its weight and of its words is. Next month's row of a bank export shares less. */
 const SAME_LINE = 0.7
+const SAME_WORDS = 0.6
 const PHRASE_WORDS = 4
 const PIECE_CHARS = 200
 
-const WORD = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{So}]|\p{L}[\p{L}\p{M}]*|\d+/gu
+const WORD = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{So}]|\p{L}[\p{L}\p{M}]*|(?<![\d.])\d+\.\d+(?![\d.])|\d+/gu
 const RUN_TOGETHER_DATE = /\b((?:19|20)\d\d)(0\d|1[0-2])([0-3]\d)\b/g
+const LIST_NUMBER = /^\d+[.)]\s/gm
+const DECIMAL_COMMA = /(?<![\d,./-])(\d+),(\d\d)(?![\d,.])/g
 const TRAILING_ZEROS = /(?<![\d.])(\d+\.\d*?)0+(?![\d.])/g
 const MONTHS = new Map(
   "january february march april may june july august september october november december"
@@ -24,6 +27,8 @@ function wordsOf(text: string): string[] {
   const plain = text
     .toLowerCase()
     .replace(RUN_TOGETHER_DATE, "$1 $2 $3")
+    .replace(LIST_NUMBER, "")
+    .replace(DECIMAL_COMMA, "$1.$2")
     .replace(TRAILING_ZEROS, "$1")
   return (plain.match(WORD) ?? []).map(
     (word) => MONTHS.get(word) ?? word.replace(/^(19|20)(?=\d\d$)/, "").replace(/^0+(?=.)/, ""),
@@ -65,32 +70,43 @@ async function keepsLines(sampled: string[], lines: string[], signal?: AbortSign
   return false
 }
 
+interface Tally {
+  weight: number
+  words: number
+}
+
 /** Finds the old lines that a new one continues. Rare and long words count most. */
 class LineIndex {
   private readonly holders = new Map<string, number[]>()
-  private readonly totals: number[]
+  private readonly totals: Tally[]
 
   constructor(private readonly lines: string[]) {
     const words = lines.map((line) => [...new Set(wordsOf(line))])
     words.forEach((ofLine, at) => {
       for (const word of ofLine) this.holders.get(word)?.push(at) ?? this.holders.set(word, [at])
     })
-    this.totals = words.map((ofLine) => sum(ofLine.map((word) => this.weightOf(word))))
+    this.totals = words.map((ofLine) => {
+      const weights = ofLine.map((word) => this.weightOf(word)).filter(Boolean)
+      return { weight: sum(weights), words: weights.length }
+    })
   }
 
   *sharesIn(line: string): Generator<[at: number, share: number]> {
-    const shared = new Map<number, number>()
+    const shared = new Map<number, Tally>()
     let whole = 0
     for (const word of new Set(wordsOf(line))) {
       const weight = this.weightOf(word)
       whole += weight
       if (weight === 0) continue
-      for (const at of this.holders.get(word) ?? []) shared.set(at, (shared.get(at) ?? 0) + weight)
+      for (const at of this.holders.get(word) ?? []) {
+        const tally = shared.get(at) ?? { weight: 0, words: 0 }
+        shared.set(at, { weight: tally.weight + weight, words: tally.words + 1 })
+      }
     }
-    for (const [at, weight] of shared) {
-      const share = weight / this.totals[at]!
+    for (const [at, { weight, words }] of shared) {
+      const share = weight / this.totals[at]!.weight
       const wasOnlyCut = weight >= whole * 0.99
-      if (share >= SAME_LINE) yield [at, 1]
+      if (share >= SAME_LINE && words >= this.totals[at]!.words * SAME_WORDS) yield [at, 1]
       else if (wasOnlyCut) yield [at, share]
     }
   }
