@@ -4,7 +4,7 @@ import { chmodSync, existsSync, mkdirSync, readdirSync, renameSync, rmdirSync } 
 import { dirname } from "node:path"
 import { orNull } from "../paths/real-location"
 import { setAttributes } from "./attributes"
-import { flush } from "./content"
+import { flush, flushAll } from "./content"
 import { byPath, inTreeOrder, staysInPlace, type Step } from "./edit"
 import {
   alike,
@@ -20,7 +20,7 @@ import { takeBackInPlace, writeInPlace } from "./in-place"
 import { onDisk } from "./names"
 import { breathe } from "./pace"
 import { isListed } from "./spelling"
-import { isFresh, type Landing } from "./stage"
+import { isDirect, isFresh, type Landing } from "./stage"
 import { StaleChanges } from "./types"
 
 /** Exists while things are being renamed in. Before that, what is at a path is the original. */
@@ -33,23 +33,25 @@ const isEmpty = (folder: string) => readdirSync(onDisk(folder)).length === 0
 
 /** Adds a step for each folder whose names change, so that its mode and time can be put back. */
 export async function withParents(steps: Step[]): Promise<Step[]> {
-  const all = byPath(steps)
+  const all = byPath(steps.filter(hasFolder))
+  const added: Step[] = []
   const mtime = Date.now() * 1000
   for (const step of steps) {
     await breathe()
     const path = dirname(step.path)
     if (staysInPlace(step) || step.inPlace || all.has(path)) continue
     const before = entryAt(path)!
-    all.set(path, { path, before, after: { ...before, mtime } })
+    added.push({ path, before, after: { ...before, mtime } })
+    all.set(path, added.at(-1)!)
   }
-  return inTreeOrder([...all.values()])
+  return added.length > 0 ? inTreeOrder(steps.concat(added)) : steps
 }
 
 /** Visits each step with what is at its path now, which is null behind a link. */
 async function each(
   steps: Step[],
   wanted: (step: Step) => unknown,
-  visit: (step: Step, now: Entry | null, hasParent: boolean) => void,
+  visit: (step: Step, now: Entry | null, tree: TreeReader) => void,
 ): Promise<void> {
   let [tree, visits] = [new TreeReader(), 0]
   for (const step of steps) {
@@ -57,7 +59,7 @@ async function each(
     // Looking afresh costs a call for each folder above, which in a deep tree has to be earned.
     const hasWaited = await breathe()
     if (++visits >= tree.size - SHALLOW && hasWaited) [tree, visits] = [new TreeReader(), 0]
-    visit(step, tree.at(step.path), tree.isFolder(dirname(step.path)))
+    visit(step, tree.at(step.path), tree)
   }
 }
 
@@ -73,6 +75,8 @@ function unlockFolders(steps: Step[]): Promise<void> {
 export async function apply(landing: Landing): Promise<void> {
   const { steps, folders } = landing
   const deepestFirst = steps.toReversed()
+  const all = byPath(steps.filter(({ before }) => before))
+  const renamedInto = new Set<string>()
   await unlockFolders(steps)
   await each(
     deepestFirst,
@@ -89,17 +93,21 @@ export async function apply(landing: Landing): Promise<void> {
   await each(
     steps,
     ({ staged }) => staged,
-    ({ path, staged }, now, hasParent) => {
-      if ((now && isListed(path)) || !hasParent) throw new StaleChanges(path)
+    (step, now, tree) => {
+      const { path, from, staged } = step
+      if ((now && isListed(path)) || !tree.isFolder(dirname(path))) throw new StaleChanges(path)
+      if (isDirect(step)) {
+        if (!alike(tree.at(from!), all.get(from!)!.before)) throw new StaleChanges(from!)
+        renamedInto.add(dirname(path))
+      }
       rename(staged!, path)
     },
   )
-  const all = byPath(steps)
   const needsSettling = (step: Step) =>
     isFolder(step.after) ||
     (step.after &&
       !isFresh(step) &&
-      (step.after.attributes || !alike(step.after, all.get(step.from ?? step.path)!.before)))
+      (step.after.attributes || !alike(step.after, all.get(step.from ?? step.path)?.before ?? null)))
   await each(deepestFirst, needsSettling, ({ path, after }, now) => {
     if (now?.type !== after!.type) throw new StaleChanges(path)
     // A folder may be someone else's, or on a disk that keeps no modes.
@@ -110,7 +118,7 @@ export async function apply(landing: Landing): Promise<void> {
     if (!alike(new TreeReader().at(step.path), step.before)) throw new StaleChanges(step.path)
     await writeInPlace(step)
   }
-  for (const folder of folders) await flush(folder)
+  await flushAll([...folders, ...renamedInto], folders)
 }
 
 /**
@@ -159,6 +167,7 @@ function takeBack(step: Step, now: Entry, original: Entry | null): void {
   const { path, staged } = step
   const after = step.after!
   if (now.type !== after.type || (staged && entryAt(staged))) return
+  if (isDirect(step) && !new TreeReader().isFolder(dirname(staged!))) return
   if (isFolder(now)) return void (staged && isEmpty(path) && rename(path, staged))
   if (isFresh(step)) return void (alike(now, after) && rename(path, staged!))
   if (original && !step.keptBy) {

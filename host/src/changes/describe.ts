@@ -43,8 +43,9 @@ export async function describe<Item extends Edit>(
     summary: summarise(list),
     sides(shown) {
       if (!list.some(({ path }) => path === shown)) return null
-      const edit = all.get(shown) ?? edits.find(({ path }) => shownName(path) === shown)!
-      const { before, after, missing } = sidesOf(edit, all.get(edit.from ?? edit.path)!)
+      const edit = edits.find(({ path }) => shownName(path) === shown)!
+      const original = edit.from ? edits.find(({ path }) => path === edit.from)! : edit
+      const { before, after, missing } = sidesOf(edit, original)
       return { before: before && onDisk(before), after: after && onDisk(after), missing }
     },
   }

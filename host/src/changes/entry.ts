@@ -79,6 +79,7 @@ export const mayWrite = (path: string) =>
 /** Looks at paths without following a link at any depth. It remembers folders, so use it briefly. */
 export class TreeReader {
   private readonly folders = new Map([["/", true]])
+  private readonly nearest = new Map<string, string>()
 
   at(path: string): Entry | null {
     return this.isFolder(dirname(path)) ? entryAt(path) : null
@@ -95,6 +96,8 @@ export class TreeReader {
   }
 
   nearestFolder(path: string): string {
-    return this.isFolder(path) ? path : this.nearestFolder(dirname(path))
+    if (this.isFolder(path)) return path
+    if (!this.nearest.has(path)) this.nearest.set(path, this.nearestFolder(dirname(path)))
+    return this.nearest.get(path)!
   }
 }

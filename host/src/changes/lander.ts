@@ -156,7 +156,7 @@ export class Lander {
     }
     const kept = new Set(keptSteps)
     const renamedOn = new Set<string | undefined>()
-    for (const { staged } of steps) renamedOn.add(staged)
+    for (const { from, staged } of steps) if (from) renamedOn.add(staged)
     for (const step of steps) {
       await breathe()
       if (step.inPlace) await removeTree(step.staged!)

@@ -21,6 +21,8 @@ export async function movedFolders(all: Map<string, Edit>): Promise<Map<string, 
     if (!heldBy.get(parent)?.push(edit)) heldBy.set(parent, [edit])
   }
 
+  const moves = new Map<string, string>()
+  if (arrivedAt.size === 0) return moves
   const taken = new Set<string>()
   const likelyPlace = ({ path }: Edit): string | undefined => {
     if (arrivedAt.has(path)) return arrivedAt.get(path)
@@ -37,12 +39,11 @@ export async function movedFolders(all: Map<string, Edit>): Promise<Map<string, 
     return made.after!.mode === before!.mode && (heldBy.get(path) ?? []).every(followed)
   }
 
-  const moves = new Map<string, string>()
   for (const folder of inTreeOrder(gone)) {
     await breathe()
     const above = moves.get(dirname(folder.path))
     const place = above ? childOf(above, basename(folder.path)) : likelyPlace(folder)
-    if (!place || !wentTo(folder, place)) continue
+    if (!place || (!above && !wentTo(folder, place))) continue
     moves.set(folder.path, place)
     taken.add(place)
   }

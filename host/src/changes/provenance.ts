@@ -2,7 +2,7 @@
 // changes it, or a file of the owner's goes that it may have been made from.
 import { basename, extname } from "node:path"
 import { digestOf } from "./content"
-import { byPath, continues, deletesFile, movedAwayIn, type Step } from "./edit"
+import { continues, deletesFile, movedAwayIn, type Step } from "./edit"
 import { entryAt, isFolder, type Entry } from "./entry"
 import { shownName } from "./names"
 import { orNull } from "../paths/real-location"
@@ -39,6 +39,8 @@ interface Row {
 
 const COLUMNS = `path, size, mtime, digest, is_own AS isOwn, task_id AS taskId,
   first_slot AS firstSlot, stands_for AS standsFor`
+
+const ROW_AT = `SELECT ${COLUMNS} FROM written WHERE agent_id = ? AND path = ?`
 
 const stemOf = (path: string) =>
   basename(path)
@@ -81,44 +83,39 @@ export class Provenance {
   async record(author: Author, landingId: string, steps: Step[], at: number): Promise<void> {
     const { agentId, taskId = null } = author
     const movedAway = movedAwayIn(steps)
-    const all = movedAway.size > 0 ? byPath(steps) : undefined
-    const [rows, gone, losses]: [Row[], string[], Step[]] = [[], [], []]
-    // The steps of one landing happen at once, so all are read before any is written.
-    for (const step of steps) {
-      await breathe()
-      const { path, before, after, from, source, keptBy } = step
-      const earlier = before && !isFolder(before) ? this.rowOf(agentId, path) : undefined
-      if (earlier && (!after || isFolder(after))) gone.push(earlier.path)
-      const isLost = (step.isRewrite || deletesFile(step, movedAway)) && before!.size > 0
-      if (isLost && !(isAsIn(earlier, before!) && earlier!.isOwn)) losses.push(step)
-      if (!after || isFolder(after)) continue
-
-      const origin = from ? all!.get(from) : continues(step, movedAway) ? step : undefined
-      const row = origin && this.rowOf(agentId, origin.path, origin.before!)
-      const { size, mtime } = after.isUntimed ? (entryAt(path) ?? after) : after
-      const sameTask = row?.taskId === taskId ? row.firstSlot : null
-      rows.push({
-        ...{ path: shownName(path), size, mtime, standsFor: row?.standsFor ?? null },
-        digest: after.digest ?? row?.digest ?? null,
-        isOwn: keptBy ? 0 : origin ? (row?.isOwn ?? 0) : 1,
-        taskId: source ? taskId : (row?.taskId ?? null),
-        firstSlot: !source
-          ? (row?.firstSlot ?? null)
-          : step.isRewrite === false
-            ? (sameTask ?? step.slot!)
-            : null,
-      })
-    }
     const { records } = this
-    await records.inBatches(gone, (path) =>
-      records.sql("DELETE FROM written WHERE agent_id = ? AND path = ?").run(agentId, path),
-    )
-    const insert = records.sql(
+    // The steps of one landing happen at once, so what moves is read before anything is written.
+    const moving = new Map<string, Row>()
+    await records.inBatches(movedAway.size > 0 ? steps : [], ({ path, before }) => {
+      const row = movedAway.has(path) && this.rowOf(agentId, path, before!)
+      if (row) moving.set(path, row)
+    })
+    const forget = records.sql("DELETE FROM written WHERE agent_id = ? AND path = ?")
+    const remember = records.sql(
       `INSERT OR REPLACE INTO written
          (agent_id, at, path, size, mtime, digest, is_own, task_id, first_slot, stands_for)
-       VALUES (?, ?, @path, @size, @mtime, @digest, @isOwn, @taskId, @firstSlot, @standsFor)`,
+       VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     )
-    await records.inBatches(rows, (row) => insert.run(agentId, at, row))
+    const losses: Step[] = []
+    await records.inBatches(steps, (step) => {
+      const { path, before, after, from, source, keptBy, isRewrite } = step
+      const stays = continues(step, movedAway)
+      const here = before && !movedAway.has(path) ? this.rowOf(agentId, path, before) : undefined
+      const isLost = (isRewrite || deletesFile(step, movedAway)) && before!.size > 0
+      if (isLost && !here?.isOwn) losses.push(step)
+      if (!after || isFolder(after)) return before && forget.run(agentId, shownName(path))
+
+      const row = from ? moving.get(from) : stays ? here : undefined
+      const { size, mtime } = after.isUntimed ? (entryAt(path) ?? after) : after
+      const isOwn = keptBy ? 0 : from || stays ? (row?.isOwn ?? 0) : 1
+      const earlierInTask = row?.taskId === taskId ? row.firstSlot : null
+      const [changedIn, firstSlot] = source
+        ? [taskId, isRewrite === false ? (earlierInTask ?? step.slot) : null]
+        : [row?.taskId, row?.firstSlot]
+      const digest = after.digest ?? row?.digest
+      const facts = [size, mtime, digest, isOwn, changedIn, firstSlot, row?.standsFor]
+      remember.run(agentId, at, shownName(path), facts)
+    })
     const byAgent = author.runId ? losses.filter(({ path }) => !isProgramsRecord(path)) : []
     if (byAgent.length > 0) await this.bequeath(author, landingId, byAgent, steps)
   }
@@ -177,7 +174,7 @@ export class Provenance {
   /** With `now`, only if nobody else has changed the file. */
   private rowOf(agentId: string, path: string, now?: Entry): Row | undefined {
     const row = this.records
-      .sql(`SELECT ${COLUMNS} FROM written WHERE agent_id = ? AND path = ?`)
+      .sql(ROW_AT)
       .get(agentId, shownName(path)) as Row | undefined
     return !now || isAsIn(row, now) ? row : undefined
   }

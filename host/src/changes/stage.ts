@@ -13,6 +13,7 @@ import { childOf, onDisk } from "./names"
 import { PACKED_FROM_BYTES } from "./pack"
 import { breathe, inParallel, unlessAborted } from "./pace"
 import { isPacked } from "./packed"
+import { respelledIn } from "./spelling"
 
 export interface Landing {
   id: string
@@ -30,33 +31,51 @@ export async function planLanding(
 ): Promise<Landing> {
   const inPlace = await planInPlace(edits, signal)
   const folders = new Set([childOf(areas.ownArea, id)])
-  const steps: Step[] = []
-  for (const edit of inTreeOrder(edits)) {
-    await breathe(signal)
-    const step: Step = { ...edit }
-    const number = steps.push(step)
-    if (staysInPlace(edit)) continue
-    const folder = childOf(areas.areaFor(edit.path), id)
-    folders.add(folder)
-    if (edit.before) step.slot = `${folder}/${number}`
-    if (edit.after) step.staged = `${folder}/${number}.new`
-    if (inPlace.has(edit.path)) step.inPlace = inPlace.get(edit.path)
-    if (isFolder(edit.before) && hasAttributes(edit.path)) {
-      step.before = { ...edit.before!, attributes: attributesOf(edit.path) }
-    }
-  }
-  // A file that is moved or restored within its disk is renamed straight from its slot.
-  const all = byPath(steps)
-  const areaOf = (slot: string) => dirname(dirname(slot))
+  // The edits themselves become the steps: copies of a quarter of a million would not fit in memory.
+  const steps: Step[] = inTreeOrder(edits)
+  const prefixes = new Map<string, string>()
+  let number = 0
   for (const step of steps) {
     await breathe(signal)
-    const slot = step.keptBy
-      ? !step.inPlace && standsAlone(step) && step.source
-      : step.from && !step.source && all.get(step.from)!.slot
-    if (slot && areaOf(slot) === areaOf(step.staged!)) step.staged = slot
+    const { path, before, after } = step
+    number++
+    if (staysInPlace(step)) continue
+    const area = areas.areaFor(path)
+    if (!prefixes.has(area)) prefixes.set(area, `${childOf(area, id)}/`)
+    if (before) step.slot = prefixes.get(area)! + number
+    if (after) step.staged = `${prefixes.get(area)!}${number}.new`
+    if (inPlace.has(path)) step.inPlace = inPlace.get(path)
+    if (isFolder(before) && hasAttributes(path)) {
+      step.before = { ...before!, attributes: attributesOf(path) }
+    }
+    // A file that is restored within its disk is renamed straight from where it is kept.
+    const isAtHand = step.keptBy && !step.inPlace && dirname(dirname(step.source!)) === area
+    if (isAtHand && standsAlone(step)) step.staged = step.source
   }
+  for (const area of prefixes.keys()) folders.add(childOf(area, id))
+  await shortenMoves(steps, areas, signal)
   return { id, folders: [...folders], steps }
 }
+
+/** A move within a disk is a rename from the original's slot, or at once where nothing is in its way. */
+async function shortenMoves(steps: Step[], areas: KeptAreas, signal?: AbortSignal): Promise<void> {
+  const moves = steps.filter(({ from, source }) => from && !source)
+  if (moves.length === 0) return
+  const all = byPath(steps)
+  const isPlain = respelledIn(steps).size === 0
+  for (const step of moves) {
+    await breathe(signal)
+    const origin = all.get(step.from!)!
+    if (areas.areaFor(origin.path) !== areas.areaFor(step.path)) continue
+    const folder = all.get(dirname(origin.path))
+    const canWait = isPlain && !origin.after && !isFolder(origin.before) && (!folder || staysInPlace(folder))
+    step.staged = canWait ? origin.path : origin.slot
+    if (canWait) origin.slot = undefined
+  }
+}
+
+/** Whether its original is renamed straight from the owner's folder. */
+export const isDirect = ({ from, staged }: Step) => !!from && staged === from
 
 /** Whether a kept file is whole, and no packed version rests on it. */
 const standsAlone = ({ source, after }: Step) =>
@@ -64,7 +83,7 @@ const standsAlone = ({ source, after }: Step) =>
   (!isPacked(source!) && entryAt(source!)?.links === after!.links)
 
 /** Whether what takes this place is made for it, as against an original that is renamed. */
-export const isFresh = ({ staged }: Step) => !!staged?.endsWith(".new")
+export const isFresh = (step: Step) => !isDirect(step) && !!step.staged?.endsWith(".new")
 
 /** Brings all new content onto the disk that it is bound for, so that only renames remain. */
 export async function stage({ folders, steps }: Landing, isUndo: boolean, signal?: AbortSignal) {
