@@ -41,7 +41,7 @@ test("a call's changes are listed, undone round the owner's own edit, and the un
   await start(phone, "Tidy up")
   await allowAll(phone, owner, id)
   const counts = "moved 2, deleted 1, changed 1"
-  await expect(part(phone, "ending")).toContainText(`This run: ${counts}`)
+  await expect(part(phone, "ending")).toContainText(`This task: ${counts}`)
   await inspect(phone, "transcript-changes")
   await button(phone, `Show the changes: ${counts}`).click()
   await expect(part(phone, "change-list")).toContainText("power copy.txt")
@@ -68,23 +68,26 @@ test("a call's changes are listed, undone round the owner's own edit, and the un
   await inspect(phone, "transcript-undone")
 })
 
-test("a whole run is undone, naming what cannot be", async ({ phone, owner, builtIn }) => {
+test("a whole task is undone, naming what cannot be", async ({ phone, owner, builtIn }) => {
   const outside = { calls: [{ name: "shell", input: { command: "date", unconfined: true } }] }
   const script = [runs(TIDY), outside, runs("echo 122.65 > total.txt")]
   const { id, folder } = await builtIn("Downloads", script, FILES)
   await start(phone, "Tidy up")
   await allowAll(phone, owner, id)
   await expect(seen(phone, "Did something that can't be undone")).toBeVisible()
-  await button(phone, "Undo the whole run").click()
+  await button(phone, "Undo this task").click()
   await expect(part(phone, "irreversible")).toContainText("date")
   await inspect(phone, "undo-run")
-  await button(phone, "Undo now").click()
+  await button(phone, "Undo now").dblclick()
+  await expect(part(phone, "change-list")).toContainText("Moved back 2 files")
   await button(phone, "Done").click()
   expect(treeOf(folder)).toEqual(FILES)
 
-  await button(phone, "Undo the whole run").click()
-  await expect(seen(phone, "Nothing to undo")).toBeVisible()
-  await expect(button(phone, "Undo now")).toBeHidden()
+  await expect(part(phone, "ending")).toContainText("Done, then undone")
+  await expect(button(phone, "Undo this task")).toBeHidden()
+  // The only one left is that of the undo itself.
+  await expect(button(phone, "Undo this call")).toHaveCount(1)
+  await inspect(phone, "task-undone")
 })
 
 test("kept files show their space, and once emptied cannot come back", async ({
@@ -109,6 +112,8 @@ test("kept files show their space, and once emptied cannot come back", async ({
 
   await button(phone, "Undo this call").click()
   await expect(seen(phone, "Nothing to undo")).toBeVisible()
+  await expect(part(phone, "lost")).toContainText(/Can't bring back 1 file.*film\.bin/)
+  await inspect(phone, "undo-lost")
   computer.link.cut()
   await expect(seen(phone, "study-pc is offline.")).toBeVisible()
 })
