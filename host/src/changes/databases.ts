@@ -19,10 +19,10 @@ export const isDatabase = (content: Content) =>
 const journalsOf = (database: string) => JOURNALS.map((ending) => database + ending)
 
 /** Whether a journal that these edits leave alone holds some of the database's content. */
-export const hasOtherJournal = (database: string, isEdited: (path: string) => boolean) =>
+export const hasOtherJournal = async (database: string, isEdited: (path: string) => boolean) =>
   [`${database}-wal`, `${database}-journal`].some(
     (path) => !isEdited(path) && orNull(() => entryAt(path))?.size,
-  )
+  ) && reading(database, isDatabase).catch(() => false)
 
 interface Reading {
   /** Whether a file changed while the command ran. */

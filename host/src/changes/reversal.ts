@@ -69,7 +69,14 @@ export class Reversal {
     if (lost.size > lostBefore) {
       const made = this.steps.filter(({ before, source, keptBy }) => !before && source && !keptBy)
       for (const step of made)
-        if (this.restored.has(step)) obstacles.push([step, REASONS.lastTrace])
+obstacles.push([step, REASONS.lastTrace])
+      // A folder comes back with what it held, and not as an empty shell.
+      for (const path of lost) {
+        let folder = this.all.get(dirname(path))
+        while (folder && !folder.after && this.restored.delete(folder)) {
+          folder = this.all.get(dirname(folder.path))
+        }
+      }
     }
     // The list grows as each step that is left holds back those that depend on it.
     const settled = new Set<Step>()
@@ -105,7 +112,7 @@ export class Reversal {
     if (now?.entry.type === "file" && !now.keptBy && !staysInPlace(step)) {
       const reason = this.undoing.holdOn(now.at, !before && !this.isMove(step))
       if (reason) return reason
-      if (step.rewritten && hasOtherJournal(now.at, (other) => this.all.has(other)))
+      if (step.rewritten && (await hasOtherJournal(now.at, (other) => this.all.has(other))))
         return REASONS.changed
     }
     if (isFolder(after)) {

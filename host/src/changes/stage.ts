@@ -103,6 +103,7 @@ export async function stage({ folders, steps }: Landing, isUndo: boolean, signal
     if (after!.type === "file") written.push(staged!)
     if (inPlace) {
       await copyContent(path, slot!, before!, signal)
+      bestow(slot!, heritages.get(path)!)
       orNull(() => setModeAndTime(slot!, entryAt(slot!)!, before!))
       written.push(slot!)
       step.after = { ...before!, size: after!.size, digest, isUntimed: true }

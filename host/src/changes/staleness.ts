@@ -18,7 +18,7 @@ export async function firstStale(edits: Edit[], signal?: AbortSignal): Promise<s
     if (!alike(now, before)) return false
     if (!all.has(dirname(path)) && !tree.isFolder(dirname(path))) return false
     if (keptBy && !entryAt(source!)) return false
-    if (edit.rewritten && before && hasOtherJournal(path, (journal) => all.has(journal)))
+    if (edit.rewritten && before && (await hasOtherJournal(path, (journal) => all.has(journal))))
       return false
     if (!isFolder(before)) return now?.ctime === before?.ctime && now?.inode === before?.inode
     return staysInPlace(edit) || (await namesIn(path)).every((name) => all.has(childOf(path, name)))

@@ -206,8 +206,7 @@ asEachUser(() => {
       [join(folder, "lists.tar"), undefined],
     ])
     await undo({ runId: "run" })
-    expect(readdirSync(folder)).toEqual(expect.arrayContaining(["lists.tar", "p.jpg"]))
-    expect(existsSync(join(folder, "notes.txt"))).toBe(false)
+    expect(readdirSync(folder).sort()).toEqual(["a", "b", "lists.tar", "p.jpg"])
   })
 
   it("shows a call's own change after later ones, or says why it cannot", async () => {

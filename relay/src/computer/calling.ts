@@ -25,7 +25,7 @@ export async function callComputer(
   input: unknown,
 ): Promise<unknown> {
   const { userId, device } = caller
-  const patience = route === "POST /agents/:id/undo" ? DURATIONS.undo : DURATIONS.computerCall
+  const patience = route.endsWith("/undo") ? DURATIONS.undo : DURATIONS.computerCall
   const deliverBy = relay.clock.now() + DURATIONS.computerCall
 
   async function send(callId: string): Promise<void> {

@@ -91,7 +91,7 @@ const REWRITES: Pairs = {
   "next month's export": [bank(1, 60), bank(2, 60)],
   "next month's long export": [bank(1, 3000), bank(2, 3000)],
   "a photo becomes a byte": [photo, "\n"],
-  "a photo is cut short": [photo, photo.subarray(0, -9)],
+  "a photo is cut short": [photo, Buffer.concat([photo.subarray(0, -9), photo.subarray(-2)])],
   "a photo becomes noise": [photo, noise("shred", photo.length)],
   "another photo": [photo, otherPhoto],
   "another drawing": [await picture(1).png().toBuffer(), await picture(2).png().toBuffer()],

@@ -5,7 +5,7 @@ import { contentIn, dataRanges, reading, type Content } from "../content"
 import { isDatabase } from "../databases"
 import { keepsMostBytes } from "./bytes"
 import { keepsMostPages, MOST_UNPACKED, rowsText, zipText } from "./documents"
-import { pixelsOf } from "./pictures"
+import { JPEG_END, pixelsOf } from "./pictures"
 import { ENOUGH } from "./share"
 import { keepsMostText } from "./text"
 
@@ -45,7 +45,9 @@ async function compare(old: Content, now: Content, signal?: AbortSignal): Promis
     if (!before) return bySamples()
     // A phone may put a second picture or a film after the first, which counts among its tags.
     const [shorter, longer] = [before, after ?? Buffer.alloc(0)].sort((a, b) => a.length - b.length)
-    return !!after && longer!.subarray(0, shorter!.length).equals(shorter!)
+    const rest = longer!.subarray(shorter!.length)
+    const endsThere = rest.length === 0 || rest.indexOf(JPEG_END) === 0
+    return !!after && endsThere && longer!.subarray(0, shorter!.length).equals(shorter!)
   }
   if (begins("PK\x03\x04")) return keepsMostText(zipText(whole(old)), zipText(whole(now)), signal)
   if (begins("\x1f\x8b")) {

@@ -1,6 +1,6 @@
 // A picture is its pixels. Its tags may be larger than they are, and may all go.
 const JPEG_SCAN = 0xda
-const JPEG_END = Buffer.of(0xff, 0xd9)
+export const JPEG_END = Buffer.of(0xff, 0xd9)
 const PNG_START = Buffer.from("\x89PNG\r\n\x1a\n", "latin1")
 
 /** The encoded pixels of a whole JPEG or PNG. Null for anything else. */
