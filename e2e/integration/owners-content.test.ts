@@ -39,6 +39,8 @@ test("a delete whose copy has gone is asked again, and an open file's program is
   await result
 
   const open = openSync(path("a"), "r+")
-  expect(await worker.shell("mv a b").finally(() => closeSync(open))).toMatch(/the program .+ has .+ open/)
+  expect(await worker.shell("mv a b").finally(() => closeSync(open))).toMatch(
+    /the program .+ has .+ open/,
+  )
   expect(Object.keys(files()).sort()).toEqual(["a", "a copy"])
 })

@@ -107,5 +107,7 @@ test("kept files can be emptied, and then stay deleted", async () => {
   expect(detail).toEqual({ kind: "diff", body: expect.stringContaining("+eggs") })
   expect(await owner.call("GET /agents/:id/kept", worker.id)).toMatchObject({ files: 2, bytes: 8 })
   expect(await owner.call("DELETE /agents/:id/kept", worker.id)).toMatchObject({ files: 0 })
-  expect((await undo({ callId: ids[1] })).left).toMatchObject([{ path: path("old.txt"), lost: true }])
+  expect((await undo({ callId: ids[1] })).left).toMatchObject([
+    { path: path("old.txt"), lost: true },
+  ])
 })

@@ -107,7 +107,8 @@ export async function apply(landing: Landing): Promise<void> {
     isFolder(step.after) ||
     (step.after &&
       !isFresh(step) &&
-      (step.after.attributes || !alike(step.after, all.get(step.from ?? step.path)?.before ?? null)))
+      (step.after.attributes ||
+        !alike(step.after, all.get(step.from ?? step.path)?.before ?? null)))
   await each(deepestFirst, needsSettling, ({ path, after }, now) => {
     if (now?.type !== after!.type) throw new StaleChanges(path)
     // A folder may be someone else's, or on a disk that keeps no modes.

@@ -25,9 +25,12 @@ function household(folder: string) {
   const database = new Sqlite(join(folder, "home.db"))
   database.pragma("journal_mode = WAL")
   onTestFinished(() => void database.close())
-  return database.exec("CREATE TABLE IF NOT EXISTS notes (text); INSERT INTO notes VALUES ('owner')")
+  return database.exec(
+    "CREATE TABLE IF NOT EXISTS notes (text); INSERT INTO notes VALUES ('owner')",
+  )
 }
-const rowsIn = (database: Sqlite.Database) => database.prepare("SELECT text FROM notes").pluck().all()
+const rowsIn = (database: Sqlite.Database) =>
+  database.prepare("SELECT text FROM notes").pluck().all()
 
 it("takes reading an open database for no change, and refuses to write it", async () => {
   const { run, land, folder } = await computerWith()
@@ -55,16 +58,26 @@ it("lands rows in a closed database, and does not undo them under a program", as
 })
 
 it("appends in place under a logger, and takes no open file away", async () => {
-  const { run, runAndLand, land, undo, folder } = await computerWith({ "meter.csv": "1\n", doc: "x" })
+  const { run, runAndLand, land, undo, folder } = await computerWith({
+    "meter.csv": "1\n",
+    doc: "x",
+  })
   const logger = openedFor(join(folder, "meter.csv"), "a")
   openedFor(join(folder, "doc"), "r+")
   const call = await runAndLand("echo 2 >> meter.csv")
-  expect((await undo(call)).left).toEqual([expect.stringMatching(/^meter.csv: The program .* has it open/)])
+  expect((await undo(call)).left).toEqual([
+    expect.stringMatching(/^meter.csv: The program .* has it open/),
+  ])
   fs.writeSync(logger, "3\n")
   expect(read(folder, "meter.csv")).toBe("1\n2\n3\n")
 
   const first = readTree(folder)
-  for (const script of ["rm meter.csv", "mv meter.csv old", "sed -i s/1/0/ meter.csv", "echo y >> doc"]) {
+  for (const script of [
+    "rm meter.csv",
+    "mv meter.csv old",
+    "sed -i s/1/0/ meter.csv",
+    "echo y >> doc",
+  ]) {
     await expect(land((await run(`${script}; touch new`)).held)).rejects.toThrow("open for writing")
   }
   expect(readTree(folder)).toEqual(first)
@@ -85,13 +98,24 @@ it("deletes no folder that was moved in while the command ran", async () => {
 })
 
 it("changes all names of a hard-linked file, and says where it cannot", async () => {
-  const { run, weigh, land, undo, folder, home } = await computerWith({ a: "1\n", b: "1\n", "x/": "" })
+  const { run, weigh, land, undo, folder, home } = await computerWith({
+    a: "1\n",
+    b: "1\n",
+    "x/": "",
+  })
   fs.linkSync(join(folder, "a"), join(folder, "x/a"))
   fs.linkSync(join(folder, "b"), join(home, "outside"))
   const { held, lines, notes } = await weigh((await run("echo 2 >> a; echo 2 >> b")).held)
-  expect([lines, notes]).toEqual([["changed a", "changed b", "changed x/a"], [expect.stringContaining(`${folder}/b`)]])
+  expect([lines, notes]).toEqual([
+    ["changed a", "changed b", "changed x/a"],
+    [expect.stringContaining(`${folder}/b`)],
+  ])
   const call = await land(held)
-  const state = () => [read(folder, "x/a"), fs.statSync(join(folder, "a")).nlink, read(home, "outside")]
+  const state = () => [
+    read(folder, "x/a"),
+    fs.statSync(join(folder, "a")).nlink,
+    read(home, "outside"),
+  ]
   expect(state()).toEqual(["1\n2\n", 2, "1\n"])
   await undo(call)
   expect(state()).toEqual(["1\n", 2, "1\n"])
@@ -99,7 +123,13 @@ it("changes all names of a hard-linked file, and says where it cannot", async ()
 
 /** An ACL for the owner and one named user, and closed to the group. */
 function aclFor(permissions: number): string {
-  const entries = [[1, permissions], [2, permissions, process.getuid!()], [4, 0], [16, permissions], [32, 0]]
+  const entries = [
+    [1, permissions],
+    [2, permissions, process.getuid!()],
+    [4, 0],
+    [16, permissions],
+    [32, 0],
+  ]
   const bytes = Buffer.alloc(4 + 8 * entries.length)
   bytes.writeUInt32LE(2)
   entries.forEach(([tag, allowed, id = 0xffffffff], n) => {
@@ -124,39 +154,59 @@ it("keeps ACLs and tags, lands a new tag, and gives new files what their folder 
   await land(await changes.holdWrite(at("a"), "1\n2\n"))
   await runAndLand("sed -i s/2/3/ a; mkdir new; echo > new/file")
   await land(await changes.holdWrite(at("tool/file"), "x"))
-  const factsOf = (name: string) => [attributesOf(at(name)), fs.statSync(at(name)).mode, fs.statSync(at(name)).gid]
+  const factsOf = (name: string) => [
+    attributesOf(at(name)),
+    fs.statSync(at(name)).mode,
+    fs.statSync(at(name)).gid,
+  ]
   expect(attributesOf(at("a"))).toEqual(own)
   for (const name of ["new", "tool"]) {
-    expect([factsOf(name), factsOf(`${name}/file`)]).toEqual([factsOf("direct"), factsOf("direct/file")])
+    expect([factsOf(name), factsOf(`${name}/file`)]).toEqual([
+      factsOf("direct"),
+      factsOf("direct/file"),
+    ])
   }
 
-  const tagging = await runAndLand(node(`${library("@napi-rs/xattr")}.setAttributeSync("b", "user.tag", "paid")`))
-  expect([tagging.lines, attributesOf(at("b"))]).toEqual([["changed b (tags)"], { "user.tag": btoa("paid") }])
+  const tagging = await runAndLand(
+    node(`${library("@napi-rs/xattr")}.setAttributeSync("b", "user.tag", "paid")`),
+  )
+  expect([tagging.lines, attributesOf(at("b"))]).toEqual([
+    ["changed b (tags)"],
+    { "user.tag": btoa("paid") },
+  ])
   const undone = await undo(tagging)
   expect(attributesOf(at("b"))).toEqual({})
   await undo(undone)
   expect(attributesOf(at("b"))).toEqual({ "user.tag": btoa("paid") })
 })
 
-it.runIf(process.getuid!() === 0)("writes another member's file in place, and undoes that", async () => {
-  const root = temporaryFolder()
-  const [self, other] = [54_321, 54_322]
-  writeTree(join(root, "home/house"), { list: "milk\neggs\n" })
-  for (const name of ["", "home", "home/house"]) fs.chownSync(join(root, name), self, self)
-  const list = join(root, "home/house/list")
-  fs.chownSync(list, other, self)
-  fs.chmodSync(list, 0o664)
-  process.setegid!(self)
-  process.seteuid!(self)
-  try {
-    const { changes, land, undo } = await computerWith({}, { root, withoutSandbox: true })
-    const calls = []
-    for (const text of ["eggs\nmilk\n", "eggs\nmilk\ntea\n"]) calls.push(await land(await changes.holdWrite(list, text)))
-    expect([read(list), fs.statSync(list).uid]).toEqual(["eggs\nmilk\ntea\n", other])
-    for (const call of calls.toReversed()) expect((await undo(call)).left).toEqual([])
-    expect([read(list), fs.statSync(list).uid, changes.kept(AGENT).files > 0]).toEqual(["milk\neggs\n", other, true])
-  } finally {
-    process.seteuid!(0)
-    process.setegid!(0)
-  }
-})
+it.runIf(process.getuid!() === 0)(
+  "writes another member's file in place, and undoes that",
+  async () => {
+    const root = temporaryFolder()
+    const [self, other] = [54_321, 54_322]
+    writeTree(join(root, "home/house"), { list: "milk\neggs\n" })
+    for (const name of ["", "home", "home/house"]) fs.chownSync(join(root, name), self, self)
+    const list = join(root, "home/house/list")
+    fs.chownSync(list, other, self)
+    fs.chmodSync(list, 0o664)
+    process.setegid!(self)
+    process.seteuid!(self)
+    try {
+      const { changes, land, undo } = await computerWith({}, { root, withoutSandbox: true })
+      const calls = []
+      for (const text of ["eggs\nmilk\n", "eggs\nmilk\ntea\n"])
+        calls.push(await land(await changes.holdWrite(list, text)))
+      expect([read(list), fs.statSync(list).uid]).toEqual(["eggs\nmilk\ntea\n", other])
+      for (const call of calls.toReversed()) expect((await undo(call)).left).toEqual([])
+      expect([read(list), fs.statSync(list).uid, changes.kept(AGENT).files > 0]).toEqual([
+        "milk\neggs\n",
+        other,
+        true,
+      ])
+    } finally {
+      process.seteuid!(0)
+      process.setegid!(0)
+    }
+  },
+)

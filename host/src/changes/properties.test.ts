@@ -66,48 +66,64 @@ asEachUser(() => {
   }, 300_000)
 
   it("loses no content unshown, and none of another writer's", async () => {
-    const { run, weigh, land, undo, root } = await computerWith()
+    const { run, weigh, land, undo, root, home } = await computerWith()
     let [cases, landed] = [0, 0]
     const contentsOf = (folder: string) =>
       filesOf(readTree(folder))
         .filter((path) => entryAt(folder + path)!.type === "file")
         .map((path) => ({ path, text: readFileSync(onDisk(folder + path), "utf8") }))
     const moments = fc.constantFrom("while it runs", "while it is held", "once it has landed")
-    const property = fc.asyncProperty(scripts, otherWriters, moments, async (script, writer, moment) => {
-      const folder = join(root, `shared-${++cases}`)
-      writeTree(folder, DISTINCT_FILES)
-      const logger = openSync(join(folder, "d/b"), "a")
-      const written: string[] = []
-      const write = (when: string) => {
-        if (when !== moment) return
-        const { status } = spawnSync("bash", ["-ec", writer], { cwd: folder, env: { PATH: SYSTEM_PATH } })
-        if (status === 0) written.push("theirs")
-      }
-      const first = contentsOf(folder)
-      const go = join(root, `go-${cases}`)
-      const ran = await run(`{\n${script}\n} &>/dev/null; echo; until test -e ${go}; do sleep .01; done`, {
-        ...{ cwd: folder, folders: [folder] },
-        onOutput: () => void setTimeout(() => (write("while it runs"), writeFileSync(go, "")), 15),
-      })
-      const { held } = await weigh(ran.held)
-      write("while it is held")
-      const call = await land(held).catch((error: Error) => {
-        expect(error.message).toMatch(/changed after it was previewed|open for writing/)
-      })
-      const isThere = (text: string) => contentsOf(folder).some((file) => file.text.includes(text))
-      const shownLost = held.list.filter(({ kind, how }) => kind === "deleted" || how === "rewritten")
-      for (const { path, text } of first) {
-        // `sed` changes one letter.
-        const isShown = call && shownLost.some((change) => change.path === shownName(folder + path))
-        expect(isShown || isThere(text.slice(1)), `${path} was lost`).toBe(true)
-      }
-      expect(written.filter((text) => !isThere(text))).toEqual([])
-      write("once it has landed")
-      if (call) await undo(call).then(() => landed++)
-      writeSync(logger, "logged")
-      closeSync(logger)
-      expect([...written, "logged"].filter((text) => !isThere(text))).toEqual([])
-    })
+    const property = fc.asyncProperty(
+      scripts,
+      otherWriters,
+      moments,
+      async (script, writer, moment) => {
+        const folder = join(root, `shared-${++cases}`)
+        writeTree(folder, DISTINCT_FILES)
+        const logger = openSync(join(folder, "d/b"), "a")
+        const written: string[] = []
+        const write = (when: string) => {
+          if (when !== moment) return
+          const { status } = spawnSync("bash", ["-ec", writer], {
+            cwd: folder,
+            env: { PATH: SYSTEM_PATH },
+          })
+          if (status === 0) written.push("theirs")
+        }
+        const first = contentsOf(folder)
+        const go = join(home, `go-${cases}`)
+        const ran = await run(
+          `{\n${script}\n} &>/dev/null; echo; until test -e ${go}; do sleep .01; done`,
+          {
+            ...{ cwd: folder, folders: [folder] },
+            onOutput: () =>
+              void setTimeout(() => (write("while it runs"), writeFileSync(go, "")), 15),
+          },
+        )
+        const { held } = await weigh(ran.held)
+        write("while it is held")
+        const call = await land(held).catch((error: Error) => {
+          expect(error.message).toMatch(/changed after it was previewed|open for writing/)
+        })
+        const isThere = (text: string) =>
+          contentsOf(folder).some((file) => file.text.includes(text))
+        const shownLost = held.list.filter(
+          ({ kind, how }) => kind === "deleted" || how === "rewritten",
+        )
+        for (const { path, text } of first) {
+          // `sed` changes one letter.
+          const isShown =
+            call && shownLost.some((change) => change.path === shownName(folder + path))
+          expect(isShown || isThere(text.slice(1)), `${path} was lost`).toBe(true)
+        }
+        expect(written.filter((text) => !isThere(text))).toEqual([])
+        write("once it has landed")
+        if (call) await undo(call).then(() => landed++)
+        writeSync(logger, "logged")
+        closeSync(logger)
+        expect([...written, "logged"].filter((text) => !isThere(text))).toEqual([])
+      },
+    )
     await fc.assert(property, SEEDED)
     expect(landed).toBeGreaterThan(0)
   }, 300_000)

@@ -151,7 +151,9 @@ export class Provenance {
       const least = smallest.get(endingOf(loss.path))?.before!.size ?? Infinity
       if (loss.before!.size < least) smallest.set(endingOf(loss.path), loss)
     }
-    const writtenNow = new Set(steps.filter(({ source }) => source).map(({ path }) => shownName(path)))
+    const writtenNow = new Set(
+      steps.filter(({ source }) => source).map(({ path }) => shownName(path)),
+    )
     const sourceOf = ({ path, size, taskId: madeIn }: Row) => {
       const named = byCopy.get(path) ?? byStem.get(stemOf(path))
       if (named || writtenNow.has(path) || ARCHIVE.test(path)) return named ?? anyLoss
@@ -173,9 +175,7 @@ export class Provenance {
 
   /** With `now`, only if nobody else has changed the file. */
   private rowOf(agentId: string, path: string, now?: Entry): Row | undefined {
-    const row = this.records
-      .sql(ROW_AT)
-      .get(agentId, shownName(path)) as Row | undefined
+    const row = this.records.sql(ROW_AT).get(agentId, shownName(path)) as Row | undefined
     return !now || isAsIn(row, now) ? row : undefined
   }
 }

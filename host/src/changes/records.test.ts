@@ -21,6 +21,9 @@ it("opens the first format whole", async () => {
   expect(await changes.hasLanded("agent", "/home/owner/house/b")).toBe(true)
   await changes.close()
   const migrated = new Sqlite(join(stateFolder, "changes.db"))
-  expect(migrated.prepare("SELECT path, size FROM kept").all()).toContainEqual({ path: "/home/owner/house/b", size: 5 })
+  expect(migrated.prepare("SELECT path, size FROM kept").all()).toContainEqual({
+    path: "/home/owner/house/b",
+    size: 5,
+  })
   migrated.close()
 })

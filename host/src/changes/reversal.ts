@@ -68,8 +68,7 @@ export class Reversal {
     }
     if (lost.size > lostBefore) {
       const made = this.steps.filter(({ before, source, keptBy }) => !before && source && !keptBy)
-      for (const step of made)
-obstacles.push([step, REASONS.lastTrace])
+      for (const step of made) obstacles.push([step, REASONS.lastTrace])
       // A folder comes back with what it held, and not as an empty shell.
       for (const path of lost) {
         let folder = this.all.get(dirname(path))

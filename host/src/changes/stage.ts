@@ -68,7 +68,8 @@ async function shortenMoves(steps: Step[], areas: KeptAreas, signal?: AbortSigna
     const origin = all.get(step.from!)!
     if (areas.areaFor(origin.path) !== areas.areaFor(step.path)) continue
     const folder = all.get(dirname(origin.path))
-    const canWait = isPlain && !origin.after && !isFolder(origin.before) && (!folder || staysInPlace(folder))
+    const canWait =
+      isPlain && !origin.after && !isFolder(origin.before) && (!folder || staysInPlace(folder))
     step.staged = canWait ? origin.path : origin.slot
     if (canWait) origin.slot = undefined
   }

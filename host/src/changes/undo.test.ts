@@ -194,7 +194,10 @@ asEachUser(() => {
   })
 
   it("leaves what files became, once their originals are no longer kept", async () => {
-    const { runAndLand, undo, changes, folder } = await computerWith({ ...FILES, "p.heic": "photo" })
+    const { runAndLand, undo, changes, folder } = await computerWith({
+      ...FILES,
+      "p.heic": "photo",
+    })
     const packed = await runAndLand("tar cf lists.tar lists && rm -r lists")
     const converted = await runAndLand("rev p.heic > p.jpg; echo 1 > notes.txt")
     await runAndLand("rm p.heic")
@@ -213,7 +216,8 @@ asEachUser(() => {
     const { runAndLand, changes, folder } = await computerWith(FILES)
     const [first, second] = [await runAndLand("echo 1 >> a"), await runAndLand("echo 2 >> a")]
     writeFileSync(join(folder, "a"), "mine")
-    const sidesOf = async (call: { callId: string }) => (await changes.landed(AGENT, call)).sides(join(folder, "a"))!
+    const sidesOf = async (call: { callId: string }) =>
+      (await changes.landed(AGENT, call)).sides(join(folder, "a"))!
     expect(readFileSync((await sidesOf(first)).after!, "utf8")).toBe("apples1\n")
     expect((await sidesOf(second)).missing).toContain("changed or moved since")
   })
@@ -224,14 +228,20 @@ asEachUser(() => {
     const trees = [readTree(folder)]
     const calls = []
     for (const n of [1, 2, 3]) {
-      calls.push(await runAndLand(`echo ${n} | dd of=big bs=1M seek=${n} conv=notrunc; echo >> big`))
+      calls.push(
+        await runAndLand(`echo ${n} | dd of=big bs=1M seek=${n} conv=notrunc; echo >> big`),
+      )
       trees.push(readTree(folder))
     }
     expect(changes.kept(AGENT).bytes).toBeLessThan(10e6)
     await undo(calls[2]!)
     expect(readTree(folder)).toEqual(trees[2])
     const all = await undo({ runId: "run" })
-    expect([all.left, readTree(folder), statSync(join(folder, "big")).nlink]).toEqual([[], trees[0], 1])
+    expect([all.left, readTree(folder), statSync(join(folder, "big")).nlink]).toEqual([
+      [],
+      trees[0],
+      1,
+    ])
   })
 
   it("forgets what landed three months ago", async () => {

@@ -18,7 +18,12 @@ it("marks rewrites by any means, and counts them", async () => {
   const { run, weigh, changes, folder } = computer
   const script = "echo x >> a; truncate -s 1 b; rm c; echo milk > c; echo 1 > .git/index"
   const { lines, held } = await weigh((await run(script)).held)
-  expect(lines).toEqual(["changed b (rewritten)", "changed c (rewritten)", "changed a", "changed .git/index"])
+  expect(lines).toEqual([
+    "changed b (rewritten)",
+    "changed c (rewritten)",
+    "changed a",
+    "changed .git/index",
+  ])
   expect(held.summary).toMatchObject({ counts: { changed: 4 }, rewritten: 2 })
   const byTool = await weigh(await changes.holdWrite(join(folder, "d"), "milk"))
   expect(byTool.lines).toEqual(["changed d (rewritten)"])
@@ -36,7 +41,8 @@ it("adds up the edits of one task, through a move, and starts afresh with the ne
 
 it("leaves an agent its own files, until they are the owner's", async () => {
   const computer = await computerWith({ "scan.heic": LIST, "bill.pdf": "bill", "junk.part": "?" })
-  const make = (...names: string[]) => names.map((name) => `seq $RANDOM 99999 | head -40 > ${name}`).join(";")
+  const make = (...names: string[]) =>
+    names.map((name) => `seq $RANDOM 99999 | head -40 > ${name}`).join(";")
   await shown(computer, `${make("notes.txt", "shared.txt", "scan.jpg")}; cp bill.pdf kept.txt`)
   appendFileSync(join(computer.folder, "shared.txt"), "mine\n")
   await shown(computer, "mv notes.txt own.txt; rm junk.part")
@@ -50,7 +56,13 @@ it("leaves an agent its own files, until they are the owner's", async () => {
 })
 
 it("names a copy that stays, puts only copies first, and lands nothing once the copy has gone", async () => {
-  const files = { "a copy": "photo", "b twin": "twin", "c twin": "twin", "d only": "phot0", "x/original": "photo" }
+  const files = {
+    "a copy": "photo",
+    "b twin": "twin",
+    "c twin": "twin",
+    "d only": "phot0",
+    "x/original": "photo",
+  }
   const { run, weigh, land, folder } = await computerWith(files)
   const { held } = await weigh((await run("rm ?\\ *")).held)
   expect(held.list.map(({ path, copy }) => [path, copy])).toEqual([
@@ -64,7 +76,13 @@ it("names a copy that stays, puts only copies first, and lands nothing once the 
 })
 
 it("leaves out chosen deletes and rewrites, with what depends on them", async () => {
-  const { run, weigh, land, folder } = await computerWith({ a: "1", b: "2", "d/e": "3", "d/f": "4", g: LIST })
+  const { run, weigh, land, folder } = await computerWith({
+    a: "1",
+    b: "2",
+    "d/e": "3",
+    "d/f": "4",
+    g: LIST,
+  })
   const { held } = await weigh((await run("mv a b; rm -r d; echo milk > g; echo 5 > h")).held)
   await land(await held.without(["b", "d/e", "g"].map((name) => join(folder, name))))
   expect(Object.keys(readTree(folder)).sort()).toEqual(["/", "/a", "/b", "/d", "/d/e", "/g", "/h"])
@@ -76,7 +94,10 @@ it("reads no holes, and changes nothing when stopped while it stages", async () 
   // Reading a terabyte would outlast the test.
   const made = await runAndLand("truncate -s 1T disk.img; echo data >> disk.img")
   const moved = await runAndLand("perl -e 'rename q(disk.img), q(old.img)'")
-  expect([moved.lines, statSync(join(folder, "old.img")).blocks < 1000]).toEqual([["moved disk.img > old.img"], true])
+  expect([moved.lines, statSync(join(folder, "old.img")).blocks < 1000]).toEqual([
+    ["moved disk.img > old.img"],
+    true,
+  ])
   await undo(moved)
   expect((await undo(made)).lines).toEqual(["deleted disk.img"])
 

@@ -15,12 +15,18 @@ const number = (seed: string, below: number) => noise(seed, 4).readUInt32BE() % 
 const lines = (count: number, line: (n: number) => string) =>
   Array.from({ length: count }, (_, n) => `${line(n)}\n`).join("")
 const two = (n: number) => String(n).padStart(2, "0")
-const word = (n: number) => [...noise(`w${n}`, 6)].map((b) => String.fromCharCode(97 + (b % 26))).join("")
+const word = (n: number) =>
+  [...noise(`w${n}`, 6)].map((b) => String.fromCharCode(97 + (b % 26))).join("")
 
 const list = lines(40, word)
 const items = (count: number) => lines(count, (n) => `Please buy item number ${n} at the shop`)
-const prose = (seed: number) => lines(30, (n) => `The ${word(seed + n)} and the ${word(seed + 99 + n)} went home.`)
-const bank = (month: number, rows: number, date = (day: number) => `2026-${two(month)}-${two(day)}`) =>
+const prose = (seed: number) =>
+  lines(30, (n) => `The ${word(seed + n)} and the ${word(seed + 99 + n)} went home.`)
+const bank = (
+  month: number,
+  rows: number,
+  date = (day: number) => `2026-${two(month)}-${two(day)}`,
+) =>
   lines(rows, (n) => {
     const cents = number(`a${month} ${n}`, 9000)
     const payee = ["Tesco", "Water board", "Bakery", "Pharmacy"][number(`p${month} ${n}`, 4)]
@@ -30,8 +36,16 @@ const json = Array.from({ length: 50 }, (_, n) => ({ name: word(n), count: n }))
 
 const picture = (red: number) =>
   sharp({ create: { width: 64, height: 48, channels: 3, background: { r: red, g: 80, b: 20 } } })
-const [photo, otherPhoto] = [await picture(200).jpeg().toBuffer(), await picture(20).jpeg().toBuffer()]
-const tagged = Buffer.concat([photo.subarray(0, 2), Buffer.of(0xff, 0xe1, 0x20, 0x02), noise("tags", 0x2000), photo.subarray(2)])
+const [photo, otherPhoto] = [
+  await picture(200).jpeg().toBuffer(),
+  await picture(20).jpeg().toBuffer(),
+]
+const tagged = Buffer.concat([
+  photo.subarray(0, 2),
+  Buffer.of(0xff, 0xe1, 0x20, 0x02),
+  noise("tags", 0x2000),
+  photo.subarray(2),
+])
 
 const workbook = (cell: (n: number) => number, level: 1 | 9 = 9) =>
   zipSync(
@@ -44,14 +58,18 @@ const workbook = (cell: (n: number) => number, level: 1 | 9 = 9) =>
   )
 const pdf = (...pages: string[]) =>
   Buffer.concat(
-    [noise("font", 20_000), ...pages.map((text) => Buffer.from(`BT (${text}) Tj ET`))].flatMap((stream, n) => [
-      Buffer.from(`${n ? "" : "%PDF-1.4\n"}${n} 0 obj <<${n ? "" : "/Length1 9"}>> stream\n`),
-      deflateSync(stream),
-      Buffer.from("\nendstream endobj\n"),
-    ]),
+    [noise("font", 20_000), ...pages.map((text) => Buffer.from(`BT (${text}) Tj ET`))].flatMap(
+      (stream, n) => [
+        Buffer.from(`${n ? "" : "%PDF-1.4\n"}${n} 0 obj <<${n ? "" : "/Length1 9"}>> stream\n`),
+        deflateSync(stream),
+        Buffer.from("\nendstream endobj\n"),
+      ],
+    ),
   )
 function database(then = "") {
-  const made = new Sqlite(":memory:").exec("CREATE TABLE bills (id INTEGER PRIMARY KEY, payee, cents)")
+  const made = new Sqlite(":memory:").exec(
+    "CREATE TABLE bills (id INTEGER PRIMARY KEY, payee, cents)",
+  )
   const insert = made.prepare("INSERT INTO bills VALUES (NULL, ?, ?)")
   for (let n = 0; n < 300; n++) insert.run(word(n), number(`c${n}`, 9000))
   return made.exec(then).serialize()
@@ -71,13 +89,19 @@ const EDITS: Pairs = {
   "dates respelled": [bank(1, 60), bank(1, 60, (day) => `${day}/1/26`)],
   "dates in words, in a long file": [bank(1, 9000), bank(1, 9000, (day) => `${day} Jan 2026`)],
   "dates run together": [bank(1, 60), bank(1, 60, (day) => `202601${two(day)}`)],
-  "another encoding and line end": [Buffer.from(`\ufeff${list.replaceAll("\n", "\r\n")}`, "utf16le"), list],
+  "another encoding and line end": [
+    Buffer.from(`\ufeff${list.replaceAll("\n", "\r\n")}`, "utf16le"),
+    list,
+  ],
   "JSON laid out": [JSON.stringify(json), JSON.stringify(json, null, 2)],
   "a photo loses its tags": [tagged, photo],
   "a film gains tags": [film, Buffer.concat([noise("tag", 333), film, noise("end", 7)])],
   "a cell changes": [workbook((n) => n * 731), workbook((n) => (n === 3 ? 5 : n * 731), 1)],
   "a page is added": [pdf("Tax 2026"), pdf("Cover", "Tax 2026")],
-  "rows go in": [database(), database("INSERT INTO bills SELECT NULL, payee, 1 FROM bills; VACUUM")],
+  "rows go in": [
+    database(),
+    database("INSERT INTO bills SELECT NULL, payee, 1 FROM bills; VACUUM"),
+  ],
   "an archive grows": [gzipSync(list), gzipSync(`${list}milk\n`)],
   "nothing was there": ["\n", "milk\n"],
 }

@@ -11,7 +11,8 @@ const SAME_WORDS = 0.6
 const PHRASE_WORDS = 4
 const PIECE_CHARS = 200
 
-const WORD = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{So}]|\p{L}[\p{L}\p{M}]*|(?<![\d.])\d+\.\d+(?![\d.])|\d+/gu
+const WORD =
+  /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{So}]|\p{L}[\p{L}\p{M}]*|(?<![\d.])\d+\.\d+(?![\d.])|\d+/gu
 const RUN_TOGETHER_DATE = /\b((?:19|20)\d\d)(0\d|1[0-2])([0-3]\d)\b/g
 const LIST_NUMBER = /^\d+[.)]\s/gm
 const DECIMAL_COMMA = /(?<![\d,./-])(\d+),(\d\d)(?![\d,.])/g
