@@ -98,7 +98,16 @@ test("a first request offers the three choices, and the Rules tab changes them",
   await expectAccessible(phone)
   await visit(phone, `agents/${agent.id}/rules`)
   expect(await choose("Look freely")).toEqual(["shell_command"])
-  expect(await choose("Ask about everything")).toEqual([])
+  await owner.addRule(agent.id, { actionType: "file_write", pattern: "lists/" })
+  await expect(part(phone, "folder-choice")).toContainText("What its rules do not allow")
+  await part(phone, "folder-choice").click()
+  await radio(phone, "Ask about everything").click()
+  await expect(part(phone, "removals")).toContainText("write files anywhere under lists")
+  await button(phone.getByRole("dialog"), "Save this choice").click()
+  await expect(part(phone, "toast")).toContainText("Ask about everything")
+  expect(await owner.all("rules", agent.id)).toEqual([])
+  await button(part(phone, "toast"), "Undo").click()
+  await expect.poll(() => owner.all("rules", agent.id)).toHaveLength(2)
 })
 
 test("Always Allow on a one-off script proposes a choice, not its text", async ({

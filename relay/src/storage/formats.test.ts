@@ -1,16 +1,22 @@
 import { copyFileSync, readFileSync } from "node:fs"
 import { join } from "node:path"
 import { SkippingClock } from "@reins/protocol/testing"
+import Sqlite from "better-sqlite3"
 import { expect, it } from "vitest"
 import { call } from "../../../e2e/support/bearer"
 import { Owner, scratchFolder, Site } from "../testing/site.test-support"
 
 const fixture = (name) => join(import.meta.dirname, "fixtures", name)
 
-async function open(format) {
+async function open(format, before?: (db: Sqlite.Database) => void) {
   const { savedAt, answers } = JSON.parse(readFileSync(fixture(`format-${format}.json`), "utf8"))
   const dataFolder = scratchFolder()
   copyFileSync(fixture(`format-${format}.db`), join(dataFolder, "relay.db"))
+  if (before) {
+    const db = new Sqlite(join(dataFolder, "relay.db"))
+    before(db)
+    db.close()
+  }
   // It stands still, so that nothing in the fixture expires while it is read.
   const clock = Object.assign(new SkippingClock(), { now: () => savedAt })
   const site = await Site.open("sqlite", { dataFolder, clock })
@@ -43,4 +49,44 @@ it("keeps the history of format 1 as it was when a rule is edited, and knows its
   const answered = { rules: [{ id: rule.id, pattern }] }
   expect(items).toMatchObject([answered])
   expect(await owner.call("GET /requests/:id", items[0].id)).toMatchObject(answered)
+})
+
+it("narrows the rules that were proposed for any file, or for a whole site's sends", async () => {
+  const post = { actionType: "network_call", effect: "allow", methods: ["POST"] }
+  const bodies = [
+    { actionType: "shell_command", effect: "allow", pattern: "head *" },
+    { ...post, pattern: "shop.example" },
+    { ...post, pattern: "typed.example" },
+  ]
+  let agent
+  const { owner } = await open(3, (db) => {
+    const request = db.prepare("select * from requests").get()
+    agent = db.prepare("select * from agents where key = ?").get(request.agentKey)
+    const copy = (table, { key, ...row }) =>
+      db
+        .prepare(
+          `insert into ${table} ("${Object.keys(row).join('", "')}") values (@${Object.keys(row).join(", @")})`,
+        )
+        .run({ ...row, id: crypto.randomUUID(), agentKey: agent.key })
+    const rule = db.prepare(`select * from rules where not deleted and "expiresAt" is null`).get()
+    db.exec("delete from rules")
+    for (const body of bodies) copy("rules", { ...rule, body: JSON.stringify(body) })
+    for (const path of ["checkout", "cart/add", "login"]) {
+      const call = {
+        actionType: "network_call",
+        method: "POST",
+        target: `https://shop.example/${path}`,
+      }
+      const body = JSON.stringify({ ...JSON.parse(request.body), ...call })
+      copy("requests", { ...request, actionType: "network_call", status: "allowed", body })
+    }
+  })
+  const rules = await owner.rules(agent.id)
+  expect(rules).toMatchObject([
+    { pattern: "head *", within: ["."] },
+    { pattern: "shop.example/login", methods: ["POST"] },
+    { pattern: "typed.example" },
+    { pattern: "shop.example/cart/add", methods: ["POST"] },
+  ])
+  expect(rules[0].version).toBeGreaterThan(agent.hostRulesVersion)
 })
