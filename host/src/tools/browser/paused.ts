@@ -27,6 +27,12 @@ export interface Paused {
 
 const asBytes = (text: string) => Buffer.from(text).toString("latin1")
 
+/** A page that signs in with HTTP Basic has encoded the stand-in, and Reins encodes the password. */
+const basicInTheClear = (standIns: StandIns) => (value: string) => {
+  const pair = Buffer.from(/^Basic (.+)/.exec(value)?.[1] ?? "", "base64").toString()
+  return standIns.restore(pair) === pair ? value : `Basic ${pair}`
+}
+
 /** Throws for a request that cannot be shown as it is. */
 export function readPaused(event: PausedEvent, url: URL, standIns: StandIns): Paused {
   const { method, headers, hasPostData, postDataEntries: pieces = [] } = event.request
@@ -37,7 +43,7 @@ export function readPaused(event: PausedEvent, url: URL, standIns: StandIns): Pa
   }
   const given = Buffer.concat(pieces.map(({ bytes }) => Buffer.from(bytes!, "base64")))
   // Latin-1 keeps every byte of an upload as it is.
-  const texts = [given.toString("latin1"), ...Object.values(headers)]
+  const texts = [given.toString("latin1"), ...Object.values(headers).map(basicInTheClear(standIns))]
   const [body, ...values] = texts.map((text) => standIns.restore(text, asBytes))
   const hasSecret = [body, ...values].some((text, place) => text !== texts[place])
   if (standIns.restore(url.href) !== url.href) {

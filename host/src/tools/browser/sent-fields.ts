@@ -3,6 +3,7 @@ import { LIMITS, shortenText, type Action } from "@reins/protocol"
 import { orNull } from "../../paths/real-location"
 import { httpAction } from "../../text/http-preview"
 import type { HttpCall } from "../../web/http-request"
+import { placeholdersIn } from "../../web/placeholders"
 
 type Row = NonNullable<Action["fields"]>[number]
 
@@ -47,7 +48,10 @@ export async function pageAction(request: HttpCall, mask: (text: string) => stri
   const own = Object.entries(request.headers).filter(([name]) => !ROUTINE_HEADERS.test(name))
   const shown = { ...request, headers: Object.fromEntries(own), body: text ?? request.body }
   const action = httpAction(shown, "")
-  const fields = [...rowsOfQuery(request.url.search), ...rows].map(({ name, value }) => ({
+  const logins = own.filter(([, value]) => placeholdersIn(value).length > 0).map(([name, value]) => ({ name, value }))
+  // A body that has no rows is shown as it is.
+  const all = request.body && rows.length === 0 ? [] : [...logins, ...rowsOfQuery(request.url.search), ...rows]
+  const fields = all.map(({ name, value }) => ({
     name: shortenText(mask(name), NAME_CHARS),
     value: shortenText(mask(value), LIMITS.noteChars),
   }))

@@ -12,6 +12,8 @@ const FEWEST_CHARS = 4
  * and which no encoding changes, and the password takes that text's place in an allowed request.
  */
 export class StandIns {
+  /** A password has been typed, and nothing sent since. */
+  isFresh = false
   private readonly byName = new Map<string, string>()
 
   constructor(private readonly secrets: Secrets) {}
@@ -24,6 +26,7 @@ export class StandIns {
       const alphabet = /^\d+$/.test(value) ? DIGITS : LETTERS + DIGITS
       const length = Math.max(value.length, FEWEST_CHARS)
       const fresh = Array.from({ length }, () => alphabet[randomInt(alphabet.length)]).join("")
+      this.isFresh = true
       if (!this.byName.has(name)) this.byName.set(name, fresh)
       return this.byName.get(name)!
     })

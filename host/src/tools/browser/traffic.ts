@@ -17,6 +17,8 @@ import { isTracker } from "./trackers"
 const NEVER_CARRIED = /^(Ping|CSPViolationReport|EventSource|Prefetch|Media)$/
 const SHOWN_IN_A_PAGE = /^(text\/(html|plain|xml)|application\/(xhtml\+xml|json|xml))|^$/
 const NOTHING: Answer = { status: 204, headers: [], body: Buffer.alloc(0) }
+const NO_PASSWORD =
+  "That send held no saved password. If the page encrypts it first, Reins cannot sign in here: do not try again, since the site may lock the account."
 const MOST_HELD = 50
 const THEN = ", then "
 
@@ -88,6 +90,8 @@ export class Traffic extends EventEmitter<{ stirred: []; held: [] }> {
     if (isSend(held.request)) {
       this.step.allowed.set(url.host, { addresses, byOwner })
       this.step.sent.add(identityOf(held.request))
+      if (this.standIns.isFresh && !held.hasSecret) this.notes.add(NO_PASSWORD)
+      this.standIns.isFresh = false
     }
     return this.track(held, true, this.carry(held, addresses, held.isNavigation))
   }
