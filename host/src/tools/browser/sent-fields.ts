@@ -48,9 +48,14 @@ export async function pageAction(request: HttpCall, mask: (text: string) => stri
   const own = Object.entries(request.headers).filter(([name]) => !ROUTINE_HEADERS.test(name))
   const shown = { ...request, headers: Object.fromEntries(own), body: text ?? request.body }
   const action = httpAction(shown, "")
-  const logins = own.filter(([, value]) => placeholdersIn(value).length > 0).map(([name, value]) => ({ name, value }))
+  const logins = own
+    .filter(([, value]) => placeholdersIn(value).length > 0)
+    .map(([name, value]) => ({ name, value }))
   // A body that has no rows is shown as it is.
-  const all = request.body && rows.length === 0 ? [] : [...logins, ...rowsOfQuery(request.url.search), ...rows]
+  const all =
+    request.body && rows.length === 0
+      ? []
+      : [...logins, ...rowsOfQuery(request.url.search), ...rows]
   const fields = all.map(({ name, value }) => ({
     name: shortenText(mask(name), NAME_CHARS),
     value: shortenText(mask(value), LIMITS.noteChars),

@@ -75,7 +75,7 @@ export class Session {
   ) {
     const { secrets } = context
     this.standIns = new StandIns(secrets)
-    this.traffic = new Traffic(context, devTools, this.standIns)
+    this.traffic = new Traffic(context, devTools, this.standIns, () => this.tabs.nextDocument())
     this.cookies = new BrowserCookies(devTools, secrets)
     this.downloads = new Downloads(context, devTools, join(profile, "downloads"))
     const crashed = () => this.close("The page crashed")

@@ -1,8 +1,10 @@
 import type { BrowserContext, CDPSession, Page } from "playwright-core"
+import { EventEmitter, once } from "node:events"
 import { setTimeout as sleep } from "node:timers/promises"
 import { PageText } from "./page-text"
 
 const MOST_TABS = 5
+const COMMIT_MS = 10_000
 const PICTURE_MS = 3000
 const PICTURE_CHARS = 300_000
 const CAPTCHA_WIDGETS =
@@ -11,6 +13,7 @@ const CAPTCHA_WIDGETS =
 /** The agent looks at the newest tab that has a page. */
 export class Tabs {
   readonly text = new PageText()
+  private readonly events = new EventEmitter<{ document: [] }>()
   private readonly open: { page: Page; devTools: Promise<CDPSession | undefined> }[] = []
 
   constructor(
@@ -45,6 +48,11 @@ export class Tabs {
     if (earlier?.url.startsWith("http")) await page.goBack({ waitUntil: "commit" }).catch(() => {})
     else if (this.open.length > 1) await page.close()
     else throw new Error("There is no earlier page")
+  }
+
+  /** Until a tab shows a new document. A page can still call that off, so the wait has an end. */
+  async nextDocument(): Promise<void> {
+    await once(this.events, "document", { signal: AbortSignal.timeout(COMMIT_MS) }).catch(() => {})
   }
 
   /** Resolves once the page has loaded, and run what was due. */
@@ -88,8 +96,10 @@ export class Tabs {
   private add(page: Page): void {
     const tab = { page, devTools: this.browser.newCDPSession(page).catch(() => undefined) }
     this.open.push(tab)
+    this.events.emit("document")
     if (this.open.length > MOST_TABS) this.open[0]!.page.close().catch(() => {})
     page.setDefaultTimeout(0)
+    page.on("framenavigated", (frame) => frame.parentFrame() || this.events.emit("document"))
     page.on("crash", this.onCrash)
     page.on(
       "domcontentloaded",

@@ -51,6 +51,7 @@ export class Traffic extends EventEmitter<{ stirred: []; held: [] }> {
     private readonly context: RunContext,
     private readonly devTools: CDPSession,
     private readonly standIns: StandIns,
+    private readonly nextDocument: () => Promise<void>,
   ) {
     super()
     devTools.on("Fetch.requestPaused", (event) => {
@@ -178,11 +179,12 @@ export class Traffic extends EventEmitter<{ stirred: []; held: [] }> {
     try {
       const outgoing = hasSecret ? await filledIn(secrets, request) : request
       const answer = await this.carrier.carry(outgoing, addresses)
-      if (isNavigation) this.arrive(request.url, answer)
+      const shown = isNavigation && this.arrive(request.url, answer) && this.nextDocument()
       if (secrets.logins.length > 0 && /^(Document|XHR|Fetch)$/.test(paused.kind)) {
         this.showsSecret ||= placeholdersIn(secrets.mask(answer.body.toString())).length > 0
       }
       await this.fulfil(id, answer)
+      await shown
       return `HTTP ${answer.status} ${STATUS_CODES[answer.status] ?? ""}`.trim()
     } catch (error) {
       const cause = `${request.url.origin} did not answer: ${causeOf(error)}`
@@ -193,24 +195,26 @@ export class Traffic extends EventEmitter<{ stirred: []; held: [] }> {
     }
   }
 
-  /** What a page cannot show as text is made a download. */
-  private arrive(url: URL, { status, headers }: Answer): void {
+  /** Whether it becomes the page. What a page cannot show as text is made a download. */
+  private arrive(url: URL, { status, headers }: Answer): boolean {
     const header = (name: string) => headers.find(([key]) => key === name)?.[1] ?? ""
     noteSite(this.context.secrets, url)
     this.step.hasNavigated = true
     const isRedirect = status >= 300 && status < 400 && header("location")
     const disposition = header("content-disposition")
-    if (!isRedirect && /^attachment/i.test(disposition)) return
+    if (!isRedirect && /^attachment/i.test(disposition)) return false
     if (!isRedirect && !SHOWN_IN_A_PAGE.test(header("content-type").toLowerCase())) {
       const others = headers.filter(([name]) => name !== "content-disposition")
       const value = `attachment${disposition.replace(/^[^;]*/, "")}`
-      return void headers.splice(0, Infinity, ...others, ["content-disposition", value])
+      headers.splice(0, Infinity, ...others, ["content-disposition", value])
+      return false
     }
-    if (status === 204) return
+    if (status === 204 || status === 205) return false
     this.site = url
-    if (isRedirect) return
+    if (isRedirect) return false
     this.showsSecret = false
     if (status >= 400) this.notes.add(`The site answered HTTP ${status}`)
+    return true
   }
 
   private actionOf(request: HttpCall): Promise<Action> {
