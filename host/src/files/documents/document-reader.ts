@@ -3,8 +3,7 @@ import type { Answer, Order } from "."
 import { JOBS } from "./jobs"
 import { Unreadable } from "./unreadable"
 
-process.on("disconnect", () => process.exit())
-process.on("message", async ({ job, input }: Order) => {
+async function perform({ job, input }: Order): Promise<void> {
   let answer: Answer
   try {
     answer = { output: await (JOBS[job] as (...input: unknown[]) => unknown)(...input) }
@@ -13,4 +12,7 @@ process.on("message", async ({ job, input }: Order) => {
     answer = { error: error instanceof Unreadable ? error.message : `The ${what} is damaged` }
   }
   process.send?.(answer)
-})
+}
+
+process.on("disconnect", () => process.exit())
+process.on("message", (order: Order) => void perform(order))

@@ -6,7 +6,7 @@ import { fileURLToPath } from "node:url"
 import { mayBeDocument } from "../formats"
 import type { Jobs } from "./jobs"
 
-export const LARGEST_DOCUMENT_BYTES = 64 * 2 ** 20
+const LARGEST_DOCUMENT_BYTES = 64 * 2 ** 20
 const MOST_READERS = 2
 const HEAP_MB = 768
 const JOB_MS = 30_000

@@ -21,7 +21,7 @@ export interface DocumentText {
 
 /** By its content, whatever its name. */
 export async function parseDocument(bytes: Buffer): Promise<Document | null> {
-  if (isPdf(bytes)) return { kind: "pdf", pages: await (await import("./pdf")).readPages(bytes) }
+  if (isPdf(bytes)) return { kind: "pdf", pages: (await import("./pdf")).readPages(bytes) }
   if (isZip(bytes)) return parseArchive(bytes)
   if (!isCompound(bytes)) return null
   const { readWorkbook, hasStream } = await import("./workbook")
