@@ -60,6 +60,8 @@ export interface FileNeed {
   required: boolean
   /** It reaches all that lies under the path. */
   tree?: boolean
+  /** It is only what a word that is not known yet may turn out to be. */
+  guessed?: boolean
   /** Too little of its name is known to tell that it is neither code nor guarded. */
   unnamed?: boolean
   /** It puts new content there. */

@@ -116,6 +116,8 @@ test.each([
   ["rm a.txt; cp b.txt a.txt", "! a.txt", "allow"],
   ["rm *.txt; ./tidy.py", "- a.txt, - b.txt", "delete"],
   ['rm "$f"', "- a.txt", "delete"],
+  ["echo a.txt | xargs rm", "- a.txt", "delete"],
+  ['rm "$(echo a.txt)"', "- a.txt", "delete"],
   ["find . -size 0 -delete", "- a.txt", "delete"],
   ["mv a.txt b.txt", "- b.txt, > a.txt b.txt", "allow"],
   ["true > a.txt", "- a.txt", "allow"],

@@ -165,7 +165,8 @@ export class Files {
     for (const value of new Set(guessesOf(arg))) {
       const located = this.locate(value)
       const isTree = tree && this.reader.host.kindOf(located.path) !== "file"
-      this.reader.needs.push({ kind: "delete", ...located, required: true, tree: isTree })
+      const guessed = !arg.values.includes(value)
+      this.reader.needs.push({ kind: "delete", ...located, required: true, tree: isTree, guessed })
     }
   }
 

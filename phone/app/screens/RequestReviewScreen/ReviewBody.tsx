@@ -60,6 +60,7 @@ export function WordsBody({ request, review, closed, tappable, onNote, correctio
         <ActionInFull request={request} readAs={review.actionType} />
       )}
       <CorrectedMail request={request} />
+      <MarkPurchase request={request} review={review} />
       {!closed && (
         <>
           {correction}
