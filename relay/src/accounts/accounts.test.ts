@@ -102,8 +102,14 @@ describe.each(STORES)("accounts on %s", (store) => {
     expect(await Promise.all([phone.closed, host.link.closed, screen.closed])).toEqual([
       4401, 4401, 4401,
     ])
-    // Only a hash stays, so that a computer which was offline learns to erase too.
-    const endedTokens = [{ hash: expect.any(String), reason: "account_deleted", userId: null }]
+    // Only hashes stay, so that a computer or phone which was offline learns to erase too.
+    const ended = {
+      hash: expect.any(String),
+      reason: "account_deleted",
+      userId: null,
+      deletedAgentIds: "[]",
+    }
+    const endedTokens = [ended, ended]
     await expect.poll(() => site.dump(), { timeout: 30_000 }).toEqual({ ...before, endedTokens })
     await site.relay.close()
     const { dataFolder } = site.options
