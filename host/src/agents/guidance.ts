@@ -32,7 +32,7 @@ export const PICTURE_NOT_SHOWN = "[The picture itself is not shown to you.]"
 export const AFTER_STOP =
   "The owner stopped your last task, which denied whatever was waiting for an answer. Do not go on with it unless told to."
 
-export const TASK_OPENING = "A new task follows."
+export const TASK_OPENING = "Use your tools to do what the owner says next."
 
 export const notesText = (notes: string) =>
   notes && `Your notes from earlier tasks, which the owner may have corrected:\n${notes}`

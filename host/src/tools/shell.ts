@@ -6,7 +6,7 @@ import { defineTool, summarySchema } from "./define-tool"
 import type { GatedTool } from "./tool"
 
 const AFRESH =
-  "Run a bash command. Each call starts afresh in your folder, with no input and no terminal."
+  "Run a bash command. Each call starts afresh in your folder, with no input, terminal or editor."
 const SANDBOXED = "It runs in a sandbox, and /tmp is your own, for temporary files."
 const MIRRORED =
   "It runs in a sandbox, on a copy of your folders, where their absolute paths are read-only: write through relative paths or ~. Temporary files go in $TMPDIR, which your other tools call /tmp."

@@ -23,6 +23,9 @@ import { orNull } from "../paths/real-location"
 import { encodingOf, isFreeToRead } from "./read-file"
 import type { GatedTool } from "./tool"
 
+/** A file this short is shown with a write that is refused, which saves a weak model a step. */
+export const SHOWN_CHARS = 1000
+
 export function writeFileTool(context: RunContext): GatedTool {
   const { scene } = context
   return defineTool(context, {
@@ -50,6 +53,7 @@ export function writeFileTool(context: RunContext): GatedTool {
       const isReadable = inScratch || isFreeToRead(named, real, scene)
       const checkFolder = () => isInside(scene.folder, named) && requireFolder(scene.folder)
       checkFolder()
+      if (append && !content) throw new Error("There is nothing to add. To remove text, give it as `replace`.")
       if (append && replace) throw new Error("Give `append` or `replace`, not both.")
       // Whether a passage matches would give away text that the owner has not let it read.
       if (replace && !isReadable) {
@@ -153,7 +157,8 @@ function withLinesAdded(text: string, added: string): string {
 function replaceOnce(text: string, passage: string, replacement: string): string {
   const at = text.indexOf(passage)
   if (at < 0 || text.includes(passage, at + 1)) {
-    throw new Error("The passage in `replace` must occur exactly once in the file. Read it first.")
+    const hint = text.length <= SHOWN_CHARS ? `It holds:\n${text}` : "Read it first."
+    throw new Error(`The passage in \`replace\` must occur exactly once in the file. ${hint}`)
   }
   const [head, tail] = [text.slice(0, at), text.slice(at + passage.length)]
   const emptiesLine =

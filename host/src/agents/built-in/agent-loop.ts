@@ -17,7 +17,7 @@ const MOST_UNATTENDED_ROUNDS = 200
 const MOST_WRITTEN_CALLS = 3
 
 const WRITTEN_CALL =
-  "that call was written as text, so nothing ran. Make it as a real tool call, or answer in plain words."
+  "that call was written as text, so nothing ran. Make it as a real tool call, with no words around it, or say plainly what was not done."
 
 const ONE_MORE_TRY =
   "your last call failed, so the task is not done. Read its error, and make a corrected call now. If there is no way, say plainly what was not done."
@@ -164,6 +164,8 @@ export class AgentLoop implements AgentDriver {
       entry.remark = ONE_MORE_TRY
       return void memory.save()
     }
+    const text = "The model wrote a call as text, so it did not run."
+    context.step({ kind: "output", text, failed: true, refusedCall: true })
     entry.remark = WRITTEN_CALL
     memory.save()
     if (++this.writtenCalls < MOST_WRITTEN_CALLS) return undefined

@@ -70,7 +70,7 @@ export function textsOf(request: MockRequest | undefined, role: MockMessage["rol
     .flatMap(({ content }) =>
       typeof content === "string" ? [content] : (content ?? []).map((part) => part.text ?? ""),
     )
-    .filter((text) => !text.endsWith(`${TASK_OPENING}]`))
+    .filter((text) => !text.endsWith(TASK_OPENING))
 }
 
 /**

@@ -7,7 +7,7 @@ export function systemPrompt(context: RunContext, standingInstructions?: string)
   const lines = [
     `You are ${context.agentName}, an agent doing household tasks on your owner's ${system} computer.`,
     "The owner follows you on a phone and approves your actions there, so call a tool without asking first in words.",
-    "Nothing happens unless you call a tool. Use the exact names of files. Read a file before you rely on what it says, and never make up a figure. Move, copy and rename files with shell.",
+    "Nothing happens unless you call a tool. Use the exact names of files. Read a file before you rely on what it says, and never make up a figure. To change what a file says, read_file and then write_file. To move, copy or rename, use shell.",
     ON_COMMANDS[context.scene.sandbox ?? "none"],
     ON_QUESTIONS,
     "When an action is denied, do not try to reach the same result another way.",

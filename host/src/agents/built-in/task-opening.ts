@@ -26,7 +26,8 @@ export async function openTask(context: RunContext, memory: Memory, windowTokens
     `Today is ${new Date().toDateString()}. Your folder is ${scene.folder}. Paths start there.`,
     listing && `Your folder holds:\n${listing}`,
   ].filter(Boolean)
-  const text = fromReins([...parts, TASK_OPENING].join("\n\n"))
+  // Without Reins' mark, which a weak model would copy into its first answer.
+  const text = [...parts, TASK_OPENING].join("\n\n")
   const latest = memory.conversation.findLast((entry) => entry.from === "owner" && entry.isOpening)
   const isNews = task.followsStop || text !== latest?.text
   memory.taskId = task.id

@@ -1,4 +1,5 @@
 import { bounded } from "../../text/bounded-text"
+import { TASK_OPENING } from "../guidance"
 import { fromOwner, REINS_MARK, type Entry, type ModelEntry } from "./conversation"
 import { shortenAnswer } from "./shorten-answer"
 import { estimateTokens } from "./tokens"
@@ -20,7 +21,7 @@ const sizeOf = (entries: Entry[]) => entries.reduce((sum, entry) => sum + estima
 const gap = (): ModelEntry => ({ from: "model", text: LEFT_OUT, calls: [] })
 const isGap = (entry: Entry | undefined) => entry?.from === "model" && entry.text === LEFT_OUT
 
-const isOwners = (text: string) => text !== OPENING_LEFT_OUT && !text.startsWith(REINS_MARK)
+const isOwners = (text: string) => text !== OPENING_LEFT_OUT && !text.startsWith(REINS_MARK) && !text.endsWith(TASK_OPENING)
 
 interface Trimmed {
   conversation: Entry[]

@@ -6,6 +6,7 @@ import { decodeText } from "../../files/decode-text"
 import { absolutePath, entryAt, shownPath } from "../../paths/agent-paths"
 import { orNull } from "../../paths/real-location"
 import { isFreeToRead } from "../../tools/read-file"
+import { SHOWN_CHARS } from "../../tools/write-file"
 import type { Entry, RecordedCall } from "./conversation"
 
 const HANDED_BACK = "write_file did not run, since it would replace"
@@ -23,8 +24,9 @@ const inputSchema = z.object({
 const linesOf = (text = "") => text.split(/[\r\n]+/).flatMap((line) => line.trim() || [])
 
 /**
- * Why a write is handed back: it would replace text that the model has not seen, or add what is there. `earlier` is the
- * conversation that the model wrote it from, so a read in the same answer does not count.
+ * Why a write is handed back: it would replace text that the model has not seen, or add what is
+ * there. `earlier` is the conversation that it was written from, so a read in the same answer does
+ * not count.
  */
 export function unreadWrite(context: RunContext, call: RecordedCall, earlier: Entry[]) {
   const { scene } = context
@@ -47,8 +49,9 @@ export function unreadWrite(context: RunContext, call: RecordedCall, earlier: En
   const handedBackAt = onFile.findLastIndex((one) => one.result?.text.startsWith(HANDED_BACK))
   const named = absolutePath(input.path, scene)
   const bytes = isFreeToRead(named, place.path, scene) && orNull(() => readFileSync(place.path))
+  const text = bytes ? decodeText(bytes).text : undefined
   if (input.append) {
-    const lines = new Set(bytes ? linesOf(decodeText(bytes).text) : [])
+    const lines = new Set(linesOf(text))
     const added = linesOf(input.content ?? "")
     const isRepeat = added.length > 0 && added.every((line) => lines.has(line))
     const wasTold = onFile.at(-1)?.result?.text === ALREADY_THERE
@@ -66,6 +69,13 @@ export function unreadWrite(context: RunContext, call: RecordedCall, earlier: En
     ...past.flatMap(({ result }) => linesOf(result?.text)),
     ...written.flatMap((one) => linesOf(inputSchema.parse(one.input).content ?? "")),
   ])
-  if (bytes && linesOf(decodeText(bytes).text).every((line) => known.has(line))) return undefined
-  return `${HANDED_BACK} text in ${shownPath(place.path, scene)} that you have not read. To add to the file, set append to true. To change it, read it first.`
+  const refused = inputSchema.safeParse(onFile[handedBackAt]?.input).data
+  const isSentAgain = handedBackAt >= 0 && refused?.content?.trim() === input.content?.trim()
+  const isKnown = text !== undefined && linesOf(text).every((line) => known.has(line))
+  if (isKnown && !isSentAgain) return undefined
+  const advice =
+    text !== undefined && text.length <= SHOWN_CHARS
+      ? `To change it, send its whole text with your change. It holds:\n${text}`
+      : "To change it, read it first."
+  return `${HANDED_BACK} text in ${shownPath(place.path, scene)} that you have not read. To add to the file, set append to true. ${advice}`
 }

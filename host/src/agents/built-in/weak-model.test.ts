@@ -49,6 +49,7 @@ describe("a write to a file that has text", () => {
     ["unread", [[write("milk")]], before],
     ["unread, and sent again", [[write("milk")], [write("milk")]], before],
     ["read only in the same answer", [[read("list.txt"), write("milk")]], before],
+    ["shown with the refusal", [[write("milk")], [write("eggs\nmilk")]], "eggs\r\nmilk"],
     ["read", [[read("list.txt")], [write("milk")]], "milk"],
     ["printed", [[shell("cat list.txt")], [write("milk")]], "milk"],
     [
