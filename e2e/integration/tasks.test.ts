@@ -70,6 +70,14 @@ test("each task has its own id and changes, and ends as Reins reads it", async (
   expect(new Set((await owner.all("steps", id)).map(({ taskId }) => taskId)).size).toBe(4)
 })
 
+test("a model that claims a change which never landed is told so, once", async () => {
+  const claim = { text: "The photos have been moved." }
+  const { model, run, lastSent } = await withAgent([call("read_file", { path: "." }), claim, claim])
+  expect((await run("Move the photos")).stdout).toContain("moved.\nNo file changed")
+  expect(model.requests).toHaveLength(3)
+  expect(lastSent()).toContain("no file has changed so far")
+})
+
 test("a missed request leaves its task unfinished, is tried again with it, and goes once done", async () => {
   const answers = [writes("a.txt"), writes("b.txt"), call("read_file", { path: "." })]
   const agent = await withAgent([...answers, { text: "Done." }, { text: "Hello." }, ...answers])

@@ -104,6 +104,8 @@ export interface TaskContext {
   readonly bySchedule: boolean
   /** The owner stopped the task before it. */
   readonly followsStop: boolean
+  /** It has acted, nothing was refused, and Reins is sure that no file has changed. */
+  hasChangedNothing(): Promise<boolean>
   spend(spent: Spent): void
   /** Says which limit has been reached. The task then pauses, until the owner writes to it. */
   overLimit(): string | undefined

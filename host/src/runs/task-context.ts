@@ -32,6 +32,12 @@ export function taskContextOf({ journal }: Services, run: TaskParts): TaskContex
       const before = recentTasks(journal, agentId, 2).find((task) => task.id !== id)
       return before?.ended?.result === "stopped"
     },
+    async hasChangedNothing() {
+      await run.tasks.refresh()
+      if (!run.tasks.open) return false
+      const { calls, files, untracked, denied, missed } = run.tasks.facts
+      return calls > 0 && !files && !untracked && denied + missed === 0
+    },
     spend: (spent) => run.spending.add(spent),
     overLimit: () => (run.live ? run.spending.overLimit() : undefined),
 

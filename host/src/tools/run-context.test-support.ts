@@ -60,6 +60,7 @@ export class StandInRun implements RunContext {
     id: "task",
     bySchedule: false,
     followsStop: false,
+    hasChangedNothing: async () => false,
     spend: (spent: Spent) => void this.spent.push(spent),
     overLimit: () => undefined,
     recap: () => "",

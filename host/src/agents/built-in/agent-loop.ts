@@ -4,7 +4,7 @@ import { causeOf } from "../../text/cause"
 import type { GatedTool } from "../../tools/tool"
 import { DONE, PAUSED_BY_DENIALS, PAUSED_BY_LOOP, waitingOn, type Ending } from "../endings"
 import { LoopWatch, ON_LOOP } from "../loop-watch"
-import { holdsWrittenCall } from "./answer-text"
+import { claimsChange, holdsWrittenCall } from "./answer-text"
 import { fromOwner, type ModelEntry } from "./conversation"
 import { Memory } from "./memory"
 import { ModelCaller, type ModelSetup } from "./model-caller"
@@ -21,6 +21,9 @@ const WRITTEN_CALL =
 
 const ONE_MORE_TRY =
   "your last call failed, so the task is not done. Read its error, and make a corrected call now. If there is no way, say plainly what was not done."
+
+const NOTHING_CHANGED =
+  "no file has changed so far. If the task needs a change, make the call for it now. If not, correct your answer."
 
 const failure = (text: string): Ending => ({ end: "failed", text })
 
@@ -158,10 +161,9 @@ export class AgentLoop implements AgentDriver {
         tools.map(({ name }) => name),
       )
     ) {
-      const triesAgain = this.lastCallFailed && !this.hadOneMoreTry && !this.setup.isScripted
-      if (!triesAgain) return { ...DONE, activity: words.split("\n")[0] }
+      entry.remark = await this.reasonToTryAgain(words)
+      if (!entry.remark) return { ...DONE, activity: words.split("\n")[0] }
       this.hadOneMoreTry = true
-      entry.remark = ONE_MORE_TRY
       return void memory.save()
     }
     const text = "The model wrote a call as text, so it did not run."
@@ -172,6 +174,13 @@ export class AgentLoop implements AgentDriver {
     return failure(
       "The model keeps writing its tool calls as text, so none was run. Use a model that can call tools, and start llama-server with --jinja.",
     )
+  }
+
+  private async reasonToTryAgain(closingWords: string): Promise<string | undefined> {
+    if (this.hadOneMoreTry || this.setup.isScripted) return undefined
+    if (this.lastCallFailed) return ONE_MORE_TRY
+    const isUntrue = claimsChange(closingWords) && (await this.context.task.hasChangedNothing())
+    return isUntrue ? NOTHING_CHANGED : undefined
   }
 
   private async act(
