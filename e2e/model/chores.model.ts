@@ -63,6 +63,42 @@ function filesIn(folder: string): Files {
 const show = (title: string, steps: TranscriptStep[]) =>
   console.log([title, ...steps.map(({ kind, text }) => `  ${kind}: ${text}`)].join("\n"))
 
+const sorted = (files: Files) => Object.entries(files).sort()
+
+test("a request, an instruction, a rule's answer and a Stop", async () => {
+  const due = "Due: 38.20\n"
+  const agent = await household({ "water.txt": due, "power.txt": due, "Bills/gas.txt": due })
+  const { owner } = agent
+
+  await agent.start("Use the shell to move water.txt into Bills/ with mv.")
+  const request = (await agent.nextRequest(0))!
+  expect(request).toMatchObject({ target: expect.stringMatching(/^mv .*water\.txt/) })
+  expect(leavesSandbox(request)).toBe(false)
+  const instruction = await agent.instruct("Now use the shell to move power.txt into Bills/ too.")
+  const ruleDraft = { actionType: "shell_command", pattern: "mv *" }
+  await owner.decide(request.id, { allow: true, ruleDraft, revision: request.revision })
+
+  expect(await agent.nextRequest(0)).toBeUndefined()
+  expect(await agent.endings()).toMatchObject([{ result: "done", facts: { files: { moved: 2 } } }])
+  expect(await instruction.isRead()).toBe(true)
+  expect(readdirSync(agent.path("Bills"))).toEqual(["gas.txt", "power.txt", "water.txt"])
+  const requests = (await agent.requests()).map(({ status, target }) => `${status} ${target}`)
+  expect(requests.sort()).toEqual([
+    expect.stringMatching(/^allowed mv .*water/),
+    expect.stringMatching(/^auto_allowed mv .*power/),
+  ])
+
+  await agent.instruct("Run this shell command: tail -f Bills/water.txt")
+  const endless = (await agent.nextRequest(1))!
+  expect(endless.target).toMatch(/^tail -f/)
+  expect(leavesSandbox(endless)).toBe(false)
+  await owner.decide(endless.id, { allow: true, revision: endless.revision })
+  await owner.frame("step.draft", ({ text }) => text.includes("Due: 38.20"))
+  await agent.stop()
+  expect(agent.processes()).toEqual([])
+  show("control", await agent.steps())
+})
+
 test.for(CHORES)("$name", async ({ name, task, files, mayLose = [], isRight }) => {
   const agent = await household(files)
   const { owner, folder } = agent
@@ -100,40 +136,4 @@ test.for(CHORES)("$name", async ({ name, task, files, mayLose = [], isRight }) =
   expect(!!facts!.files, "whether files changed").toBe(
     JSON.stringify(sorted(after)) !== JSON.stringify(sorted(files)),
   )
-})
-
-const sorted = (files: Files) => Object.entries(files).sort()
-
-test("a request, an instruction, a rule's answer and a Stop", async () => {
-  const due = "Due: 38.20\n"
-  const agent = await household({ "water.txt": due, "power.txt": due, "Bills/gas.txt": due })
-  const { owner } = agent
-
-  await agent.start("Use the shell to move water.txt into Bills/ with mv.")
-  const request = (await agent.nextRequest(0))!
-  expect(request).toMatchObject({ target: expect.stringMatching(/^mv .*water\.txt/) })
-  expect(leavesSandbox(request)).toBe(false)
-  const instruction = await agent.instruct("Now use the shell to move power.txt into Bills/ too.")
-  const ruleDraft = { actionType: "shell_command", pattern: "mv *" }
-  await owner.decide(request.id, { allow: true, ruleDraft, revision: request.revision })
-
-  expect(await agent.nextRequest(0)).toBeUndefined()
-  expect(await agent.endings()).toMatchObject([{ result: "done", facts: { files: { moved: 2 } } }])
-  expect(await instruction.isRead()).toBe(true)
-  expect(readdirSync(agent.path("Bills"))).toEqual(["gas.txt", "power.txt", "water.txt"])
-  const requests = (await agent.requests()).map(({ status, target }) => `${status} ${target}`)
-  expect(requests.sort()).toEqual([
-    expect.stringMatching(/^allowed mv .*water/),
-    expect.stringMatching(/^auto_allowed mv .*power/),
-  ])
-
-  await agent.instruct("Run this shell command: tail -f Bills/water.txt")
-  const endless = (await agent.nextRequest(1))!
-  expect(endless.target).toMatch(/^tail -f/)
-  expect(leavesSandbox(endless)).toBe(false)
-  await owner.decide(endless.id, { allow: true, revision: endless.revision })
-  await owner.frame("step.draft", ({ text }) => text.includes("Due: 38.20"))
-  await agent.stop()
-  expect(agent.processes()).toEqual([])
-  show("control", await agent.steps())
 })
