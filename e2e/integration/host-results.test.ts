@@ -77,8 +77,8 @@ describe("a task's result", () => {
     const paused = await agentWhere(owner, id, ({ attention }) => attention)
     expect(paused).toMatchObject({ result: "needs_you", attention: { kind: "paused" } })
     await instruct(owner, id, "Continue")
-    const done = await agentWhere(owner, id, ({ result }) => result === "done")
-    expect(done.attention).toBeUndefined()
+    const ended = await agentWhere(owner, id, ({ result }) => result === "unfinished")
+    expect(ended.attention).toBeUndefined()
   })
 })
 

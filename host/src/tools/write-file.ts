@@ -53,7 +53,8 @@ export function writeFileTool(context: RunContext): GatedTool {
       const isReadable = inScratch || isFreeToRead(named, real, scene)
       const checkFolder = () => isInside(scene.folder, named) && requireFolder(scene.folder)
       checkFolder()
-      if (append && !content) throw new Error("There is nothing to add. To remove text, give it as `replace`.")
+      if (append && !content)
+        throw new Error("There is nothing to add. To remove text, give it as `replace`.")
       if (append && replace) throw new Error("Give `append` or `replace`, not both.")
       // Whether a passage matches would give away text that the owner has not let it read.
       if (replace && !isReadable) {

@@ -25,8 +25,11 @@ export function holdsWrittenCall(text: string, toolNames: string[]): boolean {
   return [CALL_MARKUP, asJson, asCode].some((form) => form.test(text))
 }
 
-const CHANGED = "moved|copied|renamed|deleted|removed|saved|written|added|updated|changed|sorted|filed"
-const CLAIM = new RegExp(`(?:\\bha(?:ve|s)|'ve) (?:(?:now|all|been|successfully) )*(?:${CHANGED})\\b`)
+const CHANGED =
+  "moved|copied|renamed|deleted|removed|saved|written|added|updated|changed|sorted|filed"
+const CLAIM = new RegExp(
+  `(?:\\bha(?:ve|s)|'ve) (?:(?:now|all|been|successfully) )*(?:${CHANGED})\\b`,
+)
 
 /** Only in English, and only a help: an ending's facts never rest on it. */
 export const claimsChange = (text: string) => CLAIM.test(text.split("\n")[0] ?? "")

@@ -21,7 +21,8 @@ const sizeOf = (entries: Entry[]) => entries.reduce((sum, entry) => sum + estima
 const gap = (): ModelEntry => ({ from: "model", text: LEFT_OUT, calls: [] })
 const isGap = (entry: Entry | undefined) => entry?.from === "model" && entry.text === LEFT_OUT
 
-const isOwners = (text: string) => text !== OPENING_LEFT_OUT && !text.startsWith(REINS_MARK) && !text.endsWith(TASK_OPENING)
+const isOwners = (text: string) =>
+  text !== OPENING_LEFT_OUT && !text.startsWith(REINS_MARK) && !text.endsWith(TASK_OPENING)
 
 interface Trimmed {
   conversation: Entry[]
