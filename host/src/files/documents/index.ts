@@ -68,8 +68,13 @@ function takeReader(): ChildProcess {
     serialization: "advanced",
     stdio: ["ignore", "ignore", "ignore", "ipc"],
   })
+  // A kill that fails is an error too.
+  reader.on(
+    "error",
+    ({ syscall }: NodeJS.ErrnoException) => syscall === "kill" || reader.kill("SIGKILL"),
+  )
   // A job's own timer keeps the daemon waiting, and the reader leaves when the daemon does.
-  reader.on("error", () => reader.kill("SIGKILL")).unref()
+  reader.unref()
   reader.channel?.unref()
   return reader
 }
