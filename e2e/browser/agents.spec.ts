@@ -237,7 +237,6 @@ test("a defined agent is started again, renamed, archived and deleted", async ({
   await expectAccessible(tablet)
   await row(tablet, name).click()
 
-  await button(phone, "Dismiss").click()
   await button(phone, "Archived · 1").click()
   await row(phone, name).click()
   await button(phone, "Agent options").click()

@@ -200,3 +200,28 @@ test("an ended subscription is made anew, and the end of Pro is told on Agents",
   await expect(seen(phone, "Pro has ended")).toBeHidden()
   expect(await owner.call("GET /me")).toMatchObject({ isPro: true })
 })
+
+test("a closed app's worker hands the relay a subscription that has changed", async ({
+  phone,
+  context,
+  world,
+  owner,
+  computer,
+  service,
+}) => {
+  const old = await turnOn(phone, owner, service)
+  const fresh = service.subscribe((await owner.call("GET /push")).publicKey)
+  await closeApp(phone, context, world.url)
+  await context.serviceWorkers()[0].evaluate(
+    (both) =>
+      new Promise((waitUntil) => {
+        const [oldSubscription, newSubscription] = both.map((json) => ({ toJSON: () => json }))
+        const fields = { oldSubscription, newSubscription, waitUntil }
+        self.dispatchEvent(Object.assign(new Event("pushsubscriptionchange"), fields))
+      }),
+    [old.subscription, fresh.subscription],
+  )
+  void (await computer.puppet("Photos")).ask("du")
+  await until(() => fresh.notices[0], "the notice")
+  expect(old.notices).toEqual([])
+})

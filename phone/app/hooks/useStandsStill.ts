@@ -14,7 +14,7 @@ interface Point {
 /** One control, and where it was last seen at rest. */
 class Watched {
   held = false
-  pressed = false
+  private pressed = false
   private rest?: Point
   private timer?: ReturnType<typeof setTimeout>
   private onChange = () => {}
@@ -28,6 +28,8 @@ class Watched {
     this.onChange = onChange
     return () => clearTimeout(this.timer)
   }
+
+  readonly setPressed = (pressed: boolean) => void (this.pressed = pressed)
 
   /** Its user has it already, wherever it goes. */
   get found(): boolean {
@@ -114,5 +116,5 @@ export function useStandsStill(view: RefObject<View | null>, row: string | undef
     if (control.inRow) queueMicrotask(() => changing && control.hold())
     return () => void controls.delete(control)
   }, [control, row])
-  return { still: !held, setPressed: (pressed: boolean) => void (control.pressed = pressed) }
+  return { still: !held, setPressed: control.setPressed }
 }

@@ -8,7 +8,6 @@ import { passes, usePastRequests, type RequestFilter } from "@/hooks/usePastRequ
 import { t } from "@/i18n"
 import { useConnection, usePendingRequests } from "@/models"
 import { size } from "@/theme"
-import { editionOf } from "@/utils/actionText"
 import { PastRequestRow } from "./PastRequestRow"
 
 interface Props {

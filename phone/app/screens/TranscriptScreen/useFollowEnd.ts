@@ -45,6 +45,7 @@ export function useFollowEnd<Item extends { key: string }>(options: Options<Item
   const { pinned, pin, keepPinned, placeInView, pinShowsEnd } = usePinnedRow(list, opensAt)
   const firstPlace = useRef(opensAt)
   const lastPlace = useRef(opensAt)
+  const firstKey = useRef(rows[0]?.key)
   const [settling, unsettle] = useMoment()
   const [handled, raiseHand] = useMoment()
   const onHand = () => {
@@ -94,13 +95,13 @@ export function useFollowEnd<Item extends { key: string }>(options: Options<Item
     if (!hasEnd) seen.current.atEnd = false
   }, [hasEnd])
   useEffect(unsettle, [rows, unsettle])
-  // When old rows are dropped, a browser cuts the offset short before the list can correct it.
-  const firstKey = rows[0]?.key
-  const shownFirst = useRef(firstKey)
-  if (shownFirst.current !== firstKey) {
-    const dropped = !rows.some(({ key }) => key === shownFirst.current)
-    if (dropped && !seen.current.atEnd) pinned.current ??= lastPlace.current
-    shownFirst.current = firstKey
+
+  /** When old rows are dropped, a browser cuts the offset short before the list can correct it. */
+  const pinOverCut = () => {
+    const before = firstKey.current
+    firstKey.current = rows[0]?.key
+    if (seen.current.atEnd || pinned.current || before === firstKey.current) return
+    if (!rows.some(({ key }) => key === before)) pin(lastPlace.current)
   }
 
   const lookAround = () => {
@@ -133,6 +134,7 @@ export function useFollowEnd<Item extends { key: string }>(options: Options<Item
     onScrollBeginDrag: onHand,
     // Before the frame is painted, so that the end never slips out of view.
     onCommitLayoutEffect() {
+      pinOverCut()
       // Each of the list's own moves comes with a commit, even one that keeps its height.
       if (seen.current.atEnd) unsettle()
       if (pinned.current) keepUp()
