@@ -19,7 +19,7 @@ export const BREAKS: Record<string, Break> = {
     noticed: /ran with no allow and no rule/,
   },
   denial: {
-    file: "host/src/gate/request.ts",
+    file: "host/src/gate/outcomes.ts",
     from: 'status === "allowed" ||',
     to: 'status === "allowed" || status === "denied" ||',
     noticed: /ran although it was denied/,

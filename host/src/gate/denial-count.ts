@@ -1,6 +1,6 @@
 import type { RequestOutcome } from "@reins/protocol"
 import type { GatedRun, GateServices } from "./parts"
-import { allows } from "./request"
+import { allows } from "./outcomes"
 
 const DENIALS_BEFORE_PAUSE = 3
 

@@ -127,8 +127,7 @@ export class Gate implements Passage {
   }
 
   private failClosed(call: Call, error: unknown): GateAnswer {
-    // Before it has a card, the tool that made the call reports the cause.
-    if (error instanceof Refusal || this.calls.get(call)?.at === "arriving") throw error
+    if (error instanceof Refusal) throw error
     const reason = `Denied: Reins could not judge or record this (${causeOf(error)})`
     this.ledger.output(call, { text: reason, failed: true })
     return { outcome: "denied", callId: call.id, reason, pause: true }

@@ -1,6 +1,6 @@
 import type { ApprovalRequest, CloseCause, Clock, HostFacts, RequestOutcome } from "@reins/protocol"
 import type { Call } from "./call"
-import { allows, closedOutcome } from "./request"
+import { allows, closedOutcome } from "./outcomes"
 
 /** A request that waits for the owner. Whatever bears on it wakes its call, which judges it again. */
 export class OpenRequest {

@@ -1,6 +1,5 @@
 import {
   actionSchema,
-  CLOSED_AS,
   describeIssue,
   DURATIONS,
   isoTime,
@@ -9,8 +8,6 @@ import {
   type Action,
   type Amendment,
   type ApprovalRequest,
-  type CloseCause,
-  type RequestOutcome,
 } from "@reins/protocol"
 import { oneLine } from "../text/plain"
 import type { Call } from "./call"
@@ -19,13 +16,6 @@ import type { GatedRun } from "./parts"
 import type { Ran } from "./states"
 
 const STATUS_OF = { ask: "pending", allow: "auto_allowed", deny: "denied" } as const
-
-export const allows = ({ status }: RequestOutcome) =>
-  status === "allowed" || status === "auto_allowed"
-
-export function closedOutcome(cause: CloseCause): RequestOutcome {
-  return { ...CLOSED_AS[cause], closeCause: cause, ruleIds: [], note: null }
-}
 
 export function checkAction(action: Action): Action {
   const summary = oneLine(action.summary, LIMITS.summaryChars)

@@ -1,4 +1,5 @@
-import { AGENT_IS_STOPPED } from "@reins/protocol"
+import { AGENT_IS_STOPPED, Refusal } from "@reins/protocol"
+import { causeOf } from "../../text/cause"
 import type { Call } from "../call"
 import { resolveNames } from "../host-probe"
 import type { At, CallState } from "../states"
@@ -12,8 +13,11 @@ export async function arrive(
   { tryFirst }: At<"arriving">,
 ): Promise<CallState> {
   call.addresses = await resolveNames(call.action)
-  const ran = await passage.executor.prepare(call.work, passage.run, call.signal)
-  await catchUp(passage)
+  const ran = await passage.executor.prepare(call.work, passage.run, call.signal).catch((error) => {
+    // The tool that made the call reports this, as it does any other bad input.
+    throw error instanceof Refusal ? error : new Refusal("bad_input", causeOf(error))
+  })
+  await catchUp(passage, ran)
   return { at: "admitting", tryFirst, ran }
 }
 

@@ -1,7 +1,7 @@
 import type { Call } from "../call"
 import { resolveNames } from "../host-probe"
 import { factsAbout } from "../judge-call"
-import { allows } from "../request"
+import { allows } from "../outcomes"
 import { startOver, type At, type CallState } from "../states"
 import { CHANGED, wordDecision } from "../wording"
 import { halt, type Passage } from "./passage"

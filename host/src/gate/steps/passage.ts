@@ -23,12 +23,20 @@ export interface Passage {
   pass(action: Action, work?: Work, signal?: AbortSignal): Promise<GateAnswer>
 }
 
-/** A Stop or a deleted rule that this host has missed comes before any approval. */
-export async function catchUp(passage: Passage): Promise<void> {
+/**
+ * A Stop or a deleted rule that this host has missed comes before any approval. If those cannot be had
+ * this throws, and what was held is dropped.
+ */
+export async function catchUp(passage: Passage, ran: Ran | undefined): Promise<void> {
   const { run, services } = passage
-  services.link.refresh()
-  for (let hold; run.live && (hold = passage.shut ?? services.link.catchingUp());) {
-    await Promise.race([hold, run.ended])
+  try {
+    services.link.refresh()
+    for (let hold; run.live && (hold = passage.shut ?? services.link.catchingUp());) {
+      await Promise.race([hold, run.ended])
+    }
+  } catch (error) {
+    void ran?.held?.discard()
+    throw error
   }
 }
 

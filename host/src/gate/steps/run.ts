@@ -37,7 +37,7 @@ export async function run(
   const job = { callId: call.id, target, work: call.work!, clearance, signal, connect }
   const execution = await passage.executor.execute(job, passage.run)
   if (execution.irreversible) passage.ledger.noteIrreversible(call)
-  if (standing.is !== "allowed" || execution.held?.list.length) await catchUp(passage)
+  if (standing.is !== "allowed" || execution.held?.list.length) await catchUp(passage, execution)
   signal.removeEventListener("abort", putOnRecord)
   const allowedUnseen = standing.is === "allowed" && standing.byOwner
   return { at: "finished", standing, ran: { ...execution, clearance, allowedUnseen } }
