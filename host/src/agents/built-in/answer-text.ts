@@ -32,4 +32,4 @@ const CLAIM = new RegExp(
 )
 
 /** Only in English, and only a help: an ending's facts never rest on it. */
-export const claimsChange = (text: string) => CLAIM.test(text.split("\n")[0] ?? "")
+export const claimsChange = (text: string) => CLAIM.test(text)
