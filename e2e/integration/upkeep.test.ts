@@ -100,6 +100,18 @@ test("reins doctor says what is wrong and what to do", async () => {
   })
 })
 
+test("reins doctor tells what the running daemon can reach, and not what its terminal can", async () => {
+  const world = await startWorld()
+  const computer = await world.computer(await world.signIn())
+  computer.daemon.env.GARDEN_KEY = "set since the daemon started"
+  const model = ["--model", "m", "--endpoint", `${computer.link.url}/v1`, "--key-env", "GARDEN_KEY"]
+  const add = ["agent", "add", "garden", "--folder", computer.folder("garden"), ...model]
+  expect(await computer.reins(...add)).toMatchObject({ code: 0, stderr: "" })
+  expect((await computer.reins("doctor")).stdout).toContain(
+    "FAIL agent garden: GARDEN_KEY is not set",
+  )
+})
+
 test("reins service install writes a private unit with the settings in use", async () => {
   const world = await startWorld()
   const env = { SMTP_URL: "smtp://a:50%25@mail.example", UNRELATED: "x" }
