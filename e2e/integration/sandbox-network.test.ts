@@ -94,6 +94,10 @@ test("plain HTTP is judged by what it sends, also to a host that the command nam
   await ordering
   expect(shop.sends().slice(1)).toEqual([`POST /graphql ${order}`])
 
+  const tunnelling = worker.shell(`curl -sS --proxytunnel ${shop.url}/hidden`)
+  expect(await answer(true)).toMatchObject({ method: "CONNECT", target: shop.place })
+  await tunnelling
+
   const uploading = worker.shell(`curl -sS -T big.txt ${shop.url}/files/big.txt`)
   await answer(true)
   await uploading
