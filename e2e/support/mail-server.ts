@@ -4,7 +4,7 @@ import { simpleParser, type ParsedMail } from "mailparser"
 import { SMTPServer } from "smtp-server"
 import type { Computer } from "./computer"
 
-export const MAIL_PASSWORD = "p0st b0x!"
+const MAIL_PASSWORD = "p0st b0x!"
 
 /** A real SMTP server on loopback. It refuses `nobody@`, and answers a mail once `hold` settles. */
 export async function startMailServer() {

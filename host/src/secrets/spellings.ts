@@ -8,7 +8,7 @@ const NAMED_ENTITIES: Record<string, string> = {
 /** A shorter number would also be found inside every longer one. */
 const SHORT_NUMBER = /^\d{1,7}$/
 
-export const escapeRegExp = (text: string) => text.replace(/[\\^$.*+?()[\]{}|/]/g, "\\$&")
+const escapeRegExp = (text: string) => text.replace(/[\\^$.*+?()[\]{}|/]/g, "\\$&")
 
 const eitherCase = (hex: string) =>
   hex.replace(/[a-f]/g, (digit) => `[${digit}${digit.toUpperCase()}]`)

@@ -10,7 +10,7 @@ const SAME_SITE = { strict: "Strict", lax: "Lax", none: "None" } as const
 /** Other values, such as `accepted` and `2027-01-06`, are settings that a page may also show. */
 const CREDENTIAL = /^(?=.*\d)(?=.*[a-z]).{6,}$|^.{16,}$/i
 
-export const portOf = (url: URL) => Number(url.port || (url.protocol === "https:" ? 443 : 80))
+const portOf = (url: URL) => Number(url.port || (url.protocol === "https:" ? 443 : 80))
 
 const isSamePort = (a: number, b: number) =>
   a === b || (USUAL_PORTS.includes(a) && USUAL_PORTS.includes(b))

@@ -28,7 +28,7 @@ export function LoginSheet({ agentId: id, login, open, away, onClose }: Props) {
     const outcome = await callRelay("PUT /agents/:id/logins", { id, input })
     if (!outcome.ok) return setError("root", { message: outcome.problem.message })
     await refreshRoute("GET /agents/:id/logins", id)
-    showToast({ text: t("logins.saved", input) })
+    showToast({ text: t("logins.saved", { site: input.site }) })
     reset()
     onClose()
   })
