@@ -73,6 +73,8 @@ function takeReader(): ChildProcess {
     "error",
     ({ syscall }: NodeJS.ErrnoException) => syscall === "kill" || reader.kill("SIGKILL"),
   )
+  // A failure matters only to the job that is under way, which listens for itself.
+  reader.on("error", () => {})
   // A job's own timer keeps the daemon waiting, and the reader leaves when the daemon does.
   reader.unref()
   reader.channel?.unref()
@@ -83,21 +85,23 @@ function ask(reader: ChildProcess, order: Order): Promise<Answer> {
   return new Promise((resolve) => {
     const settle = (answer: Answer) => {
       clearTimeout(timer)
-      reader.off("message", onAnswer).off("exit", onExit)
+      reader.off("message", onAnswer).off("exit", onExit).off("error", onError)
       resolve(answer)
     }
     const onAnswer = (answer: Answer) => {
+      settle(answer)
       const retire = () => idle.delete(reader) && reader.kill()
       // A parser that has failed may be in any state.
       if ("error" in answer) reader.kill()
       else idle.set(reader, setTimeout(retire, IDLE_MS).unref())
-      settle(answer)
     }
     const onExit = () => settle({ error: "The file is damaged, or too large to read" })
-    const timer = setTimeout(() => {
+    const giveUp = (error: string) => {
+      settle({ error })
       reader.kill("SIGKILL")
-      settle({ error: `Reading the file takes over ${JOB_MS / 1000} seconds` })
-    }, JOB_MS)
-    reader.on("message", onAnswer).on("exit", onExit).send(order)
+    }
+    const onError = ({ message }: Error) => giveUp(`The file's reader failed (${message})`)
+    const timer = setTimeout(giveUp, JOB_MS, `Reading the file takes over ${JOB_MS / 1000} seconds`)
+    reader.on("message", onAnswer).on("exit", onExit).on("error", onError).send(order)
   })
 }
