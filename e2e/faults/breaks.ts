@@ -38,8 +38,8 @@ export const BREAKS: Record<string, Break> = {
   },
   "half-landing": {
     file: "host/src/daemon/daemon.ts",
-    from: "await changes.recoverLandings()",
-    to: "",
+    from: "changes.recoverLandings()",
+    to: "Promise.resolve()",
     noticed: /landed in part/,
   },
   "false-excuse": {
