@@ -48,6 +48,8 @@ const hasVerb = anyOf(known.VERBS)
 const speaksOfPaying = anyOf(known.COMMITS, known.VERBS, known.PLACES)
 const hasPlace = anyOf(known.PLACES)
 const hasOrder = anyOf(known.ALONE)
+const finishes = anyOf(known.FINISHES)
+const isFree = anyOf(known.FREE)
 const looks = anyOf(known.LOOKS)
 const hasBasket = anyOf(known.BASKETS)
 const edits = anyOf(known.BASKET_EDITS)
@@ -87,7 +89,9 @@ function sendingPathPays(path: string): boolean {
   const onlyFillsBasket = edit >= 0 && !speaksOfPaying(steps.slice(edit).flat())
   if (commits(words) || hasVerb(last)) return true
   if (onlyFillsBasket || looks(last)) return false
-  return speaksOfPaying(words) || hasOrder(whole(last)) || hasUnspaced(decoded(path))
+  const subject = finishes(whole(last)) ? (steps.at(-2) ?? []) : last
+  const orders = hasOrder(whole(subject)) && !isFree(words)
+  return speaksOfPaying(words) || orders || hasUnspaced(decoded(path))
 }
 
 /** `/checkout` and `/blog/how-to-pay` are pages, but `/pay?bill=7` and `/place-order` act. */
@@ -98,9 +102,11 @@ function readingPathPays(path: string, query: Field[]): boolean {
     .map(({ name }) => wordsOf(name))
     .filter((name) => !VIEWING.test(name[0] ?? ""))
   if (commits(last) || (hasVerb(last) && steps.some(([first]) => first === "api"))) return true
-  if (given.length === 0) return false
-  const confirms = given.some((name) => hasAmount(name) || name[0] === "confirm")
   const lastTwo = whole(steps.slice(-2).flat())
+  // `/order/confirm` and `/order/complete` are also what pages before and after paying are called.
+  if (given.length === 0)
+    return commits(lastTwo) && /^(?:place|submit|execute)$/.test(last[0] ?? "")
+  const confirms = given.some((name) => hasAmount(name) || name[0] === "confirm")
   return hasVerb(last) || commits(lastTwo) || (confirms && (hasPlace(last) || hasOrder(last)))
 }
 

@@ -14,7 +14,8 @@ export const COMMITS = entries(`
   execute payment, authorize payment, payment confirm, payment execute, payment authorize
   confirm purchase, complete purchase, purchase confirm, complete checkout, confirm checkout
   checkout complete, checkout confirm, checkout submit, checkout pay, cart complete, cart submit
-  one click, 1 click, quick buy, instant buy, buy again, order again, send money, top up
+  one click, 1 click, one click buy, 1 click buy, booking confirm, bookings confirm
+  order execute, quick buy, instant buy, buy again, order again, send money, top up
   add funds, transfer funds, confirm transfer, confirm booking, complete booking
   start subscription, create subscription, renew subscription, upgrade plan, start membership
   jetzt kaufen, jetzt bezahlen, jetzt zahlen, jetzt bestellen, zahlungspflichtig, kostenpflichtig
@@ -50,9 +51,23 @@ export const PLACES = entries(`
 
 /** These pay only where nothing else is said: `/orders`, but not `/sort-order`. */
 export const ALONE = entries(`
-  order, orders, transfer, transfers, subscriptions, bid, bids, bestellung, bestellungen, commande
+  order, orders, transfer, transfers, subscribe, subscription, subscriptions, abonnement
+  suscripcion, bid, bids, bestellung, bestellungen, commande
   commandes, pedido, pedidos, ordine, ordini, bestelling, bestellingen, zamowienie, zamowienia
   objednavka, siparis, заказ
+`)
+
+/** After one of `ALONE`, these make or finish it: `/orders/new`. */
+export const FINISHES = entries(`
+  new, add, create, make, place, submit, send, save, confirm, complete, finish, finalize, finalise
+  process, execute, renew, upgrade, absenden, abschicken, abschliessen, valider, confirmer, confirmar
+  finalizar, conferma, plaatsen
+`)
+
+/** What is subscribed to for nothing. */
+export const FREE = entries(`
+  newsletter, newsletters, push, alerts, notifications, updates, feed, feeds, mail, email, mailing
+  lists, calendar, thread, topic, channel
 `)
 
 /** In scripts that put no space between words. */
