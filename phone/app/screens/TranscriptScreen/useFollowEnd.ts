@@ -45,7 +45,6 @@ export function useFollowEnd<Item extends { key: string }>(options: Options<Item
   const { pinned, pin, keepPinned, placeInView, pinShowsEnd } = usePinnedRow(list, opensAt)
   const firstPlace = useRef(opensAt)
   const lastPlace = useRef(opensAt)
-  const firstKey = useRef(rows[0]?.key)
   const [settling, unsettle] = useMoment()
   const [handled, raiseHand] = useMoment()
   const onHand = () => {
@@ -96,14 +95,6 @@ export function useFollowEnd<Item extends { key: string }>(options: Options<Item
   }, [hasEnd])
   useEffect(unsettle, [rows, unsettle])
 
-  /** When old rows are dropped, a browser cuts the offset short before the list can correct it. */
-  const pinOverCut = () => {
-    const before = firstKey.current
-    firstKey.current = rows[0]?.key
-    if (seen.current.atEnd || pinned.current || before === firstKey.current) return
-    if (!rows.some(({ key }) => key === before)) pin(lastPlace.current)
-  }
-
   const lookAround = () => {
     if (!list.current) return
     lastPlace.current = placeInView()
@@ -134,7 +125,6 @@ export function useFollowEnd<Item extends { key: string }>(options: Options<Item
     onScrollBeginDrag: onHand,
     // Before the frame is painted, so that the end never slips out of view.
     onCommitLayoutEffect() {
-      pinOverCut()
       // Each of the list's own moves comes with a commit, even one that keeps its height.
       if (seen.current.atEnd) unsettle()
       if (pinned.current) keepUp()
