@@ -68,11 +68,6 @@ function takeReader(): ChildProcess {
     serialization: "advanced",
     stdio: ["ignore", "ignore", "ignore", "ipc"],
   })
-  // A kill that fails is an error too.
-  reader.on(
-    "error",
-    ({ syscall }: NodeJS.ErrnoException) => syscall === "kill" || reader.kill("SIGKILL"),
-  )
   // A failure matters only to the job that is under way, which listens for itself.
   reader.on("error", () => {})
   // A job's own timer keeps the daemon waiting, and the reader leaves when the daemon does.
