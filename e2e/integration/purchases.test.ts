@@ -43,6 +43,9 @@ test("two purchases that each fit the limit cannot pass it together", async () =
   await owner.decide(requests[1].id, { allow: true })
   expect(await second).toMatchObject({ code: 1, stderr: expect.stringContaining("limit") })
   expect(await owner.call("GET /agents/:id/purchase-limit", agent.id)).toMatchObject({ spent: 200 })
+  await owner.frame("request.updated", ({ request }) => request.closeCause === "over_limit")
+  const statuses = (await owner.all("requests", agent.id)).map(({ status }) => status)
+  expect(statuses.sort()).toEqual(["allowed", "denied"])
 })
 
 test("the File delete filter finds a command that deletes", async () => {

@@ -98,8 +98,14 @@ export const requestStatusSchema = z.enum([
 ])
 export type RequestStatus = z.infer<typeof requestStatusSchema>
 
-/** Why a request closed without an answer to it. */
-export const closeCauseSchema = z.enum(["stopped", "interrupted", "run_ended", "timed_out"])
+/** Why a request closed without an answer to it, or in spite of an allow. */
+export const closeCauseSchema = z.enum([
+  "stopped",
+  "interrupted",
+  "run_ended",
+  "timed_out",
+  "over_limit",
+])
 export type CloseCause = z.infer<typeof closeCauseSchema>
 
 /**
@@ -182,6 +188,7 @@ export type RequestOutcome = z.infer<typeof requestOutcomeSchema>
 export const CLOSED_AS = {
   stopped: { status: "denied", decidedBy: "user" },
   interrupted: { status: "denied", decidedBy: "user" },
+  over_limit: { status: "denied", decidedBy: null },
   run_ended: { status: "expired", decidedBy: null },
   timed_out: { status: "expired", decidedBy: null },
 } as const satisfies Record<CloseCause, Partial<RequestOutcome>>

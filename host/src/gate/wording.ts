@@ -28,6 +28,7 @@ export const CLOSINGS: Record<CloseCause, DecisionText> = {
     text: `${NOT_RUN} the owner interrupted with an instruction`,
   },
   run_ended: { outcome: "expired", text: `${NOT_RUN} the agent stopped waiting for an answer` },
+  over_limit: { outcome: "denied", text: "Denied: it would pass the monthly purchase limit" },
   timed_out: { outcome: "expired", text: "Denied: no answer in 10 minutes" },
 }
 

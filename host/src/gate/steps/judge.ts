@@ -104,7 +104,10 @@ function onceAnswered(judged: Judged, { request, outcome }: Is<"answered">): Cal
   }
   // Another purchase, or a lower limit, may have come while this one waited.
   const overLimit = limitDenial(call, judgement.spending)
-  if (overLimit) return halt(passage, call, overLimit, { ran })
+  if (overLimit) {
+    ledger.tell({ type: "request.closed", requestId: call.id, cause: "over_limit" })
+    return halt(passage, call, overLimit, { ran })
+  }
   if (judgement.actionType === "purchase") ledger.notePurchase(call)
   denials.note(outcome)
   ledger.decide(call, wordDecision(outcome, services.rules.named(run.agentId, outcome.ruleIds)))

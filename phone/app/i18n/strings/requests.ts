@@ -65,6 +65,7 @@ export const requests = {
     stoppedOn: "From {{device}}, with Stop",
     interrupted: "By you, interrupting",
     interruptedOn: "From {{device}}, interrupting",
+    over_limit: "By its monthly purchase limit",
     run_ended: "Its run ended first",
     timed_out: "No answer in 10 minutes",
   },

@@ -54,6 +54,7 @@ export const review = {
     auto_denied: "Denied by a Never rule.",
     stopped: "Denied when you stopped the agent.",
     interrupted: "Denied when you interrupted the agent.",
+    over_limit: "Not bought: by the time you allowed it, it would have passed the monthly limit.",
     run_ended: "The agent's run ended before you answered.",
     timed_out: "Nobody answered within 10 minutes, so the agent treats it as denied.",
   },
