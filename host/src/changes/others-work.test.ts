@@ -3,9 +3,11 @@ import { createRequire } from "node:module"
 import { join } from "node:path"
 import Sqlite from "better-sqlite3"
 import { expect, it, onTestFinished } from "vitest"
+import which from "which"
 import { AGENT } from "../sandbox/computer.test-support"
 import { computerWith, temporaryFolder } from "../sandbox/fixtures.test-support"
 import { ACL, attributesOf, DEFAULT_ACL, setAttributes } from "./attributes"
+import { writersByLsof } from "./open-files"
 import { readTree, writeTree } from "./tree.test-support"
 import { StaleChanges } from "./types"
 
@@ -83,10 +85,19 @@ it("appends in place under a logger, and takes no open file away", async () => {
   expect(readTree(folder)).toEqual(first)
 })
 
+it.runIf(which.sync("lsof", { nothrow: true }))("finds writers as it does on macOS", async () => {
+  const folder = temporaryFolder()
+  writeTree(folder, { written: "", read: "" })
+  const paths = [join(folder, "written"), join(folder, "read")] as const
+  openedFor(paths[0], "a")
+  openedFor(paths[1], "r")
+  expect([...(await writersByLsof([...paths])).keys()]).toEqual([paths[0]])
+})
+
 it("deletes no folder that was moved in while the command ran", async () => {
   const { run, land, folder, home } = await computerWith({ "old/a": "a" })
   writeTree(home, { "holiday/photo": "photo" })
-  const { held } = await run("rm -r old; echo go; until test -s ../go; do sleep .05; done", {
+  const { held } = await run(`rm -r old; echo go; until test -s ${home}/go; do sleep .05; done`, {
     onOutput() {
       setTimeout(() => {
         fs.renameSync(join(home, "holiday"), join(folder, "old/holiday"))

@@ -1,7 +1,7 @@
 import type { ChangeScope, TranscriptStep } from "@reins/protocol"
 import { useTranscripts } from "./transcripts"
 
-export type Undone = "wholly" | "partly" | undefined
+type Undone = "wholly" | "partly" | undefined
 
 export const scopeName = ({ taskId, runId }: ChangeScope) =>
   taskId ? "task" : runId ? "run" : "call"
@@ -32,7 +32,7 @@ function undoneBy(undos: TranscriptStep[], landing: TranscriptStep): Undone {
 }
 
 /** How much of what landed in a scope has been taken back, by the steps that this device holds. */
-export function undoneIn(steps: TranscriptStep[], scope: ChangeScope): Undone {
+function undoneIn(steps: TranscriptStep[], scope: ChangeScope): Undone {
   const undos = undosIn(steps)
   if (undos.length === 0) return undefined
   const landings = steps.filter((step) => step.changes?.total && covers(scope, step))

@@ -84,7 +84,7 @@ class LineIndex {
   constructor(private readonly lines: string[]) {
     const words = lines.map((line) => [...new Set(wordsOf(line))])
     words.forEach((ofLine, at) => {
-      for (const word of ofLine) this.holders.get(word)?.push(at) ?? this.holders.set(word, [at])
+      for (const word of ofLine) if (!this.holders.get(word)?.push(at)) this.holders.set(word, [at])
     })
     this.totals = words.map((ofLine) => {
       const weights = ofLine.map((word) => this.weightOf(word)).filter(Boolean)
