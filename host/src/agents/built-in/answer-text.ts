@@ -31,5 +31,8 @@ const CLAIM = new RegExp(
   `(?:\\bha(?:ve|s)|'ve) (?:(?:now|all|been|successfully) )*(?:${CHANGED})\\b`,
 )
 
-/** Only in English, and only a help: an ending's facts never rest on it. */
-export const claimsChange = (text: string) => CLAIM.test(text)
+const PROMISE =
+  /\b(?:let's|let me|I'll|I will)(?: now)? (?:move|copy|rename|delete|remove|save|write|add|update)\b/i
+
+/** A change said to be made, or to be next. Only in English, and only a help: an ending's facts never rest on it. */
+export const claimsChange = (text: string) => CLAIM.test(text) || PROMISE.test(text)
