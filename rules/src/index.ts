@@ -24,7 +24,7 @@ export {
 } from "./places/guarded"
 export { MISSING_SCRIPT, recordFacts } from "./places/host-view"
 export { isPrivateAddress, isPrivateHost } from "./places/hosts"
-export { hostNamesOf, looksLikePaying } from "./reading/read-action"
+export { hostNamesOf } from "./reading/read-action"
 export { describeChanges } from "./review/describe-changes"
 export { folderChoices } from "./review/folder-choices"
 export { headlineOf, irreversibleReason } from "./review/headline"

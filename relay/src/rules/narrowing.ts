@@ -3,7 +3,6 @@ import { randomUUID } from "node:crypto"
 import type { ApprovalRequest } from "@reins/protocol"
 import { sql as raw } from "kysely"
 import type { Sql } from "../storage/query"
-import { ruleEngine } from "./engine"
 import { identityOf, termsOf } from "./records"
 
 const MOST_CALLS = 2000
@@ -27,7 +26,7 @@ async function allowedCalls(sql: Sql, agentKey: number): Promise<ApprovalRequest
 export async function narrowRules(sql: Sql): Promise<void> {
   const rules = await sql.once((db) => db.selectFrom("rules").selectAll())
   if (rules.length === 0) return
-  const { narrowedRule } = await ruleEngine()
+  const { narrowedRule } = await import("@reins/rules")
   for (const { key, ...row } of rules) {
     const terms = termsOf(row)
     const calls = terms.methods?.some((method) => method !== "GET")
