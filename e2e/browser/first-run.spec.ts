@@ -1,5 +1,4 @@
 // A newcomer's first minutes, on the built `reins start --demo`.
-// With SCREENSHOTS=1 it also takes the README's pictures.
 import { mkdtempSync, readdirSync, rmSync } from "node:fs"
 import { tmpdir } from "node:os"
 import { join } from "node:path"
@@ -8,8 +7,6 @@ import { expect, test } from "../support/browser"
 import { launch } from "../support/command"
 import { Terminal } from "../support/terminal"
 import { button, cards, openAgent, rows, seen, send } from "./app.test-support"
-
-test.use({ deviceScaleFactor: 2 })
 
 test("an allowed action changes a file, a denied one does not, and a rule answers next time", async ({
   page,
@@ -25,12 +22,6 @@ test("an allowed action changes a file, a denied one does not, and a rule answer
     await button(asking(text), name).click()
     await expect(asking(text)).toHaveCount(0)
   }
-  async function picture(name) {
-    if (!process.env.SCREENSHOTS) return
-    // Lets any toast pass.
-    await page.waitForTimeout(7000)
-    await page.screenshot({ path: join(root, `docs/screens/${name}.png`) })
-  }
 
   try {
     await page.goto(await terminal.address())
@@ -40,18 +31,15 @@ test("an allowed action changes a file, a denied one does not, and a rule answer
     await button(page, "Sign in").click()
     terminal.type((await page.getByTestId("pairing-code").innerText()).toLowerCase())
     await expect(rows(page).filter({ hasText: "waiting" })).toHaveCount(4)
-    await picture("agents")
 
     await openAgent(page, "downloads")
     await tap("tidy.sh", "Review")
     await button(page, "Try it first").click()
     await expect(seen(page, "Moves 10 files into 3 folders and deletes 4").first()).toBeVisible()
-    await picture("changes")
     expect(downloads()).toContain("hike (1).jpg")
     await button(page, "Allow").click()
     await expect(seen(page, "10 sorted, 4 copies removed.").first()).toBeVisible()
     expect(downloads()).toEqual(["Notes", "Photos", "Tables", "tidy.sh"])
-    await picture("undo")
     await button(page, "Back").click()
 
     await openAgent(page, "photos")
