@@ -21,7 +21,12 @@ describe("under a trial rule", () => {
     const request = await answer(true)
     expect(request).toMatchObject({ actionType: "file_delete", target: "bash tidy.sh" })
     expect(request.changes.counts).toEqual(counts({ moved: 1, deleted: 1 }))
-    expect(request.changes.items[0]).toEqual({ kind: "deleted", path: path("copy.jpg"), bytes: 5 })
+    expect(request.changes.items[0]).toEqual({
+      kind: "deleted",
+      path: path("copy.jpg"),
+      bytes: 5,
+      copy: null,
+    })
     expect(await result).toBe("tidied")
     expect(files()).toEqual(TIDIED)
     expect(statSync(path("Papers/a.pdf")).ino).toBe(inode)
