@@ -15,6 +15,7 @@ import {
   part,
   row,
   rows,
+  ruleRow,
   seen,
   send,
 } from "./app.test-support"
@@ -131,6 +132,9 @@ test("the owner's guide works as written", async ({ page, browser, viewport }) =
       await picture(page, "choices")
       await button(page, "Save this choice").click()
       await expect(part(page, "folder-choice")).toContainText("Work in this folder")
+      await ruleRow(page, "~/Documents/*").click()
+      await button(page, "Revoke").click()
+      await expect(seen(page, "Deleted ~/Documents/*")).toBeVisible()
       await goBack(page, 1)
     })
 
@@ -193,7 +197,15 @@ test("the owner's guide works as written", async ({ page, browser, viewport }) =
       await openTab(page, "Agents")
       await button(page, "While you were away").click()
       await expect(part(page, "agent-day")).toHaveCount(3)
+      await expect(seen(page, /^Done, then undone: Move new photos/)).toBeVisible()
       await picture(page, "away")
+      await button(page, /^Undo the changes of Read last month/).click()
+      await button(page, "Undo now").click()
+      await button(page, "Done").click()
+      await expect(seen(page, /^Done, then undone: Read last month/)).toBeVisible()
+      await button(page, /^Done: Sort the loose files/).click()
+      await expect(ending).toContainText("moved 4, deleted 2")
+      await goBack(page, 1)
       await goBack(page, 1)
     })
 

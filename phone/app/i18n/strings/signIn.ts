@@ -2,7 +2,7 @@ export const signIn = {
   pitch: "Approve, redirect and stop the agents on your computer.",
   relay: "Relay address",
   relayHint: "Printed by reins start --lan on your computer.",
-  relayExample: "https://192.168.1.20:8787",
+  relayExample: "https://192.168.1.20:7346",
   relayInvalid: "Enter the address that the relay printed",
   relayInsecure: "Use the https:// address, so that your sign-in is encrypted",
   email: "Email",

@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native"
+import { useFocusEffect, useNavigation } from "@react-navigation/native"
 import {
   addUsage,
   factsText,
@@ -13,11 +13,13 @@ import Ellipsis from "lucide-react-native/icons/ellipsis"
 import Square from "lucide-react-native/icons/square"
 import Undo from "lucide-react-native/icons/undo-2"
 import Zap from "lucide-react-native/icons/zap"
+import { useCallback } from "react"
 import { View } from "react-native"
 import { ACTION_GLYPHS, Card, IconButton, LinkRow, RESULT_GLYPHS, Text } from "@/components"
 import { lineOf, ruleName } from "@/components/rules/ruleText"
 import { t } from "@/i18n"
-import { useAgent } from "@/models"
+import { openTranscript, useAgent } from "@/models"
+import { useUndone } from "@/models/undone"
 import { layout } from "@/theme"
 import { clockTime } from "@/utils/time"
 import { visibleLine } from "@/utils/visibleText"
@@ -27,7 +29,10 @@ const joined = (...parts: (string | false | undefined)[]) => parts.filter(Boolea
 function Ending({ step }: { step: TranscriptStep }) {
   const { id, agentId, seq, at, runId, taskId, result, facts, changes, usage } = step
   const navigation = useNavigation()
-  const ended = result ? t(`transcript.result.${result}`) : t("away.stopped")
+  const scope = taskId ? { taskId } : { runId }
+  const undone = useUndone(agentId, scope)
+  const title = result ? t(`transcript.result.${result}`) : t("away.stopped")
+  const ended = undone ? t(`undo.undoneResult.${undone}`, { result: title }) : title
   const task = lineOf(step.task ?? step.said ?? "")
   const did = facts ? factsText(facts) : changes && describeChanges(changes)
   const params = { step: String(seq), found: id }
@@ -41,13 +46,11 @@ function Ending({ step }: { step: TranscriptStep }) {
           onPress={() => navigation.navigate("Agent", { agentId, screen: "Transcript", params })}
         />
       </View>
-      {!!changes?.total && (
+      {!!changes?.total && undone !== "wholly" && (
         <IconButton
           icon={Undo}
           label={t("away.undoTask", { task: task || clockTime(at) })}
-          onPress={() =>
-            navigation.navigate("Undo", { agentId, ...(taskId ? { taskId } : { runId }) })
-          }
+          onPress={() => navigation.navigate("Undo", { agentId, ...scope })}
         />
       )}
     </View>
@@ -74,6 +77,9 @@ function Sent({ request }: { request: ApprovalRequest }) {
 export function AgentDayCard({ agentId, endings, sent, approvals, more }: AgentDay) {
   const navigation = useNavigation()
   const name = useAgent(agentId)?.name
+  const changed = endings.some(({ changes }) => changes?.total)
+  // Only its latest steps say what has been undone since.
+  useFocusEffect(useCallback(() => (changed ? openTranscript(agentId) : undefined), [agentId, changed]))
   const usages = endings.flatMap(({ usage }) => usage ?? [])
   const sentRows = (bought: boolean) =>
     sent
