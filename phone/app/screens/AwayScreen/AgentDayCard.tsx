@@ -79,7 +79,9 @@ export function AgentDayCard({ agentId, endings, sent, approvals, more }: AgentD
   const name = useAgent(agentId)?.name
   const changed = endings.some(({ changes }) => changes?.total)
   // Only its latest steps say what has been undone since.
-  useFocusEffect(useCallback(() => (changed ? openTranscript(agentId) : undefined), [agentId, changed]))
+  useFocusEffect(
+    useCallback(() => (changed ? openTranscript(agentId) : undefined), [agentId, changed]),
+  )
   const usages = endings.flatMap(({ usage }) => usage ?? [])
   const sentRows = (bought: boolean) =>
     sent
