@@ -205,10 +205,9 @@ test("the owner's guide works as written", async ({ page, browser, viewport }) =
       await button(page, "Undo now").click()
       await button(page, "Done").click()
       await expect(seen(page, /^Done, then undone: Read last month/)).toBeVisible()
-      await button(page, /^Done: Sort the loose files/).click()
+      await button(page, /^Done, then partly undone: Sort the loose files/).click()
       await expect(ending).toContainText("moved 4, deleted 2")
-      await goBack(page, 1)
-      await goBack(page, 1)
+      await goBack(page, 2)
     })
 
     await test.step("Add the family", async () => {
