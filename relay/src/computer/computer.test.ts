@@ -8,6 +8,7 @@ const PIECE = {
   offset: 0,
   base64: Buffer.alloc(LIMITS.filePieceBytes, 7).toString("base64"),
 }
+const LOGIN = { name: "pin", value: "4711", site: "https://library.example" }
 const LAYOUTS = STORES.flatMap((store) => [
   [store, 1],
   ...(store === "postgres" ? [[store, 2]] : []),
@@ -38,13 +39,15 @@ describe.each(LAYOUTS)("calls to a computer on %s, through %i relays", (store, r
     for (const route of Object.keys(COMPUTER_INPUTS)) {
       const kind = route.split("/")[1]
       const input = route.startsWith("GET")
-        ? { callId: "c", path: "a" }
+        ? { callId: "c", path: "a", search: "a" }
         : { ...fields, ...SCHEDULE, ...PIECE }
       const large = /upload|PATCH|agents$/.test(route)
       const answer = await owner.call(
         route.replace(":scheduleId", "s"),
         ids[kind],
-        large || route.startsWith("GET") ? input : { callId: "c", ...SCHEDULE },
+        large || route.startsWith("GET")
+          ? input
+          : { callId: "c", limit: null, ...SCHEDULE, ...LOGIN },
       )
       expect(answer).toEqual({
         route,

@@ -1,5 +1,5 @@
 import { once } from "node:events"
-import { isoTime } from "@reins/protocol"
+import { isoTime, PROTOCOL_VERSION } from "@reins/protocol"
 import fc from "fast-check"
 import { describe, expect, it, onTestFinished, vi } from "vitest"
 import { ROUTES_BY_ROLE } from "../http/api"
@@ -127,7 +127,9 @@ describe.each(STORES)("malformed input on %s", (store) => {
       rulesVersions: { target: 2 ** 53 - 1, constructor: 1 },
       pendingIds: [requestId],
     }
-    greeter.send([...damaged([hello], 30), hello])
+    // Another version would be turned away before the rest is read.
+    const protocol = PROTOCOL_VERSION
+    greeter.send([...damaged([hello], 30), hello].map((frame) => ({ ...frame, protocol })))
     await greeter.next("welcome")
     expect(log()).toBe("")
   })
