@@ -25,7 +25,7 @@ export const CLOSINGS: Record<CloseCause, DecisionText> = {
   stopped: { outcome: "denied", text: "Denied: the agent was stopped" },
   interrupted: {
     outcome: "returned",
-    text: `${NOT_RUN} the owner interrupted with an instruction`,
+    text: `${NOT_RUN} the owner interrupted`,
   },
   run_ended: { outcome: "expired", text: `${NOT_RUN} the agent stopped waiting for an answer` },
   over_limit: { outcome: "denied", text: "Denied: it would pass the monthly purchase limit" },

@@ -43,7 +43,7 @@ describe.each(STORES)("several agents on %s", (store) => {
   it("list their schedules while the computer is offline", async () => {
     const { owner, host } = await household(store)
     const when = { cron: "0 9 * * 5", timeZone: "UTC", nextAt: null, paused: false, last: null }
-    const schedules = [{ id: "s", agentId: "photos", task: "Shop", ...when }]
+    const schedules = [{ id: "s", agentId: "photos", task: "Shop", version: 0, ...when }]
     await host.report("photos", { schedules })
     await host.link.close()
     expect((await owner.call("GET /agents/:id/schedules", "photos")).items).toEqual(schedules)

@@ -3,6 +3,7 @@ import { connect, createServer } from "node:net"
 import { LIMITS } from "@reins/protocol"
 import { describe, expect, it, onTestFinished, vi } from "vitest"
 import { household, MINUTE, Owner, Site, STORES } from "../testing/site.test-support"
+import { migrationsFor } from "./migrations"
 
 /** A way to the database that can be cut, as it is for a relay that dies. */
 async function cuttable(databaseUrl) {
@@ -100,7 +101,9 @@ describe.each(STORES.filter((store) => store === "postgres"))("several relays on
     await site.query("drop schema public cascade")
     await site.query("create schema public")
     await Promise.all([site.startRelay(), site.startRelay(), site.startRelay()])
-    expect(await site.query("select version from format")).toEqual([{ version: 3 }])
+    expect(await site.query("select version from format")).toEqual([
+      { version: migrationsFor("postgres").length },
+    ])
   })
 })
 
