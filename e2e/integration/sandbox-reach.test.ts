@@ -13,7 +13,7 @@ test("no file tool reaches Reins' state, and keys reach neither a preview nor a 
   }
   expect(await requests()).toEqual([])
 
-  const written = worker.use("write_file", { path: ".env", content: "KEY=new" })
+  const written = worker.use("write_file", { path: ".env", content: "KEY=new", append: true })
   const { id, preview } = await worker.pending()
   expect(preview.body).not.toContain("KEY=old")
   const change = { callId: id, path: path(".env") }
