@@ -39,6 +39,8 @@ test("an allowed action changes a file, a denied one does not, and a rule answer
     expect(downloads()).toContain("hike (1).jpg")
     await button(page, "Allow").click()
     await expect(seen(page, "10 sorted, 4 copies removed.").first()).toBeVisible()
+    // Output shows while the command runs; its changes are offered for undo once they are made.
+    await expect(button(page, "Undo this call")).toBeVisible()
     expect(downloads()).toEqual(["Notes", "Photos", "Tables", "tidy.sh"])
     await button(page, "Back").click()
 
