@@ -46,6 +46,7 @@ test("every screen is accessible, and contacts no address but the relay", async 
   await written
   await worker.finish()
 
+  const invited = await owner.call("POST /pairing", "", { target: "device" })
   const builtIn = `agents/${worker.id}`
   const at = `agents/${agent.id}`
   /** Each screen's address, and words that show it has loaded. */
@@ -54,9 +55,11 @@ test("every screen is accessible, and contacts no address but the relay", async 
     Inbox: ["inbox", "git status"],
     AllRules: ["rules", "du *"],
     Displays: ["displays", "Hall"],
-    Settings: ["settings", "never sends audio away"],
+    Settings: ["settings", "Not asked yet"],
     Devices: ["devices", "This device"],
     Pair: ["pair/host", "Waiting for your computer"],
+    Join: [`join?code=${invited.code}`, "already signed in to that account"],
+    Away: ["away", "1 request waits"],
     Transcript: [`${at}/transcript`, "a picture"],
     AgentRequests: [`${at}/requests`, "git status"],
     AgentRules: [`${at}/rules`, "du *"],
@@ -66,6 +69,11 @@ test("every screen is accessible, and contacts no address but the relay", async 
     Schedules: [`${builtIn}/schedules`, "Schedules"],
     ScheduleEditor: [`${builtIn}/schedule-editor`, "Weekly"],
     StandingInstructions: [`${builtIn}/standing-instructions`, "Standing instructions"],
+    Notes: [`${builtIn}/notes`, "What it has noted for later tasks"],
+    Spending: [`${builtIn}/usage`, "Tokens for one task"],
+    Purchases: [`${builtIn}/purchases`, "It has bought nothing."],
+    Logins: [`${builtIn}/logins`, "No logins yet."],
+    Kept: [`${builtIn}/kept`, "No files are kept."],
     Changes: [`${builtIn}/changes?callId=${callId}`, "plan.md"],
     Undo: [`${builtIn}/undo?callId=${callId}`, "plan.md"],
     Folder: [`${builtIn}/folder`, "plan.md"],
@@ -75,7 +83,8 @@ test("every screen is accessible, and contacts no address but the relay", async 
     RuleDetail: [`${at}/rules/${rule.id}`, "du *"],
     CopyRules: [`${at}/copy-rules`, "Copy rules"],
     SendToDisplay: [`displays/${display.id}`, "Note text"],
-    Voice: ["voice", "never sends audio away"],
+    // A browser either has no English speech model or offers to download one.
+    Voice: ["voice", "English speech"],
     BecomeDisplay: ["become-display", "Display name"],
   }
   const others = ["SignIn", "DisplayMode", "Main", "Agent"]
