@@ -34,7 +34,11 @@ function Cell({ index, onLayout, ...rest }: ViewProps & { index: number }) {
   return <View {...rest} onLayout={(event) => index < count.current && onLayout?.(event)} />
 }
 
-/** Rows are recycled: a row must not keep state of its own that belongs to its item. */
+/**
+ * Rows are recycled: a row must not keep state of its own that belongs to its item.
+ * FlashList is newer than Expo's choice: before 2.2.3, a list that had been hidden could estimate a
+ * height below zero, and then never draw the rows added at its end.
+ */
 export function List<Item>({ empty, renderItem, ...rest }: Props<Item>) {
   const { data, keyExtractor } = rest
   const length = data?.length ?? 0
