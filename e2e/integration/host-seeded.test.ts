@@ -209,11 +209,8 @@ it("keeps 50 agents on 2 accounts and 3 hosts apart", async () => {
       { status: "auto_allowed" },
     ])
     const read = { readAt: expect.any(String) }
-    expect(messages).toMatchObject([
-      { ...read, requestId: expect.any(String) },
-      read,
-      { ...read, starts: true },
-    ])
+    const note = n % 5 < 2 ? [] : [{ ...read, requestId: requests[0].id }]
+    expect(messages).toMatchObject([...note, read, { ...read, starts: true }])
     expect(rules.map(({ hitCount }) => hitCount).sort()).toEqual([0, 1])
   }
   for (const request of model.requests) expect(marksIn(request.messages)).toHaveLength(1)
