@@ -37,6 +37,11 @@ export class Answering {
     if (trial === "offered" && dice.below(2)) return phone.call("POST /requests/:id/trial", id)
     if (trial === "running" && dice.below(4)) return
 
+    if (dice.below(12) === 0) {
+      // The answer that follows comes too late.
+      await traffic.instruct(agent, "interrupt")
+      await dice.pause(800)
+    }
     const allow = dice.below(4) > 0
     const note = allow || dice.below(2) ? undefined : traffic.say(agent, "note").text
     const added = await this.linesAdded(request)

@@ -111,7 +111,7 @@ export const BREAKS: Record<string, Break> = {
   undo: {
     file: "host/src/undo/undo.ts",
     from: "await plan.held.land(",
-    to: "void (",
+    to: "await Promise.resolve(",
     noticed: /was not put back by its undo/,
   },
   schedule: {

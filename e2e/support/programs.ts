@@ -11,6 +11,7 @@ const SOURCES = [
   "relay/src",
   "host/src",
   "e2e/support/programs",
+  "e2e/faults/breaks.ts",
 ]
 
 export const webFolder = join(root, "dist/web")
