@@ -19,6 +19,8 @@ export class Drafts {
   ) {}
 
   set(text: string, callId?: string): void {
+    // Clearing what was never shown would cost a write to the disk.
+    if (!callId && !text && !this.latest.get(callId)) return
     this.latest.set(callId, text)
     this.unsent.add(callId)
     if (!this.timer) this.sendUnsent()

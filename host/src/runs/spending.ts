@@ -17,6 +17,8 @@ const TOKENS_A_PRICE = 1_000_000
 
 /** What an agent's model uses, by task and by month, and the limits on that. */
 export class Spending {
+  private isMonthUnsaved = false
+
   constructor(
     private readonly services: Pick<Services, "journal" | "roster" | "clock" | "stateFolder">,
     private readonly agentId: string,
@@ -30,7 +32,9 @@ export class Spending {
     if (tokensOf(used) === 0 && !cost?.amount) return
     const task = this.tasks.open
     if (task) this.tasks.save(Object.assign(task, { usage: addUsage(task.usage, used) }))
+    this.isMonthUnsaved = true
     journal.later(() => {
+      this.isMonthUnsaved = false
       const usage = addUsage(this.thisMonth(), used)
       saveMonth(journal, this.agentId, { month: monthOf(clock.now()), usage })
       // A working agent is reported with its next activity.
@@ -42,7 +46,7 @@ export class Spending {
   overLimit(): string | undefined {
     const { journal, roster } = this.services
     const task = this.tasks.current
-    journal.flush()
+    if (this.isMonthUnsaved) journal.flush()
     const limits = { ...USUAL_SPENDING_LIMITS, ...roster.byId(this.agentId)?.definition?.limits }
     const { usage, excused } = task
     const ofTask = reached(usage, excused?.usage, limits.taskTokens, limits.taskCost)
