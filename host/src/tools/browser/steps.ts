@@ -38,9 +38,12 @@ export function click(session: Session, control: Control): Act {
   const target = locate(session, control)
   async function perform() {
     // As it reads now: a Next button may have become Pay since the page was read.
-    const shown = (element: FormControl) =>
-      element.innerText || (/submit|button/.test(element.type ?? "") && element.value)
-    const words = (await target.evaluate(shown, undefined, READY)) || control.words
+    const [text, value] = await Promise.all([
+      // A drawing has no inner text.
+      target.innerText(READY).catch(() => target.textContent(READY)),
+      target.getAttribute("value", READY),
+    ])
+    const words = text?.trim() || (control.role === "button" && value) || control.words
     session.traffic.pressed(oneLine(words, WORDS_CHARS))
     await target.click({ ...READY, noWaitAfter: true })
   }

@@ -57,8 +57,10 @@ export class Tabs {
 
   /** Resolves once the page has loaded, and run what was due. */
   async caughtUp(): Promise<void> {
-    const { page } = this
-    const ran = () => page.evaluate("new Promise((resolve) => setTimeout(resolve))")
+    const { page, devTools } = this.current
+    // Playwright's own evaluate would first load its helpers into each new page.
+    const wait = { expression: "new Promise((resolve) => setTimeout(resolve))", awaitPromise: true }
+    const ran = async () => (await devTools)?.send("Runtime.evaluate", wait)
     // Either fails if the page is replaced meanwhile.
     await page
       .waitForLoadState("domcontentloaded")
