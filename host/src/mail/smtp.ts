@@ -20,9 +20,10 @@ export async function withMailServer<Result>(
   signal: AbortSignal | undefined,
   work: (deliver: Deliver) => Promise<Result>,
 ): Promise<Result> {
-  // Neither a password nor a mail crosses a network in the clear.
-  const isLocal = LOOPBACK.test(host)
-  const tls = isLocal ? { ignoreTLS: !secure } : { requireTLS: true }
+  // Neither a password nor a mail crosses a network in the clear. A server on this computer needs
+  // no TLS, but may insist on it, with a certificate of its own making.
+  const needsNoTls = LOOPBACK.test(host) && !secure
+  const tls = needsNoTls ? { tls: { rejectUnauthorized: false } } : { requireTLS: true }
   const connection = new SMTPConnection({ host, port, secure, ...tls, ...PATIENCE })
   connection.on("error", () => {})
   const broken = once(connection, "end", { signal }).then(() => {
