@@ -33,6 +33,7 @@ const RECAP_CHARS = 16_000
 const memorySchema = z.object({
   program: z.string(),
   sessionId: z.string(),
+  taskId: z.string().optional(),
   cost: moneySchema.optional(),
 })
 
@@ -157,8 +158,9 @@ export class OutsideDriver implements AgentDriver {
   }
 
   private remember({ sessionId, briefed }: Program): void {
-    if (briefed)
-      this.context.saveMemory({ program: this.identity, sessionId, cost: this.usage?.total })
+    if (!briefed) return
+    const { taskId } = this.opened
+    this.context.saveMemory({ program: this.identity, sessionId, taskId, cost: this.usage?.total })
   }
 
   /** Resolves with what went wrong, if the run can still go on. */
@@ -198,10 +200,11 @@ export class OutsideDriver implements AgentDriver {
     ))
     if (this.stopped) server.close()
     const program = (this.program = new Program(definition, context, server))
-    // A scheduled start begins a new session, or it would pay for all earlier ones again.
-    const startsAfresh = context.task.bySchedule && !this.usage
-    const memory = startsAfresh ? undefined : memorySchema.safeParse(context.loadMemory()).data
-    const earlier = memory?.program === this.identity ? memory.sessionId : undefined
+    const memory = memorySchema.safeParse(context.loadMemory()).data
+    // A scheduled task begins a new session, or it would pay for all earlier ones again.
+    const startsAfresh = context.task.bySchedule && memory?.taskId !== context.task.id
+    const earlier =
+      !startsAfresh && memory?.program === this.identity ? memory.sessionId : undefined
     await program.open(this.listener(), earlier)
     const spentBefore = program.sessionId === earlier ? memory?.cost : undefined
     this.usage = new UsageReports(context.task.spend, spentBefore)

@@ -228,9 +228,22 @@ export class Turn {
     if (call.finished || (call.status !== "completed" && call.status !== "failed")) return
     call.finished = true
     const isLent = this.calls.isLent(call)
-    if (!isLent) showFinished(this.context, call, this.program.preset)
+    if (!isLent) {
+      showFinished(this.context, call, this.program.preset)
+      this.watchOwn(call)
+    }
     // An agent that steers hears of an instruction with the result of its next lent call.
     if (!isLent || !this.program.canSteer || this.waitsForOwner) this.cancelBetweenActions()
+  }
+
+  /** Reins cannot add a warning to these results. Calls with no input might all be different. */
+  private watchOwn({ title, rawInput: input, content, rawOutput }: ToolCallUpdate): void {
+    const made = {
+      name: title ?? "",
+      input,
+      result: { text: JSON.stringify([content, rawOutput]) },
+    }
+    if (input && this.loops.see([made]) === "pause") this.paused ??= PAUSED_BY_LOOP
   }
 
   /**
