@@ -1,9 +1,17 @@
-import { readFileSync, statSync, writeFileSync } from "node:fs"
+import {
+  existsSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  symlinkSync,
+  writeFileSync,
+} from "node:fs"
 import { join } from "node:path"
 import { formatPairingLink } from "@reins/protocol"
 import QRCode from "qrcode"
-import { describe, expect, test } from "vitest"
-import { startHousehold, startWorld, until } from "../support"
+import { describe, expect, onTestFinished, test } from "vitest"
+import { startHousehold, startWorld, until, type World } from "../support"
 
 describe("reins pair", () => {
   async function unpaired(target = "host") {
@@ -60,6 +68,13 @@ describe("reins pair", () => {
   })
 })
 
+/** A PATH on which this script comes before the system's program of that name. */
+function pathWith({ root }: World, program: string, script: string) {
+  const bin = mkdtempSync(join(root, "bin-"))
+  writeFileSync(join(bin, program), `#!/bin/sh\n${script}\n`, { mode: 0o755 })
+  return `${bin}:${process.env.PATH}`
+}
+
 test("reins history exports JSON Lines, and CSV in which a formula stays text", async () => {
   const { owner, computer } = await startHousehold()
   const agent = await computer.puppet("bills")
@@ -110,6 +125,38 @@ test("reins doctor tells what the running daemon can reach, and not what its ter
   expect((await computer.reins("doctor")).stdout).toContain(
     "FAIL agent garden: GARDEN_KEY is not set",
   )
+})
+
+test("reins doctor leaves the state in a home that carries no overlay, and calls it back from /var/tmp", async () => {
+  const world = await startWorld()
+  const PATH = pathWith(world, "mount", "echo wrong fs type; exit 32")
+  const env = { PATH, REINS_SANDBOX: undefined }
+  const computer = await world.unpairedComputer("study-pc", { env })
+  const { stdout } = await computer.reins("doctor")
+  expect(stdout).toMatch(/^ok +sandbox: .* in a copy of each folder/m)
+  expect(stdout).not.toContain("/var/tmp")
+
+  const moved = mkdtempSync("/var/tmp/reins-")
+  onTestFinished(() => rmSync(moved, { recursive: true }))
+  rmSync(computer.stateFolder, { recursive: true, force: true })
+  symlinkSync(moved, computer.stateFolder)
+  expect((await computer.reins("doctor")).stdout).toContain(
+    `FAIL state: ${moved} gets emptied, and is not encrypted`,
+  )
+})
+
+test("only idle sleep is held off, and only while an agent works", async () => {
+  const world = await startWorld()
+  const lock = join(world.root, "lock")
+  const inhibit = `echo "$@" > ${lock}.new; mv ${lock}.new ${lock}; cat; rm ${lock}`
+  const env = { PATH: pathWith(world, "systemd-inhibit", inhibit) }
+  const computer = await world.computer(await world.signIn(), "study-pc", { env })
+  expect(existsSync(lock)).toBe(false)
+  const script = await computer.puppet("backup")
+  await until(() => existsSync(lock))
+  expect(readFileSync(lock, "utf8").match(/--what\S*/g)).toEqual(["--what=idle"])
+  await script.exit()
+  await until(() => !existsSync(lock))
 })
 
 test("reins service install writes a private unit with the settings in use", async () => {

@@ -1,4 +1,4 @@
-import { existsSync, realpathSync, statSync } from "node:fs"
+import { existsSync, lstatSync, realpathSync, statSync } from "node:fs"
 import type { AgentDefinition } from "../driver/definition"
 import { callRelay } from "../link/call-relay"
 import { thisCaller } from "../local/caller"
@@ -12,8 +12,8 @@ import type { Finding } from "./finding"
 import { noticeFinding } from "./notices"
 import { addressFinding } from "./public-address"
 
-/** Where `reins doctor` used to have the state folder moved, if its disk carried no overlay. */
-const FORMER_ADVICE = "/var/tmp/reins"
+/** Release 0.2 had the state folder moved into here, if its disk carried no overlay. */
+const EMPTIED = "/var/tmp/"
 
 /** A check answers with what is well, and throws what is not. */
 async function run(check: string, look: () => string | Promise<string>): Promise<Finding> {
@@ -30,9 +30,10 @@ export async function diagnose(home: string): Promise<Finding[]> {
     if (!existsSync(home)) return `${home} will be made at the first start.`
     if (statSync(home).mode & 0o077) throw new Error(`Others can open it. Run: chmod 700 ${home}`)
     agents = readAgents(home)
-    if (realpathSync(home) === FORMER_ADVICE) {
+    const real = realpathSync(home)
+    if (real.startsWith(EMPTIED) && lstatSync(home).isSymbolicLink()) {
       throw new Error(
-        `${FORMER_ADVICE} gets emptied, and is not encrypted with your home folder. Stop Reins, and move it back in place of the link at ${home}.`,
+        `${real} gets emptied, and is not encrypted with your home folder. Stop Reins, and move it back in place of the link at ${home}.`,
       )
     }
     return home
