@@ -1,6 +1,8 @@
+import { spawnSync } from "node:child_process"
 import { expect, test } from "vitest"
 import { until } from "../support"
 import { LIBRARY_PIN, LIBRARY_SESSION, libraryPages, redirect } from "../support/site"
+import { allSent } from "./host.test-support"
 import { site, webWorker } from "./web.test-support"
 
 const FORM = { "content-type": "application/x-www-form-urlencoded" }
@@ -94,3 +96,31 @@ test("values from a key file are masked in a command's output and requests", asy
   expect(await worker.use("read_file", { path: "/tmp/copy" })).toContain("[hidden: KEY]")
   expect(placesWith(key).filter((place) => !place.endsWith("/copy"))).toEqual([])
 })
+
+test.each(["on the computer", "on the phone"])(
+  "an agent removed %s leaves no login, cookie or browser profile",
+  async (where) => {
+    const { worker, owner, computer, allowSite, saveLogin, open, placesWith } = await webWorker()
+    const library = await site(libraryPages())
+    await allowSite(library.place)
+    await saveLogin("pin", library.url, LIBRARY_PIN)
+    await worker.use("fetch", signIn(`${library.url}/login`))
+    expect(await open(`${library.url}/loans`)).toContain("Your loans")
+    const traces = () =>
+      spawnSync("find", [computer.stateFolder, "-path", "*/web/*"], { encoding: "utf8" }).stdout
+    expect(traces()).toContain("secrets.json")
+
+    if (where === "on the phone") await owner.call("DELETE /agents/:id", worker.id)
+    else expect(await computer.reins("agent", "remove", "helper")).toMatchObject({ code: 0 })
+    await until(() => traces() === "", "its files to be erased")
+
+    const model = ["--model", "mock", "--endpoint", worker.model.url]
+    await computer.reins("agent", "add", "helper", "--folder", worker.folder, ...model)
+    await allSent(computer)
+    const { id } = await owner.agent("helper")
+    expect(await owner.call("GET /agents/:id/logins", id)).toEqual({ items: [], sites: [] })
+    await computer.daemon.kill("SIGTERM")
+    expect(traces()).toBe("")
+    expect(placesWith(LIBRARY_PIN, LIBRARY_SESSION)).toEqual([])
+  },
+)

@@ -1,6 +1,9 @@
+import { readFileSync, writeFileSync } from "node:fs"
+import { join } from "node:path"
 import { expect, test } from "vitest"
+import { shop } from "../../host/src/tools/mcp/mcp.test-support"
 import { startHousehold } from "../support"
-import { allSent } from "./host.test-support"
+import { allSent, definedAgent, stepSaying } from "./host.test-support"
 
 const POST = ["network_call", "--method", "POST"]
 const costing = (amount: string) => ["purchase", "--amount", amount, "--currency", "USD"]
@@ -46,6 +49,25 @@ test("two purchases that each fit the limit cannot pass it together", async () =
   await owner.frame("request.updated", ({ request }) => request.closeCause === "over_limit")
   const statuses = (await owner.all("requests", agent.id)).map(({ status }) => status)
   expect(statuses.sort()).toEqual(["allowed", "denied"])
+})
+
+test("an MCP tool's mapped price is shown, and held against the limit", async () => {
+  const { owner, computer } = await startHousehold()
+  const pays = (total: unknown) => ({
+    calls: [{ name: "shop__checkout", input: { shop: "corner", total } }],
+  })
+  const { id, folder } = await definedAgent(computer, "shopping", [pays(84.2), pays("216,00")])
+  const checkout = { actionType: "purchase", target: "shop", amount: "total", currency: "USD" }
+  const file = join(computer.home, "mcp.json")
+  writeFileSync(file, JSON.stringify({ mcpServers: { shop: { ...shop, tools: { checkout } } } }))
+  await computer.reins("agent", "edit", "shopping", "--mcp", file, "--purchase-limit", "300 USD")
+  await computer.reins("run", "shopping", "Buy the groceries")
+
+  const request = await owner.pending(id, "corner")
+  expect(request).toMatchObject({ amount: 84.2, currency: "USD", amountFrom: "tool" })
+  await owner.decide(request.id, { allow: true })
+  await stepSaying(owner, id, "$216.00 would pass the monthly purchase limit of $300.00")
+  expect(readFileSync(join(folder, "orders"), "utf8")).toBe("corner\n")
 })
 
 test("the File delete filter finds a command that deletes", async () => {

@@ -39,6 +39,25 @@ describe("a schedule", () => {
     expect(tasks()).toEqual(["Tidy up"])
   })
 
+  it("made with --hourly starts at that minute of each hour", async () => {
+    const { owner, computer, id, at, goTo, tasks } = await withDailyChore()
+    const hourly = ["--hourly", "15", "--time-zone", "UTC"]
+    expect((await computer.reins("schedule", "add", "tidy", "Look", ...hourly)).code).toBe(0)
+    for (const [now, next] of [
+      ["05:15", "06:15"],
+      ["06:15", "07:15"],
+    ]) {
+      await goTo(0, now)
+      await agentWhere(
+        owner,
+        id,
+        ({ status, schedules }) =>
+          status === "idle" && schedules.some(({ nextAt }) => nextAt === at(0, next)),
+      )
+    }
+    expect(tasks()).toEqual(["Look", "Look"])
+  })
+
   it("runs once and late after days away, and two that were missed take turns", async () => {
     const { owner, computer, id, at, add, goTo, tasks, afterDay } = await withDailyChore()
     await add(at(1, "09:00").slice(0, 16), "Pay the rent")

@@ -1,8 +1,13 @@
 import { symlinkSync } from "node:fs"
 import { join } from "node:path"
 import { USUAL_SPENDING_LIMITS } from "@reins/protocol"
-import { describe, expect, it } from "vitest"
-import { startHousehold, until } from "../support"
+import { describe, expect, it, onTestFinished } from "vitest"
+import { readMailAccount } from "../../host/src/state/mail-file"
+import { startHousehold, startWorld, until } from "../support"
+import { launch } from "../support/command"
+import { startMailServer } from "../support/mail-server"
+import { programs } from "../support/programs"
+import { Terminal } from "../support/terminal"
 import { agentWhere, instruct, messageWhere, mockModel, textsOf } from "./host.test-support"
 
 const TOOL_CALL = { calls: [{ name: "read_file", input: { path: "list.txt" } }] }
@@ -42,6 +47,55 @@ describe("reins setup", () => {
       folder,
     )
     expect(removed.stdout).toContain("Models: none\nFolders: none")
+  })
+
+  it("asks a paid model's prices, and for the mail account until it works", async () => {
+    const world = await startWorld()
+    const [model, server] = [await mockModel([TOOL_CALL]), await startMailServer()]
+    onTestFinished(server.close)
+    const byFlags = await world.unpairedComputer("by-flags")
+    await server.setUp(byFlags)
+    const account = readMailAccount(byFlags.stateFolder)
+    const mailAnswers = (password: string): [RegExp, string][] => [
+      [/Your address/, "Owner <owner@home.example>"],
+      [/Its SMTP server/, `${account.host}:${account.port}`],
+      [/The user name/, account.user],
+      [/Its password/, password],
+    ]
+
+    const env = { SHOP_KEY: "k", NODE: process.execPath, REINS: (await programs()).reins }
+    const computer = await world.unpairedComputer("study-pc", { env })
+    const inTerminal = ["-qefc", '"$NODE" "$REINS" setup', "/dev/null"]
+    const terminal = new Terminal(launch("script", inTerminal, { env: computer.daemon.env }))
+    const { child, output, finished } = terminal.command
+    onTestFinished(() => void child.kill())
+    let answered = 0
+    for (const [question, answer] of [
+      [/What should your agents run on/, ""],
+      [/Its server's address/, model.url],
+      [/holds its key/, "SHOP_KEY"],
+      [/The model's name/, "large"],
+      [/million input tokens/, "2,50"],
+      [/such as 2\.50/, "\b\b\b.50"],
+      [/million output tokens/, "€10"],
+      [/Their currency/, "eur"],
+      [/Add another model/, ""],
+      [/A folder to offer/, computer.folder("Papers")],
+      [/Another folder/, ""],
+      [/Set up your mail account/, "y"],
+      ...mailAnswers("mistyped"),
+      [/Wrong password[^]*Try again/, "y"],
+      ...mailAnswers(account.password),
+    ] as const) {
+      await terminal.read(question, answered)
+      answered = output.stdout.length
+      terminal.type(answer)
+    }
+    const { code, stdout } = await finished
+    expect(code).toBe(0)
+    expect(stdout).toContain("large (2.5 in, 10 out, EUR a million tokens)")
+    expect(stdout).not.toContain(account.password)
+    expect(readMailAccount(computer.stateFolder)).toEqual(account)
   })
 
   it("refuses guarded folders, an agent, and asking without a terminal", async () => {

@@ -23,6 +23,23 @@ test("a mapped tool asks as its type, and runs only when allowed", async () => {
   expect(existsSync(run.path("orders"))).toBe(true)
 })
 
+test.each([
+  [{ total: 84.2 }, "USD", [84.2, "USD"]],
+  [{ total: "1.084,20", unit: "eur" }, "unit", [1084.2, "EUR"]],
+  [{ total: 5 }, "ccy", [5, undefined]],
+  [{ total: "about 80" }, "USD", [undefined, undefined]],
+  [{ total: [899, 49] }, "USD", [undefined, undefined]],
+  [{ total: -5 }, "USD", [undefined, undefined]],
+  [{ note: "Total $5.50" }, "USD", [undefined, undefined]],
+])("the price of %j, mapped to `total` in %s, is %j", (input, currency, price) => {
+  const action = toolAction("shop.pay", input, {
+    actionType: "purchase",
+    amount: "total",
+    currency,
+  })
+  expect([action.amount, action.currency]).toEqual(price)
+})
+
 test("a server that dies fails the call and is started again", async () => {
   const { use, tools } = connect({ shop })
   expect((await tools()).filter(({ name }) => !/^[\w-]{1,64}$/.test(name))).toEqual([])
