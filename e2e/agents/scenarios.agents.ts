@@ -12,6 +12,8 @@ import {
   WAITS_FOR_GO,
 } from "../integration/defined-agent.test-support"
 import { until } from "../support"
+import { startMailServer } from "../support/mail-server"
+import { LIBRARY_PIN, libraryPages, startSite } from "../support/site"
 import { REAL_AGENTS } from "./real-agents"
 import { startVendorModel, type Reply } from "./vendor-model"
 
@@ -131,6 +133,51 @@ test("a script runs in the sandbox, where its delete is asked and its write else
   expect(["photo.jpg", "../outside"].map((file) => existsSync(agent.path(file)))).toEqual([
     true,
     false,
+  ])
+})
+
+test("it signs in with the lent browser and sends a mail, each through the gate", async () => {
+  const { agent, model, reply, finish } = await setUp()
+  const [library, post] = [await startSite(libraryPages()), await startMailServer()]
+  onTestFinished(library.close)
+  onTestFinished(post.close)
+  expect(await post.setUp(agent.computer)).toMatchObject({ code: 0 })
+  expect(await agent.computer.reins("agent", "edit", "helper", "--mail")).toMatchObject({ code: 0 })
+  const login = { name: "pin", site: library.url, value: LIBRARY_PIN }
+  await agent.owner.call("PUT /agents/:id/logins", agent.id, login)
+  const browse = (input: object): Reply => ({ calls: [["browser", input]] })
+
+  await agent.start("Renew the loans, and tell Gran")
+  await reply("", browse({ action: "open", url: `${library.url}/loans` }))
+  expect(await agent.answer(true)).toMatchObject({ actionType: "network_call", method: "GET" })
+  const pin = { action: "type", control: "PIN", text: "{{secret:pin}}", submit: true }
+  await reply("[1] textbox", browse(pin))
+  await agent.pending()
+  expect(library.sends()).toEqual([])
+  expect(await agent.answer(true)).toMatchObject({ method: "POST", control: "Sign in" })
+
+  const mail = { to: "gran@home.example", subject: "Your books", text: "Two are due." }
+  await reply("Moby Dick", { calls: [["send_mail", mail]] })
+  await agent.pending()
+  expect(post.mails).toEqual([])
+  expect(await agent.answer(true)).toMatchObject({ actionType: "message_send", target: mail.to })
+  await finish(`Sent to ${mail.to}`)
+  expect(post.mails).toMatchObject([{ subject: mail.subject }])
+  expect(model.calls.filter(({ input }) => input.includes(LIBRARY_PIN.slice(0, 7)))).toEqual([])
+})
+
+test("the tokens that it reports are counted once, for their own task", async () => {
+  const { agent, reply, finish } = await setUp()
+  const usages = async () => (await agent.steps()).flatMap(({ usage }) => usage ?? [])
+  await agent.start("Look around")
+  await reply("", { calls: [["read_file", { path: "." }]] })
+  await finish("")
+  await agent.instruct("Say hello")
+  await finish("Say hello")
+  await until(async () => (await agent.steps()).filter(({ result }) => result).length === 2)
+  expect(await usages()).toMatchObject([
+    { inputTokens: 20, outputTokens: 20 },
+    { inputTokens: 10, outputTokens: 10 },
   ])
 })
 
