@@ -2,8 +2,9 @@ import { readFileSync, writeFileSync } from "node:fs"
 import { join } from "node:path"
 import { expect, test } from "vitest"
 import { shop } from "../../host/src/tools/mcp/mcp.test-support"
-import { startHousehold } from "../support"
+import { startHousehold, until } from "../support"
 import { allSent, definedAgent, stepSaying } from "./host.test-support"
+import { site, webWorker } from "./web.test-support"
 
 const POST = ["network_call", "--method", "POST"]
 const costing = (amount: string) => ["purchase", "--amount", amount, "--currency", "USD"]
@@ -68,6 +69,29 @@ test("an MCP tool's mapped price is shown, and held against the limit", async ()
   await owner.decide(request.id, { allow: true })
   await stepSaying(owner, id, "$216.00 would pass the monthly purchase limit of $300.00")
   expect(readFileSync(join(folder, "orders"), "utf8")).toBe("corner\n")
+})
+
+test("an order that its changed page sends again is asked, listed and counted once", async () => {
+  const { owner, computer, worker, open, browse, allowSite, answer, requests } = await webWorker()
+  const store = await site({
+    "GET /": `<script>const order = () => fetch("/checkout", { method: "POST", body: "sofa" })</script>
+      <button onclick="order(); fetch('/news').then(() => {
+        this.textContent = 'Trying again'; order(); fetch('/retried') })">Pay now</button>`,
+    "GET /news": () => worker.pending(),
+  })
+  await allowSite(store.place)
+  const limit = { amount: 300, currency: "USD" }
+  await owner.call("PUT /agents/:id/purchase-limit", worker.id, { limit })
+  await open(store.url)
+  const paying = browse("click", { control: "Pay now", amount: 84.2, currency: "USD" })
+  await until(() => store.visits.some(({ path }) => path === "/retried"))
+  await answer(true)
+  expect(await paying).toContain("Trying again")
+
+  await allSent(computer)
+  expect(store.sends()).toEqual(["POST /checkout sofa"])
+  expect((await requests()).filter(({ actionType }) => actionType === "purchase")).toHaveLength(1)
+  expect((await owner.call("GET /agents/:id/purchase-limit", worker.id)).spent).toBe(84.2)
 })
 
 test("the File delete filter finds a command that deletes", async () => {
