@@ -17,7 +17,7 @@ import {
   type Entry,
 } from "./entry"
 import { takeBackInPlace, writeInPlace } from "./in-place"
-import { onDisk } from "./names"
+import { freeName, onDisk } from "./names"
 import { breathe } from "./pace"
 import { isListed } from "./spelling"
 import { isDirect, isFresh, type Landing } from "./stage"
@@ -131,8 +131,7 @@ export async function rollBack(landing: Landing): Promise<string[]> {
   const putBack = ({ path, slot }: Step) => {
     // The owner may have used the name, or its folder's, since a crash.
     const folder = new TreeReader().nearestFolder(dirname(path))
-    let free = folder + path.slice(dirname(path).length)
-    while (entryAt(free)) free += " (recovered)"
+    const free = freeName(path, folder, "recovered", entryAt)
     rename(slot!, free)
     if (free !== path) recovered.push(free)
   }

@@ -1,19 +1,20 @@
 import { execFile, spawn, spawnSync } from "node:child_process"
 import { once } from "node:events"
 import { chmodSync, cpSync, mkdirSync, readdirSync, readFileSync, rmSync } from "node:fs"
+import { appendFileSync, chownSync, statSync } from "node:fs"
 import { createRequire } from "node:module"
 import { dirname, join } from "node:path"
 import { promisify } from "node:util"
 import { buildSync } from "esbuild"
 import fc from "fast-check"
-import { afterAll, expect, it, vi } from "vitest"
+import { afterAll, describe, expect, it, vi } from "vitest"
 import { SYSTEM_PATH } from "../sandbox/computer.test-support"
 import { temporaryFolder } from "../sandbox/fixtures.test-support"
 import { processesWith } from "../sandbox/processes.test-support"
 import type { FullDiskOutcome, Orders } from "./faulty-host.test-support"
 import { SAMPLE_FILES, scripts } from "./scripts.test-support"
 import { newFolder, readTree, writeTree } from "./tree.test-support"
-import { asEachUser, giveToOrdinaryUser } from "./users.test-support"
+import { asEachUser, giveToOrdinaryUser, NOBODY_IN_PARTICULAR } from "./users.test-support"
 
 const SEED = Number(process.env.SEED ?? 15)
 const RUNS = Number(process.env.RUNS ?? 5)
@@ -66,6 +67,56 @@ const host = (orders: Orders) =>
 
 const isChosenTime = (mtime: number, isFolder: boolean) => !isFolder && mtime < 1.6e15
 
+const textsIn = (folder: string) =>
+  Object.fromEntries(
+    readdirSync(folder).map((name) => [name, readFileSync(join(folder, name), "utf8")]),
+  )
+
+describe.runIf(process.getuid!() === 0)(
+  "killed while it writes another member's file in place",
+  () => {
+    const [user, member] = [NOBODY_IN_PARTICULAR, NOBODY_IN_PARTICULAR + 1]
+    const FIRST = "milk\neggs\nbread\n"
+
+    async function halfWritten(text: string) {
+      const root = temporaryFolder()
+      const folder = join(root, "home/house")
+      const path = join(folder, "list.txt")
+      writeTree(folder, { "list.txt": FIRST })
+      giveToOrdinaryUser(root)
+      chownSync(path, member, user)
+      chmodSync(path, 0o664)
+      await host({ root, user, write: { path, text }, killInWrite: 0 })
+      expect([FIRST, text]).not.toContain(readFileSync(path, "utf8"))
+      return { root, folder, path }
+    }
+
+    it.each([
+      ["shorter", "EGGS\nMILK\n"],
+      ["longer", "BREAD\nEGGS\nMILK\nTEA\n".repeat(3)],
+    ])("puts it back from a %s one, also when killed in that", async (_, text) => {
+      const { root, folder, path } = await halfWritten(text)
+      const wasKilled = await host({ root, user, killInWrite: 0 })
+      await host({ root, user })
+      expect([textsIn(folder), statSync(path).uid, wasKilled]).toEqual([
+        { "list.txt": FIRST },
+        member,
+        true,
+      ])
+    })
+
+    it("puts it beside what the member has written since", async () => {
+      const { root, folder, path } = await halfWritten("EGGS\nMILK\n")
+      appendFileSync(path, "jam\n")
+      await host({ root, user })
+      expect(textsIn(folder)).toEqual({
+        "list.txt": "EGGS\neggs\nbread\njam\n",
+        "list (recovered).txt": FIRST,
+      })
+    })
+  },
+)
+
 asEachUser(() => {
   it("lands all or nothing when killed in a landing, in its recovery and in an undo", async () => {
     const kills = fc.tuple(fc.nat(40), fc.nat(12), fc.nat(30))
@@ -113,15 +164,7 @@ asEachUser(() => {
     }
     writeTree(folder, { b: "mine" })
     await host({ root })
-    const contents = readdirSync(folder).map((name) => [
-      name,
-      readFileSync(join(folder, name), "utf8"),
-    ])
-    expect(Object.fromEntries(contents)).toEqual({
-      a: "apples",
-      b: "mine",
-      "b (recovered)": "bread",
-    })
+    expect(textsIn(folder)).toEqual({ a: "apples", b: "mine", "b (recovered)": "bread" })
   })
 
   it.each([

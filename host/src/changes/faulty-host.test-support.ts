@@ -1,5 +1,6 @@
 // A host in a process of its own, so that it can be killed, or given a small disk.
 import fs from "node:fs"
+import type { FileHandle } from "node:fs/promises"
 import { syncBuiltinESMExports } from "node:module"
 import { basename, join } from "node:path"
 import { AGENT, openComputer } from "../sandbox/computer.test-support"
@@ -14,6 +15,12 @@ export interface Orders {
   undo?: boolean
   /** Counts the calls that change the disk, from the landing's first or else from the start. */
   killAtCall?: number
+  /** Is killed in this write to an open file, once half of it is done. */
+  killInWrite?: number
+  /** What a file tool writes, where there is no script. */
+  write?: { path: string; text: string }
+  /** Root becomes this user first. */
+  user?: number
   /** Runs each script with the small disk filled up at each of these calls, then undoes it likewise. */
   fullDisk?: { scripts: string[]; calls: number[]; disk: string; folder: string }
 }
@@ -39,7 +46,25 @@ for (const name of ["renameSync", "mkdirSync", "rmdirSync", "chmodSync", "lutime
 }
 syncBuiltinESMExports()
 
-const { script, undo, killAtCall = Infinity, fullDisk } = orders
+const { script, undo, write, user, killAtCall = Infinity, fullDisk } = orders
+if (orders.killInWrite !== undefined) {
+  let writesLeft = orders.killInWrite
+  const file = await fs.promises.open("/dev/null")
+  Object.assign(Object.getPrototypeOf(file), {
+    async write(this: FileHandle, bytes: Buffer, start: number, length: number, at: number) {
+      const isLast = writesLeft-- === 0
+      const bytesWritten = fs.writeSync(this.fd, bytes, start, isLast ? length >> 1 : length, at)
+      if (isLast) fault()
+      return { bytesWritten }
+    },
+  })
+  await file.close()
+}
+if (user) {
+  process.setgroups!([])
+  process.setgid!(user)
+  process.setuid!(user)
+}
 if (!script && !undo) callsLeft = killAtCall
 const computer = await openComputer({}, { root: orders.root, withoutSandbox: !script && !fullDisk })
 const planUndo = async () => (await computer.changes.planUndo(AGENT, { runId: "run" })).held
@@ -50,6 +75,8 @@ if (script || undo) {
   callsLeft = killAtCall
   await held.land({ agentId: AGENT, runId: script && "run", callId: "call" })
 }
+
+if (write) await computer.land(await computer.changes.holdWrite(write.path, write.text))
 
 if (fullDisk) {
   const { disk, folder } = fullDisk

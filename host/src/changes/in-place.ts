@@ -2,7 +2,7 @@
 // program is adding to it. Its slot then holds a copy.
 import { constants, truncateSync } from "node:fs"
 import { open } from "node:fs/promises"
-import { isStartOf, reading, sameContent, writeInto } from "./content"
+import { eachChunk, isStartOf, reading, sameContent, writeInto, type Content } from "./content"
 import type { Edit, Step } from "./edit"
 import { mayWrite, type Entry } from "./entry"
 import { onDisk } from "./names"
@@ -79,14 +79,29 @@ export async function writeInPlace({ path, before, inPlace, staged, slot }: Step
   }
 }
 
-/** Whether it is as before again. What someone has written since stays. */
+/** Whether each byte is one version's or the other's, as a write leaves it wherever it is cut short. */
+async function isMixOf(now: Content, one: Content, other: Content): Promise<boolean> {
+  if (now.size < Math.min(one.size, other.size)) return false
+  return eachChunk({ ...now, hollowAt: undefined }, (chunk, at) => {
+    const [a, b] = [one.slice(at, chunk.length), other.slice(at, chunk.length)]
+    return (
+      chunk.equals(a) || chunk.equals(b) || chunk.every((byte, n) => byte === a[n] || byte === b[n])
+    )
+  })
+}
+
+/** Whether nothing of the write is left. It stays if someone has written the file since. */
 export async function takeBackInPlace({ path, before, inPlace, staged, slot }: Step) {
-  const holds = (other: string) => sameContent(path, other, before!)
-  if (inPlace === "overwrite") {
-    if (await holds(staged!)) await overwrite(path, slot!)
-    return holds(slot!)
+  if (await sameContent(path, slot!, before!)) return true
+  const isOnlyOurs = await reading(path, (now) =>
+    reading(slot!, (old) => reading(staged!, (wanted) => isMixOf(now, old, wanted))),
+  ).catch(() => false)
+  if (!isOnlyOurs) {
+    const startsWith = (version: string) => begins(path, version).catch(() => false)
+    // Another program added to it before the write began.
+    return inPlace === "append" && (await startsWith(slot!)) && !(await startsWith(staged!))
   }
-  if (!(await begins(path, slot!).catch(() => false))) return false
-  if (await begins(staged!, path)) truncateSync(onDisk(path), before!.size)
+  if (inPlace === "append") truncateSync(onDisk(path), before!.size)
+  else await overwrite(path, slot!)
   return true
 }

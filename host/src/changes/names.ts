@@ -1,9 +1,11 @@
 // A file's name is bytes. In a path here, each byte of a name that is not UTF-8 is a lone surrogate.
 import { isUtf8 } from "node:buffer"
 import { readdir } from "node:fs/promises"
+import { basename, extname } from "node:path"
 
 const RAW_BYTE = /([\udc80-\udcff])/u
 const RAW_OFFSET = 0xdc00
+const NAME_BYTES = 255
 const HIGH_BYTES = /[\x80-\xff]/g
 
 export function onDisk(path: string): string | Buffer {
@@ -37,6 +39,23 @@ export async function namesIn(folder: string): Promise<string[]> {
 }
 
 export const childOf = (folder: string, name: string) => `${folder === "/" ? "" : folder}/${name}`
+
+/** In `folder`: the file's own name if that is free, else "name (mark).txt", which still opens. */
+export function freeName(
+  path: string,
+  folder: string,
+  mark: string,
+  isTaken: (path: string) => unknown,
+): string {
+  const ending = extname(path)
+  for (let attempt = 0; ; attempt++) {
+    const added = attempt === 0 ? "" : attempt === 1 ? ` (${mark})` : ` (${mark} ${attempt})`
+    const stem = [...basename(path, ending)]
+    const name = () => stem.join("") + added + ending
+    while (added && stem.length > 0 && Buffer.byteLength(onDisk(name())) > NAME_BYTES) stem.pop()
+    if (!isTaken(childOf(folder, name()))) return childOf(folder, name())
+  }
+}
 
 /** For whole, tidy paths. A folder lies in itself. */
 export const liesIn = (path: string, folder: string) =>

@@ -193,6 +193,19 @@ asEachUser(() => {
     expect(items).toMatchObject([{ path: join(folder, "a"), callId: call.callId, bytes: 6 }])
   })
 
+  it("shortens a name that has no room to be restored beside itself", async () => {
+    const name = `${"é".repeat(125)}.txt`
+    const { changes, land, undo, folder } = await computerWith(
+      { [name]: "old" },
+      { withoutSandbox: true },
+    )
+    const paths = [join(folder, name)]
+    const call = await land(await changes.holdDeletes(paths))
+    writeTree(folder, { [name]: "mine" })
+    await undo({ ...call, paths })
+    expect(read(folder, `${"é".repeat(120)} (restored).txt`)).toBe("old")
+  })
+
   it("leaves what files became, once their originals are no longer kept", async () => {
     const { runAndLand, undo, changes, folder } = await computerWith({
       ...FILES,

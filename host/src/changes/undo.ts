@@ -1,12 +1,12 @@
 import { createHash } from "node:crypto"
-import { basename, dirname, extname } from "node:path"
+import { dirname } from "node:path"
 import type { UndoScope } from "@reins/protocol"
 import { DraftTree, type Item } from "./draft-tree"
 import type { Edit, Step } from "./edit"
 import { entryAt, isFolder } from "./entry"
 import { KeptFinder } from "./kept-finder"
 import { among } from "./leave-out"
-import { childOf, shownName } from "./names"
+import { freeName, shownName } from "./names"
 import { writersOf, type Writer } from "./open-files"
 import { orNull } from "../paths/real-location"
 import { breathe } from "./pace"
@@ -109,19 +109,14 @@ function chooser(paths: string[]): (steps: Step[]) => Step[] {
   }
 }
 
-/** Its own name if that is free, else "name (restored).txt", in the nearest place that can be a folder. */
+/** In the nearest place that can be a folder. */
 function freeNameFor(path: string, draft: DraftTree): string {
   let folder = dirname(path)
   for (let above = folder; above !== "/"; above = dirname(above)) {
     const there = draft.get(above)
     if (there && !isFolder(there.entry)) folder = dirname(above)
   }
-  const ending = extname(path)
-  for (let attempt = 0; ; attempt++) {
-    const mark = attempt === 0 ? "" : attempt === 1 ? " (restored)" : ` (restored ${attempt})`
-    const free = childOf(folder, basename(path, ending) + mark + ending)
-    if (!draft.get(free)) return free
-  }
+  return freeName(path, folder, "restored", (name) => draft.get(name))
 }
 
 /** Of all that the owner is shown, and of the versions that would go and come. */

@@ -4,7 +4,7 @@ import Sqlite from "better-sqlite3"
 import { afterAll, beforeAll, describe } from "vitest"
 import { newFolder, shareNode } from "./tree.test-support"
 
-const NOBODY_IN_PARTICULAR = 54_321
+export const NOBODY_IN_PARTICULAR = 54_321
 
 const othersMayEnter = (path: string): boolean =>
   (statSync(path).mode & 0o001) > 0 && (path === "/" || othersMayEnter(dirname(path)))

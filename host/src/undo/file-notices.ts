@@ -1,4 +1,5 @@
 import { isoTime } from "@reins/protocol"
+import { shownPath } from "../paths/agent-paths"
 import type { Services } from "../runs/services"
 
 const MOST_NAMED = 20
@@ -20,10 +21,13 @@ export function fileNotices({
   return {
     onExpiredEarly: (agentId: string) => tell(agentId, EXPIRED_EARLY),
     onRecovered(agentId: string, paths: string[]) {
+      const agent = roster.byId(agentId)
+      if (!agent) return
+      const named = paths.slice(0, MOST_NAMED).map((path) => shownPath(path, agent))
       const more = paths.length > MOST_NAMED ? [`and ${paths.length - MOST_NAMED} more`] : []
       const why =
         "A change could not be finished, and was taken back. Something else had written these files meanwhile, so their earlier versions are beside them:"
-      tell(agentId, [why, ...paths.slice(0, MOST_NAMED), ...more].join("\n"))
+      tell(agentId, [why, ...named, ...more].join("\n"))
     },
   }
 }
