@@ -76,7 +76,7 @@ export function landAttachments(
     })
   } catch (error) {
     for (const path of landed) fs.rmSync(path, { force: true })
-    throw error
+    throw inPlainWords(error)
   }
   // The pieces go only once every file is whole.
   for (const piece of plans.flatMap(({ pieces }) => pieces ?? [])) fs.rmSync(piece, { force: true })
@@ -90,9 +90,11 @@ export function takeBackAttachments(uploads: string, paths: string[]): void {
       const read = (file: string) => fs.readFileSync(join(uploads, name, file), "utf8")
       const path = read(LANDED_AS)
       if (!paths.includes(path) || read(STAMP) !== stampOf(path)) return
-      writeWhole(join(uploads, name), "0", fs.readFileSync(path))
+      const bytes = fs.readFileSync(path)
+      // It goes first, since the disk may have no room for both.
       fs.rmSync(path)
       fs.rmSync(join(uploads, name, LANDED_AS))
+      writeWhole(join(uploads, name), "0", bytes)
     })
   }
 }
@@ -119,8 +121,20 @@ export function clearAbandonedUploads(uploads: string): void {
 
 function writeWhole(folder: string, name: string, content: Buffer | string): void {
   const draft = join(folder, "draft")
-  fs.writeFileSync(draft, content, { flush: true })
-  fs.renameSync(draft, join(folder, name))
+  try {
+    fs.writeFileSync(draft, content, { flush: true })
+    fs.renameSync(draft, join(folder, name))
+  } catch (error) {
+    // Half a piece would hold the last of the disk, which the daemon needs for its own records.
+    orNull(() => fs.unlinkSync(draft))
+    throw inPlainWords(error)
+  }
+}
+
+function inPlainWords(error: unknown): unknown {
+  const { code } = error as NodeJS.ErrnoException
+  const isFull = code === "ENOSPC" || code === "EDQUOT"
+  return isFull ? new Refusal("over_limit", "The computer's disk is full.") : error
 }
 
 /** In order, if they leave no gap and make exactly `bytes`. */
