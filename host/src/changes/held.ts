@@ -62,6 +62,7 @@ export async function hold(
     async without(paths) {
       if (!isOpen) throw new Error(ENDED)
       const rest = await hold({ ...holding, edits: leaveOut(edits, paths) }, witnesses)
+      await markSuccessors(rest)
       isOpen = false
       return rest
     },

@@ -1,4 +1,6 @@
 import { readFileSync } from "node:fs"
+import { utils, write } from "@e965/xlsx"
+import { strToU8, zipSync } from "fflate"
 import sharp from "sharp"
 
 /** Written by openpyxl, python-docx, odfpy, ReportLab, pypdf, msoffcrypto and Pillow. */
@@ -20,6 +22,18 @@ export function pdfOf(...pages: string[]): Buffer {
   ]
   const body = objects.map((object, at) => `${at + 1} 0 obj\n${object}\nendobj\n`).join("")
   return Buffer.from(`%PDF-1.4\n${body}trailer\n<</Root 1 0 R>>\n%%EOF\n`, "latin1")
+}
+
+/** A workbook in Excel's old format. */
+export const xlsOf = (sheet: string, rows: (string | number)[][]) =>
+  write(utils.book_new(utils.aoa_to_sheet(rows), sheet), {
+    type: "buffer",
+    bookType: "xls",
+  }) as Buffer
+
+export function zipOf(files: Record<string, string>): Buffer {
+  const members = Object.entries(files).map(([name, text]) => [name, strToU8(text)] as const)
+  return Buffer.from(zipSync(Object.fromEntries(members)))
 }
 
 export const pngOf = (width = 40, height = 30) =>

@@ -17,8 +17,10 @@ export async function land(
   const { irreversible, ms } = ran
   let { result } = ran
   let changes: Changes | undefined
+  let forOwner: string | undefined
   try {
-    const rest = ran.except ? await keepSome(work!, ran) : ran
+    const chosen = ran.except && (await keepSome(work!, ran, run.scene))
+    const rest = chosen ?? ran
     result = rest.result
     changes = rest.held?.list.length ? rest.held.summary : undefined
     const author = { agentId: run.agentId, runId: run.id, taskId: run.taskId, callId }
@@ -26,6 +28,7 @@ export async function land(
       void rest.held?.discard()
       throw error
     })
+    forOwner = chosen?.forOwner
   } catch (error) {
     const isStale = error instanceof StaleChanges && work?.kind === "command"
     if (isStale && !irreversible && call.mayRunAgain && !call.withdrawn) {
@@ -42,7 +45,7 @@ export async function land(
   // A run that is ending says itself which calls it cut off.
   if (run.live || changes) {
     const flags = { failed: result.outcome === "failed" || undefined }
-    ledger.output(call, { text: result.text, changes, ms, irreversible, ...flags })
+    ledger.output(call, { text: forOwner ?? result.text, changes, ms, irreversible, ...flags })
   }
   const addresses = ran.clearance?.addresses ?? []
   return { at: "ended", answer: { outcome: "allowed", callId, addresses, result } }
