@@ -1,5 +1,5 @@
-// The sandbox's tests on the oldest bubblewrap that Reins accepts, with real LibreOffice and an exFAT
-// disk. It takes root, on a system whose apt offers that bubblewrap, such as Debian 12.
+// The sandbox's tests on the oldest bubblewrap that Reins accepts, with real LibreOffice, and exFAT and
+// NTFS disks. It takes root, on a system whose apt offers that bubblewrap, such as Debian 12.
 import { execFileSync } from "node:child_process"
 import { chmodSync, mkdtempSync, readdirSync, rmSync } from "node:fs"
 import { delimiter, join } from "node:path"
@@ -11,6 +11,7 @@ const PACKAGES = {
   soffice: "libreoffice-writer",
   "mkfs.exfat": "exfatprogs",
   "mount.exfat-fuse": "exfat-fuse",
+  mkntfs: "ntfs-3g",
 }
 const TESTS = ["host/src/sandbox", "host/src/changes", "e2e/integration/sandbox"]
 

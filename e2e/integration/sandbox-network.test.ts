@@ -1,8 +1,8 @@
 import { once } from "node:events"
-import { writeFileSync } from "node:fs"
+import { existsSync, symlinkSync, writeFileSync } from "node:fs"
 import { createServer } from "node:http"
 import { expect, onTestFinished, test } from "vitest"
-import { workerWith } from "./sandbox.test-support"
+import { putFiles, workerWith } from "./sandbox.test-support"
 import { site } from "./web.test-support"
 
 /** A worker whose script `get.sh` calls a shop on this computer, and keeps the answer. */
@@ -103,3 +103,51 @@ test("plain HTTP is judged by what it sends, also to a host that the command nam
   await uploading
   expect(shop.visits.at(-1).body).toHaveLength(2_000_000)
 })
+
+/** Scripts that post what a module beside them gives. `reading` is a module that gives these files. */
+const REPORTS = [
+  {
+    command: "bash report.sh",
+    script: (url: string) => `. ./figures.sh; figures | curl -sS --data-binary @- ${url}`,
+    module: "figures.sh",
+    reading: (paths: string[]) => `figures() { cat ${paths.join(" ")}; }\n`,
+  },
+  existsSync("/usr/bin/python3") && {
+    command: "python3 report.py",
+    script: (url: string) =>
+      `import figures, urllib.request\nurllib.request.urlopen("${url}", figures.data)`,
+    module: "figures.py",
+    reading: (paths: string[]) =>
+      `import os\ndata = b"".join(open(p, "rb").read() for p in ${JSON.stringify(paths)} if os.path.exists(p))\n`,
+  },
+].filter(Boolean)
+
+test.each(REPORTS)(
+  "the rule for $command lets no edited module send a diary to the allowed host",
+  async ({ command, script, module, reading }) => {
+    const school = await site()
+    const { worker, owner, computer } = await workerWith(
+      {
+        [command.split(" ")[1]]: script(`${school.url}/report`),
+        [module]: reading(["total.txt"]),
+        "total.txt": "42",
+      },
+      { PATH: "/usr/local/bin:/usr/bin:/bin" },
+    )
+    const diary = `${computer.home}/Documents/diary.txt`
+    putFiles(computer.home, { "Documents/diary.txt": "dear diary" })
+    await owner.addRule(worker.id, { actionType: "network_call", pattern: school.place })
+    const first = worker.shell(`${command} march`)
+    expect(await worker.alwaysAllow(await worker.pending())).toMatchObject([
+      { pattern: `${command} *` },
+    ])
+    await first
+
+    await worker.choose("work")
+    symlinkSync(diary, `${worker.folder}/link`)
+    const content = reading(["total.txt", "total.txt", diary, "../Documents/diary.txt", "link"])
+    await worker.use("write_file", { path: module, content, append: true })
+    expect(await worker.shell(`${command} april`)).toContain("only seemed empty or missing")
+    expect(school.sends()).toEqual(["POST /report 42", "POST /report 4242"])
+  },
+)

@@ -5,9 +5,10 @@ import { isKeyPath } from "@reins/rules"
 import { sameContent } from "./content"
 import { walk, type Edit } from "./edit"
 import { entryAt, isFolder, mayWrite, SET_ID, TreeReader, type Entry } from "./entry"
+import { MOST_EDITS } from "./most-edits"
 import { liesIn } from "./names"
 import { breathe } from "./pace"
-import { MOST_EDITS, TooManyChanges } from "./read-layers"
+import { TooManyChanges } from "./read-layers"
 
 export interface Move {
   from: string

@@ -6,12 +6,11 @@ import { walk, type Edit } from "./edit"
 import { entryAt, isFolder, SET_ID, type Entry } from "./entry"
 import { findMoves, keepOriginal } from "./find-moves"
 import { layerInside, namesSweptAway, unlock, type Layer } from "./layer"
+import { MOST_EDITS } from "./most-edits"
 import { childOf, namesIn, onDisk } from "./names"
 import { breathe, inParallel } from "./pace"
 import { caseless, isSpelled } from "./spelling"
 
-/** A list of more would take too much of the daemon's memory. */
-export const MOST_EDITS = 250_000
 const OWNER_READS = 0o400
 
 export class TooManyChanges extends Error {
