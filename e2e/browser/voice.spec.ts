@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test"
 import { expect, expectAccessible, test } from "../support/browser"
-import { button, openTab, visit } from "./app.test-support"
+import { Worker } from "../support/worker"
+import { button, openTab, part, row, visit } from "./app.test-support"
 import { inspect } from "./built-in.test-support"
 
 /** Replaces the browser's recogniser with one that the test speaks for, and counts recordings. */
@@ -79,6 +80,36 @@ test("with Pro, speech reaches the agent", async ({ phone, computer, owner }) =>
   expect((await agent.reins("inbox")).stdout).toMatch(/Buy milk too.*\n.*and eggs/)
   const messages = await owner.all("messages", agent.id)
   expect(messages.map(({ source }) => source)).toEqual(["voice", "voice"])
+})
+
+test("a question is shown on the Voice screen, and closed by what is said", async ({
+  phone,
+  computer,
+  owner,
+}) => {
+  const worker = await Worker.start(computer, "Bills")
+  await owner.call("PUT /me/pro", "", { active: true })
+  await phone.context().grantPermissions(["microphone"])
+  await fakeRecogniser(phone, "available")
+  const told = worker.use("ask_owner", {
+    question: "Pay **which** bill?",
+    choices: ["Gas", "Water"],
+  })
+  await visit(phone, `voice?agentId=${worker.id}`)
+  await expect(part(phone, "asked")).toContainText("Pay which bill?")
+  await inspect(phone, "voice-question")
+  await button(phone, "Hold to talk").hover()
+  await phone.mouse.down()
+  await say(phone, "Only the water")
+  await phone.mouse.up()
+  await told
+  expect(JSON.stringify(worker.model.requests.at(-1))).toContain("Only the water")
+  await expect(part(phone, "asked")).toHaveCount(0)
+  await inspect(phone, "voice-answered")
+  await worker.finish()
+  await button(phone, "Close").click()
+  await expect(row(phone, "Bills")).toContainText("idle · done")
+  expect((await owner.call("GET /questions")).items).toEqual([])
 })
 
 test("a browser with no model of its own hides voice and says why, and sells no Pro for it", async ({

@@ -3,6 +3,7 @@ export const voice = {
   title: "Voice",
   open: "Open Voice",
   to: "to {{name}}",
+  answers: "What you say next answers it.",
   noAgents: "No agent is running.",
   needsPro: "Voice is part of Pro.",
   needsProHint: "Speech becomes text on the device itself, so it needs a newer phone.",

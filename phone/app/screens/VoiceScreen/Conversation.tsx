@@ -1,14 +1,17 @@
 import { AGENT_IS_STOPPED } from "@reins/protocol"
 import Bot from "lucide-react-native/icons/bot"
+import MessageCircleQuestionMark from "lucide-react-native/icons/message-circle-question-mark"
 import { useState } from "react"
 import { StyleSheet, View } from "react-native"
-import { Chip, Menu, EmptyState, Screen, Text } from "@/components"
+import { Card, Chip, Menu, EmptyState, Screen, Text } from "@/components"
+import { Markdown } from "@/components/steps/Markdown"
 import { useStayAwake } from "@/hooks/useStayAwake"
 import { useVoiceSession } from "@/hooks/useVoice"
 import { t } from "@/i18n"
-import { useAgents, useAgentStatus, useOnline } from "@/models"
+import { useAgents, useAgentStatus, useOnline, useOpenQuestions } from "@/models"
 import { layout, space } from "@/theme"
 import { byName } from "@/utils/records"
+import { proseLine } from "@/utils/visibleText"
 import { SentSentences } from "./SentSentences"
 import { TalkButton } from "./TalkButton"
 import { useSentences } from "./useSentences"
@@ -24,6 +27,7 @@ export function Conversation({ firstAgentId }: { firstAgentId?: string }) {
   if (!chosenId && choices[0]) setChosenId(choices[0].id)
   const agent = choices.find(({ id }) => id === chosenId)
   const status = useAgentStatus(chosenId ?? "")
+  const asked = useOpenQuestions(chosenId ?? "").find(({ login }) => !login)
   const stopped = status === "stopped" || status === "stopping"
   const obstacle = !online ? t("voice.offline") : stopped ? AGENT_IS_STOPPED : undefined
   const [continuous, setContinuous] = useState(false)
@@ -76,6 +80,20 @@ export function Conversation({ firstAgentId }: { firstAgentId?: string }) {
           onChange={setChosenId}
         />
       </View>
+      {asked && (
+        <Card
+          testID="asked"
+          attention
+          icon={MessageCircleQuestionMark}
+          title={t("questions.title")}
+        >
+          <Markdown text={asked.question} />
+          {asked.choices.length > 0 && (
+            <Text tone="dim">{asked.choices.map(proseLine).join(" · ")}</Text>
+          )}
+          <Text preset="caption">{t("voice.answers")}</Text>
+        </Card>
+      )}
       <SentSentences sentences={sentences} onRetry={retry} />
       <View style={styles.stage}>
         <Text preset="lead" centred aria-live="polite">
