@@ -1,5 +1,8 @@
+import { readdirSync } from "node:fs"
+import { startMockModel } from "../../host/src/agents/built-in/mock-model.test-support"
 import { expect, expectAccessible, test } from "../support/browser"
-import { answered, button, part, reviewOf, seen, shell, visit } from "./app.test-support"
+import { answered, button, part, reviewOf, row, seen, shell, visit } from "./app.test-support"
+import { inspect, runs } from "./built-in.test-support"
 
 const price = (amount: string) => ["purchase", "--amount", amount, "--currency", "usd"]
 const POST = ["network_call", "--method", "POST"]
@@ -24,11 +27,64 @@ test("coming back, the owner sees what waits, what was bought and what rules app
 
   await button(phone, "While you were away").click()
   await expect(part(phone, "needs-you")).toContainText("Bills1 request waits")
-  await expect(part(phone, "agent-day")).toContainText("Rule git * approved 2 requests")
+  await expect(part(phone, "agent-day")).toContainText("2 requests approved by rule git *")
   await expect(part(phone, "away-ending")).toContainText("Done")
   await expectAccessible(phone)
   await button(phone, "Pays $640.00 to shop.example").click()
   await expect(part(phone, "outcome")).toContainText("Allowed")
+})
+
+test("a task's line gives its cost and its Undo, and earlier days are paged in", async ({
+  phone,
+  owner,
+  computer,
+  world,
+}) => {
+  const tasks = ["first", "second", "third", "fourth", "fifth"]
+  const model = await startMockModel(
+    tasks.flatMap((name) => [
+      { ...runs(`echo a > ${name}.txt`), usage: [1000, 0] as [number, number] },
+      { text: `Wrote the ${name}.`, usage: [1000, 0] as [number, number] },
+    ]),
+  )
+  computer.closeWith(() => model.close())
+  const folder = computer.folder("Lists")
+  const options = ["--folder", folder, "--model", "m", "--endpoint", model.url]
+  const prices = ["--input-price", "100", "--output-price", "100"]
+  await computer.reins("setup", ...options, ...prices, "--skip-check")
+  expect(await computer.reins("agent", "add", "Lists", ...options)).toMatchObject({
+    code: 0,
+  })
+  const { id } = await owner.agent("Lists")
+  await owner.addRule(id, shell("*", { trial: true, within: [folder] }))
+  await owner.addRule(id, { actionType: "file_write", pattern: "~/Lists/**" })
+  for (const [day, name] of tasks.entries()) {
+    await computer.reins("run", "Lists", `Write the ${name} list`)
+    await expect(row(phone, "Lists", "idle", `Wrote the ${name}.`)).toBeVisible()
+    if (day < 3) await world.skip(24 * 60 * 60_000)
+  }
+
+  await phone.reload()
+  await button(phone, "While you were away").click()
+  const line = (name: string) => part(phone, "away-ending").filter({ hasText: name })
+  await expect(line("fifth")).toContainText("1 file created · 2,000 tokens · $0.20")
+  await expect(seen(phone, "The model's use: 4,000 tokens · $0.40")).toBeVisible()
+  await button(phone, "Undo the changes of Write the fifth list").click()
+  await button(phone, "Undo now").click()
+  await button(phone, "Done").click()
+  await expect(line("fifth")).toContainText("Done, then undone")
+  await expect(button(line("fifth"), /^Undo/)).toHaveCount(0)
+  expect(readdirSync(folder).sort()).toEqual(["first.txt", "fourth.txt", "second.txt", "third.txt"])
+  await inspect(phone, "away-undone")
+  // A page holds three days.
+  for (const name of ["third", "second", "first"]) {
+    await line(name).evaluate((node) => node.scrollIntoView())
+  }
+  await expect(line("first")).toBeInViewport()
+  await inspect(phone, "away-paged")
+  await button(phone, "Back").click()
+  await expect(row(phone, "Lists")).toContainText("Undone · 1 file created")
+  await inspect(phone, "row-undone")
 })
 
 test("a monthly limit shows on a purchase, and denies the one that would pass it", async ({

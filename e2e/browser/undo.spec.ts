@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync, writeFileSync } from "node:fs"
 import { join } from "node:path"
 import { expect } from "../support/browser"
-import { button, part, seen } from "./app.test-support"
+import { button, part, row, seen } from "./app.test-support"
 import { inspect, runs, start, test } from "./built-in.test-support"
 
 const FILES = {
@@ -88,6 +88,8 @@ test("a whole task is undone, naming what cannot be", async ({ phone, owner, bui
   // The only one left is that of the undo itself.
   await expect(button(phone, "Undo this call")).toHaveCount(1)
   await inspect(phone, "task-undone")
+  await button(phone, "Back").click()
+  await expect(row(phone, "Downloads")).toContainText("Undone · 1 file deleted")
 })
 
 test("kept files show their space, and once emptied cannot come back", async ({

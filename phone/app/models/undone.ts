@@ -31,8 +31,8 @@ function undoneBy(undos: TranscriptStep[], landing: TranscriptStep): Undone {
   return later.some(({ undid }) => !undid!.partly) ? "wholly" : "partly"
 }
 
-/** How much of what landed in a scope has been taken back, by the steps that this device holds. */
-function undoneIn(steps: TranscriptStep[], scope: ChangeScope): Undone {
+/** How much of what landed in a scope has been taken back, as far as these steps tell. */
+export function undoneIn(steps: TranscriptStep[], scope: ChangeScope): Undone {
   const undos = undosIn(steps)
   if (undos.length === 0) return undefined
   const landings = steps.filter((step) => step.changes?.total && covers(scope, step))

@@ -20,6 +20,7 @@ import { nextStartOf, shortStartText } from "@/utils/scheduleTiming"
 import { agoText } from "@/utils/time"
 import { monthUsageText } from "@/utils/usageText"
 import { proseLine } from "@/utils/visibleText"
+import { useTaskUndone } from "./useTaskUndone"
 
 function useActivity(agent: Agent): string {
   const host = useHost(agent.hostId)
@@ -48,8 +49,12 @@ function scheduleText({ schedules = [] }: Agent): string | undefined {
 }
 
 /** Reins' own word under the agent's: what its last task did, or else what it has used. */
-function factsLine(agent: Agent): string {
-  if (agent.result && agent.taskFacts) return factsText(agent.taskFacts)
+function useFactsLine(agent: Agent): string {
+  const undone = useTaskUndone(agent)
+  if (agent.result && agent.taskFacts) {
+    const counts = factsText(agent.taskFacts)
+    return undone ? t("undo.undoneCounts", { state: t(`undo.undone.${undone}`), counts }) : counts
+  }
   const used = monthUsageText(agent)
   return used ? t("agents.spending.thisMonth", { used }) : t(`agents.manage.kinds.${agent.kind}`)
 }
@@ -59,6 +64,7 @@ function Lines({ agent }: { agent: Agent }) {
   const host = useHost(agent.hostId)
   const status = useAgentStatus(agent.id) ?? agent.status
   const activity = useActivity(agent)
+  const facts = useFactsLine(agent)
   const actions = agent.askedCount + agent.automaticCount
   const percent = Math.floor((100 * agent.automaticCount) / actions)
   const scheduled = scheduleText(agent)
@@ -79,7 +85,7 @@ function Lines({ agent }: { agent: Agent }) {
         {proseLine(activity)}
       </Text>
       <Text preset="caption" numberOfLines={1} tone={agent.result ? "plain" : "dim"}>
-        {factsLine(agent)}
+        {facts}
       </Text>
       <View style={layout.spread}>
         <Text preset="caption" numberOfLines={1} style={layout.fill}>

@@ -20,7 +20,6 @@ import { lineOf, ruleName } from "@/components/rules/ruleText"
 import { t } from "@/i18n"
 import { openTranscript, useAgent } from "@/models"
 import { useUndone } from "@/models/undone"
-import { layout } from "@/theme"
 import { clockTime } from "@/utils/time"
 import { visibleLine } from "@/utils/visibleText"
 
@@ -37,22 +36,23 @@ function Ending({ step }: { step: TranscriptStep }) {
   const did = facts ? factsText(facts) : changes && describeChanges(changes)
   const params = { step: String(seq), found: id }
   return (
-    <View testID="away-ending" style={layout.row}>
-      <View style={layout.fill}>
-        <LinkRow
-          icon={result ? RESULT_GLYPHS[result] : Square}
-          label={task ? t("away.task", { result: ended, task }) : ended}
-          detail={joined(clockTime(at), did, usage && usageText(usage))}
-          onPress={() => navigation.navigate("Agent", { agentId, screen: "Transcript", params })}
-        />
-      </View>
-      {!!changes?.total && undone !== "wholly" && (
-        <IconButton
-          icon={Undo}
-          label={t("away.undoTask", { task: task || clockTime(at) })}
-          onPress={() => navigation.navigate("Undo", { agentId, ...scope })}
-        />
-      )}
+    <View testID="away-ending">
+      <LinkRow
+        icon={result ? RESULT_GLYPHS[result] : Square}
+        label={task ? t("away.task", { result: ended, task }) : ended}
+        detail={joined(clockTime(at), did, usage && usageText(usage))}
+        onPress={() => navigation.navigate("Agent", { agentId, screen: "Transcript", params })}
+        action={
+          !!changes?.total &&
+          undone !== "wholly" && (
+            <IconButton
+              icon={Undo}
+              label={t("away.undoTask", { task: task || clockTime(at) })}
+              onPress={() => navigation.navigate("Undo", { agentId, ...scope })}
+            />
+          )
+        }
+      />
     </View>
   )
 }
