@@ -18,6 +18,7 @@ import {
   seen,
   stop,
 } from "./app.test-support"
+import { inspect } from "./built-in.test-support"
 
 test("a partner joins by the code, is renamed, and is signed out", async ({
   phone,
@@ -60,6 +61,36 @@ test("a partner joins by the code, is renamed, and is signed out", async ({
   await button(phone, "Sign out all others").click()
   await button(phone.getByRole("dialog"), "Sign out").click()
   await expect(part(phone, "device-row")).toHaveCount(1)
+})
+
+test("a link to another account names both, and joins only when told to", async ({
+  page,
+  world,
+  owner,
+}) => {
+  const sam = await world.signIn("sam@home.example")
+  // An account with no computer opens on Pair.
+  for (const account of [owner, sam]) await ScriptedHost.pair(account)
+  await signIn(page, world, { email: sam.email })
+  const { code } = await owner.call("POST /pairing", "", { target: "device" })
+  await page.goto(formatJoinLink(world.url, code))
+  await expect(
+    seen(page, /signed in as sam@home.example.*account of owner@home.example/),
+  ).toBeVisible()
+  await inspect(page, "join-other-account")
+  await button(page, "Stay signed in").click()
+  await openTab(page, "Settings")
+  await expect(seen(page, "sam@home.example")).toBeVisible()
+
+  await page.goto(formatJoinLink(world.url, code))
+  await button(page, "Sign out and join").click()
+  await expect(seen(page, "This joins the account of owner@home.example.")).toBeVisible()
+  await inspect(page, "join-after-sign-out")
+  await button(page, "Join").click()
+  await openTab(page, "Settings")
+  await expect(seen(page, "owner@home.example")).toBeVisible()
+  await expect(seen(page, "sam@home.example")).toHaveCount(0)
+  await expect(seen(page, "This address works only on the computer that runs Reins.")).toBeVisible()
 })
 
 test("signing out offline keeps a waiting Stop, and revokes the token when it can", async ({

@@ -1,4 +1,4 @@
-import { mkdirSync, mkdtempSync, realpathSync, rmSync } from "node:fs"
+import { mkdirSync, mkdtempSync, readFileSync, realpathSync, rmSync } from "node:fs"
 import { tmpdir } from "node:os"
 import { join } from "node:path"
 import { startMockModel, textsOf } from "../../host/src/agents/built-in/mock-model.test-support"
@@ -46,6 +46,11 @@ test("a newcomer gets from `reins start` and `reins setup` to a scheduled agent"
     await choice(page, "Tidy downloads").click()
     await expect(button(page, "Folder: ~/Downloads")).toBeVisible()
     await inspect(page, "new-agent")
+    const chooser = page.waitForEvent("filechooser")
+    await button(page, "Choose files").click()
+    await (await chooser).setFiles({ name: "bill.txt", mimeType: "", buffer: Buffer.from("38.20") })
+    await expect(seen(page, "bill.txt")).toBeVisible()
+    await inspect(page, "new-agent-attached")
     await page.getByRole("radio", { name: /Look freely/ }).scrollIntoViewIfNeeded()
     await inspect(page, "new-agent-choices")
     await page.getByRole("switch", { name: "Also start now" }).scrollIntoViewIfNeeded()
@@ -56,6 +61,9 @@ test("a newcomer gets from `reins start` and `reins setup` to a scheduled agent"
     await expect(part(page, "ending")).toContainText("Done")
     await expect(part(page, "call")).toContainText(/^ls -a.*Allowed by rule/s)
     expect(textsOf(model.requests[1], "system").join()).toContain("from the last two days")
+    expect(textsOf(model.requests[1], "user").join()).toContain("bill.txt")
+    expect(readFileSync(join(folders[0], "bill.txt"), "utf8")).toBe("38.20")
+    await inspect(page, "new-agent-started")
     await openOption(page, "Schedules")
     await expect(part(page, "schedule")).toContainText(/Every Sun at 18:00.*Next start Sun/)
     await goBack(page, 3)
