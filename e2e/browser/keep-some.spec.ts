@@ -1,4 +1,4 @@
-import { existsSync, readdirSync, readFileSync, writeFileSync } from "node:fs"
+import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from "node:fs"
 import { join } from "node:path"
 import sharp from "sharp"
 import { fixture } from "../../host/src/files/samples.test-support"
@@ -43,6 +43,8 @@ test("300 photos are deduped, keeping two, and one comes back three tasks later"
   await inspect(phone, "losses-review")
   await phone.getByRole("checkbox", { name: "Delete IMG_107 (1).png" }).click()
   await phone.getByRole("checkbox", { name: "Delete IMG_121 (1).png" }).click()
+  await expect(part(phone, "headline")).toContainText("deletes 28")
+  await expect(part(phone, "risk")).toContainText("All 28 have an identical copy that stays.")
   await inspect(phone, "losses-keeping")
   await button(phone, "Allow the rest").click()
   expect(await told).toMatch(/chose to keep.*IMG_107 \(1\).png.*IMG_121 \(1\).png/s)
@@ -80,6 +82,82 @@ test("300 photos are deduped, keeping two, and one comes back three tasks later"
   await expect(part(phone, "toast")).toContainText("Restored IMG_365.png")
   expect(existsSync(path("IMG_365.png"))).toBe(true)
   expect(readdirSync(path("2027"))).toHaveLength(269)
+})
+
+test("a folder is kept out of a clear-up, and a rewritten photo is seen and restored", async ({
+  phone,
+  computer,
+}) => {
+  const worker = await Worker.start(computer, "Photos", computer.folder("Photos"))
+  const path = (name: string) => join(worker.folder, name)
+  mkdirSync(path("Old"))
+  for (const name of ["Old/a.txt", "Old/b.txt", "notes.txt"])
+    writeFileSync(path(name), `${name}\n`.repeat(40))
+  writeFileSync(path("beach.png"), await photo(30))
+  writeFileSync(path("other.png"), await photo(230, 40))
+  writeFileSync(path("scan.png"), await photo(90))
+  writeFileSync(
+    path("made"),
+    await sharp(await photo(90))
+      .jpeg()
+      .toBuffer(),
+  )
+  await worker.choose("work")
+  const told = worker.shell(
+    "cp made scan.jpg; tar czf notes.tar.gz notes.txt; cat other.png > beach.png; rm -r Old scan.png notes.txt",
+  )
+  const { id } = await worker.pending()
+  await visit(phone, "inbox")
+  await expect(cards(phone)).toContainText("1 seems to be converted to another format.")
+  await expect(cards(phone)).toContainText("1 seems to be packed into an archive.")
+  await inspect(phone, "converted-card")
+  await button(phone, "Review").click()
+  await expect(change(phone, "scan.png")).toContainText("converted to scan.jpg")
+  await expect(change(phone, "notes.txt")).toContainText("packed into notes.tar.gz")
+  await expect(part(phone, "headline")).toContainText("deletes 4")
+  await inspect(phone, "converted-review")
+  const folder = phone.getByRole("checkbox", { name: "Delete these from Photos/Old" })
+  await folder.scrollIntoViewIfNeeded()
+  const place = await folder.boundingBox()
+  await folder.click()
+  await expect(part(phone, "headline")).toContainText("deletes 2")
+  await expect(part(phone, "risk")).toContainText("Deletes 2 files")
+  await expect(phone.getByRole("heading", { name: "Deletes 2 of 4 files" })).toBeVisible()
+  expect(await folder.boundingBox()).toEqual(place)
+  await inspect(phone, "folder-unticked")
+  await phone
+    .getByRole("img", { name: "Picture: beach.png", exact: true })
+    .first()
+    .scrollIntoViewIfNeeded()
+  await expect(phone.getByRole("img", { name: "Earlier picture: beach.png" }).first()).toBeVisible()
+  await inspect(phone, "photo-before-after")
+  await button(phone, "Close").click()
+  await expect(cards(phone)).toContainText(/deletes 2.*keepOld\/a.txt/)
+  await button(phone, "Review").click()
+  await button(phone, "Allow the rest").click()
+  await told
+  expect(readdirSync(path("Old"))).toEqual(["a.txt", "b.txt"])
+  expect(existsSync(path("scan.png"))).toBe(false)
+
+  const hidden = worker.shell("rm Old/* made; echo x > other.png; touch 1 2 3 4")
+  await expect(part(phone, "first-changes")).toContainText("and 5 more")
+  await expect(part(phone, "first-changes")).not.toContainText("other.png")
+  await expect(part(phone, "headline")).toContainText("rewrites 1 and deletes 3")
+  await expect(button(phone, "Allow")).toHaveCount(0)
+  await inspect(phone, "hidden-rewrite-card")
+  await button(phone, "Deny").click()
+  await hidden
+  await worker.finish()
+
+  await visit(phone, `agents/${worker.id}/changes?callId=${id}`)
+  await change(phone, "beach.png").getByRole("button").first().click()
+  await button(phone, "Restore").click()
+  await expect(phone.getByRole("dialog")).toContainText("takes the place of the one there now")
+  await inspect(phone, "restore-confirmation")
+  expect(readFileSync(path("beach.png"))).toEqual(await photo(230, 40))
+  await button(phone.getByRole("dialog"), "Restore").click()
+  await expect(part(phone, "toast")).toContainText("Restored beach.png")
+  expect(readFileSync(path("beach.png"))).toEqual(await photo(30))
 })
 
 test("a wrong cell is caught before it lands, and documents open", async ({ phone, computer }) => {

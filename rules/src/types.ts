@@ -18,6 +18,7 @@ export type JudgedAction = Pick<Action, "actionType" | "target"> &
       ApprovalRequest,
       | "agentId"
       | "moreTargets"
+      | "except"
       | "method"
       | "hasBody"
       | "fields"

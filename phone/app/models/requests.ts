@@ -1,4 +1,5 @@
 import { ALREADY_DECIDED, type ApprovalRequest, type RuleDraft } from "@reins/protocol"
+import { useMemo } from "react"
 import { create } from "zustand"
 import { useShallow } from "zustand/react/shallow"
 import { callRelay, noAnswer, refused, type Outcome } from "@/services/api"
@@ -67,6 +68,15 @@ const keyOf = ({ id, revision = 0 }: Edition) => `${id} ${revision}`
 
 export const useKeeping = (request: Edition) =>
   useRequests(({ keeping }) => keeping[keyOf(request)] ?? NOTHING)
+
+/** The request as an Allow would leave it, with what is unticked as its `except`. */
+export function useAsTicked(request: ApprovalRequest): ApprovalRequest {
+  const except = useKeeping(request)
+  return useMemo(
+    () => (request.status === "pending" && except.length > 0 ? { ...request, except } : request),
+    [request, except],
+  )
+}
 
 export const keepOutOf = (request: Edition, paths: string[]) =>
   useRequests.setState(({ keeping }) => ({ keeping: { ...keeping, [keyOf(request)]: paths } }))

@@ -4,7 +4,7 @@ import { brief } from "../needs/reasons"
 import { hasMark } from "../patterns/marks"
 import { commonFolderOf, knownFolderOf, nameOf, parentOf } from "../places/paths"
 import type { Judging } from "../verdict/judging"
-import { shownPath } from "./risks"
+import { SETS_ACCESS, shownPath } from "./risks"
 import { capitalised, listOf, someOf } from "./wording"
 
 const MOST_CLAUSES = 3
@@ -23,6 +23,9 @@ export function commandHeadline(judging: Judging): string {
   )
   const hosts = (reading.hosts ?? []).filter((name) => !hasMark(name))
   const stops = reading.risks.find(({ kind }) => kind === "stops_programs")?.text
+  const acting = commands.filter(({ looks }) => !looks)
+  const setsAccess =
+    acting.length > 0 && acting.every(({ program }) => SETS_ACCESS.includes(program))
   const clause = (verb: string, needs: FileNeed[]) =>
     needs.length > 0 &&
     `${verb} ${placesOf(
@@ -46,7 +49,7 @@ export function commandHeadline(judging: Judging): string {
       writes.filter(({ content, empties }) => content && !empties),
     ),
     clause(
-      "makes or changes",
+      setsAccess ? "changes the permissions of" : "makes or changes",
       writes.filter(({ content }) => !content),
     ),
   ].filter((text): text is string => Boolean(text))

@@ -11,6 +11,7 @@ import { installSentence } from "./installs"
 import { priceOf, purchaseHeadline } from "./purchase-headline"
 import { messageSentence, rewriteSentence, shownPath } from "./risks"
 import { someOf } from "./wording"
+import { BUT_FOR_KEPT, withoutKept } from "./without-kept"
 
 const MOST_CHARS = 200
 const NO_RULES = new RuleIndex()
@@ -20,8 +21,16 @@ const read = (request: JudgedRequest) =>
 
 /** One sentence on what a request does, from Reins' own reading and never the agent's summary. */
 export function headlineOf(request: JudgedRequest): string {
-  const sentence = sentenceOf(read(request)).replace(/[\p{Cc}\p{Bidi_Control}]+/gu, " ")
+  const sentence = sentenceOfRest(read(request)).replace(/[\p{Cc}\p{Bidi_Control}]+/gu, " ")
   return shortenText(sentence, MOST_CHARS)
+}
+
+function sentenceOfRest(judging: Judging): string {
+  const { changes, except } = judging.action
+  const pays = judging.reading.needs.some(({ kind }) => kind === "purchase")
+  if (!changes || !except?.length || pays) return sentenceOf(judging)
+  const rest = withoutKept(changes, except)
+  return rest ? describeChanges(rest) : describeChanges(changes) + BUT_FOR_KEPT
 }
 
 function sentenceOf(judging: Judging): string {

@@ -10,6 +10,7 @@ import type { JudgedAction, Risk, RiskKind } from "../types"
 import type { Judging } from "../verdict/judging"
 import { installSentence, isInPackages } from "./installs"
 import { countOf, isAgent, isDisplay, showRecipient, someOf } from "./wording"
+import { BUT_FOR_KEPT, withoutKept } from "./without-kept"
 
 const GRAVEST_FIRST: RiskKind[] = [
   "unreadable",
@@ -26,7 +27,7 @@ const GRAVEST_FIRST: RiskKind[] = [
   "writes_outside",
 ]
 const AT_ANY_DEPTH = new RegExp(`^([^${BELOW}]+)/${BELOW}(\\.\\w+)?$`)
-const SETS_ACCESS = ["chmod", "chown", "chgrp", "setfacl"]
+export const SETS_ACCESS = ["chmod", "chown", "chgrp", "setfacl"]
 const OPEN_TO_ALL = /^[0-7]?[0-7]{2}[2367]$|(?:^|,)[ug]*[oa][ugoa]*[+=][rxX]*w/
 const READING_METHODS = ["GET", "HEAD", "OPTIONS"]
 const UNCONFINED: Risk = {
@@ -37,7 +38,9 @@ const UNCONFINED: Risk = {
 /** One risk of each kind, from the engine's own reading of the action. */
 export function risksOf(judging: Judging): Risk[] {
   const { action, reading, host } = judging
-  const changes = action.actionType === "shell_command" ? action.changes : undefined
+  const rest = action.changes && withoutKept(action.changes, action.except)
+  const known = rest ?? action.changes
+  const changes = action.actionType === "shell_command" || action.except?.length ? known : undefined
   // Once its changes are known, guesses at them only mislead.
   const isSettled = (need: Need) => changes && isFileNeed(need) && !need.lost
   const isOnline = reading.needs.filter(isCommand).some(({ online }) => online)
@@ -46,7 +49,7 @@ export function risksOf(judging: Judging): Risk[] {
     ...(action.actionType === "message_send"
       ? [{ kind: "sends_data" as const, text: messageSentence(action) }]
       : []),
-    ...(action.changes?.rewritten ? [riskOfRewrites(action.changes, host.scene)] : []),
+    ...(known?.rewritten ? [riskOfRewrites(known, host.scene)] : []),
     ...(changes ? risksOfChanges(changes, judging) : []),
     ...reading.risks.filter(({ kind }) => !changes || isOnline || kind !== "runs_unseen_code"),
     ...reading.needs.flatMap((need) => (isSettled(need) ? [] : risksOfNeed(need, host.scene))),
@@ -54,7 +57,8 @@ export function risksOf(judging: Judging): Risk[] {
   return GRAVEST_FIRST.flatMap((kind) => {
     const texts = [...new Set(all.filter((risk) => risk.kind === kind).map((risk) => risk.text))]
     const more = texts.length > 1 ? `, and ${texts.length - 1} more` : ""
-    return texts.length > 0 ? [{ kind, text: texts[0] + more }] : []
+    const but = known !== rest && (kind === "deletes" || kind === "rewrites") ? BUT_FOR_KEPT : ""
+    return texts.length > 0 ? [{ kind, text: texts[0] + more + but }] : []
   })
 }
 

@@ -294,4 +294,25 @@ test("opening files to everyone is a risk", () => {
     "Lets everyone who uses this computer change everything in ~/house",
   ])
   expect(reviewed([], "chmod +x a.txt").risks).toEqual([])
+  expect(headlineOf(stored([], "chmod -R 777 ."))).toBe("Changes the permissions of ~/house")
+})
+
+test.each([
+  [3, ["Camera/0.jpg", "a.txt"], "Deletes 2 files", ["Deletes 2 files (2 kB)"]],
+  [3, ["Camera", "a.txt"], "Changes no files", []],
+  [150, ["Camera/0.jpg"], "Rewrites 1 file and deletes 149", ["Deletes 149 files (149 kB)"]],
+  [
+    150,
+    ["Camera"],
+    "Rewrites 1 file and deletes 150, except what is kept",
+    ["Deletes 150 files (150 kB), except what is kept"],
+  ],
+])("of %i deletes and a rewrite, keeping %j reads %j", (count, kept, headline, deletes) => {
+  const lines = [...many(count, "- Camera/#.jpg"), "- Camera/", "! a.txt"]
+  const except = kept.map((name) => `${scene.folder}/${name}`)
+  const request = { ...stored([LOOK], ONE_OFF, lines), except }
+  const { risks, verdict } = review(indexOf([LOOK]), request, request.scene)
+  expect(headlineOf(request)).toBe(headline)
+  expect(risks.filter(({ kind }) => kind === "deletes").map(({ text }) => text)).toEqual(deletes)
+  expect(verdict).toBe("ask")
 })

@@ -1,4 +1,5 @@
 import type { Changes, ChangeScope, FileChange } from "@reins/protocol"
+import { withoutKept } from "@reins/rules"
 import type { FlashListRef } from "@shopify/flash-list"
 import FilePenLine from "lucide-react-native/icons/file-pen-line"
 import FileX from "lucide-react-native/icons/file-x"
@@ -57,14 +58,25 @@ interface Props {
   onOpenFile?: (path: string) => void
 }
 
-function SectionHeading({ section, changes, landed, undo }: { section: Section } & Partial<Props>) {
-  const rewritten = changes?.rewritten ?? 0
-  const count =
-    section === "rewritten"
-      ? changes?.rewritten
-      : changes && changes.counts[section] - (section === "changed" ? rewritten : 0)
-  const files = count === undefined ? t("changes.someFiles") : t("changes.files", { count })
-  const tone = section === "deleted" || section === "rewritten" ? "danger" : "plain"
+function countIn(section: Section, { counts, rewritten = 0 }: Changes): number {
+  if (section === "rewritten") return rewritten
+  return counts[section] - (section === "changed" ? rewritten : 0)
+}
+
+function filesIn(section: Section, changes?: Changes, rest?: Changes): string {
+  if (!changes) return t("changes.someFiles")
+  const count = countIn(section, changes)
+  if (!rest) return t("losses.ticked")
+  const n = countIn(section, rest)
+  return n === count ? t("changes.files", { count }) : t("losses.someOf", { n, count })
+}
+
+function SectionHeading(props: { section: Section } & Partial<Props>) {
+  const { section, changes, landed, undo, keeping } = props
+  const loses = section === "deleted" || section === "rewritten"
+  const rest = changes && loses ? withoutKept(changes, keeping?.paths) : changes
+  const files = filesIn(section, changes, rest)
+  const tone = loses ? "danger" : "plain"
   const tense = landed ? "did" : "will"
   return (
     <View style={styles.kind}>
@@ -74,8 +86,8 @@ function SectionHeading({ section, changes, landed, undo }: { section: Section }
           ? t(`losses.${tense}.rewritten`, { files })
           : t(`${undo ? "undo.kinds" : "changes"}.${tense}.${section}`, { files })}
       </Text>
-      {section === "deleted" && !!changes?.deletedBytes && (
-        <Text preset="caption">{sizeText(changes.deletedBytes)}</Text>
+      {section === "deleted" && !!rest?.deletedBytes && (
+        <Text preset="caption">{sizeText(rest.deletedBytes)}</Text>
       )}
     </View>
   )
@@ -119,7 +131,7 @@ export function ChangeList(props: Props) {
 
   const renderRow = (row: ChangeRow) => {
     if (row.type === "section") {
-      return <SectionHeading {...{ changes, landed, undo }} section={row.section} />
+      return <SectionHeading {...props} section={row.section} />
     }
     if (row.type === "part") {
       return (
@@ -161,6 +173,7 @@ export function ChangeList(props: Props) {
         expanded={expanded}
         onToggle={() => setUnfolded({ [row.key]: !expanded })}
         tick={ticks?.ofFile(row.change)}
+        subtitle={ticks?.holdsKept(row.change) ? t("losses.note.holdsKept") : undefined}
         actions={getBack}
         onOpen={onOpenFile && !entry && kind !== "deleted" ? () => onOpenFile(path) : undefined}
       />

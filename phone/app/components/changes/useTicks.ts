@@ -31,6 +31,9 @@ export function useTicks(
   return {
     ofFile: (change: FileChange) =>
       isLoss(change) ? tickFor([change.path], !isKept(change.path)) : undefined,
+    /** A folder that was to go, and now stays. */
+    holdsKept: ({ kind, entry, path }: FileChange) =>
+      kind === "deleted" && entry === "folder" && kept.some(liesAmong([path])),
     /** For the losses of the group of `first`, in and below a folder. */
     ofFolder(folder: string, first: FileChange) {
       const [isInside, group] = [liesAmong([folder]), groupOf(first)]

@@ -1,8 +1,13 @@
-import { isLoss, type ApprovalRequest, type Changes, type FileChange } from "@reins/protocol"
+import {
+  isLoss,
+  liesAmong,
+  type ApprovalRequest,
+  type Changes,
+  type FileChange,
+} from "@reins/protocol"
 import { StyleSheet, View } from "react-native"
 import { useRelayQuery } from "@/hooks/useRelayQuery"
 import { t } from "@/i18n"
-import { useKeeping } from "@/models"
 import { color, layout, radius, space } from "@/theme"
 import { aimOf, detailOf, fitsOnCard, isCommand, shortPath } from "@/utils/actionText"
 import { sizeText } from "@/utils/changeText"
@@ -46,12 +51,15 @@ function FirstCells({ request, path }: { request: ApprovalRequest; path: string 
   return data?.kind === "cells" && <CellChanges {...data} most={CHANGES_ON_CARD} />
 }
 
-function asideOf({ copy, bytes }: FileChange, { copied }: Changes): string {
+function asideOf({ copy, into, bytes }: FileChange, { copied }: Changes): string {
+  if (into) return t(`losses.note.into.${into.how}`)
   if (copy === undefined || !copied) return sizeText(bytes)
   return t(copy ? "losses.note.copied" : "losses.note.lost")
 }
 
-function FirstChanges({ changes, scene }: Required<Pick<ApprovalRequest, "changes" | "scene">>) {
+function FirstChanges({ changes, request }: { changes: Changes; request: ApprovalRequest }) {
+  const { scene, except = [] } = request
+  const isKept = liesAmong(except)
   const shown = firstChanges(changes)
   const count = Object.values(changes.counts).reduce((sum, n) => sum + n) - shown.length
   if (shown.length === 0) return null
@@ -60,11 +68,14 @@ function FirstChanges({ changes, scene }: Required<Pick<ApprovalRequest, "change
       {shown.map((change) => {
         const { kind, path, how } = change
         const name = shortPath(path, scene)
-        const tone = isLoss(change) ? "danger" : "dim"
+        const stays = isLoss(change) && isKept(path)
+        const tone = isLoss(change) && !stays ? "danger" : "dim"
         return (
           <View key={kind + path} style={styles.change}>
             <Text preset="caption" tone={tone}>
-              {t(how === "rewritten" ? "losses.verb" : `changes.verb.${kind}`)}
+              {stays
+                ? t("losses.keepVerb")
+                : t(how === "rewritten" ? "losses.verb" : `changes.verb.${kind}`)}
             </Text>
             <Text preset="caption" tone="plain" style={layout.fill}>
               {visibleLine(name.length > NAME_CHARS ? `…${name.slice(-NAME_CHARS)}` : name)}
@@ -114,8 +125,7 @@ interface Props {
 
 /** As much of the action as a card holds: its changes once they are known, else its words. */
 export function ActionGlance(props: Props) {
-  const { changes, scene, picture, preview } = props.request
-  const kept = useKeeping(props.request)
+  const { changes, picture, preview, except: kept = [] } = props.request
   const workbook =
     changes &&
     firstChanges(changes).find(
@@ -123,7 +133,7 @@ export function ActionGlance(props: Props) {
     )
   return (
     <>
-      <LossSummary changes={changes} />
+      <LossSummary request={props.request} />
       {!!picture && (
         <Picture
           dataUri={picture}
@@ -131,7 +141,7 @@ export function ActionGlance(props: Props) {
         />
       )}
       {changes?.total && preview.kind !== "diff" ? (
-        <FirstChanges changes={changes} scene={scene} />
+        <FirstChanges changes={changes} request={props.request} />
       ) : (
         <Words {...props} />
       )}

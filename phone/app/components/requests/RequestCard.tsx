@@ -8,7 +8,7 @@ import { useNeedsOwner, useObstacle } from "@/hooks/useObstacle"
 import { useReview } from "@/hooks/useReview"
 import { useSteady } from "@/hooks/useSteady"
 import { t } from "@/i18n"
-import { useAgent, useHost, useRequests } from "@/models"
+import { useAgent, useAsTicked, useHost, useRequests } from "@/models"
 import { layout } from "@/theme"
 import { editionOf, summaryOf } from "@/utils/actionText"
 import { visibleLine } from "@/utils/visibleText"
@@ -33,7 +33,8 @@ interface Props {
   named?: boolean
 }
 
-export function RequestCard({ request, named }: Props) {
+export function RequestCard({ request: asked, named }: Props) {
+  const request = useAsTicked(asked)
   const { id, actionType, trial } = request
   const navigation = useNavigation()
   const agent = useAgent(request.agentId)

@@ -17,10 +17,11 @@ interface Props {
   held: boolean
 }
 
-/** Try it first, and what came of it when there are no changes to list. */
+/** Try it first, and what came of it. */
 export function TrialNote({ request: { id, trial, changes }, primary, ...tappable }: Props) {
   const { run, busy } = useRelayAction("POST /requests/:id/trial")
-  if (!trial || changes?.total) return null
+  if (!trial) return null
+  if (changes?.total) return <Text preset="caption">{t("requests.trial.held")}</Text>
   if (trial !== "offered" && trial !== "running") {
     return (
       <View testID="trial" role="status">

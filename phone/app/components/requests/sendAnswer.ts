@@ -13,12 +13,12 @@ function receiptOf({ agentId }: ApprovalRequest, { allow, ruleDraft, note }: Ans
   return t("requests.sent.granted", { name, span: t(`rules.minutes.for${minutes}`) })
 }
 
-let allowed: { agentId: string; requestId: string; toast: Toast } | undefined
+let receipt: { agentId: string; requestId: string; toast: Toast } | undefined
 
-/** "Allowed" under the agent's next request would read as the answer to that one. */
+/** "Allowed" or "Denied" under the agent's next request would read as the answer to that one. */
 function withdrawIfMisleading(): void {
-  if (!allowed || !isToastOpen(allowed.toast)) return
-  const { agentId, requestId, toast } = allowed
+  if (!receipt || !isToastOpen(receipt.toast)) return
+  const { agentId, requestId, toast } = receipt
   const waiting = Object.values(useRequests.getState().pending)
   if (waiting.some((next) => next.agentId === agentId && next.id !== requestId))
     withdrawToast(toast)
@@ -28,8 +28,8 @@ useRequests.subscribe(withdrawIfMisleading)
 function showReceipt(request: ApprovalRequest, answer: Answer): void {
   const toast = { text: receiptOf(request, answer) }
   showToast(toast)
-  if (!answer.allow || answer.ruleDraft) return
-  allowed = { agentId: request.agentId, requestId: request.id, toast }
+  if (answer.ruleDraft) return
+  receipt = { agentId: request.agentId, requestId: request.id, toast }
   withdrawIfMisleading()
 }
 

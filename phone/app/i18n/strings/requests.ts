@@ -23,6 +23,7 @@ export const requests = {
     offered: "Try it first",
     running: "Trying it…",
     help: "Shows what it would change. Your files stay as they are until you allow it.",
+    held: "It ran in the sandbox. These files change only if you allow it.",
     done: "Tried: it changes no file",
     too_large: "Too large to try first, so its changes are not known",
     needs_network: "It needs the network, which a trial never gets, so its changes are not known",

@@ -115,6 +115,7 @@ export const rules = {
       message_send: "A recipient, as in *@example.com",
       other: "* is any text",
     },
+    refusedLine: "“{{pattern}}”: {{reason}}",
     exactly: "Exactly this",
     anywhere: "{{pattern}} anywhere",
     reach: "Commands",

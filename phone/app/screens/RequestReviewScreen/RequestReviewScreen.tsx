@@ -7,7 +7,7 @@ import { useOpenedRequest } from "@/hooks/useOpenedRequest"
 import { useReview } from "@/hooks/useReview"
 import { useSteady } from "@/hooks/useSteady"
 import { t } from "@/i18n"
-import { useAgent, useHost } from "@/models"
+import { useAgent, useAsTicked, useHost } from "@/models"
 import type { ScreenPropsOf } from "@/routes"
 import { editionOf } from "@/utils/actionText"
 import { dayAndTime } from "@/utils/time"
@@ -20,7 +20,8 @@ import { useAnswer } from "./useAnswer"
 function Review({ request }: { request: ApprovalRequest }) {
   const agent = useAgent(request.agentId)
   const host = useHost(agent?.hostId)
-  const review = useReview(request)
+  const ticked = useAsTicked(request)
+  const review = useReview(ticked)
   const answering = useAnswer(request)
   const found = useObstacle(request)
   const obstacle = answering.given ? null : found
@@ -69,7 +70,8 @@ function Review({ request }: { request: ApprovalRequest }) {
     <Screen preset={listed ? "fixed" : "scroll"} header={{ ...header, actions }} footer={footer}>
       <Body
         correction={request.mail && <CorrectMail {...answers} />}
-        {...{ request, review, closed, tappable, onNote }}
+        request={ticked}
+        {...{ review, closed, tappable, onNote }}
       />
     </Screen>
   )

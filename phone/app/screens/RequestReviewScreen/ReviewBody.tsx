@@ -46,7 +46,7 @@ export function WordsBody({ request, review, closed, tappable, onNote, correctio
     <>
       {closed && <OutcomeCard request={request} />}
       <Lead request={request} />
-      {!closed && <LossSummary changes={request.changes} />}
+      {!closed && <LossSummary request={request} />}
       <RiskCard request={request} review={review} />
       {!!request.picture && !request.fields && (
         <Picture dataUri={request.picture} label={t("requests.picture")} />
@@ -85,6 +85,8 @@ export function ChangesBody({ request, review, closed }: Props) {
   const { id, agentId, changes, revision } = request
   const agent = useAgent(agentId)
   const [unfolded, setUnfolded] = useState(false)
+  // The summary gets shorter as files are unticked, which must not move the next tick.
+  const [summaryHeight, setSummaryHeight] = useState(0)
   const unticked = useKeeping(request)
   // One loss and nothing else is a matter of Allow or Deny.
   const hasChoice = !closed && !!changes && lossCount(changes) > 0 && changes.total > 1
@@ -95,10 +97,15 @@ export function ChangesBody({ request, review, closed }: Props) {
   const header = (
     <>
       {closed && <OutcomeCard request={request} />}
-      <Lead request={request} />
-      <View testID="risk" style={layout.tight}>
-        {!closed && <LossSummary changes={changes} />}
-        <Consequences request={request} review={review} />
+      <View
+        style={[layout.stack, hasChoice && unticked.length > 0 && { minHeight: summaryHeight }]}
+        onLayout={({ nativeEvent }) => setSummaryHeight(nativeEvent.layout.height)}
+      >
+        <Lead request={request} />
+        <View testID="risk" style={layout.tight}>
+          {!closed && <LossSummary request={request} />}
+          <Consequences request={request} review={review} />
+        </View>
       </View>
       <Button
         preset="link"

@@ -7,6 +7,7 @@ import {
 } from "@reins/protocol"
 import { asMeant, refusalOf } from "@reins/rules"
 import { z } from "zod"
+import { lineOf } from "@/components/rules/ruleText"
 import { t } from "@/i18n"
 import type { RuleBook } from "@/models"
 
@@ -104,5 +105,11 @@ export const isComplete = (entry: Entry) => entrySchema.safeParse(entry).success
 /** Why no such rule may exist. One that is only unfinished has its error beside the field. */
 export function refusalIn(entry: Entry): string | undefined {
   if (isTrial(entry) && !isComplete(entry)) return undefined
-  return draftsOf(entry).map(refusalOf).find(Boolean) ?? undefined
+  const drafts = draftsOf(entry)
+  const refused = drafts.find(refusalOf)
+  if (!refused) return undefined
+  const reason = refusalOf(refused)!
+  return drafts.length > 1
+    ? t("rules.editor.refusedLine", { pattern: lineOf(refused.pattern), reason })
+    : reason
 }
