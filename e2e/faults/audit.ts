@@ -53,6 +53,8 @@ function auditDecisions(answers, requests, done) {
   for (const { request: shown, allow } of winners) {
     const { id: requestId, target } = shown
     const request = requests.find(({ id }) => id === requestId)
+    // Its action went on under another request, and the oracle has judged that.
+    if (allow && request.closeCause === "changed") continue
     // An allow that never reached a waiting agent is closed with its cause, and nothing ran.
     if (allow && request.closeCause)
       expect(done.filter((name) => target.includes(name))).toEqual([])

@@ -94,6 +94,27 @@ test("an order that its changed page sends again is asked, listed and counted on
   expect((await owner.call("GET /agents/:id/purchase-limit", worker.id)).spent).toBe(84.2)
 })
 
+test("a purchase that is asked again, since it changed once shown, is listed and counted once", async () => {
+  const { owner, computer } = await startHousehold()
+  const agent = await computer.puppet("shopping")
+  const limit = { amount: 300, currency: "USD" }
+  await owner.call("PUT /agents/:id/purchase-limit", agent.id, { limit })
+  const script = join(agent.folder, "basket.sh")
+  writeFileSync(script, "echo milk", { mode: 0o755 })
+  const asking = agent.ask("./basket.sh && curl -d a=1 https://shop.example/checkout")
+  const shown = await owner.pending(agent.id)
+  writeFileSync(script, "echo sofa")
+  await owner.decide(shown.id, { allow: true })
+  const second = await owner.pending(agent.id)
+  await owner.decide(second.id, { allow: true })
+  expect((await asking).code).toBe(0)
+
+  expect((await owner.call("GET /agents/:id/purchase-limit", agent.id)).uncounted).toBe(1)
+  const { items } = await owner.call("GET /digest", "", { utcOffset: 0 })
+  const listed = items.flatMap(({ agents }) => agents[0].sent)
+  expect(listed).toMatchObject([{ id: second.id, actionType: "purchase" }])
+})
+
 test("the File delete filter finds a command that deletes", async () => {
   const { owner, computer } = await startHousehold()
   const agent = await computer.puppet("tidy")

@@ -105,6 +105,7 @@ export const closeCauseSchema = z.enum([
   "run_ended",
   "timed_out",
   "over_limit",
+  "changed",
 ])
 export type CloseCause = z.infer<typeof closeCauseSchema>
 
@@ -189,6 +190,7 @@ export const CLOSED_AS = {
   stopped: { status: "denied", decidedBy: "user" },
   interrupted: { status: "denied", decidedBy: "user" },
   over_limit: { status: "denied", decidedBy: null },
+  changed: { status: "expired", decidedBy: null },
   run_ended: { status: "expired", decidedBy: null },
   timed_out: { status: "expired", decidedBy: null },
 } as const satisfies Record<CloseCause, Partial<RequestOutcome>>

@@ -29,6 +29,7 @@ export const CLOSINGS: Record<CloseCause, DecisionText> = {
   },
   run_ended: { outcome: "expired", text: `${NOT_RUN} the agent stopped waiting for an answer` },
   over_limit: { outcome: "denied", text: "Denied: it would pass the monthly purchase limit" },
+  changed: CHANGED,
   timed_out: { outcome: "expired", text: "Denied: no answer in 10 minutes" },
 }
 

@@ -98,6 +98,7 @@ function onceAnswered(judged: Judged, { request, outcome }: Is<"answered">): Cal
   const byOwner = outcome.decidedBy !== "rule"
   const hasMoved = !ran?.held && !isDeepStrictEqual(request.facts, factsAbout(run, call))
   if (hasMoved || (!byOwner && judgement.verdict !== "allow")) {
+    ledger.tell({ type: "request.closed", requestId: call.id, cause: "changed" })
     if (ran?.irreversible) return halt(passage, call, CHANGED, { ran })
     ledger.decide(call, CHANGED)
     return startOver()

@@ -67,6 +67,7 @@ export const requests = {
     interrupted: "By you, interrupting",
     interruptedOn: "From {{device}}, interrupting",
     over_limit: "By its monthly purchase limit",
+    changed: "It changed after it was shown",
     run_ended: "Its run ended first",
     timed_out: "No answer in 10 minutes",
   },

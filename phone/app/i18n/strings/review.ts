@@ -55,6 +55,7 @@ export const review = {
     stopped: "Denied when you stopped the agent.",
     interrupted: "Denied when you interrupted the agent.",
     over_limit: "Not bought: by the time you allowed it, it would have passed the monthly limit.",
+    changed: "The allow did not count: what it would act on changed after it was shown.",
     run_ended: "The agent's run ended before you answered.",
     timed_out: "Nobody answered within 10 minutes, so the agent treats it as denied.",
   },
