@@ -5,7 +5,7 @@ import { expect, test } from "vitest"
 import type { MockScript } from "../../host/src/agents/built-in/mock-model.test-support"
 import { startHousehold, until } from "../support"
 import { calendarOf } from "./calendar.test-support"
-import { agentWhere, definedAgent, textsOf } from "./host.test-support"
+import { agentWhere, allSent, definedAgent, stepSaying, textsOf } from "./host.test-support"
 
 const call = (name: string, input: object) => ({ calls: [{ name, input }] })
 const writes = (path: string) => call("write_file", { path, content: "milk" })
@@ -167,6 +167,35 @@ test("a scheduled start has the owner's words and the notes, and leaves a failur
   expect(attention).toMatchObject({ kind: "failed", task: "Tidy" })
   await agent.tell(continueText(attention.task))
   await agentWhere(owner, id, ({ attention }) => !attention)
+})
+
+test("the digest says what has been undone of a task, also days later", async () => {
+  const agent = await withAgent([
+    writes("a.txt"),
+    writes("b.txt"),
+    { text: "Done." },
+    writes("c.txt"),
+  ])
+  const { world, owner, computer, id, folder, ending, run } = agent
+  await owner.addRule(id, { actionType: "file_write", pattern: `${folder}/**` })
+  await run("Write two")
+  await run("Write one")
+  await calendarOf(world, computer).goTo(2, "12:00")
+  await computer.online()
+  const undo = (scope: object) => owner.call("POST /agents/:id/undo", id, scope)
+  const undone = async () => {
+    await allSent(computer)
+    const { items } = await owner.call("GET /digest", "", { utcOffset: 0 })
+    const endings = items.flatMap(({ agents }) => agents[0].endings)
+    return Object.fromEntries(endings.map(({ task, undone }) => [task, undone]))
+  }
+
+  await undo({ callId: (await stepSaying(owner, id, "a.txt")).callId })
+  expect(await undone()).toEqual({ "Write two": "partly" })
+  const { callId } = await undo({ taskId: (await ending(1)).taskId })
+  expect(await undone()).toEqual({ "Write two": "partly", "Write one": "wholly" })
+  await undo({ callId })
+  expect(await undone()).toEqual({ "Write two": "partly" })
 })
 
 test("after a Stop the model reads that it was stopped, and that what waited never ran", async () => {

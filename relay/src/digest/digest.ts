@@ -12,6 +12,7 @@ import type { z } from "zod"
 import { agentsOfAccount, isVisible, type AgentRow } from "../core/agents"
 import { NO_PREVIEW, requestOf } from "../requests/records"
 import { query, type Builder, type Params, type Sql } from "../storage/query"
+import { withUndone } from "./undone"
 
 const DAY = 24 * 60 * 60_000
 const DAYS_IN_A_PAGE = 3
@@ -94,7 +95,7 @@ function approvalsIn(rows: { outcome: string }[]): AgentDay["approvals"] {
 async function dayOf(on: Sql, agent: AgentRow, start: number): Promise<AgentDay[]> {
   const day = { agentKey: agent.key, start, end: start + DAY }
   const lists = {
-    endings: (await on.all(endings, day)).map(endingOf),
+    endings: await withUndone(on, agent.key, (await on.all(endings, day)).map(endingOf)),
     sent: (await on.all(sent, day)).map((row) => ({ ...requestOf(row), picture: undefined })),
     approvals: approvalsIn(await on.all(approved, day)),
   }

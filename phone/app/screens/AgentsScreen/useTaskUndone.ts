@@ -1,8 +1,7 @@
 import { useFocusEffect } from "@react-navigation/native"
-import type { Agent } from "@reins/protocol"
+import { undoneIn, type Agent } from "@reins/protocol"
 import { useCallback, useMemo } from "react"
 import { refreshRoute, useRelayQuery } from "@/hooks/useRelayQuery"
-import { undoneIn } from "@/models/undone"
 
 const GLIMPSE = 3
 const PAGE = 100

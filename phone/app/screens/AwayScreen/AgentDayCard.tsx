@@ -1,11 +1,11 @@
-import { useFocusEffect, useNavigation } from "@react-navigation/native"
+import { useNavigation } from "@react-navigation/native"
 import {
   addUsage,
   factsText,
   usageText,
   type AgentDay,
   type ApprovalRequest,
-  type TranscriptStep,
+  type DigestEnding,
   type Usage,
 } from "@reins/protocol"
 import { describeChanges, headlineOf } from "@reins/rules"
@@ -13,23 +13,20 @@ import Ellipsis from "lucide-react-native/icons/ellipsis"
 import Square from "lucide-react-native/icons/square"
 import Undo from "lucide-react-native/icons/undo-2"
 import Zap from "lucide-react-native/icons/zap"
-import { useCallback } from "react"
 import { View } from "react-native"
 import { ACTION_GLYPHS, Card, IconButton, LinkRow, RESULT_GLYPHS, Text } from "@/components"
 import { lineOf, ruleName } from "@/components/rules/ruleText"
 import { t } from "@/i18n"
-import { openTranscript, useAgent } from "@/models"
-import { useUndone } from "@/models/undone"
+import { useAgent } from "@/models"
 import { clockTime } from "@/utils/time"
 import { visibleLine } from "@/utils/visibleText"
 
 const joined = (...parts: (string | false | undefined)[]) => parts.filter(Boolean).join(" · ")
 
-function Ending({ step }: { step: TranscriptStep }) {
-  const { id, agentId, seq, at, runId, taskId, result, facts, changes, usage } = step
+function Ending({ step }: { step: DigestEnding }) {
+  const { id, agentId, seq, at, runId, taskId, result, facts, changes, usage, undone } = step
   const navigation = useNavigation()
   const scope = taskId ? { taskId } : { runId }
-  const undone = useUndone(agentId, scope)
   const title = result ? t(`transcript.result.${result}`) : t("away.stopped")
   const ended = undone ? t(`undo.undoneResult.${undone}`, { result: title }) : title
   const task = lineOf(step.task ?? step.said ?? "")
@@ -77,11 +74,6 @@ function Sent({ request }: { request: ApprovalRequest }) {
 export function AgentDayCard({ agentId, endings, sent, approvals, more }: AgentDay) {
   const navigation = useNavigation()
   const name = useAgent(agentId)?.name
-  const changed = endings.some(({ changes }) => changes?.total)
-  // Only its latest steps say what has been undone since.
-  useFocusEffect(
-    useCallback(() => (changed ? openTranscript(agentId) : undefined), [agentId, changed]),
-  )
   const usages = endings.flatMap(({ usage }) => usage ?? [])
   const sentRows = (bought: boolean) =>
     sent

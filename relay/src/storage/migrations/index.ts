@@ -7,6 +7,7 @@ import { limitedDevices } from "./005-limited-devices"
 import { conversions } from "./006-conversions"
 import { reach } from "./007-reach"
 import { endings } from "./008-endings"
+import { undos } from "./009-undos"
 
 /** Migration N makes format N. Add to the end; never change one that has been released. */
 const MIGRATIONS = [
@@ -18,6 +19,7 @@ const MIGRATIONS = [
   conversions,
   reach,
   endings,
+  undos,
 ]
 
 /** Each gives one migration as SQL text, so its statements can have no bound values. */
