@@ -11,7 +11,7 @@ export class ScheduledAgent extends StoppedAgent {
 
   async work() {
     const { dice } = this.traffic
-    for (let stoppedRun = null; this.traffic.running;) {
+    while (this.traffic.running) {
       const { length } = this.started
       await this.plan()
       for (let waits = 20; waits > 0 && this.started.length === length; waits--) {
@@ -19,11 +19,34 @@ export class ScheduledAgent extends StoppedAgent {
       }
       if (this.started.length === length || dice.below(3) > 0) continue
       const dueAt = await this.plan()
-      stoppedRun = await this.stop(stoppedRun)
+      const stoppedRun = await this.stop()
       this.isStopped = true
       while (this.relayNow() < dueAt + 1500) await dice.pause(200)
       this.isStopped = false
       await this.resume(stoppedRun)
+    }
+  }
+
+  /** It also reads as stopped after a start that failed, so the relay must be seen to take the Stop. */
+  override async stop() {
+    const { dice, phones, owner } = this.traffic
+    const isOwn = ({ id }) => id === this.id
+    const look = async () => (await owner.call("GET /agents").catch(unanswered))?.items.find(isOwn)
+    const before = phones.map(({ frames }) => frames.length)
+    const isTaken = ({ frames }, at) =>
+      frames.slice(before[at]).some(({ agent }) => agent && isOwn(agent) && isSince(agent))
+    const tappedAt = this.relayNow()
+    const isSince = ({ stopRequestedAt }) => Date.parse(stopRequestedAt) >= tappedAt
+    while (!phones.some(isTaken)) {
+      const [phone, agent] = [dice.pick(phones), await look()]
+      if (agent && phone.connected) {
+        await phone.send({ type: "stop", agentId: this.id, runId: agent.runId })
+      }
+      for (let waits = 10; waits > 0 && !phones.some(isTaken); waits--) await dice.pause(200)
+    }
+    for (; ; await dice.pause(200)) {
+      const agent = await look()
+      if (agent?.status === "stopped" && !agent.stopRequestedAt) return agent.runId
     }
   }
 

@@ -25,6 +25,8 @@ export const agentReportSchema = z.object({
   /** The current or latest run. A run lasts from a start to its stop, idle spells included. */
   runId: idSchema.nullable(),
   startedAt: timeSchema,
+  /** Nobody started that run: a schedule or a hand-off fell due. */
+  bySchedule: z.boolean().optional(),
   /** One line on what it is doing now, or how it ended. */
   activity: z.string().max(LIMITS.activityChars),
   /** How its commands run. Absent for the owner's own programs, which are not confined. */
@@ -100,8 +102,15 @@ export interface StopAim {
   at?: string
 }
 
-/** A Stop that waited is for the run the owner saw, or one already under way when they tapped. */
-export function stopApplies(stop: StopAim, run: Pick<AgentReport, "runId" | "startedAt">): boolean {
+/**
+ * A Stop that waited is for the run the owner saw, one already under way when they tapped, or one
+ * that it would have kept a schedule from starting.
+ */
+export function stopApplies(
+  stop: StopAim,
+  run: Pick<AgentReport, "runId" | "startedAt" | "bySchedule">,
+): boolean {
+  if (run.bySchedule) return true
   if (stop.at !== undefined && Date.parse(run.startedAt) <= Date.parse(stop.at)) return true
   return stop.runId === undefined ? stop.at === undefined : stop.runId === run.runId
 }

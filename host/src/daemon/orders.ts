@@ -78,8 +78,7 @@ export class Orders {
     const { journal, roster } = this.services
     this.stoppedAt.set(agentId, Date.parse(order.at))
     const latest = roster.byId(agentId)
-    // Had this Stop come at once, no schedule would have started anything since.
-    if (latest && (latest.bySchedule || stopApplies(order, latest))) {
+    if (latest && stopApplies(order, latest)) {
       await this.supervisor.stop(agentId, "Stopped from the phone", order.keepsSchedules)
     }
     journal.later(() => journal.record(agentId, { type: "stop.done", agentId, stopId }))

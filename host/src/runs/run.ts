@@ -219,7 +219,8 @@ export class Run {
     await this.tasks.refresh()
     this.isOver = true
     this.recordEnd(this.ending!, problem || undefined)
-    this.services.journal.flush()
+    // In one write with the next run's start, or a phone would be told that the agent has stopped.
+    if (!this.ending!.replaced) this.services.journal.flush()
     this.announceEnd(this.ending!)
   }
 

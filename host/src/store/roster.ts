@@ -153,7 +153,7 @@ export class Roster extends EventEmitter<{ discarded: []; handedOff: [] }> {
   update(id: string, change: Partial<RunFields> = {}): void {
     const before = this.byId(id)
     if (!before || before.retired) return
-    const { definition, retired, denials, bySchedule, ...agent } = {
+    const { definition, retired, denials, ...agent } = {
       ...before,
       ...change,
       home: this.home,
@@ -167,7 +167,7 @@ export class Roster extends EventEmitter<{ discarded: []; handedOff: [] }> {
       )
       .run({
         ...agent,
-        bySchedule: Number(bySchedule),
+        bySchedule: Number(agent.bySchedule),
         result: agent.result ?? null,
         attention: agent.attention ? JSON.stringify(agent.attention) : null,
         taskId: agent.taskId ?? null,
