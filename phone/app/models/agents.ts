@@ -36,7 +36,9 @@ export function stopAgent(agentId: string): void {
 
 /** The relay answers every Stop with the agent's status. */
 function answers(agent: Agent, aim: StopAim): boolean {
-  return agent.stopRequestedAt !== null || agent.status === "stopped" || !stopApplies(aim, agent)
+  const { status, schedules = [] } = agent
+  const staysStopped = status === "stopped" && schedules.every(({ paused }) => paused)
+  return agent.stopRequestedAt !== null || staysStopped || !stopApplies(aim, agent)
 }
 
 keepOffline("agents", useAgents, ({ byId, keptStops }) => {

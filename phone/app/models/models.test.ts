@@ -52,6 +52,15 @@ test("offline, a Stop is kept for its run and a decision is not", async () => {
   expect(useAgents.getState().keptStops).toEqual({})
 })
 
+test("a Stop is kept while a schedule could still start the stopped agent", async () => {
+  const stopped = (paused) => anAgent({ status: "stopped", schedules: [{ paused }] })
+  stopAgent("a1")
+  await standIn.replay({ type: "agent.status", agent: stopped(false) })
+  expect(useAgents.getState().keptStops).toHaveProperty("a1")
+  await standIn.replay({ type: "agent.status", agent: stopped(true) })
+  expect(useAgents.getState().keptStops).toEqual({})
+})
+
 test("a rule deleted while rules load does not come back", async () => {
   let answer
   standIn.routes["GET /agents/a2/rules"] = () => new Promise((resolve) => (answer = resolve))
