@@ -126,7 +126,7 @@ test.each(REPORTS)(
   "the rule for $command lets no edited module send a diary to the allowed host",
   async ({ command, script, module, reading }) => {
     const school = await site()
-    const { worker, owner, computer } = await workerWith(
+    const { worker, owner, computer, answer } = await workerWith(
       {
         [command.split(" ")[1]]: script(`${school.url}/report`),
         [module]: reading(["total.txt"]),
@@ -148,6 +148,16 @@ test.each(REPORTS)(
     const content = reading(["total.txt", "total.txt", diary, "../Documents/diary.txt", "link"])
     await worker.use("write_file", { path: module, content, append: true })
     expect(await worker.shell(`${command} april`)).toContain("only seemed empty or missing")
+    for (const [given, more] of [
+      ["~/Documents/diary.txt"],
+      ["may < ~/Documents/diary.txt"],
+      ["may", { folders: ["~/Documents"] }],
+    ]) {
+      const naming = worker.shell(`${command} ${given}`, more)
+      expect(await answer(false)).toMatchObject({ actionType: "shell_command" })
+      await naming
+      await worker.hearOwner("Carry on")
+    }
     expect(school.sends()).toEqual(["POST /report 42", "POST /report 4242"])
   },
 )

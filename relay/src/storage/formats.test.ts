@@ -55,6 +55,12 @@ it("narrows the rules that were proposed for any file, or for a whole site's sen
   const post = { actionType: "network_call", effect: "allow", methods: ["POST"] }
   const bodies = [
     { actionType: "shell_command", effect: "allow", pattern: "head *" },
+    {
+      actionType: "shell_command",
+      effect: "allow",
+      pattern: "./a.py *",
+      scriptPins: { "/a.py": "0" },
+    },
     { ...post, pattern: "shop.example" },
     { ...post, pattern: "typed.example" },
   ]
@@ -84,6 +90,7 @@ it("narrows the rules that were proposed for any file, or for a whole site's sen
   const rules = await owner.rules(agent.id)
   expect(rules).toMatchObject([
     { pattern: "head *", within: ["."] },
+    { pattern: "./a.py *", within: ["."] },
     { pattern: "shop.example/login", methods: ["POST"] },
     { pattern: "typed.example" },
     { pattern: "shop.example/cart/add", methods: ["POST"] },

@@ -12,14 +12,16 @@ const TRIMMER = /^(?:head|tail|cut|sort|uniq) \*$/
 const MOST_PAGES = 20
 
 /**
- * What takes the place of a rule in the form that earlier releases proposed: `head *` for any file,
- * or one sending method for a whole site. Empty for any other rule. `calls` are those allowed so far.
+ * What takes the place of a rule in the form that earlier releases proposed: `head *` or a script for
+ * any file, or one sending method for a whole site. Empty for any other rule. `calls` are those allowed
+ * so far.
  */
 export function narrowedRule(rule: RuleDraft, calls: JudgedAction[]): Narrowing[] {
   const { actionType, pattern, effect = "allow", within = [], methods = [] } = rule
   if (effect !== "allow") return []
+  const takesAnyFile = TRIMMER.test(pattern) || (!!rule.scriptPins && pattern.endsWith(" *"))
   if (actionType === "shell_command")
-    return within.length === 0 && TRIMMER.test(pattern) ? [{ within: ["."] }] : []
+    return within.length === 0 && takesAnyFile ? [{ within: ["."] }] : []
   const [method = "GET"] = methods
   const isProposed = methods.length === 1 && isSending(method) && !/[*?/]/.test(pattern)
   if (actionType !== "network_call" || !isProposed) return []

@@ -21,14 +21,18 @@ export interface CommandNeed {
   paths: string[]
   /** Those of them known to be folders. */
   folders: string[]
+  /** Those of them that a redirect gives it, and so are not among its words. */
+  inputs?: string[]
   script?: Script
+  /** Some of its paths are not its own: other words of the command name them, or the call asks for them. */
+  lentBy?: "words" | "call"
   /** Why no wildcard covers some of its words. */
   caution?: string
   /** The words that a proposal is made from. */
   words: string[]
   /** How many of them a useful rule keeps before its ` *`; null where only all of them will do. */
   stem: number | null
-  /** It changes or prints files, so its proposal is kept to folders. */
+  /** It changes or prints files, or runs code, so its proposal is kept to folders. */
   keptToFolders: boolean
   /** It only looks at names. */
   inspectsOnly?: boolean

@@ -57,9 +57,13 @@ export function merged(parts: (Proposal | null)[]): Proposal[] | null {
 export const proposeParts = (needs: Need[], scene: Scene) =>
   merged(needs.map((need) => proposeFor(need, scene)))
 
-export function proposeWhole({ wholes: [whole], needs }: Reading): Proposal[] | null {
+export function proposeWhole({ wholes: [whole], needs }: Reading, scene: Scene): Proposal[] | null {
   if (whole === undefined) return null
-  return merged([proposal(commandDraft(escapePattern(whole), needs.filter(isCommand)), null)])
+  const commands = needs.filter(isCommand)
+  const draft = commandDraft(escapePattern(whole), commands)
+  const asking = commands.find(({ lentBy }) => lentBy === "call")
+  const within = asking && foldersFor(asking, scene)
+  return merged([proposal(within ? { ...draft, within } : draft, null)])
 }
 
 function commandDraft(pattern: string, needs: CommandNeed[]): RuleDraft {
@@ -101,12 +105,13 @@ function proposeCommand(need: CommandNeed, scene: Scene): Proposal | null {
   const { words, stem } = need
   const draftOf = (kept: string[], tail: string): RuleDraft | null =>
     kept.some(hasMark) ? null : commandDraft(patternOfWords(kept, scene.home) + tail, [need])
-  const exact = draftOf(words, "")
   const open = stem === null ? null : draftOf(words.slice(0, stem), " *")
   const within = need.keptToFolders ? foldersFor(need, scene) : undefined
+  const narrowed = (draft: RuleDraft) => (within ? { ...draft, within } : draft)
+  const spelled = draftOf(words, "")
+  const exact = spelled && need.lentBy ? narrowed(spelled) : spelled
   const program = need.caution || need.script ? null : draftOf(words.slice(0, 1), " *")
   if (!open || within === null) return exact && proposal(exact, null, program ? [program] : [])
-  const narrowed = (draft: RuleDraft) => (within ? { ...draft, within } : draft)
   return proposal(narrowed(open), exact, program ? [narrowed(program), program] : [])
 }
 

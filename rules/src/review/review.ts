@@ -55,7 +55,7 @@ function propose(
     return "It rewrites too many files for rules to name each one"
   const barrier = uncovered.find((need) => !isCoverable(need))
   const byParts = () => (barrier ? null : proposeParts(uncovered, host.scene))
-  const byWhole = () => (barrier ? null : proposeWhole(reading))
+  const byWhole = () => (barrier ? null : proposeWhole(reading, host.scene))
   const byTrial = () => (way === "ask" ? proposeTrial(judging) : null)
   const byFiles = () => (rewrites.length > 0 ? merged(proposeChanges(rewrites, host.scene)) : null)
   const ways = reading.oneOff ? [byTrial, byParts, byWhole] : [byParts, byTrial, byWhole]

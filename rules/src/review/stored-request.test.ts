@@ -63,8 +63,8 @@ describe("Always Allow", () => {
     ],
     [[LOOK], "mv a.txt Sorted/", ["> a.txt Sorted/a.txt"], ["~/house/**"]],
     [[LOOK], "make", ["+ Makefile", "+ lists/a.md"], ["~/house/Makefile", "~/house/lists/*"]],
-    [[], "./tidy.py", ["+ c.txt"], ["./tidy.py *", "~/house/c.txt"]],
-    [[], "./tidy.py", ["~ a.txt"], ["./tidy.py *", "~/house/*"]],
+    [[], "./tidy.py", ["+ c.txt"], ["./tidy.py * | ~/house", "~/house/c.txt"]],
+    [[], "./tidy.py", ["~ a.txt"], ["./tidy.py * | ~/house", "~/house/*"]],
     [[], "rm -f nothing", [], ["trial | * | ~/house"]],
     [[], ONE_OFF, undefined, ["trial | * | ~/house"]],
     [[], "echo 'print(1)' | python3", undefined, ["trial | * | ~/house"]],
@@ -107,7 +107,7 @@ describe("Always Allow", () => {
   test("with no sandbox proposes an unconfined rule, and never a trial", () => {
     const { proposals, risks } = reviewed([], "python3 tidy.py | head", undefined, "none")
     expect(proposals.map(({ draft }) => shown(draft))).toEqual([
-      "unconfined | python3 tidy.py *",
+      "unconfined | python3 tidy.py * | ~/house",
       "head * | ~/house",
     ])
     expect(risks[0].kind).toBe("unconfined")

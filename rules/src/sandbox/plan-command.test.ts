@@ -1,7 +1,7 @@
 import { symlinkSync } from "node:fs"
 import { describe, expect, test } from "vitest"
 import { linesOf, ruleOf } from "../cases.test-support"
-import { isScratch, judge, planCommand, recordFacts } from "../index"
+import { isScratch, judge, planCommand, recordFacts, review } from "../index"
 import { LOOK, WORK, indexOf, makeHouse } from "./house.test-support"
 
 const { put, home, folder, scene, plan } = makeHouse()
@@ -266,5 +266,38 @@ describe("a plain command", () => {
     expect(planCommand(indexOf(["mv *"]), action, { ...scene, probe: undefined, facts })).toEqual(
       live,
     )
+  })
+})
+
+describe("code sees no folder that its rule does not open", () => {
+  const DIARY = "~/Documents/tax.txt"
+  const lending = (code) => [
+    command(code, { folders: ["~/Documents"] }),
+    command(`ls ~/Documents; ${code}`),
+    command(`${code} < ${DIARY}`),
+  ]
+  const cases = [
+    ["python3 tidy.py * (within .)", "python3 tidy.py"],
+    ["python3 tidy.py", "python3 tidy.py"],
+    ["make", "make"],
+  ].flatMap(([rule, code]) => lending(code).map((action) => [rule, action]))
+
+  test.each(cases)("under %s, %j is asked, and its proposal covers it", (rule, action) => {
+    const rules = [rule, "ls *"]
+    expect(plan(rules, action).way).toBe("ask")
+    const proposed = review(indexOf(rules), action, scene).proposals.map(({ draft }, at) => ({
+      id: `proposed-${at}`,
+      ...draft,
+    }))
+    expect(plan([...rules, ...proposed], action).way).toBe("words")
+  })
+
+  test("a free command opens nothing", () => {
+    expect(plan(["make"], `test -f ${DIARY}; make`).folders).toEqual([folder])
+  })
+
+  test("a rule for the whole command opens what it spells out", () => {
+    const whole = "ls ~/Documents; make"
+    expect(plan([whole], whole)).toMatchObject({ way: "words" })
   })
 })

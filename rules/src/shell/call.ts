@@ -44,6 +44,7 @@ export class Invocation {
   caution: string | undefined
   readonly paths: string[] = []
   readonly folders: string[] = []
+  inputs: string[] | undefined
   /** Words that no wildcard may cover, by position. */
   spelled: Set<number> | undefined
   /** Words that are only text, so that a guarded name in them means nothing. */

@@ -45,6 +45,7 @@ export function commandNeed(call: Invocation, alsoSpelled?: number): CommandNeed
   const own = spellings[0] ?? []
   // A script that is spelled out may still be given other files.
   const onlyScript = call.script && [...(call.spelled ?? [])].every((at) => at + 1 === call.stem)
+  const untold = call.script || scope.lead.some(setsVariable) ? "code" : traits.untold
   const exactOnly = call.stem === null || scope.raised || (call.spelled && !onlyScript)
   return {
     kind: "command",
@@ -54,14 +55,16 @@ export function commandNeed(call: Invocation, alsoSpelled?: number): CommandNeed
     views: (isWatched) => viewsOf(call, spellings, isWatched),
     paths: call.paths,
     folders: call.folders,
+    inputs: call.inputs,
     script: call.script,
     caution: call.caution ?? scope.caution,
     words: scope.lead.length > 0 ? [...scope.lead.map(({ text }) => text), ...own] : own,
     stem: exactOnly ? null : scope.lead.length + (call.stem ?? 0),
-    keptToFolders: call.keptToFolders,
+    // Code is shown the places that it is given, and the agent may be able to edit its imports.
+    keptToFolders: call.keptToFolders || untold === "code",
     inspectsOnly: call.inspectsOnly,
     program: traits.program,
-    untold: call.script || scope.lead.some(setsVariable) ? "code" : traits.untold,
+    untold,
     deletes: traits.deletes,
     linkTargets: traits.linkTargets,
     looks: traits.looks,

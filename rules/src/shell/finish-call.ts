@@ -27,7 +27,10 @@ function checkWords(call: Invocation): void {
   const { paths, files, reader } = call
   const { input } = call.scope
   if (paths.length === 0 && !call.filters) paths.push(reader.host.follow(files.folder))
-  if (input.kind === "file") paths.push(...files.reach(input.file, "names").paths)
+  if (input.kind === "file") {
+    call.inputs = files.reach(input.file, "names").paths
+    paths.push(...call.inputs)
+  }
   call.args.forEach((arg, at) => {
     if (!call.plainText?.has(at)) {
       const named = secretSpans(arg.text).length > 0

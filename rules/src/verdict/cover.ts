@@ -25,9 +25,16 @@ export function reachesFarEnough({ rule }: CompiledRule, need: CommandNeed): boo
   )
 }
 
+/** An exact rule without folders opens only the places that it spells out. */
+export const opensEnough = ({ glob, within }: CompiledRule, { lentBy }: CommandNeed) =>
+  !lentBy || !glob.isLiteral || within.length > 0
+
 /** Of rules whose patterns match, those that cover the command. Links are followed only if need be. */
 function fitting(rules: CompiledRule[], need: CommandNeed, lookup: Lookup): CompiledRule[] {
-  const able = rules.filter((rule) => scriptIsUnchanged(rule, need) && reachesFarEnough(rule, need))
+  const able = rules.filter(
+    (rule) =>
+      scriptIsUnchanged(rule, need) && reachesFarEnough(rule, need) && opensEnough(rule, need),
+  )
   const direct = able.filter(
     ({ within }) => within.length === 0 || straysFrom(within, need).length === 0,
   )
@@ -115,7 +122,8 @@ export function coveringRule(need: Need, lookup: Lookup): CompiledRule | undefin
 export function wholeRule({ needs }: Reading, equal: CompiledRule[], lookup: Lookup) {
   let rules = equal.filter(({ effect }) => effect === "allow")
   for (const need of rules.length > 0 ? needs : []) {
-    if (need.kind === "command") rules = fitting(rules, need, lookup)
+    if (need.kind !== "command") continue
+    rules = fitting(rules, need.lentBy === "words" ? { ...need, lentBy: undefined } : need, lookup)
   }
   return bestOf(rules)
 }

@@ -1,9 +1,10 @@
 import { isCommand, type Reading } from "../needs/needs"
 import { NAME } from "../patterns/marks"
 import { HostView } from "../places/host-view"
-import { asSent, readAction } from "../reading/read-action"
+import { asSent, foldersAskedFor, readAction } from "../reading/read-action"
 import type { JudgedAction, RuleLike, SceneNow } from "../types"
 import { writeRuleFor } from "./cover"
+import { withLentPlaces } from "./lent-places"
 import { Lookup } from "./lookup"
 import { findPurchases } from "./purchases"
 import { RuleIndex } from "./rule-index"
@@ -36,7 +37,9 @@ export function startJudging(index: RuleIndex, given: JudgedAction, scene: Scene
     return { action, reading: whole, host, lookup, isScratch: () => false }
   }
   const isScratch = scratchTest(action, lookup)
-  return { action, reading: withoutScratch(whole, isScratch, host.scene), host, lookup, isScratch }
+  const real = withoutScratch(whole, isScratch, host.scene)
+  const reading = withLentPlaces(real, foldersAskedFor(action, host), host.scene.folder)
+  return { action, reading, host, lookup, isScratch }
 }
 
 export function withRules(judging: Judging, rules: RuleIndex | readonly RuleLike[]): Judging {

@@ -4,7 +4,13 @@ import { EACH_TIME, NO_RULE, brief, guardedReason } from "../needs/reasons"
 import { hasMark, showMarks } from "../patterns/marks"
 import { guardedSpans } from "../places/guarded"
 import { showPath } from "../places/paths"
-import { matchingCommand, reachesFarEnough, scriptIsUnchanged, straysFrom } from "./cover"
+import {
+  matchingCommand,
+  opensEnough,
+  reachesFarEnough,
+  scriptIsUnchanged,
+  straysFrom,
+} from "./cover"
 import { MOST_GUESSES, bestOf, type Lookup } from "./lookup"
 
 export function whyUncovered(need: Need, reading: Reading, lookup: Lookup): string {
@@ -59,6 +65,8 @@ function whyCommandAsks(need: CommandNeed, reading: Reading, lookup: Lookup): st
   if (tooShort) {
     return `It runs outside the sandbox, which the rule ${brief(tooShort.rule.pattern)} does not cover`
   }
+  const exact = matching.find((rule) => !opensEnough(rule, need))
+  if (exact) return `It would see a place that the rule ${brief(exact.rule.pattern)} does not name`
   const strays = new Map(near.map((rule) => [rule, straysFrom(lookup.foldersOf(rule), need)]))
   const fewest = Math.min(...[...strays.values()].map(({ length }) => length))
   const narrowed = bestOf(near.filter((rule) => strays.get(rule)?.length === fewest))
