@@ -179,6 +179,7 @@ test("the tokens that it reports are counted once, for their own task", async ()
     { inputTokens: 20, outputTokens: 20 },
     { inputTokens: 10, outputTokens: 10 },
   ])
+  expect((await usages()).map(({ estimated }) => !!estimated)).toEqual([name === "opencode", false])
 })
 
 test("a bare redirect, `cat .env` and reads of guarded or outside files all ask", async () => {

@@ -177,7 +177,7 @@ export class OutsideDriver implements AgentDriver {
       const answer = await Promise.race([program.prompt(text, pictures), deaf])
       // The last updates are handled a little after the answer that follows them.
       await setImmediate()
-      this.usage?.noteAnswer(answer)
+      this.usage?.noteAnswer(answer, program.preset?.countsLastCallOnly ? turn.modelCalls : 1)
       if (!answer) return void (await program.close())
       if (turn.signal.aborted) return void (await sleep(AFTER_CANCEL_MS))
       // Some presets' programs end a turn as usual when their model fails.

@@ -39,6 +39,8 @@ export class Turn {
   question: string | undefined
   /** The lent calls made, for an agent that has to be reminded. */
   readonly callsMade: string[] = []
+  /** As far as Reins can tell: one for the prompt, and one after each batch of lent calls. */
+  modelCalls = 1
 
   private readonly ending = new AbortController()
   private readonly events = new EventEmitter().setMaxListeners(0)
@@ -147,7 +149,7 @@ export class Turn {
   /** A call of one of Reins' own tools. */
   async lend(tool: GatedTool, input: unknown, given: AbortSignal): Promise<ToolResult> {
     const signal = AbortSignal.any([given, this.signal])
-    this.lentRunning++
+    if (this.lentRunning++ === 0) this.modelCalls++
     await this.awaitReport(signal)
     this.narration.flush()
     const result = await this.run(tool, input, signal)

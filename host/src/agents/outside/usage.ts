@@ -51,10 +51,17 @@ export class UsageReports {
     this.spend({ inputTokens: 0, outputTokens: 0, cost: { ...cost, amount } })
   }
 
-  /** The answer to a prompt holds that turn's tokens. */
-  noteAnswer(answer: unknown): void {
-    const tokens = answerSchema.safeParse(answer).data
-    // Its own figure for money already covers these.
-    if (tokens) this.spend({ ...tokens, cost: this.total && { ...this.total, amount: 0 } })
+  /** The answer to a prompt holds that turn's tokens, or those of one call to stand for `times` calls. */
+  noteAnswer(answer: unknown, times: number): void {
+    const tokens: Spent | undefined = answerSchema.safeParse(answer).data
+    if (!tokens) return
+    this.spend({
+      inputTokens: tokens.inputTokens * times,
+      outputTokens: tokens.outputTokens * times,
+      cachedTokens: (tokens.cachedTokens ?? 0) * times,
+      estimated: times > 1 || undefined,
+      // Its own figure for money already covers these.
+      cost: this.total && { ...this.total, amount: 0 },
+    })
   }
 }

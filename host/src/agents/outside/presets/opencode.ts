@@ -19,6 +19,7 @@ export const opencode: Preset = {
   install: { name: "opencode-ai" },
   signIn: "Run `opencode auth login` on the computer.",
   variables: /^(OPENCODE|AWS|AZURE|GOOGLE)_|_API_KEY$|^HF_TOKEN$/,
+  countsLastCallOnly: true,
 
   async prepare(input) {
     const { env, home, ownerHome, tools } = input

@@ -51,6 +51,8 @@ export interface Preset {
    * drops the whole turn, prompt included.
    */
   forgetsOnCancel?: boolean
+  /** The tokens that it reports for a turn are only those of the last model call. */
+  countsLastCallOnly?: boolean
 }
 
 /** Approval, and then the action itself, must fit inside an agent's limit on one tool call. */
