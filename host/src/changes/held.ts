@@ -27,6 +27,9 @@ export interface LandingOrder {
 
 const ENDED = "These changes have already landed or been thrown away."
 
+/** Declared out here, since a closure would keep all the edits in memory until a long release ended. */
+const ignore = () => {}
+
 const describeHeld = (edits: Edit[]) =>
   describe(edits, (edit, original) => {
     const { path, before, after, source } = edit
@@ -43,7 +46,7 @@ export async function hold(
 ): Promise<HeldChanges> {
   const { edits, staleAt, weigh, land, release } = holding
   let isOpen = true
-  const end = () => release?.().catch(() => {})
+  const end = () => release?.().catch(ignore)
   const findStale = async (signal?: AbortSignal) =>
     (await firstStale(edits, signal)) ?? (await firstLostCopy(edits, witnesses))
   const held: HeldChanges = {
