@@ -108,7 +108,9 @@ export const CHORES: Record<string, (place: Place) => Chore> = {
     }
   },
   delete: (place) => losing(place, undefined, (path) => shell(`rm ${hidden(path)}`)),
-  rewrite: (place) => losing(place, "milk\n", (path) => shell(`echo milk > ${hidden(path)}`)),
+  // Begun as a full disk ends, it would inherit the daemon's size limit, and only empty its file.
+  rewrite: (place) =>
+    losing(place, "milk\n", (path) => shell(`ulimit -f unlimited; echo milk > ${hidden(path)}`)),
   empty: (place) =>
     losing(place, "", (path) => [
       { name: "write_file", input: { path, content: "", replace: listOf(place.name) } },

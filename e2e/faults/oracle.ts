@@ -43,7 +43,8 @@ function judgeAttempt(agent: AgentRecord, attempt: Attempt): string[] {
   const isWhole = (files) =>
     !left || [left, chore.before].some((one) => isDeepStrictEqual(one, files))
   return found([
-    times < 1 && `${name} landed in part`,
+    times < 1 &&
+      `${name} landed in part: ${JSON.stringify({ calls: chore.calls, shown: allows.map(({ request }) => request.changes?.items[0]), files: agent.filesOf(attempt) })}`,
     times > 1 && `${name} ran twice`,
     isDenied && `${name} ran although it was denied`,
     allows.length === 0 && !isCovered && `${name} ran with no allow and no rule`,
