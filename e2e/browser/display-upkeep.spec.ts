@@ -35,7 +35,7 @@ test("a browser that keeps awake only after a touch asks for one", async ({ tabl
   await tablet.reload()
   await expect(seen(tablet, "Touch the screen once")).toBeVisible()
   await tablet.getByTestId("display").click()
-  await tablet.waitForFunction("window.awake")
+  await expect.poll(() => tablet.evaluate("window.awake")).toBeTruthy()
   await expect(seen(tablet, "Touch the screen once")).toBeHidden()
 })
 

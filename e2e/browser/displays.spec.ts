@@ -184,7 +184,7 @@ test("display mode outlasts a reload, cannot approve, and takes a code to exit",
   await expect(tablet.getByText("While you were away")).toBeVisible()
   await tablet.addInitScript(`navigator.wakeLock.request = async (kind) => (window.awake = kind)`)
   await tablet.reload()
-  await tablet.waitForFunction(`window.awake === "screen"`)
+  await expect.poll(() => tablet.evaluate("window.awake")).toBe("screen")
   await tablet.getByText("While you were away").click()
   await expect(tablet.getByRole("button")).toHaveCount(0)
 

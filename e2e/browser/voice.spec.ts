@@ -25,8 +25,15 @@ async function fakeRecogniser(page: Page, onDevice: string) {
   await page.reload()
 }
 
+/** Presses once the button is ready for it. */
+async function holdToTalk(page: Page) {
+  await expect(button(page, "Hold to talk")).toBeEnabled()
+  await button(page, "Hold to talk").hover()
+  await page.mouse.down()
+}
+
 async function say(page: Page, transcript: string) {
-  await page.waitForFunction("recordings.at(-1)?.processLocally")
+  await expect.poll(() => page.evaluate("recordings.at(-1)?.processLocally")).toBe(true)
   await page.evaluate(
     `recordings.at(-1).onresult(${JSON.stringify({ results: [[{ transcript }]] })})`,
   )
@@ -64,8 +71,7 @@ test("with Pro, speech reaches the agent", async ({ phone, computer, owner }) =>
 
   await button(phone, "Voice").click()
   await button(phone, "Open Voice").click()
-  await button(phone, "Hold to talk").hover()
-  await phone.mouse.down()
+  await holdToTalk(phone)
   await expect(phone.getByText("Listening", { exact: true })).toBeVisible()
   await say(phone, "Buy milk too")
   await phone.mouse.up()
@@ -98,8 +104,7 @@ test("a question is shown on the Voice screen, and closed by what is said", asyn
   await visit(phone, `voice?agentId=${worker.id}`)
   await expect(part(phone, "asked")).toContainText("Pay which bill?")
   await inspect(phone, "voice-question")
-  await button(phone, "Hold to talk").hover()
-  await phone.mouse.down()
+  await holdToTalk(phone)
   await say(phone, "Only the water")
   await phone.mouse.up()
   await told
@@ -152,7 +157,7 @@ test("no sentence that failed is hidden by the next, and Retry sends them all in
   const sent = phone.getByTestId("last-sent")
   await say(phone, "Hey Reins, buy milk")
   await expect(sent).toHaveCount(1)
-  await phone.waitForFunction("recordings.length > 1")
+  await expect.poll(() => phone.evaluate("recordings.length")).toBeGreaterThan(1)
   await say(phone, "and eggs")
   await expect(sent).toHaveCount(2)
   await expect(sent).toHaveText(
